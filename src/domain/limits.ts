@@ -1,0 +1,14 @@
+export const MAX_ACCOUNT_NAME_LENGTH = 40;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_NAME_LENGTH = 30;
+export const MAX_GAME_NAME_LENGTH = 100;
+export const MAX_NOTES_LENGTH = 2_000;
+export const MIN_TEAM_SIZE = 2;
+export const MAX_TEAM_SIZE = 6;
+export const MIN_PARTICIPANT_COUNT = 2;
+export const MAX_PARTICIPANT_COUNT = 12;
+export const MAX_ROUND_COUNT = 500;
+export const MAX_ROUND_POINTS = 9_999;
+export const MAX_TARGET_SCORE = 100_000;
+export const MAX_EXPECTED_SUM_COUNT = 10;
+export const MAX_RECORDED_TOTAL = 999_999;

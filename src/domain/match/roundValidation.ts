@@ -1,0 +1,23 @@
+import { MAX_ROUND_POINTS } from '../limits';
+import type { GameRules } from '../records/game';
+
+export type PointsError =
+  | { kind: 'negative' }
+  | { kind: 'belowMinimum'; limit: number }
+  | { kind: 'aboveMaximum'; limit: number };
+
+export function validatePoints(rules: GameRules, points: number): PointsError | null {
+  const minimum = rules.roundMin ?? -MAX_ROUND_POINTS;
+  const maximum = rules.roundMax ?? MAX_ROUND_POINTS;
+  if (points < 0 && !rules.allowNegative) return { kind: 'negative' };
+  if (points < minimum) return { kind: 'belowMinimum', limit: minimum };
+  if (points > maximum) return { kind: 'aboveMaximum', limit: maximum };
+  return null;
+}
+
+/** Returns the round's sum if the game expects another one, otherwise `null`. */
+export function findUnexpectedSum(rules: GameRules, points: readonly number[]): number | null {
+  const sum = points.reduce((total, value) => total + value, 0);
+  const isExpected = rules.expectedRoundSums.length === 0 || rules.expectedRoundSums.includes(sum);
+  return isExpected ? null : sum;
+}

@@ -1,0 +1,53 @@
+/** Returns the form in which a name is stored. */
+export function cleanName(name: string): string {
+  return name.trim().normalize('NFC');
+}
+
+/** Names with equal keys collide. Case and Unicode composition are ignored; accents are not. */
+export function getNameKey(name: string): string {
+  return cleanName(name).toLowerCase();
+}
+
+function getSearchKey(text: string): string {
+  return getNameKey(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
+
+/** Search also ignores accents, so that "jose" finds "José". */
+export function matchesSearch(name: string, searchText: string): boolean {
+  return getSearchKey(name).includes(getSearchKey(searchText));
+}
+
+// Hermes implements localeCompare through a native call per comparison, which is slow on Android.
+export function sortByName<T extends { name: string }>(items: readonly T[]): T[] {
+  return items
+    .map((item) => ({ item, key: getSearchKey(item.name) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
+}
+
+/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+}
+
+/** Shortens `name` to `maxLength` and appends a number until its key is not in `takenKeys`. */
+export function createUniqueName(
+  name: string,
+  takenKeys: ReadonlySet<string>,
+  maxLength: number,
+): string {
+  for (let number = 1; ; number++) {
+    const suffix = number === 1 ? '' : ` ${number}`;
+    const candidate = truncateText(cleanName(name), maxLength - suffix.length) + suffix;
+    if (!takenKeys.has(getNameKey(candidate))) return candidate;
+  }
+}
+
+export function getInitial(name: string): string {
+  return (Array.from(name)[0] ?? '').toUpperCase();
+}

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { MAX_NAME_LENGTH } from '../limits';
+import {
+  baseRecordSchema,
+  createBaseRecord,
+  idSchema,
+  timestampSchema,
+  type EditContext,
+} from './base';
+
+export const playerSchema = baseRecordSchema.extend({
+  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  color: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
+  archived: z.boolean(),
+  createdAt: timestampSchema,
+  mergedIntoId: idSchema.nullable(),
+});
+
+export type Player = z.infer<typeof playerSchema>;
+export type PlayerFields = Pick<Player, 'name' | 'color'>;
+
+export function createPlayer({ name, color }: PlayerFields, context: EditContext): Player {
+  return {
+    ...createBaseRecord(context),
+    name,
+    color,
+    archived: false,
+    createdAt: context.now,
+    mergedIntoId: null,
+  };
+}

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { MAX_NAME_LENGTH, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '../limits';
+import { baseRecordSchema, createBaseRecord, idSchema, type EditContext } from './base';
+
+export const teamSchema = baseRecordSchema.extend({
+  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  memberIds: z.array(idSchema).min(MIN_TEAM_SIZE).max(MAX_TEAM_SIZE),
+  archived: z.boolean(),
+  mergedIntoId: idSchema.nullable(),
+});
+
+export type Team = z.infer<typeof teamSchema>;
+export type TeamFields = Pick<Team, 'name' | 'memberIds'>;
+
+export function createTeam({ name, memberIds }: TeamFields, context: EditContext): Team {
+  return { ...createBaseRecord(context), name, memberIds, archived: false, mergedIntoId: null };
+}

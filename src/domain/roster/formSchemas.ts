@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { MAX_NAME_LENGTH, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '../limits';
+import { cleanName, getNameKey } from '../names';
+import { playerSchema, type Player, type PlayerFields } from '../records/player';
+import type { Team, TeamFields } from '../records/team';
+import { listKeptRecords, type Roster } from './roster';
+
+// The messages are translation keys.
+function createNameSchema(
+  kind: 'player' | 'team',
+  recordsById: ReadonlyMap<string, Player | Team>,
+  editedRecord: Player | Team | undefined,
+): z.ZodType<string, string> {
+  return z
+    .string()
+    .overwrite(cleanName)
+    .min(1, 'validation.nameRequired')
+    .max(MAX_NAME_LENGTH, 'roster.validation.nameTooLong')
+    .superRefine((name, context) => {
+      // Two offline devices can create the same name, and both records must stay editable.
+      if (editedRecord && getNameKey(editedRecord.name) === getNameKey(name)) return;
+      const namesake = listKeptRecords(recordsById).find(
+        (record) => !record.deleted && getNameKey(record.name) === getNameKey(name),
+      );
+      if (namesake)
+        context.addIssue(
+          `roster.validation.${kind}Name${namesake.archived ? 'Archived' : 'Taken'}`,
+        );
+    });
+}
+
+export function createPlayerFormSchema(
+  roster: Roster,
+  player?: Player,
+): z.ZodType<PlayerFields, PlayerFields> {
+  return z.object({
+    name: createNameSchema('player', roster.playersById, player),
+    color: playerSchema.shape.color,
+  });
+}
+
+export function createTeamFormSchema(
+  roster: Roster,
+  team?: Team,
+): z.ZodType<TeamFields, TeamFields> {
+  return z.object({
+    name: createNameSchema('team', roster.teamsById, team),
+    memberIds: z
+      .array(z.string())
+      .min(MIN_TEAM_SIZE, 'roster.validation.teamSize')
+      .max(MAX_TEAM_SIZE, 'roster.validation.teamSize'),
+  });
+}

@@ -1,0 +1,53 @@
+import type { Player } from '../records/player';
+import type { Team } from '../records/team';
+
+/**
+ * Every player and team by id, deleted ones included. The id of a merged record maps to the record
+ * that was kept, so one lookup follows any chain of merges.
+ */
+export interface Roster {
+  playersById: ReadonlyMap<string, Player>;
+  teamsById: ReadonlyMap<string, Team>;
+}
+
+function findKeptRecord<T extends Player | Team>(record: T, recordsById: Map<string, T>): T {
+  const chain: T[] = [];
+  let current = record;
+  while (!chain.includes(current)) {
+    chain.push(current);
+    const next = current.mergedIntoId === null ? undefined : recordsById.get(current.mergedIntoId);
+    if (!next) return current;
+    current = next;
+  }
+  // Two devices merged in opposite directions: the lowest id of the cycle is kept.
+  return chain
+    .slice(chain.indexOf(current))
+    .reduce((lowest, candidate) => (candidate.id < lowest.id ? candidate : lowest));
+}
+
+function indexKeptRecords<T extends Player | Team>(records: readonly T[]): Map<string, T> {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  return new Map(records.map((record) => [record.id, findKeptRecord(record, recordsById)]));
+}
+
+export function createRoster(players: readonly Player[], teams: readonly Team[]): Roster {
+  return { playersById: indexKeptRecords(players), teamsById: indexKeptRecords(teams) };
+}
+
+/** Returns each kept record once, without those that were merged into another. */
+export function listKeptRecords<T extends Player | Team>(recordsById: ReadonlyMap<string, T>): T[] {
+  return [...new Set(recordsById.values())];
+}
+
+/** Returns the id that a player's or team's matches count for. */
+export function resolveId(roster: Roster, id: string): string {
+  return (roster.playersById.get(id) ?? roster.teamsById.get(id))?.id ?? id;
+}
+
+/** Equal for line-ups with the same members, in any order and after merges. */
+export function getLineupKey(roster: Roster, memberIds: readonly string[]): string {
+  return memberIds
+    .map((id) => resolveId(roster, id))
+    .sort()
+    .join();
+}

@@ -1,0 +1,28 @@
+import { MAX_NAME_LENGTH } from '../limits';
+import { createUniqueName, getNameKey } from '../names';
+import type { Team } from '../records/team';
+import { getProfile } from './profiles';
+import { getLineupKey, listKeptRecords, type Roster } from './roster';
+
+/** Prefers a team in use to an archived one with the same members. */
+export function findTeamByMembers(roster: Roster, memberIds: readonly string[]): Team | undefined {
+  const lineupKey = getLineupKey(roster, memberIds);
+  const teams = listKeptRecords(roster.teamsById).filter(
+    (team) => !team.deleted && getLineupKey(roster, team.memberIds) === lineupKey,
+  );
+  return teams.find((team) => !team.archived) ?? teams[0];
+}
+
+/** Returns a name such as "Ana & Ben" that no team has yet. */
+export function suggestTeamName(roster: Roster, memberIds: readonly string[]): string {
+  const takenKeys = listKeptRecords(roster.teamsById)
+    .filter((team) => !team.deleted)
+    .map((team) => getNameKey(team.name));
+  const memberNames = memberIds.map((id) => getProfile(roster, id).name);
+  const fullName = memberNames.join(' & ');
+  const name =
+    fullName.length <= MAX_NAME_LENGTH
+      ? fullName
+      : memberNames.map((memberName) => memberName.split(' ')[0]).join(' & ');
+  return createUniqueName(name, new Set(takenKeys), MAX_NAME_LENGTH);
+}
