@@ -1,0 +1,19 @@
+import type { AccountFunctions } from './accountFunctions';
+import type { AuthService } from './auth';
+import type { FileService } from './files';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { NetworkService } from './network';
+
+/** Everything outside the app. An entry point creates these and passes them to `App`. */
+export interface Services {
+  auth: AuthService;
+  accountFunctions: AccountFunctions;
+  storage: KeyValueStorage;
+  files: FileService;
+  network: NetworkService;
+  appVersion: string;
+  getNow: () => number;
+  createId: () => string;
+  /** Keeps the display on until the returned function is called. */
+  keepScreenAwake: () => () => void;
+}

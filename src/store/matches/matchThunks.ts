@@ -1,0 +1,59 @@
+import {
+  createMatch,
+  createRecordedMatch,
+  type MatchSetup,
+  type RecordedResult,
+} from '../../domain/match/create';
+import { addRound, editRound, type RoundChanges } from '../../domain/match/edits';
+import { editRecord, type EditContext } from '../../domain/records/base';
+import type { Match } from '../../domain/records/match';
+import { selectMatch } from '../records/matchSelectors';
+import { recordsEdited } from '../records/recordsReducer';
+import { createEditContext, ensureGameRecord } from '../records/recordThunks';
+import type { AppThunk } from '../types';
+
+/** Starts a match, or stores a finished one if `result` is given. */
+export function addMatch(setup: MatchSetup, result?: RecordedResult): AppThunk<Match> {
+  return (dispatch) => {
+    dispatch(ensureGameRecord(setup.gameId));
+    const context = dispatch(createEditContext());
+    const match = result
+      ? createRecordedMatch(setup, result, context)
+      : createMatch(setup, context);
+    dispatch(recordsEdited({ matches: [match] }));
+    return match;
+  };
+}
+
+/** Applies `edit` to the current version, which may hold rounds that the caller has not seen. */
+export function updateMatch(
+  matchId: string,
+  edit: (match: Match, context: EditContext) => Match,
+): AppThunk<Match> {
+  return (dispatch, getState) => {
+    const match = selectMatch(getState(), matchId);
+    if (!match) throw new Error(`No match has matchId "${matchId}"`);
+    const editedMatch = edit(match, dispatch(createEditContext()));
+    dispatch(recordsEdited({ matches: [editedMatch] }));
+    return editedMatch;
+  };
+}
+
+export function saveRound(matchId: string, points: number[]): AppThunk<Match> {
+  return updateMatch(matchId, (match, context) => addRound(match, points, context));
+}
+
+export function updateRound(
+  matchId: string,
+  roundId: string,
+  changes: RoundChanges,
+): AppThunk<Match> {
+  return updateMatch(matchId, (match, { now }) => editRound(match, roundId, changes, now));
+}
+
+export function updateMatchFields(
+  matchId: string,
+  changes: Partial<Pick<Match, 'notes' | 'deleted' | 'championshipId' | 'fixtureId'>>,
+): AppThunk<Match> {
+  return updateMatch(matchId, (match, { now }) => editRecord(match, changes, now));
+}

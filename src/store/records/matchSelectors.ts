@@ -1,0 +1,52 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { compareNewestFirst } from '../../domain/match/results';
+import type { Match } from '../../domain/records/match';
+import { findMatchEntry, type RecordTables, type Table } from '../../storage/recordTables';
+import type { RecordsState } from './recordsReducer';
+
+export const RECENT_MATCH_COUNT = 10;
+
+interface State {
+  records: RecordsState;
+}
+
+// Memoized per table, so that a change sorts one month again and not the whole history.
+const listMatches = weakMapMemoize((table: Table<Match>): Match[] =>
+  Object.values(table)
+    .map(({ record }) => record)
+    .filter((match) => !match.deleted)
+    .sort(compareNewestFirst),
+);
+
+const selectMonthTables = createSelector(
+  [(state: State): RecordTables['history'] => state.records.tables.history],
+  (history) =>
+    Object.entries(history)
+      .sort(([firstMonth], [secondMonth]) => (firstMonth < secondMonth ? 1 : -1))
+      .map(([, table]) => table),
+);
+
+/** Newest first. */
+export function selectActiveMatches(state: State): Match[] {
+  return listMatches(state.records.tables.activeMatches);
+}
+
+/** Finished and abandoned matches, newest first. Unchanged while a match is being scored. */
+export const selectHistoryMatches = createSelector([selectMonthTables], (tables) =>
+  tables.flatMap((table) => listMatches(table)),
+);
+
+/** The latest finished matches, newest first. */
+export const selectRecentMatches = createSelector([selectMonthTables], (tables) => {
+  const matches: Match[] = [];
+  for (const table of tables) {
+    if (matches.length >= RECENT_MATCH_COUNT) break;
+    matches.push(...listMatches(table).filter((match) => match.status === 'finished'));
+  }
+  return matches.slice(0, RECENT_MATCH_COUNT);
+});
+
+/** Also finds a deleted match. */
+export function selectMatch(state: State, matchId: string): Match | undefined {
+  return findMatchEntry(state.records.tables, matchId)?.record;
+}

@@ -1,0 +1,139 @@
+import type { Store } from '@reduxjs/toolkit';
+import type { KeyValueStorage } from '../../services/keyValueStorage';
+import { AccountStorage } from '../../storage/accountStorage';
+import { NAMED_TABLES } from '../../storage/recordTables';
+import { yieldToEventLoop } from '../scheduling';
+import { accountClosed, cursorUpdated, tableLoaded, type RecordsState } from './recordsReducer';
+import { RECENT_MATCH_COUNT, selectRecentMatches } from './matchSelectors';
+import {
+  accountOpened,
+  loadStatusChanged,
+  writeStatusChanged,
+  type StorageState,
+} from './storageSlice';
+
+const WRITE_RETRY_DELAY_MS = 5_000;
+
+type RecordStore = Pick<
+  Store<{ records: RecordsState; storage: StorageState }>,
+  'getState' | 'dispatch'
+>;
+
+/** Loads one account's records into the store and writes each change back, one task at a time. */
+export class Persistence {
+  private readonly storage: KeyValueStorage;
+  private readonly getStore: () => RecordStore;
+  private accountStorage: AccountStorage | null = null;
+  private lastTask: Promise<unknown> = Promise.resolve();
+  private queuedWrite: Promise<void> | null = null;
+  private historyLoad: Promise<void> = Promise.resolve();
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(storage: KeyValueStorage, getStore: () => RecordStore) {
+    this.storage = storage;
+    this.getStore = getStore;
+  }
+
+  /** Resolves once active and recent matches are loaded. Older history follows in the background. */
+  open(ownerId: string): Promise<void> {
+    return this.enqueue(async () => {
+      const { dispatch, getState } = this.getStore();
+      this.reset();
+      dispatch(accountOpened(ownerId));
+
+      const accountStorage = new AccountStorage(this.storage, ownerId);
+      const index = await accountStorage.open().catch(() => null);
+      if (!index) {
+        dispatch(loadStatusChanged('failed'));
+        return;
+      }
+      dispatch(cursorUpdated(index.cursor));
+      for (const name of NAMED_TABLES) dispatch(tableLoaded(await accountStorage.loadTable(name)));
+
+      let loadedMonthCount = 0;
+      for (const month of index.months) {
+        if (selectRecentMatches(getState()).length === RECENT_MATCH_COUNT) break;
+        dispatch(tableLoaded(await accountStorage.loadTable(month)));
+        loadedMonthCount++;
+      }
+      this.accountStorage = accountStorage;
+      this.historyLoad = this.loadHistory(accountStorage, index.months.slice(loadedMonthCount));
+      dispatch(loadStatusChanged('recent'));
+    });
+  }
+
+  async waitUntilHistoryLoaded(): Promise<void> {
+    await this.lastTask;
+    await this.historyLoad;
+  }
+
+  /** Resolves once the current state is stored. After a failure it rejects, and a retry follows. */
+  flush(): Promise<void> {
+    this.queuedWrite ??= this.enqueue(async () => {
+      this.queuedWrite = null;
+      clearTimeout(this.retryTimer);
+      const { tables, cursor } = this.getStore().getState().records;
+      try {
+        await this.accountStorage?.write(tables, cursor);
+        this.reportWriteStatus(false);
+      } catch (error) {
+        this.reportWriteStatus(true);
+        this.retryTimer = setTimeout(() => this.scheduleWrite(), WRITE_RETRY_DELAY_MS);
+        throw error;
+      }
+    });
+    return this.queuedWrite;
+  }
+
+  /** Like `flush`, but a failure is reported through `hasWriteFailed` alone. */
+  scheduleWrite(): void {
+    this.flush().catch(() => undefined);
+  }
+
+  /** Empties the store and keeps the account's data on the device. */
+  async close(): Promise<void> {
+    await this.flush();
+    await this.enqueue(() => this.reset());
+  }
+
+  /** Empties the store and removes the account's data from the device. */
+  clear(): Promise<void> {
+    return this.enqueue(async () => {
+      const { accountStorage } = this;
+      this.reset();
+      await accountStorage?.clear();
+    });
+  }
+
+  private async loadHistory(accountStorage: AccountStorage, months: string[]): Promise<void> {
+    const { dispatch } = this.getStore();
+    const isOpen = (): boolean => this.accountStorage === accountStorage;
+    for (const month of months) {
+      await yieldToEventLoop();
+      if (!isOpen()) return;
+      await this.enqueue(async () => {
+        if (isOpen()) dispatch(tableLoaded(await accountStorage.loadTable(month)));
+      });
+    }
+    await this.lastTask;
+    if (isOpen()) dispatch(loadStatusChanged('complete'));
+  }
+
+  private reset(): void {
+    clearTimeout(this.retryTimer);
+    this.accountStorage = null;
+    this.getStore().dispatch(accountClosed());
+  }
+
+  private reportWriteStatus(hasFailed: boolean): void {
+    const { dispatch, getState } = this.getStore();
+    if (getState().storage.hasWriteFailed !== hasFailed)
+      dispatch(writeStatusChanged({ hasFailed }));
+  }
+
+  private enqueue(task: () => Promise<void> | void): Promise<void> {
+    const result = this.lastTask.then(task);
+    this.lastTask = result.catch(() => undefined);
+    return result;
+  }
+}

@@ -1,0 +1,77 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { mergeRecords } from '../../domain/merge';
+import type { RecordBatch, SyncedRecord } from '../../domain/records/collections';
+import { INITIAL_SYNC_CURSOR, type SyncCursor } from '../../domain/syncCursor';
+import type { LoadedTable } from '../../storage/accountStorage';
+import {
+  EMPTY_TABLES,
+  mergeDuplicates,
+  upsertEntries,
+  type ConflictResolver,
+  type Entry,
+  type EntryBatch,
+  type RecordTables,
+} from '../../storage/recordTables';
+
+export interface RecordsState {
+  tables: RecordTables;
+  cursor: SyncCursor;
+}
+
+const INITIAL_STATE: RecordsState = { tables: EMPTY_TABLES, cursor: INITIAL_SYNC_CURSOR };
+
+/** Local edits. The records replace their stored versions and become pending. */
+export const recordsEdited = createAction<RecordBatch>('records/edited');
+/** Remote versions. Each replaces a synced record, or is merged into a pending one. */
+export const recordsPulled = createAction<RecordBatch>('records/pulled');
+/** The very record objects that were sent. A record edited since then stays pending. */
+export const recordsPushed = createAction<RecordBatch>('records/pushed');
+export const cursorUpdated = createAction<SyncCursor>('records/cursorUpdated');
+export const tableLoaded = createAction<LoadedTable>('records/tableLoaded');
+export const accountClosed = createAction('records/accountClosed');
+
+const resolveEdit: ConflictResolver = (_existing, incoming) => incoming;
+
+const resolvePull: ConflictResolver = (existing, incoming) =>
+  existing.isPending
+    ? { record: mergeRecords(existing.record, incoming.record), isPending: true }
+    : incoming;
+
+const resolvePush: ConflictResolver = (existing, incoming) =>
+  existing.record === incoming.record ? incoming : existing;
+
+function createEntryBatch(batch: RecordBatch, isPending: boolean): EntryBatch {
+  const createEntries = <T extends SyncedRecord>(records: readonly T[] = []): Entry<T>[] =>
+    records.map((record) => ({ record, isPending }));
+  return {
+    players: createEntries(batch.players),
+    teams: createEntries(batch.teams),
+    games: createEntries(batch.games),
+    championships: createEntries(batch.championships),
+    matches: createEntries(batch.matches),
+  };
+}
+
+// Not a slice: Immer would traverse and freeze every record that is loaded or pulled.
+export function recordsReducer(
+  state: RecordsState = INITIAL_STATE,
+  action: UnknownAction,
+): RecordsState {
+  const upsert = (batch: EntryBatch, resolveConflict: ConflictResolver): RecordsState => ({
+    ...state,
+    tables: upsertEntries(state.tables, batch, resolveConflict),
+  });
+
+  if (recordsEdited.match(action))
+    return upsert(createEntryBatch(action.payload, true), resolveEdit);
+  if (recordsPulled.match(action))
+    return upsert(createEntryBatch(action.payload, false), resolvePull);
+  if (recordsPushed.match(action))
+    return upsert(createEntryBatch(action.payload, false), resolvePush);
+  if (cursorUpdated.match(action)) return { ...state, cursor: action.payload };
+  if (tableLoaded.match(action)) {
+    const cursor = action.payload.hasUnreadableShard ? INITIAL_SYNC_CURSOR : state.cursor;
+    return { ...upsert(action.payload.batch, mergeDuplicates), cursor };
+  }
+  return accountClosed.match(action) ? INITIAL_STATE : state;
+}

@@ -1,0 +1,12 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { recordsReducer } from './records/recordsReducer';
+import { storageSlice } from './records/storageSlice';
+import { sessionSlice } from './session/sessionSlice';
+
+export const rootReducer = combineReducers({
+  session: sessionSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  records: recordsReducer,
+  storage: storageSlice.reducer,
+});
