@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { translate } from '../translations/translate';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column } from './layout';
+
+const Container = styled.View`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 16px;
+  padding: 32px 16px;
+`;
+
+const IconCircle = styled.View`
+  width: 88px;
+  height: 88px;
+  border-radius: 44px;
+  align-items: center;
+  justify-content: center;
+  background-color: ${({ theme }) => theme.colors.accentTint};
+`;
+
+const TextColumn = styled(Column)`
+  max-width: 320px;
+`;
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  /** The button that leads out of this state. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  return (
+    <Container>
+      <IconCircle>
+        <Icon name={icon} size={42} color="accent" />
+      </IconCircle>
+      <TextColumn $gap={6}>
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        {!!message && (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+      </TextColumn>
+      {children}
+    </Container>
+  );
+}
+
+export function LoadingState({
+  message = translate('common.loading'),
+}: {
+  message?: string;
+}): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Container>
+      <ActivityIndicator size="large" color={colors.accent} />
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
+    </Container>
+  );
+}

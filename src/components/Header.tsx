@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { translate } from '../translations/translate';
+import { AppText } from './AppText';
+import { GradientFill } from './GradientFill';
+import { HeaderIconButton } from './IconButton';
+import { Fill, Row } from './layout';
+
+const Container = styled(Row)<{ $insets: EdgeInsets }>`
+  min-height: ${({ $insets }) => $insets.top + 64}px;
+  padding: ${({ $insets }) => $insets.top + 10}px ${({ $insets }) => $insets.right + 16}px 10px
+    ${({ $insets }) => $insets.left + 16}px;
+`;
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Without it, the title is large, as on a tab. */
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Container $insets={insets} $gap={12}>
+      <GradientFill name="header" />
+      {onBack && (
+        <HeaderIconButton
+          icon="arrow-left"
+          accessibilityLabel={translate('common.back')}
+          onPress={onBack}
+        />
+      )}
+      <Fill>
+        <AppText
+          role="heading"
+          variant={onBack ? 'heading' : 'display'}
+          color="onColor"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText
+            variant="small"
+            color="onColorSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </Fill>
+      <Row>{actions}</Row>
+    </Container>
+  );
+}

@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import { getPlayedRounds, type Match } from '../../domain/records/match';
+import type { Profile } from '../../domain/roster/profiles';
+import { Card } from '../layout';
+import {
+  MAX_TABLE_FONT_SCALE,
+  NUMBER_COLUMN_WIDTH,
+  RoundTableHeader,
+  RoundTableRow,
+  ROW_HEIGHT,
+} from './RoundTableRow';
+
+const MIN_COLUMN_WIDTH = 70;
+const MIN_VISIBLE_ROW_COUNT = 3;
+const BORDER_WIDTH = 2;
+// New rounds are inserted at the top and must come into view, which the default prevents.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+function getTableHeight(rowCount: number): number {
+  return (rowCount + 1) * ROW_HEIGHT + BORDER_WIDTH;
+}
+
+const Frame = styled(Card)<{ $minRowCount: number; $maxRowCount: number }>`
+  flex-grow: 1;
+  flex-basis: ${({ $minRowCount }) => getTableHeight($minRowCount)}px;
+  max-height: ${({ $maxRowCount }) => getTableHeight($maxRowCount)}px;
+`;
+
+const Viewport = styled.View`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+`;
+
+interface RoundTableProps {
+  match: Match;
+  profiles: readonly Profile[];
+  /** The table takes free space beyond this many rows, and scrolls when it has more. */
+  minRowCount?: number;
+  onPressRound?: (roundId: string) => void;
+}
+
+/** The rounds, newest first. The header and the round numbers stay in view while it scrolls. */
+export const RoundTable = memo(function RoundTable({
+  match,
+  profiles,
+  minRowCount = MIN_VISIBLE_ROW_COUNT,
+  onPressRound,
+}: RoundTableProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const rounds = getPlayedRounds(match).reverse();
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
+  const minWidth =
+    NUMBER_COLUMN_WIDTH +
+    profiles.length * MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_TABLE_FONT_SCALE);
+
+  return (
+    <Frame $minRowCount={Math.min(minRowCount, rounds.length)} $maxRowCount={rounds.length}>
+      <Viewport>
+        <Animated.ScrollView
+          horizontal
+          bounces={false}
+          onScroll={handleScroll}
+          scrollEventThrottle={16}
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          <View style={{ flexGrow: 1, width: minWidth }}>
+            <RoundTableHeader profiles={profiles} pinnedStyle={pinnedStyle} />
+            <FlashList
+              data={rounds}
+              keyExtractor={({ id }) => id}
+              nestedScrollEnabled
+              maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+              renderItem={({ item, index }) => (
+                <RoundTableRow
+                  round={item}
+                  number={rounds.length - index}
+                  rules={match.ruleSnapshot}
+                  profiles={profiles}
+                  pinnedStyle={pinnedStyle}
+                  onPress={onPressRound}
+                />
+              )}
+            />
+          </View>
+        </Animated.ScrollView>
+      </Viewport>
+    </Frame>
+  );
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import type { IconName } from '../components/Icon';
+import { IconTile } from '../components/IconTile';
+import { ListCard } from '../components/ListCard';
+import { ListRow } from '../components/ListRow';
+import { Sheet } from './Sheet';
+
+export interface MenuItem {
+  icon: IconName;
+  label: string;
+  description?: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+interface MenuSheetProps {
+  title: string;
+  items: readonly MenuItem[];
+  /** Also called before an item's `onPress`. */
+  onClose: () => void;
+}
+
+export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ListCard>
+        {items.map(({ icon, label, description, isDestructive, onPress }) => (
+          <ListRow
+            key={label}
+            title={label}
+            subtitle={description}
+            accessibilityLabel={label}
+            titleColor={isDestructive ? 'errorText' : undefined}
+            leading={<IconTile name={icon} isDanger={isDestructive} />}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}

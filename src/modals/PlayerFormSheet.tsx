@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ColorPicker } from '../components/ColorPicker';
+import { FormTextField } from '../components/FormTextField';
+import { Column } from '../components/layout';
+import type { Player, PlayerFields } from '../domain/records/player';
+import { getLeastUsedColor } from '../domain/roster/colors';
+import { createPlayerFormSchema } from '../domain/roster/formSchemas';
+import { listKeptRecords, type Roster } from '../domain/roster/roster';
+import { translate } from '../translations/translate';
+import { FormSheet } from './FormSheet';
+import { useSingleCall } from './useSingleCall';
+
+interface PlayerFormSheetProps {
+  roster: Roster;
+  /** The player to edit; absent for a new one. */
+  player?: Player;
+  onSave: (fields: PlayerFields) => void;
+  /** Also called before `onSave`. */
+  onClose: () => void;
+}
+
+export function PlayerFormSheet({
+  roster,
+  player,
+  onSave,
+  onClose,
+}: PlayerFormSheetProps): ReactElement {
+  const usedColors = listKeptRecords(roster.playersById).flatMap(({ deleted, color }) =>
+    deleted ? [] : [color],
+  );
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createPlayerFormSchema(roster, player)),
+    defaultValues: {
+      name: player?.name ?? '',
+      color: player?.color ?? getLeastUsedColor(usedColors),
+    },
+  });
+  const savePlayer = useSingleCall((fields: PlayerFields) => {
+    onClose();
+    onSave(fields);
+  });
+  const submitForm = (): void => void handleSubmit(savePlayer)();
+
+  return (
+    <FormSheet
+      title={translate(player ? 'roster.editPlayer' : 'roster.newPlayer')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={translate('roster.savePlayer')} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={translate('roster.name')}
+        autoFocus={!player}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <Column $gap={6}>
+        <AppText variant="label">{translate('roster.color')}</AppText>
+        <Controller
+          control={control}
+          name="color"
+          render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
+        />
+      </Column>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,152 @@
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Column, Fill, Row } from '../components/layout';
+import { translate } from '../translations/translate';
+import { Overlay } from './Overlay';
+
+const INITIAL_OFFSET = 320;
+const CLOSE_DRAG_DISTANCE = 90;
+const TIMING = { duration: 200 };
+const CONTAINER_STYLE = { flex: 1, justifyContent: 'flex-end' } as const;
+const SLIDER_STYLE = { flexShrink: 1, width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
+
+export const SHEET_CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 4, gap: 12 };
+
+const Backdrop = styled.Pressable`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  background-color: ${({ theme }) => theme.colors.backdrop};
+`;
+
+const Panel = styled.View<{ $bottomInset: number }>`
+  flex-shrink: 1;
+  padding-bottom: ${({ $bottomInset }) => Math.max($bottomInset, 12)}px;
+  border-top-left-radius: ${({ theme }) => theme.radii.sheet}px;
+  border-top-right-radius: ${({ theme }) => theme.radii.sheet}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const TitleArea = styled.View`
+  padding: 8px 16px 4px;
+`;
+
+const Handle = styled.View`
+  width: 38px;
+  height: 4px;
+  align-self: center;
+  border-radius: 2px;
+  background-color: ${({ theme }) => theme.colors.border};
+`;
+
+const TitleRow = styled(Row)`
+  min-height: ${({ theme }) => theme.minTargetSize}px;
+`;
+
+const Footer = styled(Column)`
+  padding: 8px 16px 0;
+`;
+
+export interface SheetProps {
+  title: string;
+  /** Called for the backdrop, a downward drag, the back button and, by default, Cancel. */
+  onClose: () => void;
+  /** Replaces the Cancel button beside the title. `null` leaves it out. */
+  titleAction?: ReactNode;
+  /** Stays in view below the content, above the keyboard. */
+  footer?: ReactNode;
+  /** Pass false if `children` holds its own scrolling list. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({
+  title,
+  onClose,
+  titleAction,
+  footer,
+  isScrollable = true,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(INITIAL_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(10)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      offset.set(withTiming(0, TIMING));
+      if (translationY > CLOSE_DRAG_DISTANCE) onClose();
+    });
+
+  return (
+    <>
+      <KeyboardDismissal />
+      <Overlay onRequestClose={onClose}>
+        <Backdrop aria-hidden accessible={false} onPress={() => onClose()} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[CONTAINER_STYLE, { paddingTop: insets.top + 8, pointerEvents: 'box-none' }]}
+        >
+          <Animated.View style={[SLIDER_STYLE, slideStyle]}>
+            <Panel
+              $bottomInset={insets.bottom}
+              aria-modal
+              onAccessibilityEscape={onClose}
+              testID="sheet"
+            >
+              <GestureDetector gesture={dragGesture}>
+                <TitleArea collapsable={false}>
+                  <Handle />
+                  <TitleRow>
+                    <Fill>
+                      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+                        {title}
+                      </AppText>
+                    </Fill>
+                    {titleAction === undefined ? (
+                      <Button variant="link" label={translate('common.cancel')} onPress={onClose} />
+                    ) : (
+                      titleAction
+                    )}
+                  </TitleRow>
+                </TitleArea>
+              </GestureDetector>
+              {isScrollable ? (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={SHEET_CONTENT_STYLE}
+                >
+                  {children}
+                </ScrollView>
+              ) : (
+                children
+              )}
+              {!!footer && <Footer>{footer}</Footer>}
+            </Panel>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Overlay>
+    </>
+  );
+}
+
+// A keyboard that is already open would cover the sheet. As an earlier sibling of the content, this
+// runs before a field inside the sheet takes the focus.
+function KeyboardDismissal(): null {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return null;
+}

@@ -1,0 +1,170 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { AppText } from '../components/AppText';
+import { AvatarStack } from '../components/Avatar';
+import { Button } from '../components/Button';
+import { Chip } from '../components/Chip';
+import { FormTextField } from '../components/FormTextField';
+import { Icon } from '../components/Icon';
+import { Column, WrappingRow } from '../components/layout';
+import { Notice } from '../components/Notice';
+import { SearchField } from '../components/SearchField';
+import { FieldError } from '../components/TextField';
+import { MIN_TEAM_SIZE } from '../domain/limits';
+import { matchesSearch, sortByName } from '../domain/names';
+import type { Player, PlayerFields } from '../domain/records/player';
+import type { Team, TeamFields } from '../domain/records/team';
+import { createTeamFormSchema } from '../domain/roster/formSchemas';
+import { listKeptRecords, resolveId, type Roster } from '../domain/roster/roster';
+import { findTeamByMembers, suggestTeamName } from '../domain/roster/teamLineup';
+import { translate, translateFormError } from '../translations/translate';
+import { FormSheet } from './FormSheet';
+import { PlayerFormSheet } from './PlayerFormSheet';
+import { useSingleCall } from './useSingleCall';
+
+const MAX_PLAYER_CHIP_COUNT = 16;
+
+interface TeamFormSheetProps {
+  roster: Roster;
+  /** The team to edit; absent for a new one. */
+  team?: Team;
+  onCreatePlayer: (fields: PlayerFields) => Player;
+  onSave: (fields: TeamFields) => void;
+  /** If given, picking the members of an existing team uses that team instead of saving another. */
+  onReuse?: (team: Team) => void;
+  /** Also called before `onSave` and `onReuse`. */
+  onClose: () => void;
+}
+
+export function TeamFormSheet({
+  roster,
+  team,
+  onCreatePlayer,
+  onSave,
+  onReuse,
+  onClose,
+}: TeamFormSheetProps): ReactElement {
+  const [isAddingPlayer, setIsAddingPlayer] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const [isNameSuggested, setIsNameSuggested] = useState(!team);
+  const { control, handleSubmit, setValue, formState } = useForm({
+    resolver: zodResolver(createTeamFormSchema(roster, team)),
+    defaultValues: {
+      name: team?.name ?? '',
+      memberIds: team?.memberIds.map((id) => resolveId(roster, id)) ?? [],
+    },
+  });
+  const {
+    field: { value: memberIds, onChange: setMemberIds },
+    fieldState,
+  } = useController({ control, name: 'memberIds' });
+
+  const suggestedName = memberIds.length >= MIN_TEAM_SIZE ? suggestTeamName(roster, memberIds) : '';
+  useEffect(() => {
+    if (isNameSuggested) setValue('name', suggestedName, { shouldValidate: suggestedName !== '' });
+  }, [isNameSuggested, suggestedName, setValue]);
+
+  const players = sortByName(
+    listKeptRecords(roster.playersById).filter(
+      ({ id, deleted, archived }) => memberIds.includes(id) || (!deleted && !archived),
+    ),
+  );
+  const visiblePlayers = players
+    .filter(({ id, name }) => memberIds.includes(id) || matchesSearch(name, searchText))
+    .filter(({ id }, index) => memberIds.includes(id) || index < MAX_PLAYER_CHIP_COUNT);
+  const existingTeam = findTeamByMembers(roster, memberIds);
+  const reusedTeam = onReuse && existingTeam;
+
+  const closeAndRun = useSingleCall((action: () => void) => {
+    onClose();
+    action();
+  });
+  const submitForm = (): void => void handleSubmit((fields) => closeAndRun(() => onSave(fields)))();
+
+  return (
+    <>
+      <FormSheet
+        title={translate(team ? 'roster.editTeam' : 'roster.newTeam')}
+        isDirty={formState.isDirty}
+        onClose={onClose}
+        footer={
+          reusedTeam ? (
+            <Button
+              label={translate('roster.useTeam')}
+              onPress={() => closeAndRun(() => onReuse(reusedTeam))}
+            />
+          ) : (
+            <Button label={translate('roster.saveTeam')} onPress={submitForm} />
+          )
+        }
+      >
+        <Column>
+          <AppText variant="label">
+            {translate('roster.members', { count: memberIds.length })}
+          </AppText>
+          {players.length > MAX_PLAYER_CHIP_COUNT && (
+            <SearchField
+              label={translate('roster.searchPlayers')}
+              value={searchText}
+              onChange={setSearchText}
+            />
+          )}
+          <WrappingRow>
+            {visiblePlayers.map((player) => {
+              const isMember = memberIds.includes(player.id);
+              return (
+                <Chip
+                  key={player.id}
+                  role="checkbox"
+                  aria-checked={isMember}
+                  label={player.name}
+                  leading={<AvatarStack members={[player]} size={24} />}
+                  trailingIcon={isMember ? 'check' : undefined}
+                  isHighlighted={isMember}
+                  onPress={() =>
+                    setMemberIds(
+                      isMember
+                        ? memberIds.filter((id) => id !== player.id)
+                        : [...memberIds, player.id],
+                    )
+                  }
+                />
+              );
+            })}
+            <Chip
+              label={translate('roster.newPlayer')}
+              leading={<Icon name="plus" color="accent" />}
+              onPress={() => setIsAddingPlayer(true)}
+            />
+          </WrappingRow>
+          <FieldError message={translateFormError(fieldState.error)} />
+        </Column>
+        {existingTeam && existingTeam.id !== team?.id && (
+          <Notice
+            tone="info"
+            message={translate('roster.sameMembers', { name: existingTeam.name })}
+          />
+        )}
+        {!reusedTeam && (
+          <FormTextField
+            control={control}
+            name="name"
+            label={translate('roster.teamName')}
+            autoCapitalize="words"
+            returnKeyType="done"
+            onFocus={() => setIsNameSuggested(false)}
+            onSubmitEditing={submitForm}
+          />
+        )}
+      </FormSheet>
+      {isAddingPlayer && (
+        <PlayerFormSheet
+          roster={roster}
+          onSave={(fields) => setMemberIds([...memberIds, onCreatePlayer(fields).id])}
+          onClose={() => setIsAddingPlayer(false)}
+        />
+      )}
+    </>
+  );
+}
