@@ -1,0 +1,60 @@
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ThemeProvider } from 'styled-components/native';
+import { CrashFallback } from './components/CrashFallback';
+import { ToastProvider } from './components/Toast';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Services } from './services';
+import { createAppStore } from './store/createAppStore';
+import { useAppSelector } from './store/hooks';
+import { startApp } from './store/startApp';
+import { darkTheme, lightTheme } from './theme/themes';
+import { useAppFonts } from './theme/useAppFonts';
+
+void preventAutoHideAsync();
+
+function ThemedApp(): ReactElement | null {
+  const systemScheme = useColorScheme();
+  const themePreference = useAppSelector((state) => state.preferences.theme);
+  const isSessionKnown = useAppSelector((state) => state.session.isKnown);
+  const isReady = useAppFonts() && isSessionKnown && themePreference !== null;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+  return (
+    <ThemeProvider theme={theme}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+        <StatusBar style="light" />
+        {/* Below the store, so that recovering from an error keeps all data. */}
+        <ErrorBoundary FallbackComponent={CrashFallback}>
+          <ToastProvider>
+            <RootNavigator />
+          </ToastProvider>
+        </ErrorBoundary>
+      </GestureHandlerRootView>
+    </ThemeProvider>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+  useEffect(() => store.dispatch(startApp()), [store]);
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemedApp />
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

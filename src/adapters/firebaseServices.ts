@@ -1,0 +1,34 @@
+import type { FirebaseApp } from 'firebase/app';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFunctions, type Functions } from 'firebase/functions';
+import type { Services } from '../services';
+import { createFirebaseAccountFunctions } from './firebaseAccountFunctions';
+import { createFirebaseAuthService } from './firebaseAuth';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export type FirebaseServices = Pick<Services, 'auth' | 'accountFunctions'>;
+
+export function createFirebaseClients(app: FirebaseApp, persistence: Persistence): FirebaseClients {
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}
+
+export function createFirebaseServices({
+  auth,
+  firestore,
+  functions,
+}: FirebaseClients): FirebaseServices {
+  return {
+    auth: createFirebaseAuthService(auth),
+    accountFunctions: createFirebaseAccountFunctions(functions, firestore),
+  };
+}

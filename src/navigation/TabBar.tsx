@@ -1,0 +1,85 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { AppText } from '../components/AppText';
+import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { translate } from '../translations/translate';
+import type { TabParams } from './routes';
+
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Matches: 'scoreboard-outline',
+  Players: 'account-group-outline',
+  Games: 'cards-playing-outline',
+  Stats: 'chart-line',
+  Settings: 'cog-outline',
+};
+
+const Container = styled.View<{ $insets: EdgeInsets }>`
+  flex-direction: row;
+  justify-content: center;
+  padding: 0 ${({ $insets }) => $insets.right + 4}px ${({ $insets }) => $insets.bottom}px
+    ${({ $insets }) => $insets.left + 4}px;
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.border};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+const Tab = styled(Touchable)<{ $isInline: boolean }>`
+  flex-grow: 1;
+  max-width: 170px;
+  flex-direction: ${({ $isInline }) => ($isInline ? 'row' : 'column')};
+  align-items: center;
+  justify-content: center;
+  gap: ${({ $isInline }) => ($isInline ? 4 : 2)}px;
+  padding: 7px 0;
+`;
+
+const IconPill = styled.View<{ $isSelected: boolean }>`
+  width: 50px;
+  height: 30px;
+  align-items: center;
+  justify-content: center;
+  overflow: hidden;
+  border-radius: 15px;
+  background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'accentTint' : 'surface']};
+`;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  return (
+    <Container role="tablist" $insets={insets}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabParams;
+        const label = translate(`common.tabs.${name}`);
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accent' : 'textSecondary';
+        return (
+          <Tab
+            key={route.key}
+            $isInline={width > height}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+          >
+            <IconPill $isSelected={isSelected}>
+              <Icon name={TAB_ICONS[name]} color={color} />
+            </IconPill>
+            <AppText
+              variant="caption"
+              weight={isSelected ? 'semibold' : 'regular'}
+              color={color}
+              numberOfLines={1}
+              allowFontScaling={false}
+            >
+              {label}
+            </AppText>
+          </Tab>
+        );
+      })}
+    </Container>
+  );
+}

@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { Notice } from '../../components/Notice';
+import { signInSchema } from '../../domain/account';
+import type { StackScreenProps } from '../../navigation/routes';
+import { getAuthErrorCode } from '../../services/auth';
+import { useServices } from '../../store/hooks';
+import { translate } from '../../translations/translate';
+import { AuthLayout } from './AuthLayout';
+import { EMAIL_FIELD_PROPS } from './emailField';
+
+const formSchema = signInSchema.pick({ email: true });
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ForgotPassword'>): ReactElement {
+  const { auth } = useServices();
+  const [outcome, setOutcome] = useState<'sent' | 'offline' | null>(null);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: route.params,
+  });
+
+  async function sendLink({ email }: { email: string }): Promise<void> {
+    setOutcome(null);
+    const errorCode = await auth.sendPasswordReset(email).then(() => null, getAuthErrorCode);
+    // Every answer from the server gets the same message, so that none reveals who has an account.
+    setOutcome(errorCode === 'network' ? 'offline' : 'sent');
+  }
+  const submitForm = (): void => void handleSubmit(sendLink)();
+
+  return (
+    <AuthLayout
+      title={translate('auth.resetTitle')}
+      alternative={{
+        question: translate('auth.rememberPassword'),
+        label: translate('auth.signIn'),
+        onPress: () => navigation.goBack(),
+      }}
+    >
+      <AppText color="textSecondary">{translate('auth.resetMessage')}</AppText>
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD_PROPS}
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
+      />
+      {outcome === 'sent' && <Notice tone="success" message={translate('auth.linkSent')} />}
+      {outcome === 'offline' && <Notice tone="error" message={translate('auth.errors.network')} />}
+      <Button
+        label={translate('auth.sendLink')}
+        isBusy={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </AuthLayout>
+  );
+}

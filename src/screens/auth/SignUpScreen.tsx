@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { Notice } from '../../components/Notice';
+import { signUpSchema } from '../../domain/account';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useServices } from '../../store/hooks';
+import { translate } from '../../translations/translate';
+import { AuthLayout } from './AuthLayout';
+import { EMAIL_FIELD_PROPS } from './emailField';
+import { useAuthRequest } from './useAuthRequest';
+
+export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
+  const { auth } = useServices();
+  const { errorCode, runRequest } = useAuthRequest();
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { displayName: '', email: '', password: '' },
+  });
+  const submitForm = (): void =>
+    void handleSubmit((fields) => runRequest(() => auth.signUp(fields)))();
+
+  return (
+    <AuthLayout
+      title={translate('auth.signUp')}
+      alternative={{
+        question: translate('auth.haveAccount'),
+        label: translate('auth.signIn'),
+        onPress: () => navigation.goBack(),
+      }}
+    >
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={translate('auth.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD_PROPS}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        control={control}
+        name="password"
+        label={translate('auth.password')}
+        hint={translate('auth.passwordHint')}
+        isPassword
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      {errorCode && <Notice tone="error" message={translate(`auth.errors.${errorCode}`)} />}
+      <Button
+        label={translate('auth.createAccount')}
+        isBusy={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,3 @@
+export function ChampionshipList(): null {
+  return null;
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { ListCard } from '../../components/ListCard';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
+import type { Match } from '../../domain/records/match';
+import { ActiveMatchCard } from '../../list-items/ActiveMatchCard';
+import { MatchRow, type MatchRowProps } from '../../list-items/MatchRow';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectActiveMatches,
+  selectHistoryMatches,
+  selectRecentMatches,
+} from '../../store/records/matchSelectors';
+import { selectGamesById, selectRoster } from '../../store/records/recordSelectors';
+import { translate } from '../../translations/translate';
+import { useNow } from '../shared/useNow';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+
+export function MatchList(): ReactElement {
+  const navigation = useAppNavigation();
+  const activeMatches = useAppSelector(selectActiveMatches);
+  // Compared by content, so that loading older months does not render the list again.
+  const recentMatches = useAppSelector(selectRecentMatches, shallowEqual);
+  const hasHistory = useAppSelector(
+    (state) => selectRecentMatches(state).length > 0 || selectHistoryMatches(state).length > 0,
+  );
+  const gamesById = useAppSelector(selectGamesById);
+  const roster = useAppSelector(selectRoster);
+  const refreshControl = useSyncRefreshControl();
+  const now = useNow();
+
+  function getRowProps(match: Match): MatchRowProps {
+    const screenName = match.status === 'active' ? 'LiveMatch' : 'MatchDetail';
+    const onPress = (): void => navigation.navigate(screenName, { matchId: match.id });
+    return { match, game: gamesById.get(match.gameId), roster, now, onPress };
+  }
+
+  return (
+    <ScrollContent refreshControl={refreshControl}>
+      {activeMatches.length === 0 && !hasHistory && (
+        <EmptyState
+          icon="scoreboard-outline"
+          title={translate('matches.tab.emptyTitle')}
+          message={translate('matches.tab.emptyMessage')}
+        />
+      )}
+      {activeMatches.length > 0 && (
+        <Section title={translate('matches.tab.inPlay')}>
+          {activeMatches.map((match) => (
+            <ActiveMatchCard key={match.id} {...getRowProps(match)} />
+          ))}
+        </Section>
+      )}
+      {hasHistory && (
+        <Section
+          title={translate('matches.tab.recent')}
+          action={{
+            label: translate('matches.tab.seeAll'),
+            onPress: () => navigation.navigate('History'),
+          }}
+        >
+          {recentMatches.length > 0 ? (
+            <ListCard>
+              {recentMatches.map((match) => (
+                <MatchRow key={match.id} {...getRowProps(match)} />
+              ))}
+            </ListCard>
+          ) : (
+            <AppText color="textSecondary">{translate('matches.tab.noneFinished')}</AppText>
+          )}
+        </Section>
+      )}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,54 @@
+import { useMemo, type ReactElement } from 'react';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import type { Match } from '../../domain/records/match';
+import { getMatchProfiles, type Profile } from '../../domain/roster/profiles';
+import { useAppSelector } from '../../store/hooks';
+import { selectMatch } from '../../store/records/matchSelectors';
+import {
+  selectGamesById,
+  selectIsHistoryLoaded,
+  selectRoster,
+} from '../../store/records/recordSelectors';
+import { translate } from '../../translations/translate';
+import { AppScreen } from '../shared/AppScreen';
+
+export interface MatchView {
+  match: Match;
+  gameName: string;
+  profiles: Profile[];
+}
+
+interface MatchLoaderProps {
+  matchId: string;
+  children: (view: MatchView) => ReactElement;
+}
+
+/** Renders `children` with the match, or the screen for a match that is loading or gone. */
+export function MatchLoader({ matchId, children }: MatchLoaderProps): ReactElement {
+  const match = useAppSelector((state) => selectMatch(state, matchId));
+  const isLoading = useAppSelector((state) => !match && !selectIsHistoryLoaded(state));
+  const gamesById = useAppSelector(selectGamesById);
+  const roster = useAppSelector(selectRoster);
+  const profiles = useMemo(() => (match ? getMatchProfiles(roster, match) : []), [roster, match]);
+
+  if (match && !match.deleted) {
+    return children({
+      match,
+      profiles,
+      gameName: gamesById.get(match.gameId)?.name ?? translate('matches.unknownGame'),
+    });
+  }
+  return (
+    <AppScreen title={translate('matches.detail.title')}>
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="trash-can-outline"
+          title={translate('matches.detail.missingTitle')}
+          message={translate('matches.detail.missingMessage')}
+        />
+      )}
+    </AppScreen>
+  );
+}

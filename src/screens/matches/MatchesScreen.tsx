@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { TabScreenProps } from '../../navigation/routes';
+import { translate } from '../../translations/translate';
+import { ChampionshipList } from '../championships/ChampionshipList';
+import { AppScreen } from '../shared/AppScreen';
+import { FirstSyncGate } from '../sync/FirstSyncGate';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { MatchList } from './MatchList';
+
+const SEGMENTS = [
+  { value: 'matches', label: translate('matches.tab.matches') },
+  { value: 'championships', label: translate('matches.tab.championships') },
+] as const;
+
+const Toolbar = styled.View`
+  padding: 12px 16px 0;
+`;
+
+export function MatchesScreen({ navigation }: TabScreenProps<'Matches'>): ReactElement {
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('matches');
+  const showsMatches = segment === 'matches';
+  return (
+    <AppScreen
+      title={translate('common.tabs.Matches')}
+      actions={<SyncIndicator />}
+      footer={
+        <Button
+          variant="action"
+          icon="plus"
+          label={translate(showsMatches ? 'matches.tab.newMatch' : 'matches.tab.newChampionship')}
+          onPress={() => navigation.navigate(showsMatches ? 'NewMatch' : 'NewChampionship')}
+        />
+      }
+    >
+      <Toolbar>
+        <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
+      </Toolbar>
+      <FirstSyncGate>{showsMatches ? <MatchList /> : <ChampionshipList />}</FirstSyncGate>
+    </AppScreen>
+  );
+}

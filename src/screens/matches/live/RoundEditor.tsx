@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { getPlayedRounds } from '../../../domain/records/match';
+import { RoundEntrySheet } from '../../../modals/RoundEntrySheet';
+import type { MatchView } from '../MatchLoader';
+import type { RoundActions } from './useRoundActions';
+
+interface RoundEditorProps {
+  view: MatchView;
+  /** `null` for a new round. */
+  roundId: string | null;
+  seat: number;
+  /** Entries that were typed for this round before the sheet was dismissed. */
+  draft: readonly string[] | undefined;
+  actions: RoundActions;
+  onClose: (draft?: readonly string[]) => void;
+}
+
+export function RoundEditor({
+  view: { match, profiles },
+  roundId,
+  seat,
+  draft,
+  actions,
+  onClose,
+}: RoundEditorProps): ReactElement {
+  const round = match.rounds.find(({ id }) => id === roundId);
+  const earlierRounds = round ? match.rounds.slice(0, match.rounds.indexOf(round)) : match.rounds;
+  const countedPoints = round?.deleted ? undefined : round?.points;
+
+  return (
+    <RoundEntrySheet
+      roundNumber={getPlayedRounds({ rounds: earlierRounds }).length + 1}
+      rules={match.ruleSnapshot}
+      profiles={profiles}
+      baseTotals={match.participants.map(
+        (participant) => (participant.finalTotal ?? 0) - (countedPoints?.[participant.seat] ?? 0),
+      )}
+      initialEntries={draft ?? profiles.map((_, index) => String(round?.points[index] ?? ''))}
+      initialSeat={seat}
+      onCancel={() => onClose()}
+      onDismiss={onClose}
+      onSave={(points) => {
+        onClose();
+        if (round) actions.editRound(round, points);
+        else actions.addRound(points);
+      }}
+      onDelete={
+        round &&
+        (() => {
+          onClose();
+          actions.deleteRound(round);
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import type { Match } from '../../../domain/records/match';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectAllChampionships } from '../../../store/records/recordSelectors';
+
+/** Leaves Live Match once the match has ended, here or on another device, but never mid-entry. */
+export function useLeaveWhenEnded(
+  { id, status, championshipId }: Match,
+  isEnteringRound: boolean,
+): void {
+  const navigation = useAppNavigation();
+  const hasChampionship = useAppSelector((state) =>
+    selectAllChampionships(state).some(
+      (championship) => championship.id === championshipId && !championship.deleted,
+    ),
+  );
+
+  useEffect(() => {
+    if (status === 'active' || isEnteringRound) return;
+    if (hasChampionship && championshipId) navigation.popTo('Championship', { championshipId });
+    else if (status === 'abandoned') navigation.goBack();
+    else navigation.replace('MatchDetail', { matchId: id });
+  }, [championshipId, hasChampionship, id, isEnteringRound, navigation, status]);
+}

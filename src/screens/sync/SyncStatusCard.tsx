@@ -1,0 +1,3 @@
+export function SyncStatusCard(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScrollViewProps } from 'react-native';
+
+export function useSyncRefreshControl(): ScrollViewProps['refreshControl'] {
+  return undefined;
+}
