@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import type { Account } from '../../src/domain/account';
+import type { Services } from '../../src/services';
+import { AuthError } from '../../src/services/auth';
+import { createMemoryNetwork } from './memoryNetwork';
+import { createMemoryStorage } from './memoryStorage';
+
+export const OFFLINE_ACCOUNT: Account = {
+  id: 'owner',
+  email: 'ana@example.test',
+  displayName: 'Ana',
+};
+
+const rejectAuthRequest = (): Promise<never> => Promise.reject(new AuthError('network'));
+const rejectRequest = (): Promise<never> => Promise.reject(new Error('The device is offline'));
+
+/** A signed-in device without a connection, for tests and benchmarks. */
+export function createOfflineServices(overrides: Partial<Services> = {}): Services {
+  return {
+    auth: {
+      subscribe(listener) {
+        listener(OFFLINE_ACCOUNT);
+        return () => undefined;
+      },
+      signOut: () => Promise.resolve(),
+      signIn: rejectAuthRequest,
+      signUp: rejectAuthRequest,
+      sendPasswordReset: rejectAuthRequest,
+      updateDisplayName: rejectAuthRequest,
+      reauthenticate: rejectAuthRequest,
+      updatePassword: rejectAuthRequest,
+      refreshToken: rejectAuthRequest,
+    },
+    accountFunctions: {
+      listBackups: rejectRequest,
+      createBackup: rejectRequest,
+      restoreBackup: rejectRequest,
+      deleteAccount: rejectRequest,
+    },
+    files: {
+      pickFile: () => Promise.resolve(null),
+      sharePdf: () => Promise.resolve(),
+      shareCsv: () => Promise.resolve(),
+      shareText: () => Promise.resolve(),
+    },
+    storage: createMemoryStorage(),
+    network: createMemoryNetwork(false),
+    appVersion: '1.0.0',
+    getNow: () => Date.now(),
+    createId: randomUUID,
+    keepScreenAwake: () => () => undefined,
+    ...overrides,
+  };
+}

@@ -1,0 +1,112 @@
+import dayjs from 'dayjs';
+import type { TemplateKey } from '../../src/domain/games/templates';
+import type { Game } from '../../src/domain/records/game';
+import { getMatchOutcome } from '../../src/domain/scoring';
+import type { SeededRandom } from './random';
+import type { MatchOptions, RecordBuilder } from './recordBuilder';
+
+const WEEK_COUNT = 52;
+const OPEN_ENDED_ROUND_COUNT = 11;
+const NOTES = [
+  'Power cut halfway through. Finished by candlelight.',
+  'Birthday evening.',
+  'Close all the way. Rematch promised.',
+];
+
+type RoundGenerator = (random: SeededRandom, seats: number[]) => number[];
+
+const scoreOneSide: RoundGenerator = (random, seats) => {
+  const winnerSeat = random.getInteger(0, seats.length - 1);
+  return seats.map((seat) => (seat === winnerSeat ? random.getInteger(8, 55) : 0));
+};
+
+const ROUND_GENERATORS = {
+  dominoes: scoreOneSide,
+  partnerDominoes: scoreOneSide,
+  rummy500: (random, seats) => seats.map(() => 5 * random.getInteger(-5, 26)),
+  scrabble: (random, seats) => seats.map(() => random.getInteger(6, 48)),
+  hearts(random, seats) {
+    // One queen of 13 points, and 13 hearts of 1.
+    const takerSeats = Array.from({ length: 14 }, () => random.getInteger(0, seats.length - 1));
+    return seats.map((seat) =>
+      takerSeats.reduce(
+        (sum, taker, card) => sum + (taker === seat ? (card === 0 ? 13 : 1) : 0),
+        0,
+      ),
+    );
+  },
+} satisfies Partial<Record<TemplateKey, RoundGenerator>>;
+
+type SampleGameKey = keyof typeof ROUND_GENERATORS;
+
+export function playRounds(
+  random: SeededRandom,
+  key: SampleGameKey,
+  game: Game,
+  participantCount: number,
+): number[][] {
+  const seats = [...Array(participantCount).keys()];
+  const maxRoundCount = game.targetScore === null ? OPEN_ENDED_ROUND_COUNT : Infinity;
+  const rounds: number[][] = [];
+  while (
+    rounds.length < maxRoundCount &&
+    !getMatchOutcome(game, rounds, participantCount).isEndRuleMet
+  ) {
+    rounds.push(ROUND_GENERATORS[key](random, seats));
+  }
+  return rounds;
+}
+
+/** Adds a family's year of weekly game nights, and one match that is still in play. */
+export function addFamilyYear(builder: RecordBuilder): void {
+  const { random, context } = builder;
+  const players = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego', 'Eva', 'Femi', 'Gus', 'Hana');
+  const teams = [0, 2, 4, 6].map((index) => builder.addTeam(players.slice(index, index + 2)));
+  const games = (Object.keys(ROUND_GENERATORS) as SampleGameKey[]).map((key) => ({
+    key,
+    game: builder.addGame(key),
+  }));
+
+  function pickCompetitors(key: SampleGameKey): MatchOptions['competitors'] {
+    if (key === 'partnerDominoes') return random.pickItems(teams, 2);
+    const regulars = players.slice(0, random.getInteger(5, players.length));
+    return random.pickItems(regulars, key === 'hearts' ? 4 : random.getInteger(2, 4));
+  }
+
+  for (let weekIndex = WEEK_COUNT - 1; weekIndex >= 0; weekIndex--) {
+    const evening = dayjs(context.now)
+      .subtract(weekIndex * 7 + random.getInteger(1, 3), 'day')
+      .hour(18)
+      .minute(random.getInteger(0, 40));
+    for (const [index, { key, game }] of random
+      .pickItems(games, random.getInteger(2, 3))
+      .entries()) {
+      const competitors = pickCompetitors(key);
+      const rounds = playRounds(random, key, game, competitors.length);
+      const isAbandoned = random.getInteger(1, 30) === 1;
+      builder.addMatch({
+        game,
+        competitors,
+        rounds: isAbandoned ? rounds.slice(0, 2) : rounds,
+        status: isAbandoned ? 'abandoned' : 'finished',
+        startedAt: evening.add(index * 80, 'minute').valueOf(),
+        notes: NOTES[random.getInteger(0, 40)],
+      });
+    }
+  }
+
+  for (const { game } of games.filter(({ key }) => key === 'dominoes')) {
+    builder.addMatch({
+      game,
+      competitors: teams.slice(0, 2),
+      rounds: [
+        [24, 0],
+        [0, 31],
+        [35, 0],
+        [0, 27],
+        [23, 0],
+      ],
+      status: 'active',
+    });
+  }
+}

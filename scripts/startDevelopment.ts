@@ -1,0 +1,89 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
+import qrCode from 'qrcode-terminal';
+import { getPorts } from '../dev/ports';
+import { TEST_LOGIN } from '../dev/project';
+import { seedTestLogin } from '../dev/seedTestLogin';
+import { prepareEmulators } from './emulators';
+
+const DATA_DIRECTORY = 'dev/emulator-data';
+
+const children: ChildProcess[] = [];
+let isStopping = false;
+
+// The emulators export their data on the first SIGINT and abort that export on a second one.
+function stopChildren(): void {
+  if (isStopping) return;
+  isStopping = true;
+  for (const child of children) child.kill('SIGINT');
+}
+
+/** Resolves once the process prints `readyText`. If the process exits, the others are stopped. */
+function startChild(
+  command: string,
+  commandArguments: string[],
+  env: NodeJS.ProcessEnv,
+  readyText: string,
+): Promise<void> {
+  // Detached, so that Ctrl-C reaches the child only through stopChildren.
+  const child = spawn(command, commandArguments, {
+    env,
+    detached: true,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  children.push(child);
+  child.stdout.pipe(process.stdout);
+  child.on('exit', () => {
+    if (!isStopping) process.exitCode = 1;
+    stopChildren();
+  });
+  return new Promise((resolve) => {
+    child.stdout.on('data', (chunk: Buffer) => {
+      if (chunk.includes(readyText)) resolve();
+    });
+  });
+}
+
+function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? '127.0.0.1'
+  );
+}
+
+function printInstructions(port: number): void {
+  const phoneUrl = `exp://${getLanAddress()}:${port}`;
+  console.log('\nTallycup is running. Ctrl-C stops it and keeps the data.\n');
+  qrCode.generate(phoneUrl, { small: true });
+  console.log(`Phone (Expo Go): ${phoneUrl}`);
+  console.log(`Browser preview: http://localhost:${port}`);
+  console.log(`Test login:      ${TEST_LOGIN.email} / ${TEST_LOGIN.password}\n`);
+}
+
+async function startDevelopment(): Promise<void> {
+  const { expo: port } = getPorts();
+  // All interfaces, so that a phone on the local network reaches the emulators.
+  const { cliArguments, env } = await prepareEmulators(
+    '0.0.0.0',
+    Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0),
+  );
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopChildren);
+
+  await Promise.all([
+    startChild(
+      'firebase',
+      ['emulators:start', ...cliArguments, `--import=${DATA_DIRECTORY}`, '--export-on-exit'],
+      env,
+      'All emulators ready',
+    ),
+    startChild('expo', ['start', 'dev', '--go', `--port=${port}`], env, 'Waiting on'),
+  ]);
+  await seedTestLogin();
+  printInstructions(port);
+}
+
+startDevelopment().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+  stopChildren();
+});

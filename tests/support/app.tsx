@@ -1,0 +1,46 @@
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { createOfflineServices } from '../../dev/memory/offlineServices';
+import { createSeededStorage } from '../../dev/memory/seededStorage';
+import { App } from '../../src/App';
+
+/** Renders the whole app. Calling it again with the same services is a restart. */
+export async function renderApp(services) {
+  if (!screen.isDetached) screen.unmount();
+  render(<App services={services} />);
+  await screen.findByRole('button', { name: /^(New match|Sign in)$/ });
+  return services;
+}
+
+/** Renders the app signed in and offline, with `records` on the device. */
+export async function renderOfflineApp(records = {}, overrides = {}) {
+  return renderApp(
+    createOfflineServices({ storage: await createSeededStorage(records), ...overrides }),
+  );
+}
+
+/** Queries the topmost sheet if one is open, since a user can reach nothing behind it. */
+export function getFrontLayer() {
+  const sheet = screen.queryAllByTestId('sheet').at(-1);
+  return sheet ? within(sheet) : screen;
+}
+
+export async function pressControl(role, name) {
+  const control = await waitFor(() => getFrontLayer().getByRole(role, { name, disabled: false }));
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function openTab(name) {
+  return pressControl('tab', name);
+}
+
+export async function fillField(label, text) {
+  const field = await waitFor(() => getFrontLayer().getByLabelText(label));
+  await act(async () => {
+    fireEvent(field, 'focus');
+    fireEvent.changeText(field, text);
+  });
+}

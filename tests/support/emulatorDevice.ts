@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
+import { getReactNativePersistence } from 'firebase/auth';
+import { connectToEmulators } from '../../dev/emulatorClients';
+import { createMemoryNetwork } from '../../dev/memory/memoryNetwork';
+import { createMemoryStorage } from '../../dev/memory/memoryStorage';
+import { createOfflineServices } from '../../dev/memory/offlineServices';
+import { createFirebaseServices } from '../../src/adapters/firebaseServices';
+import { fillField, pressButton, renderApp } from './app';
+import { createLogin } from './logins';
+
+/** The services of a fresh install that talks to the emulators and has its own storage. */
+export function createEmulatorDevice(overrides = {}) {
+  const storage = createMemoryStorage();
+  const clients = connectToEmulators({
+    appName: randomUUID(),
+    persistence: getReactNativePersistence(storage),
+  });
+  return createOfflineServices({
+    storage,
+    network: createMemoryNetwork(true),
+    ...createFirebaseServices(clients),
+    ...overrides,
+  });
+}
+
+/** Renders the app on `services` and signs up a new account. Returns its login. */
+export async function signUp(services = createEmulatorDevice()) {
+  const login = createLogin();
+  await renderApp(services);
+  await pressButton('Sign up');
+  await fillField('Name', login.displayName);
+  await fillField('E-mail', login.email);
+  await fillField('Password', login.password);
+  await pressButton('Create account');
+  await screen.findByText(/^No matches yet\./);
+  return login;
+}
+
+/** Fills in and submits the sign-in form that is on screen. */
+export async function submitSignIn({ email, password }) {
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
