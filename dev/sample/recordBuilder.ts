@@ -2,7 +2,11 @@ import { copyTemplate, getTemplate, type TemplateKey } from '../../src/domain/ga
 import { createMatch, type MatchSetup } from '../../src/domain/match/create';
 import { abandonMatch, addRound, finishMatch } from '../../src/domain/match/edits';
 import type { EditContext } from '../../src/domain/records/base';
-import type { Championship } from '../../src/domain/records/championship';
+import {
+  createChampionship,
+  DEFAULT_SCORING,
+  type Championship,
+} from '../../src/domain/records/championship';
 import {
   createGame,
   DEFAULT_RULES,
@@ -27,6 +31,15 @@ export interface MatchOptions extends Pick<
   status?: Match['status'];
   winnerSeats?: number[];
   notes?: string;
+}
+
+export interface ChampionshipOptions extends Partial<
+  Pick<Championship, 'name' | 'format' | 'createdAt'>
+> {
+  game: Game;
+  /** 3 to 32, in seed order. */
+  entrants: readonly (Player | Team)[];
+  scoring?: Partial<Championship['scoring']>;
 }
 
 /** Builds an account's records through the domain code, for sample data, tests and benchmarks. */
@@ -79,6 +92,31 @@ export class RecordBuilder {
           );
     this.records.games.push(game);
     return game;
+  }
+
+  /** A single round robin unless `format` says otherwise. */
+  addChampionship({
+    game,
+    entrants,
+    name = 'Family Cup',
+    format = { kind: 'round_robin', isDouble: false },
+    scoring,
+    createdAt = this.context.now,
+  }: ChampionshipOptions): Championship {
+    const championship = createChampionship(
+      {
+        name,
+        format,
+        gameId: game.id,
+        ruleSnapshot: game,
+        mode: entrants.some((entrant) => 'memberIds' in entrant) ? 'teams' : 'individual',
+        entrantIds: entrants.map(({ id }) => id),
+        scoring: { ...DEFAULT_SCORING, ...scoring },
+      },
+      { ...this.context, now: createdAt },
+    );
+    this.records.championships.push(championship);
+    return championship;
   }
 
   /** The match is finished unless `status` says otherwise, and ends at `context.now` by default. */
