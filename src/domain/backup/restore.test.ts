@@ -1,0 +1,117 @@
+import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { addRound, editRound, finishMatch } from '../match/edits';
+import { getFinalTotals } from '../match/results';
+import { mergeRecords } from '../merge';
+import { editRecord } from '../records/base';
+import { getPlayedRounds } from '../records/match';
+import { computeRestoreChanges } from './restore';
+
+const BACKUP_TIME = Date.UTC(2026, 0, 1);
+const EDIT_TIME = BACKUP_TIME + 60_000;
+const RESTORE_TIME = BACKUP_TIME + 120_000;
+const NO_RECORDS = { players: [], teams: [], games: [], championships: [], matches: [] };
+
+const builder = new RecordBuilder({ now: BACKUP_TIME });
+const [ana, ben] = builder.addPlayers('Ana', 'Ben');
+const match = builder.addMatch({
+  game: builder.addGame('dominoes'),
+  competitors: [ana, ben],
+  rounds: [[10, 20]],
+  status: 'active',
+});
+const editContext = { ...builder.context, now: EDIT_TIME };
+
+function restorePlayers(backup, current) {
+  return computeRestoreChanges(
+    { ...NO_RECORDS, players: backup },
+    { ...NO_RECORDS, players: current },
+    RESTORE_TIME,
+  ).players;
+}
+
+function restoreMatches(backup, current) {
+  return computeRestoreChanges(
+    { ...NO_RECORDS, matches: backup },
+    { ...NO_RECORDS, matches: current },
+    RESTORE_TIME,
+  ).matches;
+}
+
+test('returns no changes when the records equal the backup', () => {
+  const copy = JSON.parse(JSON.stringify(builder.records));
+
+  expect(computeRestoreChanges(builder.records, copy, RESTORE_TIME)).toEqual(NO_RECORDS);
+});
+
+test('ignores a difference in updatedAt alone', () => {
+  expect(restorePlayers([ana], [editRecord(ana, {}, EDIT_TIME)])).toEqual([]);
+});
+
+test('gives an edited record the content of the backup and a new timestamp', () => {
+  const renamed = editRecord(ana, { name: 'Anna' }, EDIT_TIME);
+
+  expect(restorePlayers([ana, ben], [renamed, ben])).toEqual([{ ...ana, updatedAt: RESTORE_TIME }]);
+});
+
+test('outranks an edit made by a clock that is ahead', () => {
+  const renamed = editRecord(ana, { name: 'Anna' }, RESTORE_TIME + 3_600_000);
+
+  const [restored] = restorePlayers([ana], [renamed]);
+
+  expect(mergeRecords(renamed, restored).name).toBe('Ana');
+});
+
+test('soft-deletes a record that the backup lacks', () => {
+  expect(restorePlayers([ana], [ana, ben])).toEqual([
+    { ...ben, deleted: true, updatedAt: RESTORE_TIME },
+  ]);
+});
+
+test('skips a deleted record that the backup lacks', () => {
+  expect(restorePlayers([], [{ ...ben, deleted: true }])).toEqual([]);
+});
+
+test('adds a record that only the backup has', () => {
+  expect(restorePlayers([ana], [])).toEqual([{ ...ana, updatedAt: RESTORE_TIME }]);
+});
+
+test('soft-deletes a round that the backup lacks', () => {
+  const [restored] = restoreMatches([match], [addRound(match, [5, 5], editContext)]);
+
+  expect(restored.rounds.map((round) => round.deleted)).toEqual([false, true]);
+  expect(getFinalTotals(restored)).toEqual([10, 20]);
+});
+
+test('changes only the timestamp of the round that differs', () => {
+  const edited = editRound(match, match.rounds[0].id, { points: [1, 2] }, EDIT_TIME);
+
+  expect(restoreMatches([match], [edited])).toEqual([
+    { ...match, rounds: [{ ...match.rounds[0], updatedAt: RESTORE_TIME }] },
+  ]);
+});
+
+test('changes only resultUpdatedAt when the result differs', () => {
+  expect(restoreMatches([match], [finishMatch(match, {}, EDIT_TIME)])).toEqual([
+    { ...match, resultUpdatedAt: RESTORE_TIME },
+  ]);
+});
+
+test('changes only updatedAt when a deleted match returns', () => {
+  expect(restoreMatches([match], [editRecord(match, { deleted: true }, EDIT_TIME)])).toEqual([
+    { ...match, updatedAt: RESTORE_TIME },
+  ]);
+});
+
+test('keeps a round that another device had not pushed before the restore', () => {
+  const [restored] = restoreMatches([match], [editRecord(match, { notes: 'New' }, EDIT_TIME)]);
+
+  const merged = mergeRecords(addRound(match, [5, 5], editContext), restored);
+
+  expect(getPlayedRounds(merged)).toHaveLength(2);
+});
+
+test('returns no changes when it runs a second time', () => {
+  const edited = finishMatch(addRound(match, [95, 5], editContext), {}, EDIT_TIME);
+
+  expect(restoreMatches([match], restoreMatches([match], [edited]))).toEqual([]);
+});
