@@ -1,0 +1,52 @@
+import type { TimeRange } from '../periods';
+import { getCompetitorId, type Match, type Participant } from '../records/match';
+import { resolveId, type Roster } from '../roster/roster';
+
+/** A `null` field does not restrict the matches. */
+export interface StatisticsFilter {
+  gameId: string | null;
+  championshipId: string | null;
+  range: TimeRange | null;
+}
+
+export const NO_FILTER: StatisticsFilter = { gameId: null, championshipId: null, range: null };
+
+/** Returns the matches that count in statistics and pass the filter, in their given order. */
+export function filterCountedMatches(
+  matches: readonly Match[],
+  { gameId, championshipId, range }: StatisticsFilter = NO_FILTER,
+): Match[] {
+  return matches.filter(
+    (match) =>
+      match.status === 'finished' &&
+      !match.deleted &&
+      !match.isForfeit &&
+      (gameId === null || match.gameId === gameId) &&
+      (championshipId === null || match.championshipId === championshipId) &&
+      (range === null || (match.startedAt >= range.start && match.startedAt < range.end)),
+  );
+}
+
+export function isWinner(match: Match, participant: Participant): boolean {
+  return match.winnerParticipantIds.includes(participant.id);
+}
+
+/**
+ * Maps each player's or team's id, after merges, to its participant. A competitor that a merge
+ * left with two seats counts once: with the first seat that won, or else with its first seat.
+ */
+export function indexParticipants(match: Match, roster: Roster): Map<string, Participant> {
+  const participantsById = new Map<string, Participant>();
+  for (const participant of match.participants) {
+    const competitorId = resolveId(roster, getCompetitorId(participant));
+    const earlier = participantsById.get(competitorId);
+    if (!earlier || (isWinner(match, participant) && !isWinner(match, earlier)))
+      participantsById.set(competitorId, participant);
+  }
+  return participantsById;
+}
+
+/** False for a match that everyone or no one won, in which nobody beat anybody. */
+export function isDecisive({ winnerParticipantIds, participants }: Match): boolean {
+  return winnerParticipantIds.length > 0 && winnerParticipantIds.length < participants.length;
+}
