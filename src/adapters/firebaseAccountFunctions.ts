@@ -1,14 +1,26 @@
 import { collection, getDocs, orderBy, query, type Firestore } from 'firebase/firestore/lite';
-import { httpsCallable, type Functions } from 'firebase/functions';
-import { backupSummarySchema } from '../domain/backup/schemas';
-import type { AccountFunctions } from '../services/accountFunctions';
+import { FunctionsError, httpsCallable, type Functions } from 'firebase/functions';
+import {
+  backupSummarySchema,
+  FUNCTION_TIMEOUT_SECONDS,
+  refusalSchema,
+} from '../domain/backup/schemas';
+import { AccountError, type AccountFunctions } from '../services/accountFunctions';
+
+// Longer than the server's, so that a retry never overlaps the call that it repeats.
+const CALL_TIMEOUT_MS = (FUNCTION_TIMEOUT_SECONDS + 20) * 1_000;
 
 export function createFirebaseAccountFunctions(
   functions: Functions,
   firestore: Firestore,
 ): AccountFunctions {
   async function callFunction(name: string, data?: unknown): Promise<void> {
-    await httpsCallable(functions, name)(data);
+    try {
+      await httpsCallable(functions, name, { timeout: CALL_TIMEOUT_MS })(data);
+    } catch (error) {
+      const refusal = refusalSchema.safeParse(error instanceof FunctionsError && error.details);
+      throw new AccountError(refusal.data?.reason ?? 'unknown', { cause: error });
+    }
   }
 
   return {

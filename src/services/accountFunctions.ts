@@ -1,4 +1,20 @@
-import type { BackupSummary, RestoreRequest } from '../domain/backup/schemas';
+import type { BackupSummary, RefusalReason, RestoreRequest } from '../domain/backup/schemas';
+
+/** With `unknown`, the request may or may not have taken effect. */
+export type AccountErrorCode = RefusalReason | 'offline' | 'syncFailed' | 'unknown';
+
+export class AccountError extends Error {
+  readonly code: AccountErrorCode;
+
+  constructor(code: AccountErrorCode, options?: ErrorOptions) {
+    super(`Account request failed with code "${code}"`, options);
+    this.code = code;
+  }
+}
+
+export function getAccountErrorCode(error: unknown): AccountErrorCode {
+  return error instanceof AccountError ? error.code : 'unknown';
+}
 
 /** Backups and account deletion, which only the server may perform. */
 export interface AccountFunctions {
@@ -6,5 +22,6 @@ export interface AccountFunctions {
   listBackups: (ownerId: string) => Promise<BackupSummary[]>;
   createBackup: () => Promise<void>;
   restoreBackup: (request: RestoreRequest) => Promise<void>;
+  /** Requires a recent sign-in. */
   deleteAccount: () => Promise<void>;
 }

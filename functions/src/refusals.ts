@@ -1,0 +1,15 @@
+import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
+import type { RefusalReason } from '../../src/domain/backup/schemas';
+
+const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
+  sessionExpired: 'unauthenticated',
+  recentSignInRequired: 'failed-precondition',
+  backupNotFound: 'not-found',
+  backupUnreadable: 'data-loss',
+  newerSchemaVersion: 'failed-precondition',
+};
+
+// The code alone is ambiguous: a function that is not deployed also answers `not-found`.
+export function createRefusal(reason: RefusalReason, message: string): HttpsError {
+  return new HttpsError(ERROR_CODES[reason], message, { reason });
+}
