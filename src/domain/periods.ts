@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 
 /** Milliseconds since the epoch; `start` is inclusive and `end` exclusive. */
 export interface TimeRange {
@@ -23,4 +23,44 @@ export function moveToDay(time: number, day: number): number {
     .second(source.second())
     .millisecond(source.millisecond())
     .valueOf();
+}
+
+export const PERIOD_PRESETS = [
+  'allTime',
+  'today',
+  'last7Days',
+  'thisMonth',
+  'lastMonth',
+  'last3Months',
+  'thisYear',
+  'lastYear',
+] as const;
+
+export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+
+function createCalendarRange(day: Dayjs, unit: 'day' | 'month' | 'year'): TimeRange {
+  return { start: day.startOf(unit).valueOf(), end: day.add(1, unit).startOf(unit).valueOf() };
+}
+
+/** Returns whole days in the device's time zone, or `null` for `allTime`. */
+export function getPresetRange(preset: PeriodPreset, now: number): TimeRange | null {
+  const today = dayjs(now);
+  switch (preset) {
+    case 'allTime':
+      return null;
+    case 'today':
+      return createCalendarRange(today, 'day');
+    case 'last7Days':
+      return createDayRange(today.subtract(6, 'day').valueOf(), now);
+    case 'thisMonth':
+      return createCalendarRange(today, 'month');
+    case 'lastMonth':
+      return createCalendarRange(today.subtract(1, 'month'), 'month');
+    case 'last3Months':
+      return createDayRange(today.subtract(3, 'month').add(1, 'day').valueOf(), now);
+    case 'thisYear':
+      return createCalendarRange(today, 'year');
+    case 'lastYear':
+      return createCalendarRange(today.subtract(1, 'year'), 'year');
+  }
 }

@@ -1,0 +1,99 @@
+import type { Match } from '../records/match';
+import type { Roster } from '../roster/roster';
+import { isLowestWins } from '../scoring';
+import { indexParticipants, isWinner } from './countedMatches';
+import { compareByWins, type WinTally } from './tallies';
+
+/** One match, from the point of view of one player or team. */
+export interface CompetitorResult {
+  match: Match;
+  seat: number;
+  /** `null` if the match was recorded without this competitor's score. */
+  total: number | null;
+  isWin: boolean;
+}
+
+export type ScoredResult = CompetitorResult & { total: number };
+
+export interface Figures extends WinTally {
+  averageScore: number | null;
+  best: ScoredResult | null;
+}
+
+export type GameFigures = Figures & { gameId: string };
+
+export interface Overview extends Figures {
+  /** Oldest first. */
+  results: CompetitorResult[];
+  /** Ordered by wins, then by win rate. */
+  games: GameFigures[];
+}
+
+export function hasScore(result: CompetitorResult): result is ScoredResult {
+  return result.total !== null;
+}
+
+/** Compares only the results whose match has the given direction. The first of equal ones is kept. */
+function findBest(results: readonly ScoredResult[], isLowestBest: boolean): ScoredResult | null {
+  const direction = isLowestBest ? -1 : 1;
+  let best: ScoredResult | null = null;
+  for (const result of results) {
+    const isBetter = best === null || direction * result.total > direction * best.total;
+    if (isBetter && isLowestWins(result.match.ruleSnapshot) === isLowestBest) best = result;
+  }
+  return best;
+}
+
+function summarizeResults(results: readonly CompetitorResult[]): Omit<Figures, 'best'> {
+  let winCount = 0;
+  let scoreCount = 0;
+  let scoreSum = 0;
+  for (const { isWin, total } of results) {
+    if (isWin) winCount++;
+    if (total === null) continue;
+    scoreCount++;
+    scoreSum += total;
+  }
+  const averageScore = scoreCount === 0 ? null : scoreSum / scoreCount;
+  return { playedCount: results.length, winCount, averageScore };
+}
+
+function summarizeGames(results: readonly CompetitorResult[]): GameFigures[] {
+  const resultsByGameId = new Map<string, CompetitorResult[]>();
+  for (const result of results) {
+    const gameResults = resultsByGameId.get(result.match.gameId);
+    if (gameResults) gameResults.push(result);
+    else resultsByGameId.set(result.match.gameId, [result]);
+  }
+  return Array.from(resultsByGameId, ([gameId, gameResults]) => {
+    const scores = gameResults.filter(hasScore);
+    // A game's win rule can be edited between matches. The latest one decides what "best" means.
+    const latest = scores.at(-1);
+    const best = latest ? findBest(scores, isLowestWins(latest.match.ruleSnapshot)) : null;
+    return { gameId, best, ...summarizeResults(gameResults) };
+  }).sort(compareByWins);
+}
+
+/**
+ * `countedMatches` must be ordered newest first. Across games, `best` is the highest score of a game
+ * in which the highest wins, or the lowest score if there is no such game.
+ */
+export function computeOverview(
+  countedMatches: readonly Match[],
+  roster: Roster,
+  competitorId: string,
+): Overview {
+  const results: CompetitorResult[] = [];
+  for (const match of countedMatches) {
+    const participant = indexParticipants(match, roster).get(competitorId);
+    if (!participant) continue;
+    const { seat, finalTotal } = participant;
+    results.push({ match, seat, total: finalTotal, isWin: isWinner(match, participant) });
+  }
+  results.reverse();
+
+  const games = summarizeGames(results);
+  const gameBests = games.flatMap(({ best }) => best ?? []);
+  const best = findBest(gameBests, false) ?? findBest(gameBests, true);
+  return { ...summarizeResults(results), best, results, games };
+}

@@ -1,0 +1,60 @@
+import { sortByName } from '../names';
+import type { Match, MatchMode } from '../records/match';
+import { getProfile, type Profile } from '../roster/profiles';
+import type { Roster } from '../roster/roster';
+import { indexParticipants, isWinner } from './countedMatches';
+import { INITIAL_RATING } from './ratings';
+import { compareByWins, countResult, type IdentifiedTally, type WinTally } from './tallies';
+
+export interface RankingRow extends Profile, WinTally {
+  /** Equal rows share a rank: 1, 1, 3. */
+  rank: number;
+  /** Rounded. Only present in the order by rating. */
+  rating?: number;
+}
+
+/** Rows that `compare` finds equal are listed by name. */
+function assignRanks<Row extends Profile>(
+  rows: readonly Row[],
+  compare: (first: Row, second: Row) => number,
+): (Row & { rank: number })[] {
+  const sortedRows = sortByName(rows).sort(compare);
+  let rank = 0;
+  return sortedRows.map((row, index) => {
+    const previousRow = sortedRows[index - 1];
+    if (!previousRow || compare(previousRow, row) !== 0) rank = index + 1;
+    return { ...row, rank };
+  });
+}
+
+export function rankTallies(tallies: Iterable<IdentifiedTally>, roster: Roster): RankingRow[] {
+  const rows = Array.from(tallies, (tally) => ({ ...getProfile(roster, tally.id), ...tally }));
+  return assignRanks(rows, compareByWins);
+}
+
+/** Ranks everyone who played one of `countedMatches` in `mode`, by wins and then by win rate. */
+export function rankByWins(
+  countedMatches: readonly Match[],
+  roster: Roster,
+  mode: MatchMode,
+): RankingRow[] {
+  const talliesById = new Map<string, IdentifiedTally>();
+  for (const match of countedMatches) {
+    if (match.mode !== mode) continue;
+    indexParticipants(match, roster).forEach((participant, competitorId) => {
+      countResult(talliesById, competitorId, isWinner(match, participant));
+    });
+  }
+  return rankTallies(talliesById.values(), roster);
+}
+
+/** Ratings are compared as they are displayed, so rows that look equal share a rank. */
+export function rankByRating(
+  rows: readonly RankingRow[],
+  ratings: ReadonlyMap<string, number>,
+): RankingRow[] {
+  return assignRanks(
+    rows.map((row) => ({ ...row, rating: Math.round(ratings.get(row.id) ?? INITIAL_RATING) })),
+    (first, second) => second.rating - first.rating,
+  );
+}

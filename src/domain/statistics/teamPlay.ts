@@ -1,0 +1,47 @@
+import { getCompetitorId, type Match } from '../records/match';
+import { resolveId, type Roster } from '../roster/roster';
+import { isWinner } from './countedMatches';
+import { rankTallies, type RankingRow } from './rankings';
+import { countResult, type IdentifiedTally, type WinTally } from './tallies';
+
+/** A player's results as a member of teams. */
+export interface TeamPlay extends WinTally {
+  /** Each team's tally covers only the matches that had the player in its line-up. */
+  teams: RankingRow[];
+  /** By wins together, then by win rate. Several if they are equal, and none without a win. */
+  bestPartners: RankingRow[];
+}
+
+export function computeTeamPlay(
+  countedMatches: readonly Match[],
+  roster: Roster,
+  playerId: string,
+): TeamPlay {
+  const teamTallies = new Map<string, IdentifiedTally>();
+  const partnerTallies = new Map<string, IdentifiedTally>();
+  for (const match of countedMatches) {
+    if (match.mode !== 'teams') continue;
+    // A merge can leave the player on two sides of one match, which still counts once.
+    const sides = match.participants.filter(({ memberIds }) =>
+      memberIds.some((id) => resolveId(roster, id) === playerId),
+    );
+    const side = sides.find((participant) => isWinner(match, participant)) ?? sides[0];
+    if (!side) continue;
+
+    const isWin = isWinner(match, side);
+    countResult(teamTallies, resolveId(roster, getCompetitorId(side)), isWin);
+    for (const memberId of new Set(side.memberIds.map((id) => resolveId(roster, id)))) {
+      if (memberId !== playerId) countResult(partnerTallies, memberId, isWin);
+    }
+  }
+
+  const teams = rankTallies(teamTallies.values(), roster);
+  return {
+    playedCount: teams.reduce((sum, team) => sum + team.playedCount, 0),
+    winCount: teams.reduce((sum, team) => sum + team.winCount, 0),
+    teams,
+    bestPartners: rankTallies(partnerTallies.values(), roster).filter(
+      ({ rank, winCount }) => rank === 1 && winCount > 0,
+    ),
+  };
+}

@@ -1,0 +1,77 @@
+import dayjs from 'dayjs';
+import type { Figures, ScoredResult } from '../domain/statistics/overview';
+import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
+import { formatDate, formatNumber } from './format';
+import { translate } from './translate';
+
+const MAX_SPAN_WITH_DAYS_MS = 180 * 24 * 3_600_000;
+
+export interface Metric {
+  label: string;
+  value: string;
+}
+
+/** `spanMs` is the time between the axis's first and last date. */
+export function formatAxisDate(time: number, spanMs: number): string {
+  return dayjs(time).format(spanMs <= MAX_SPAN_WITH_DAYS_MS ? 'D MMM' : 'MMM YYYY');
+}
+
+export function formatWinRate(tally: WinTally): string {
+  const value = getWinPercent(tally);
+  return value === null ? formatNumber(null) : translate('stats.metrics.percent', { value });
+}
+
+export function formatWinCount(count: number): string {
+  return translate('stats.winCount', { count, formattedCount: formatNumber(count) });
+}
+
+export function formatMatchCount(count: number): string {
+  return translate('stats.matchCount', { count, formattedCount: formatNumber(count) });
+}
+
+/** For example "7 wins in 12 matches". */
+export function describeTally({ winCount, playedCount }: WinTally): string {
+  return translate('stats.winsIn', {
+    wins: formatWinCount(winCount),
+    matches: formatMatchCount(playedCount),
+  });
+}
+
+export function describeBestScore({ total, match }: ScoredResult, gameName: string): string {
+  return translate('stats.metrics.bestIn', {
+    score: formatNumber(total),
+    game: gameName,
+    date: formatDate(match.startedAt),
+  });
+}
+
+/** One figure of a tile row or a table, shared by the screen and the report. */
+export interface MetricDefinition<Source> {
+  label: string;
+  format: (source: Source) => string;
+}
+
+export const TALLY_METRICS: MetricDefinition<WinTally>[] = [
+  { label: translate('stats.metrics.played'), format: (tally) => formatNumber(tally.playedCount) },
+  { label: translate('stats.metrics.wins'), format: (tally) => formatNumber(tally.winCount) },
+  { label: translate('stats.metrics.winRate'), format: formatWinRate },
+];
+
+export const FIGURE_METRICS: MetricDefinition<Figures>[] = [
+  ...TALLY_METRICS,
+  {
+    label: translate('stats.metrics.average'),
+    format: (figures) => formatNumber(figures.averageScore),
+  },
+  {
+    label: translate('stats.metrics.best'),
+    format: ({ best }) => formatNumber(best?.total ?? null),
+  },
+];
+
+export function listMetrics<Source>(
+  definitions: readonly MetricDefinition<Source>[],
+  source: Source,
+): Metric[] {
+  return definitions.map(({ label, format }) => ({ label, value: format(source) }));
+}
