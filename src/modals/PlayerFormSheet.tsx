@@ -11,21 +11,26 @@ import { getLeastUsedColor } from '../domain/roster/colors';
 import { createPlayerFormSchema } from '../domain/roster/formSchemas';
 import { listKeptRecords, type Roster } from '../domain/roster/roster';
 import { translate } from '../translations/translate';
+import { ActionButtons } from './ActionButtons';
 import { FormSheet } from './FormSheet';
+import type { MenuItem } from './MenuSheet';
 import { useSingleCall } from './useSingleCall';
 
 interface PlayerFormSheetProps {
   roster: Roster;
   /** The player to edit; absent for a new one. */
   player?: Player;
+  /** Buttons below the fields, such as Archive. */
+  actions?: readonly MenuItem[];
   onSave: (fields: PlayerFields) => void;
-  /** Also called before `onSave`. */
+  /** Also called before `onSave` and an action. */
   onClose: () => void;
 }
 
 export function PlayerFormSheet({
   roster,
   player,
+  actions,
   onSave,
   onClose,
 }: PlayerFormSheetProps): ReactElement {
@@ -70,6 +75,7 @@ export function PlayerFormSheet({
           render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
         />
       </Column>
+      {actions && <ActionButtons actions={actions} onBeforeAction={onClose} />}
     </FormSheet>
   );
 }

@@ -19,7 +19,9 @@ import { createTeamFormSchema } from '../domain/roster/formSchemas';
 import { listKeptRecords, resolveId, type Roster } from '../domain/roster/roster';
 import { findTeamByMembers, suggestTeamName } from '../domain/roster/teamLineup';
 import { translate, translateFormError } from '../translations/translate';
+import { ActionButtons } from './ActionButtons';
 import { FormSheet } from './FormSheet';
+import type { MenuItem } from './MenuSheet';
 import { PlayerFormSheet } from './PlayerFormSheet';
 import { useSingleCall } from './useSingleCall';
 
@@ -29,17 +31,20 @@ interface TeamFormSheetProps {
   roster: Roster;
   /** The team to edit; absent for a new one. */
   team?: Team;
+  /** Buttons below the fields, such as Archive. */
+  actions?: readonly MenuItem[];
   onCreatePlayer: (fields: PlayerFields) => Player;
   onSave: (fields: TeamFields) => void;
   /** If given, picking the members of an existing team uses that team instead of saving another. */
   onReuse?: (team: Team) => void;
-  /** Also called before `onSave` and `onReuse`. */
+  /** Also called before `onSave`, `onReuse` and an action. */
   onClose: () => void;
 }
 
 export function TeamFormSheet({
   roster,
   team,
+  actions,
   onCreatePlayer,
   onSave,
   onReuse,
@@ -52,7 +57,7 @@ export function TeamFormSheet({
     resolver: zodResolver(createTeamFormSchema(roster, team)),
     defaultValues: {
       name: team?.name ?? '',
-      memberIds: team?.memberIds.map((id) => resolveId(roster, id)) ?? [],
+      memberIds: [...new Set(team?.memberIds.map((id) => resolveId(roster, id)))],
     },
   });
   const {
@@ -157,6 +162,7 @@ export function TeamFormSheet({
             onSubmitEditing={submitForm}
           />
         )}
+        {actions && <ActionButtons actions={actions} onBeforeAction={onClose} />}
       </FormSheet>
       {isAddingPlayer && (
         <PlayerFormSheet

@@ -1,6 +1,101 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { getGameIcon } from '../../components/gameIcons';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SearchField } from '../../components/SearchField';
+import { SectionedList } from '../../components/SectionedList';
+import { SwipeableRow } from '../../components/SwipeableRow';
+import { matchesSearch } from '../../domain/names';
+import { getProfile } from '../../domain/roster/profiles';
+import type { ArchivableRecord } from '../../domain/roster/usage';
+import { CompetitorRow } from '../../list-items/CompetitorRow';
+import { MenuSheet } from '../../modals/MenuSheet';
+import type { StackScreenProps } from '../../navigation/routes';
+import { selectRoster } from '../../store/records/recordSelectors';
+import { selectListedRecords, selectUsage } from '../../store/roster/rosterSelectors';
+import { translate } from '../../translations/translate';
+import { describeUsage } from '../../translations/usageText';
 import { AppScreen } from '../shared/AppScreen';
+import { NoSearchResults } from '../shared/NoSearchResults';
+import { useFocusedSelector } from '../shared/useFocusedSelector';
+import { useNow } from '../shared/useNow';
+import { useReportActions } from '../shared/useReportActions';
+import { useStatusActions } from '../shared/useStatusActions';
 
-export function ArchiveScreen(): ReactElement {
-  return <AppScreen title="Archive">{null}</AppScreen>;
+export function ArchiveScreen({ route }: StackScreenProps<'Archive'>): ReactElement {
+  const { collection } = route.params;
+  const roster = useFocusedSelector(selectRoster);
+  const usageById = useFocusedSelector(selectUsage);
+  const listedRecords: ArchivableRecord[] = useFocusedSelector(selectListedRecords)[collection];
+  const getStatusActions = useStatusActions(collection);
+  const { getHistoryAction } = useReportActions(collection);
+  const now = useNow();
+  const [searchText, setSearchText] = useState('');
+  const [menuRecord, setMenuRecord] = useState<ArchivableRecord | null>(null);
+  const records = listedRecords.filter((record) => record.archived);
+
+  function renderRow(record: ArchivableRecord): ReactElement {
+    const usageText = describeUsage(usageById, record.id, now);
+    const rowProps = {
+      trailing: <Icon name="dots-vertical" />,
+      onPress: () => setMenuRecord(record),
+    };
+    return (
+      <SwipeableRow itemId={record.id} actions={getStatusActions(record)}>
+        {'winRule' in record ? (
+          <ListRow
+            title={record.name}
+            subtitle={usageText}
+            leading={<IconTile name={getGameIcon(record)} />}
+            {...rowProps}
+          />
+        ) : (
+          <CompetitorRow
+            profile={getProfile(roster, record.id)}
+            usageText={usageText}
+            {...rowProps}
+          />
+        )}
+      </SwipeableRow>
+    );
+  }
+
+  return (
+    <AppScreen
+      title={translate(`players.archive.title.${collection}`)}
+      subtitle={translate('players.archive.subtitle')}
+    >
+      {records.length > 0 && (
+        <SectionedList
+          sections={[{ items: records.filter(({ name }) => matchesSearch(name, searchText)) }]}
+          header={<SearchField value={searchText} onChange={setSearchText} />}
+          emptyState={<NoSearchResults searchText={searchText} />}
+          renderRow={renderRow}
+        />
+      )}
+      {records.length === 0 && (
+        <ScrollContent>
+          {usageById ? (
+            <EmptyState
+              icon="archive-outline"
+              title={translate('players.archive.emptyTitle')}
+              message={translate(`players.archive.emptyMessage.${collection}`)}
+            />
+          ) : (
+            <LoadingState />
+          )}
+        </ScrollContent>
+      )}
+      {menuRecord && (
+        <MenuSheet
+          title={menuRecord.name}
+          items={[getHistoryAction(menuRecord.id), ...getStatusActions(menuRecord)]}
+          onClose={() => setMenuRecord(null)}
+        />
+      )}
+    </AppScreen>
+  );
 }

@@ -1,5 +1,10 @@
+import { editRecord } from '../../domain/records/base';
+import type { RecordByCollection } from '../../domain/records/collections';
+import { createGame, type Game, type GameFields } from '../../domain/records/game';
 import { createPlayer, type Player, type PlayerFields } from '../../domain/records/player';
 import { createTeam, type Team, type TeamFields } from '../../domain/records/team';
+import type { ArchivableCollection } from '../../domain/roster/usage';
+import type { Table } from '../../storage/recordTables';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext } from '../records/recordThunks';
 import type { AppThunk } from '../types';
@@ -17,5 +22,29 @@ export function addTeam(fields: TeamFields): AppThunk<Team> {
     const team = createTeam(fields, dispatch(createEditContext()));
     dispatch(recordsEdited({ teams: [team] }));
     return team;
+  };
+}
+
+export function addGame(fields: GameFields): AppThunk<Game> {
+  return (dispatch) => {
+    const game = createGame(fields, dispatch(createEditContext()));
+    dispatch(recordsEdited({ games: [game] }));
+    return game;
+  };
+}
+
+/** Applies `changes` to the current version, which may be newer than the one the caller has seen. */
+export function updateRecord<Name extends ArchivableCollection>(
+  collection: Name,
+  id: string,
+  changes: Partial<RecordByCollection[Name]>,
+): AppThunk {
+  return (dispatch, getState) => {
+    const tables: { [Key in ArchivableCollection]: Table<RecordByCollection[Key]> } =
+      getState().records.tables;
+    const record = tables[collection][id]?.record;
+    if (!record) throw new Error(`No record of collection "${collection}" has id "${id}"`);
+    const { now } = dispatch(createEditContext());
+    dispatch(recordsEdited({ [collection]: [editRecord(record, changes, now)] }));
   };
 }

@@ -1,0 +1,101 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import styled, { useTheme } from 'styled-components/native';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { TONES, type Tone } from './tones';
+import { Touchable } from './Touchable';
+
+const Actions = styled.View`
+  flex-direction: row;
+`;
+
+const Action = styled(Touchable)<{ $tone: Tone }>`
+  min-width: 72px;
+  align-items: center;
+  justify-content: center;
+  gap: 2px;
+  padding: 0 8px;
+  background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};
+`;
+
+export interface SwipeAction {
+  icon: IconName;
+  label: string;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+const OnDragStartContext = createContext<(row: SwipeableMethods | null) => void>(() => undefined);
+
+/** Keeps at most one `SwipeableRow` among its descendants open. */
+export function SwipeableGroup({ children }: { children: ReactNode }): ReactElement {
+  const openRow = useRef<SwipeableMethods | null>(null);
+  function replaceOpenRow(row: SwipeableMethods | null): void {
+    if (openRow.current !== row) openRow.current?.close();
+    openRow.current = row;
+  }
+  return <OnDragStartContext value={replaceOpenRow}>{children}</OnDragStartContext>;
+}
+
+interface SwipeableRowProps {
+  /** A virtualized list reuses a row for another item. The row closes when this changes. */
+  itemId: string;
+  /** Hidden from screen readers: each must also be reachable by a tap. */
+  actions: readonly SwipeAction[];
+  children: ReactNode;
+}
+
+export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): ReactElement {
+  const { colors } = useTheme();
+  const row = useRef<SwipeableMethods>(null);
+  const onDragStart = useContext(OnDragStartContext);
+  useEffect(() => row.current?.reset(), [itemId]);
+
+  function renderAction({ icon, label, isDestructive, onPress }: SwipeAction): ReactElement {
+    const tone = isDestructive ? 'error' : 'info';
+    return (
+      <Action
+        key={label}
+        $tone={tone}
+        aria-label={label}
+        focusable={false}
+        onPress={() => {
+          row.current?.close();
+          onPress();
+        }}
+      >
+        <Icon name={icon} color={TONES[tone].text} />
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color={TONES[tone].text}
+          maxFontSizeMultiplier={1.2}
+        >
+          {label}
+        </AppText>
+      </Action>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={row}
+      overshootRight={false}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+      onSwipeableOpenStartDrag={() => onDragStart(row.current)}
+      renderRightActions={() => <Actions aria-hidden>{actions.map(renderAction)}</Actions>}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}

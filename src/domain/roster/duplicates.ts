@@ -1,0 +1,66 @@
+import { getNameKey } from '../names';
+import type { Championship } from '../records/championship';
+import type { Match } from '../records/match';
+import type { Player } from '../records/player';
+import type { Team } from '../records/team';
+import { getAliasIds, hasCompetitor } from './aliases';
+import { getLineupKey, listKeptRecords, type Roster } from './roster';
+
+export type MergeConflict =
+  | { kind: 'differentMembers' }
+  | { kind: 'sharedTeam'; team: Team }
+  | { kind: 'sharedMatch'; match: Match }
+  | { kind: 'sharedChampionship'; championship: Championship };
+
+interface MergeContext {
+  roster: Roster;
+  /** Without deleted matches. */
+  matches: readonly Match[];
+  championships: readonly Championship[];
+}
+
+/** Returns the first two records whose names collide. */
+export function findNameCollision<T extends Player | Team>(records: readonly T[]): [T, T] | null {
+  const recordsByKey = new Map<string, T>();
+  for (const record of records) {
+    const key = getNameKey(record.name);
+    const namesake = recordsByKey.get(key);
+    if (namesake) return [namesake, record];
+    recordsByKey.set(key, record);
+  }
+  return null;
+}
+
+/** Returns the reason why two players, or two teams, cannot be the same one. */
+export function findMergeConflict(
+  pair: readonly (Player | Team)[],
+  { roster, matches, championships }: MergeContext,
+): MergeConflict | null {
+  const lineupKeys = pair.flatMap((record) =>
+    'memberIds' in record ? [getLineupKey(roster, record.memberIds)] : [],
+  );
+  if (new Set(lineupKeys).size > 1) return { kind: 'differentMembers' };
+
+  const aliasSets = pair.map(({ id }) => getAliasIds(roster, id));
+  const includesBoth = (ids: readonly string[]): boolean =>
+    aliasSets.every((aliasIds) => ids.some((id) => aliasIds.has(id)));
+
+  const team = listKeptRecords(roster.teamsById).find(
+    ({ deleted, memberIds }) => !deleted && includesBoth(memberIds),
+  );
+  if (team) return { kind: 'sharedTeam', team };
+
+  const match = matches.find((candidate) =>
+    aliasSets.every((aliasIds) => hasCompetitor(candidate, aliasIds)),
+  );
+  if (match) return { kind: 'sharedMatch', match };
+
+  const championship = championships.find(
+    ({ deleted, entrantIds }) =>
+      !deleted &&
+      includesBoth(
+        entrantIds.flatMap((id) => [id, ...(roster.teamsById.get(id)?.memberIds ?? [])]),
+      ),
+  );
+  return championship ? { kind: 'sharedChampionship', championship } : null;
+}

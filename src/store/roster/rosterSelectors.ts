@@ -1,0 +1,62 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { sortByName } from '../../domain/names';
+import { createRoster, listKeptRecords } from '../../domain/roster/roster';
+import {
+  computeUsage,
+  countMatchUsage,
+  resolveDeletion,
+  type ArchivableRecord,
+  type UsageById,
+} from '../../domain/roster/usage';
+import { selectActiveMatches, selectHistoryMatches } from '../records/matchSelectors';
+import {
+  selectAllChampionships,
+  selectAllGames,
+  selectAllPlayers,
+  selectAllTeams,
+  selectIsHistoryLoaded,
+  selectRoster,
+} from '../records/recordSelectors';
+import type { RootState } from '../types';
+
+// Memoized apart, so that neither a saved round nor a roster edit reads the history again.
+const selectHistoryUsage = createSelector([selectHistoryMatches], countMatchUsage);
+
+const selectLoadedUsage = createSelector(
+  [selectRoster, selectHistoryUsage, selectActiveMatches, selectAllChampionships],
+  (roster, historyUsage, activeMatches, championships) =>
+    computeUsage(roster, [historyUsage, countMatchUsage(activeMatches)], championships),
+);
+
+/** `null` until the whole history has loaded. */
+export function selectUsage(state: RootState): UsageById | null {
+  return selectIsHistoryLoaded(state) ? selectLoadedUsage(state) : null;
+}
+
+function resolveDeletions<T extends ArchivableRecord>(
+  records: T[],
+  usageById: UsageById | null,
+): T[] {
+  return usageById ? records.map((record) => resolveDeletion(record, usageById)) : records;
+}
+
+/** The roster in which a deleted record that is still in use appears as archived. */
+export const selectResolvedRoster = createSelector(
+  [selectAllPlayers, selectAllTeams, selectUsage],
+  (players, teams, usageById) =>
+    createRoster(resolveDeletions(players, usageById), resolveDeletions(teams, usageById)),
+);
+
+function sortUndeleted<T extends ArchivableRecord>(records: T[]): T[] {
+  return sortByName(records.filter((record) => !record.deleted));
+}
+
+/** The records of the lists and the archive, by name: all but deleted and merged ones. */
+export const selectListedRecords = createSelector(
+  [selectResolvedRoster, selectAllGames, selectUsage],
+  (roster, games, usageById) => ({
+    players: sortUndeleted(listKeptRecords(roster.playersById)),
+    teams: sortUndeleted(listKeptRecords(roster.teamsById)),
+    games: sortUndeleted(resolveDeletions(games, usageById)),
+  }),
+);
