@@ -1,15 +1,41 @@
 import { inMemoryPersistence } from 'firebase/auth';
 import { createFirebaseServices } from '../src/adapters/firebaseServices';
 import { getAuthErrorCode } from '../src/services/auth';
+import { createAppStore } from '../src/store/createAppStore';
+import { recordsEdited } from '../src/store/records/recordsReducer';
+import { openSession } from '../src/store/session/sessionThunks';
+import { syncNow } from '../src/store/sync/syncThunks';
 import { connectToEmulators } from './emulatorClients';
+import { createOfflineServices } from './memory/offlineServices';
 import { TEST_LOGIN } from './project';
+import { addFamilyYear } from './sample/familyYear';
+import { RecordBuilder } from './sample/recordBuilder';
 
-/** Creates the test login on the emulators, unless it is there from an earlier run. */
-export async function seedTestLogin(): Promise<void> {
-  const { auth } = createFirebaseServices(connectToEmulators({ persistence: inMemoryPersistence }));
+/** Creates the test login with a year of matches, unless it is there from an earlier run. */
+export async function seedTestLogin(login = TEST_LOGIN): Promise<void> {
+  const clients = connectToEmulators({ persistence: inMemoryPersistence, appName: login.email });
+  const services = createOfflineServices(createFirebaseServices(clients));
   try {
-    await auth.signUp(TEST_LOGIN);
+    await services.auth.signUp(login);
   } catch (error) {
-    if (getAuthErrorCode(error) !== 'emailInUse') throw error;
+    if (getAuthErrorCode(error) === 'emailInUse') return;
+    throw error;
+  }
+
+  const ownerId = clients.auth.currentUser?.uid;
+  if (!ownerId) throw new Error(`auth.currentUser is null after signing up ${login.email}`);
+  const builder = new RecordBuilder({ ownerId });
+  addFamilyYear(builder);
+
+  const store = createAppStore(services);
+  await store.dispatch(
+    openSession({ id: ownerId, email: login.email, displayName: login.displayName }),
+  );
+  store.dispatch(recordsEdited(builder.records));
+  const outcome = await store.dispatch(syncNow());
+  if (outcome !== 'synced') {
+    // Without its login, the next start seeds again.
+    await clients.auth.currentUser?.delete();
+    throw new Error(`Uploading the sample records ended with outcome "${outcome}"`);
   }
 }

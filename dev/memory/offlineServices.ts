@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Account } from '../../src/domain/account';
 import type { Services } from '../../src/services';
 import { AuthError } from '../../src/services/auth';
+import { RemoteError } from '../../src/services/remoteDatabase';
 import { createMemoryNetwork } from './memoryNetwork';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -12,6 +13,7 @@ export const OFFLINE_ACCOUNT: Account = {
 };
 
 const rejectAuthRequest = (): Promise<never> => Promise.reject(new AuthError('network'));
+const rejectRemoteRequest = (): Promise<never> => Promise.reject(new RemoteError('unreachable'));
 const rejectRequest = (): Promise<never> => Promise.reject(new Error('The device is offline'));
 
 /** A signed-in device without a connection, for tests and benchmarks. */
@@ -37,6 +39,12 @@ export function createOfflineServices(overrides: Partial<Services> = {}): Servic
       restoreBackup: rejectRequest,
       deleteAccount: rejectRequest,
     },
+    remoteDatabase: {
+      getRevision: rejectRemoteRequest,
+      countDocuments: rejectRemoteRequest,
+      listChanges: rejectRemoteRequest,
+      commitRecords: rejectRemoteRequest,
+    },
     files: {
       pickFile: () => Promise.resolve(null),
       sharePdf: () => Promise.resolve(),
@@ -45,6 +53,7 @@ export function createOfflineServices(overrides: Partial<Services> = {}): Servic
     },
     storage: createMemoryStorage(),
     network: createMemoryNetwork(false),
+    subscribeToForeground: () => () => undefined,
     appVersion: '1.0.0',
     getNow: () => Date.now(),
     createId: randomUUID,

@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 import { v4 as createRandomUuid } from 'uuid';
 import type { Services } from '../services';
 import { expoFiles } from './expoFiles';
@@ -20,6 +21,12 @@ export function createDeviceServices(): DeviceServices {
     network: {
       subscribe: (listener) =>
         NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    },
+    subscribeToForeground(listener) {
+      const subscription = AppState.addEventListener('change', (status) => {
+        if (status === 'active') listener();
+      });
+      return () => subscription.remove();
     },
     appVersion: Constants.expoConfig?.version ?? '',
     getNow: Date.now,

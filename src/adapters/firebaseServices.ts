@@ -5,6 +5,7 @@ import { getFunctions, type Functions } from 'firebase/functions';
 import type { Services } from '../services';
 import { createFirebaseAccountFunctions } from './firebaseAccountFunctions';
 import { createFirebaseAuthService } from './firebaseAuth';
+import { createFirestoreDatabase } from './firestoreDatabase';
 
 export interface FirebaseClients {
   auth: Auth;
@@ -12,7 +13,7 @@ export interface FirebaseClients {
   functions: Functions;
 }
 
-export type FirebaseServices = Pick<Services, 'auth' | 'accountFunctions'>;
+export type FirebaseServices = Pick<Services, 'auth' | 'accountFunctions' | 'remoteDatabase'>;
 
 export function createFirebaseClients(app: FirebaseApp, persistence: Persistence): FirebaseClients {
   return {
@@ -30,5 +31,6 @@ export function createFirebaseServices({
   return {
     auth: createFirebaseAuthService(auth),
     accountFunctions: createFirebaseAccountFunctions(functions, firestore),
+    remoteDatabase: createFirestoreDatabase(firestore),
   };
 }

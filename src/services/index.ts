@@ -3,14 +3,18 @@ import type { AuthService } from './auth';
 import type { FileService } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { NetworkService } from './network';
+import type { RemoteDatabase } from './remoteDatabase';
 
 /** Everything outside the app. An entry point creates these and passes them to `App`. */
 export interface Services {
   auth: AuthService;
   accountFunctions: AccountFunctions;
+  remoteDatabase: RemoteDatabase;
   storage: KeyValueStorage;
   files: FileService;
   network: NetworkService;
+  /** Calls `listener` each time the app returns to the foreground. Returns an unsubscriber. */
+  subscribeToForeground: (listener: () => void) => () => void;
   appVersion: string;
   getNow: () => number;
   createId: () => string;

@@ -1,12 +1,16 @@
 import { configureStore } from '@reduxjs/toolkit';
 import type { Services } from '../services';
+import { SyncScheduler } from '../sync/syncScheduler';
 import { Persistence } from './records/persistence';
 import { rootReducer } from './rootReducer';
+import { createSyncMiddleware } from './sync/syncMiddleware';
+import { runSync } from './sync/syncThunks';
 import type { AppStore, ThunkDependencies } from './types';
 
 export function createAppStore(services: Services): AppStore {
   const persistence = new Persistence(services.storage, () => store);
-  const extraArgument: ThunkDependencies = { services, persistence };
+  const syncScheduler = new SyncScheduler((signal) => store.dispatch(runSync(signal)));
+  const extraArgument: ThunkDependencies = { services, persistence, syncScheduler };
   const store: AppStore = configureStore({
     reducer: rootReducer,
     // Both checks traverse the whole history on every action.
@@ -15,7 +19,7 @@ export function createAppStore(services: Services): AppStore {
         thunk: { extraArgument },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(createSyncMiddleware(syncScheduler)),
   });
 
   let lastRecords = store.getState().records;

@@ -1,11 +1,13 @@
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../services';
+import type { SyncScheduler } from '../sync/syncScheduler';
 import type { Persistence } from './records/persistence';
 import type { rootReducer } from './rootReducer';
 
 export interface ThunkDependencies {
   services: Services;
   persistence: Persistence;
+  syncScheduler: SyncScheduler;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

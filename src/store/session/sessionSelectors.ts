@@ -5,3 +5,7 @@ export function selectIsAccountOpen({ session, storage }: RootState): boolean {
   const isLoaded = storage.loadStatus === 'recent' || storage.loadStatus === 'complete';
   return isLoaded && session.account?.id === storage.ownerId;
 }
+
+export function selectOpenAccountId(state: RootState): string | null {
+  return selectIsAccountOpen(state) ? state.storage.ownerId : null;
+}

@@ -51,3 +51,13 @@ export function closeSession({
     );
   };
 }
+
+/** Leads to the sign-in screen after the server refused the login. All records stay on the device. */
+export function expireSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(sessionExpired());
+    // Without this, signing in as the same user would not notify the auth listener. If it fails,
+    // the next start restores the login and meets the same refusal.
+    await services.auth.signOut().catch(() => undefined);
+  };
+}

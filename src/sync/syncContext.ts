@@ -1,0 +1,26 @@
+import type { SyncCursor } from '../domain/syncCursor';
+import type { Services } from '../services';
+import type { RecordWrite } from '../services/remoteDatabase';
+
+/** One account's records on the device. Every method throws once the sync has been aborted. */
+export interface LocalReplica {
+  getCursor: () => SyncCursor;
+  /** The cursor is stored after every change that precedes this call. */
+  setCursor: (cursor: SyncCursor) => void;
+  /** Referenced records first. */
+  listPending: () => RecordWrite[];
+  applyPulled: (writes: readonly RecordWrite[]) => void;
+  /** Takes entries of `listPending`. A record that was edited since then stays pending. */
+  markPushed: (writes: readonly RecordWrite[]) => void;
+  markAllPending: () => void;
+  /** Receives the part of the matches, from 0 to 1, that the first pull has fetched. */
+  reportFirstPullProgress: (fraction: number) => void;
+}
+
+export interface SyncContext {
+  ownerId: string;
+  replica: LocalReplica;
+  services: Pick<Services, 'auth' | 'remoteDatabase' | 'appVersion' | 'getNow'>;
+  /** Aborted when the account is closed or switched. */
+  signal: AbortSignal;
+}

@@ -1,0 +1,87 @@
+export type SyncOutcome = 'synced' | 'offline' | 'failed' | 'signedOut';
+
+const EDIT_DELAY_MS = 3_000;
+const SYNC_INTERVAL_MS = 5 * 60_000;
+const FIRST_RETRY_DELAYS_MS = [30_000, 2 * 60_000];
+const MAX_RETRY_DELAY_MS = 10 * 60_000;
+
+/** Must not reject, and must end promptly once `signal` is aborted. */
+type SyncRunner = (signal: AbortSignal) => Promise<SyncOutcome>;
+
+/** Runs one sync at a time. Between `start` and `stop`, it also decides when the next one is due. */
+export class SyncScheduler {
+  private readonly runSync: SyncRunner;
+  private abortController = new AbortController();
+  private lastRun: Promise<unknown> = Promise.resolve();
+  private queuedRun: Promise<SyncOutcome> | null = null;
+  private isStarted = false;
+  private failureCount = 0;
+  /** The periodic sync, or the retry after a failure. */
+  private nextRunTimer: ReturnType<typeof setTimeout> | undefined;
+  private editTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(runSync: SyncRunner) {
+    this.runSync = runSync;
+  }
+
+  /** A running sync may have missed the caller's changes, so callers share the one after it. */
+  syncNow(): Promise<SyncOutcome> {
+    this.queuedRun ??= this.lastRun.then(() => this.executeRun());
+    this.lastRun = this.queuedRun;
+    return this.queuedRun;
+  }
+
+  /** Later edits do not postpone the sync, and no edit shortens a backoff. */
+  scheduleAfterEdit(): void {
+    if (!this.isStarted || this.failureCount > 0) return;
+    this.editTimer ??= setTimeout(() => void this.syncNow(), EDIT_DELAY_MS);
+  }
+
+  start(): void {
+    this.isStarted = true;
+    this.reset();
+  }
+
+  stop(): void {
+    this.isStarted = false;
+    this.reset();
+  }
+
+  /** Aborts the running sync and ends any backoff. A started scheduler then syncs at once. */
+  reset(): void {
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    this.failureCount = 0;
+    this.clearTimers();
+    if (this.isStarted) void this.syncNow();
+  }
+
+  private async executeRun(): Promise<SyncOutcome> {
+    const { signal } = this.abortController;
+    this.queuedRun = null;
+    this.clearTimers();
+    const outcome = await this.runSync(signal);
+    if (!signal.aborted && this.isStarted) this.scheduleNextRun(outcome);
+    return outcome;
+  }
+
+  private scheduleNextRun(outcome: SyncOutcome): void {
+    let delayMs = SYNC_INTERVAL_MS;
+    if (outcome === 'failed') {
+      delayMs = FIRST_RETRY_DELAYS_MS[this.failureCount] ?? MAX_RETRY_DELAY_MS;
+      this.failureCount++;
+      this.clearTimers();
+    } else {
+      this.failureCount = 0;
+    }
+    // Reconnecting and signing in start a sync themselves.
+    if (outcome === 'offline' || outcome === 'signedOut') return;
+    this.nextRunTimer = setTimeout(() => void this.syncNow(), delayMs);
+  }
+
+  private clearTimers(): void {
+    clearTimeout(this.nextRunTimer);
+    clearTimeout(this.editTimer);
+    this.editTimer = undefined;
+  }
+}

@@ -1,0 +1,30 @@
+import { AuthError, type AuthErrorCode } from '../services/auth';
+import { RemoteError, type RemoteErrorCode } from '../services/remoteDatabase';
+import { pullChanges } from './pullChanges';
+import { InvalidRecordError, pushChanges } from './pushChanges';
+import type { SyncContext } from './syncContext';
+
+const MAX_ATTEMPT_COUNT = 8;
+
+export type SyncErrorCode = RemoteErrorCode | 'invalidRecord';
+
+const CODES_BY_AUTH_CODE: Partial<Record<AuthErrorCode, SyncErrorCode>> = {
+  sessionExpired: 'unauthorized',
+  accountDisabled: 'unauthorized',
+  network: 'unreachable',
+};
+
+export function getSyncErrorCode(error: unknown): SyncErrorCode {
+  if (error instanceof RemoteError) return error.code;
+  if (error instanceof AuthError) return CODES_BY_AUTH_CODE[error.code] ?? 'server';
+  return error instanceof InvalidRecordError ? 'invalidRecord' : 'server';
+}
+
+/** Pulls, then pushes, and repeats both while other devices commit in between. */
+export async function synchronize(context: SyncContext): Promise<void> {
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+    await pullChanges(context);
+    if ((await pushChanges(context)) === 'complete') return;
+  }
+  throw new Error(`The push met a conflict in all of ${MAX_ATTEMPT_COUNT} attempts`);
+}
