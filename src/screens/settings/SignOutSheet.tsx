@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../modals/Sheet';
+import { signOut } from '../../store/account/accountThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPendingCount } from '../../store/records/recordSelectors';
+import { translate } from '../../translations/translate';
+
+export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const pendingCount = useAppSelector(selectPendingCount);
+  const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const isBusy = status === 'busy';
+
+  function confirmSignOut(): void {
+    setStatus('busy');
+    dispatch(signOut()).catch(() => setStatus('failed'));
+  }
+
+  return (
+    <Sheet
+      title={translate('settings.signOut.title')}
+      titleAction={null}
+      onClose={isBusy ? () => undefined : onClose}
+      footer={
+        <>
+          <Button
+            label={translate('settings.signOut.action')}
+            isBusy={isBusy}
+            onPress={confirmSignOut}
+          />
+          <Button
+            variant="secondary"
+            label={translate('common.cancel')}
+            isDisabled={isBusy}
+            onPress={onClose}
+          />
+        </>
+      }
+    >
+      {pendingCount > 0 && (
+        <Notice
+          tone="warning"
+          message={translate('settings.signOut.pending', { count: pendingCount })}
+        />
+      )}
+      <AppText color="textSecondary">
+        {translate(pendingCount > 0 ? 'settings.signOut.pendingDetail' : 'settings.signOut.synced')}
+      </AppText>
+      {status === 'failed' && (
+        <Notice tone="error" message={translate('settings.signOut.failed')} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+import type { BackupSummary } from '../../domain/backup/schemas';
+import type { CollectionName } from '../../domain/records/collections';
+import { formatNumber, joinDetails } from '../../translations/format';
+import { translate } from '../../translations/translate';
+
+const DISPLAY_ORDER: CollectionName[] = ['matches', 'players', 'teams', 'games', 'championships'];
+
+export function formatBackupSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / 1_000);
+  return kilobytes < 1_000
+    ? translate('settings.backups.kilobytes', { size: kilobytes })
+    : translate('settings.backups.megabytes', { size: formatNumber(kilobytes / 1_000) });
+}
+
+export function formatBackupContents(recordCounts: BackupSummary['recordCounts']): string {
+  const parts = DISPLAY_ORDER.filter((name) => recordCounts[name] > 0).map((name) =>
+    translate(`settings.backups.counts.${name}`, {
+      count: recordCounts[name],
+      formattedCount: formatNumber(recordCounts[name]),
+    }),
+  );
+  return joinDetails(...parts) || translate('settings.backups.noRecords');
+}

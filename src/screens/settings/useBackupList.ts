@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import type { BackupSummary } from '../../domain/backup/schemas';
+import { listBackups } from '../../store/account/backupThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+
+export type BackupList = BackupSummary[] | 'loading' | 'offline' | 'failed';
+
+/** Loads the list on mount and on reconnect. A loaded list stays visible during a reload. */
+export function useBackupList(): { backupList: BackupList; reloadBackups: () => void } {
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector((state) => state.sync.isOnline);
+  const [backupList, setBackupList] = useState<BackupList>('loading');
+  const [reloadCount, setReloadCount] = useState(0);
+
+  useEffect(() => {
+    if (!isOnline) return;
+    const controller = new AbortController();
+    dispatch(listBackups(controller.signal)).then(setBackupList, () => {
+      if (!controller.signal.aborted) setBackupList('failed');
+    });
+    return () => controller.abort();
+  }, [dispatch, isOnline, reloadCount]);
+
+  function reloadBackups(): void {
+    setBackupList((list) => (list === 'failed' ? 'loading' : list));
+    setReloadCount((count) => count + 1);
+  }
+
+  return { backupList: isOnline ? backupList : 'offline', reloadBackups };
+}

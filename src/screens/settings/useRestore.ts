@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { getAccountErrorCode, type AccountErrorCode } from '../../services/accountFunctions';
+import { restoreBackup, type RestoreStep } from '../../store/account/backupThunks';
+import { useAppDispatch, useServices } from '../../store/hooks';
+
+type RestoreState =
+  | { status: 'confirming' }
+  | { status: 'running'; step: RestoreStep }
+  | { status: 'failed'; errorCode: AccountErrorCode }
+  | { status: 'done'; isPulled: boolean };
+
+/** Every attempt of one mount carries the same `requestId`. */
+export function useRestore(
+  backupId: string,
+  onAttemptEnded: () => void,
+): { state: RestoreState; startRestore: () => void } {
+  const dispatch = useAppDispatch();
+  const { createId, keepScreenAwake } = useServices();
+  const [requestId] = useState(() => createId());
+  const [state, setState] = useState<RestoreState>({ status: 'confirming' });
+
+  async function runRestore(): Promise<void> {
+    // A locked phone suspends the app, which would drop the response.
+    const releaseScreen = keepScreenAwake();
+    try {
+      const { isPulled } = await dispatch(
+        restoreBackup({ backupId, requestId }, (step) => setState({ status: 'running', step })),
+      );
+      setState({ status: 'done', isPulled });
+    } catch (error) {
+      setState({ status: 'failed', errorCode: getAccountErrorCode(error) });
+    }
+    releaseScreen();
+    onAttemptEnded();
+  }
+
+  return { state, startRestore: () => void runRestore() };
+}

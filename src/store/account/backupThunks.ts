@@ -1,0 +1,68 @@
+import type { BackupSummary, RestoreRequest } from '../../domain/backup/schemas';
+import { AccountError } from '../../services/accountFunctions';
+import { REQUEST_TIMEOUT_MS, sendRequest } from '../../sync/requests';
+import { expireSession } from '../session/sessionThunks';
+import { syncNow } from '../sync/syncThunks';
+import type { AppThunk } from '../types';
+
+export const RESTORE_STEPS = ['pushing', 'restoring', 'pulling'] as const;
+export type RestoreStep = (typeof RESTORE_STEPS)[number];
+
+const SYNC_ERROR_CODES = {
+  offline: 'offline',
+  failed: 'syncFailed',
+  signedOut: 'sessionExpired',
+} as const;
+
+// A backup is made from the server's records, so this device's changes have to be there first.
+function requireSync(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const outcome = await dispatch(syncNow());
+    if (outcome !== 'synced') throw new AccountError(SYNC_ERROR_CODES[outcome]);
+  };
+}
+
+function expireSessionIfRefused(call: Promise<void>): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    try {
+      await call;
+    } catch (error) {
+      if (error instanceof AccountError && error.code === 'sessionExpired') {
+        await dispatch(expireSession());
+      }
+      throw error;
+    }
+  };
+}
+
+export function listBackups(signal: AbortSignal): AppThunk<Promise<BackupSummary[]>> {
+  return async (_dispatch, getState, { services }) => {
+    const { account } = getState().session;
+    if (!account) throw new AccountError('sessionExpired');
+    const request = (): Promise<BackupSummary[]> =>
+      services.accountFunctions.listBackups(account.id);
+    return sendRequest(request, REQUEST_TIMEOUT_MS, signal);
+  };
+}
+
+export function createBackup(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    await dispatch(requireSync());
+    await dispatch(expireSessionIfRefused(services.accountFunctions.createBackup()));
+  };
+}
+
+/** Resolves once the server has restored the backup. Without `isPulled`, a later sync fetches it. */
+export function restoreBackup(
+  request: RestoreRequest,
+  onStep: (step: RestoreStep) => void,
+): AppThunk<Promise<{ isPulled: boolean }>> {
+  return async (dispatch, _getState, { services }) => {
+    onStep('pushing');
+    await dispatch(requireSync());
+    onStep('restoring');
+    await dispatch(expireSessionIfRefused(services.accountFunctions.restoreBackup(request)));
+    onStep('pulling');
+    return { isPulled: (await dispatch(syncNow())) === 'synced' };
+  };
+}
