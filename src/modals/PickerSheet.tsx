@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -10,6 +10,7 @@ import { translate } from '../translations/translate';
 import { Sheet } from './Sheet';
 
 const MAX_COUNT_WITHOUT_SEARCH = 8;
+const MAX_VISIBLE_COUNT = 40;
 
 const Padded = styled.View`
   padding: 4px 16px 8px;
@@ -42,6 +43,8 @@ export function PickerSheet<Value extends string | null>({
   onClose,
 }: PickerSheetProps<Value>): ReactElement {
   const [searchText, setSearchText] = useState('');
+  const matchingOptions = options.filter(({ label }) => matchesSearch(label, searchText));
+  const hiddenCount = matchingOptions.length - MAX_VISIBLE_COUNT;
   return (
     <Sheet title={title} footer={footer} isScrollable={false} onClose={onClose}>
       {options.length > MAX_COUNT_WITHOUT_SEARCH && (
@@ -49,34 +52,35 @@ export function PickerSheet<Value extends string | null>({
           <SearchField value={searchText} onChange={setSearchText} />
         </Padded>
       )}
-      <FlatList
-        data={options.filter(({ label }) => matchesSearch(label, searchText))}
-        keyExtractor={({ value }) => String(value)}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={20}
-        ListEmptyComponent={
+      <ScrollView role="radiogroup" keyboardShouldPersistTaps="handled">
+        {matchingOptions
+          .slice(0, MAX_VISIBLE_COUNT)
+          .map(({ value, label, description, leading }) => (
+            <ListRow
+              key={value}
+              role="radio"
+              aria-checked={value === selectedValue}
+              accessibilityLabel={label}
+              title={label}
+              subtitle={description}
+              leading={leading}
+              trailing={value === selectedValue && <Icon name="check" color="accent" />}
+              onPress={() => {
+                onClose();
+                onSelect(value);
+              }}
+            />
+          ))}
+        {(matchingOptions.length === 0 || hiddenCount > 0) && (
           <Padded>
             <AppText color="textSecondary">
-              {translate('common.noSearchResults', { searchText })}
+              {hiddenCount > 0
+                ? translate('common.moreOptions', { count: hiddenCount })
+                : translate('common.noSearchResults', { searchText })}
             </AppText>
           </Padded>
-        }
-        renderItem={({ item: { value, label, description, leading } }) => (
-          <ListRow
-            role="radio"
-            aria-checked={value === selectedValue}
-            accessibilityLabel={label}
-            title={label}
-            subtitle={description}
-            leading={leading}
-            trailing={value === selectedValue && <Icon name="check" color="accent" />}
-            onPress={() => {
-              onClose();
-              onSelect(value);
-            }}
-          />
         )}
-      />
+      </ScrollView>
     </Sheet>
   );
 }

@@ -66,14 +66,24 @@ export function listTables(tables: RecordTables): [name: string, table: Table][]
 
 function getMatchTableName(match: Match): string {
   if (match.status === 'active' && !match.deleted) return 'activeMatches';
-  return new Date(match.startedAt).toISOString().slice(0, 7);
+  const start = new Date(match.startedAt);
+  const month = start.getUTCMonth() + 1;
+  return `${start.getUTCFullYear()}-${month < 10 ? '0' : ''}${month}`;
 }
 
 export function findMatchEntry(tables: RecordTables, matchId: string): Entry<Match> | undefined {
-  return (
-    tables.activeMatches[matchId] ??
-    Object.values(tables.history).find((table) => table[matchId])?.[matchId]
-  );
+  return findInTables(listMatchTables(tables), matchId);
+}
+
+function listMatchTables({ activeMatches, history }: RecordTables): Table<Match>[] {
+  return [activeMatches, ...Object.values(history)];
+}
+
+function findInTables(matchTables: Table<Match>[], matchId: string): Entry<Match> | undefined {
+  for (const table of matchTables) {
+    if (table[matchId]) return table[matchId];
+  }
+  return undefined;
 }
 
 function upsertIntoTable<T extends SyncedRecord>(
@@ -103,10 +113,11 @@ function upsertMatches(
     return table;
   };
 
+  const matchTables = listMatchTables(tables);
   const upsertedEntries = new Map<string, Entry<Match>>();
   for (const incoming of entries) {
     const { id } = incoming.record;
-    const existing = upsertedEntries.get(id) ?? findMatchEntry(tables, id);
+    const existing = upsertedEntries.get(id) ?? findInTables(matchTables, id);
     const entry = existing ? resolveConflict(existing, incoming) : incoming;
     if (existing) getChangedTable(getMatchTableName(existing.record)).delete(id);
     getChangedTable(getMatchTableName(entry.record)).set(id, entry);

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createSeededStorage } from '../../dev/memory/seededStorage';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { applyFontScale, findAccessibilityProblems } from './accessibility';
 import { registerLogin } from './logins';
 
 async function writeStorage(page, entries) {
@@ -53,11 +54,13 @@ export async function tapKeys(page, keys) {
   for (const key of keys) await tapButton(page, KEY_LABELS[key] ?? key);
 }
 
-/** Writes `screenshots/<run>/<name>.png`. */
+/** Writes `screenshots/<run>/<name>.png`, and checks the accessibility of the screen. */
 export async function saveScreenshot(page, name) {
   const runName = test.info().project.name.replace('screenshots-', '');
   await page.evaluate(() => document.fonts.ready);
+  if (runName === 'large-text') await page.evaluate(applyFontScale, 2);
   // Lets lists measure their rows and pressed states end.
   await page.waitForTimeout(400);
   await page.screenshot({ path: `screenshots/${runName}/${name}.png` });
+  expect.soft(await page.evaluate(findAccessibilityProblems), name).toEqual([]);
 }

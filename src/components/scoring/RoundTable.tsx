@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -18,7 +18,7 @@ import {
   ROW_HEIGHT,
 } from './RoundTableRow';
 
-const MIN_COLUMN_WIDTH = 70;
+const MIN_COLUMN_WIDTH = 56;
 const MIN_VISIBLE_ROW_COUNT = 3;
 const BORDER_WIDTH = 2;
 // New rounds are inserted at the top and must come into view, which the default prevents.
@@ -26,6 +26,19 @@ const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 function getTableHeight(rowCount: number): number {
   return (rowCount + 1) * ROW_HEIGHT + BORDER_WIDTH;
+}
+
+/** When the columns overflow, the last visible one is cut in half to show that the table scrolls. */
+function getContentWidth(
+  viewportWidth: number,
+  columnCount: number,
+  minColumnWidth: number,
+): number {
+  const availableWidth = viewportWidth - NUMBER_COLUMN_WIDTH;
+  const fittingCount = Math.max(1, availableWidth / minColumnWidth);
+  const visibleCount =
+    fittingCount >= columnCount ? columnCount : Math.max(1, Math.round(fittingCount) - 0.5);
+  return NUMBER_COLUMN_WIDTH + (columnCount * availableWidth) / visibleCount;
 }
 
 const Frame = styled(Card)<{ $minRowCount: number; $maxRowCount: number }>`
@@ -57,26 +70,24 @@ export const RoundTable = memo(function RoundTable({
   minRowCount = MIN_VISIBLE_ROW_COUNT,
   onPressRound,
 }: RoundTableProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [viewportWidth, setViewportWidth] = useState(windowWidth);
   const rounds = getPlayedRounds(match).reverse();
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
-  const minWidth =
-    NUMBER_COLUMN_WIDTH +
-    profiles.length * MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_TABLE_FONT_SCALE);
+  const minColumnWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_TABLE_FONT_SCALE);
 
   return (
     <Frame $minRowCount={Math.min(minRowCount, rounds.length)} $maxRowCount={rounds.length}>
-      <Viewport>
+      <Viewport onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
         <Animated.ScrollView
           horizontal
           bounces={false}
           onScroll={handleScroll}
           scrollEventThrottle={16}
-          contentContainerStyle={{ flexGrow: 1 }}
         >
-          <View style={{ flexGrow: 1, width: minWidth }}>
+          <View style={{ width: getContentWidth(viewportWidth, profiles.length, minColumnWidth) }}>
             <RoundTableHeader profiles={profiles} pinnedStyle={pinnedStyle} />
             <FlashList
               data={rounds}

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 export const SCHEMA_VERSION = 1;
 
-// The latest time that toISOString formats with a four-digit year.
+// History is stored by month, under names that sort correctly only with a four-digit year.
 const MAX_TIMESTAMP = Date.UTC(9999, 11, 31);
 
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);

@@ -4,7 +4,7 @@ import type { Match } from '../../domain/records/match';
 import { findMatchEntry, type RecordTables, type Table } from '../../storage/recordTables';
 import type { RecordsState } from './recordsReducer';
 
-export const RECENT_MATCH_COUNT = 10;
+const RECENT_MATCH_COUNT = 10;
 
 interface State {
   records: RecordsState;

@@ -4,7 +4,7 @@ import { AccountStorage } from '../../storage/accountStorage';
 import { NAMED_TABLES } from '../../storage/recordTables';
 import { yieldToEventLoop } from '../scheduling';
 import { accountClosed, cursorUpdated, tableLoaded, type RecordsState } from './recordsReducer';
-import { RECENT_MATCH_COUNT, selectRecentMatches } from './matchSelectors';
+import { selectRecentMatches } from './matchSelectors';
 import {
   accountOpened,
   loadStatusChanged,
@@ -34,7 +34,7 @@ export class Persistence {
     this.getStore = getStore;
   }
 
-  /** Resolves once active and recent matches are loaded. Older history follows in the background. */
+  /** Resolves once the active matches and the latest month are loaded. The rest follows later. */
   open(ownerId: string): Promise<void> {
     return this.enqueue(async () => {
       const { dispatch, getState } = this.getStore();
@@ -52,7 +52,7 @@ export class Persistence {
 
       let loadedMonthCount = 0;
       for (const month of index.months) {
-        if (selectRecentMatches(getState()).length === RECENT_MATCH_COUNT) break;
+        if (selectRecentMatches(getState()).length > 0) break;
         dispatch(tableLoaded(await accountStorage.loadTable(month)));
         loadedMonthCount++;
       }

@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import { createOfflineServices } from '../../dev/memory/offlineServices';
+import { AuthError } from '../../src/services/auth';
+import { fillField, pressButton, renderApp, renderOfflineApp } from '../support/app';
+import { createEmulatorDevice, submitSignIn } from '../support/emulatorDevice';
+import { createLogin, registerLogin } from '../support/logins';
+
+function renderSignedOutApp(authOverrides = {}) {
+  const subscribe = (listener) => {
+    listener(null);
+    return () => undefined;
+  };
+  return renderApp(
+    createOfflineServices({
+      auth: { ...createOfflineServices().auth, subscribe, ...authOverrides },
+    }),
+  );
+}
+
+async function submitSignUp({ displayName, email, password }) {
+  await pressButton('Sign up');
+  await fillField('Name', displayName);
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Create account');
+}
+
+test('signing in ignores spaces around the e-mail', async () => {
+  const login = await registerLogin();
+  await renderApp(createEmulatorDevice());
+  await submitSignIn({ ...login, email: ` ${login.email} ` });
+
+  expect(await screen.findByRole('tab', { name: 'Matches' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['a wrong password', { password: 'incorrect' }],
+  ['an unknown e-mail', { email: 'nobody@example.test' }],
+])('%s gets the neutral error', async (_title, changes) => {
+  await renderApp(createEmulatorDevice());
+  await submitSignIn({ ...(await registerLogin()), ...changes });
+
+  expect(
+    await screen.findByRole('alert', { name: 'E-mail or password incorrect.' }),
+  ).toBeOnTheScreen();
+});
+
+test('signing up with an e-mail in use says so', async () => {
+  await renderApp(createEmulatorDevice());
+  await submitSignUp(await registerLogin());
+
+  expect(await screen.findByRole('alert', { name: /already has an account/ })).toBeOnTheScreen();
+});
+
+test.each([
+  ['a 7-character password', { password: '7letter' }, 'Use at least 8 characters.'],
+  ['a blank name', { displayName: ' ' }, 'Enter a name.'],
+  ['a 41-character name', { displayName: 'x'.repeat(41) }, 'Use at most 40 characters.'],
+  ['an e-mail without a domain', { email: 'ana' }, /^Enter an e-mail address/],
+])('signing up refuses %s', async (_title, changes, expectedMessage) => {
+  await renderSignedOutApp();
+  await submitSignUp({ ...createLogin(), ...changes });
+
+  expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+});
+
+test.each([
+  ['network', /^No connection/],
+  ['tooManyAttempts', /^Too many attempts/],
+])('the sign-in error %s is explained', async (code, expectedMessage) => {
+  await renderSignedOutApp({ signIn: () => Promise.reject(new AuthError(code)) });
+  await submitSignIn(createLogin());
+
+  expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+});
+
+test('recovery without a connection does not claim that a link was sent', async () => {
+  await renderSignedOutApp();
+  await pressButton('Forgot password?');
+  await fillField('E-mail', 'ana@example.test');
+  await pressButton('Send link');
+
+  expect(await screen.findByRole('alert', { name: /^No connection/ })).toBeOnTheScreen();
+});
+
+test('the password can be shown', async () => {
+  await renderSignedOutApp();
+  await pressButton('Show password');
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test('a signed-in user starts the app while the auth service does not answer', async () => {
+  const services = await renderOfflineApp();
+
+  await renderApp({ ...services, auth: { ...services.auth, subscribe: () => () => undefined } });
+
+  expect(screen.getByRole('tab', { name: 'Matches' })).toBeOnTheScreen();
+});

@@ -1,0 +1,85 @@
+import { expect, test } from '@playwright/test';
+import { createLogin } from '../support/logins';
+import { getControl, openPreview, tapButton, tapControl, tapKeys } from '../support/preview';
+
+test('a new user plays a match and finds it after a reload, with no console error', async ({
+  page,
+}) => {
+  const errors = [];
+  page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  page.on('pageerror', (error) => errors.push(error.message));
+  const { displayName, email, password } = createLogin();
+
+  await page.goto('/');
+  await tapButton(page, 'Sign up');
+  await getControl(page, 'textbox', 'Name').fill(displayName);
+  await getControl(page, 'textbox', 'E-mail').fill(email);
+  await getControl(page, 'textbox', 'Password').fill(password);
+  await tapButton(page, 'Create account');
+  await tapButton(page, 'New match');
+  await tapButton(page, /Change game$/);
+  await tapControl(page, 'radio', 'Dominoes');
+  for (const name of ['Ana', 'Ben']) {
+    await tapButton(page, 'New player');
+    await getControl(page, 'textbox', 'Name').fill(name);
+    await tapButton(page, 'Save player');
+  }
+  await tapButton(page, 'Start match');
+  for (const keys of ['60/20', '45/30']) {
+    await tapButton(page, /^Add round/);
+    await tapKeys(page, keys);
+    await tapButton(page, 'Save round');
+  }
+  await tapButton(page, 'Finish match');
+  await tapButton(page, 'Back');
+  await page.reload();
+
+  await expect(getControl(page, 'button', /^Dominoes, Ana won with 105/)).toBeVisible();
+  expect(errors).toEqual([]);
+});
+
+for (const participantCount of [2, 6, 12]) {
+  test(`every digit of a total is visible with ${participantCount} participants and a long name at 320 dp`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await openPreview(page, (builder) => {
+      const names = Array.from(
+        { length: participantCount },
+        (_, seat) => `${'W'.repeat(27)} ${seat}`,
+      );
+      const rounds = [names.map((_, seat) => (seat === 0 ? -1250 : 9))];
+      builder.addMatch({
+        game: builder.addGame('scrabble'),
+        competitors: builder.addPlayers(...names),
+        rounds,
+        status: 'active',
+      });
+    });
+    await tapButton(page, /^Scrabble/);
+
+    const total = getControl(page, 'button', /total −1,250/)
+      .getByText('−1,250')
+      .first();
+    await expect(total).toBeInViewport({ ratio: 1 });
+    const totalBox = await total.boundingBox();
+    const tileBox = await total.locator('../..').boundingBox();
+    expect(totalBox.width).toBeLessThanOrEqual(tileBox.width);
+    expect(totalBox.height).toBeLessThanOrEqual(tileBox.height);
+  });
+}
+
+test('the round numbers stay in view while the table scrolls sideways', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    const competitors = builder.addPlayers(...'ABCDEFGHIJKL');
+    const rounds = [competitors.map((_, seat) => 100 + seat)];
+    builder.addMatch({ game: builder.addGame('scrabble'), competitors, rounds, status: 'active' });
+  });
+  await tapButton(page, /^Scrabble/);
+  const row = getControl(page, 'button', /^Edit round 1/);
+
+  await row.getByText('111').scrollIntoViewIfNeeded();
+
+  await expect(row.getByText('101')).not.toBeInViewport();
+  await expect(row.getByText('1', { exact: true })).toBeInViewport();
+});

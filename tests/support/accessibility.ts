@@ -1,0 +1,46 @@
+// These functions run in the page, so they cannot refer to anything outside themselves.
+
+/** Lists the visible controls that lack a role or a label, or are smaller than 44 points. */
+export function findAccessibilityProblems() {
+  const MIN_TARGET_SIZE = 44;
+  const problems = [];
+  for (const control of document.querySelectorAll('button, input, textarea, [tabindex="0"]')) {
+    const { width, height } = control.getBoundingClientRect();
+    const isFocusTrap =
+      control.getAttribute('role') === 'none' || control.getAttribute('role') === 'presentation';
+    if (width === 0 || height === 0 || isFocusTrap || control.closest('[aria-hidden="true"]'))
+      continue;
+
+    const label = control.getAttribute('aria-label') ?? control.textContent;
+    const hasRole = control.matches('button, input, textarea, [role]');
+    if (!label) problems.push(`no label: ${control.outerHTML.slice(0, 120)}`);
+    if (!hasRole) problems.push(`no role: ${label}`);
+    if (Math.round(Math.min(width, height)) < MIN_TARGET_SIZE) {
+      problems.push(`${Math.round(width)} by ${Math.round(height)}: ${label}`);
+    }
+  }
+  return problems;
+}
+
+/** A browser has no system font scale, so this applies one as React Native would, within each text's limit. */
+export function applyFontScale(fontScale) {
+  for (const element of document.querySelectorAll(
+    '[dir="auto"]:not([data-scaled]), input:not([data-scaled])',
+  )) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    while (
+      fiber &&
+      fiber.memoizedProps?.maxFontSizeMultiplier === undefined &&
+      fiber.memoizedProps?.allowFontScaling === undefined
+    ) {
+      fiber = fiber.return;
+    }
+    const { allowFontScaling = true, maxFontSizeMultiplier = fontScale } =
+      fiber?.memoizedProps ?? {};
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    element.dataset.scaled = 'true';
+  }
+}
