@@ -13,7 +13,6 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'react-error-boundary',
   'd3-',
-  'internmap',
 ];
 
 function createAppProject(platform, testMatch) {
@@ -34,8 +33,8 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
-    transform: { '\\.[jt]sx?$': 'babel-jest' },
-    transformIgnorePatterns: ['/node_modules/(?!uuid|d3-|internmap)'],
+    transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    transformIgnorePatterns: ['/node_modules/(?!uuid|d3-|expo/virtual)'],
   };
 }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { RunningTotalsChart } from '../../../components/charts/RunningTotalsChart';
 import { HeroCard } from '../../../components/HeroCard';
 import { HeaderIconButton } from '../../../components/IconButton';
 import { PaddedCard } from '../../../components/layout';
@@ -40,6 +41,7 @@ function MatchDetail({ view: { match, gameName, profiles } }: { view: MatchView 
   const now = useNow();
   const [sheet, setSheet] = useState<'menu' | 'notes' | 'date' | null>(null);
   const closeSheet = (): void => setSheet(null);
+  const roundCount = getPlayedRounds(match).length;
   const durationMs = (match.endedAt ?? match.startedAt) - match.startedAt;
 
   function reopenAndScore(): void {
@@ -118,7 +120,12 @@ function MatchDetail({ view: { match, gameName, profiles } }: { view: MatchView 
             <RankedParticipants match={match} profiles={profiles} />
           </PaddedCard>
         </Section>
-        {getPlayedRounds(match).length > 0 && (
+        {roundCount > 1 && (
+          <Section title={translate('matches.detail.runningTotals')}>
+            <RunningTotalsChart match={match} profiles={profiles} />
+          </Section>
+        )}
+        {roundCount > 0 && (
           <Section title={translate('matches.detail.rounds')}>
             <RoundTable match={match} profiles={profiles} minRowCount={VISIBLE_ROUND_COUNT} />
           </Section>
