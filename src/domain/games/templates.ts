@@ -62,6 +62,11 @@ export function getTemplate(key: TemplateKey): GameTemplate {
 /** The three general templates, then the presets. */
 export const GAME_TEMPLATES = (Object.keys(TEMPLATE_FIELDS) as TemplateKey[]).map(getTemplate);
 
+/** False for a preset, which describes one particular game. */
+export function isGeneralTemplate({ key }: GameTemplate): boolean {
+  return key === 'card' || key === 'board' || key === 'dominoes';
+}
+
 export function findTemplate(gameId: string): GameTemplate | undefined {
   return GAME_TEMPLATES.find((template) => template.id === gameId);
 }

@@ -1,6 +1,127 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { HeaderIconButton } from '../../components/IconButton';
+import { SearchField } from '../../components/SearchField';
+import { SectionedList } from '../../components/SectionedList';
+import { SwipeableRow } from '../../components/SwipeableRow';
+import { GAME_TEMPLATES, isGeneralTemplate, type GameTemplate } from '../../domain/games/templates';
+import { matchesSearch } from '../../domain/names';
+import type { Game } from '../../domain/records/game';
+import { GameRow } from '../../list-items/GameRow';
+import { MenuSheet, type MenuItem } from '../../modals/MenuSheet';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectListedRecords } from '../../store/roster/rosterSelectors';
+import { describeRules } from '../../translations/ruleText';
+import { translate } from '../../translations/translate';
 import { AppScreen } from '../shared/AppScreen';
+import { NoSearchResults } from '../shared/NoSearchResults';
+import { useFocusedSelector } from '../shared/useFocusedSelector';
+import { useReportActions } from '../shared/useReportActions';
+import { useStatusActions } from '../shared/useStatusActions';
+import { FirstSyncGate } from '../sync/FirstSyncGate';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 
-export function GamesScreen(): ReactElement {
-  return <AppScreen title="Games">{null}</AppScreen>;
+type ListedGame = Game | GameTemplate;
+
+export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactElement {
+  const { games } = useFocusedSelector(selectListedRecords);
+  const getStatusActions = useStatusActions('games');
+  const { getHistoryAction } = useReportActions('games');
+  const refreshControl = useSyncRefreshControl();
+  const [searchText, setSearchText] = useState('');
+  const [menuGame, setMenuGame] = useState<ListedGame | null>(null);
+
+  const templates = GAME_TEMPLATES.filter(({ id }) => !games.some((game) => game.id === id));
+  const groups: [name: 'own' | 'templates' | 'presets', games: ListedGame[]][] = [
+    ['own', games.filter((game) => !game.archived)],
+    ['templates', templates.filter(isGeneralTemplate)],
+    ['presets', templates.filter((template) => !isGeneralTemplate(template))],
+  ];
+  const sections = groups.map(([name, groupGames]) => ({
+    heading: { title: translate(`games.sections.${name}`) },
+    items: groupGames.filter((game) => matchesSearch(game.name, searchText)),
+  }));
+
+  const startMatch = ({ id }: ListedGame): void => navigation.navigate('NewMatch', { gameId: id });
+
+  const getDuplicateAction = ({ id }: ListedGame): MenuItem => ({
+    icon: 'content-copy',
+    label: translate('games.duplicate'),
+    onPress: () => navigation.navigate('GameEditor', { duplicateOfId: id }),
+  });
+
+  function getSwipeActions(game: ListedGame): MenuItem[] {
+    return [getDuplicateAction(game), ...('key' in game ? [] : getStatusActions(game))];
+  }
+
+  function getMenuItems(game: ListedGame): MenuItem[] {
+    return [
+      {
+        icon: 'play-outline',
+        label: translate('games.play'),
+        onPress: () => startMatch(game),
+      },
+      {
+        icon: 'pencil-outline',
+        label: translate('games.edit'),
+        description: describeRules(game),
+        onPress: () => navigation.navigate('GameEditor', { gameId: game.id }),
+      },
+      ...('key' in game ? [] : [getHistoryAction(game.id)]),
+      ...getSwipeActions(game),
+    ];
+  }
+
+  return (
+    <AppScreen
+      title={translate('common.tabs.Games')}
+      actions={
+        <HeaderIconButton
+          icon="archive-outline"
+          accessibilityLabel={translate('players.archive.title.games')}
+          onPress={() => navigation.navigate('Archive', { collection: 'games' })}
+        />
+      }
+      footer={
+        <Button
+          icon="plus"
+          label={translate('games.new')}
+          onPress={() => navigation.navigate('GameEditor')}
+        />
+      }
+    >
+      <FirstSyncGate>
+        <SectionedList
+          sections={sections}
+          refreshControl={refreshControl}
+          header={
+            <SearchField
+              label={translate('games.search')}
+              value={searchText}
+              onChange={setSearchText}
+            />
+          }
+          emptyState={
+            <NoSearchResults searchText={searchText} message={translate('games.searchHint')} />
+          }
+          renderRow={(game) => (
+            <SwipeableRow itemId={game.id} actions={getSwipeActions(game)}>
+              <GameRow
+                game={game}
+                onPress={() => setMenuGame(game)}
+                onPlay={() => startMatch(game)}
+              />
+            </SwipeableRow>
+          )}
+        />
+      </FirstSyncGate>
+      {menuGame && (
+        <MenuSheet
+          title={menuGame.name}
+          items={getMenuItems(menuGame)}
+          onClose={() => setMenuGame(null)}
+        />
+      )}
+    </AppScreen>
+  );
 }

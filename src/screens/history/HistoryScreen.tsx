@@ -1,6 +1,122 @@
-import type { ReactElement } from 'react';
+import dayjs from 'dayjs';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { WrappingRow } from '../../components/layout';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionedList } from '../../components/SectionedList';
+import { listHistoryMonths, type HistoryIdFilter } from '../../domain/history';
+import { getPresetRange, type PeriodPreset, type TimeRange } from '../../domain/periods';
+import { MatchRow } from '../../list-items/MatchRow';
+import type { StackScreenProps } from '../../navigation/routes';
+import { selectHistoryMatches } from '../../store/records/matchSelectors';
+import {
+  selectGamesById,
+  selectIsHistoryLoaded,
+  selectRoster,
+} from '../../store/records/recordSelectors';
+import { translate } from '../../translations/translate';
+import { describeMatchCount } from '../../translations/usageText';
 import { AppScreen } from '../shared/AppScreen';
+import { PeriodChip } from '../shared/PeriodChip';
+import { useFocusedSelector } from '../shared/useFocusedSelector';
+import { useNow } from '../shared/useNow';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { HistoryFilters } from './HistoryFilters';
 
-export function HistoryScreen(): ReactElement {
-  return <AppScreen title="History">{null}</AppScreen>;
+export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>): ReactElement {
+  const matches = useFocusedSelector(selectHistoryMatches);
+  const isLoaded = useFocusedSelector(selectIsHistoryLoaded);
+  const gamesById = useFocusedSelector(selectGamesById);
+  const roster = useFocusedSelector(selectRoster);
+  const refreshControl = useSyncRefreshControl();
+  const now = useNow();
+  const [filter, setFilter] = useState<HistoryIdFilter>(route.params ?? {});
+  const [period, setPeriod] = useState<PeriodPreset | TimeRange>('allTime');
+
+  // A preset depends on the day only, so the minute's tick does not filter again.
+  const today = dayjs(now).startOf('day').valueOf();
+  const sections = useMemo(() => {
+    const range = typeof period === 'string' ? getPresetRange(period, today) : period;
+    return listHistoryMonths(matches, roster, filter, range).map((month) => ({
+      heading: {
+        title: dayjs(month.start).format('MMMM YYYY'),
+        detail: describeMatchCount(month.matches.length),
+      },
+      items: month.matches,
+    }));
+  }, [matches, roster, filter, period, today]);
+  const matchCount = sections.reduce((count, { items }) => count + items.length, 0);
+  const isFiltered = period !== 'allTime' || Object.values(filter).some(Boolean);
+
+  function clearFilters(): void {
+    setFilter({});
+    setPeriod('allTime');
+  }
+
+  if (isLoaded && matches.length === 0) {
+    return (
+      <AppScreen title={translate('history.title')}>
+        <ScrollContent refreshControl={refreshControl}>
+          <EmptyState
+            icon="history"
+            title={translate('history.emptyTitle')}
+            message={translate('history.emptyMessage')}
+          >
+            <Button
+              icon="plus"
+              label={translate('matches.tab.newMatch')}
+              onPress={() => navigation.navigate('NewMatch', { gameId: filter.gameId })}
+            />
+          </EmptyState>
+        </ScrollContent>
+      </AppScreen>
+    );
+  }
+
+  return (
+    <AppScreen
+      title={translate('history.title')}
+      subtitle={isLoaded ? describeMatchCount(matchCount) : translate('common.loading')}
+    >
+      <SectionedList
+        sections={sections}
+        refreshControl={refreshControl}
+        header={
+          <WrappingRow>
+            <HistoryFilters filter={filter} onChange={setFilter} />
+            <PeriodChip value={period} now={now} onChange={setPeriod} />
+            {isFiltered && (
+              <Chip
+                label={translate('history.clearFilters')}
+                trailingIcon="close"
+                onPress={clearFilters}
+              />
+            )}
+          </WrappingRow>
+        }
+        footer={isLoaded ? undefined : <LoadingState message={translate('history.loading')} />}
+        emptyState={
+          isLoaded ? (
+            <EmptyState
+              icon="filter-outline"
+              title={translate('history.noResultsTitle')}
+              message={translate('history.noResultsMessage')}
+            />
+          ) : undefined
+        }
+        renderRow={(match) => (
+          <MatchRow
+            match={match}
+            game={gamesById.get(match.gameId)}
+            roster={roster}
+            now={now}
+            showsNames
+            onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+          />
+        )}
+      />
+    </AppScreen>
+  );
 }

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { AvatarStack } from '../../components/Avatar';
+import { getGameIcon } from '../../components/gameIcons';
+import { IconTile } from '../../components/IconTile';
+import type { HistoryIdFilter } from '../../domain/history';
+import { sortByName } from '../../domain/names';
+import type { Player } from '../../domain/records/player';
+import type { Team } from '../../domain/records/team';
+import { getProfile } from '../../domain/roster/profiles';
+import type { ArchivableRecord } from '../../domain/roster/usage';
+import type { PickerOption } from '../../modals/PickerSheet';
+import { selectAllChampionships, selectRoster } from '../../store/records/recordSelectors';
+import { selectListedRecords } from '../../store/roster/rosterSelectors';
+import { translate } from '../../translations/translate';
+import { FilterChip } from '../shared/FilterChip';
+import { useFocusedSelector } from '../shared/useFocusedSelector';
+
+interface HistoryFiltersProps {
+  filter: HistoryIdFilter;
+  onChange: (filter: HistoryIdFilter) => void;
+}
+
+/** One chip each for game, player, team and championship, where the account has any. */
+export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactElement {
+  const roster = useFocusedSelector(selectRoster);
+  const { games, players, teams } = useFocusedSelector(selectListedRecords);
+  const championships = useFocusedSelector(selectAllChampionships);
+
+  // The archive opens History filtered by an archived record.
+  const isOffered = ({ id, archived }: ArchivableRecord): boolean =>
+    !archived || Object.values(filter).includes(id);
+
+  const createCompetitorOption = ({ id, name }: Player | Team): PickerOption<string> => ({
+    value: id,
+    label: name,
+    leading: <AvatarStack members={getProfile(roster, id).members} maxCount={3} />,
+  });
+
+  function renderChip(
+    name: keyof HistoryIdFilter,
+    options: PickerOption<string>[],
+  ): ReactElement | null {
+    if (options.length === 0) return null;
+    return (
+      <FilterChip
+        title={translate(`history.filters.${name}.title`)}
+        options={[{ value: null, label: translate(`history.filters.${name}.all`) }, ...options]}
+        value={filter[name] ?? null}
+        onChange={(id) => onChange({ ...filter, [name]: id ?? undefined })}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderChip(
+        'gameId',
+        games.filter(isOffered).map((game) => ({
+          value: game.id,
+          label: game.name,
+          leading: <IconTile name={getGameIcon(game)} />,
+        })),
+      )}
+      {renderChip('playerId', players.filter(isOffered).map(createCompetitorOption))}
+      {renderChip('teamId', teams.filter(isOffered).map(createCompetitorOption))}
+      {renderChip(
+        'championshipId',
+        sortByName(championships.filter(({ deleted }) => !deleted)).map(({ id, name }) => ({
+          value: id,
+          label: name,
+          leading: <IconTile name="trophy-outline" />,
+        })),
+      )}
+    </>
+  );
+}
