@@ -1,0 +1,89 @@
+import type { CollectionName } from '../../src/domain/records/collections';
+import {
+  RemoteError,
+  type ChangePage,
+  type ChangeQuery,
+  type RecordWrite,
+  type RemoteDatabase,
+  type RemoteDocument,
+} from '../../src/services/remoteDatabase';
+
+interface StoredAccount {
+  revision: number;
+  collections: Partial<Record<CollectionName, Map<string, RemoteDocument>>>;
+}
+
+function compareDocuments(first: RemoteDocument, second: RemoteDocument): number {
+  return (
+    first.revision - second.revision || Number(first.id > second.id) - Number(first.id < second.id)
+  );
+}
+
+/** The server of several simulated devices. A contract test holds it to Firestore's behaviour. */
+export class MemoryDatabase {
+  private readonly accounts = new Map<string, StoredAccount>();
+
+  /** The service of a client that is signed in as `signedInId`. */
+  connect(signedInId: string): RemoteDatabase {
+    const handleRequest = <Response>(
+      ownerId: string,
+      respond: () => Response,
+    ): Promise<Response> =>
+      ownerId === signedInId
+        ? Promise.resolve().then(respond)
+        : Promise.reject(new RemoteError('unauthorized'));
+
+    return {
+      getRevision: (ownerId) => handleRequest(ownerId, () => this.getAccount(ownerId).revision),
+      countDocuments: (ownerId, collectionName) =>
+        handleRequest(ownerId, () => this.listDocuments(ownerId, collectionName).length),
+      listChanges: (ownerId, query) => handleRequest(ownerId, () => this.getPage(ownerId, query)),
+      commitRecords: (ownerId, baseRevision, writes) =>
+        handleRequest(ownerId, () => {
+          if (this.getAccount(ownerId).revision !== baseRevision) return 'conflict';
+          this.writeRecords(ownerId, writes);
+          return 'committed';
+        }),
+    };
+  }
+
+  /** Commits `writes` without any check, as a server-side script could. */
+  writeRecords(ownerId: string, writes: readonly RecordWrite[]): void {
+    const account = this.getAccount(ownerId);
+    account.revision++;
+    for (const { collectionName, record } of writes) {
+      const fields = JSON.parse(JSON.stringify(record)) as RemoteDocument['fields'];
+      account.collections[collectionName] ??= new Map();
+      account.collections[collectionName].set(record.id, {
+        id: record.id,
+        revision: account.revision,
+        fields,
+      });
+    }
+  }
+
+  listDocuments(ownerId: string, collectionName: CollectionName): RemoteDocument[] {
+    const documents = this.getAccount(ownerId).collections[collectionName]?.values() ?? [];
+    return [...documents].sort(compareDocuments);
+  }
+
+  deleteAccount(ownerId: string): void {
+    this.accounts.delete(ownerId);
+  }
+
+  private getAccount(ownerId: string): StoredAccount {
+    const account = this.accounts.get(ownerId) ?? { revision: 0, collections: {} };
+    this.accounts.set(ownerId, account);
+    return account;
+  }
+
+  private getPage(ownerId: string, query: ChangeQuery, previous?: RemoteDocument): ChangePage {
+    const documents = this.listDocuments(ownerId, query.collectionName)
+      .filter(({ revision }) => revision > query.afterRevision)
+      .filter((candidate) => !previous || compareDocuments(candidate, previous) > 0)
+      .slice(0, query.pageSize);
+    const getNextPage = (): Promise<ChangePage> =>
+      Promise.resolve(this.getPage(ownerId, query, documents.at(-1)));
+    return { documents, getNextPage: documents.length < query.pageSize ? null : getNextPage };
+  }
+}

@@ -1,0 +1,192 @@
+import { createMemoryNetwork } from '../../../dev/memory/memoryNetwork';
+import { createServer, delayNextResponse, openDevice } from '../../../tests/support/syncDevice';
+import { RemoteError } from '../../services/remoteDatabase';
+import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from '../../sync/requests';
+import { saveRound } from '../matches/matchThunks';
+import { selectSyncStatus } from './syncSelectors';
+import { startSync } from './syncThunks';
+
+const SECOND_MS = 1_000;
+const MINUTE_MS = 60 * SECOND_MS;
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
+/** A device that syncs automatically. `syncTimes` holds when each sync began, from its start. */
+async function startDevice(overrides = {}) {
+  const server = createServer();
+  const services = server.createServices(overrides);
+  const { getRevision } = services.remoteDatabase;
+  const startTime = Date.now();
+  const syncTimes = [];
+  let isServerDown = false;
+  services.remoteDatabase.getRevision = (ownerId) => {
+    syncTimes.push(Date.now() - startTime);
+    return isServerDown ? Promise.reject(new RemoteError('server')) : getRevision(ownerId);
+  };
+
+  const device = await openDevice(services);
+  const stopSync = device.dispatch(startSync());
+  await advanceTime();
+  return {
+    ...device,
+    server,
+    syncTimes,
+    stopSync,
+    setServerDown: (isDown) => (isServerDown = isDown),
+    saveRound: () => device.dispatch(saveRound(server.match.id, [1, 2])),
+    getStatus: () => selectSyncStatus(device.getState()),
+  };
+}
+
+describe('triggers', () => {
+  test('syncs at the start and then every 5 minutes', async () => {
+    const device = await startDevice();
+
+    await advanceTime(11 * MINUTE_MS);
+
+    expect(device.syncTimes).toEqual([0, 5 * MINUTE_MS, 10 * MINUTE_MS]);
+  });
+
+  test('syncs once, 3 seconds after the first of several edits', async () => {
+    const device = await startDevice();
+
+    device.saveRound();
+    await advanceTime(2 * SECOND_MS);
+    device.saveRound();
+    await advanceTime(MINUTE_MS);
+
+    expect(device.syncTimes).toEqual([0, 3 * SECOND_MS]);
+    expect(device.getPendingCount()).toBe(0);
+  });
+
+  test('syncs when the app returns to the foreground', async () => {
+    const subscribeToForeground = jest.fn(() => () => {});
+    const device = await startDevice({ subscribeToForeground });
+    const [notifyForeground] = subscribeToForeground.mock.calls[0];
+
+    await advanceTime(MINUTE_MS);
+    notifyForeground();
+    await advanceTime();
+
+    expect(device.syncTimes).toEqual([0, MINUTE_MS]);
+  });
+
+  test('sends nothing while offline, and syncs on reconnect', async () => {
+    const device = await startDevice({ network: createMemoryNetwork(false) });
+
+    await advanceTime(20 * MINUTE_MS);
+    device.services.network.setOnline(true);
+    await advanceTime();
+
+    expect(device.syncTimes).toEqual([20 * MINUTE_MS]);
+  });
+
+  test('calls during a sync share one further sync, which starts after it', async () => {
+    const device = await startDevice();
+    const revisionRead = delayNextResponse(device.services.remoteDatabase, 'getRevision');
+    void device.syncNow();
+    await revisionRead.received;
+
+    const outcomes = Promise.all([device.syncNow(), device.syncNow()]);
+    await advanceTime(SECOND_MS);
+    revisionRead.release();
+
+    expect(await outcomes).toEqual(['synced', 'synced']);
+    expect(device.syncTimes).toEqual([0, 0, SECOND_MS]);
+  });
+
+  test('stopping during a request leaves no timer', async () => {
+    const device = await startDevice();
+    const revisionRead = delayNextResponse(device.services.remoteDatabase, 'getRevision');
+    void device.syncNow();
+    await revisionRead.received;
+    device.saveRound();
+
+    device.stopSync();
+    await advanceTime();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});
+
+describe('failures', () => {
+  async function startFailingDevice() {
+    const device = await startDevice();
+    device.setServerDown(true);
+    await device.syncNow();
+    device.syncTimes.length = 0;
+    return device;
+  }
+
+  test('retries after 30 seconds, 2 minutes, then every 10 minutes', async () => {
+    const { syncTimes } = await startFailingDevice();
+
+    await advanceTime(25 * MINUTE_MS);
+
+    const delays = syncTimes.map((time, index) => time - (syncTimes[index - 1] ?? 0));
+    expect(delays).toEqual([30 * SECOND_MS, 2 * MINUTE_MS, 10 * MINUTE_MS, 10 * MINUTE_MS]);
+  });
+
+  test('an edit does not shorten the backoff', async () => {
+    const device = await startFailingDevice();
+
+    device.saveRound();
+    await advanceTime(MINUTE_MS);
+
+    expect(device.syncTimes).toEqual([30 * SECOND_MS]);
+  });
+
+  test('a successful retry clears the error', async () => {
+    const device = await startFailingDevice();
+    expect(device.getStatus()).toBe('failed');
+
+    device.setServerDown(false);
+    await advanceTime(30 * SECOND_MS);
+
+    expect(device.getStatus()).toBe('synced');
+  });
+
+  test('the backoff starts again at 30 seconds after a success', async () => {
+    const device = await startFailingDevice();
+    device.setServerDown(false);
+    await device.syncNow();
+
+    device.setServerDown(true);
+    await device.syncNow();
+    await advanceTime(MINUTE_MS);
+
+    expect(device.syncTimes).toEqual([0, 0, 30 * SECOND_MS]);
+  });
+
+  test.each([
+    ['getRevision', REQUEST_TIMEOUT_MS],
+    ['commitRecords', TRANSFER_TIMEOUT_MS],
+  ])('a %s request that never answers times out, and is retried', async (methodName, timeoutMs) => {
+    const device = await startDevice();
+    delayNextResponse(device.services.remoteDatabase, methodName);
+    device.saveRound();
+
+    const outcome = device.syncNow();
+    await advanceTime(timeoutMs);
+    expect(await outcome).toBe('failed');
+    expect(device.getState().sync.lastError).toBe('timeout');
+
+    await advanceTime(30 * SECOND_MS);
+    expect(device.getStatus()).toBe('synced');
+    expect((await device.server.readRecords()).matches[0].rounds).toHaveLength(2);
+  });
+
+  test('losing the connection during a sync is not a failure', async () => {
+    const device = await startDevice();
+    device.services.remoteDatabase.getRevision = async () => {
+      device.services.network.setOnline(false);
+      throw new RemoteError('unreachable');
+    };
+
+    expect(await device.syncNow()).toBe('offline');
+    expect(device.getState().sync.lastError).toBeNull();
+  });
+});

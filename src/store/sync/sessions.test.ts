@@ -1,0 +1,149 @@
+import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
+import { createMemoryNetwork } from '../../../dev/memory/memoryNetwork';
+import { OFFLINE_ACCOUNT } from '../../../dev/memory/offlineServices';
+import {
+  buildActiveMatch,
+  createOnlineServices,
+  createServer,
+  delayNextResponse,
+  listWrites,
+  openDevice,
+  OWNER_ID,
+  readServerRecords,
+} from '../../../tests/support/syncDevice';
+import { INITIAL_SYNC_CURSOR } from '../../domain/syncCursor';
+import { AuthError } from '../../services/auth';
+import { RemoteError } from '../../services/remoteDatabase';
+import { saveRound } from '../matches/matchThunks';
+import { closeSession, expireSession, openSession } from '../session/sessionThunks';
+import { startSync } from './syncThunks';
+
+const OTHER_ACCOUNT = { id: 'other', email: 'ben@example.test', displayName: 'Ben' };
+
+const waitForMicrotasks = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+describe('a refused login', () => {
+  async function openRefusedDevice() {
+    const server = createServer();
+    const device = await server.openSyncedDevice();
+    device.dispatch(saveRound(server.match.id, [1, 2]));
+    jest
+      .spyOn(device.services.remoteDatabase, 'commitRecords')
+      .mockRejectedValueOnce(new RemoteError('unauthorized'));
+    return { server, device, outcome: await device.syncNow() };
+  }
+
+  test('leads to sign-in', async () => {
+    const { device, outcome } = await openRefusedDevice();
+
+    expect(outcome).toBe('signedOut');
+    expect(device.getState().session).toMatchObject({ account: null, hasExpired: true });
+  });
+
+  test('keeps the queue for the next sign-in', async () => {
+    const { server, device } = await openRefusedDevice();
+
+    await device.dispatch(openSession(OFFLINE_ACCOUNT));
+    await device.syncNow();
+
+    expect((await server.readRecords()).matches[0].rounds).toHaveLength(2);
+  });
+
+  test('neither shows nor uploads its records when someone else signs in', async () => {
+    const { server, device } = await openRefusedDevice();
+    device.services.remoteDatabase = server.database.connect(OTHER_ACCOUNT.id);
+
+    await device.dispatch(openSession(OTHER_ACCOUNT));
+
+    expect(await device.syncNow()).toBe('synced');
+    expect(listWrites(device.getRecords())).toEqual([]);
+    expect(await device.services.remoteDatabase.getRevision(OTHER_ACCOUNT.id)).toBe(0);
+  });
+});
+
+describe.each(['getRevision', 'listChanges', 'commitRecords'])(
+  'a late %s response',
+  (methodName) => {
+    async function startDelayedSync() {
+      const { builder, createServices } = createServer();
+      const device = await openDevice(createServices());
+      device.editRecords({ players: [builder.addPlayer('Carla')] });
+      const request = delayNextResponse(device.services.remoteDatabase, methodName);
+      const outcome = device.syncNow();
+      await request.received;
+      return { device, request, outcome };
+    }
+
+    test('does not reach the account that signed in meanwhile', async () => {
+      const { device, request, outcome } = await startDelayedSync();
+
+      await device.dispatch(expireSession());
+      await device.dispatch(openSession(OTHER_ACCOUNT));
+      request.release();
+      await waitForMicrotasks();
+
+      expect(await outcome).toBe('signedOut');
+      expect(listWrites(device.getRecords())).toEqual([]);
+      expect(device.getState().records.cursor).toEqual(INITIAL_SYNC_CURSOR);
+      expect(device.getState().sync.isSyncing).toBe(false);
+    });
+
+    test('leaves nothing on a device that was cleared meanwhile', async () => {
+      const { device, request } = await startDelayedSync();
+
+      request.release();
+      await device.dispatch(closeSession({ keepsLocalData: false }));
+      await waitForMicrotasks();
+
+      expect(listWrites(device.getRecords())).toEqual([]);
+      expect([...device.services.storage.values]).toEqual([]);
+    });
+  },
+);
+
+describe('a deleted account', () => {
+  const rejectAsDeleted = () => Promise.reject(new AuthError('sessionExpired'));
+
+  test('receives nothing from a device that had synced', async () => {
+    const server = createServer();
+    const device = await server.openSyncedDevice();
+    device.dispatch(saveRound(server.match.id, [1, 2]));
+
+    server.database.deleteAccount(OWNER_ID);
+    device.services.auth.refreshToken = rejectAsDeleted;
+
+    expect(await device.syncNow()).toBe('signedOut');
+    expect(listWrites(await server.readRecords())).toEqual([]);
+  });
+
+  test('receives nothing from a device that had never synced', async () => {
+    const remoteDatabase = new MemoryDatabase().connect(OWNER_ID);
+    const device = await openDevice(createOnlineServices(remoteDatabase));
+    device.editRecords(buildActiveMatch().records);
+
+    device.services.auth.refreshToken = rejectAsDeleted;
+
+    expect(await device.syncNow()).toBe('signedOut');
+    expect(listWrites(await readServerRecords(remoteDatabase))).toEqual([]);
+  });
+});
+
+test('a token refresh that cannot reach the server keeps the user signed in', async () => {
+  const device = await openDevice(createOnlineServices(new MemoryDatabase().connect(OWNER_ID)));
+  device.editRecords(buildActiveMatch().records);
+
+  device.services.auth.refreshToken = () => Promise.reject(new AuthError('network'));
+
+  expect(await device.syncNow()).toBe('failed');
+  expect(device.getState().session.account).toEqual(OFFLINE_ACCOUNT);
+});
+
+test('a device that starts offline stays signed in', async () => {
+  const services = createServer().createServices({ network: createMemoryNetwork(false) });
+  const device = await openDevice(services);
+  const stopSync = device.dispatch(startSync());
+
+  expect(await device.syncNow()).toBe('offline');
+  expect(device.getState().session.account).toEqual(OFFLINE_ACCOUNT);
+  stopSync();
+});
