@@ -1,0 +1,222 @@
+import * as z from 'zod';
+import {
+  MAX_GAME_NAME_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PARTICIPANT_COUNT,
+  MAX_TEAM_SIZE,
+} from '../limits';
+import type { GameRules } from '../records/game';
+import { isLowestWins } from '../scoring';
+import { forEachInSteps, scaleProgress, type Task } from '../task';
+import { parseDate } from './dates';
+import { createOccurrenceCounter, deriveId, readUuid } from './ids';
+import { checkEncoding, checkMatchCount, ImportError } from './importError';
+import { ImportReport, RowError } from './importReport';
+import {
+  completeDraft,
+  createGameFinder,
+  createOpenEndedRules,
+  createParticipants,
+  limitNotes,
+  type PlayerResult,
+} from './matchDraft';
+import { createNameKey, NameRegistry } from './nameRegistry';
+import { isBlankScore, MAX_IMPORTED_TOTAL, parseScore } from './scores';
+import {
+  NO_QUESTIONS,
+  type ImportedGame,
+  type ImportedMatch,
+  type ImportedPlayer,
+  type ImportFile,
+  type ImportOptions,
+} from './types';
+
+const MAX_DURATION_MINUTES = 366 * 24 * 60;
+
+const textSchema = z
+  .union([z.string(), z.number()])
+  .nullish()
+  .transform((value) => String(value ?? '').trim());
+const flagSchema = z.literal([true, false, 0, 1]).nullish();
+const entitySchema = z.object({
+  id: textSchema,
+  uuid: textSchema,
+  name: textSchema,
+  highestWins: flagSchema,
+});
+const playSchema = z.object({
+  uuid: textSchema,
+  gameRefId: textSchema,
+  playDate: textSchema,
+  durationMin: z.coerce.number().min(0).max(MAX_DURATION_MINUTES).catch(0),
+  ignored: flagSchema,
+  usesTeams: flagSchema,
+  comments: textSchema,
+  playerScores: z
+    .array(
+      z.object({
+        playerRefId: textSchema,
+        score: textSchema,
+        winner: flagSchema,
+        team: textSchema,
+        anonymousName: textSchema,
+        seatOrder: z.number().catch(0),
+      }),
+    )
+    .default([]),
+});
+const listSchema = z.custom<unknown[]>(Array.isArray);
+const exportSchema = z.object({ players: listSchema, games: listSchema, plays: listSchema });
+
+type Play = z.infer<typeof playSchema>;
+
+/** A player or a game. `key` is its identity in `NameRegistry`. */
+type Entity = z.infer<typeof entitySchema> & { key: string };
+
+function parseExport(text: string): z.infer<typeof exportSchema> {
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    throw new ImportError('invalidJson');
+  }
+  const { data } = exportSchema.safeParse(json);
+  if (!data) throw new ImportError('notBgStats');
+  return data;
+}
+
+/** Leaves out unreadable entities, so that only the plays that refer to them are skipped. */
+function* indexEntities(kind: 'player' | 'game', values: unknown[]): Task<Map<string, Entity>> {
+  const entitiesById = new Map<string, Entity>();
+  const countOccurrence = createOccurrenceCounter();
+  yield* forEachInSteps(values, (value) => {
+    const { data: entity } = entitySchema.safeParse(value);
+    if (!entity?.id || !entity.name) return;
+    const occurrence = countOccurrence(createNameKey(kind, entity.name));
+    const key = readUuid(entity.uuid) ?? createNameKey(kind, entity.name, occurrence);
+    entitiesById.set(entity.id, { ...entity, key });
+  });
+  return entitiesById;
+}
+
+/** Registers the entities in the file's order, so that the first of two namesakes keeps the name. */
+function* registerEntities(
+  entitiesById: Map<string, Entity>,
+  usedIds: Set<string>,
+  registry: NameRegistry,
+): Task<void> {
+  const entities = [...entitiesById.values()].filter(({ id }) => usedIds.has(id));
+  for (const { name } of entities) registry.reserveName(name);
+  yield* forEachInSteps(entities, ({ key, name }) => {
+    checkEncoding(name);
+    registry.registerName(key, name);
+  });
+}
+
+function readScore(text: string, report: ImportReport): number | null {
+  if (isBlankScore(text)) return null;
+  const score = parseScore(text, '.');
+  if (score && Math.abs(score.value) <= MAX_IMPORTED_TOTAL) return score.value;
+  // The play states its winners, so it is worth keeping without this score.
+  report.addRowAdjustment('scoreDropped', text);
+  return null;
+}
+
+export function* readBgStats(text: string, { knownGames }: ImportOptions): Task<ImportFile> {
+  const file = parseExport(text);
+  checkMatchCount(file.plays.length);
+  const report = new ImportReport();
+  const playersById = yield* scaleProgress(indexEntities('player', file.players), 0, 0.02);
+  const gamesById = yield* scaleProgress(indexEntities('game', file.games), 0.02, 0.05);
+
+  const usedPlayerIds = new Set<string>();
+  const usedGameIds = new Set<string>();
+  const rows: { rowNumber: number; label?: string; play: Play | undefined }[] = [];
+  const validatePlays = forEachInSteps(file.plays, (value, index) => {
+    const { data: play } = playSchema.safeParse(value);
+    const labelParts = play
+      ? [gamesById.get(play.gameRefId)?.name, play.playDate.slice(0, 10)]
+      : [];
+    rows.push({ rowNumber: index + 1, label: labelParts.filter(Boolean).join(', '), play });
+    if (!play) return;
+    usedGameIds.add(play.gameRefId);
+    for (const { playerRefId } of play.playerScores) usedPlayerIds.add(playerRefId);
+  });
+  yield* scaleProgress(validatePlays, 0.05, 0.45);
+
+  const playerNames = new NameRegistry(MAX_NAME_LENGTH, report);
+  const gameNames = new NameRegistry(MAX_GAME_NAME_LENGTH, report);
+  yield* scaleProgress(registerEntities(playersById, usedPlayerIds, playerNames), 0.45, 0.48);
+  yield* scaleProgress(registerEntities(gamesById, usedGameIds, gameNames), 0.48, 0.5);
+  const findKnownGame = createGameFinder(knownGames);
+
+  function readGame(play: Play): { game: ImportedGame; rules: GameRules } {
+    const entity = gamesById.get(play.gameRefId);
+    if (!entity) throw new RowError('missingGame');
+    const entry = gameNames.registerName(entity.key, entity.name);
+    const rules = createOpenEndedRules((entity.highestWins ?? true) ? 'highest' : 'lowest');
+    const knownGame = findKnownGame(entry);
+    if (knownGame && isLowestWins(knownGame) === isLowestWins(rules))
+      return { game: knownGame, rules };
+    return { game: { ...entry, ...rules, kind: 'board', teamsAllowed: true }, rules };
+  }
+
+  function readResults({ playerScores, usesTeams }: Play): PlayerResult[] {
+    if (playerScores.length > MAX_PARTICIPANT_COUNT * MAX_TEAM_SIZE)
+      throw new RowError('tooManyParticipants', String(playerScores.length));
+    const countSeats = createOccurrenceCounter();
+    const readPlayer = (playerRefId: string, anonymousName: string): ImportedPlayer => {
+      const entity = playersById.get(playerRefId);
+      if (!entity) throw new RowError('missingPlayer');
+      const key = anonymousName ? entity.key + createNameKey('player', anonymousName) : entity.key;
+      // One anonymous player can fill several seats.
+      const seatCount = countSeats(key);
+      const seatKey = seatCount === 0 ? key : `${key}:${seatCount}`;
+      return playerNames.registerName(seatKey, anonymousName || entity.name);
+    };
+    if (playerScores.every(({ seatOrder }) => seatOrder > 0))
+      playerScores.sort((first, second) => first.seatOrder - second.seatOrder);
+    return playerScores.map(({ playerRefId, anonymousName, score, winner, team }) => ({
+      player: readPlayer(playerRefId, anonymousName),
+      score: readScore(score, report),
+      isWinner: Boolean(winner),
+      teamKey: usesTeams ? team : '',
+    }));
+  }
+
+  const countOccurrence = createOccurrenceCounter();
+  function readId(play: Play, gameKey: string | undefined, results: PlayerResult[]): string {
+    if (play.uuid === '') {
+      const scores = results.map(({ player, score }) => [player.id, score]);
+      const content = JSON.stringify([play.playDate, gameKey, scores]);
+      return deriveId(content, countOccurrence(content));
+    }
+    const id = readUuid(play.uuid) ?? deriveId('play', play.uuid);
+    if (countOccurrence(id) > 0) throw new RowError('repeatedId');
+    return id;
+  }
+
+  const readPlays = report.readRows(rows, ({ play }): ImportedMatch => {
+    if (!play) throw new RowError('invalidData');
+    const date = /^\d{4}/.test(play.playDate) && parseDate(play.playDate, 'yearFirst');
+    if (!date) throw new RowError(play.playDate ? 'invalidDate' : 'missingDate', play.playDate);
+    const { game, rules } = readGame(play);
+    const results = readResults(play);
+    return completeDraft(
+      {
+        participants: createParticipants(results, report),
+        id: readId(play, gamesById.get(play.gameRefId)?.key, results),
+        startedAt: date.time,
+        endedAt: date.time + Math.round(play.durationMin * 60_000),
+        status: play.ignored ? 'abandoned' : 'finished',
+        notes: limitNotes(play.comments, report),
+        statesWinners: true,
+      },
+      game,
+      rules,
+    );
+  });
+  const matches = yield* scaleProgress(readPlays, 0.5, 1);
+  const { skippedRows, adjustments } = report;
+  return { format: 'bgStats', matches, skippedRows, adjustments, questions: NO_QUESTIONS };
+}

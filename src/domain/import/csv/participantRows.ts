@@ -1,0 +1,116 @@
+import { getNameKey } from '../../names';
+import { forEachInSteps, scaleProgress, type Task } from '../../task';
+import type { ImportReport } from '../importReport';
+import { isSummaryLabel, type ColumnIndexes } from './columnRoles';
+import { getDateCell, getLayoutColumns, type Layout, type MatchCells } from './layout';
+import { getCell, type CsvRow, type CsvTable } from './table';
+import { readRankCells, readWinnerCells } from './winners';
+
+/** What identifies the match that a row belongs to. */
+interface MatchIdentity {
+  label: string;
+  date: string;
+  game: string;
+}
+
+interface RowGroup extends MatchIdentity {
+  rows: CsvRow[];
+  playerKeys: Set<string>;
+}
+
+/** A match's number, date and game may be written in its first row only, as merged cells are. */
+function readIdentity(row: CsvRow, columns: ColumnIndexes, previous?: RowGroup): MatchIdentity {
+  const label = getCell(row, columns.match);
+  const date = getDateCell(row, columns);
+  const game = getCell(row, columns.game);
+  const player = getCell(row, columns.player);
+  const continuesMatch =
+    previous &&
+    (label === '' || label === previous.label) &&
+    (date === '' || date === previous.date) &&
+    (game === '' || game === previous.game);
+  const repeatsLabel = label === previous?.label && label !== '';
+  return continuesMatch && (repeatsLabel || (player !== '' && !isSummaryLabel(player)))
+    ? previous
+    : { label, date, game };
+}
+
+/**
+ * Rows with the same number, date and game form a match wherever they are; numbers may restart each
+ * day. Without numbers, only adjacent rows do, and a repeated player starts the next match.
+ */
+function* groupRows(rows: readonly CsvRow[], columns: ColumnIndexes): Task<RowGroup[]> {
+  const groups: RowGroup[] = [];
+  const groupsByKey = new Map<string, RowGroup>();
+  let previous: RowGroup | undefined;
+  yield* forEachInSteps(rows, (row) => {
+    const { label, date, game } = readIdentity(row, columns, previous);
+    const key = JSON.stringify([label, date, getNameKey(game)]);
+    const playerKey = getNameKey(getCell(row, columns.player));
+
+    let group = groupsByKey.get(key);
+    if (!group || (label === '' && (group !== previous || group.playerKeys.has(playerKey)))) {
+      group = { label, date, game, rows: [], playerKeys: new Set() };
+      groups.push(group);
+      groupsByKey.set(key, group);
+    }
+    group.rows.push(row);
+    group.playerKeys.add(playerKey);
+    previous = group;
+  });
+  return groups;
+}
+
+function createMatchCells({ date, game, rows }: RowGroup, columns: ColumnIndexes): MatchCells {
+  const getCells = (index: number | undefined): string[] => rows.map((row) => getCell(row, index));
+  return {
+    rowNumber: rows[0]?.rowNumber ?? 0,
+    rows,
+    date,
+    game,
+    notes: [...new Set(getCells(columns.notes))].filter(Boolean).join('\n'),
+    players: rows.map((row) => ({
+      name: getCell(row, columns.player),
+      occurrence: 0,
+      score: getCell(row, columns.score),
+      team: getCell(row, columns.team),
+    })),
+    readWinners: () =>
+      readWinnerCells(getCells(columns.winner), getCells(columns.player)) ??
+      readRankCells(getCells(columns.rank)),
+  };
+}
+
+export function hasParticipantRows({
+  player,
+  score,
+  total,
+  winner,
+  rank,
+  result,
+}: ColumnIndexes): boolean {
+  return player !== undefined && (score ?? total ?? result ?? winner ?? rank) !== undefined;
+}
+
+/** "Total" can be the score. "Result" can be the score, or the winner beside a score. */
+function assignSecondaryRoles(table: CsvTable): ColumnIndexes {
+  const columns = getLayoutColumns(table);
+  const score = columns.score ?? columns.total;
+  const hasNumericResults = table.rows.some((row) => /\d/.test(getCell(row, columns.result)));
+  return hasNumericResults
+    ? { ...columns, score: score ?? columns.result }
+    : { ...columns, score, winner: columns.winner ?? columns.result };
+}
+
+/** Reads the layout with one row per player of a match. */
+export function* readParticipantRows(table: CsvTable, report: ImportReport): Task<Layout> {
+  const columns = assignSecondaryRoles(table);
+  if (columns.match === undefined) report.addFileAdjustment('rowsGrouped');
+  const groups = yield* scaleProgress(groupRows(table.rows, columns), 0, 0.6);
+  const matches: MatchCells[] = [];
+  const readGroups = forEachInSteps(groups, (group) => {
+    matches.push(createMatchCells(group, columns));
+  });
+  yield* scaleProgress(readGroups, 0.6, 1);
+  return { matches, playerColumns: [] };
+}

@@ -1,0 +1,84 @@
+import Papa from 'papaparse';
+import type { Task } from '../../task';
+import { ImportError } from '../importError';
+import { RowError } from '../importReport';
+import type { CsvHeader } from './header';
+
+// One step of the task. No row of a readable file is this long.
+const CHUNK_LENGTH = 100_000;
+
+export interface CsvRow {
+  /** As a spreadsheet shows it: from 1, with title and empty rows counted. */
+  rowNumber: number;
+  cells: string[];
+}
+
+export interface CsvTable {
+  header: CsvHeader;
+  /** The rows below the header that are not empty. */
+  rows: CsvRow[];
+  /** The number of cells in a well-formed row. */
+  width: number;
+}
+
+export function getCell({ cells }: CsvRow, index: number | undefined): string {
+  return index === undefined ? '' : (cells[index]?.trim() ?? '');
+}
+
+/** An unquoted delimiter, as in 1,250, shifts every later cell into the wrong column. */
+export function checkRowWidth({ cells }: CsvRow, { header, width }: CsvTable): void {
+  const extraCells = cells.slice(header.cells.length);
+  if (cells.length > width || extraCells.some((cell) => cell.trim() !== ''))
+    throw new RowError('extraCells');
+}
+
+function parseChunk(
+  chunk: string,
+  { delimiter, newline }: CsvHeader,
+): Papa.ParseStepResult<string[]>[] {
+  const results: Papa.ParseStepResult<string[]>[] = [];
+  Papa.parse<string[]>(chunk, { delimiter, newline, step: (result) => results.push(result) });
+  return results;
+}
+
+/** Throws `tooManyMatches` as soon as the file has more than `maxRowCount` rows. */
+export function* readTable(source: string, header: CsvHeader, maxRowCount: number): Task<CsvTable> {
+  const { delimiter } = header;
+  // A quotation mark only opens a cell directly after the delimiter.
+  const text = header.hasPaddedCells
+    ? source.replaceAll(`${delimiter} "`, `${delimiter}"`)
+    : source;
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
+  for (let offset = 0; offset < text.length;) {
+    yield offset / text.length;
+    const results = parseChunk(text.slice(offset, offset + CHUNK_LENGTH), header);
+    const isLastChunk = offset + CHUNK_LENGTH >= text.length;
+    // The chunk may end inside its last row, so the next chunk starts with that row.
+    if (!isLastChunk) results.pop();
+    const lastResult = results.at(-1);
+    if (!lastResult) throw new ImportError('invalidQuotes', rowNumber + 1);
+    offset = isLastChunk ? text.length : offset + lastResult.meta.cursor;
+
+    for (const { data: cells, errors } of results) {
+      rowNumber++;
+      if (errors.length > 0) {
+        const isCutOff = errors[0]?.code === 'MissingQuotes' && !/[\r\n]$/.test(text);
+        throw new ImportError(isCutOff ? 'truncated' : 'invalidQuotes', rowNumber);
+      }
+      if (rowNumber > header.rowNumber && cells.some((cell) => cell.trim() !== ''))
+        rows.push({ rowNumber, cells });
+    }
+    if (rows.length > maxRowCount) throw new ImportError('tooManyMatches');
+  }
+
+  // A file that is typed by hand may leave out the empty cells at the end of any row.
+  const [shortRow] = rows.filter(({ cells }) => cells.length < header.cells.length);
+  if (shortRow?.rowNumber === rowNumber && !/[\r\n]$/.test(text))
+    throw new ImportError('truncated', rowNumber);
+
+  const minWidth = rows.reduce((width, { cells }) => Math.min(width, cells.length), Infinity);
+  // Every row may end in a delimiter that the header lacks. One row alone does not show that.
+  const width = rows.length > 1 ? Math.max(header.cells.length, minWidth) : header.cells.length;
+  return { header, rows, width };
+}

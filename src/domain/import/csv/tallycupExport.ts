@@ -1,0 +1,215 @@
+import {
+  EXPORT_COLUMNS,
+  EXPORT_HEADERS,
+  matchDetailsSchema,
+  ROUND_SEPARATOR,
+  unescapeFormula,
+  type ExportColumn,
+  type MatchDetails,
+} from '../../export/exportFormat';
+import { parseOptionalInteger } from '../../integers';
+import { MAX_GAME_NAME_LENGTH, MAX_NAME_LENGTH, MAX_ROUND_POINTS } from '../../limits';
+import { matchSchema } from '../../records/match';
+import { playerSchema } from '../../records/player';
+import { forEachInSteps, scaleProgress, type Task } from '../../task';
+import { readUuid } from '../ids';
+import { checkEncoding, checkMatchCount, ImportError } from '../importError';
+import { ImportReport, RowError } from '../importReport';
+import { checkParticipantCount, groupItems, isValidTeamSize, limitNotes } from '../matchDraft';
+import { NameRegistry } from '../nameRegistry';
+import { parseScore } from '../scores';
+import {
+  NO_QUESTIONS,
+  type ImportedMatch,
+  type ImportedParticipant,
+  type ImportedPlayer,
+  type ImportFile,
+} from '../types';
+import { getHeaderKey } from './columnRoles';
+import type { CsvHeader } from './header';
+import { checkRowWidth, type CsvRow, type CsvTable } from './table';
+import { readWinnerFlag } from './winners';
+
+interface ExportContext {
+  table: CsvTable;
+  report: ImportReport;
+  playerNames: NameRegistry;
+  gameNames: NameRegistry;
+  /** Returns the cell untrimmed, as notes are stored. */
+  getText: (row: CsvRow, column: ExportColumn) => string;
+}
+
+/** Also true if columns were removed, so that a damaged export is not read as another layout. */
+export function isTallycupExport({ cells }: CsvHeader): boolean {
+  const keys = cells.map(getHeaderKey);
+  const hasHeader = (header: string): boolean => keys.includes(getHeaderKey(header));
+  return (
+    keys.some((key) => key.startsWith('tallycup ')) ||
+    [EXPORT_HEADERS.participantId, EXPORT_HEADERS.rounds, EXPORT_HEADERS.seat].every(hasHeader)
+  );
+}
+
+function createTextGetter({ cells }: CsvHeader): ExportContext['getText'] {
+  checkEncoding(cells.join());
+  const keys = cells.map(getHeaderKey);
+  const indexes = new Map<ExportColumn, number>();
+  for (const column of EXPORT_COLUMNS) {
+    const index = keys.indexOf(getHeaderKey(EXPORT_HEADERS[column]));
+    if (index < 0) throw new ImportError('missingExportColumn', EXPORT_HEADERS[column]);
+    indexes.set(column, index);
+  }
+  return (row, column) => unescapeFormula(row.cells[indexes.get(column) ?? -1] ?? '');
+}
+
+function requireValue<Value>(value: Value | null | undefined): Value {
+  if (value === null || value === undefined) throw new RowError('invalidData');
+  return value;
+}
+
+function parseDetails(text: string): MatchDetails {
+  try {
+    return matchDetailsSchema.parse(JSON.parse(text));
+  } catch {
+    throw new RowError('invalidData');
+  }
+}
+
+function readPlayer(row: CsvRow, details: MatchDetails, context: ExportContext): ImportedPlayer {
+  const { getText, playerNames } = context;
+  const id = requireValue(readUuid(getText(row, 'playerId')));
+  const name = getText(row, 'player').trim();
+  if (name === '') throw new RowError('missingPlayer');
+  return {
+    ...playerNames.registerName(id, name, id),
+    color: playerSchema.shape.color.safeParse(getText(row, 'color').trim()).data,
+    archived: details.archivedIds.includes(id),
+  };
+}
+
+function readPoints(row: CsvRow, roundCount: number, context: ExportContext): (number | null)[] {
+  const text = context.getText(row, 'rounds');
+  const points = text
+    .split(ROUND_SEPARATOR)
+    .map((cell) => parseOptionalInteger(cell, -MAX_ROUND_POINTS, MAX_ROUND_POINTS));
+  if (roundCount === 0 && text.trim() === '') return [];
+  if (points.length !== roundCount || points.some(Number.isNaN))
+    throw new RowError('invalidScore', text);
+  return points;
+}
+
+function readParticipant(
+  rows: CsvRow[],
+  details: MatchDetails,
+  context: ExportContext,
+): { participant: ImportedParticipant; points: (number | null)[] } {
+  const { getText } = context;
+  const row = requireValue(rows[0]);
+  const points = readPoints(row, details.rounds.length, context);
+  const scores = points.filter((value) => value !== null);
+  const total = scores.length > 0 ? scores.reduce((sum, value) => sum + value) : null;
+  // A total has no fraction, so a spreadsheet's separator can only mark thousands.
+  const scoreText = getText(row, 'score').trim();
+  const score = parseScore(scoreText.replace(/[.,](?=\d{3})/g, ''), '.')?.value ?? null;
+  if (score !== total) throw new RowError('totalMismatch', scoreText);
+
+  const isWinner = readWinnerFlag(getText(row, 'winner'));
+  if (isWinner === null) throw new RowError('invalidWinner', getText(row, 'winner'));
+  const teamId = readUuid(getText(row, 'teamId'));
+  if (teamId === null ? rows.length > 1 : !isValidTeamSize(rows.length))
+    throw new RowError('invalidData');
+
+  const players = rows.map((memberRow) => readPlayer(memberRow, details, context));
+  const participant = {
+    id: requireValue(readUuid(getText(row, 'participantId'))),
+    players,
+    playerNames: players.map(({ name }) => name),
+    team:
+      teamId === null
+        ? null
+        : {
+            id: teamId,
+            name: getText(row, 'team').trim() || undefined,
+            archived: details.archivedIds.includes(teamId),
+          },
+    total,
+    isWinner,
+  };
+  return { participant, points };
+}
+
+function readMatch(rows: CsvRow[], context: ExportContext): ImportedMatch {
+  const { table, report, gameNames, getText } = context;
+  for (const row of rows) checkRowWidth(row, table);
+  // Sorting in a spreadsheet can move the row that holds the details.
+  const mainRow = rows.find((row) => getText(row, 'details').trim() !== '');
+  if (!mainRow) throw new RowError('missingRows');
+  const details = parseDetails(getText(mainRow, 'details'));
+  if (rows.length !== details.rowCount)
+    throw new RowError(rows.length < details.rowCount ? 'missingRows' : 'repeatedId');
+
+  const getSeat = (row: CsvRow): number => Number(getText(row, 'seat'));
+  const rowsBySeat = groupItems(
+    [...rows].sort((first, second) => getSeat(first) - getSeat(second)),
+    (row) => getText(row, 'participantId').trim().toLowerCase(),
+  );
+  checkParticipantCount(rowsBySeat.length);
+  const seats = rowsBySeat.map((seatRows) => readParticipant(seatRows, details, context));
+  const participants = seats.map(({ participant }) => participant);
+  if (new Set(participants.map(({ team }) => team === null)).size > 1)
+    throw new RowError('invalidData');
+
+  const { id: gameId, rules: gameRules = details.rules, ...gameFields } = details.game;
+  const gameName = getText(mainRow, 'game').trim();
+  if (gameName === '') throw new RowError('missingGame');
+  const status = getText(mainRow, 'status').trim().toLowerCase();
+  return {
+    id: requireValue(readUuid(getText(mainRow, 'matchId'))),
+    game: {
+      ...gameNames.registerName(gameId, gameName, gameId),
+      ...gameFields,
+      ...gameRules,
+      archived: details.archivedIds.includes(gameId),
+    },
+    rules: details.rules,
+    startedAt: details.startedAt,
+    endedAt: details.endedAt,
+    status: requireValue(matchSchema.shape.status.safeParse(status).data),
+    isWinnerManual: details.isWinnerManual,
+    isForfeit: details.isForfeit,
+    notes: limitNotes(getText(mainRow, 'notes'), report),
+    participants,
+    rounds: details.rounds.map(([id, createdAt], index) => ({
+      id,
+      createdAt,
+      points: seats.map(({ points }) => points[index] ?? null),
+    })),
+  };
+}
+
+export function* readTallycupExport(table: CsvTable): Task<ImportFile> {
+  const report = new ImportReport();
+  const context: ExportContext = {
+    table,
+    report,
+    playerNames: new NameRegistry(MAX_NAME_LENGTH, report),
+    gameNames: new NameRegistry(MAX_GAME_NAME_LENGTH, report),
+    getText: createTextGetter(table.header),
+  };
+
+  const groupsByMatchId = new Map<string, { rowNumber: number; rows: CsvRow[] }>();
+  const groupRows = forEachInSteps(table.rows, (row) => {
+    const matchId = context.getText(row, 'matchId').trim().toLowerCase();
+    const group = groupsByMatchId.get(matchId) ?? { rowNumber: row.rowNumber, rows: [] };
+    group.rows.push(row);
+    groupsByMatchId.set(matchId, group);
+    context.playerNames.reserveName(context.getText(row, 'player'));
+  });
+  yield* scaleProgress(groupRows, 0, 0.1);
+  checkMatchCount(groupsByMatchId.size);
+
+  const groups = [...groupsByMatchId.values()];
+  const readMatches = report.readRows(groups, ({ rows }) => readMatch(rows, context));
+  const matches = yield* scaleProgress(readMatches, 0.1, 1);
+  const { skippedRows, adjustments } = report;
+  return { format: 'tallycup', matches, skippedRows, adjustments, questions: NO_QUESTIONS };
+}

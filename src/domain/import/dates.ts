@@ -1,0 +1,156 @@
+import { forEachInSteps, type Task } from '../task';
+import type { ReadingQuestion } from './types';
+
+const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2199;
+const MAX_DATE_LENGTH = 64;
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+
+// English, Portuguese, Spanish, French, German, Italian and Dutch, without accents.
+const MONTH_PATTERNS = [
+  /^(jan|ene|gen)/,
+  /^(feb|fev)/,
+  /^(mar|mrz|maa|mrt)/,
+  /^(apr|abr|avr)/,
+  /^(may|mai|mag|mei)/,
+  /^(jun|juin|giu)/,
+  /^(jul|juil|lug)/,
+  /^(aug|ago|aou)/,
+  /^(sep|set)/,
+  /^(oct|out|okt|ott)/,
+  /^nov/,
+  /^(dec|dez|dic)/,
+];
+
+const TIME_PATTERN =
+  /(?:t|,? (?:at )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?$/;
+const NUMERIC_DATE_PATTERN = /^(?:[a-z]+\.?,? )?(\d{1,4}) ?([-/. ]) ?(\d{1,2}) ?\2 ?(\d{1,4})\.?$/;
+
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export interface ParsedDate {
+  time: number;
+  /** The calendar day and the time of day as written, which no time zone changes. */
+  dayKey: string;
+  timeKey: string;
+}
+
+type CalendarDay = [year: number, month: number, day: number];
+
+function parseYear(digits: string): number {
+  if (digits.length !== 2) return Number(digits);
+  return Number(digits) + (Number(digits) < MIN_YEAR % 100 ? 2000 : 1900);
+}
+
+function parseCalendarDay(text: string, order: DateOrder): CalendarDay | null {
+  const [, first, , second, third] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
+  if (first && second && third) {
+    if (first.length === 4 || order === 'yearFirst')
+      return [parseYear(first), Number(second), Number(third)];
+    return order === 'dayFirst'
+      ? [parseYear(third), Number(second), Number(first)]
+      : [parseYear(third), Number(first), Number(second)];
+  }
+  if (/^\d{8}$/.test(text))
+    return [Number(text.slice(0, 4)), Number(text.slice(4, 6)), Number(text.slice(6))];
+  // A spreadsheet's count of days, which it saves when a date cell has lost its format.
+  if (/^\d{5}([.,]\d+)?$/.test(text)) {
+    const date = new Date(SERIAL_EPOCH + parseInt(text, 10) * DAY_MS);
+    return [date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate()];
+  }
+
+  const [firstNumber, secondNumber, ...otherNumbers] = text.match(/\d+/g) ?? [];
+  // The last one, because a weekday such as "mardi" can precede the month.
+  const month = (text.match(/[a-z]{3,}/g) ?? [])
+    .map((word) => MONTH_PATTERNS.findIndex((pattern) => pattern.test(word)) + 1)
+    .filter(Boolean)
+    .at(-1);
+  if (!month || !firstNumber || !secondNumber || otherNumbers.length > 0) return null;
+  return firstNumber.length === 4
+    ? [Number(firstNumber), month, Number(secondNumber)]
+    : [parseYear(secondNumber), month, Number(firstNumber)];
+}
+
+function isValidDay([year, month, day]: CalendarDay): boolean {
+  const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  const isYearValid = year >= MIN_YEAR && year <= MAX_YEAR;
+  return isYearValid && month >= 1 && month <= 12 && day >= 1 && day <= dayCount;
+}
+
+function parseOffsetMinutes(zone: string): number {
+  const [, sign, hours = '0', minutes = '0'] = /([+-])(\d\d):?(\d\d)?/.exec(zone) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+/**
+ * Reads a date in the device's time zone, unless it names an offset. `order` applies to dates
+ * such as 01/02/2026. A date without a time becomes noon, which stays on its day abroad.
+ */
+export function parseDate(cell: string, order: DateOrder): ParsedDate | null {
+  if (cell.length > MAX_DATE_LENGTH) return null;
+  const text = cell
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\s+/g, ' ')
+    .toLowerCase();
+  const [timeText = '', hours = '0', minutes = '0', seconds = '0', meridiem, zone] =
+    TIME_PATTERN.exec(text) ?? [];
+  const calendarDay = parseCalendarDay(text.slice(0, text.length - timeText.length), order);
+  if (!calendarDay || !isValidDay(calendarDay)) return null;
+
+  const [year, month, day] = calendarDay;
+  const hour = meridiem ? (Number(hours) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours);
+  const [minute, second] = [Number(minutes), Number(seconds)];
+  if (hour > 23 || minute > 59 || second > 59) return null;
+
+  const dayKey = calendarDay.join('-');
+  // Spreadsheets write a date without a time as midnight.
+  if (hour + minute + second === 0)
+    return { time: new Date(year, month - 1, day, 12).getTime(), dayKey, timeKey: '' };
+  const time = zone
+    ? Date.UTC(year, month - 1, day, hour, minute, second) - parseOffsetMinutes(zone) * MINUTE_MS
+    : new Date(year, month - 1, day, hour, minute, second).getTime();
+  // Without seconds, which a spreadsheet drops when it saves the file again.
+  return { time: Math.max(0, time), dayKey, timeKey: `${hour}:${minute}` };
+}
+
+/** False for a bare number, which could as well be a score. */
+export function isWrittenDate(text: string): boolean {
+  return !/^\d+([.,]\d+)?$/.test(text) && DATE_ORDERS.some((order) => parseDate(text, order));
+}
+
+/** Finds the one order that fits all of a file's dates, or the question that decides it. */
+export function* detectDateOrder(
+  texts: readonly string[],
+  answer: DateOrder | undefined,
+): Task<{ dateOrder: DateOrder; question: ReadingQuestion<DateOrder> | null }> {
+  type Readings = Omit<ReadingQuestion<DateOrder>, 'answer'>;
+  const readings: Readings[] = [];
+  yield* forEachInSteps(texts, (text) => {
+    if (/^\d{4}/.test(text)) return;
+    const choices = DATE_ORDERS.flatMap((order) => {
+      const date = parseDate(text, order);
+      return date ? [{ answer: order, value: date.time }] : [];
+    });
+    if (choices.length > 0) readings.push({ example: text, choices });
+  });
+
+  const fittingOrders = DATE_ORDERS.filter((order) =>
+    readings.every(({ choices }) => choices.some((choice) => choice.answer === order)),
+  );
+  // If the dates contradict each other, every order remains possible.
+  const possibleOrders = fittingOrders.length > 0 ? fittingOrders : DATE_ORDERS;
+  let question: ReadingQuestion<DateOrder> | null = null;
+  let maxValueCount = 1;
+  for (const { example, choices: allChoices } of readings) {
+    const choices = allChoices.filter((choice) => possibleOrders.includes(choice.answer));
+    const valueCount = new Set(choices.map(({ value }) => value)).size;
+    if (valueCount <= maxValueCount) continue;
+    maxValueCount = valueCount;
+    question = { example, choices, answer: answer ?? null };
+  }
+  return { dateOrder: (question && answer) ?? possibleOrders[0] ?? 'dayFirst', question };
+}

@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { getGameIcon } from '../../components/gameIcons';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Column } from '../../components/layout';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { ImportQuestions, WinDirection } from '../../domain/import/types';
+import { PickerSheet } from '../../modals/PickerSheet';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectSelectableGames } from '../../store/records/recordSelectors';
+import { describeRules } from '../../translations/ruleText';
+import { translate } from '../../translations/translate';
+import { TruncatedList } from './TruncatedList';
+
+const DIRECTION_OPTIONS = (['highest', 'lowest'] as const).map((value) => ({
+  value,
+  label: translate(`transfer.questions.${value}`),
+}));
+
+const DirectionRow = styled(Column)`
+  padding: 12px 14px;
+`;
+
+interface GameQuestionProps {
+  gameId: string | undefined;
+  onChange: (gameId: string) => void;
+}
+
+/** Asks for the game of the matches that name none. */
+export function GameQuestion({ gameId, onChange }: GameQuestionProps): ReactElement {
+  const navigation = useAppNavigation();
+  const games = useAppSelector(selectSelectableGames);
+  const [isPicking, setIsPicking] = useState(false);
+  const game = games.find(({ id }) => id === gameId);
+  return (
+    <Section title={translate('transfer.questions.game')}>
+      <ListCard>
+        <ListRow
+          title={game?.name ?? translate('transfer.questions.pickGame')}
+          titleColor={game ? 'textPrimary' : 'accent'}
+          subtitle={game ? describeRules(game) : translate('transfer.questions.gameHint')}
+          leading={<IconTile name={game ? getGameIcon(game) : 'help'} />}
+          trailing={<Icon name="chevron-down" />}
+          onPress={() => setIsPicking(true)}
+        />
+      </ListCard>
+      {isPicking && (
+        <PickerSheet
+          title={translate('transfer.questions.pickGame')}
+          options={games.map((option) => ({
+            value: option.id,
+            label: option.name,
+            description: describeRules(option),
+            leading: <IconTile name={getGameIcon(option)} />,
+          }))}
+          selectedValue={gameId}
+          footer={
+            <Button
+              variant="secondary"
+              icon="plus"
+              label={translate('transfer.questions.newGame')}
+              onPress={() => {
+                setIsPicking(false);
+                navigation.navigate('GameEditor');
+              }}
+            />
+          }
+          onSelect={onChange}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Section>
+  );
+}
+
+interface WinDirectionQuestionsProps {
+  questions: ImportQuestions['winDirections'];
+  directionByGameId: Record<string, WinDirection>;
+  onChange: (directionByGameId: Record<string, WinDirection>) => void;
+}
+
+/** Asks, for each game that the import creates, whether the highest or the lowest score wins. */
+export function WinDirectionQuestions({
+  questions,
+  directionByGameId,
+  onChange,
+}: WinDirectionQuestionsProps): ReactElement {
+  const answeredQuestions = questions.map((question) => ({
+    ...question,
+    answer: directionByGameId[question.gameId] ?? question.answer,
+  }));
+  const openIds = answeredQuestions.flatMap(({ gameId, answer }) => (answer ? [] : [gameId]));
+  const chooseHighestForRest = (): void =>
+    onChange({
+      ...directionByGameId,
+      ...Object.fromEntries(openIds.map((id) => [id, 'highest' as const])),
+    });
+  return (
+    <>
+      <TruncatedList
+        title={translate('transfer.questions.winDirection')}
+        items={answeredQuestions}
+        renderItem={({ gameId, gameName, answer }) => (
+          <DirectionRow>
+            <AppText variant="label">{gameName}</AppText>
+            <SegmentedControl<WinDirection | ''>
+              options={DIRECTION_OPTIONS}
+              value={answer ?? ''}
+              onChange={(value) => value && onChange({ ...directionByGameId, [gameId]: value })}
+            />
+          </DirectionRow>
+        )}
+      />
+      {questions.length > 1 && openIds.length > 0 && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={translate('transfer.questions.highestForRest')}
+          onPress={chooseHighestForRest}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,197 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { AvatarStack } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SwitchRow } from '../../components/SwitchRow';
+import type { PlannedPlayer } from '../../domain/import/importPlan';
+import { countOpenQuestions, type ImportFile } from '../../domain/import/types';
+import { joinDetails } from '../../translations/format';
+import { translate } from '../../translations/translate';
+import { ImportCounts } from './ImportCounts';
+import { SOURCE_ICONS } from './ImportIntroduction';
+import { ImportQuestionList } from './ImportQuestionList';
+import {
+  describeAdjustment,
+  describeImportedMatch,
+  describeSkippedRow,
+  translateCount,
+} from './importText';
+import { TruncatedList } from './TruncatedList';
+import type { Preview, PreviewChanges } from './useImportFlow';
+
+function SummaryCard({ preview: { file, plan } }: { preview: Preview }): ReactElement {
+  const { format, matches, skippedRows } = file;
+  const source = format === 'bgStats' || format === 'tallycup' ? format : 'spreadsheet';
+  const isGameKnown = plan.matches.length === plan.addedCount;
+  return (
+    <ListCard>
+      <ListRow
+        title={translate(`transfer.start.sources.${source}.title`)}
+        subtitle={joinDetails(
+          translateCount('transfer.preview.found', matches.length),
+          skippedRows.length > 0 &&
+            translateCount('transfer.preview.skippedCount', skippedRows.length),
+        )}
+        leading={<IconTile name={SOURCE_ICONS[source]} />}
+      />
+      {plan.addedCount > 0 && (
+        <ImportCounts
+          counts={[
+            {
+              label: translateCount('transfer.counts.matches', plan.addedCount),
+              count: plan.addedCount,
+            },
+            {
+              label: translateCount('transfer.counts.players', plan.players.length),
+              count: plan.players.length,
+            },
+            {
+              label: translateCount('transfer.counts.games', isGameKnown ? plan.gameCount : 0),
+              count: isGameKnown ? plan.gameCount : null,
+            },
+          ]}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+function renderPlayer({ nameInFile, player, isNew }: PlannedPlayer): ReactElement {
+  return (
+    <ListRow
+      title={isNew ? player.name : nameInFile}
+      subtitle={isNew ? undefined : translate('transfer.preview.joins', { name: player.name })}
+      leading={<AvatarStack members={[player]} />}
+      trailing={
+        isNew ? (
+          <Badge label={translate('transfer.preview.new')} />
+        ) : (
+          <Icon name="link-variant" color="successText" />
+        )
+      }
+    />
+  );
+}
+
+export function SkippedRowList({ file }: { file: ImportFile }): ReactElement {
+  return (
+    <TruncatedList
+      title={translate('transfer.preview.skipped')}
+      items={file.skippedRows}
+      renderItem={(row) => (
+        <ListRow
+          {...describeSkippedRow(row)}
+          leading={<Icon name="alert-outline" color="warningText" />}
+        />
+      )}
+    />
+  );
+}
+
+interface ImportPreviewProps {
+  preview: Preview;
+  onChange: (changes: PreviewChanges) => void;
+}
+
+export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactElement {
+  const { file, plan, answers, restoresDeleted } = preview;
+  const addsMatches = plan.addedCount > 0;
+  const joinedPlayersFirst = [...plan.players].sort(
+    (first, second) => Number(first.isNew) - Number(second.isNew),
+  );
+  return (
+    <ScrollContent>
+      <SummaryCard preview={preview} />
+      {file.matches.length === 0 && (
+        <Notice tone="warning" message={translate('transfer.preview.nothingReadable')} />
+      )}
+      {plan.existingCount > 0 && (
+        <Notice
+          tone="success"
+          message={translateCount('transfer.preview.existing', plan.existingCount)}
+        />
+      )}
+      {plan.deletedCount > 0 && (
+        <ListCard>
+          <SwitchRow
+            title={translateCount('transfer.preview.restore', plan.deletedCount)}
+            subtitle={translateCount('transfer.preview.restoreHint', plan.deletedCount)}
+            value={restoresDeleted}
+            onChange={(value) => onChange({ restoresDeleted: value })}
+          />
+        </ListCard>
+      )}
+      <ImportQuestionList
+        // The game only matters for matches that will be added.
+        questions={
+          addsMatches ? file.questions : { ...file.questions, game: null, winDirections: [] }
+        }
+        answers={answers}
+        onChange={(changedAnswers) => onChange({ answers: changedAnswers })}
+      />
+      <SkippedRowList file={file} />
+      <TruncatedList
+        title={translate('transfer.preview.adjusted')}
+        items={addsMatches ? file.adjustments : []}
+        renderItem={(adjustment) => (
+          <ListRow {...describeAdjustment(adjustment)} leading={<Icon name="pencil-outline" />} />
+        )}
+      />
+      <TruncatedList
+        title={translate('transfer.preview.players')}
+        items={joinedPlayersFirst}
+        visibleCount={6}
+        renderItem={renderPlayer}
+      />
+      <TruncatedList
+        title={translate('transfer.preview.matches')}
+        items={countOpenQuestions(file.questions) === 0 ? plan.matches : []}
+        renderItem={({ source }) => <ListRow {...describeImportedMatch(source)} />}
+      />
+    </ScrollContent>
+  );
+}
+
+interface PreviewActionsProps {
+  preview: Preview;
+  isStale: boolean;
+  onImport: () => void;
+  onChooseFile: () => void;
+}
+
+export function PreviewActions({
+  preview: { file, plan },
+  isStale,
+  onImport,
+  onChooseFile,
+}: PreviewActionsProps): ReactElement {
+  const openCount = countOpenQuestions(file.questions);
+  if (plan.addedCount === 0) {
+    return (
+      <Button label={translate('transfer.chooseAnother')} isBusy={isStale} onPress={onChooseFile} />
+    );
+  }
+  return (
+    <>
+      {openCount > 0 && (
+        <AppText variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+          {translateCount('transfer.preview.openQuestions', openCount)}
+        </AppText>
+      )}
+      <Button
+        icon="tray-arrow-down"
+        label={translateCount('transfer.preview.confirm', plan.addedCount)}
+        isBusy={isStale}
+        isDisabled={openCount > 0}
+        onPress={onImport}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../components/feedback';
+import { HeroCard } from '../../components/HeroCard';
+import { Card } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { ScrollContent } from '../../components/ScrollContent';
+import type { ImportFile } from '../../domain/import/types';
+import type { ImportOutcome } from '../../store/transfer/importThunks';
+import { translate } from '../../translations/translate';
+import { ImportCounts } from './ImportCounts';
+import { SkippedRowList } from './ImportPreview';
+import { translateCount } from './importText';
+
+interface ImportResultProps {
+  file: ImportFile;
+  outcome: ImportOutcome;
+  hasUndoFailed: boolean;
+}
+
+export function ImportResult({ file, outcome, hasUndoFailed }: ImportResultProps): ReactElement {
+  const { receipt, isComplete } = outcome;
+  const title = isComplete
+    ? translateCount('transfer.result.title', receipt.matches.length)
+    : translate('transfer.result.stoppedTitle');
+  useAnnouncement(title);
+  return (
+    <ScrollContent>
+      <HeroCard
+        icon={isComplete ? 'check-circle-outline' : 'alert-circle-outline'}
+        title={title}
+        subtitle={translate(`transfer.result.${isComplete ? 'subtitle' : 'stoppedSubtitle'}`)}
+      />
+      {hasUndoFailed && <Notice tone="error" message={translate('transfer.result.undoFailed')} />}
+      <Card>
+        <ImportCounts
+          counts={(['players', 'teams', 'games'] as const).map((collection) => ({
+            label: translateCount(`transfer.counts.new.${collection}`, receipt[collection].length),
+            count: receipt[collection].length,
+          }))}
+        />
+      </Card>
+      <SkippedRowList file={file} />
+    </ScrollContent>
+  );
+}

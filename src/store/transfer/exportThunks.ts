@@ -1,0 +1,32 @@
+import dayjs from 'dayjs';
+import { exportHistory } from '../../domain/export/exportHistory';
+import { createFileName } from '../../domain/fileNames';
+import { selectAllRecords } from '../records/recordSelectors';
+import { waitUntilHistoryLoaded } from '../records/recordThunks';
+import type { AppThunk } from '../types';
+import { runInSlices, type TaskObserver } from './runInSlices';
+
+/** Where the decimal separator is a comma, Excel splits a CSV file at semicolons. */
+function getRegionalDelimiter(): ',' | ';' {
+  return new Intl.NumberFormat().format(0.5).includes(',') ? ';' : ',';
+}
+
+/** Opens the share sheet for each file of the export. Resolves to the number of files. */
+export function shareHistory(
+  title: string,
+  observer: TaskObserver = {},
+): AppThunk<Promise<number>> {
+  return async (dispatch, getState, { services }) => {
+    await dispatch(waitUntilHistoryLoaded());
+    const task = exportHistory(selectAllRecords(getState()), { delimiter: getRegionalDelimiter() });
+    const texts = await runInSlices(task, observer);
+
+    const day = dayjs(services.getNow()).format('YYYY-MM-DD');
+    for (const [index, text] of texts.entries()) {
+      const partNumber = texts.length > 1 ? String(index + 1) : '';
+      const fileName = createFileName([title, day, partNumber], 'csv');
+      await services.files.shareCsv({ text, fileName });
+    }
+    return texts.length;
+  };
+}

@@ -1,0 +1,154 @@
+import { readImportFile } from '../../domain/import';
+import { createImportedRecord } from '../../domain/import/importedRecord';
+import { planImport, type ImportPlan } from '../../domain/import/importPlan';
+import { countOpenQuestions, type ImportAnswers, type ImportFile } from '../../domain/import/types';
+import {
+  EMPTY_RECEIPT,
+  removeImportedMatch,
+  removeUnusedRecords,
+  type ImportReceipt,
+} from '../../domain/import/undo';
+import type { Match } from '../../domain/records/match';
+import { selectMatch } from '../records/matchSelectors';
+import {
+  selectAllGames,
+  selectAllRecords,
+  selectSelectableGames,
+} from '../records/recordSelectors';
+import { recordsEdited } from '../records/recordsReducer';
+import { createEditContext, flushStorage, waitUntilHistoryLoaded } from '../records/recordThunks';
+import { yieldToEventLoop } from '../scheduling';
+import type { AppThunk } from '../types';
+import { observeStage, runInSlices, type TaskObserver } from './runInSlices';
+
+const BATCH_SIZE = 50;
+
+interface ImportRequest extends Pick<TaskObserver, 'onProgress'> {
+  restoresDeleted?: boolean;
+  receipt?: ImportReceipt;
+}
+
+export interface ImportOutcome {
+  receipt: ImportReceipt;
+  /** False if a write failed. Importing the file again adds the rest. */
+  isComplete: boolean;
+}
+
+/** Changes nothing. Rejects with an `ImportError` if the file is unreadable. */
+export function readImportText(
+  text: string,
+  answers: ImportAnswers = {},
+  observer: TaskObserver = {},
+): AppThunk<Promise<ImportFile>> {
+  return (_dispatch, getState) => {
+    const archivedGames = selectAllGames(getState()).filter(
+      (game) => game.archived && !game.deleted,
+    );
+    const knownGames = [...selectSelectableGames(getState()), ...archivedGames];
+    return runInSlices(readImportFile(text, { ...answers, knownGames }), observer);
+  };
+}
+
+/** Compares the file with the account, and changes nothing. */
+export function previewImport(
+  file: ImportFile,
+  restoresDeleted: boolean,
+  observer: TaskObserver = {},
+): AppThunk<Promise<ImportPlan>> {
+  return async (dispatch, getState) => {
+    await dispatch(waitUntilHistoryLoaded());
+    const settings = { restoresDeleted, context: dispatch(createEditContext()) };
+    return runInSlices(planImport(file, selectAllRecords(getState()), settings), observer);
+  };
+}
+
+/** Calls `storeBatch` for each batch of `items`, and waits until it is on the device. */
+function writeInBatches<Item>(
+  items: readonly Item[],
+  storeBatch: (batch: Item[]) => void,
+  { onProgress }: TaskObserver,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { ownerId } = getState().storage;
+    for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
+      storeBatch(items.slice(offset, offset + BATCH_SIZE));
+      await dispatch(flushStorage());
+      onProgress?.(Math.min(1, (offset + BATCH_SIZE) / items.length));
+      await yieldToEventLoop();
+      if (getState().storage.ownerId !== ownerId)
+        throw new Error('storage.ownerId changed while matches were being written');
+    }
+  };
+}
+
+/** Adds what the account lacks. `receipt` is that of an earlier attempt, and is carried on. */
+export function importFile(
+  file: ImportFile,
+  { restoresDeleted = false, receipt = EMPTY_RECEIPT, ...observer }: ImportRequest = {},
+): AppThunk<Promise<ImportOutcome>> {
+  return async (dispatch, getState) => {
+    if (countOpenQuestions(file.questions) > 0)
+      throw new Error('Cannot import: file.questions has an open question');
+    const context = dispatch(createEditContext());
+    // Planned again, because a sync may have brought records since the preview.
+    const plan = await dispatch(
+      previewImport(file, restoresDeleted, observeStage(observer, 0, 0.1)),
+    );
+    if (getState().storage.ownerId !== context.ownerId) return { receipt, isComplete: false };
+
+    // Referenced records come first, so that an interruption leaves no dangling id.
+    dispatch(recordsEdited(plan.newRecords));
+    const matches = [...receipt.matches];
+    const storeBatch = (batch: ImportPlan['matches']): void => {
+      const records = batch.flatMap((plannedMatch) => {
+        const storedMatch = selectMatch(getState(), plannedMatch.source.id);
+        return createImportedRecord(plannedMatch, storedMatch, { restoresDeleted, context }) ?? [];
+      });
+      dispatch(recordsEdited({ matches: records }));
+      matches.push(...records);
+    };
+    const isComplete = await dispatch(
+      writeInBatches(plan.matches, storeBatch, observeStage(observer, 0.1, 1)),
+    )
+      .then(() => dispatch(flushStorage()))
+      .then(
+        () => true,
+        () => false,
+      );
+
+    const { players, teams, games } = plan.newRecords;
+    return {
+      isComplete,
+      receipt: {
+        players: [...receipt.players, ...players],
+        teams: [...receipt.teams, ...teams],
+        games: [...receipt.games, ...games],
+        matches,
+      },
+    };
+  };
+}
+
+/** Resolves to the number of imported matches that stay, because they were edited since. */
+export function undoImport(
+  receipt: ImportReceipt,
+  observer: TaskObserver = {},
+): AppThunk<Promise<number>> {
+  return async (dispatch, getState) => {
+    const { now } = dispatch(createEditContext());
+    let keptCount = 0;
+    const removeBatch = (batch: Match[]): void => {
+      const matches = batch.flatMap((importedMatch) => {
+        const storedMatch = selectMatch(getState(), importedMatch.id);
+        const removedMatch = removeImportedMatch(importedMatch, storedMatch, now);
+        if (!removedMatch && storedMatch?.deleted === false) keptCount++;
+        return removedMatch ?? [];
+      });
+      dispatch(recordsEdited({ matches }));
+    };
+    await dispatch(writeInBatches(receipt.matches, removeBatch, observer));
+    dispatch(recordsEdited(removeUnusedRecords(receipt, selectAllRecords(getState()), now)));
+    await dispatch(flushStorage());
+    return keptCount;
+  };
+}

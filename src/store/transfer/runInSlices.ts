@@ -1,0 +1,34 @@
+import type { Task } from '../../domain/task';
+import { yieldToEventLoop } from '../scheduling';
+
+// React Native fires a timer on the next frame at the earliest, so shorter slices would mostly wait.
+const SLICE_DURATION_MS = 30;
+
+export interface TaskObserver {
+  onProgress?: (fraction: number) => void;
+  /** Ends the task with a rejection. */
+  signal?: AbortSignal;
+}
+
+/** Runs `task` in slices, between which the screen draws its progress and handles touches. */
+export async function runInSlices<Result>(
+  task: Task<Result>,
+  { onProgress, signal }: TaskObserver,
+): Promise<Result> {
+  for (;;) {
+    await yieldToEventLoop();
+    if (signal?.aborted) throw new Error('The task was aborted through signal');
+    const deadline = performance.now() + SLICE_DURATION_MS;
+    let step = task.next();
+    while (!step.done && performance.now() < deadline) step = task.next();
+    if (step.done) return step.value;
+    onProgress?.(step.value);
+  }
+}
+
+/** Maps the progress of one stage to the range from `start` to `end` of the whole. */
+export function observeStage(observer: TaskObserver, start: number, end: number): TaskObserver {
+  const onProgress = (fraction: number): void =>
+    observer.onProgress?.(start + fraction * (end - start));
+  return { ...observer, onProgress };
+}
