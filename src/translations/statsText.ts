@@ -1,7 +1,8 @@
 import dayjs from 'dayjs';
+import type { Form } from '../domain/statistics/form';
 import type { Figures, ScoredResult } from '../domain/statistics/overview';
 import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
-import { formatDate, formatNumber } from './format';
+import { formatDate, formatNameList, formatNumber } from './format';
 import { translate } from './translate';
 
 const MAX_SPAN_WITH_DAYS_MS = 180 * 24 * 3_600_000;
@@ -45,6 +46,22 @@ export function describeBestScore({ total, match }: ScoredResult, gameName: stri
   });
 }
 
+export function describeBestPartners(partners: readonly { name: string }[]): string {
+  const names = formatNameList(partners.map(({ name }) => name));
+  return translate('stats.inTeams.bestPartner', { count: partners.length, names });
+}
+
+/** The score chart in words. `scores` must be ordered oldest first, and not be empty. */
+export function describeScores(scores: readonly ScoredResult[]): string {
+  const totals = scores.map(({ total }) => total);
+  return translate('stats.scores.summary', {
+    matches: formatMatchCount(totals.length),
+    lowest: formatNumber(totals.reduce((lowest, total) => Math.min(lowest, total))),
+    highest: formatNumber(totals.reduce((highest, total) => Math.max(highest, total))),
+    latest: formatNumber(totals.at(-1) ?? null),
+  });
+}
+
 /** One figure of a tile row or a table, shared by the screen and the report. */
 export interface MetricDefinition<Source> {
   label: string;
@@ -75,3 +92,14 @@ export function listMetrics<Source>(
 ): Metric[] {
   return definitions.map(({ label, format }) => ({ label, value: format(source) }));
 }
+
+export const STREAK_METRICS: MetricDefinition<Form>[] = [
+  {
+    label: translate('stats.form.currentStreak'),
+    format: (form) => formatNumber(form.currentStreak),
+  },
+  {
+    label: translate('stats.form.longestStreak'),
+    format: (form) => formatNumber(form.longestStreak),
+  },
+];

@@ -21,7 +21,7 @@ export function ChartSvg({ drawing }: { drawing: Drawing }): ReactElement {
           <Text
             key={index}
             x={shape.x}
-            y={getBaseline(shape, fontSize)}
+            y={getBaseline(shape.y, fontSize)}
             textAnchor={shape.anchor}
             fill={shape.fill}
             fontSize={fontSize}

@@ -36,8 +36,8 @@ export interface Drawing {
 }
 
 /** SVG renderers disagree on `dominant-baseline`, so text is centered by its baseline. */
-export function getBaseline({ y }: TextShape, fontSize: number): number {
-  return y + 0.36 * fontSize;
+export function getBaseline(centerY: number, fontSize: number): number {
+  return centerY + 0.36 * fontSize;
 }
 
 /** Player colors are dark enough for white text, so a thin line needs a lighter one on black. */

@@ -23,6 +23,7 @@ import {
 const MIN_MARKER_SPACING = 3;
 const LARGE_MARKER_SPACING = 10;
 const AREA_OPACITY = 0.1;
+const CURSOR_RADIUS = 8;
 
 /** One line per game, because the scores of different games do not compare. */
 export interface ScoreChart {
@@ -98,4 +99,22 @@ export function drawScoreChart(
     ];
   });
   return addPaths(drawLineChartAxes(layout, theme), paths);
+}
+
+/** Marks the selected `point` with a ring, and a line down to the horizontal axis. */
+export function drawScoreCursor(
+  drawing: Drawing,
+  { plot }: LineChartLayout,
+  point: PlottedPoint,
+  { colors }: AppTheme,
+): Drawing {
+  const lineTop = Math.min(point.y + CURSOR_RADIUS, plot.bottom);
+  return addPaths(drawing, [
+    { data: `M${point.x},${lineTop}V${plot.bottom}`, stroke: colors.borderStrong },
+    {
+      data: createCirclesPath([point], CURSOR_RADIUS),
+      stroke: colors.textPrimary,
+      strokeWidth: 1.5,
+    },
+  ]);
 }

@@ -68,7 +68,19 @@ const STYLE = html`<style>
     border-radius: ${radii.card}px;
     break-inside: avoid;
   }
-  .card svg {
+  .legend {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 2px 16px;
+    margin-top: 8px;
+  }
+  .note {
+    color: ${colors.textSecondary};
+    font-size: 12px;
+    font-weight: 400;
+    white-space: pre-line;
+  }
+  .card > svg {
     display: block;
     width: 100%;
     height: auto;

@@ -58,3 +58,8 @@ export function rankByRating(
     (first, second) => second.rating - first.rating,
   );
 }
+
+/** A row without a win is never among the top three, however few rows there are. */
+export function isTopThree({ rank, winCount }: RankingRow): boolean {
+  return rank <= 3 && winCount > 0;
+}

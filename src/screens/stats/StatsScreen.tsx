@@ -1,6 +1,77 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { ScrollContent } from '../../components/ScrollContent';
+import type { TabParams, TabScreenProps } from '../../navigation/routes';
+import { selectStatisticsSource, type StatisticsSource } from '../../store/stats/statsSelectors';
+import { translate } from '../../translations/translate';
 import { AppScreen } from '../shared/AppScreen';
+import { useFocusedSelector } from '../shared/useFocusedSelector';
+import { useReportExport } from '../shared/useReportExport';
+import { FirstSyncGate } from '../sync/FirstSyncGate';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { getReportSubject, renderStatsReport } from './report/statsReport';
+import { StatsList } from './StatsList';
+import { useStats } from './useStats';
 
-export function StatsScreen(): ReactElement {
-  return <AppScreen title="Stats">{null}</AppScreen>;
+interface FilledStatsScreenProps {
+  source: StatisticsSource;
+  params: TabParams['Stats'];
+}
+
+function FilledStatsScreen({ source, params }: FilledStatsScreenProps): ReactElement {
+  const [stats, changeSelection] = useStats(source, params);
+  const { isExporting, exportReport } = useReportExport();
+  return (
+    <AppScreen
+      title={translate('common.tabs.Stats')}
+      actions={
+        <Button
+          variant="header"
+          icon="export-variant"
+          label={translate('stats.report.export')}
+          isBusy={isExporting}
+          isDisabled={stats.countedMatches.length === 0}
+          onPress={() =>
+            exportReport(getReportSubject(stats), (now) => renderStatsReport(stats, now))
+          }
+        />
+      }
+    >
+      <FirstSyncGate>
+        <StatsList stats={stats} onChange={changeSelection} />
+      </FirstSyncGate>
+    </AppScreen>
+  );
+}
+
+function NoStatistics({ onNewMatch }: { onNewMatch: () => void }): ReactElement {
+  return (
+    <ScrollContent refreshControl={useSyncRefreshControl()}>
+      <EmptyState
+        icon="chart-line"
+        title={translate('stats.emptyTitle')}
+        message={translate('stats.emptyMessage')}
+      >
+        <Button icon="plus" label={translate('stats.startMatch')} onPress={onNewMatch} />
+      </EmptyState>
+    </ScrollContent>
+  );
+}
+
+export function StatsScreen({ navigation, route }: TabScreenProps<'Stats'>): ReactElement {
+  const source = useFocusedSelector(selectStatisticsSource);
+  if (source && source.matches.length > 0)
+    return <FilledStatsScreen source={source} params={route.params} />;
+  return (
+    <AppScreen title={translate('common.tabs.Stats')}>
+      <FirstSyncGate>
+        {source ? (
+          <NoStatistics onNewMatch={() => navigation.navigate('NewMatch')} />
+        ) : (
+          <LoadingState message={translate('stats.loading')} />
+        )}
+      </FirstSyncGate>
+    </AppScreen>
+  );
 }

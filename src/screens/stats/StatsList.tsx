@@ -1,0 +1,94 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import styled from 'styled-components/native';
+import { Column } from '../../components/layout';
+import { ListCardSegment } from '../../components/ListCard';
+import { CONTENT_PADDING } from '../../components/ScrollContent';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { RankingRow } from '../../domain/statistics/rankings';
+import { translate } from '../../translations/translate';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { NoResults } from './NoResults';
+import { OverviewCards } from './overview/OverviewCards';
+import { RankingListRow } from './rankings/RankingListRow';
+import { RankingsHeader } from './rankings/RankingsHeader';
+import { chooseCompetitor, type ChangeSelection } from './selection';
+import { StatsFilters } from './StatsFilters';
+import type { Stats } from './useStats';
+
+const VIEW_OPTIONS = [
+  { value: 'overview', label: translate('stats.overview') },
+  { value: 'rankings', label: translate('stats.rankings.title') },
+] as const;
+
+const CONTENT_STYLE = { ...CONTENT_PADDING, flexGrow: 1 };
+
+const ListHeader = styled(Column)`
+  padding-bottom: 12px;
+`;
+
+interface StatsListProps {
+  stats: Stats;
+  onChange: ChangeSelection;
+}
+
+/** One list holds both views, so that the controls stay mounted and the rankings are virtualized. */
+export function StatsList({ stats, onChange }: StatsListProps): ReactElement {
+  const { selection, rankings, overview, teamPlay, source } = stats;
+  const { view, competitorId } = selection;
+  const listRef = useRef<FlatList<RankingRow>>(null);
+  const refreshControl = useSyncRefreshControl();
+  const rows = view === 'rankings' ? rankings : [];
+  const showsOverview = view === 'overview' && overview.playedCount + teamPlay.playedCount > 0;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view, competitorId, selection.gameId]);
+
+  function openOverview(id: string): void {
+    onChange({ view: 'overview', ...chooseCompetitor(source.roster, id) });
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={rows}
+      contentContainerStyle={CONTENT_STYLE}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <ListHeader $gap={12}>
+          <SegmentedControl
+            options={VIEW_OPTIONS}
+            value={view}
+            onChange={(value) => onChange({ view: value })}
+          />
+          <StatsFilters stats={stats} onChange={onChange} />
+          {showsOverview && (
+            <OverviewCards
+              key={competitorId}
+              stats={stats}
+              onSelectGame={(gameId) => onChange({ gameId })}
+              onOpenOverview={openOverview}
+            />
+          )}
+          {rows.length > 0 && (
+            <RankingsHeader
+              rows={rows}
+              order={selection.order}
+              onChangeOrder={(order) => onChange({ order })}
+            />
+          )}
+        </ListHeader>
+      }
+      ListEmptyComponent={
+        showsOverview ? undefined : <NoResults stats={stats} onChange={onChange} />
+      }
+      renderItem={({ item, index }) => (
+        <ListCardSegment $isFirst={index === 0} $isLast={index === rows.length - 1}>
+          <RankingListRow row={item} onPress={() => openOverview(item.id)} />
+        </ListCardSegment>
+      )}
+    />
+  );
+}

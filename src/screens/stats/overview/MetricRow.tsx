@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../../../components/AppText';
+import { WrappingRow } from '../../../components/layout';
+import type { Metric } from '../../../translations/statsText';
+
+const Container = styled(WrappingRow)`
+  align-items: flex-start;
+  margin: 0 -8px;
+`;
+
+// Tiles are as wide as their content and wrap, so that no figure is ever cut.
+const Tile = styled.View`
+  flex-grow: 1;
+  min-width: 44px;
+  max-width: 100%;
+  align-items: center;
+`;
+
+interface MetricRowProps {
+  metrics: readonly Metric[];
+  /** Follows each label for screen readers, where the label alone is ambiguous. */
+  context?: string;
+}
+
+export function MetricRow({ metrics, context }: MetricRowProps): ReactElement {
+  return (
+    <Container $gap={8}>
+      {metrics.map(({ label, value }) => (
+        <Tile
+          key={label}
+          accessible
+          aria-label={`${context ? `${label} ${context}` : label}: ${value}`}
+        >
+          <AppText variant="title" size={22} isNumeric>
+            {value}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {label}
+          </AppText>
+        </Tile>
+      ))}
+    </Container>
+  );
+}

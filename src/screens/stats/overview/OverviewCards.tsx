@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/layout';
+import { SectionHeader } from '../../../components/Section';
+import { describeBestScore, FIGURE_METRICS, listMetrics } from '../../../translations/statsText';
+import { translate } from '../../../translations/translate';
+import type { Stats } from '../useStats';
+import { FormCard } from './FormCard';
+import { GameFiguresCard } from './GameFiguresCard';
+import { HeadToHeadCard } from './HeadToHeadCard';
+import { MetricRow } from './MetricRow';
+import { ScoresCard } from './ScoresCard';
+import { StatsCard } from './StatsCard';
+import { TeamPlayCard } from './TeamPlayCard';
+import { WinsByGameCard } from './WinsByGameCard';
+
+interface OverviewCardsProps {
+  stats: Stats;
+  onSelectGame: (gameId: string) => void;
+  onOpenOverview: (competitorId: string) => void;
+}
+
+export function OverviewCards({
+  stats,
+  onSelectGame,
+  onOpenOverview,
+}: OverviewCardsProps): ReactElement {
+  const { overview, selection, teamPlay, getGameName } = stats;
+  const { best } = overview;
+  const isAllGames = selection.gameId === null;
+  const teamPlayCard = teamPlay.playedCount > 0 && (
+    <TeamPlayCard stats={stats} onOpenOverview={onOpenOverview} />
+  );
+  if (overview.playedCount === 0) return <>{teamPlayCard}</>;
+
+  return (
+    <Column $gap={12}>
+      <StatsCard>
+        <MetricRow metrics={listMetrics(FIGURE_METRICS, overview)} />
+        {isAllGames && best && (
+          <AppText variant="small" color="textSecondary" align="center">
+            {describeBestScore(best, getGameName(best.match.gameId))}
+          </AppText>
+        )}
+      </StatsCard>
+      <ScoresCard stats={stats} />
+      <WinsByGameCard stats={stats} />
+      {isAllGames && <GameFiguresCard stats={stats} onSelectGame={onSelectGame} />}
+      <SectionHeader title={translate('stats.beyond')} />
+      <FormCard stats={stats} />
+      <HeadToHeadCard stats={stats} onOpenOverview={onOpenOverview} />
+      {teamPlayCard}
+    </Column>
+  );
+}

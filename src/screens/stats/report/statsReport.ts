@@ -1,0 +1,47 @@
+import { renderReportPage } from '../../../components/report/reportPage';
+import { formatTimeRange, joinDetails } from '../../../translations/format';
+import { translate } from '../../../translations/translate';
+import type { Stats } from '../useStats';
+import { renderScoreChart, renderWinsChart } from './chartSections';
+import {
+  renderFigures,
+  renderForm,
+  renderHeadToHead,
+  renderRankings,
+  renderScoreTable,
+  renderTeamPlay,
+} from './tableSections';
+
+function describeFilters({ selection, source, range, getGameName }: Stats): string {
+  const { gameId, championshipId } = selection;
+  return joinDetails(
+    gameId === null ? translate('stats.filters.allGames') : getGameName(gameId),
+    // A preset is given as dates, which stay true when the report is read later.
+    range ? formatTimeRange(range) : translate('stats.periods.allTime'),
+    source.championships.find(({ id }) => id === championshipId)?.name,
+  );
+}
+
+/** The overview's player or team, or the rankings if the filters leave it without a match. */
+export function getReportSubject({ overview, teamPlay, profile, selection }: Stats): string {
+  return overview.playedCount + teamPlay.playedCount > 0
+    ? profile.name
+    : translate(`stats.report.rankings.${selection.mode}`);
+}
+
+export function renderStatsReport(stats: Stats, createdAt: number): string {
+  const hasMatches = stats.overview.playedCount > 0;
+  return renderReportPage({
+    title: getReportSubject(stats),
+    subtitle: describeFilters(stats),
+    createdAt,
+    body: [
+      hasMatches && [renderFigures(stats), renderScoreChart(stats), renderWinsChart(stats)],
+      stats.rankings.length > 0 && renderRankings(stats),
+      hasMatches && [renderForm(stats), renderHeadToHead(stats)],
+      stats.teamPlay.playedCount > 0 && renderTeamPlay(stats),
+      // Last, because it can run over many pages.
+      hasMatches && renderScoreTable(stats),
+    ],
+  });
+}

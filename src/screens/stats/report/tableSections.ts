@@ -1,0 +1,137 @@
+import {
+  renderMetrics,
+  renderName,
+  renderSection,
+  renderTable,
+  type TableColumn,
+} from '../../../components/report/reportParts';
+import { html, type Html } from '../../../domain/report/html';
+import { computeForm } from '../../../domain/statistics/form';
+import { computeHeadToHead, type HeadToHeadRow } from '../../../domain/statistics/headToHead';
+import type { CompetitorResult } from '../../../domain/statistics/overview';
+import { isTopThree, type RankingRow } from '../../../domain/statistics/rankings';
+import { formatDate, formatNumber, joinDetails } from '../../../translations/format';
+import {
+  describeBestPartners,
+  describeBestScore,
+  describeTally,
+  FIGURE_METRICS,
+  listMetrics,
+  STREAK_METRICS,
+  TALLY_METRICS,
+  type MetricDefinition,
+} from '../../../translations/statsText';
+import { translate } from '../../../translations/translate';
+import type { Stats } from '../useStats';
+
+export function createMetricColumns<Row>(
+  definitions: readonly MetricDefinition<Row>[],
+): TableColumn<Row>[] {
+  return definitions.map(({ label, format }) => ({
+    title: label,
+    isNumeric: true,
+    renderCell: format,
+  }));
+}
+
+export function renderFigures({ overview, getGameName }: Stats): Html {
+  const { best } = overview;
+  return renderSection(
+    translate('stats.overview'),
+    renderMetrics(listMetrics(FIGURE_METRICS, overview)),
+    best ? describeBestScore(best, getGameName(best.match.gameId)) : undefined,
+  );
+}
+
+export function renderRankings({ rankings, selection: { mode, order } }: Stats): Html {
+  const ratingMetric: MetricDefinition<RankingRow> = {
+    label: translate('stats.rankings.rating'),
+    format: ({ rating }) => formatNumber(rating ?? null),
+  };
+  const columns: TableColumn<RankingRow>[] = [
+    { title: translate('stats.rankings.rank'), isNumeric: true, renderCell: ({ rank }) => rank },
+    { title: translate('stats.rankings.name'), renderCell: renderName },
+    ...createMetricColumns(order === 'rating' ? [...TALLY_METRICS, ratingMetric] : TALLY_METRICS),
+  ];
+  return renderSection(
+    translate(`stats.report.rankings.${mode}`),
+    renderTable(columns, rankings, isTopThree),
+    translate(`stats.rankings.explanation.${order}`),
+  );
+}
+
+export function renderForm({ overview }: Stats): Html {
+  const form = computeForm(overview.results);
+  const initials = form.lastResults.map(({ isWin }) =>
+    translate(isWin ? 'stats.form.wonInitial' : 'stats.form.lostInitial'),
+  );
+  return renderSection(
+    translate('stats.form.title'),
+    renderMetrics([
+      { label: translate('stats.form.lastResults'), value: initials.join(' ') },
+      ...listMetrics(STREAK_METRICS, form),
+    ]),
+  );
+}
+
+export function renderHeadToHead({ overview, source, profile }: Stats): Html {
+  const columns: TableColumn<HeadToHeadRow>[] = [
+    { title: translate('stats.headToHead.opponent'), renderCell: renderName },
+    ...createMetricColumns<HeadToHeadRow>(
+      (['ahead', 'behind', 'level'] as const).map((key) => ({
+        label: translate(`stats.headToHead.${key}`),
+        format: (row) => formatNumber(row[`${key}Count`]),
+      })),
+    ),
+  ];
+  return renderSection(
+    translate('stats.headToHead.title'),
+    renderTable(columns, computeHeadToHead(overview.results, source.roster)),
+    translate('stats.headToHead.caption', { name: profile.name }),
+  );
+}
+
+export function renderTeamPlay({ teamPlay }: Stats): Html {
+  const { teams, bestPartners } = teamPlay;
+  const columns: TableColumn<RankingRow>[] = [
+    { title: translate('stats.report.team'), renderCell: renderName },
+    ...createMetricColumns<RankingRow>(TALLY_METRICS),
+  ];
+  return renderSection(
+    translate('stats.inTeams.title'),
+    [renderMetrics(listMetrics(TALLY_METRICS, teamPlay)), renderTable(columns, teams)],
+    bestPartners[0] &&
+      joinDetails(describeBestPartners(bestPartners), describeTally(bestPartners[0])),
+  );
+}
+
+export function renderScoreTable({ overview, getGameName }: Stats): Html {
+  const columns: TableColumn<CompetitorResult>[] = [
+    {
+      title: translate('stats.report.date'),
+      isNumeric: true,
+      renderCell: ({ match }) => formatDate(match.startedAt),
+    },
+    {
+      title: translate('stats.filters.game'),
+      renderCell: ({ match: { gameId, notes } }) => [
+        getGameName(gameId),
+        notes !== '' && html`<div class="note">${notes}</div>`,
+      ],
+    },
+    {
+      title: translate('stats.report.score'),
+      isNumeric: true,
+      renderCell: ({ total }) => formatNumber(total),
+    },
+    {
+      title: translate('stats.report.result'),
+      isNumeric: true,
+      renderCell: ({ isWin }) => translate(isWin ? 'stats.won' : 'stats.lost'),
+    },
+  ];
+  return renderSection(
+    translate('stats.report.scoreTable'),
+    renderTable(columns, overview.results, ({ isWin }) => isWin),
+  );
+}

@@ -1,0 +1,94 @@
+import { useMemo, useState } from 'react';
+import { getPeriodRange, type TimeRange } from '../../domain/periods';
+import { getProfile, type Profile } from '../../domain/roster/profiles';
+import { rankByRating } from '../../domain/statistics/rankings';
+import { computeRatings } from '../../domain/statistics/ratings';
+import { computeStatistics, type Statistics } from '../../domain/statistics/statistics';
+import { computeTeamPlay, type TeamPlay } from '../../domain/statistics/teamPlay';
+import type { TabParams } from '../../navigation/routes';
+import type { StatisticsSource } from '../../store/stats/statsSelectors';
+import { translate } from '../../translations/translate';
+import { useNow } from '../shared/useNow';
+import {
+  createSelection,
+  resolveSelection,
+  type ChangeSelection,
+  type StatsSelection,
+} from './selection';
+
+/** What the Stats tab and its report show. `rankings` has the selected order. */
+export interface Stats extends Statistics {
+  source: StatisticsSource;
+  selection: StatsSelection;
+  range: TimeRange | null;
+  now: number;
+  profile: Profile;
+  teamPlay: TeamPlay;
+  getGameName: (gameId: string) => string;
+}
+
+/** Starts again from `params` each time another screen navigates here with new ones. */
+function useSelection(
+  source: StatisticsSource,
+  params: TabParams['Stats'],
+): [StatsSelection, ChangeSelection] {
+  const [selection, setSelection] = useState(() => createSelection(source, params));
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setSelection(createSelection(source, params));
+  }
+  return [
+    resolveSelection(selection, source),
+    (changes) => setSelection((current) => ({ ...current, ...changes })),
+  ];
+}
+
+/** Keeps its reference while the clock ticks within the same range. */
+function useStableRange(range: TimeRange | null): TimeRange | null {
+  const { start, end } = range ?? {};
+  return useMemo(
+    () => (start === undefined || end === undefined ? null : { start, end }),
+    [start, end],
+  );
+}
+
+export function useStats(
+  source: StatisticsSource,
+  params: TabParams['Stats'],
+): [Stats, ChangeSelection] {
+  const { matches, roster, gamesById } = source;
+  const [selection, changeSelection] = useSelection(source, params);
+  const { competitorId, mode, order, gameId, championshipId, period } = selection;
+  const now = useNow();
+  const range = useStableRange(getPeriodRange(period, now));
+
+  const statistics = useMemo(
+    () => computeStatistics(matches, roster, { competitorId, mode, gameId, championshipId, range }),
+    [matches, roster, competitorId, mode, gameId, championshipId, range],
+  );
+  const teamPlay = useMemo(
+    () => computeTeamPlay(statistics.countedMatches, roster, competitorId),
+    [statistics, roster, competitorId],
+  );
+  const rankings = useMemo(
+    () =>
+      order === 'rating'
+        ? rankByRating(statistics.rankings, computeRatings(statistics.countedMatches, roster))
+        : statistics.rankings,
+    [statistics, roster, order],
+  );
+
+  const stats: Stats = {
+    ...statistics,
+    rankings,
+    teamPlay,
+    source,
+    selection,
+    range,
+    now,
+    profile: getProfile(roster, competitorId),
+    getGameName: (id) => gamesById.get(id)?.name ?? translate('matches.unknownGame'),
+  };
+  return [stats, changeSelection];
+}

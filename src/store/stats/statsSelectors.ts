@@ -1,0 +1,45 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { PlayableGame } from '../../domain/games/templates';
+import type { Championship } from '../../domain/records/championship';
+import type { Match } from '../../domain/records/match';
+import type { Roster } from '../../domain/roster/roster';
+import { filterCountedMatches } from '../../domain/statistics/countedMatches';
+import { selectHistoryMatches } from '../records/matchSelectors';
+import {
+  selectAllChampionships,
+  selectGamesById,
+  selectIsHistoryLoaded,
+  selectRoster,
+} from '../records/recordSelectors';
+import type { RootState } from '../types';
+
+/** Every stored input of the statistics. */
+export interface StatisticsSource {
+  /** The matches that count, newest first. */
+  matches: Match[];
+  roster: Roster;
+  gamesById: ReadonlyMap<string, PlayableGame>;
+  /** Newest first, without deleted ones. */
+  championships: Championship[];
+}
+
+const selectCountedMatches = createSelector([selectHistoryMatches], (matches) =>
+  filterCountedMatches(matches),
+);
+
+const selectLoadedSource = createSelector(
+  [selectCountedMatches, selectRoster, selectGamesById, selectAllChampionships],
+  (matches, roster, gamesById, championships): StatisticsSource => ({
+    matches,
+    roster,
+    gamesById,
+    championships: championships
+      .filter(({ deleted }) => !deleted)
+      .sort((first, second) => second.createdAt - first.createdAt),
+  }),
+);
+
+/** `null` until the whole history is loaded. Unchanged while a match is being scored. */
+export function selectStatisticsSource(state: RootState): StatisticsSource | null {
+  return selectIsHistoryLoaded(state) ? selectLoadedSource(state) : null;
+}
