@@ -28,7 +28,6 @@ export function moveToDay(time: number, day: number): number {
 export const PERIOD_PRESETS = [
   'allTime',
   'today',
-  'last7Days',
   'thisMonth',
   'lastMonth',
   'last3Months',
@@ -50,8 +49,6 @@ export function getPresetRange(preset: PeriodPreset, now: number): TimeRange | n
       return null;
     case 'today':
       return createCalendarRange(today, 'day');
-    case 'last7Days':
-      return createDayRange(today.subtract(6, 'day').valueOf(), now);
     case 'thisMonth':
       return createCalendarRange(today, 'month');
     case 'lastMonth':
@@ -63,4 +60,11 @@ export function getPresetRange(preset: PeriodPreset, now: number): TimeRange | n
     case 'lastYear':
       return createCalendarRange(today.subtract(1, 'year'), 'year');
   }
+}
+
+/** A preset follows the clock, and a custom range does not. */
+export type Period = PeriodPreset | TimeRange;
+
+export function getPeriodRange(period: Period, now: number): TimeRange | null {
+  return typeof period === 'string' ? getPresetRange(period, now) : period;
 }
