@@ -12,6 +12,9 @@ import { Sheet } from './Sheet';
 
 type CalendarProps = ComponentProps<typeof DateTimePicker>;
 
+// Reaches into the sheet's padding, so that a day is 44 points wide on a 320-point screen.
+const CALENDAR_STYLE = { marginHorizontal: -12 };
+
 const ICONS = {
   IconPrev: <Icon name="chevron-left" size={26} color="accent" />,
   IconNext: <Icon name="chevron-right" size={26} color="accent" />,
@@ -54,6 +57,7 @@ function Calendar(props: CalendarProps): ReactElement {
   };
   return (
     <DateTimePicker
+      style={CALENDAR_STYLE}
       firstDayOfWeek={1}
       minDate={0}
       containerHeight={310}

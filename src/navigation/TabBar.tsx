@@ -17,6 +17,8 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Settings: 'cog-outline',
 };
 
+const MIN_WIDTH_FOR_FULL_LABELS = 360;
+
 const Container = styled.View<{ $insets: EdgeInsets }>`
   flex-direction: row;
   justify-content: center;
@@ -69,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <Icon name={TAB_ICONS[name]} color={color} />
             </IconPill>
             <AppText
-              variant="caption"
+              size={width < MIN_WIDTH_FOR_FULL_LABELS ? 10 : 12}
               weight={isSelected ? 'semibold' : 'regular'}
               color={color}
               numberOfLines={1}

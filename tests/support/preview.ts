@@ -4,6 +4,21 @@ import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { applyFontScale, findAccessibilityProblems } from './accessibility';
 import { registerLogin } from './logins';
 
+const LARGE_FONT_SCALE = 2;
+
+function getRunName() {
+  return test.info().project.name.replace('screenshots-', '');
+}
+
+// React Native for Web always reports a font scale of 1, so the served bundle is given another.
+function reportFontScale(page, fontScale) {
+  return page.route('**/_expo/**/*.js', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`);
+    await route.fulfill({ response, body });
+  });
+}
+
 async function writeStorage(page, entries) {
   await page.evaluate(async (storedEntries) => {
     const request = indexedDB.open('keyval-store');
@@ -28,6 +43,7 @@ export async function openPreview(page, addRecords = (builder) => builder) {
   const builder = new RecordBuilder({ ownerId: login.ownerId });
   addRecords(builder);
   const storage = await createSeededStorage(builder.records, login.ownerId);
+  if (getRunName() === 'large-text') await reportFontScale(page, LARGE_FONT_SCALE);
   await page.goto('/');
   await writeStorage(page, [...storage.values]);
   await signInPreview(page, login);
@@ -56,9 +72,9 @@ export async function tapKeys(page, keys) {
 
 /** Writes `screenshots/<run>/<name>.png`, and checks the accessibility of the screen. */
 export async function saveScreenshot(page, name) {
-  const runName = test.info().project.name.replace('screenshots-', '');
+  const runName = getRunName();
   await page.evaluate(() => document.fonts.ready);
-  if (runName === 'large-text') await page.evaluate(applyFontScale, 2);
+  if (runName === 'large-text') await page.evaluate(applyFontScale, LARGE_FONT_SCALE);
   // Lets lists measure their rows and pressed states end.
   await page.waitForTimeout(400);
   await page.screenshot({ path: `screenshots/${runName}/${name}.png` });

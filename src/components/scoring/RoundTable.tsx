@@ -18,7 +18,7 @@ import {
   ROW_HEIGHT,
 } from './RoundTableRow';
 
-const MIN_COLUMN_WIDTH = 56;
+const MIN_COLUMN_WIDTHS = { shortValues: 56, longValues: 70 };
 const MIN_VISIBLE_ROW_COUNT = 3;
 const BORDER_WIDTH = 2;
 // New rounds are inserted at the top and must come into view, which the default prevents.
@@ -37,7 +37,7 @@ function getContentWidth(
   const availableWidth = viewportWidth - NUMBER_COLUMN_WIDTH;
   const fittingCount = Math.max(1, availableWidth / minColumnWidth);
   const visibleCount =
-    fittingCount >= columnCount ? columnCount : Math.max(1, Math.round(fittingCount) - 0.5);
+    fittingCount >= columnCount ? columnCount : Math.max(1, Math.floor(fittingCount - 0.5) + 0.5);
   return NUMBER_COLUMN_WIDTH + (columnCount * availableWidth) / visibleCount;
 }
 
@@ -76,7 +76,12 @@ export const RoundTable = memo(function RoundTable({
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
-  const minColumnWidth = MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_TABLE_FONT_SCALE);
+  const hasLongValues = rounds.some(({ points }) =>
+    points.some((value) => Math.abs(value ?? 0) >= 1_000),
+  );
+  const minColumnWidth =
+    MIN_COLUMN_WIDTHS[hasLongValues ? 'longValues' : 'shortValues'] *
+    Math.min(fontScale, MAX_TABLE_FONT_SCALE);
 
   return (
     <Frame $minRowCount={Math.min(minRowCount, rounds.length)} $maxRowCount={rounds.length}>

@@ -12,17 +12,18 @@ import { FittedTotal } from './FittedTotal';
 import { PANEL_PADDING, type PanelLayout } from './panelLayout';
 
 const MIN_WIDTH_FOR_LAST_POINTS = 135;
+const MIN_WIDTH_FOR_LARGE_NAME = 220;
 
 const Panel = styled(Touchable)<{ $color: string; $layout: PanelLayout }>`
   width: ${({ $layout }) => $layout.panelWidth}px;
   gap: ${({ $layout }) => ($layout.isCompact ? 4 : 7)}px;
-  padding: ${({ $layout }) => ($layout.isCompact ? 6 : PANEL_PADDING)}px ${PANEL_PADDING - 2}px;
+  padding: ${({ $layout }) => ($layout.isCompact ? 6 : 10)}px ${PANEL_PADDING}px;
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ $color }) => $color};
 `;
 
 const Tile = styled.View<{ $layout: PanelLayout }>`
-  width: ${({ $layout }) => ($layout.isCompact ? `${$layout.compactTileWidth}px` : '100%')};
+  width: ${({ $layout }) => $layout.tileWidth}px;
   height: ${({ $layout }) => $layout.tileHeight}px;
   align-items: center;
   justify-content: center;
@@ -59,7 +60,11 @@ export function ScorePanel({
   const rankLabel = rank === 1 ? translate('matches.live.leading') : formatOrdinal(rank ?? 0);
 
   const name = (
-    <AppText {...textProps} size={layout.isCompact ? 13 : 16} weight="bold">
+    <AppText
+      {...textProps}
+      size={layout.isCompact && layout.panelWidth < MIN_WIDTH_FOR_LARGE_NAME ? 13 : 16}
+      weight="bold"
+    >
       {profile.name}
     </AppText>
   );

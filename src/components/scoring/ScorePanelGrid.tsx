@@ -29,6 +29,7 @@ interface ScorePanelGridProps {
   match: Match;
   profiles: readonly Profile[];
   width: number;
+  maxHeight: number;
   onPressSeat: (seat: number) => void;
 }
 
@@ -36,6 +37,7 @@ export const ScorePanelGrid = memo(function ScorePanelGrid({
   match,
   profiles,
   width,
+  maxHeight,
   onPressSeat,
 }: ScorePanelGridProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -45,6 +47,7 @@ export const ScorePanelGrid = memo(function ScorePanelGrid({
   const layout = getPanelLayout({
     participantCount: profiles.length,
     gridWidth: width,
+    maxGridHeight: maxHeight,
     fontScale: Math.min(fontScale, 1.4),
     totalLength: Math.max(...totals.map((total) => formatNumber(total).length)),
   });

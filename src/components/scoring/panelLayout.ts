@@ -1,64 +1,85 @@
-// The advance of a bold tabular digit in Inter, in em. No other character of a total is wider.
-export const DIGIT_WIDTH_EM = 0.68;
-
 export const PANEL_GAP = 8;
-export const PANEL_PADDING = 10;
+export const PANEL_PADDING = 8;
+
+// The advance of a bold tabular digit in Inter, in em. No other character of a total is wider.
+const DIGIT_WIDTH_EM = 0.68;
+
 const TILE_PADDING = 6;
-const MIN_COMPACT_NAME_WIDTH = 52;
+const MIN_TILE_HEIGHT = 44;
+/** The name, progress bar, footer and spacing of a full panel. */
+const PANEL_DETAIL_HEIGHT = 88;
+const COMPACT_PANEL_PADDING = 12;
+const COMPACT_TILE_HEIGHTS = { minimum: 36, maximum: 60 };
+const MIN_COMPACT_NAME_WIDTH = 44;
 
 export interface PanelLayout {
   isCompact: boolean;
   panelWidth: number;
+  tileWidth: number;
   tileHeight: number;
-  /** The width of a compact panel's tile. A full panel's tile spans the panel. */
-  compactTileWidth: number;
   fontSize: number;
 }
 
 interface PanelLayoutInput {
   participantCount: number;
   gridWidth: number;
+  /** The grid stays within this height unless its panels would become too small. */
+  maxGridHeight: number;
   fontScale: number;
   /** The character count of the longest total. */
   totalLength: number;
 }
 
-function getPanelWidth(gridWidth: number, columnCount: number): number {
-  return Math.floor((gridWidth - PANEL_GAP * (columnCount - 1)) / columnCount);
+function divideLength(length: number, partCount: number): number {
+  return Math.floor((length - PANEL_GAP * (partCount - 1)) / partCount);
 }
 
-function getCompactLayout({ gridWidth, fontScale, totalLength }: PanelLayoutInput): PanelLayout {
-  const fontSize = totalLength > 4 ? 15 : 20;
-  const compactTileWidth =
-    Math.ceil(Math.max(2, totalLength) * DIGIT_WIDTH_EM * fontSize) + TILE_PADDING;
-  const minPanelWidth = compactTileWidth + MIN_COMPACT_NAME_WIDTH * fontScale + 2 * PANEL_PADDING;
-  const maxColumnCount = gridWidth > 560 ? 3 : 2;
-  const columnCount = Math.max(
-    1,
-    Math.min(maxColumnCount, Math.floor((gridWidth + PANEL_GAP) / (minPanelWidth + PANEL_GAP))),
-  );
-  return {
-    isCompact: true,
-    panelWidth: getPanelWidth(gridWidth, columnCount),
-    tileHeight: 36,
-    compactTileWidth,
-    fontSize,
-  };
-}
-
-/** Two tall panels for 2 participants, a grid up to 6, compact rows above. Every digit stays visible. */
-export function getPanelLayout(input: PanelLayoutInput): PanelLayout {
-  const { participantCount, gridWidth, fontScale, totalLength } = input;
-  if (participantCount > 6) return getCompactLayout(input);
-
-  const hasThreeColumns =
-    participantCount !== 2 && participantCount !== 4 && gridWidth / fontScale >= 280;
-  const panelWidth = getPanelWidth(gridWidth, hasThreeColumns ? 3 : 2);
+function getFullLayout(input: PanelLayoutInput): PanelLayout {
+  const { participantCount, gridWidth, maxGridHeight, fontScale, totalLength } = input;
+  const columnCount = participantCount === 2 || participantCount === 4 ? 2 : 3;
+  const panelWidth = divideLength(gridWidth, columnCount);
   const tileWidth = panelWidth - 2 * PANEL_PADDING;
-  const tileHeight =
-    Math.round(tileWidth * (participantCount === 2 ? 0.9 : 0.48)) + (hasThreeColumns ? 12 : 0);
+  const aspectRatio = participantCount === 4 ? 0.47 : 0.6;
+  const tileHeight = Math.min(
+    Math.round(tileWidth * (participantCount === 2 ? 0.88 : aspectRatio)),
+    divideLength(maxGridHeight, Math.ceil(participantCount / columnCount)) -
+      PANEL_DETAIL_HEIGHT * fontScale,
+  );
   const fittingFontSize =
     (tileWidth - 2 * TILE_PADDING) / (Math.max(2, totalLength) * DIGIT_WIDTH_EM);
   const fontSize = Math.floor(Math.min(fittingFontSize, tileHeight * 0.72));
-  return { isCompact: false, panelWidth, tileHeight, compactTileWidth: 0, fontSize };
+  return { isCompact: false, panelWidth, tileWidth, tileHeight, fontSize };
+}
+
+function getCompactLayout(input: PanelLayoutInput): PanelLayout {
+  const { participantCount, gridWidth, maxGridHeight, fontScale, totalLength } = input;
+  const totalWidthEm = Math.max(2, totalLength) * DIGIT_WIDTH_EM;
+  const reservedWidth = MIN_COMPACT_NAME_WIDTH * fontScale + 2 * PANEL_PADDING + 2 * TILE_PADDING;
+  const minPanelWidth = totalWidthEm * 15 + reservedWidth;
+  const columnCount =
+    (participantCount > 8 ? [3, 2] : [2]).find(
+      (count) => divideLength(gridWidth, count) >= Math.max(minPanelWidth, 140),
+    ) ?? 1;
+
+  const panelWidth = divideLength(gridWidth, columnCount);
+  const rowHeight = divideLength(maxGridHeight, Math.ceil(participantCount / columnCount));
+  const { minimum, maximum } = COMPACT_TILE_HEIGHTS;
+  const tileHeight = Math.min(maximum, Math.max(minimum, rowHeight - COMPACT_PANEL_PADDING));
+  // The total takes at most half of the panel, so that the name stays readable.
+  const fontSize = Math.max(
+    15,
+    Math.floor(Math.min(tileHeight * 0.6, (panelWidth / 2 - 2 * TILE_PADDING) / totalWidthEm)),
+  );
+  const tileWidth = Math.ceil(totalWidthEm * fontSize) + TILE_PADDING;
+  return { isCompact: true, panelWidth, tileWidth, tileHeight, fontSize };
+}
+
+/** Tall panels for 2 participants, a grid up to 6, and compact rows for more or where space is short. */
+export function getPanelLayout(input: PanelLayoutInput): PanelLayout {
+  const fullLayout = getFullLayout(input);
+  const fitsFullPanels =
+    input.participantCount <= 6 &&
+    fullLayout.tileHeight >= MIN_TILE_HEIGHT &&
+    fullLayout.fontSize >= 15;
+  return fitsFullPanels ? fullLayout : getCompactLayout(input);
 }

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
@@ -7,15 +8,17 @@ import { Button } from '../../components/Button';
 import { GradientFill } from '../../components/GradientFill';
 import { PaddedCard, WrappingRow } from '../../components/layout';
 import { Logo } from '../../components/Logo';
+import { ToastOutlet } from '../../components/Toast';
 import { translate } from '../../translations/translate';
 
 const CARD_OVERLAP = 44;
+const MIN_HEIGHT_FOR_LOGO = 500;
 const FILL_STYLE = { flex: 1 };
 
 const Hero = styled.View<{ $topInset: number }>`
   align-items: center;
   gap: 6px;
-  padding: ${({ $topInset }) => $topInset + 40}px 16px ${CARD_OVERLAP + 20}px;
+  padding: ${({ $topInset }) => $topInset}px 16px ${CARD_OVERLAP + 20}px;
 `;
 
 const Content = styled.View<{ $bottomInset: number }>`
@@ -25,6 +28,13 @@ const Content = styled.View<{ $bottomInset: number }>`
   gap: 8px;
   margin-top: ${-CARD_OVERLAP}px;
   padding: 0 16px ${({ $bottomInset }) => $bottomInset + 16}px;
+`;
+
+const ToastArea = styled.View<{ $bottomInset: number }>`
+  position: absolute;
+  right: 0;
+  bottom: ${({ $bottomInset }) => $bottomInset + 8}px;
+  left: 0;
 `;
 
 const AlternativeRow = styled(WrappingRow)`
@@ -40,12 +50,14 @@ interface AuthLayoutProps {
 
 export function AuthLayout({ title, alternative, children }: AuthLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_LOGO;
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
       <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-        <Hero $topInset={insets.top}>
+        <Hero $topInset={insets.top + (isShort ? 8 : 40)}>
           <GradientFill name="action" />
-          <Logo size={84} />
+          {!isShort && <Logo size={84} />}
           <AppText size={34} weight="bold" color="onColor" maxFontSizeMultiplier={1.2}>
             {translate('common.appName')}
           </AppText>
@@ -66,6 +78,11 @@ export function AuthLayout({ title, alternative, children }: AuthLayoutProps): R
           </AlternativeRow>
         </Content>
       </ScrollView>
+      {isFocused && (
+        <ToastArea $bottomInset={insets.bottom}>
+          <ToastOutlet />
+        </ToastArea>
+      )}
     </KeyboardAvoidingView>
   );
 }

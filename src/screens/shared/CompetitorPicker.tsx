@@ -20,6 +20,7 @@ import {
   selectSelectablePlayers,
   selectSelectableTeams,
 } from '../../store/records/recordSelectors';
+import { selectResolvedRoster } from '../../store/roster/rosterSelectors';
 import { addPlayer, addTeam } from '../../store/roster/rosterThunks';
 import { formatNameList } from '../../translations/format';
 import { translate } from '../../translations/translate';
@@ -52,7 +53,7 @@ export function CompetitorPicker({
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const roster = useAppSelector(selectRoster);
+  const roster = useAppSelector(selectResolvedRoster);
   const isTeams = mode === 'teams';
   const records = useAppSelector((state) =>
     isTeams ? selectSelectableTeams(state) : selectSelectablePlayers(state),

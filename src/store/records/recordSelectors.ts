@@ -80,7 +80,12 @@ export const selectSelectableGames = createSelector(
       lastStartByGameId.set(gameId, Math.max(startedAt, lastStartByGameId.get(gameId) ?? 0));
     }
     const getLastStart = (game: Game): number => lastStartByGameId.get(game.id) ?? 0;
-    const copiedIds = new Set(games.filter((game) => !game.deleted).map((game) => game.id));
+    // A deleted copy that has matches counts as archived, so its template is not offered.
+    const copiedIds = new Set(
+      games
+        .filter((game) => !game.deleted || lastStartByGameId.has(game.id))
+        .map((game) => game.id),
+    );
     return [
       ...sortByName(games.filter(isSelectable)).sort(
         (first, second) => getLastStart(second) - getLastStart(first),

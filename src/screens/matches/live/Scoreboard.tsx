@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
+import { AppText } from '../../../components/AppText';
 import { RoundTable } from '../../../components/scoring/RoundTable';
 import { ScorePanelGrid } from '../../../components/scoring/ScorePanelGrid';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { getPlayedRounds } from '../../../domain/records/match';
-import { AppText } from '../../../components/AppText';
 import { translate } from '../../../translations/translate';
 import type { MatchView } from '../MatchLoader';
+
+/** The header, the footer and the content padding. */
+const FRAME_HEIGHT = 160;
+const PANEL_SHARE = { portraitHeight: 0.7, landscapeWidth: 0.58 };
 
 const Columns = styled.View`
   flex: 1;
@@ -40,13 +44,18 @@ export function Scoreboard({
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = width > height;
-  const panelAreaWidth = (width - insets.left - insets.right) / (isLandscape ? 2 : 1);
+  const panelAreaWidth =
+    (width - insets.left - insets.right) * (isLandscape ? PANEL_SHARE.landscapeWidth : 1);
+  const panelAreaHeight =
+    (height - insets.top - insets.bottom - FRAME_HEIGHT) *
+    (isLandscape ? 1 : PANEL_SHARE.portraitHeight);
 
   const panels = (
     <ScorePanelGrid
       match={match}
       profiles={profiles}
       width={panelAreaWidth - 2 * gutter}
+      maxHeight={panelAreaHeight}
       onPressSeat={onPressSeat}
     />
   );
