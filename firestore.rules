@@ -112,7 +112,8 @@ service cloud.firestore {
       && data.decisions is map;
   }
 
-  // Merging can exceed any limit on `rounds`, so only the document size limit applies to it.
+  // `notes` has up to 2,000 code points of 2 UTF-16 units each. Merging can exceed any limit on
+  // `rounds`, so only the document size limit applies to it.
   function isMatch(data) {
     return hasOnlyFields(data, [
         'gameId', 'ruleSnapshot', 'mode', 'startedAt', 'notes', 'championshipId', 'fixtureId',

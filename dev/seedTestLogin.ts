@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { inMemoryPersistence } from 'firebase/auth';
 import { createFirebaseServices } from '../src/adapters/firebaseServices';
 import { getAuthErrorCode } from '../src/services/auth';
@@ -13,7 +14,7 @@ import { RecordBuilder } from './sample/recordBuilder';
 
 /** Creates the test login with a year of matches, unless it is there from an earlier run. */
 export async function seedTestLogin(login = TEST_LOGIN): Promise<void> {
-  const clients = connectToEmulators({ persistence: inMemoryPersistence, appName: login.email });
+  const clients = connectToEmulators({ persistence: inMemoryPersistence, appName: randomUUID() });
   const services = createOfflineServices(createFirebaseServices(clients));
   try {
     await services.auth.signUp(login);

@@ -1,6 +1,6 @@
 import type { FirebaseApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 import type { Services } from '../services';
 import { createFirebaseAccountFunctions } from './firebaseAccountFunctions';
@@ -16,6 +16,8 @@ export interface FirebaseClients {
 export type FirebaseServices = Pick<Services, 'auth' | 'accountFunctions' | 'remoteDatabase'>;
 
 export function createFirebaseClients(app: FirebaseApp, persistence: Persistence): FirebaseClients {
+  // At its default level, the SDK logs each failed request with all of the user's records in it.
+  setLogLevel('error');
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),

@@ -43,3 +43,8 @@ export async function submitSignIn({ email, password }) {
   await fillField('Password', password);
   await pressButton('Sign in');
 }
+
+/** Waits until the indicator on the Matches tab reads `status`. */
+export function waitForSyncStatus(status) {
+  return screen.findByRole('button', { name: `Sync status: ${status}` });
+}

@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { RefreshControl } from 'react-native';
+import { connectToEmulators } from '../../dev/emulatorClients';
+import { createMemoryNetwork } from '../../dev/memory/memoryNetwork';
+import { createMemoryStorage } from '../../dev/memory/memoryStorage';
+import { createFirebaseServices } from '../../src/adapters/firebaseServices';
+import { RemoteError } from '../../src/services/remoteDatabase';
+import { saveRound } from '../../src/store/matches/matchThunks';
+import { PULL_PAGE_SIZE } from '../../src/sync/pullChanges';
+import { getFrontLayer, openTab, pressButton, renderApp } from '../support/app';
+import { signUp, waitForSyncStatus } from '../support/emulatorDevice';
+import { typeEntries } from '../support/matchActions';
+import {
+  createOnlineServices,
+  createServer,
+  delayNextResponse,
+  listWrites,
+  OWNER_ID,
+} from '../support/syncDevice';
+
+function failNextSync({ remoteDatabase }, code) {
+  jest.spyOn(remoteDatabase, 'getRevision').mockRejectedValueOnce(new RemoteError(code));
+}
+
+async function renderSyncedApp(server, overrides) {
+  const services = await renderApp(server.createServices(overrides));
+  await waitForSyncStatus('Synced');
+  return services;
+}
+
+async function saveRoundOnOtherDevice(server, points) {
+  const otherDevice = await server.openSyncedDevice();
+  otherDevice.dispatch(saveRound(server.match.id, points));
+  await otherDevice.syncNow();
+}
+
+describe('the first sync on a device', () => {
+  test('shows progress instead of an empty state, then the matches', async () => {
+    const server = createServer();
+    const { builder, game, ana, ben } = server;
+    for (let index = 1; index < 2 * PULL_PAGE_SIZE; index++)
+      builder.addMatch({ game, competitors: [ana, ben], status: 'abandoned' });
+    server.database.writeRecords(OWNER_ID, listWrites(server.records));
+    const services = server.createServices();
+    const { listChanges } = services.remoteDatabase;
+    let secondPage;
+    services.remoteDatabase.listChanges = async (...parameters) => {
+      const page = await listChanges(...parameters);
+      if (page.getNextPage) secondPage = delayNextResponse(page, 'getNextPage');
+      return page;
+    };
+
+    await renderApp(services);
+
+    expect(await screen.findByRole('progressbar', { value: { now: 50 } })).toBeOnTheScreen();
+    expect(screen.queryByText(/^No matches yet/)).toBeNull();
+    await act(async () => secondPage.release());
+    expect(await screen.findByRole('button', { name: /^Dominoes/ })).toBeOnTheScreen();
+  });
+
+  test('can be tried again after a failure', async () => {
+    const services = createServer().createServices();
+    failNextSync(services, 'unreachable');
+    await renderApp(services);
+    await screen.findByRole('heading', { name: 'Your data isn’t here yet' });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: /^Dominoes/ })).toBeOnTheScreen();
+  });
+
+  test('is announced as outstanding while the device is offline', async () => {
+    await renderApp(createServer().createServices({ network: createMemoryNetwork(false) }));
+
+    expect(screen.getByText(/^Offline\. Anything from your other devices/)).toBeOnTheScreen();
+  });
+});
+
+test('a failure shows the banner until "Sync now" succeeds', async () => {
+  failNextSync(await renderSyncedApp(createServer()), 'server');
+  await pressButton('Sync status: Synced');
+  await screen.findByText('Sync failed, will retry');
+
+  await pressButton('Sync now');
+
+  await waitFor(() => expect(screen.queryByText('Sync failed, will retry')).toBeNull());
+});
+
+test('Settings shows the last sync and the last error', async () => {
+  const now = new Date(2026, 5, 1, 20, 15).getTime();
+  failNextSync(await renderSyncedApp(createServer(), { getNow: () => now }), 'timeout');
+  await openTab('Settings');
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByText('The server took too long to answer.')).toBeOnTheScreen();
+  expect(screen.getByText('Last sync: 1 Jun 2026, 20:15')).toBeOnTheScreen();
+});
+
+test('a refused login leads to the sign-in screen', async () => {
+  failNextSync(await renderSyncedApp(createServer()), 'unauthorized');
+
+  await pressButton('Sync status: Synced');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a document with a newer schemaVersion asks for an app update', async () => {
+  const { database, builder, createServices } = createServer();
+  const player = { ...builder.addPlayer('Carla'), schemaVersion: 2 };
+  database.writeRecords(OWNER_ID, listWrites({ players: [player] }));
+
+  await renderApp(createServices());
+
+  expect(await screen.findByText(/^Update Tallycup/)).toBeOnTheScreen();
+});
+
+test('pulling the match list down fetches the rounds of another device', async () => {
+  const server = createServer();
+  await renderSyncedApp(server);
+  await saveRoundOnOtherDevice(server, [30, 0]);
+
+  await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+  expect(await screen.findByRole('button', { name: /Ana leads by 35/ })).toBeOnTheScreen();
+});
+
+test('an open match takes in the round of another device and keeps the draft', async () => {
+  const server = createServer();
+  const subscribeToForeground = jest.fn(() => () => {});
+  await renderSyncedApp(server, { subscribeToForeground });
+  const [notifyForeground] = subscribeToForeground.mock.calls[0];
+  await pressButton(/^Dominoes/);
+  await pressButton('Add round 2');
+  await typeEntries([7, 8]);
+
+  await saveRoundOnOtherDevice(server, [30, 0]);
+  await act(async () => notifyForeground());
+  await getFrontLayer().findByRole('heading', { name: 'Round 3' });
+  await pressButton('Save round');
+
+  expect(screen.getByRole('button', { name: 'Ana, total 47, leading' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Ben, total 13, 2nd' })).toBeOnTheScreen();
+});
+
+test('a sync that starts before Firebase has restored the login does not sign out', async () => {
+  const [appName, storage] = [randomUUID(), createMemoryStorage()];
+  function connectDevice(authStorage) {
+    const clients = connectToEmulators({
+      appName,
+      persistence: getReactNativePersistence(authStorage),
+    });
+    const firebaseServices = createFirebaseServices(clients);
+    const services = createOnlineServices(firebaseServices.remoteDatabase, {
+      ...firebaseServices,
+      storage,
+    });
+    return { firebaseApp: clients.auth.app, services };
+  }
+  const firstStart = connectDevice(storage);
+  await signUp(firstStart.services);
+  screen.unmount();
+  await deleteApp(firstStart.firebaseApp);
+  const slowStorage = { ...storage };
+  const loginRead = delayNextResponse(slowStorage, 'getItem');
+
+  await renderApp(connectDevice(slowStorage).services);
+  await waitForSyncStatus('Syncing…');
+  await act(async () => loginRead.release());
+
+  expect(await waitForSyncStatus('Synced')).toBeOnTheScreen();
+});

@@ -1,0 +1,120 @@
+import { MemoryDatabase } from '../../dev/memory/memoryDatabase';
+import { signInToEmulators } from '../support/emulatorAccount';
+import { registerLogin } from '../support/logins';
+import {
+  buildActiveMatch,
+  listWrites,
+  OWNER_ID,
+  readServerRecords,
+  sortRecords,
+} from '../support/syncDevice';
+
+async function connectToMemory() {
+  return { ownerId: OWNER_ID, database: new MemoryDatabase().connect(OWNER_ID) };
+}
+
+async function connectToFirestore() {
+  const login = await registerLogin();
+  return { ownerId: login.ownerId, database: (await signInToEmulators(login)).remoteDatabase };
+}
+
+describe.each([
+  ['the in-memory database', connectToMemory],
+  ['the Firestore adapter', connectToFirestore],
+])('%s', (_title, connect) => {
+  let ownerId;
+  let database;
+  let sample;
+
+  beforeEach(async () => {
+    ({ ownerId, database } = await connect());
+    sample = buildActiveMatch(ownerId);
+  });
+
+  function commitPlayers(baseRevision, ...ids) {
+    const players = ids.map((id) => ({ ...sample.ana, id }));
+    return database.commitRecords(ownerId, baseRevision, listWrites({ players }));
+  }
+
+  function listPlayers(afterRevision, pageSize = 10) {
+    return database.listChanges(ownerId, { collectionName: 'players', afterRevision, pageSize });
+  }
+
+  const listVersions = (page) => page.documents.map(({ id, revision }) => `${id}@${revision}`);
+
+  test('a new account has revision 0 and no documents', async () => {
+    expect(await database.getRevision(ownerId)).toBe(0);
+    expect(await listPlayers(0)).toEqual({ documents: [], getNextPage: null });
+  });
+
+  test('a commit stores its records unchanged and increments the revision', async () => {
+    expect(await database.commitRecords(ownerId, 0, listWrites(sample.records))).toBe('committed');
+
+    expect(await database.getRevision(ownerId)).toBe(1);
+    expect(await readServerRecords(database, ownerId)).toEqual(sortRecords(sample.records));
+  });
+
+  test.each([0, 2])('a commit on revision %i of 1 conflicts and writes nothing', async (base) => {
+    await commitPlayers(0, 'a');
+
+    expect(await commitPlayers(base, 'b')).toBe('conflict');
+    expect(await database.getRevision(ownerId)).toBe(1);
+    expect(listVersions(await listPlayers(0))).toEqual(['a@1']);
+  });
+
+  test.each([0, 1])('of two simultaneous commits on revision %i, one conflicts', async (base) => {
+    if (base === 1) await commitPlayers(0, 'a');
+
+    const results = await Promise.all([commitPlayers(base, 'b'), commitPlayers(base, 'c')]);
+
+    expect(results.sort()).toEqual(['committed', 'conflict']);
+    expect((await listPlayers(base)).documents).toHaveLength(1);
+  });
+
+  test('lists the changes after a revision, by revision and then id', async () => {
+    await commitPlayers(0, 'b');
+    await commitPlayers(1, 'd', 'c');
+    await commitPlayers(2, 'a');
+
+    expect(listVersions(await listPlayers(1))).toEqual(['c@2', 'd@2', 'a@3']);
+  });
+
+  test('a page can end within a revision', async () => {
+    await commitPlayers(0, 'a', 'b', 'c');
+
+    const firstPage = await listPlayers(0, 2);
+    const secondPage = await firstPage.getNextPage();
+
+    expect([firstPage, secondPage].map(listVersions)).toEqual([['a@1', 'b@1'], ['c@1']]);
+    expect(secondPage.getNextPage).toBeNull();
+  });
+
+  test('a document that changes between pages is listed again, and hides no other', async () => {
+    await commitPlayers(0, 'a', 'b', 'c');
+    const firstPage = await listPlayers(0, 2);
+
+    await commitPlayers(1, 'b');
+
+    expect(listVersions(await firstPage.getNextPage())).toEqual(['c@1', 'b@2']);
+  });
+
+  test('counts the documents of one collection', async () => {
+    await database.commitRecords(ownerId, 0, listWrites(sample.records));
+
+    expect(await database.countDocuments(ownerId, 'players')).toBe(2);
+  });
+
+  test('refuses every request for another account as unauthorized', async () => {
+    const query = { collectionName: 'players', afterRevision: 0, pageSize: 1 };
+    const errors = await Promise.all(
+      [
+        database.getRevision('stranger'),
+        database.countDocuments('stranger', 'players'),
+        database.listChanges('stranger', query),
+        database.commitRecords('stranger', 0, []),
+      ].map((request) => request.catch((error) => error.code)),
+    );
+
+    expect(errors).toEqual(Array(4).fill('unauthorized'));
+  });
+});
