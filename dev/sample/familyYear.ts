@@ -2,8 +2,9 @@ import dayjs from 'dayjs';
 import type { TemplateKey } from '../../src/domain/games/templates';
 import type { Game } from '../../src/domain/records/game';
 import { getMatchOutcome } from '../../src/domain/scoring';
+import { playFixtures } from './championships';
 import type { SeededRandom } from './random';
-import type { MatchOptions, RecordBuilder } from './recordBuilder';
+import type { ChampionshipOptions, MatchOptions, RecordBuilder } from './recordBuilder';
 
 const WEEK_COUNT = 52;
 const OPEN_ENDED_ROUND_COUNT = 11;
@@ -57,7 +58,25 @@ export function playRounds(
   return rounds;
 }
 
-/** Adds a family's year of weekly game nights, and one match that is still in play. */
+/** Adds a dominoes championship, and plays up to `fixtureCount` fixtures on the day it is created. */
+function addDominoesCup(
+  builder: RecordBuilder,
+  options: ChampionshipOptions,
+  dayCountAgo: number,
+  fixtureCount: number,
+): void {
+  const start = dayjs(builder.context.now).subtract(dayCountAgo, 'day').hour(14).minute(0);
+  const championship = builder.addChampionship({ ...options, createdAt: start.valueOf() });
+  playFixtures(builder, championship, fixtureCount, (_fixture, index) => ({
+    rounds: playRounds(builder.random, 'dominoes', options.game, 2),
+    startedAt: start.add(index * 45, 'minute').valueOf(),
+  }));
+}
+
+/**
+ * Adds a family's year of weekly game nights, a finished championship, one that is under way, and
+ * one match that is still in play.
+ */
 export function addFamilyYear(builder: RecordBuilder): void {
   const { random, context } = builder;
   const players = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego', 'Eva', 'Femi', 'Gus', 'Hana');
@@ -96,6 +115,9 @@ export function addFamilyYear(builder: RecordBuilder): void {
   }
 
   for (const { game } of games.filter(({ key }) => key === 'dominoes')) {
+    const format = { kind: 'knockout', hasThirdPlaceMatch: true } as const;
+    addDominoesCup(builder, { name: 'Holiday Knockout', game, entrants: players, format }, 42, 8);
+    addDominoesCup(builder, { name: 'Family Cup', game, entrants: teams }, 7, 4);
     builder.addMatch({
       game,
       competitors: teams.slice(0, 2),

@@ -12,6 +12,7 @@ import {
   DEFAULT_RULES,
   type Game,
   type GameFields,
+  type GameRules,
 } from '../../src/domain/records/game';
 import type { Match } from '../../src/domain/records/match';
 import { createPlayer, type Player } from '../../src/domain/records/player';
@@ -23,10 +24,9 @@ const ROUND_DURATION_MS = 5 * 60_000;
 
 export interface MatchOptions extends Pick<
   MatchSetup,
-  'startedAt' | 'championshipId' | 'fixtureId'
+  'competitors' | 'startedAt' | 'championshipId' | 'fixtureId'
 > {
-  game: Game;
-  competitors: readonly (Player | Team)[];
+  game: GameRules & { id: string };
   rounds?: readonly (number | null)[][];
   status?: Match['status'];
   winnerSeats?: number[];

@@ -1,6 +1,163 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import styled from 'styled-components/native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { playSuccessHaptic } from '../../components/feedback';
+import { GradientFill } from '../../components/GradientFill';
+import { Icon } from '../../components/Icon';
+import { ScrollContent } from '../../components/ScrollContent';
+import {
+  countResults,
+  getChampionIds,
+  type ChampionshipView,
+} from '../../domain/championship/progress';
+import { useAppNavigation, type StackScreenProps } from '../../navigation/routes';
+import { useServices } from '../../store/hooks';
+import {
+  describeChampionTitle,
+  describeFormat,
+  listEntrantNames,
+} from '../../translations/championshipText';
+import { joinDetails } from '../../translations/format';
+import { translate } from '../../translations/translate';
 import { AppScreen } from '../shared/AppScreen';
+import { Confetti } from './champion/Confetti';
+import { Podium } from './champion/Podium';
+import { ChampionshipLoader } from './ChampionshipLoader';
+import { useChampionshipExport } from './useChampionshipExport';
 
-export function ChampionScreen(): ReactElement {
-  return <AppScreen title="Champion">{null}</AppScreen>;
+const MAX_SHORT_NAME_LENGTH = 14;
+
+const Stage = styled.View`
+  flex-grow: 1;
+  align-items: center;
+  padding: 0 16px;
+  overflow: hidden;
+  border: 1px solid ${({ theme }) => theme.colors.gradientBorder};
+  border-radius: ${({ theme }) => theme.radii.sheet}px;
+`;
+
+const Announcement = styled.View`
+  flex-grow: 1;
+  align-self: stretch;
+  align-items: center;
+  justify-content: center;
+  padding: 24px 0;
+`;
+
+const Medallion = styled.View`
+  width: 148px;
+  height: 148px;
+  margin-bottom: 18px;
+  align-items: center;
+  justify-content: center;
+  border: 2px solid ${({ theme }) => theme.colors.trophy};
+  border-radius: 74px;
+  background-color: ${({ theme }) => theme.colors.onColorFill};
+`;
+
+function Trophy(): ReactElement {
+  const scale = useSharedValue(0.4);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => {
+    playSuccessHaptic();
+    scale.set(withSpring(1, { duration: 700, dampingRatio: 0.55 }));
+  }, [scale]);
+  return (
+    <Animated.View style={scaleStyle}>
+      <Medallion>
+        <Icon name="trophy" size={96} color="trophy" />
+      </Medallion>
+    </Animated.View>
+  );
+}
+
+function ChampionStage({ view }: { view: ChampionshipView }): ReactElement {
+  const { championship, progress, roster } = view;
+  const championIds = getChampionIds(progress);
+  const names = listEntrantNames(roster, championIds);
+  const [results, ...otherResults] = championIds.map((id) => countResults(progress, id));
+  const textProps = { align: 'center', maxFontSizeMultiplier: 1.3 } as const;
+  useFocusEffect(useServices().keepScreenAwake);
+  return (
+    <Stage>
+      <GradientFill name="action" />
+      <Confetti />
+      <Announcement>
+        <Trophy />
+        <AppText {...textProps} variant="title" color="trophy">
+          {describeChampionTitle(championship, championIds.length)}
+        </AppText>
+        <AppText
+          {...textProps}
+          role="heading"
+          variant="display"
+          size={names.length <= MAX_SHORT_NAME_LENGTH ? 44 : 30}
+          color="onColor"
+        >
+          {names}
+        </AppText>
+        {results && otherResults.length === 0 && (
+          <AppText {...textProps} size={17} color="onColorSecondary">
+            {translate('championships.champion.record', {
+              winCount: results.winCount,
+              count: results.playedCount,
+            })}
+          </AppText>
+        )}
+      </Announcement>
+      <Podium view={view} />
+    </Stage>
+  );
+}
+
+function LoadedChampion({ view }: { view: ChampionshipView }): ReactElement {
+  const { championship, progress, gameName } = view;
+  const navigation = useAppNavigation();
+  const { isExporting, exportPdf } = useChampionshipExport(view);
+  const hasChampion = progress.podium.length > 0;
+  return (
+    <AppScreen
+      title={championship.name}
+      subtitle={joinDetails(gameName, describeFormat(championship.format))}
+      footer={
+        hasChampion && (
+          <Button
+            icon="export-variant"
+            label={translate('championships.menu.export')}
+            isBusy={isExporting}
+            onPress={exportPdf}
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        {hasChampion ? (
+          <ChampionStage view={view} />
+        ) : (
+          <EmptyState
+            icon="trophy-outline"
+            title={translate('championships.champion.pendingTitle')}
+            message={translate('championships.champion.pendingMessage')}
+          >
+            <Button
+              label={translate('championships.champion.back')}
+              onPress={() => navigation.goBack()}
+            />
+          </EmptyState>
+        )}
+      </ScrollContent>
+    </AppScreen>
+  );
+}
+
+export function ChampionScreen({ route }: StackScreenProps<'Champion'>): ReactElement {
+  return (
+    <ChampionshipLoader championshipId={route.params.championshipId}>
+      {(view) => <LoadedChampion view={view} />}
+    </ChampionshipLoader>
+  );
 }

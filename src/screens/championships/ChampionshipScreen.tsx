@@ -1,6 +1,192 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { HeaderIconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { FixtureConflict } from '../../domain/championship/conflicts';
+import { getKnownEntrantIds, isPlayable, type Fixture } from '../../domain/championship/fixtures';
+import type { ChampionshipView } from '../../domain/championship/progress';
+import type { ChampionshipFormat } from '../../domain/records/championship';
+import { useAppNavigation, type StackScreenProps } from '../../navigation/routes';
+import { ensureFixtureMatch } from '../../store/championships/championshipThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { describeFormat, describePlayedCount } from '../../translations/championshipText';
+import { joinDetails } from '../../translations/format';
+import { translate } from '../../translations/translate';
 import { AppScreen } from '../shared/AppScreen';
+import { BracketPanel } from './bracket/BracketPanel';
+import { ChampionshipLoader } from './ChampionshipLoader';
+import { ChampionshipMenu } from './ChampionshipMenu';
+import { ConflictSheet } from './fixtures/ConflictSheet';
+import { FixtureMenu, ResultSheet } from './fixtures/FixtureSheets';
+import { FixturesPanel } from './fixtures/FixturesPanel';
+import { NextAction } from './NextAction';
+import type { PanelProps } from './panelProps';
+import { SeriesMatchesPanel } from './series/SeriesMatchesPanel';
+import { SeriesMatchSheet } from './series/SeriesMatchSheet';
+import { EditChampionshipSheet } from './setup/EditChampionshipSheet';
+import { QualifiersSheet } from './standings/QualifiersSheet';
+import { StandingsPanel } from './standings/StandingsPanel';
+import { hasStatus, StatusHeader } from './StatusHeader';
+import { useChampionshipExport } from './useChampionshipExport';
 
-export function ChampionshipScreen(): ReactElement {
-  return <AppScreen title="Championship">{null}</AppScreen>;
+type PanelName = 'standings' | 'groups' | 'bracket' | 'fixtures' | 'matches';
+
+const PANEL_NAMES: Record<ChampionshipFormat['kind'], [PanelName, ...PanelName[]]> = {
+  round_robin: ['standings', 'fixtures'],
+  knockout: ['bracket', 'fixtures'],
+  groups_knockout: ['groups', 'bracket', 'fixtures'],
+  series: ['standings', 'matches'],
+};
+
+type OpenSheet =
+  | { kind: 'menu' | 'edit' | 'qualifiers' | 'seriesMatch' }
+  | { kind: 'fixture'; fixture: Fixture }
+  | { kind: 'result'; entrantIds: string[]; fixture?: Fixture }
+  | { kind: 'conflict'; conflict: FixtureConflict };
+
+const Toolbar = styled.View`
+  gap: 8px;
+  padding: 12px 16px 0;
+`;
+
+function Panel({ name, ...props }: PanelProps & { name: PanelName }): ReactElement {
+  const { bracket } = props.view.progress;
+  if (name === 'bracket' && bracket) return <BracketPanel {...props} bracket={bracket} />;
+  if (name === 'fixtures') return <FixturesPanel {...props} />;
+  return name === 'matches' ? <SeriesMatchesPanel {...props} /> : <StandingsPanel {...props} />;
+}
+
+function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement {
+  const { championship, progress, roster, gameName } = view;
+  const { id: championshipId, format } = championship;
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const { isExporting, exportPdf } = useChampionshipExport(view);
+  const panelNames = PANEL_NAMES[format.kind];
+  const [panelName, setPanelName] = useState(
+    championship.decisions.qualifierIds ? 'bracket' : panelNames[0],
+  );
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const reviewQualifiers = (): void => setSheet({ kind: 'qualifiers' });
+  const showChampion = (): void => navigation.navigate('Champion', { championshipId });
+
+  function playFixture(fixture: Fixture): void {
+    const match = dispatch(ensureFixtureMatch(championshipId, fixture));
+    navigation.navigate('LiveMatch', { matchId: match.id });
+  }
+
+  function openFixture(fixture: Fixture): void {
+    const [match] = fixture.matches;
+    if (isPlayable(fixture)) setSheet({ kind: 'fixture', fixture });
+    else if (match) navigation.navigate('MatchDetail', { matchId: match.id });
+  }
+
+  return (
+    <AppScreen
+      title={championship.name}
+      subtitle={joinDetails(gameName, describeFormat(format), describePlayedCount(progress))}
+      actions={
+        <HeaderIconButton
+          icon="dots-horizontal"
+          accessibilityLabel={translate('common.moreActions')}
+          onPress={() => setSheet({ kind: 'menu' })}
+        />
+      }
+      footer={
+        <NextAction
+          view={view}
+          onPlayFixture={playFixture}
+          onReviewQualifiers={reviewQualifiers}
+          onAddSeriesMatch={() => setSheet({ kind: 'seriesMatch' })}
+          onShowChampion={showChampion}
+        />
+      }
+    >
+      <Toolbar>
+        <SegmentedControl
+          options={panelNames.map((value) => ({
+            value,
+            label: translate(`championships.views.${value}`),
+          }))}
+          value={panelName}
+          onChange={setPanelName}
+        />
+        {isExporting && <Notice tone="info" message={translate('championships.menu.exporting')} />}
+      </Toolbar>
+      <Panel
+        name={panelName}
+        view={view}
+        actions={{ playFixture, openFixture }}
+        header={
+          hasStatus(view) ? (
+            <StatusHeader
+              view={view}
+              onReviewConflict={(conflict) => setSheet({ kind: 'conflict', conflict })}
+              onReviewQualifiers={reviewQualifiers}
+              onShowChampion={showChampion}
+            />
+          ) : null
+        }
+      />
+      {sheet?.kind === 'menu' && (
+        <ChampionshipMenu
+          view={view}
+          onEdit={() => setSheet({ kind: 'edit' })}
+          onExport={exportPdf}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'edit' && (
+        <EditChampionshipSheet championship={championship} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'fixture' && (
+        <FixtureMenu
+          view={view}
+          fixture={sheet.fixture}
+          onPlay={() => playFixture(sheet.fixture)}
+          onEnterResult={() =>
+            setSheet({ ...sheet, kind: 'result', entrantIds: getKnownEntrantIds(sheet.fixture) })
+          }
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'seriesMatch' && (
+        <SeriesMatchSheet
+          view={view}
+          onEnterResult={(entrantIds) => setSheet({ kind: 'result', entrantIds })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'result' && (
+        <ResultSheet
+          view={view}
+          entrantIds={sheet.entrantIds}
+          fixture={sheet.fixture}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'conflict' && (
+        <ConflictSheet conflict={sheet.conflict} roster={roster} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'qualifiers' && format.kind === 'groups_knockout' && (
+        <QualifiersSheet
+          view={view}
+          qualifiersPerGroup={format.qualifiersPerGroup}
+          onConfirmed={() => setPanelName('bracket')}
+          onClose={closeSheet}
+        />
+      )}
+    </AppScreen>
+  );
+}
+
+export function ChampionshipScreen({ route }: StackScreenProps<'Championship'>): ReactElement {
+  const { championshipId } = route.params;
+  return (
+    <ChampionshipLoader key={championshipId} championshipId={championshipId}>
+      {(view) => <LoadedChampionship view={view} />}
+    </ChampionshipLoader>
+  );
 }

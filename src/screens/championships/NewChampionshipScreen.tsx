@@ -1,6 +1,170 @@
-import type { ReactElement } from 'react';
+import dayjs from 'dayjs';
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/ListCard';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { FieldError, TextField } from '../../components/TextField';
+import {
+  championshipNameSchema,
+  createFormat,
+  DEFAULT_FORMAT_OPTIONS,
+  type FormatOptions,
+  type Seeding,
+} from '../../domain/championship/setup';
+import { getTemplate, type PlayableGame } from '../../domain/games/templates';
+import { truncateText } from '../../domain/names';
+import {
+  DEFAULT_SCORING,
+  MAX_CHAMPIONSHIP_NAME_LENGTH,
+  MIN_ENTRANT_COUNT,
+  type ChampionshipScoring,
+} from '../../domain/records/championship';
+import type { MatchMode } from '../../domain/records/match';
+import { useSingleCall } from '../../modals/useSingleCall';
+import type { StackScreenProps } from '../../navigation/routes';
+import { addChampionship } from '../../store/championships/championshipThunks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
+import { selectIsHistoryLoaded, selectSelectableGames } from '../../store/records/recordSelectors';
+import { translate, translateFormError } from '../../translations/translate';
 import { AppScreen } from '../shared/AppScreen';
+import { DiscardGuard } from '../shared/DiscardGuard';
+import { GameField } from '../shared/GameField';
+import { useNow } from '../shared/useNow';
+import { EntrantFields } from './setup/EntrantFields';
+import { FormatFields } from './setup/FormatFields';
+import { ScoringFields } from './setup/ScoringFields';
 
-export function NewChampionshipScreen(): ReactElement {
-  return <AppScreen title="New championship">{null}</AppScreen>;
+const SEEDING_OPTIONS = (['listed', 'shuffled', 'rating'] as const).map((value) => ({
+  value,
+  label: translate(`championships.form.seedings.${value}`),
+}));
+
+interface SetupForm {
+  name: string;
+  game: PlayableGame;
+  /** Applies only while the game allows teams. */
+  preferredMode: MatchMode;
+  entrantIdsByMode: Record<MatchMode, string[]>;
+  seeding: Seeding;
+  formatOptions: FormatOptions;
+  scoring: ChampionshipScoring;
+}
+
+function createInitialForm(game: PlayableGame = getTemplate('card')): SetupForm {
+  return {
+    name: '',
+    game,
+    preferredMode: 'individual',
+    entrantIdsByMode: { individual: [], teams: [] },
+    seeding: 'listed',
+    formatOptions: DEFAULT_FORMAT_OPTIONS,
+    scoring: DEFAULT_SCORING,
+  };
+}
+
+function suggestName({ name: gameName }: PlayableGame, now: number): string {
+  const name = translate('championships.form.suggestedName', { gameName, year: dayjs(now).year() });
+  return truncateText(name, MAX_CHAMPIONSHIP_NAME_LENGTH);
+}
+
+export function NewChampionshipScreen({
+  navigation,
+}: StackScreenProps<'NewChampionship'>): ReactElement {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
+  const [initialForm] = useState(() =>
+    createInitialForm(selectSelectableGames(store.getState())[0]),
+  );
+  const [form, setForm] = useState(initialForm);
+  const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
+  const updateForm = (changes: Partial<SetupForm>): void =>
+    setForm((current) => ({ ...current, ...changes }));
+
+  const { game, entrantIdsByMode, formatOptions, scoring } = form;
+  const mode = game.teamsAllowed ? form.preferredMode : 'individual';
+  const entrantIds = entrantIdsByMode[mode];
+  const format = createFormat(formatOptions, entrantIds.length);
+  const seeding = format.kind === 'series' ? 'listed' : form.seeding;
+  const fields = { gameId: game.id, ruleSnapshot: game, mode, entrantIds, format, scoring };
+
+  const suggestedName = suggestName(game, useNow());
+  const parsedName = championshipNameSchema.safeParse(form.name.trim() || suggestedName);
+  const nameError = translateFormError(parsedName.error?.issues[0]);
+  const entrantError =
+    entrantIds.length < MIN_ENTRANT_COUNT
+      ? translate(`championships.form.tooFew.${mode}`)
+      : undefined;
+
+  const saveChampionship = useSingleCall((name: string) => {
+    const { id } = dispatch(addChampionship({ ...fields, name }, seeding));
+    navigation.replace('Championship', { championshipId: id });
+  });
+
+  function submitForm(): void {
+    setHasTriedToSubmit(true);
+    if (parsedName.success && !entrantError) saveChampionship(parsedName.data);
+  }
+
+  return (
+    <AppScreen
+      title={translate('championships.form.title')}
+      footer={
+        <>
+          <FieldError message={hasTriedToSubmit ? (entrantError ?? nameError) : undefined} />
+          <Button
+            variant="action"
+            icon="trophy-outline"
+            label={translate('championships.form.create')}
+            isBusy={seeding === 'rating' && !isHistoryLoaded}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <TextField
+          label={translate('championships.form.name')}
+          placeholder={suggestedName}
+          autoCapitalize="words"
+          returnKeyType="done"
+          value={form.name}
+          onChangeText={(name) => updateForm({ name })}
+          error={nameError}
+        />
+        <ListCard>
+          <GameField game={game} onChange={(pickedGame) => updateForm({ game: pickedGame })} />
+        </ListCard>
+        <EntrantFields
+          mode={mode}
+          allowsTeams={game.teamsAllowed}
+          entrantIds={entrantIds}
+          onChangeMode={(preferredMode) => updateForm({ preferredMode })}
+          onChange={(ids) => updateForm({ entrantIdsByMode: { ...entrantIdsByMode, [mode]: ids } })}
+        />
+        <FormatFields
+          options={formatOptions}
+          entrantIds={entrantIds}
+          onChange={(options) => updateForm({ formatOptions: options })}
+        />
+        {format.kind !== 'series' && (
+          <Section title={translate('championships.form.seeding')}>
+            <SegmentedControl
+              options={SEEDING_OPTIONS}
+              value={seeding}
+              onChange={(value) => updateForm({ seeding: value })}
+            />
+            <AppText variant="small" color="textSecondary">
+              {translate(`championships.form.seedingHints.${seeding}`)}
+            </AppText>
+          </Section>
+        )}
+        <ScoringFields fields={fields} onChange={(value) => updateForm({ scoring: value })} />
+      </ScrollContent>
+      <DiscardGuard isDirty={form !== initialForm} />
+    </AppScreen>
+  );
 }

@@ -1,0 +1,108 @@
+import type { Championship } from '../records/championship';
+import { getSeedOrder, type RankedEntrant } from './bracket';
+import type { LeagueTable } from './league';
+
+/** Distributes the seeds back and forth (A, B, B, A, …), so that the groups are equally strong. */
+export function assignGroups(entrantIds: readonly string[], groupCount: number): string[][] {
+  return Array.from({ length: groupCount }, (_, groupIndex) =>
+    entrantIds.filter((_entrantId, seed) => {
+      const position = seed % (2 * groupCount);
+      return Math.min(position, 2 * groupCount - 1 - position) === groupIndex;
+    }),
+  );
+}
+
+export interface Qualification {
+  /** Entrants that advance on their results. */
+  certainIds: string[];
+  /** Entrants that share the last qualifying rank, and outnumber the remaining slots. */
+  tiedIds: string[];
+  /** How many of `tiedIds` the organiser must pick. */
+  openSlotCount: number;
+}
+
+export function getQualification({ rows }: LeagueTable, qualifierCount: number): Qualification {
+  const firstEliminatedRank = rows[qualifierCount]?.rank ?? Infinity;
+  const certainIds = rows
+    .filter(({ rank }) => rank < firstEliminatedRank)
+    .map(({ entrantId }) => entrantId);
+  const openSlotCount = qualifierCount - certainIds.length;
+  const tiedIds = rows
+    .filter(({ rank }) => openSlotCount > 0 && rank === firstEliminatedRank)
+    .map(({ entrantId }) => entrantId);
+  return { certainIds, tiedIds, openSlotCount };
+}
+
+export function getQualifyingRanks(
+  tables: readonly LeagueTable[],
+  qualifiersPerGroup: number,
+): RankedEntrant[] {
+  return tables.flatMap(({ rows }) =>
+    rows
+      .filter(({ rank }) => rank <= qualifiersPerGroup)
+      .map(({ entrantId, rank }) => ({ entrantId, rank })),
+  );
+}
+
+interface Qualifier {
+  entrantId: string;
+  groupIndex: number;
+}
+
+/** Sums a cost per pair from one group. A meeting one round earlier costs more than any later ones. */
+function computeRematchCost(seeds: readonly Qualifier[], seedOrder: readonly number[]): number {
+  let cost = 0;
+  for (const [seed, { groupIndex }] of seeds.entries()) {
+    for (const [otherSeed, other] of seeds.slice(0, seed).entries()) {
+      if (other.groupIndex !== groupIndex) continue;
+      // Two slots meet in the round given by the highest bit in which their indexes differ.
+      const roundIndex = Math.floor(
+        Math.log2(seedOrder.indexOf(seed) ^ seedOrder.indexOf(otherSeed)),
+      );
+      cost += 100 ** -roundIndex;
+    }
+  }
+  return cost;
+}
+
+/**
+ * Seeds the group winners first, then the runners-up, and so on. Each rank is rotated so that
+ * entrants of one group meet again as late as possible.
+ */
+export function seedQualifiers(qualifierIdsByGroup: readonly (readonly string[])[]): string[] {
+  const seedOrder = getSeedOrder(qualifierIdsByGroup.flat().length);
+  let seeds: Qualifier[] = [];
+  for (const rankIndex of qualifierIdsByGroup[0]?.keys() ?? []) {
+    const qualifiers = qualifierIdsByGroup.flatMap((ids, groupIndex) =>
+      ids.slice(rankIndex, rankIndex + 1).map((entrantId) => ({ entrantId, groupIndex })),
+    );
+    seeds = qualifiers
+      .map((_, offset) => [...seeds, ...qualifiers.slice(offset), ...qualifiers.slice(0, offset)])
+      .reduce((best, candidate) =>
+        computeRematchCost(candidate, seedOrder) < computeRematchCost(best, seedOrder)
+          ? candidate
+          : best,
+      );
+  }
+  return seeds.map(({ entrantId }) => entrantId);
+}
+
+/** Returns the decisions that fill the bracket. `pickedIds` settles the ties of `getQualification`. */
+export function decideQualifiers(
+  tables: readonly LeagueTable[],
+  qualifiersPerGroup: number,
+  pickedIds: readonly string[],
+): Pick<Championship['decisions'], 'qualifierIds' | 'reviewedRanks'> {
+  const qualifierIdsByGroup = tables.map((table) => {
+    const { certainIds, tiedIds, openSlotCount } = getQualification(table, qualifiersPerGroup);
+    const pickedTiedIds = pickedIds.filter((id) => tiedIds.includes(id));
+    if (pickedTiedIds.length !== openSlotCount) {
+      throw new Error(`pickedIds must hold ${openSlotCount} of the tied ids ${tiedIds.join(', ')}`);
+    }
+    return [...certainIds, ...pickedTiedIds];
+  });
+  return {
+    qualifierIds: seedQualifiers(qualifierIdsByGroup),
+    reviewedRanks: getQualifyingRanks(tables, qualifiersPerGroup),
+  };
+}

@@ -1,0 +1,44 @@
+import { useMemo, type ReactElement } from 'react';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import type { ChampionshipView } from '../../domain/championship/progress';
+import { selectChampionship } from '../../store/championships/championshipSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsHistoryLoaded } from '../../store/records/recordSelectors';
+import { translate } from '../../translations/translate';
+import { AppScreen } from '../shared/AppScreen';
+import { useChampionshipViews } from './useChampionshipViews';
+
+interface ChampionshipLoaderProps {
+  championshipId: string;
+  children: (view: ChampionshipView) => ReactElement;
+}
+
+/** Waits for the whole history, because a played fixture would look unplayed without its match. */
+export function ChampionshipLoader({
+  championshipId,
+  children,
+}: ChampionshipLoaderProps): ReactElement {
+  const championship = useAppSelector((state) => selectChampionship(state, championshipId));
+  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
+  const [view] = useChampionshipViews(
+    useMemo(
+      () => (championship && !championship.deleted && isHistoryLoaded ? [championship] : []),
+      [championship, isHistoryLoaded],
+    ),
+  );
+
+  if (view) return children(view);
+  return (
+    <AppScreen title={championship?.name ?? translate('championships.title')}>
+      {isHistoryLoaded ? (
+        <EmptyState
+          icon="trash-can-outline"
+          title={translate('championships.missing.title')}
+          message={translate('championships.missing.message')}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </AppScreen>
+  );
+}

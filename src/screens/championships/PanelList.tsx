@@ -1,0 +1,32 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { CONTENT_PADDING } from '../../components/ScrollContent';
+
+// A finished round moves down the list, and the viewport must stay on the next fixtures.
+const POSITION_OPTIONS = { disabled: true };
+
+const Separator = styled.View`
+  height: 8px;
+`;
+
+interface PanelListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'getItemType'
+> {
+  header: ReactElement | null;
+}
+
+/** A virtualized list of cards under a panel's header. */
+export function PanelList<Item>({ header, ...listProps }: PanelListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      {...listProps}
+      contentContainerStyle={CONTENT_PADDING}
+      maintainVisibleContentPosition={POSITION_OPTIONS}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ paddingBottom: header ? 12 : 0 }}
+      ItemSeparatorComponent={Separator}
+    />
+  );
+}

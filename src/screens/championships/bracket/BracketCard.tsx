@@ -1,0 +1,132 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Card, ColorDot, Divider, Fill, Row } from '../../../components/layout';
+import { Touchable } from '../../../components/Touchable';
+import type { BracketNode } from '../../../domain/championship/bracket';
+import { isPlayable, type Fixture } from '../../../domain/championship/fixtures';
+import type { ChampionshipView } from '../../../domain/championship/progress';
+import { getProfile } from '../../../domain/roster/profiles';
+import {
+  describeFixture,
+  describeStage,
+  getEntrantName,
+} from '../../../translations/championshipText';
+import { formatNumber } from '../../../translations/format';
+import { translate } from '../../../translations/translate';
+
+/** The tree has fixed geometry, which scales with the font up to this factor. */
+export const MAX_BRACKET_FONT_SCALE = 1.5;
+
+const TEXT_PROPS = { size: 13, maxFontSizeMultiplier: MAX_BRACKET_FONT_SCALE };
+
+const Frame = styled(Card)<{ $isPlayable: boolean }>`
+  flex: 1;
+  border-radius: ${({ theme }) => theme.radii.tile}px;
+  border-color: ${({ theme, $isPlayable }) => theme.colors[$isPlayable ? 'accent' : 'border']};
+`;
+
+const Control = styled(Touchable)`
+  flex: 1;
+`;
+
+const Line = styled(Row)<{ $isWinner?: boolean }>`
+  flex: 1;
+  padding: 0 8px 0 4px;
+  background-color: ${({ theme, $isWinner }) => theme.colors[$isWinner ? 'accentTint' : 'surface']};
+`;
+
+const Seed = styled(AppText)`
+  min-width: 16px;
+`;
+
+interface EntrantLineProps {
+  view: ChampionshipView;
+  entrantId: string | null;
+  total?: number | null;
+  outcome?: 'won' | 'lost';
+}
+
+function EntrantLine({ view, entrantId, total = null, outcome }: EntrantLineProps): ReactElement {
+  const { roster, progress } = view;
+  const seedIndex = entrantId === null ? -1 : (progress.bracket?.seedIds.indexOf(entrantId) ?? -1);
+  const isMuted = entrantId === null || outcome === 'lost';
+  const textProps = {
+    ...TEXT_PROPS,
+    color: isMuted ? 'textMuted' : 'textPrimary',
+    weight: isMuted ? 'regular' : 'semibold',
+  } as const;
+  return (
+    <Line $gap={5} $isWinner={outcome === 'won'}>
+      <Seed {...TEXT_PROPS} size={12} color="textMuted" align="right" isNumeric>
+        {seedIndex >= 0 ? seedIndex + 1 : ''}
+      </Seed>
+      {entrantId !== null && <ColorDot $color={getProfile(roster, entrantId).color} />}
+      <Fill>
+        <AppText {...textProps} numberOfLines={2}>
+          {getEntrantName(roster, entrantId)}
+        </AppText>
+      </Fill>
+      {total !== null && (
+        <AppText {...textProps} isNumeric>
+          {formatNumber(total)}
+        </AppText>
+      )}
+      {total === null && outcome === 'won' && <Icon name="crown" size={16} color="accent" />}
+    </Line>
+  );
+}
+
+interface BracketCardProps {
+  view: ChampionshipView;
+  node: BracketNode;
+  onPress: (fixture: Fixture) => void;
+}
+
+/** Fills its parent. */
+export function BracketCard({ view, node, onPress }: BracketCardProps): ReactElement {
+  if (node.kind === 'bye') {
+    const bye = translate('championships.bye');
+    const name = getEntrantName(view.roster, node.entrantId);
+    return (
+      <Frame $isPlayable={false} accessible aria-label={`${name}, ${bye}`}>
+        <EntrantLine view={view} entrantId={node.entrantId} />
+        <Divider />
+        <Line $gap={5}>
+          <Seed />
+          <AppText {...TEXT_PROPS} color="textMuted">
+            {bye}
+          </AppText>
+        </Line>
+      </Frame>
+    );
+  }
+
+  const { fixture } = node;
+  const renderLine = (index: 0 | 1): ReactElement => {
+    const entrantId = fixture.entrantIds[index];
+    const outcome = fixture.winnerIds.some((id) => id === entrantId) ? 'won' : 'lost';
+    return (
+      <EntrantLine
+        view={view}
+        entrantId={entrantId}
+        total={fixture.totals[index]}
+        outcome={fixture.winnerIds.length === 1 ? outcome : undefined}
+      />
+    );
+  };
+  return (
+    <Control
+      aria-label={`${describeStage(fixture.stage)}: ${describeFixture(view.roster, fixture)}`}
+      aria-disabled={fixture.status === 'waiting'}
+      onPress={() => onPress(fixture)}
+    >
+      <Frame $isPlayable={isPlayable(fixture)}>
+        {renderLine(0)}
+        <Divider />
+        {renderLine(1)}
+      </Frame>
+    </Control>
+  );
+}

@@ -1,0 +1,168 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { AvatarStack } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { Section } from '../../../components/Section';
+import { FieldError } from '../../../components/TextField';
+import {
+  decideQualifiers,
+  getQualification,
+  getQualifyingRanks,
+  type Qualification,
+} from '../../../domain/championship/groups';
+import type { LeagueTable } from '../../../domain/championship/league';
+import type { ChampionshipView } from '../../../domain/championship/progress';
+import type { Championship } from '../../../domain/records/championship';
+import { getProfile } from '../../../domain/roster/profiles';
+import type { Roster } from '../../../domain/roster/roster';
+import { Sheet } from '../../../modals/Sheet';
+import { updateDecisions } from '../../../store/championships/championshipThunks';
+import { useAppDispatch } from '../../../store/hooks';
+import { describeGroup, listEntrantNames } from '../../../translations/championshipText';
+import { formatOrdinal, joinDetails } from '../../../translations/format';
+import { translate } from '../../../translations/translate';
+import { CheckboxIcon, toggleId } from '../selection';
+
+function describeTie(roster: Roster, { tiedIds, openSlotCount }: Qualification): string {
+  const names = listEntrantNames(roster, tiedIds);
+  return translate('championships.qualifiers.pickHint', { names, count: openSlotCount });
+}
+
+interface GroupSectionProps {
+  table: LeagueTable;
+  qualification: Qualification;
+  roster: Roster;
+  pickedIds: readonly string[];
+  onToggle: (entrantId: string) => void;
+}
+
+function GroupSection({
+  table,
+  qualification,
+  roster,
+  pickedIds,
+  onToggle,
+}: GroupSectionProps): ReactElement {
+  const { certainIds, tiedIds } = qualification;
+  return (
+    <Section title={describeGroup(table.groupIndex) || translate('championships.onlyGroup')}>
+      {tiedIds.length > 0 && <Notice tone="info" message={describeTie(roster, qualification)} />}
+      <ListCard>
+        {table.rows.map(({ entrantId, rank, standingPoints }) => {
+          const { name, members } = getProfile(roster, entrantId);
+          const rowProps = {
+            title: name,
+            subtitle: joinDetails(
+              formatOrdinal(rank),
+              translate('championships.table.points', { count: standingPoints }),
+            ),
+            leading: <AvatarStack members={members} size={28} maxCount={2} />,
+          };
+          if (!tiedIds.includes(entrantId)) {
+            const badge = certainIds.includes(entrantId) ? (
+              <Badge tone="success" label={translate('championships.qualifiers.advances')} />
+            ) : (
+              <Badge tone="neutral" label={translate('championships.qualifiers.eliminated')} />
+            );
+            return <ListRow key={entrantId} {...rowProps} trailing={badge} />;
+          }
+          const isPicked = pickedIds.includes(entrantId);
+          return (
+            <ListRow
+              key={entrantId}
+              {...rowProps}
+              role="checkbox"
+              aria-checked={isPicked}
+              accessibilityLabel={name}
+              trailing={<CheckboxIcon isChecked={isPicked} />}
+              onPress={() => onToggle(entrantId)}
+            />
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}
+
+interface QualifiersSheetProps {
+  view: ChampionshipView;
+  qualifiersPerGroup: number;
+  onConfirmed: () => void;
+  onClose: () => void;
+}
+
+export function QualifiersSheet({
+  view: { championship, progress, roster },
+  qualifiersPerGroup,
+  onConfirmed,
+  onClose,
+}: QualifiersSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
+  const isCorrection = progress.qualifierStatus === 'changed';
+  const tables = progress.league?.tables ?? [];
+  const groups = tables.map((table) => ({
+    table,
+    qualification: getQualification(table, qualifiersPerGroup),
+  }));
+  const openTie = groups.find(
+    ({ qualification: { tiedIds, openSlotCount } }) =>
+      tiedIds.filter((id) => pickedIds.includes(id)).length !== openSlotCount,
+  )?.qualification;
+
+  function saveDecisions(changes: Partial<Championship['decisions']>): void {
+    onClose();
+    dispatch(updateDecisions(championship.id, changes));
+    onConfirmed();
+  }
+
+  function confirmQualifiers(): void {
+    setHasTriedToConfirm(true);
+    if (!openTie) saveDecisions(decideQualifiers(tables, qualifiersPerGroup, pickedIds));
+  }
+
+  return (
+    <Sheet
+      title={translate('championships.qualifiers.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <FieldError
+            message={hasTriedToConfirm && openTie ? describeTie(roster, openTie) : undefined}
+          />
+          <Button
+            label={translate(`championships.qualifiers.${isCorrection ? 'update' : 'confirm'}`)}
+            onPress={confirmQualifiers}
+          />
+          {isCorrection && (
+            <Button
+              variant="secondary"
+              label={translate('championships.qualifiers.keep')}
+              onPress={() =>
+                saveDecisions({ reviewedRanks: getQualifyingRanks(tables, qualifiersPerGroup) })
+              }
+            />
+          )}
+        </>
+      }
+    >
+      {isCorrection && (
+        <AppText color="textSecondary">{translate('championships.qualifiers.changedHint')}</AppText>
+      )}
+      {groups.map((group) => (
+        <GroupSection
+          key={group.table.groupIndex}
+          {...group}
+          roster={roster}
+          pickedIds={pickedIds}
+          onToggle={(entrantId) => setPickedIds(toggleId(pickedIds, entrantId))}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Column, Fill, Row } from '../../../components/layout';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { Section, SectionHeader } from '../../../components/Section';
+import { isPlayable } from '../../../domain/championship/fixtures';
+import { describeGroup, describeStage } from '../../../translations/championshipText';
+import { joinDetails } from '../../../translations/format';
+import {
+  describeSeriesPoints,
+  describeTies,
+  LEAGUE_COLUMNS,
+  SERIES_COLUMNS,
+} from '../../../translations/standingsText';
+import { translate } from '../../../translations/translate';
+import { FixtureCard } from '../fixtures/FixtureCard';
+import type { PanelProps } from '../panelProps';
+import { StandingsTable } from './StandingsTable';
+
+const MAX_UP_NEXT_COUNT = 4;
+
+export function StandingsPanel({ view, header, actions }: PanelProps): ReactElement {
+  const { championship, progress, roster } = view;
+  const { format } = championship;
+  const qualifierCount = format.kind === 'groups_knockout' ? format.qualifiersPerGroup : null;
+  const nextRound = progress.rounds.find(({ fixtures }) => fixtures.some(isPlayable));
+
+  return (
+    <ScrollContent>
+      {header}
+      {progress.series && (
+        <StandingsTable
+          view={view}
+          columns={SERIES_COLUMNS}
+          rows={progress.series.rows}
+          highlightedRank={1}
+          notes={[describeSeriesPoints(championship)]}
+        />
+      )}
+      {progress.league?.tables.map((table) => (
+        <Column key={table.groupIndex} $gap={0}>
+          {qualifierCount !== null && (
+            <Row>
+              <Fill>
+                <SectionHeader
+                  title={describeGroup(table.groupIndex) || translate('championships.onlyGroup')}
+                />
+              </Fill>
+              <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
+                {translate('championships.table.qualifying', { count: qualifierCount })}
+              </AppText>
+            </Row>
+          )}
+          <StandingsTable
+            view={view}
+            columns={LEAGUE_COLUMNS}
+            rows={table.rows}
+            highlightedRank={qualifierCount ?? 1}
+            notes={describeTies(championship, table, roster)}
+          />
+        </Column>
+      ))}
+      {nextRound && (
+        <Section
+          title={joinDetails(
+            translate('championships.fixture.upNext'),
+            describeStage(nextRound.stage),
+          )}
+        >
+          {nextRound.fixtures
+            .filter(isPlayable)
+            .slice(0, MAX_UP_NEXT_COUNT)
+            .map((fixture) => (
+              <FixtureCard key={fixture.id} fixture={fixture} roster={roster} actions={actions} />
+            ))}
+        </Section>
+      )}
+    </ScrollContent>
+  );
+}

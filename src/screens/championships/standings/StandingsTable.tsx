@@ -1,0 +1,183 @@
+import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import { AppText } from '../../../components/AppText';
+import { AvatarStack } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { Card, Column, Fill, Row } from '../../../components/layout';
+import type { ChampionshipView } from '../../../domain/championship/progress';
+import { getProfile } from '../../../domain/roster/profiles';
+import { formatScore } from '../../../translations/championshipText';
+import { formatOrdinal, joinDetails } from '../../../translations/format';
+import {
+  formatCell,
+  SERIES_COLUMNS,
+  type StandingsColumn,
+  type TableRow,
+} from '../../../translations/standingsText';
+import { translate } from '../../../translations/translate';
+
+const COMPACT_LEAGUE_COLUMNS = ['playedCount', 'scoreDifference', 'standingPoints'] as const;
+const MIN_WIDTH_FOR_ALL_COLUMNS = 640;
+const MIN_WIDTH_FOR_AVATARS = 350;
+const MAX_FONT_SCALE = 1.4;
+const DIGIT_WIDTH = 9.6;
+const COLLAPSED_NOTE_COUNT = 2;
+
+const Line = styled(Row)<{ $isHighlighted: boolean }>`
+  min-height: 54px;
+  padding: 6px 12px 6px 8px;
+  border-top-width: 1px;
+  border-color: ${({ theme }) => theme.colors.divider};
+  background-color: ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'accentTint' : 'surface']};
+`;
+
+const HeaderLine = styled(Row)`
+  padding: 10px 12px 10px 8px;
+  background-color: ${({ theme }) => theme.colors.surfaceMuted};
+`;
+
+const Notes = styled(Row)`
+  align-items: flex-start;
+  padding: 12px;
+  border-top-width: 1px;
+  border-color: ${({ theme }) => theme.colors.divider};
+`;
+
+function TableNotes({ notes }: { notes: readonly string[] }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleNotes = isExpanded ? notes : notes.slice(0, COLLAPSED_NOTE_COUNT);
+  const hiddenCount = notes.length - visibleNotes.length;
+  return (
+    <Notes>
+      <Icon name="information-outline" size={18} />
+      <Fill>
+        <Column $gap={6}>
+          {visibleNotes.map((note, index) => (
+            <AppText key={index} variant="small" color="textSecondary">
+              {note}
+            </AppText>
+          ))}
+          {hiddenCount > 0 && (
+            <Row>
+              <Button
+                variant="link"
+                label={translate('championships.table.moreNotes', { count: hiddenCount })}
+                onPress={() => setIsExpanded(true)}
+              />
+            </Row>
+          )}
+        </Column>
+      </Fill>
+    </Notes>
+  );
+}
+
+/** The figures that a narrow table shows under the name: "2W 0D 1L · 210–139". */
+function describeRecord(row: TableRow): string {
+  const { winCount = 0, drawCount = 0, lossCount = 0, pointsFor = 0, pointsAgainst = 0 } = row;
+  return joinDetails(
+    translate('championships.table.record', { winCount, drawCount, lossCount }),
+    formatScore([pointsFor, pointsAgainst]),
+  );
+}
+
+interface StandingsTableProps {
+  view: ChampionshipView;
+  columns: readonly StandingsColumn[];
+  rows: readonly TableRow[];
+  /** Rows up to this rank are highlighted once they have played. */
+  highlightedRank: number;
+  notes: readonly string[];
+}
+
+export function StandingsTable({
+  view: { championship, roster },
+  columns,
+  rows,
+  highlightedRank,
+  notes,
+}: StandingsTableProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
+  const isCompact = columns !== SERIES_COLUMNS && width / textScale < MIN_WIDTH_FOR_ALL_COLUMNS;
+  const hasAvatars = width / textScale >= MIN_WIDTH_FOR_AVATARS;
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const headerProps = {
+    ...textProps,
+    variant: 'small',
+    weight: 'semibold',
+    color: 'textSecondary',
+  } as const;
+  const rankStyle = { width: 2.3 * DIGIT_WIDTH * textScale };
+
+  const cells = (isCompact ? COMPACT_LEAGUE_COLUMNS : columns).map((column) => {
+    const title = translate(`championships.table.short.${column}`);
+    const texts = [title, ...rows.map((row) => formatCell(row, column))];
+    const length = Math.max(isCompact ? 2 : 3.5, ...texts.map((text) => text.length));
+    return { column, title, style: { width: length * DIGIT_WIDTH * textScale } };
+  });
+
+  return (
+    <Card>
+      <HeaderLine aria-hidden>
+        <AppText {...headerProps} align="center" isNumeric style={rankStyle}>
+          {translate('championships.table.rank')}
+        </AppText>
+        <Fill>
+          <AppText {...headerProps}>
+            {translate(`championships.entrant.${championship.mode}`)}
+          </AppText>
+        </Fill>
+        {cells.map(({ column, title, style }) => (
+          <AppText key={column} {...headerProps} align="right" isNumeric style={style}>
+            {title}
+          </AppText>
+        ))}
+      </HeaderLine>
+      {rows.map((row) => {
+        const { name, members } = getProfile(roster, row.entrantId);
+        const figures = columns.map((column) =>
+          translate(`championships.table.long.${column}`, { value: formatCell(row, column) }),
+        );
+        return (
+          <Line
+            key={row.entrantId}
+            $isHighlighted={row.rank <= highlightedRank && row.playedCount > 0}
+            accessible
+            aria-label={[formatOrdinal(row.rank), name, ...figures].join(', ')}
+          >
+            <AppText {...textProps} weight="bold" align="center" isNumeric style={rankStyle}>
+              {row.rank}
+            </AppText>
+            {hasAvatars && <AvatarStack members={members} size={26} maxCount={2} />}
+            <Fill>
+              <AppText {...textProps} variant="label" numberOfLines={2}>
+                {name}
+              </AppText>
+              {isCompact && (
+                <AppText {...textProps} variant="caption" color="textSecondary">
+                  {describeRecord(row)}
+                </AppText>
+              )}
+            </Fill>
+            {cells.map(({ column, style }) => (
+              <AppText
+                key={column}
+                {...textProps}
+                weight={column === 'standingPoints' ? 'bold' : 'regular'}
+                align="right"
+                isNumeric
+                style={style}
+              >
+                {formatCell(row, column)}
+              </AppText>
+            ))}
+          </Line>
+        );
+      })}
+      {notes.length > 0 && <TableNotes notes={notes} />}
+    </Card>
+  );
+}

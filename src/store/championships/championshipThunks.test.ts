@@ -1,0 +1,181 @@
+import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
+import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import {
+  createOnlineServices,
+  listWrites,
+  openDevice,
+  OWNER_ID,
+} from '../../../tests/support/syncDevice';
+import { getKnownEntrantIds } from '../../domain/championship/fixtures';
+import { filterCountedMatches } from '../../domain/statistics/countedMatches';
+import { selectChampionship, selectProgress } from './championshipSelectors';
+import {
+  addChampionship,
+  addChampionshipMatch,
+  ensureFixtureMatch,
+  forfeitFixture,
+  keepFixtureMatch,
+  updateChampionship,
+} from './championshipThunks';
+
+/** A server with a round robin of four. Devices exchange changes only in `syncDevices`. */
+function createAccount(addRecords = () => undefined) {
+  const builder = new RecordBuilder({ ownerId: OWNER_ID, now: Date.now() - 60_000 });
+  const players = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
+  const game = builder.addGame('dominoes');
+  const championship = builder.addChampionship({ game, entrants: players });
+  addRecords(builder, players, game);
+  const database = new MemoryDatabase();
+  database.writeRecords(OWNER_ID, listWrites(builder.records));
+  let time = Date.now();
+
+  async function openSyncedDevice() {
+    const services = createOnlineServices(database.connect(OWNER_ID), { getNow: () => ++time });
+    const device = await openDevice(services);
+    await device.syncNow();
+    const getProgress = () =>
+      selectProgress(device.getState(), selectChampionship(device.getState(), championship.id));
+    function recordResult(fixtureIndex, totals) {
+      const fixture = getProgress().fixtures[fixtureIndex];
+      const options = { fixture, result: { totals } };
+      return device.dispatch(
+        addChampionshipMatch(championship.id, getKnownEntrantIds(fixture), options),
+      );
+    }
+    return { ...device, getProgress, recordResult };
+  }
+
+  return { championship, players, openSyncedDevice };
+}
+
+async function syncDevices(...devices) {
+  for (const device of [...devices, ...devices]) expect(await device.syncNow()).toBe('synced');
+}
+
+describe('two devices', () => {
+  async function openTwoDevices() {
+    const account = createAccount();
+    return [await account.openSyncedDevice(), await account.openSyncedDevice()];
+  }
+
+  /** The device that finishes later syncs first. */
+  async function playSameFixture() {
+    const devices = await openTwoDevices();
+    const matches = [devices[0].recordResult(0, [104, 77]), devices[1].recordResult(0, [50, 101])];
+    await syncDevices(devices[1], devices[0]);
+    return { devices, matches };
+  }
+
+  test('that score different fixtures offline end with the same table', async () => {
+    const [first, second] = await openTwoDevices();
+    first.recordResult(0, [104, 77]);
+    second.recordResult(1, [60, 100]);
+
+    await syncDevices(first, second);
+
+    expect(first.getProgress()).toMatchObject({ finishedCount: 2, conflicts: [] });
+    expect(second.getProgress().league.tables).toEqual(first.getProgress().league.tables);
+  });
+
+  test('that score the same fixture offline count the first one finished, and ask', async () => {
+    const { devices } = await playSameFixture();
+
+    for (const device of devices) {
+      expect(device.getProgress()).toMatchObject({
+        finishedCount: 1,
+        conflicts: [{ kind: 'duplicate', fixture: { totals: [104, 77] } }],
+      });
+    }
+  });
+
+  test('both count the result that the organiser keeps, and lose no match', async () => {
+    const { devices, matches } = await playSameFixture();
+
+    devices[0].dispatch(keepFixtureMatch(devices[0].getProgress().fixtures[0], matches[1]));
+    await syncDevices(...devices);
+
+    for (const device of devices) {
+      expect(device.getProgress().conflicts).toEqual([]);
+      expect(device.getProgress().fixtures[0].totals).toEqual([50, 101]);
+      expect(device.getRecords().matches.map(({ deleted }) => deleted)).toEqual([false, false]);
+    }
+  });
+
+  test('that each keep a different result end with the later choice', async () => {
+    const { devices, matches } = await playSameFixture();
+
+    for (const [index, device] of devices.entries())
+      device.dispatch(keepFixtureMatch(device.getProgress().fixtures[0], matches[index]));
+    await syncDevices(...devices);
+
+    for (const device of devices)
+      expect(device.getProgress().fixtures[0].matches).toMatchObject([{ id: matches[1].id }]);
+  });
+});
+
+test('playing a fixture twice in a row starts one match', async () => {
+  const { championship, openSyncedDevice } = createAccount();
+  const device = await openSyncedDevice();
+  const [fixture] = device.getProgress().fixtures;
+
+  device.dispatch(ensureFixtureMatch(championship.id, fixture));
+  device.dispatch(ensureFixtureMatch(championship.id, fixture));
+
+  expect(device.getRecords().matches).toHaveLength(1);
+});
+
+test('a forfeit counts in the standings and not in statistics', async () => {
+  const { championship, players, openSyncedDevice } = createAccount();
+  const device = await openSyncedDevice();
+
+  device.dispatch(forfeitFixture(championship.id, device.getProgress().fixtures[0], 1));
+
+  const [leader] = device.getProgress().league.tables[0].rows;
+  expect(leader).toMatchObject({ entrantId: players[3].id, winCount: 1 });
+  expect(filterCountedMatches(device.getRecords().matches)).toEqual([]);
+});
+
+test('deleting a championship leaves its matches unchanged', async () => {
+  const { championship, openSyncedDevice } = createAccount();
+  const device = await openSyncedDevice();
+  const match = device.recordResult(0, [104, 77]);
+
+  device.dispatch(updateChampionship(championship.id, { deleted: true }));
+
+  expect(device.getRecords().matches).toEqual([match]);
+});
+
+describe('seeding', () => {
+  async function getSeedNames(seeding, addRecords) {
+    const { championship, players, openSyncedDevice } = createAccount(addRecords);
+    const device = await openSyncedDevice();
+    const { name, gameId, ruleSnapshot, mode, entrantIds, format, scoring } = championship;
+    const fields = { name, gameId, ruleSnapshot, mode, entrantIds, format, scoring };
+    return device
+      .dispatch(addChampionship(fields, seeding))
+      .entrantIds.map((id) => players.find((player) => player.id === id).name);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('as listed keeps the order', async () => {
+    expect(await getSeedNames('listed')).toEqual(['Ana', 'Ben', 'Carla', 'Diego']);
+  });
+
+  test('shuffled follows the random source', async () => {
+    let fraction = 0;
+    jest.spyOn(Math, 'random').mockImplementation(() => (fraction += 0.001));
+
+    expect(await getSeedNames('shuffled')).toEqual(['Diego', 'Carla', 'Ben', 'Ana']);
+  });
+
+  test('by rating uses this game first, and other games for equal ratings', async () => {
+    const names = await getSeedNames('rating', (builder, [ana, ben, carla, diego], game) => {
+      const rounds = [[100, 0]];
+      builder.addMatch({ game, competitors: [diego, ana], rounds });
+      builder.addMatch({ game: builder.addGame('uno'), competitors: [carla, ben], rounds });
+    });
+
+    expect(names).toEqual(['Diego', 'Carla', 'Ben', 'Ana']);
+  });
+});

@@ -1,0 +1,145 @@
+import { test } from '@playwright/test';
+import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
+import { addFamilyYear } from '../../dev/sample/familyYear';
+import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+
+const NAMES = [
+  ...'Ana Ben Carla Diego Eva Femi Gus Hana Ines José Kai Lena Malik Nora Omar Pia'.split(' '),
+  'Maximiliana Oyelaran-Whitfield',
+  ...'Quinn Rosa Sami Tess Uma Vik Wren Xavi Yara Zoe Abel Bea Cleo Dev Elif'.split(' '),
+];
+const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: true };
+const GROUPS = { ...KNOCKOUT, kind: 'groups_knockout', groupCount: 2, qualifiersPerGroup: 2 };
+
+/** Opens a championship of the first `entrantCount` names, after `addResults` has played it. */
+async function openChampionship(page, entrantCount, format, addResults = () => undefined) {
+  await openPreview(page, (builder) => {
+    const entrants = builder.addPlayers(...NAMES.slice(0, entrantCount));
+    const game = builder.addGame('dominoes');
+    addResults(builder, builder.addChampionship({ game, entrants, format }), { game, entrants });
+  });
+  await tapControl(page, 'radio', 'Championships');
+  await tapButton(page, /^Family Cup/);
+}
+
+test('first championship', async ({ page }) => {
+  await openPreview(page, (builder) => builder.addPlayers(...NAMES.slice(0, 8)));
+  await tapControl(page, 'radio', 'Championships');
+  await saveScreenshot(page, 'championships-empty');
+  await tapButton(page, 'New championship');
+  await tapButton(page, 'Create championship');
+  await saveScreenshot(page, 'championship-new-invalid');
+  await tapButton(page, 'Add everyone');
+  await tapControl(page, 'radio', 'Groups, then knockout');
+  await tapControl(page, 'switch', 'Third-place match');
+  await saveScreenshot(page, 'championship-new-format');
+  await tapButton(page, 'Apply earlier: Most points scored');
+  await saveScreenshot(page, 'championship-new-scoring');
+  await tapButton(page, 'Create championship');
+  await saveScreenshot(page, 'championship-groups-unplayed');
+  await tapControl(page, 'radio', 'Bracket');
+  await saveScreenshot(page, 'championship-bracket-undecided');
+});
+
+test('round robin under way', async ({ page }) => {
+  await openPreview(page, addFamilyYear);
+  await tapControl(page, 'radio', 'Championships');
+  await saveScreenshot(page, 'championships');
+  await tapButton(page, /^Family Cup/);
+  await saveScreenshot(page, 'championship-standings');
+  await tapControl(page, 'radio', 'Fixtures');
+  await tapButton(page, 'Play next fixture');
+  await tapButton(page, 'Back');
+  await tapButton(page, /^(?!Play|Resume)[^,]+ v [^,]+$/);
+  await saveScreenshot(page, 'championship-fixture-menu');
+  await tapButton(page, 'Enter the result');
+  await saveScreenshot(page, 'championship-result');
+  await tapButton(page, 'Cancel');
+  await saveScreenshot(page, 'championship-fixtures');
+  await tapButton(page, 'More actions');
+  await saveScreenshot(page, 'championship-menu');
+  await tapButton(page, 'Edit championship');
+  await saveScreenshot(page, 'championship-edit');
+});
+
+test('finished knockout', async ({ page }) => {
+  await openPreview(page, addFamilyYear);
+  await tapControl(page, 'radio', 'Championships');
+  await tapButton(page, /^Holiday Knockout/);
+  await saveScreenshot(page, 'championship-finished');
+  await tapButton(page, 'Show the champion');
+  await saveScreenshot(page, 'championship-champion');
+});
+
+test('knockout of 29', async ({ page }) => {
+  await openChampionship(page, 29, KNOCKOUT, (builder, cup) => playFixtures(builder, cup, 9));
+  await saveScreenshot(page, 'championship-bracket-32');
+  await tapControl(page, 'radio', 'Quarter-finals');
+  await saveScreenshot(page, 'championship-bracket-32-late');
+  await tapControl(page, 'radio', 'Fixtures');
+  await saveScreenshot(page, 'championship-fixtures-byes');
+});
+
+test('double round robin of 32', async ({ page }) => {
+  await openChampionship(page, 32, { kind: 'round_robin', isDouble: true }, (builder, cup) =>
+    playFixtures(builder, cup, 480, () => ({
+      rounds: [[builder.random.getInteger(0, 9999), builder.random.getInteger(0, 9999)]],
+    })),
+  );
+  await saveScreenshot(page, 'championship-standings-32');
+  await getControl(page, 'button', /more tie-breaks$/).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'championship-standings-32-ties');
+});
+
+test('groups with a tie for the last place', async ({ page }) => {
+  await openChampionship(page, 6, GROUPS, (builder, cup) =>
+    playFixtures(builder, cup, Infinity, ({ groupIndex }, index) => ({
+      rounds: [groupIndex === 0 ? [100, 100] : [104, 60 + index]],
+    })),
+  );
+  await saveScreenshot(page, 'championship-groups');
+  await tapButton(page, 'See who advances');
+  await tapControl(page, 'checkbox', 'Diego');
+  await tapButton(page, 'Confirm and draw the bracket');
+  await saveScreenshot(page, 'championship-qualifiers');
+});
+
+test('conflicts', async ({ page }) => {
+  await openChampionship(page, 4, KNOCKOUT, (builder, cup) => {
+    const [semiFinal] = playFixtures(builder, cup);
+    semiFinal.deleted = true;
+    const [firstFixture, secondFixture] = getProgress(builder, cup).fixtures;
+    addFixtureMatch(builder, cup, firstFixture, { rounds: [[88, 102]] });
+    const startedAt = builder.context.now;
+    addFixtureMatch(builder, cup, secondFixture, { rounds: [[110, 95]], startedAt });
+  });
+  await saveScreenshot(page, 'championship-conflicts');
+  await page.getByRole('button', { name: 'Review' }).first().click();
+  await saveScreenshot(page, 'championship-conflict-duplicate');
+  await tapButton(page, /^Keep result 1/);
+  await tapButton(page, 'Review');
+  await saveScreenshot(page, 'championship-conflict-entrants');
+});
+
+test('series', async ({ page }) => {
+  await openChampionship(page, 6, { kind: 'series' }, (builder, cup, { game, entrants }) => {
+    for (let index = 0; index < 5; index++) {
+      const competitors = builder.random.pickItems(entrants, 4);
+      const rounds = [competitors.map(() => builder.random.getInteger(20, 120))];
+      builder.addMatch({ game, competitors, rounds, championshipId: cup.id });
+    }
+  });
+  await saveScreenshot(page, 'championship-series');
+  await tapControl(page, 'radio', 'Matches');
+  await saveScreenshot(page, 'championship-series-matches');
+  await tapButton(page, 'New series match');
+  await saveScreenshot(page, 'championship-series-table');
+});
+
+test('joint champions', async ({ page }) => {
+  await openChampionship(page, 3, undefined, (builder, cup) =>
+    playFixtures(builder, cup, Infinity, () => ({ rounds: [[100, 100]] })),
+  );
+  await tapButton(page, 'Show the champion');
+  await saveScreenshot(page, 'championship-champion-joint');
+});
