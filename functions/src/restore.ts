@@ -13,6 +13,8 @@ import { readAccountState, readRevision } from './records';
 
 // A request holds 10 MiB in production and 4 MiB on the emulator, and is larger than its JSON.
 const MAX_BATCH_BYTES = 2_000_000;
+// Changed index entries count towards that limit too, and outweigh a small record.
+const MAX_BATCH_LENGTH = 1_000;
 const MAX_ATTEMPT_COUNT = 3;
 
 type Batch = { name: CollectionName; record: SyncedRecord }[];
@@ -29,7 +31,10 @@ function splitIntoBatches(changes: RecordSet): Batch[] {
   for (const name of COLLECTION_NAMES) {
     for (const record of changes[name]) {
       const recordBytes = Buffer.byteLength(JSON.stringify(record));
-      if (batchBytes + recordBytes > MAX_BATCH_BYTES) {
+      if (
+        batchBytes + recordBytes > MAX_BATCH_BYTES ||
+        batches.at(-1)?.length === MAX_BATCH_LENGTH
+      ) {
         batches.push([]);
         batchBytes = 0;
       }

@@ -14,10 +14,16 @@ import { useBackupCreation } from './useBackupCreation';
 export function BackupSection(): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
-  const { isCreating, errorMessage, startBackup } = useBackupCreation();
+  const { isCreating, errorMessage, startBackup, dismissError } = useBackupCreation();
   return (
     <Section title={translate('settings.sections.backups')}>
-      {errorMessage !== null && <Notice tone="error" message={errorMessage} />}
+      {errorMessage !== null && (
+        <Notice
+          tone="error"
+          message={errorMessage}
+          action={{ label: translate('common.dismiss'), onPress: dismissError }}
+        />
+      )}
       <ListCard>
         <ListRow
           title={translate(isCreating ? 'settings.backups.creating' : 'settings.backups.create')}

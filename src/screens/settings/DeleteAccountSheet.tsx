@@ -66,12 +66,15 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
       titleAction={isSubmitting ? null : undefined}
       onClose={isSubmitting ? () => undefined : onClose}
       footer={
-        <Button
-          variant="danger"
-          label={translate('settings.deletion.confirm')}
-          isBusy={isSubmitting}
-          onPress={() => void handleSubmit(confirmDeletion)()}
-        />
+        <>
+          {!!requestError && <Notice tone="error" message={requestError} />}
+          <Button
+            variant="danger"
+            label={translate('settings.deletion.confirm')}
+            isBusy={isSubmitting}
+            onPress={() => void handleSubmit(confirmDeletion)()}
+          />
+        </>
       }
     >
       <Notice tone="warning" message={translate('settings.deletion.warning', { email })} />
@@ -86,7 +89,6 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
         autoComplete="current-password"
         returnKeyType="done"
       />
-      {!!requestError && <Notice tone="error" message={requestError} />}
     </Sheet>
   );
 }

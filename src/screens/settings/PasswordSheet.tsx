@@ -50,11 +50,14 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button
-          label={translate('settings.password.save')}
-          isBusy={formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {!!requestError && <Notice tone="error" message={requestError} />}
+          <Button
+            label={translate('settings.password.save')}
+            isBusy={formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <FormTextField
@@ -78,7 +81,6 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      {!!requestError && <Notice tone="error" message={requestError} />}
     </FormSheet>
   );
 }

@@ -9,6 +9,7 @@ interface BackupCreation {
   isCreating: boolean;
   errorMessage: string | null;
   startBackup: () => void;
+  dismissError: () => void;
 }
 
 export function useBackupCreation(onCreated?: () => void): BackupCreation {
@@ -33,5 +34,10 @@ export function useBackupCreation(onCreated?: () => void): BackupCreation {
     setIsCreating(false);
   }
 
-  return { isCreating, errorMessage, startBackup: () => void runBackup() };
+  return {
+    isCreating,
+    errorMessage,
+    startBackup: () => void runBackup(),
+    dismissError: () => setErrorMessage(null),
+  };
 }
