@@ -1,5 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { networkInterfaces } from 'node:os';
+import { mkdirSync } from 'node:fs';
+import { networkInterfaces, tmpdir } from 'node:os';
+import { join } from 'node:path';
 import qrCode from 'qrcode-terminal';
 import { getPorts } from '../dev/ports';
 import { TEST_LOGIN } from '../dev/project';
@@ -69,11 +71,16 @@ async function startDevelopment(): Promise<void> {
   );
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopChildren);
 
+  // The CLI finds the emulators to export through one file per project in the temporary directory.
+  // A test run at the same time would replace that file.
+  const temporaryDirectory = join(tmpdir(), `tallycup-dev-${port}`);
+  mkdirSync(temporaryDirectory, { recursive: true });
+
   await Promise.all([
     startChild(
       'firebase',
       ['emulators:start', ...cliArguments, `--import=${DATA_DIRECTORY}`, '--export-on-exit'],
-      env,
+      { ...env, TMPDIR: temporaryDirectory },
       'All emulators ready',
     ),
     startChild('expo', ['start', 'dev', '--go', `--port=${port}`], env, 'Waiting on'),
