@@ -1,0 +1,185 @@
+import { screen } from '@testing-library/react-native';
+import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import {
+  fillField,
+  getFrontLayer,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderOfflineApp,
+} from '../support/app';
+import { pressRowAction } from '../support/rosterActions';
+
+const NOW = new Date(2026, 5, 10, 20).getTime();
+
+let builder, game, ana, ben, carla;
+
+// Ana beat Ben at Dominoes today. Carla has not played.
+beforeEach(() => {
+  builder = new RecordBuilder({ now: NOW });
+  game = builder.addGame('dominoes');
+  [ana, ben, carla] = builder.addPlayers('Ana', 'Ben', 'Carla');
+  builder.addMatch({ game, competitors: [ana, ben], rounds: [[100, 20]] });
+});
+
+async function openPlayersTab() {
+  const services = await renderOfflineApp(builder.records, { getNow: () => NOW });
+  await openTab('Players & Teams');
+  return services;
+}
+
+const queryRows = (name) => screen.queryAllByRole('button', { name: new RegExp(`^${name}, `) });
+
+describe('the list', () => {
+  test('a row shows matches played and last played', async () => {
+    await openPlayersTab();
+
+    expect(queryRows('Ana')[0]).toHaveTextContent(/1 match · Last played: Today/);
+  });
+
+  test('search finds a team by a member', async () => {
+    builder.addTeam([ana, ben], 'Aces');
+    builder.addTeam([ben, carla], 'Kings');
+    await openPlayersTab();
+    await pressControl('radio', 'Teams');
+
+    await fillField('Search teams', 'carl');
+
+    expect([queryRows('Aces').length, queryRows('Kings').length]).toEqual([0, 1]);
+  });
+
+  test('renaming a player updates the history', async () => {
+    await openPlayersTab();
+    await pressRowAction('Ana', 'Edit');
+    await fillField('Name', 'Anita');
+    await pressButton('Save player');
+
+    await pressRowAction('Anita', 'Match history');
+
+    expect(await screen.findByText(/^Anita won with 100/)).toBeOnTheScreen();
+  });
+
+  test('"Stats" opens the Stats tab', async () => {
+    await openPlayersTab();
+
+    await pressRowAction('Ben', 'Stats');
+
+    expect(screen.getByRole('tab', { name: 'Stats' })).toBeSelected();
+  });
+});
+
+describe('deleting and archiving', () => {
+  test('the form deletes an unused player for good', async () => {
+    const services = await openPlayersTab();
+    await pressRowAction('Carla', 'Edit');
+
+    await pressButton('Delete');
+
+    await renderApp(services);
+    await openTab('Players & Teams');
+    expect([queryRows('Ben').length, queryRows('Carla').length]).toEqual([1, 0]);
+  });
+
+  test('Undo brings a deleted player back', async () => {
+    await openPlayersTab();
+    await pressRowAction('Carla', 'Delete');
+
+    await pressButton('Undo');
+
+    expect(queryRows('Carla')).toHaveLength(1);
+  });
+
+  test('a team member cannot be deleted', async () => {
+    builder.addTeam([ben, carla]);
+    await openPlayersTab();
+
+    await pressButton(/^Carla, /);
+
+    expect(getFrontLayer().getByText('In a team, so can’t be deleted.')).toBeOnTheScreen();
+    expect(getFrontLayer().queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
+  test('an archived player is not offered for a new match', async () => {
+    builder.addPlayer('Diego');
+    await openPlayersTab();
+    await pressRowAction('Carla', 'Archive');
+
+    await openTab('Matches');
+    await pressButton('New match');
+
+    expect(screen.getByRole('button', { name: 'Add Diego' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add Carla' })).toBeNull();
+  });
+
+  test('a deleted player that a match references can be brought back from the archive', async () => {
+    ben.deleted = true;
+    await openPlayersTab();
+    expect(queryRows('Ben')).toHaveLength(0);
+
+    await pressButton('Archived players');
+    await pressRowAction('Ben', 'Bring back');
+    await pressButton('Back');
+
+    expect(queryRows('Ben')).toHaveLength(1);
+  });
+
+  test('the name of a deleted player that a match references stays taken', async () => {
+    ben.deleted = true;
+    await openPlayersTab();
+
+    await pressButton('Add player');
+    await fillField('Name', 'ben');
+    await pressButton('Save player');
+
+    expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/^An archived player has this/);
+  });
+});
+
+describe('merging', () => {
+  async function mergeNamesakes() {
+    builder.addMatch({ game, competitors: [builder.addPlayer('Ana'), ben], rounds: [[100, 0]] });
+    await openPlayersTab();
+    await pressButton('Merge');
+    await pressButton('Merge and keep Ana');
+  }
+
+  test('the list offers to merge namesakes, and the kept one gets all matches', async () => {
+    await mergeNamesakes();
+
+    expect(queryRows('Ana')).toHaveLength(1);
+    expect(queryRows('Ana')[0]).toHaveTextContent(/2 matches/);
+  });
+
+  test('Undo separates merged players', async () => {
+    await mergeNamesakes();
+
+    await pressButton('Undo');
+
+    expect(queryRows('Ana')).toHaveLength(2);
+  });
+
+  test('players who share a match are refused, with the reason', async () => {
+    await openPlayersTab();
+
+    await pressRowAction('Ana', 'Merge');
+    await pressControl('radio', 'Ben');
+
+    expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/same match on 10 Jun 2026/);
+    expect(getFrontLayer().queryByRole('button', { name: /^Merge/ })).toBeNull();
+  });
+
+  test('of two teams with the same members, the chosen one is kept', async () => {
+    builder.addTeam([ana, ben], 'Aces');
+    builder.addTeam([ben, ana], 'Kings');
+    await openPlayersTab();
+    await pressControl('radio', 'Teams');
+
+    await pressRowAction('Aces', 'Merge');
+    await pressControl('radio', 'Kings');
+    await pressControl('radio', /^Kings, /);
+    await pressButton('Merge and keep Kings');
+
+    expect([queryRows('Aces').length, queryRows('Kings').length]).toEqual([0, 1]);
+  });
+});
