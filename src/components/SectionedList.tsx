@@ -25,7 +25,7 @@ interface Heading {
   detail?: string;
 }
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   /** Only the first section can go without one. */
   heading?: Heading;
   items: readonly Item[];

@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -28,23 +29,23 @@ const Action = styled(Touchable)<{ $tone: Tone }>`
   background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};
 `;
 
-export interface SwipeAction {
+interface SwipeAction {
   icon: IconName;
   label: string;
   isDestructive?: boolean;
   onPress: () => void;
 }
 
-const OnDragStartContext = createContext<(row: SwipeableMethods | null) => void>(() => undefined);
+const OnRowTouchContext = createContext<(row: SwipeableMethods | null) => void>(() => undefined);
 
-/** Keeps at most one `SwipeableRow` among its descendants open. */
+/** Closes an open `SwipeableRow` among its descendants when another one is touched. */
 export function SwipeableGroup({ children }: { children: ReactNode }): ReactElement {
-  const openRow = useRef<SwipeableMethods | null>(null);
-  function replaceOpenRow(row: SwipeableMethods | null): void {
-    if (openRow.current !== row) openRow.current?.close();
-    openRow.current = row;
+  const lastRow = useRef<SwipeableMethods | null>(null);
+  function closeLastRow(touchedRow: SwipeableMethods | null): void {
+    if (lastRow.current !== touchedRow) lastRow.current?.close();
+    lastRow.current = touchedRow;
   }
-  return <OnDragStartContext value={replaceOpenRow}>{children}</OnDragStartContext>;
+  return <OnRowTouchContext value={closeLastRow}>{children}</OnRowTouchContext>;
 }
 
 interface SwipeableRowProps {
@@ -58,7 +59,7 @@ interface SwipeableRowProps {
 export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): ReactElement {
   const { colors } = useTheme();
   const row = useRef<SwipeableMethods>(null);
-  const onDragStart = useContext(OnDragStartContext);
+  const onRowTouch = useContext(OnRowTouchContext);
   useEffect(() => row.current?.reset(), [itemId]);
 
   function renderAction({ icon, label, isDestructive, onPress }: SwipeAction): ReactElement {
@@ -92,10 +93,9 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): 
       ref={row}
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
-      onSwipeableOpenStartDrag={() => onDragStart(row.current)}
       renderRightActions={() => <Actions aria-hidden>{actions.map(renderAction)}</Actions>}
     >
-      {children}
+      <View onTouchStart={() => onRowTouch(row.current)}>{children}</View>
     </ReanimatedSwipeable>
   );
 }

@@ -26,7 +26,7 @@ export function CompetitorRow({
       title={name}
       subtitle={lines.join('\n')}
       accessibilityLabel={[name, ...lines].join(', ')}
-      leading={<AvatarStack members={members} size={members.length > 1 ? 28 : 38} maxCount={3} />}
+      leading={<AvatarStack members={members} size={members.length > 1 ? 28 : 38} maxCount={2} />}
       {...rowProps}
     />
   );

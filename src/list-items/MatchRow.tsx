@@ -12,45 +12,26 @@ import { formatNameList, formatRelativeDay, joinDetails } from '../translations/
 import { describeMatch } from '../translations/matchText';
 import { translate } from '../translations/translate';
 
-const MAX_NAME_COUNT = 5;
-
 export interface MatchRowProps {
   match: Match;
   game: PlayableGame | undefined;
   roster: Roster;
   now: number;
-  /** Adds a line with the participants' names. */
-  showsNames?: boolean;
   onPress: () => void;
 }
 
-function formatShortNameList(names: readonly string[]): string {
-  if (names.length <= MAX_NAME_COUNT) return formatNameList(names);
-  const visibleNames = names.slice(0, MAX_NAME_COUNT - 1);
-  const count = names.length - visibleNames.length;
-  return formatNameList([...visibleNames, translate('history.moreNames', { count })]);
-}
-
-export function MatchRow({
-  match,
-  game,
-  roster,
-  now,
-  showsNames = false,
-  onPress,
-}: MatchRowProps): ReactElement {
+export function MatchRow({ match, game, roster, now, onPress }: MatchRowProps): ReactElement {
   const profiles = getMatchProfiles(roster, match);
   const title = game?.name ?? translate('matches.unknownGame');
   const result = describeMatch(match, profiles);
-  const names = formatShortNameList(profiles.map(({ name }) => name));
+  const names = formatNameList(profiles.map(({ name }) => name));
   const day = formatRelativeDay(match.startedAt, now);
   const isAbandoned = match.status === 'abandoned';
   const avatars = match.mode === 'teams' ? profiles.flatMap(({ members }) => members) : profiles;
-  const summary = joinDetails(isAbandoned ? names : result, day);
   return (
     <ListRow
       title={title}
-      subtitle={showsNames && !isAbandoned ? `${summary}\n${names}` : summary}
+      subtitle={joinDetails(isAbandoned ? names : result, day)}
       accessibilityLabel={[title, result, day, names].join(', ')}
       leading={<IconTile name={getGameIcon(game)} />}
       trailing={

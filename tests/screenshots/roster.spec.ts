@@ -20,6 +20,12 @@ async function swipeRow(page, name) {
   await expect.poll(async () => (await row.boundingBox()).x).toBeLessThan(x - 100);
 }
 
+// Swipe actions are hidden from the accessibility tree, so this taps beside the displaced row.
+async function tapLastSwipeAction(page, name) {
+  const { x, y, width, height } = await getControl(page, 'button', name).boundingBox();
+  await page.touchscreen.tap(x + width + 180, y + height / 2);
+}
+
 function fillField(page, label, text) {
   return getControl(page, 'textbox', label).fill(text);
 }
@@ -56,6 +62,8 @@ test('players and teams', async ({ page }) => {
   await tapButton(page, 'Merge and keep Ana');
   await swipeRow(page, /^Bea, /);
   await saveScreenshot(page, 'players-swipe');
+  await tapLastSwipeAction(page, /^Bea, /);
+  await expect(page.getByText('Bea deleted')).toBeVisible();
   await tapButton(page, /^Ben, /);
   await saveScreenshot(page, 'players-menu');
   await tapButton(page, 'Merge');

@@ -1,13 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Controller, useForm, useWatch, type FieldErrors } from 'react-hook-form';
-import { AppText } from '../../components/AppText';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
-import { Column } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useShowToast } from '../../components/Toast';
 import {
   createGameForm,
@@ -18,7 +15,7 @@ import {
 import { GAME_TEMPLATES } from '../../domain/games/templates';
 import { MAX_GAME_NAME_LENGTH } from '../../domain/limits';
 import { createUniqueName, getNameKey } from '../../domain/names';
-import { DEFAULT_RULES, GAME_KINDS, type GameFields } from '../../domain/records/game';
+import { DEFAULT_RULES, type GameFields } from '../../domain/records/game';
 import { ActionButtons } from '../../modals/ActionButtons';
 import { useSingleCall } from '../../modals/useSingleCall';
 import type { StackParams, StackScreenProps } from '../../navigation/routes';
@@ -31,6 +28,7 @@ import { translate } from '../../translations/translate';
 import { AppScreen } from '../shared/AppScreen';
 import { DiscardGuard } from '../shared/DiscardGuard';
 import { useStatusActions } from '../shared/useStatusActions';
+import { KindField } from './KindField';
 import { MoreRulesFields } from './MoreRulesFields';
 import { RoundFields } from './RoundFields';
 import { WinRuleFields } from './WinRuleFields';
@@ -43,16 +41,12 @@ const NEW_GAME: GameFields = {
   targetScore: 100,
 };
 
-const KIND_OPTIONS = GAME_KINDS.map((value) => ({
-  value,
-  label: translate(`games.editor.kinds.${value}`),
-}));
-
 function selectInitialFields(state: RootState, params: StackParams['GameEditor']): GameFields {
   // A listed game shadows the template that it was copied from.
   const games = [...selectListedRecords(state).games, ...GAME_TEMPLATES];
   const source = games.find(({ id }) => id === (params?.gameId ?? params?.duplicateOfId));
-  if (!source || params?.gameId) return source ?? NEW_GAME;
+  if (!source) return NEW_GAME;
+  if (params?.gameId) return source;
   const takenKeys = new Set(games.map(({ name }) => getNameKey(name)));
   return { ...source, name: createUniqueName(source.name, takenKeys, MAX_GAME_NAME_LENGTH) };
 }
@@ -129,16 +123,7 @@ export function GameEditorScreen({
           autoCapitalize="words"
           returnKeyType="done"
         />
-        <Column $gap={6}>
-          <AppText variant="label">{translate('games.editor.kind')}</AppText>
-          <Controller
-            control={control}
-            name="kind"
-            render={({ field: { value, onChange } }) => (
-              <SegmentedControl options={KIND_OPTIONS} value={value} onChange={onChange} />
-            )}
-          />
-        </Column>
+        <KindField control={control} />
         <WinRuleFields control={control} form={form} />
         <RoundFields control={control} />
         <MoreRulesFields

@@ -11,7 +11,6 @@ import { GameRow } from '../../list-items/GameRow';
 import { MenuSheet, type MenuItem } from '../../modals/MenuSheet';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectListedRecords } from '../../store/roster/rosterSelectors';
-import { describeRules } from '../../translations/ruleText';
 import { translate } from '../../translations/translate';
 import { AppScreen } from '../shared/AppScreen';
 import { NoSearchResults } from '../shared/NoSearchResults';
@@ -22,6 +21,10 @@ import { FirstSyncGate } from '../sync/FirstSyncGate';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 
 type ListedGame = Game | GameTemplate;
+
+function isTemplate(game: ListedGame): game is GameTemplate {
+  return 'key' in game;
+}
 
 export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactElement {
   const { games } = useFocusedSelector(selectListedRecords);
@@ -50,26 +53,32 @@ export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactEleme
     onPress: () => navigation.navigate('GameEditor', { duplicateOfId: id }),
   });
 
-  function getSwipeActions(game: ListedGame): MenuItem[] {
-    return [getDuplicateAction(game), ...('key' in game ? [] : getStatusActions(game))];
-  }
-
   function getMenuItems(game: ListedGame): MenuItem[] {
     return [
-      {
-        icon: 'play-outline',
-        label: translate('games.play'),
-        onPress: () => startMatch(game),
-      },
+      { icon: 'play-outline', label: translate('games.play'), onPress: () => startMatch(game) },
       {
         icon: 'pencil-outline',
         label: translate('games.edit'),
-        description: describeRules(game),
         onPress: () => navigation.navigate('GameEditor', { gameId: game.id }),
       },
-      ...('key' in game ? [] : [getHistoryAction(game.id)]),
-      ...getSwipeActions(game),
+      getDuplicateAction(game),
+      ...(isTemplate(game) ? [] : [getHistoryAction(game.id), ...getStatusActions(game)]),
     ];
+  }
+
+  function renderRow(game: ListedGame): ReactElement {
+    const row = (
+      <GameRow game={game} onPress={() => setMenuGame(game)} onPlay={() => startMatch(game)} />
+    );
+    if (isTemplate(game)) return row;
+    return (
+      <SwipeableRow
+        itemId={game.id}
+        actions={[getDuplicateAction(game), ...getStatusActions(game)]}
+      >
+        {row}
+      </SwipeableRow>
+    );
   }
 
   return (
@@ -104,15 +113,7 @@ export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactEleme
           emptyState={
             <NoSearchResults searchText={searchText} message={translate('games.searchHint')} />
           }
-          renderRow={(game) => (
-            <SwipeableRow itemId={game.id} actions={getSwipeActions(game)}>
-              <GameRow
-                game={game}
-                onPress={() => setMenuGame(game)}
-                onPlay={() => startMatch(game)}
-              />
-            </SwipeableRow>
-          )}
+          renderRow={renderRow}
         />
       </FirstSyncGate>
       {menuGame && (

@@ -1,14 +1,13 @@
 import dayjs from 'dayjs';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { WrappingRow } from '../../components/layout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { listHistoryMonths, type HistoryIdFilter } from '../../domain/history';
 import { getPresetRange, type PeriodPreset, type TimeRange } from '../../domain/periods';
-import { MatchRow } from '../../list-items/MatchRow';
+import { HistoryRow } from '../../list-items/HistoryRow';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectHistoryMatches } from '../../store/records/matchSelectors';
 import {
@@ -34,6 +33,8 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
   const now = useNow();
   const [filter, setFilter] = useState<HistoryIdFilter>(route.params ?? {});
   const [period, setPeriod] = useState<PeriodPreset | TimeRange>('allTime');
+  // A new key returns the list to its top.
+  const [listKey, setListKey] = useState(0);
 
   // A preset depends on the day only, so the minute's tick does not filter again.
   const today = dayjs(now).startOf('day').valueOf();
@@ -53,6 +54,7 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
   function clearFilters(): void {
     setFilter({});
     setPeriod('allTime');
+    setListKey(listKey + 1);
   }
 
   if (isLoaded && matches.length === 0) {
@@ -79,21 +81,24 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
     <AppScreen
       title={translate('history.title')}
       subtitle={isLoaded ? describeMatchCount(matchCount) : translate('common.loading')}
+      actions={
+        isFiltered && (
+          <Button
+            variant="header"
+            label={translate('history.clearFilters')}
+            onPress={clearFilters}
+          />
+        )
+      }
     >
       <SectionedList
+        key={listKey}
         sections={sections}
         refreshControl={refreshControl}
         header={
           <WrappingRow>
             <HistoryFilters filter={filter} onChange={setFilter} />
             <PeriodChip value={period} now={now} onChange={setPeriod} />
-            {isFiltered && (
-              <Chip
-                label={translate('history.clearFilters')}
-                trailingIcon="close"
-                onPress={clearFilters}
-              />
-            )}
           </WrappingRow>
         }
         footer={isLoaded ? undefined : <LoadingState message={translate('history.loading')} />}
@@ -107,12 +112,10 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
           ) : undefined
         }
         renderRow={(match) => (
-          <MatchRow
+          <HistoryRow
             match={match}
             game={gamesById.get(match.gameId)}
             roster={roster}
-            now={now}
-            showsNames
             onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
           />
         )}

@@ -12,7 +12,7 @@ import { matchesSearch } from '../../domain/names';
 import { getProfile } from '../../domain/roster/profiles';
 import type { ArchivableRecord } from '../../domain/roster/usage';
 import { CompetitorRow } from '../../list-items/CompetitorRow';
-import { MenuSheet } from '../../modals/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../modals/MenuSheet';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectRoster } from '../../store/records/recordSelectors';
 import { selectListedRecords, selectUsage } from '../../store/roster/rosterSelectors';
@@ -31,11 +31,20 @@ export function ArchiveScreen({ route }: StackScreenProps<'Archive'>): ReactElem
   const usageById = useFocusedSelector(selectUsage);
   const listedRecords: ArchivableRecord[] = useFocusedSelector(selectListedRecords)[collection];
   const getStatusActions = useStatusActions(collection);
-  const { getHistoryAction } = useReportActions(collection);
+  const { getStatsAction, getHistoryAction } = useReportActions(collection);
   const now = useNow();
   const [searchText, setSearchText] = useState('');
   const [menuRecord, setMenuRecord] = useState<ArchivableRecord | null>(null);
   const records = listedRecords.filter((record) => record.archived);
+
+  function getMenuItems(record: ArchivableRecord): MenuItem[] {
+    const hasStats = collection !== 'games' && !!usageById?.get(record.id)?.playedCount;
+    return [
+      ...(hasStats ? [getStatsAction(record.id)] : []),
+      getHistoryAction(record.id),
+      ...getStatusActions(record),
+    ];
+  }
 
   function renderRow(record: ArchivableRecord): ReactElement {
     const usageText = describeUsage(usageById, record.id, now);
@@ -92,7 +101,7 @@ export function ArchiveScreen({ route }: StackScreenProps<'Archive'>): ReactElem
       {menuRecord && (
         <MenuSheet
           title={menuRecord.name}
-          items={[getHistoryAction(menuRecord.id), ...getStatusActions(menuRecord)]}
+          items={getMenuItems(menuRecord)}
           onClose={() => setMenuRecord(null)}
         />
       )}
