@@ -1,11 +1,14 @@
 import dayjs from 'dayjs';
+import { truncateText } from '../domain/names';
 import type { Form } from '../domain/statistics/form';
 import type { Figures, ScoredResult } from '../domain/statistics/overview';
 import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
 import { formatDate, formatNameList, formatNumber } from './format';
 import { translate } from './translate';
+import { describeMatchCount } from './usageText';
 
 const MAX_SPAN_WITH_DAYS_MS = 180 * 24 * 3_600_000;
+const MAX_CHART_NAME_LENGTH = 32;
 
 export interface Metric {
   label: string;
@@ -17,6 +20,11 @@ export function formatAxisDate(time: number, spanMs: number): string {
   return dayjs(time).format(spanMs <= MAX_SPAN_WITH_DAYS_MS ? 'D MMM' : 'MMM YYYY');
 }
 
+export function shortenGameName(name: string): string {
+  if (name.length <= MAX_CHART_NAME_LENGTH) return name;
+  return `${truncateText(name, MAX_CHART_NAME_LENGTH - 1)}…`;
+}
+
 export function formatWinRate(tally: WinTally): string {
   const value = getWinPercent(tally);
   return value === null ? formatNumber(null) : translate('stats.metrics.percent', { value });
@@ -26,15 +34,11 @@ export function formatWinCount(count: number): string {
   return translate('stats.winCount', { count, formattedCount: formatNumber(count) });
 }
 
-export function formatMatchCount(count: number): string {
-  return translate('stats.matchCount', { count, formattedCount: formatNumber(count) });
-}
-
 /** For example "7 wins in 12 matches". */
 export function describeTally({ winCount, playedCount }: WinTally): string {
   return translate('stats.winsIn', {
     wins: formatWinCount(winCount),
-    matches: formatMatchCount(playedCount),
+    matches: describeMatchCount(playedCount),
   });
 }
 
@@ -55,7 +59,7 @@ export function describeBestPartners(partners: readonly { name: string }[]): str
 export function describeScores(scores: readonly ScoredResult[]): string {
   const totals = scores.map(({ total }) => total);
   return translate('stats.scores.summary', {
-    matches: formatMatchCount(totals.length),
+    matches: describeMatchCount(totals.length),
     lowest: formatNumber(totals.reduce((lowest, total) => Math.min(lowest, total))),
     highest: formatNumber(totals.reduce((highest, total) => Math.max(highest, total))),
     latest: formatNumber(totals.at(-1) ?? null),

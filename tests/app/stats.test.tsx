@@ -132,6 +132,19 @@ test('"Stats" on a player who only plays in teams shows the "In teams" card', as
   expect(screen.getByText('Best partner: Diego')).toBeOnTheScreen();
 });
 
+test('the selection is kept across tabs after "Stats" on a player opened the tab', async () => {
+  await renderOfflineApp(buildHistory().records);
+  await openTab('Players & Teams');
+  await pressButton(/^Ana, /);
+  await pressButton('Stats');
+  await pickOption('Player or team: Ana', 'Ben');
+
+  await openTab('Matches');
+  await openTab('Stats');
+
+  await expectLabels('Player or team: Ben');
+});
+
 test('a failed export shows a message, and can be tried again', async () => {
   const sharePdf = jest.fn().mockRejectedValueOnce(new Error('Printing failed'));
   await openStats(undefined, { files: { ...createOfflineServices().files, sharePdf } });

@@ -53,7 +53,7 @@ test('stats of a family', async ({ page }) => {
   await saveScreenshot(page, 'stats-pick-period');
   await tapControl(page, 'radio', 'Pick dates…');
   await saveScreenshot(page, 'stats-pick-dates');
-  await tapButton(page, 'Close');
+  await tapButton(page, 'Cancel');
 
   await tapControl(page, 'radio', 'Rankings');
   await saveScreenshot(page, 'stats-rankings-teams');

@@ -10,7 +10,6 @@ const Container = styled(Touchable)<{ $isHighlighted: boolean }>`
   align-items: center;
   gap: 6px;
   min-width: ${({ theme }) => theme.minTargetSize}px;
-  max-width: 240px;
   min-height: ${({ theme }) => theme.minTargetSize}px;
   padding: 0 8px;
   border-radius: ${({ theme }) => theme.radii.tile}px;

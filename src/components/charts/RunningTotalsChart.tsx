@@ -19,6 +19,12 @@ const Legend = styled(WrappingRow)`
   margin: 0 -8px -8px;
 `;
 
+// Two columns, unless an item needs more than half of the width.
+const LegendCell = styled.View`
+  min-width: 50%;
+  max-width: 100%;
+`;
+
 interface RunningTotalsChartProps {
   match: Match;
   /** One per seat. */
@@ -67,14 +73,15 @@ export function RunningTotalsChart({ match, profiles }: RunningTotalsChartProps)
         </AppText>
         <Legend $gap={0}>
           {profiles.map(({ name, color }, seat) => (
-            <LegendItem
-              key={seat}
-              name={name}
-              color={getLineColor(color, theme)}
-              value={formatTotal(seat, roundNumber)}
-              isHighlighted={seat === highlightedSeat}
-              onPress={() => setHighlightedSeat(seat === highlightedSeat ? null : seat)}
-            />
+            <LegendCell key={seat}>
+              <LegendItem
+                name={name}
+                color={getLineColor(color, theme)}
+                value={formatTotal(seat, roundNumber)}
+                isHighlighted={seat === highlightedSeat}
+                onPress={() => setHighlightedSeat(seat === highlightedSeat ? null : seat)}
+              />
+            </LegendCell>
           ))}
         </Legend>
       </Column>

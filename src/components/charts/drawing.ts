@@ -53,8 +53,12 @@ function formatPosition({ x, y }: Position): string {
   return `${x.toFixed(1)},${y.toFixed(1)}`;
 }
 
+export function createPolylinePath(positions: readonly Position[]): string {
+  return `M${positions.map(formatPosition).join('L')}`;
+}
+
 export function createLinePath(points: readonly PlottedPoint[]): string {
-  return `M${downsamplePoints(points).map(formatPosition).join('L')}`;
+  return createPolylinePath(downsamplePoints(points));
 }
 
 export function createCirclesPath(centers: readonly Position[], radius: number): string {

@@ -1,4 +1,5 @@
 import {
+  averagePoints,
   layOutLineChart,
   type DataPoint,
   type LineChartLayout,
@@ -13,6 +14,7 @@ import {
   addPaths,
   createCirclesPath,
   createLinePath,
+  createPolylinePath,
   DIMMED_OPACITY,
   drawLineChartAxes,
   getLineColor,
@@ -23,6 +25,7 @@ import {
 const MIN_MARKER_SPACING = 3;
 const LARGE_MARKER_SPACING = 10;
 const AREA_OPACITY = 0.1;
+const DENSE_LINE_OPACITY = 0.22;
 const CURSOR_RADIUS = 8;
 
 /** One line per game, because the scores of different games do not compare. */
@@ -32,7 +35,7 @@ export interface ScoreChart {
   /** The game of each of `layout.series`. */
   gameIds: string[];
   layout: LineChartLayout;
-  /** False where the points are too close for a marker each. */
+  /** False where the points are too close for a marker each. Their average is then drawn instead. */
   hasMarkers: boolean;
 }
 
@@ -81,7 +84,7 @@ export function drawScoreChart(
 ): Drawing {
   const isSparse = getPointSpacing(layout, scores.length) >= LARGE_MARKER_SPACING;
   const radius = isSparse ? 4 : 2.75;
-  const strokeWidth = isSparse ? 2 : hasMarkers ? 1.5 : 1;
+  const strokeWidth = isSparse ? 2 : 1.5;
   const isWin = ({ index }: PlottedPoint): boolean => scores[index]?.isWin === true;
 
   const paths = layout.series.flatMap((points, seriesIndex): PathShape[] => {
@@ -89,13 +92,19 @@ export function drawScoreChart(
     const isDimmed = highlightedGameId !== null && highlightedGameId !== gameIds[seriesIndex];
     const style = { stroke, strokeWidth, opacity: isDimmed ? DIMMED_OPACITY : 1 };
     // A single point has no line, so it always needs its marker.
-    const markedPoints = hasMarkers || points.length === 1 ? points : [];
-    const lossPoints = markedPoints.filter((point) => !isWin(point));
+    if (!hasMarkers && points.length > 1) {
+      const opacity = style.opacity * DENSE_LINE_OPACITY;
+      return [
+        { stroke, opacity, data: createLinePath(points) },
+        { ...style, strokeWidth: 2.5, data: createPolylinePath(averagePoints(points)) },
+      ];
+    }
+    const lossPoints = points.filter((point) => !isWin(point));
     return [
       ...(gameIds.length === 1 ? [drawArea(points, layout.plot.bottom, stroke)] : []),
       { ...style, data: createLinePath(points) },
       { ...style, data: createCirclesPath(lossPoints, radius), fill: theme.colors.surface },
-      { ...style, data: createCirclesPath(markedPoints.filter(isWin), radius), fill: stroke },
+      { ...style, data: createCirclesPath(points.filter(isWin), radius), fill: stroke },
     ];
   });
   return addPaths(drawLineChartAxes(layout, theme), paths);

@@ -56,6 +56,9 @@ const STYLE = html`<style>
     padding-top: 20px;
     break-inside: avoid;
   }
+  section:first-of-type {
+    break-inside: auto;
+  }
   .caption {
     margin: -6px 0 8px;
     color: ${colors.textSecondary};

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createStatisticsHistory } from '../../../tests/support/statisticsHistory';
 import { createTickValues, estimateTextWidth, spreadPositions } from './axis';
 import { layOutBarChart } from './barChart';
-import { downsamplePoints, findNearestPoint, layOutLineChart } from './lineChart';
+import { averagePoints, downsamplePoints, findNearestPoint, layOutLineChart } from './lineChart';
 import { computeRunningTotals } from './runningTotals';
 
 const RUN_OPTIONS = { seed: 5, numRuns: 200 };
@@ -84,6 +84,23 @@ describe('line chart', () => {
       expect(valueTicks[0].position - valueTicks[1].position).toBeGreaterThan(size.fontSize);
     });
     fc.assert(property, RUN_OPTIONS);
+  });
+
+  test('labels the first and the last point', () => {
+    const labels = layOutValues(Array(44).fill(1)).indexTicks.map(({ label }) => label);
+    expect([labels[0], labels.at(-1)]).toEqual(['0 Jan', '43 Jan']);
+  });
+
+  test('averages the points of one column', () => {
+    const points = [
+      { x: 1, y: 10 },
+      { x: 3, y: 30 },
+      { x: 100, y: 7 },
+    ];
+    expect(averagePoints(points)).toEqual([
+      { x: 2, y: 20 },
+      { x: 100, y: 7 },
+    ]);
   });
 
   describe('with 5,000 points', () => {

@@ -12,7 +12,10 @@ import {
 const MAX_VALUE_INTERVAL_COUNT = 6;
 /** Keeps a marker at the edge of the plot whole. */
 const EDGE_PADDING = 10;
+/** The last label needs extra room, because it is moved left to stay inside the chart. */
+const LAST_TICK_CLEARANCE = 1.25;
 const BUCKET_WIDTH = 2;
+const AVERAGE_BUCKET_WIDTH = 16;
 
 export interface DataPoint {
   /** Indexes are evenly spaced along the horizontal axis, from 0. */
@@ -63,6 +66,24 @@ function getExtent(points: readonly DataPoint[]): {
   return extent;
 }
 
+/** Returns the multiples of a round step whose labels fit in `plotWidth`, and then `lastIndex`. */
+function listTickIndexes(
+  lastIndex: number,
+  plotWidth: number,
+  { formatIndex, fontSize }: LineChartOptions,
+): number[] {
+  const labelWidths = [0, lastIndex].map((index) =>
+    estimateTextWidth(formatIndex(index), fontSize),
+  );
+  const labelSpacing = Math.max(...labelWidths) + 2 * LABEL_GAP;
+  const minimumStep = (lastIndex * labelSpacing) / Math.max(1, plotWidth);
+  const step = getRoundStep(minimumStep);
+  const indexes = [0];
+  for (let index = step; index <= lastIndex - LAST_TICK_CLEARANCE * minimumStep; index += step)
+    indexes.push(index);
+  return lastIndex > 0 ? [...indexes, lastIndex] : indexes;
+}
+
 export function layOutLineChart(options: LineChartOptions): LineChartLayout {
   const { series, width, height, fontSize, endLabelWidth = 0, formatValue, formatIndex } = options;
   const { minimum, maximum, lastIndex } = getExtent(series.flat());
@@ -82,11 +103,9 @@ export function layOutLineChart(options: LineChartOptions): LineChartLayout {
   const right = width - EDGE_PADDING - endLabelWidth;
   const getX = createScale([0, lastIndex], left, right);
 
-  const labelSpacing = estimateTextWidth(formatIndex(lastIndex), fontSize) + 2 * LABEL_GAP;
-  const indexStep = getRoundStep((lastIndex * labelSpacing) / Math.max(1, right - left));
-  const indexTicks = Array.from({ length: Math.floor(lastIndex / indexStep) + 1 }, (_, order) => ({
-    position: getX(order * indexStep),
-    label: formatIndex(order * indexStep),
+  const indexTicks = listTickIndexes(lastIndex, right - left, options).map((index) => ({
+    position: getX(index),
+    label: formatIndex(index),
   }));
 
   return {
@@ -102,19 +121,34 @@ export function layOutLineChart(options: LineChartOptions): LineChartLayout {
   };
 }
 
+/** Groups `points` into columns of `bucketWidth`, from left to right. No group is empty. */
+function groupByColumn(points: readonly PlottedPoint[], bucketWidth: number): PlottedPoint[][] {
+  const pointsByBucket = new Map<number, PlottedPoint[]>();
+  for (const point of points) {
+    const bucket = Math.floor(point.x / bucketWidth);
+    const bucketPoints = pointsByBucket.get(bucket);
+    if (bucketPoints) bucketPoints.push(point);
+    else pointsByBucket.set(bucket, [point]);
+  }
+  return [...pointsByBucket.values()];
+}
+
 /** Keeps both ends, and the lowest and highest point of each narrow column, so no peak is lost. */
 export function downsamplePoints(points: readonly PlottedPoint[]): PlottedPoint[] {
-  const extremesByBucket = new Map<number, { lowest: PlottedPoint; highest: PlottedPoint }>();
-  for (const point of points) {
-    const bucket = Math.floor(point.x / BUCKET_WIDTH);
-    const extremes = extremesByBucket.get(bucket);
-    if (!extremes) extremesByBucket.set(bucket, { lowest: point, highest: point });
-    else if (point.value < extremes.lowest.value) extremes.lowest = point;
-    else if (point.value > extremes.highest.value) extremes.highest = point;
-  }
-  const keptPoints = new Set([points[0], points.at(-1)]);
-  for (const { lowest, highest } of extremesByBucket.values()) keptPoints.add(lowest).add(highest);
+  const extremes = groupByColumn(points, BUCKET_WIDTH).flatMap((column) => [
+    column.reduce((lowest, point) => (point.value < lowest.value ? point : lowest)),
+    column.reduce((highest, point) => (point.value > highest.value ? point : highest)),
+  ]);
+  const keptPoints = new Set([points[0], ...extremes, points.at(-1)]);
   return points.filter((point) => keptPoints.has(point));
+}
+
+/** Returns the mean position of each wide column, which shows the trend of a dense line. */
+export function averagePoints(points: readonly PlottedPoint[]): Position[] {
+  return groupByColumn(points, AVERAGE_BUCKET_WIDTH).map((column) => ({
+    x: column.reduce((sum, { x }) => sum + x, 0) / column.length,
+    y: column.reduce((sum, { y }) => sum + y, 0) / column.length,
+  }));
 }
 
 export function findNearestPoint(

@@ -32,18 +32,31 @@ export function isWinner(match: Match, participant: Participant): boolean {
 }
 
 /**
- * Maps each player's or team's id, after merges, to its participant. A competitor that a merge
- * left with two seats counts once: with the first seat that won, or else with its first seat.
+ * A merge can leave a competitor with two seats in one match, which still counts once: with the
+ * first seat that won, or else with the first seat.
  */
+export function chooseParticipant(
+  match: Match,
+  earlier: Participant | undefined,
+  later: Participant,
+): Participant {
+  return !earlier || (isWinner(match, later) && !isWinner(match, earlier)) ? later : earlier;
+}
+
+/** Maps each player's or team's id, after merges, to its participant. */
 export function indexParticipants(match: Match, roster: Roster): Map<string, Participant> {
   const participantsById = new Map<string, Participant>();
   for (const participant of match.participants) {
-    const competitorId = resolveId(roster, getCompetitorId(participant));
-    const earlier = participantsById.get(competitorId);
-    if (!earlier || (isWinner(match, participant) && !isWinner(match, earlier)))
-      participantsById.set(competitorId, participant);
+    const id = resolveId(roster, getCompetitorId(participant));
+    participantsById.set(id, chooseParticipant(match, participantsById.get(id), participant));
   }
   return participantsById;
+}
+
+/** Returns `keptId` and the ids of the players or teams that were merged into it. */
+export function listMergedIds(roster: Roster, keptId: string): string[] {
+  const ids = [...roster.playersById.keys(), ...roster.teamsById.keys()];
+  return [keptId, ...ids.filter((id) => id !== keptId && resolveId(roster, id) === keptId)];
 }
 
 /** False for a match that everyone or no one won, in which nobody beat anybody. */

@@ -1,7 +1,7 @@
-import type { Match } from '../records/match';
+import { getCompetitorId, type Match, type Participant } from '../records/match';
 import type { Roster } from '../roster/roster';
 import { isLowestWins } from '../scoring';
-import { indexParticipants, isWinner } from './countedMatches';
+import { chooseParticipant, isWinner, listMergedIds } from './countedMatches';
 import { compareByWins, type WinTally } from './tallies';
 
 /** One match, from the point of view of one player or team. */
@@ -83,9 +83,14 @@ export function computeOverview(
   roster: Roster,
   competitorId: string,
 ): Overview {
+  const mergedIds = listMergedIds(roster, competitorId);
   const results: CompetitorResult[] = [];
   for (const match of countedMatches) {
-    const participant = indexParticipants(match, roster).get(competitorId);
+    let participant: Participant | undefined;
+    for (const candidate of match.participants) {
+      if (mergedIds.includes(getCompetitorId(candidate)))
+        participant = chooseParticipant(match, participant, candidate);
+    }
     if (!participant) continue;
     const { seat, finalTotal } = participant;
     results.push({ match, seat, total: finalTotal, isWin: isWinner(match, participant) });

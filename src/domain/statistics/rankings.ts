@@ -1,16 +1,22 @@
 import { sortByName } from '../names';
-import type { Match, MatchMode } from '../records/match';
+import { getCompetitorId, type Match, type MatchMode } from '../records/match';
 import { getProfile, type Profile } from '../roster/profiles';
-import type { Roster } from '../roster/roster';
-import { indexParticipants, isWinner } from './countedMatches';
+import { resolveId, type Roster } from '../roster/roster';
+import { isWinner } from './countedMatches';
 import { INITIAL_RATING } from './ratings';
-import { compareByWins, countResult, type IdentifiedTally, type WinTally } from './tallies';
+import { compareByWins, type IdentifiedTally, type WinTally } from './tallies';
 
 export interface RankingRow extends Profile, WinTally {
   /** Equal rows share a rank: 1, 1, 3. */
   rank: number;
   /** Rounded. Only present in the order by rating. */
   rating?: number;
+}
+
+/** The last matches keep a competitor whom a merge left with two seats from counting twice. */
+interface WinCounter extends IdentifiedTally {
+  lastPlayed: Match | null;
+  lastWon: Match | null;
 }
 
 /** Rows that `compare` finds equal are listed by name. */
@@ -28,7 +34,11 @@ function assignRanks<Row extends Profile>(
 }
 
 export function rankTallies(tallies: Iterable<IdentifiedTally>, roster: Roster): RankingRow[] {
-  const rows = Array.from(tallies, (tally) => ({ ...getProfile(roster, tally.id), ...tally }));
+  const rows = Array.from(tallies, ({ id, playedCount, winCount }) => ({
+    ...getProfile(roster, id),
+    playedCount,
+    winCount,
+  }));
   return assignRanks(rows, compareByWins);
 }
 
@@ -38,14 +48,35 @@ export function rankByWins(
   roster: Roster,
   mode: MatchMode,
 ): RankingRow[] {
-  const talliesById = new Map<string, IdentifiedTally>();
+  // This loop visits every participant of the history, so it allocates nothing and follows each
+  // id's merges once. A merged id and its kept id share one counter.
+  const countersById = new Map<string, WinCounter>();
+  function createCounter(id: string): WinCounter {
+    const keptId = resolveId(roster, id);
+    const counter = countersById.get(keptId) ?? {
+      id: keptId,
+      playedCount: 0,
+      winCount: 0,
+      lastPlayed: null,
+      lastWon: null,
+    };
+    countersById.set(id, counter).set(keptId, counter);
+    return counter;
+  }
+
   for (const match of countedMatches) {
     if (match.mode !== mode) continue;
-    indexParticipants(match, roster).forEach((participant, competitorId) => {
-      countResult(talliesById, competitorId, isWinner(match, participant));
-    });
+    for (const participant of match.participants) {
+      const id = getCompetitorId(participant);
+      const counter = countersById.get(id) ?? createCounter(id);
+      if (counter.lastPlayed !== match) counter.playedCount++;
+      counter.lastPlayed = match;
+      if (counter.lastWon === match || !isWinner(match, participant)) continue;
+      counter.winCount++;
+      counter.lastWon = match;
+    }
   }
-  return rankTallies(talliesById.values(), roster);
+  return rankTallies(new Set(countersById.values()), roster);
 }
 
 /** Ratings are compared as they are displayed, so rows that look equal share a rank. */
@@ -59,7 +90,6 @@ export function rankByRating(
   );
 }
 
-/** A row without a win is never among the top three, however few rows there are. */
-export function isTopThree({ rank, winCount }: RankingRow): boolean {
-  return rank <= 3 && winCount > 0;
+export function isTopThree({ rank }: RankingRow): boolean {
+  return rank <= 3;
 }

@@ -1,8 +1,8 @@
-import { getCompetitorId, type Match } from '../records/match';
+import { getCompetitorId, type Match, type Participant } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
-import { isWinner } from './countedMatches';
+import { chooseParticipant, isWinner, listMergedIds } from './countedMatches';
 import { rankTallies, type RankingRow } from './rankings';
-import { countResult, type IdentifiedTally, type WinTally } from './tallies';
+import type { IdentifiedTally, WinTally } from './tallies';
 
 /** A player's results as a member of teams. */
 export interface TeamPlay extends WinTally {
@@ -12,20 +12,31 @@ export interface TeamPlay extends WinTally {
   bestPartners: RankingRow[];
 }
 
+function countResult(talliesById: Map<string, IdentifiedTally>, id: string, isWin: boolean): void {
+  let tally = talliesById.get(id);
+  if (!tally) {
+    tally = { id, playedCount: 0, winCount: 0 };
+    talliesById.set(id, tally);
+  }
+  tally.playedCount++;
+  if (isWin) tally.winCount++;
+}
+
 export function computeTeamPlay(
   countedMatches: readonly Match[],
   roster: Roster,
   playerId: string,
 ): TeamPlay {
+  const mergedIds = listMergedIds(roster, playerId);
   const teamTallies = new Map<string, IdentifiedTally>();
   const partnerTallies = new Map<string, IdentifiedTally>();
   for (const match of countedMatches) {
     if (match.mode !== 'teams') continue;
-    // A merge can leave the player on two sides of one match, which still counts once.
-    const sides = match.participants.filter(({ memberIds }) =>
-      memberIds.some((id) => resolveId(roster, id) === playerId),
-    );
-    const side = sides.find((participant) => isWinner(match, participant)) ?? sides[0];
+    let side: Participant | undefined;
+    for (const participant of match.participants) {
+      if (participant.memberIds.some((id) => mergedIds.includes(id)))
+        side = chooseParticipant(match, side, participant);
+    }
     if (!side) continue;
 
     const isWin = isWinner(match, side);

@@ -1,8 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { getGameIcon } from '../../components/gameIcons';
 import { IconTile } from '../../components/IconTile';
-import { WrappingRow } from '../../components/layout';
+import { CONTENT_PADDING } from '../../components/ScrollContent';
 import { sortByName } from '../../domain/names';
+import { shortenGameName } from '../../translations/statsText';
 import { translate } from '../../translations/translate';
 import { FilterChip } from '../shared/FilterChip';
 import { PeriodChip } from '../shared/PeriodChip';
@@ -14,6 +16,11 @@ const MODE_OPTIONS = [
   { value: 'individual', label: translate('stats.rankings.individual') },
   { value: 'teams', label: translate('stats.rankings.teams') },
 ] as const;
+
+// The row scrolls from edge to edge of the screen.
+const { paddingHorizontal } = CONTENT_PADDING;
+const ROW_STYLE = { marginHorizontal: -paddingHorizontal };
+const CONTENT_STYLE = { paddingHorizontal, gap: 6 };
 
 interface StatsFiltersProps {
   stats: Stats;
@@ -27,7 +34,13 @@ export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactEleme
   const games = sortByName(playedGameIds.map((id) => ({ id, name: getGameName(id) })));
 
   return (
-    <WrappingRow>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={ROW_STYLE}
+      contentContainerStyle={CONTENT_STYLE}
+    >
       {selection.view === 'overview' ? (
         <CompetitorChip
           source={source}
@@ -57,7 +70,9 @@ export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactEleme
           })),
         ]}
         value={selection.gameId}
-        label={selection.gameId === null ? undefined : getGameName(selection.gameId)}
+        label={
+          selection.gameId === null ? undefined : shortenGameName(getGameName(selection.gameId))
+        }
         onChange={(gameId) => onChange({ gameId })}
       />
       <PeriodChip value={selection.period} now={now} onChange={(period) => onChange({ period })} />
@@ -72,6 +87,6 @@ export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactEleme
           onChange={(championshipId) => onChange({ championshipId })}
         />
       )}
-    </WrappingRow>
+    </ScrollView>
   );
 }

@@ -25,6 +25,7 @@ function FilledStatsScreen({ source, params }: FilledStatsScreenProps): ReactEle
   return (
     <AppScreen
       title={translate('common.tabs.Stats')}
+      subtitle={stats.championshipName}
       actions={
         <Button
           variant="header"

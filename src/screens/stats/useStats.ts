@@ -16,13 +16,16 @@ import {
   type StatsSelection,
 } from './selection';
 
-/** What the Stats tab and its report show. `rankings` has the selected order. */
+/** What the Stats tab and its report show. */
 export interface Stats extends Statistics {
   source: StatisticsSource;
   selection: StatsSelection;
   range: TimeRange | null;
+  championshipName: string | undefined;
   now: number;
   profile: Profile;
+  /** Ratings are computed only while they are on screen. Otherwise `rankings` is ordered by wins. */
+  showsRatings: boolean;
   teamPlay: TeamPlay;
   getGameName: (gameId: string) => string;
 }
@@ -59,7 +62,7 @@ export function useStats(
 ): [Stats, ChangeSelection] {
   const { matches, roster, gamesById } = source;
   const [selection, changeSelection] = useSelection(source, params);
-  const { competitorId, mode, order, gameId, championshipId, period } = selection;
+  const { view, competitorId, mode, order, gameId, championshipId, period } = selection;
   const now = useNow();
   const range = useStableRange(getPeriodRange(period, now));
 
@@ -71,21 +74,24 @@ export function useStats(
     () => computeTeamPlay(statistics.countedMatches, roster, competitorId),
     [statistics, roster, competitorId],
   );
+  const showsRatings = view === 'rankings' && order === 'rating';
   const rankings = useMemo(
     () =>
-      order === 'rating'
+      showsRatings
         ? rankByRating(statistics.rankings, computeRatings(statistics.countedMatches, roster))
         : statistics.rankings,
-    [statistics, roster, order],
+    [statistics, roster, showsRatings],
   );
 
   const stats: Stats = {
     ...statistics,
     rankings,
+    showsRatings,
     teamPlay,
     source,
     selection,
     range,
+    championshipName: source.championships.find(({ id }) => id === championshipId)?.name,
     now,
     profile: getProfile(roster, competitorId),
     getGameName: (id) => gamesById.get(id)?.name ?? translate('matches.unknownGame'),

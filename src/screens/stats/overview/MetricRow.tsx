@@ -12,7 +12,7 @@ const Container = styled(WrappingRow)`
 // Tiles are as wide as their content and wrap, so that no figure is ever cut.
 const Tile = styled.View`
   flex-grow: 1;
-  min-width: 44px;
+  min-width: 40px;
   max-width: 100%;
   align-items: center;
 `;
@@ -32,7 +32,7 @@ export function MetricRow({ metrics, context }: MetricRowProps): ReactElement {
           accessible
           aria-label={`${context ? `${label} ${context}` : label}: ${value}`}
         >
-          <AppText variant="title" size={22} isNumeric>
+          <AppText variant="title" isNumeric>
             {value}
           </AppText>
           <AppText variant="caption" color="textSecondary" align="center">

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { TappableChart } from '../../../components/charts/ChartSvg';
 import { LegendItem } from '../../../components/charts/LegendItem';
@@ -13,8 +13,8 @@ import {
 } from '../../../components/charts/scoreDrawing';
 import { useChartSize } from '../../../components/charts/useChartSize';
 import { Column, ColorDot, Divider, Row } from '../../../components/layout';
-import { findNearestPoint, type Position } from '../../../domain/charts/lineChart';
-import { describeScores } from '../../../translations/statsText';
+import { findNearestPoint, type PlottedPoint } from '../../../domain/charts/lineChart';
+import { describeScores, shortenGameName } from '../../../translations/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { SelectedScore } from './SelectedScore';
@@ -22,6 +22,11 @@ import { StatsCard } from './StatsCard';
 
 const CHART_HEIGHT = 190;
 const LEGEND_STYLE = { marginHorizontal: -8 };
+
+const LineSample = styled(ColorDot)`
+  width: 14px;
+  height: 3px;
+`;
 
 function ScorePlot({ chart, stats }: { chart: ScoreChart; stats: Stats }): ReactElement {
   const theme = useTheme();
@@ -48,7 +53,7 @@ function ScorePlot({ chart, stats }: { chart: ScoreChart; stats: Stats }): React
   const selectedScore = selectedPoint && scores[selectedPoint.index];
   const selectedOrder = selectedPoint ? points.indexOf(selectedPoint) : 0;
 
-  function selectPoint(point: { index: number } | undefined): void {
+  function selectPoint(point: PlottedPoint | undefined): void {
     if (point) setSelectedMatchId(scores[point.index]?.match.id);
   }
 
@@ -57,14 +62,14 @@ function ScorePlot({ chart, stats }: { chart: ScoreChart; stats: Stats }): React
       <TappableChart
         drawing={selectedPoint ? drawScoreCursor(drawing, layout, selectedPoint, theme) : drawing}
         summary={describeScores(scores)}
-        onTap={(position: Position) => selectPoint(findNearestPoint(points, position))}
+        onTap={(position) => selectPoint(findNearestPoint(points, position))}
       />
       {gameIds.length > 1 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} style={LEGEND_STYLE}>
           {gameIds.map((gameId, index) => (
             <LegendItem
               key={gameId}
-              name={stats.getGameName(gameId)}
+              name={shortenGameName(stats.getGameName(gameId))}
               color={getSeriesColor(index, theme)}
               isHighlighted={gameId === highlightedGameId}
               onPress={() => setPressedGameId(gameId === highlightedGameId ? null : gameId)}
@@ -100,11 +105,15 @@ export function ScoresCard({ stats }: { stats: Stats }): ReactElement {
     <StatsCard
       title={translate('stats.scores.title')}
       trailing={
-        chart?.hasMarkers && (
+        chart && (
           <Row $gap={6} aria-hidden>
-            <ColorDot $color={markerColor} />
+            {chart.hasMarkers ? (
+              <ColorDot $color={markerColor} />
+            ) : (
+              <LineSample $color={markerColor} />
+            )}
             <AppText variant="small" color="textSecondary">
-              {translate('stats.scores.win')}
+              {translate(chart.hasMarkers ? 'stats.scores.win' : 'stats.metrics.average')}
             </AppText>
           </Row>
         )

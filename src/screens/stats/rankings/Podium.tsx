@@ -16,7 +16,8 @@ const STEPS = [
   { rank: 1, height: 64, avatarSize: 46 },
   { rank: 3, height: 30, avatarSize: 36 },
 ];
-const MAX_NAME_COUNT = 2;
+/** Longer lists of tied names are replaced by their count. */
+const MAX_NAME_LIST_LENGTH = 20;
 
 const Container = styled(Row)`
   align-items: flex-end;
@@ -55,15 +56,16 @@ function PodiumStep({
 }: (typeof STEPS)[number] & { rows: readonly RankingRow[] }): ReactElement | null {
   const [firstRow] = rows;
   if (!firstRow) return null;
+  const nameList = formatNameList(rows.map(({ name }) => name));
   const names =
-    rows.length > MAX_NAME_COUNT
+    rows.length > 1 && nameList.length > MAX_NAME_LIST_LENGTH
       ? translate('stats.rankings.tiedCount', { total: rows.length })
-      : formatNameList(rows.map(({ name }) => name));
+      : nameList;
   const { rating, winCount } = firstRow;
   const figure = rating === undefined ? formatWinCount(winCount) : formatNumber(rating);
   const members = rows.length > 1 ? rows : firstRow.members;
   return (
-    <StepColumn accessible aria-label={`${formatOrdinal(rank)}: ${names}, ${figure}`}>
+    <StepColumn accessible aria-label={`${formatOrdinal(rank)}: ${nameList}, ${figure}`}>
       {rank === 1 && <Icon name="crown" size={24} color="trophy" />}
       <AvatarStack members={members} size={members.length > 2 ? 30 : avatarSize} maxCount={3} />
       <AppText {...TEXT_PROPS} variant="label" color="onColor" numberOfLines={2}>

@@ -6,8 +6,9 @@ import { Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { isTopThree, type RankingRow } from '../../../domain/statistics/rankings';
 import { formatNumber, formatOrdinal, joinDetails } from '../../../translations/format';
-import { describeTally, formatMatchCount, formatWinRate } from '../../../translations/statsText';
+import { describeTally, formatWinRate } from '../../../translations/statsText';
 import { translate } from '../../../translations/translate';
+import { describeMatchCount } from '../../../translations/usageText';
 
 const RankBadge = styled.View<{ $isTopThree: boolean }>`
   min-width: 26px;
@@ -39,7 +40,7 @@ export function RankingListRow({ row, onPress }: RankingListRowProps): ReactElem
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(formatMatchCount(playedCount), winRate)}
+      subtitle={joinDetails(describeMatchCount(playedCount), winRate)}
       accessibilityLabel={[formatOrdinal(rank), name, ...details, describeTally(row), winRate].join(
         ', ',
       )}

@@ -6,11 +6,10 @@ import {
 } from '../../../components/charts/scoreDrawing';
 import { drawWinsChart } from '../../../components/charts/winsDrawing';
 import { renderName, renderSection, renderTable } from '../../../components/report/reportParts';
-import { truncateText } from '../../../domain/names';
 import { html, type Html, type HtmlValue } from '../../../domain/report/html';
 import type { GameFigures } from '../../../domain/statistics/overview';
 import { lightTheme } from '../../../theme/themes';
-import { FIGURE_METRICS } from '../../../translations/statsText';
+import { FIGURE_METRICS, shortenGameName } from '../../../translations/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { createMetricColumns } from './tableSections';
@@ -20,7 +19,6 @@ const SCORE_CHART_HEIGHT = 220;
 const BAR_ROW_HEIGHT = 26;
 /** An image cannot break across pages. The table below it lists every game. */
 const MAX_BAR_COUNT = 20;
-const MAX_BAR_NAME_LENGTH = 32;
 
 function renderDrawing(
   { width, height, fontSize, paths, texts }: Drawing,
@@ -67,7 +65,7 @@ export function renderScoreChart({ overview, getGameName }: Stats): Html {
       ${renderDrawing(drawScoreChart(chart, lightTheme))}
       <div class="legend">${legend}</div>
     </div>`,
-    chart.hasMarkers ? translate('stats.report.markerCaption') : undefined,
+    translate(chart.hasMarkers ? 'stats.report.markerCaption' : 'stats.report.averageCaption'),
   );
 }
 
@@ -75,18 +73,12 @@ function renderBars(games: readonly GameFigures[], getGameName: Stats['getGameNa
   const drawing = drawWinsChart(games, { ...CHART_SIZE, rowHeight: BAR_ROW_HEIGHT }, lightTheme);
   const names = games.map(({ gameId }, index) => {
     const baseline = getBaseline((index + 0.5) * BAR_ROW_HEIGHT, drawing.fontSize);
-    const name = shortenName(getGameName(gameId));
+    const name = shortenGameName(getGameName(gameId));
     return html`<text y="${baseline}" fill="currentColor">${name}</text>`;
   });
   // The nested element clips a name of unusually wide letters before it reaches the bars.
   const nameColumn = html`<svg width="${drawing.nameWidth}">${names}</svg>`;
   return html`<div class="card">${renderDrawing(drawing, nameColumn)}</div>`;
-}
-
-function shortenName(name: string): string {
-  return name.length > MAX_BAR_NAME_LENGTH
-    ? `${truncateText(name, MAX_BAR_NAME_LENGTH - 1)}…`
-    : name;
 }
 
 export function renderWinsChart({ overview: { games }, getGameName }: Stats): Html {

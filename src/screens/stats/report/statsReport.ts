@@ -12,13 +12,17 @@ import {
   renderTeamPlay,
 } from './tableSections';
 
-function describeFilters({ selection, source, range, getGameName }: Stats): string {
-  const { gameId, championshipId } = selection;
+function describeFilters({
+  selection: { gameId },
+  championshipName,
+  range,
+  getGameName,
+}: Stats): string {
   return joinDetails(
     gameId === null ? translate('stats.filters.allGames') : getGameName(gameId),
     // A preset is given as dates, which stay true when the report is read later.
     range ? formatTimeRange(range) : translate('stats.periods.allTime'),
-    source.championships.find(({ id }) => id === championshipId)?.name,
+    championshipName,
   );
 }
 

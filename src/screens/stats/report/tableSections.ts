@@ -43,7 +43,7 @@ export function renderFigures({ overview, getGameName }: Stats): Html {
   );
 }
 
-export function renderRankings({ rankings, selection: { mode, order } }: Stats): Html {
+export function renderRankings({ rankings, showsRatings, selection: { mode } }: Stats): Html {
   const ratingMetric: MetricDefinition<RankingRow> = {
     label: translate('stats.rankings.rating'),
     format: ({ rating }) => formatNumber(rating ?? null),
@@ -51,12 +51,12 @@ export function renderRankings({ rankings, selection: { mode, order } }: Stats):
   const columns: TableColumn<RankingRow>[] = [
     { title: translate('stats.rankings.rank'), isNumeric: true, renderCell: ({ rank }) => rank },
     { title: translate('stats.rankings.name'), renderCell: renderName },
-    ...createMetricColumns(order === 'rating' ? [...TALLY_METRICS, ratingMetric] : TALLY_METRICS),
+    ...createMetricColumns(showsRatings ? [...TALLY_METRICS, ratingMetric] : TALLY_METRICS),
   ];
   return renderSection(
     translate(`stats.report.rankings.${mode}`),
     renderTable(columns, rankings, isTopThree),
-    translate(`stats.rankings.explanation.${order}`),
+    translate(`stats.rankings.explanation.${showsRatings ? 'rating' : 'wins'}`),
   );
 }
 
