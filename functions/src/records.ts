@@ -14,9 +14,9 @@ import {
 import { createRefusal } from './refusals';
 
 // A snapshot takes several times the memory of its record, so only one page is held at a time.
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 1_000;
 
-export interface AccountState {
+interface AccountState {
   revision: number;
   records: RecordSet;
 }
