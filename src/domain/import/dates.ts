@@ -152,5 +152,6 @@ export function* detectDateOrder(
     maxValueCount = valueCount;
     question = { example, choices, answer: answer ?? null };
   }
-  return { dateOrder: (question && answer) ?? possibleOrders[0] ?? 'dayFirst', question };
+  const [firstOrder = 'dayFirst'] = possibleOrders;
+  return { dateOrder: answer ?? firstOrder, question };
 }

@@ -18,6 +18,7 @@ type SkipReason =
   | 'repeatedId'
   | 'invalidData'
   | 'missingRows'
+  | 'conflictingRows'
   | 'totalMismatch';
 
 type AdjustmentKind =

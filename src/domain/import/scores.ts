@@ -7,7 +7,8 @@ export const MAX_IMPORTED_TOTAL = MAX_ROUND_COUNT * MAX_ROUND_POINTS;
 
 const MAX_SCORE_LENGTH = 500;
 const INTEGER_PATTERN = /^-?\d+$/;
-const NO_SCORE_PATTERN = /^(|[-–—]+|n\/?a)$/i;
+const EXPONENT_PATTERN = /^-?\d([.,]\d+)?e[+-]?\d+$/i;
+const NO_SCORE_PATTERN = /^(|[-–—]+|n\/?a|dnp|absent)$/i;
 const NUMBER_PATTERNS = {
   '.': /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}((,\d{3})+|([ '’]\d{3})+))(\.\d*)?$/,
   ',': /^[+-]?(?=,?\d)(\d*|[1-9]\d{0,2}((\.\d{3})+|([ '’]\d{3})+))(,\d*)?$/,
@@ -46,6 +47,8 @@ export function parseScore(text: string, decimalSeparator: DecimalSeparator): Sc
   if (text.length > MAX_SCORE_LENGTH) return null;
 
   const score = normalizeScore(text);
+  if (EXPONENT_PATTERN.test(score))
+    return { value: Number(score.replace(',', '.')), isExpression: false };
   const number =
     parseNumber(score, decimalSeparator) ??
     parseNumber(score, decimalSeparator === '.' ? ',' : '.');

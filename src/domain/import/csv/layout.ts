@@ -14,6 +14,8 @@ export interface PlayerCells {
 export interface MatchCells {
   rowNumber: number;
   rows: CsvRow[];
+  /** True if the rows share a match number, but not the date or the game. */
+  hasConflictingRows: boolean;
   date: string;
   game: string;
   notes: string;

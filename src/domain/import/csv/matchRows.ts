@@ -10,6 +10,8 @@ import { getCell, type CsvTable } from './table';
 import { readWinnerNames } from './winners';
 
 const MAX_SAMPLE_COUNT = 30;
+// Low, because a player taken for text is dropped silently, while a bad cell's row is reported.
+const MIN_SCORE_FRACTION = 0.25;
 
 /** A spreadsheet's name for the column: A, B, … AA. */
 function getColumnLetters(index: number): string {
@@ -27,7 +29,7 @@ function sampleFilledCells({ rows }: CsvTable, index: number): string[] {
   return cells;
 }
 
-/** Lists the filled columns that have no other role. Those that mostly hold scores are players. */
+/** Lists the filled columns that have no other role. Those that hold scores are players. */
 function* detectPlayerColumns(table: CsvTable): Task<Layout['playerColumns']> {
   const { date, game, winner } = table.header.columns;
   const columns: Layout['playerColumns'] = [];
@@ -36,7 +38,8 @@ function* detectPlayerColumns(table: CsvTable): Task<Layout['playerColumns']> {
     const cells = sampleFilledCells(table, index);
     if (cells.length === 0 || [date, game, winner].includes(index)) continue;
     const scoreCount = cells.filter((cell) => parseScore(cell, '.') && !isWrittenDate(cell)).length;
-    const isPlayer = isPlausiblePlayerName(header) && scoreCount * 2 >= cells.length;
+    const isPlayer =
+      isPlausiblePlayerName(header) && scoreCount >= cells.length * MIN_SCORE_FRACTION;
     columns.push({ index, header: header || getColumnLetters(index), isPlayer });
   }
   return columns;
@@ -75,6 +78,7 @@ export function* readMatchRows(table: CsvTable, playerColumnIndexes?: number[]):
     matches.push({
       rowNumber: row.rowNumber,
       rows: [row],
+      hasConflictingRows: false,
       date: getDateCell(row, columns),
       game: getCell(row, columns.game),
       notes: getCell(row, columns.notes),

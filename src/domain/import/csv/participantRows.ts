@@ -1,7 +1,8 @@
 import { getNameKey } from '../../names';
 import { forEachInSteps, scaleProgress, type Task } from '../../task';
 import type { ImportReport } from '../importReport';
-import { isSummaryLabel, type ColumnIndexes } from './columnRoles';
+import { isPlausiblePlayerName, isSummaryLabel, type ColumnIndexes } from './columnRoles';
+import type { CsvHeader } from './header';
 import { getDateCell, getLayoutColumns, type Layout, type MatchCells } from './layout';
 import { getCell, type CsvRow, type CsvTable } from './table';
 import { readRankCells, readWinnerCells } from './winners';
@@ -16,11 +17,12 @@ interface MatchIdentity {
 interface RowGroup extends MatchIdentity {
   rows: CsvRow[];
   playerKeys: Set<string>;
+  hasConflictingRows: boolean;
 }
 
 /** A match's number, date and game may be written in its first row only, as merged cells are. */
 function readIdentity(row: CsvRow, columns: ColumnIndexes, previous?: RowGroup): MatchIdentity {
-  const label = getCell(row, columns.match);
+  const label = getCell(row, columns.match).normalize('NFKC').toLowerCase();
   const date = getDateCell(row, columns);
   const game = getCell(row, columns.game);
   const player = getCell(row, columns.player);
@@ -50,7 +52,7 @@ function* groupRows(rows: readonly CsvRow[], columns: ColumnIndexes): Task<RowGr
 
     let group = groupsByKey.get(key);
     if (!group || (label === '' && (group !== previous || group.playerKeys.has(playerKey)))) {
-      group = { label, date, game, rows: [], playerKeys: new Set() };
+      group = { label, date, game, rows: [], playerKeys: new Set(), hasConflictingRows: false };
       groups.push(group);
       groupsByKey.set(key, group);
     }
@@ -61,11 +63,29 @@ function* groupRows(rows: readonly CsvRow[], columns: ColumnIndexes): Task<RowGr
   return groups;
 }
 
-function createMatchCells({ date, game, rows }: RowGroup, columns: ColumnIndexes): MatchCells {
+/** A typo in one row's date or game splits its match, whose other rows must not be read alone. */
+function joinConflictingGroups(groups: readonly RowGroup[]): RowGroup[] {
+  const joinedGroups: RowGroup[] = [];
+  for (const group of groups) {
+    const previous = joinedGroups.at(-1);
+    const isSplitMatch =
+      group.label !== '' &&
+      previous?.label === group.label &&
+      (previous.rows.length === 1 || group.rows.length === 1) &&
+      ![...group.playerKeys].some((key) => previous.playerKeys.has(key));
+    if (isSplitMatch) previous.hasConflictingRows = true;
+    else joinedGroups.push(group);
+  }
+  return joinedGroups;
+}
+
+function createMatchCells(group: RowGroup, columns: ColumnIndexes): MatchCells {
+  const { date, game, rows, hasConflictingRows } = group;
   const getCells = (index: number | undefined): string[] => rows.map((row) => getCell(row, index));
   return {
     rowNumber: rows[0]?.rowNumber ?? 0,
     rows,
+    hasConflictingRows,
     date,
     game,
     notes: [...new Set(getCells(columns.notes))].filter(Boolean).join('\n'),
@@ -81,15 +101,13 @@ function createMatchCells({ date, game, rows }: RowGroup, columns: ColumnIndexes
   };
 }
 
-export function hasParticipantRows({
-  player,
-  score,
-  total,
-  winner,
-  rank,
-  result,
-}: ColumnIndexes): boolean {
-  return player !== undefined && (score ?? total ?? result ?? winner ?? rank) !== undefined;
+/** A sheet with a column per player can also have "Name", "Winner" and "Total" columns. */
+export function hasParticipantRows({ columns, cells }: CsvHeader): boolean {
+  const { player, score, total, winner, rank, result } = columns;
+  if (player === undefined) return false;
+  if (score !== undefined) return true;
+  const hasResult = (total ?? result ?? winner ?? rank) !== undefined;
+  return hasResult && cells.filter(isPlausiblePlayerName).length < 2;
 }
 
 /** "Total" can be the score. "Result" can be the score, or the winner beside a score. */
@@ -108,7 +126,7 @@ export function* readParticipantRows(table: CsvTable, report: ImportReport): Tas
   if (columns.match === undefined) report.addFileAdjustment('rowsGrouped');
   const groups = yield* scaleProgress(groupRows(table.rows, columns), 0, 0.6);
   const matches: MatchCells[] = [];
-  const readGroups = forEachInSteps(groups, (group) => {
+  const readGroups = forEachInSteps(joinConflictingGroups(groups), (group) => {
     matches.push(createMatchCells(group, columns));
   });
   yield* scaleProgress(readGroups, 0.6, 1);

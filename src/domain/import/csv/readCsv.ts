@@ -53,6 +53,7 @@ function readScore(text: string, { decimalSeparator, report }: DraftContext): nu
 function readDraft(cells: MatchCells, context: DraftContext): CsvDraft {
   const { table, report, playerNames, countOccurrence } = context;
   for (const row of cells.rows) checkRowWidth(row, table);
+  if (cells.hasConflictingRows) throw new RowError('conflictingRows');
   const date = parseDate(cells.date, context.dateOrder);
   if (!date) throw new RowError(cells.date ? 'invalidDate' : 'missingDate', cells.date);
   if (cells.players.length > MAX_PARTICIPANT_COUNT * MAX_TEAM_SIZE)
@@ -119,7 +120,7 @@ export function* readCsv(text: string, options: ImportOptions): Task<ImportFile>
   }
   checkEncoding(text);
 
-  const format = hasParticipantRows(header.columns) ? 'participantRows' : 'matchRows';
+  const format = hasParticipantRows(header) ? 'participantRows' : 'matchRows';
   const maxRowCount = format === 'matchRows' ? MAX_IMPORT_MATCH_COUNT : MAX_PARTICIPANT_ROW_COUNT;
   const table = yield* scaleProgress(readTable(text, header, maxRowCount), 0, 0.1);
   if (table.rows.length === 0) throw new ImportError('noMatches');

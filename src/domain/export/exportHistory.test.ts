@@ -1,0 +1,194 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { parseImportFile } from '../import';
+import { createMatchRecord } from '../import/importedRecord';
+import { planImport } from '../import/importPlan';
+import { compareNewestFirst } from '../match/results';
+import { cleanName, getNameKey } from '../names';
+import { getPlayedRounds } from '../records/match';
+import { createRoster } from '../roster/roster';
+import { NO_FILTER } from '../statistics/countedMatches';
+import { computeRatings } from '../statistics/ratings';
+import { computeStatistics } from '../statistics/statistics';
+import { runTask } from '../task';
+import { exportHistory } from './exportHistory';
+
+function exportText(records, options) {
+  return runTask(exportHistory(records, options))[0];
+}
+
+function parseRows(text) {
+  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+}
+
+function importIntoEmptyAccount(text) {
+  const { records, context } = new RecordBuilder();
+  const plan = runTask(planImport(parseImportFile(text), records, { context }));
+  const matches = plan.matches.map((match) => createMatchRecord(match, context.ownerId));
+  return { ...records, ...plan.newRecords, matches };
+}
+
+function buildHistory({ names = ['Mia', 'Noé'], matchCount = 1, ...options } = {}) {
+  const builder = new RecordBuilder();
+  const competitors = builder.addPlayers(...names);
+  const game = builder.addGame('spades');
+  const rounds = [
+    [-30, 10],
+    [-5, 20],
+  ];
+  for (let index = 0; index < matchCount; index++)
+    builder.addMatch({ game, competitors, rounds, ...options });
+  return builder.records;
+}
+
+test('starts with a byte order mark, so that a spreadsheet shows accents', () => {
+  expect(exportText(buildHistory())).toMatch(/^\uFEFFDate,Game,Player,/);
+});
+
+test('writes a negative score as a number', () => {
+  expect(exportText(buildHistory())).toContain(',Mia,,-35,no,');
+});
+
+test.each(['=1+1', '+Mia', '-Mia', '@Mia', '=A1\n=B1'])('escapes the text %j', (text) => {
+  const [row] = parseRows(exportText(buildHistory({ names: [text, 'Noé'], notes: text })));
+  expect(row).toMatchObject({ Player: `'${text}`, Notes: `'${text}` });
+});
+
+test('leaves out deleted matches', () => {
+  const records = buildHistory();
+  records.matches[0].deleted = true;
+  expect(runTask(exportHistory(records))).toEqual([]);
+});
+
+test.each([{ maxMatchCount: 2 }, { maxBytes: 2_500 }])('splits the history at %j', (limits) => {
+  const texts = runTask(exportHistory(buildHistory({ matchCount: 3 }), limits));
+  expect(texts.map((text) => parseImportFile(text).matches.length)).toEqual([2, 1]);
+});
+
+test('keeps two players of one name apart', () => {
+  const { players } = importIntoEmptyAccount(exportText(buildHistory({ names: ['Mia', 'Mia'] })));
+  expect(players.map(({ name }) => name)).toEqual(['Mia', 'Mia 2']);
+});
+
+test('writes a merged player as the one that was kept', () => {
+  const records = buildHistory();
+  records.players.push({ ...records.players[0], id: crypto.randomUUID(), name: 'Mia R.' });
+  records.players[0].mergedIntoId = records.players[2].id;
+  expect(parseRows(exportText(records))[0].Player).toBe('Mia R.');
+});
+
+describe('an export that a spreadsheet has saved again', () => {
+  const text = exportText(buildHistory());
+  const editRows = (edit) => Papa.unparse(edit(parseRows(text)), { delimiter: ';' });
+
+  test('is read the same after its rows were sorted and its dates reformatted', () => {
+    const editedText = editRows((rows) =>
+      rows.reverse().map((row) => ({ ...row, Date: '1/2/25' })),
+    );
+    expect(parseImportFile(editedText)).toEqual(parseImportFile(text));
+  });
+
+  test.each([
+    ['totalMismatch', (rows) => [{ ...rows[0], Score: '50' }, rows[1]]],
+    ['missingRows', (rows) => rows.slice(0, 1)],
+    ['invalidData', (rows) => rows.map((row) => ({ ...row, 'Match ID': 'constructor' }))],
+  ])('has a match skipped with reason %s', (reason, edit) => {
+    expect(parseImportFile(editRows(edit)).skippedRows).toMatchObject([{ reason }]);
+  });
+});
+
+describe('a random history', () => {
+  const characters = fc.oneof(
+    fc.constantFrom(...'=+-@\'",;|\t\r\n \uFFFD\uFEFFé1'),
+    fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
+  );
+  const texts = fc.string({ unit: characters, maxLength: 5 });
+  const names = texts.map(cleanName).filter((name) => name !== '' && name.length <= 30);
+  const points = fc.oneof(fc.integer({ min: -9_999, max: 9_999 }), fc.constantFrom(0, 1, null));
+  const matchOptions = fc.record({
+    gameIndex: fc.nat(2),
+    seating: fc.shuffledSubarray([0, 1, 2, 3, 4, 5], { minLength: 2 }),
+    hasTeams: fc.boolean(),
+    rounds: fc.array(fc.array(points, { minLength: 6, maxLength: 6 }), { maxLength: 4 }),
+    status: fc.constantFrom('finished', 'finished', 'abandoned', 'active'),
+    winnerSeats: fc.option(fc.subarray([0, 1]), { nil: undefined, freq: 2 }),
+    isForfeit: fc.constantFrom(false, false, false, true),
+    notes: texts,
+    startedAt: fc.integer({ min: 0, max: Date.UTC(2040, 0) }),
+  });
+  const histories = fc
+    .tuple(
+      fc.uniqueArray(names, { minLength: 10, maxLength: 10, selector: getNameKey }),
+      fc.array(matchOptions, { minLength: 1, maxLength: 8 }),
+    )
+    .map(([nameList, matchList]) => {
+      const builder = new RecordBuilder();
+      const players = builder.addPlayers(...nameList.slice(0, 6));
+      const teams = [0, 1, 2].map((index) =>
+        builder.addTeam(players.slice(index * 2, index * 2 + 2), nameList[6 + index]),
+      );
+      const games = ['hearts', 'spades', { name: nameList[9] }].map((game) =>
+        builder.addGame(game),
+      );
+      for (const { gameIndex, seating, hasTeams, rounds, isForfeit, ...options } of matchList) {
+        const competitors = hasTeams ? teams : seating.map((index) => players[index]);
+        const match = builder.addMatch({
+          ...options,
+          game: games[gameIndex],
+          competitors,
+          rounds: rounds.map((round) => round.slice(0, competitors.length)),
+        });
+        match.isForfeit = isForfeit && match.status === 'finished';
+      }
+      return builder.records;
+    });
+
+  function listMatchContents({ matches }) {
+    return [...matches].sort(compareNewestFirst).map((match) => ({
+      ...match,
+      updatedAt: 0,
+      resultUpdatedAt: 0,
+      rounds: getPlayedRounds(match).map((round) => ({ ...round, updatedAt: 0 })),
+    }));
+  }
+
+  function computeAllStatistics(records, competitorIds) {
+    const roster = createRoster(records.players, records.teams);
+    const matches = listMatchContents(records);
+    const statistics = competitorIds.flatMap((competitorId) =>
+      ['individual', 'teams'].map((mode) =>
+        computeStatistics(matches, roster, { ...NO_FILTER, competitorId, mode }),
+      ),
+    );
+    return { statistics, ratings: computeRatings(matches, roster) };
+  }
+
+  function checkRoundTrip(compareAccounts) {
+    const property = fc.property(histories, fc.constantFrom(',', ';'), (records, delimiter) => {
+      compareAccounts(importIntoEmptyAccount(exportText(records, { delimiter })), records);
+    });
+    fc.assert(property, { seed: 3, numRuns: 80 });
+  }
+
+  test('comes back with the same matches', () => {
+    checkRoundTrip((imported, original) => {
+      expect(listMatchContents(imported)).toEqual(listMatchContents(original));
+    });
+  });
+
+  test('comes back with the same players, teams and games', () => {
+    checkRoundTrip((imported, original) => {
+      for (const name of ['players', 'teams', 'games'])
+        for (const { updatedAt, createdAt, ...fields } of imported[name])
+          expect(original[name].find(({ id }) => id === fields.id)).toMatchObject(fields);
+    });
+  });
+
+  test('comes back with the same statistics', () => {
+    checkRoundTrip((imported, original) => {
+      const ids = [...original.players, ...original.teams].map(({ id }) => id);
+      expect(computeAllStatistics(imported, ids)).toEqual(computeAllStatistics(original, ids));
+    });
+  });
+});

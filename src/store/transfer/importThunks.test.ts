@@ -1,0 +1,251 @@
+import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
+import { createMemoryStorage } from '../../../dev/memory/memoryStorage';
+import { createOfflineServices } from '../../../dev/memory/offlineServices';
+import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import {
+  BG_STATS_JSON,
+  BG_STATS_PLAYS,
+  createBgStatsText,
+  MATCH_ROWS_CSV,
+  PARTICIPANT_ROWS_CSV,
+} from '../../../tests/support/importFiles';
+import {
+  buildActiveMatch,
+  createOnlineServices,
+  openDevice,
+  OWNER_ID,
+} from '../../../tests/support/syncDevice';
+import { exportHistory } from '../../domain/export/exportHistory';
+import { getTemplate } from '../../domain/games/templates';
+import { getFinalTotals, getWinnerSeats } from '../../domain/match/results';
+import { editRecord } from '../../domain/records/base';
+import { runTask } from '../../domain/task';
+import { addMatch, updateMatchFields, updateRound } from '../matches/matchThunks';
+import { selectMatch } from '../records/matchSelectors';
+import { flushStorage } from '../records/recordThunks';
+import { importFile, previewImport, readImportText, undoImport } from './importThunks';
+
+const openOfflineDevice = (overrides) => openDevice(createOfflineServices(overrides));
+
+async function importText({ dispatch }, text, { answers, ...request } = {}) {
+  return dispatch(importFile(await dispatch(readImportText(text, answers)), request));
+}
+
+async function previewText({ dispatch }, text) {
+  return dispatch(previewImport(await dispatch(readImportText(text)), false));
+}
+
+async function openDeviceWithImport(text = BG_STATS_JSON, options = {}) {
+  const device = await openOfflineDevice();
+  const { receipt } = await importText(device, text, options);
+  return { device, receipt, match: receipt.matches[0] };
+}
+
+function listLive(device, collectionName) {
+  return device.getRecords()[collectionName].filter((record) => !record.deleted);
+}
+
+function listNames(device, collectionName) {
+  return listLive(device, collectionName)
+    .map(({ name }) => name)
+    .sort();
+}
+
+function getMatch(device, { id }) {
+  return selectMatch(device.getState(), id);
+}
+
+describe('import', () => {
+  test('creates the players, teams and played games', async () => {
+    const { device } = await openDeviceWithImport();
+    expect(listNames(device, 'players')).toEqual(['MIA 2', 'Mia', 'Noé', 'Omar']);
+    expect(listNames(device, 'teams')).toEqual(['Mia & Noé', 'Omar & MIA 2']);
+    expect(listNames(device, 'games')).toEqual(['Low Tide', 'Orchard Keepers']);
+  });
+
+  test('keeps a tie that was broken by hand', async () => {
+    const { match } = await openDeviceWithImport();
+    expect([getWinnerSeats(match), match.isWinnerManual]).toEqual([[1], true]);
+  });
+
+  test('spreads a large total over rounds', async () => {
+    const { receipt } = await openDeviceWithImport();
+    expect(receipt.matches[1].rounds.map(({ points }) => points[1])).toEqual([9_999, 9_999, 1_302]);
+  });
+
+  test('joins an existing player whose name differs in case', async () => {
+    const device = await openOfflineDevice();
+    device.editRecords({ players: [new RecordBuilder().addPlayer('NOÉ')] });
+    await importText(device, PARTICIPANT_ROWS_CSV);
+    expect(listNames(device, 'players')).toEqual(['Mia', 'NOÉ', 'Omar']);
+  });
+
+  test('a preview changes nothing', async () => {
+    const device = await openOfflineDevice();
+    await previewText(device, BG_STATS_JSON);
+    expect(device.getPendingCount()).toBe(0);
+  });
+
+  test('refuses a file with an open question', async () => {
+    await expect(importText(await openOfflineDevice(), MATCH_ROWS_CSV)).rejects.toThrow('question');
+  });
+});
+
+describe('a second import', () => {
+  test('leaves an edited match and everything else as it is', async () => {
+    const { device, match } = await openDeviceWithImport();
+    device.dispatch(updateMatchFields(match.id, { notes: 'Edited' }));
+    const records = device.getRecords();
+    await importText(device, BG_STATS_JSON);
+    expect(device.getRecords()).toEqual(records);
+  });
+
+  test('adds only the new plays of a later export', async () => {
+    const { device } = await openDeviceWithImport(createBgStatsText(BG_STATS_PLAYS.slice(0, 3)));
+    const { receipt } = await importText(device, BG_STATS_JSON);
+    expect(receipt).toMatchObject({ matches: [{ status: 'abandoned' }], players: [], games: [] });
+  });
+
+  test('finds a player who was renamed since', async () => {
+    const { device, receipt } = await openDeviceWithImport(createBgStatsText([BG_STATS_PLAYS[0]]));
+    device.editRecords({ players: [editRecord(receipt.players[0], { name: 'Mum' }, Date.now())] });
+    await importText(device, BG_STATS_JSON);
+    expect(listNames(device, 'players')).toEqual(['MIA 2', 'Mum', 'Noé', 'Omar']);
+  });
+
+  test.each([false, true])(
+    'with restoresDeleted %j, decides on a deleted match',
+    async (restoresDeleted) => {
+      const { device, match } = await openDeviceWithImport();
+      device.dispatch(updateMatchFields(match.id, { notes: 'Edited', deleted: true }));
+      await importText(device, BG_STATS_JSON, { restoresDeleted });
+      expect(getMatch(device, match)).toMatchObject({ notes: 'Edited', deleted: !restoresDeleted });
+    },
+  );
+
+  test('completes an import that a full device interrupted', async () => {
+    const rows = Array.from({ length: 120 }, (_, index) => `2025-03-04,Uno,${index},0\n`);
+    const text = `Date,Game,Mia,Noé\n${rows.join('')}`;
+    const storage = createMemoryStorage();
+    const device = await openOfflineDevice({ storage });
+    const failWrites = () => jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Full'));
+    const outcome = await importText(device, text, {
+      onProgress: (fraction) => fraction > 0.1 && failWrites(),
+    });
+    const restartedDevice = await openOfflineDevice({
+      storage: createMemoryStorage(storage.values),
+    });
+    // Ends the retries of the failed write.
+    jest.restoreAllMocks();
+    await device.dispatch(flushStorage());
+
+    const { receipt } = await importText(restartedDevice, text);
+    expect(outcome.isComplete).toBe(false);
+    expect(receipt.matches).toHaveLength(70);
+    expect(listLive(restartedDevice, 'matches')).toHaveLength(120);
+  });
+});
+
+describe('undo', () => {
+  test('removes everything that the import created', async () => {
+    const { device, receipt } = await openDeviceWithImport();
+    await device.dispatch(undoImport(receipt));
+    expect(Object.keys(receipt).flatMap((name) => listLive(device, name))).toEqual([]);
+  });
+
+  test('keeps what an earlier import created', async () => {
+    const { device } = await openDeviceWithImport(PARTICIPANT_ROWS_CSV);
+    const { receipt } = await importText(device, BG_STATS_JSON);
+    await device.dispatch(undoImport(receipt));
+    expect(listLive(device, 'matches')).toHaveLength(2);
+    expect(listNames(device, 'players')).toEqual(['Mia', 'Noé', 'Omar']);
+  });
+
+  test('keeps the players and the game that another match uses', async () => {
+    const { device, receipt } = await openDeviceWithImport();
+    const [game] = receipt.games;
+    const competitors = receipt.players.slice(0, 2);
+    device.dispatch(addMatch({ gameId: game.id, rules: game, competitors }));
+    await device.dispatch(undoImport(receipt));
+    expect(listNames(device, 'players')).toEqual(['Mia', 'Noé']);
+    expect(listNames(device, 'games')).toEqual([game.name]);
+  });
+
+  test('keeps a match whose round was edited since', async () => {
+    const { device, receipt, match } = await openDeviceWithImport();
+    device.dispatch(updateRound(match.id, match.rounds[0].id, { points: [1, 2] }));
+    expect(await device.dispatch(undoImport(receipt))).toBe(1);
+    expect(getMatch(device, match).deleted).toBe(false);
+  });
+
+  test('deletes a restored match again, and the next preview offers it again', async () => {
+    const { device, match } = await openDeviceWithImport();
+    device.dispatch(updateMatchFields(match.id, { deleted: true }));
+    const { receipt } = await importText(device, BG_STATS_JSON, { restoresDeleted: true });
+    await device.dispatch(undoImport(receipt));
+    expect(await previewText(device, BG_STATS_JSON)).toMatchObject({ deletedCount: 1 });
+  });
+
+  test('lets the file be imported again with another answer', async () => {
+    const chooseGame = (key) => ({ answers: { gameId: getTemplate(key).id } });
+    const { device, receipt, match } = await openDeviceWithImport(
+      MATCH_ROWS_CSV,
+      chooseGame('uno'),
+    );
+    await device.dispatch(undoImport(receipt));
+    await importText(device, MATCH_ROWS_CSV, chooseGame('hearts'));
+    expect(getWinnerSeats(getMatch(device, match))).toEqual([1]);
+    expect(listNames(device, 'players')).toEqual(['Mia', 'Noé', 'Omar']);
+  });
+});
+
+describe('two devices', () => {
+  async function openDevices() {
+    const database = new MemoryDatabase();
+    const connectDevice = () => openDevice(createOnlineServices(database.connect(OWNER_ID)));
+    const [first, second] = [await connectDevice(), await connectDevice()];
+    async function syncBoth() {
+      for (const device of [first, second, first]) await device.syncNow();
+    }
+    return { first, second, syncBoth };
+  }
+
+  test('that import the same file end with one copy of each record', async () => {
+    const { first, second, syncBoth } = await openDevices();
+    await importText(first, BG_STATS_JSON);
+    const records = first.getRecords();
+    await importText(second, BG_STATS_JSON);
+    await syncBoth();
+    expect(second.getRecords()).toEqual(records);
+  });
+
+  test('a later import overwrites no edit or deletion of the other', async () => {
+    const { first, second, syncBoth } = await openDevices();
+    const [edited, deleted] = (await importText(first, BG_STATS_JSON)).receipt.matches;
+    first.dispatch(updateRound(edited.id, edited.rounds[0].id, { points: [1, 2] }));
+    first.dispatch(updateMatchFields(deleted.id, { deleted: true }));
+    await importText(second, BG_STATS_JSON);
+    await syncBoth();
+    expect(getFinalTotals(getMatch(first, edited))).toEqual([1, 2]);
+    expect(getMatch(first, deleted).deleted).toBe(true);
+  });
+
+  test('an import after an undo outranks the undo', async () => {
+    const { first, second, syncBoth } = await openDevices();
+    for (const device of [first, second])
+      await device.dispatch(undoImport((await importText(device, BG_STATS_JSON)).receipt));
+    await importText(second, BG_STATS_JSON);
+    await syncBoth();
+    expect(listLive(first, 'matches')).toHaveLength(4);
+  });
+
+  test('importing and undoing an export does not alter the matches that it came from', async () => {
+    const { first, second, syncBoth } = await openDevices();
+    const { records, match } = buildActiveMatch();
+    first.editRecords(records);
+    const { receipt } = await importText(second, runTask(exportHistory(records))[0]);
+    await second.dispatch(undoImport(receipt));
+    await syncBoth();
+    expect(getMatch(second, match)).toEqual(match);
+  });
+});
