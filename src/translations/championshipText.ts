@@ -10,26 +10,28 @@ import type { Match } from '../domain/records/match';
 import { getMatchProfiles, getProfile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
 import { formatNameList, formatNumber, joinDetails } from './format';
-import { translate, type TranslationKey } from './translate';
+import { translate } from './translate';
 
-const STAGE_KEYS_BY_SLOT_COUNT: Partial<Record<number, TranslationKey>> = {
-  2: 'championships.stages.final',
-  4: 'championships.stages.semiFinals',
-  8: 'championships.stages.quarterFinals',
-};
+const STAGE_KEYS_BY_SLOT_COUNT: Partial<Record<number, 'final' | 'semiFinals' | 'quarterFinals'>> =
+  {
+    2: 'final',
+    4: 'semiFinals',
+    8: 'quarterFinals',
+  };
 
 export function describeFormat(format: ChampionshipFormat): string {
   const isDouble = format.kind === 'round_robin' && format.isDouble;
   return translate(`championships.formats.${isDouble ? 'double_round_robin' : format.kind}`);
 }
 
-export function describeStage(stage: FixtureStage): string {
+/** `isShort` abbreviates a bracket round: "QF" for "Quarter-finals". */
+export function describeStage(stage: FixtureStage, isShort = false): string {
   if (stage.kind === 'third_place') return translate('championships.stages.thirdPlace');
   if (stage.kind === 'league')
     return translate('championships.stages.round', { number: stage.roundNumber });
   const { slotCount } = stage;
-  const key = STAGE_KEYS_BY_SLOT_COUNT[slotCount] ?? 'championships.stages.roundOf';
-  return translate(key, { slotCount });
+  const key = STAGE_KEYS_BY_SLOT_COUNT[slotCount] ?? 'roundOf';
+  return translate(`championships.${isShort ? 'shortStages' : 'stages'}.${key}`, { slotCount });
 }
 
 /** Empty for a table that is not one of several groups. */

@@ -125,7 +125,6 @@ describe('from the form to the champion', () => {
     await pressButton('New series match');
     await pressControl('checkbox', 'Ana');
     await playLive('Start match', 100, 5, 9);
-    await pressButton('More actions');
     await pressButton('End the series');
 
     expect(screen.getByLabelText('1st, Ben, played 2, won 1, points 17')).toBeOnTheScreen();
@@ -239,6 +238,19 @@ test('deleting a championship can be undone', async () => {
   await pressButton('Undo');
 
   expect(screen.getByRole('button', { name: /^Family Cup/ })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Matches in History', 'History'],
+  ['Statistics', 'Stats'],
+])('"%s" opens %s filtered by the championship', async (menuItem, title) => {
+  await openChampionship({ addResults: playFixtures });
+
+  await pressButton('More actions');
+  await pressButton(menuItem);
+
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Championship: Family Cup' })).toBeOnTheScreen();
 });
 
 test('exporting opens the share sheet with a PDF named after the championship', async () => {

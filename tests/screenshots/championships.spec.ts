@@ -1,6 +1,10 @@
 import { test } from '@playwright/test';
 import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
 import { addFamilyYear } from '../../dev/sample/familyYear';
+import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { renderChampionshipReport } from '../../src/components/report/championshipReport';
+import { decideQualifiers } from '../../src/domain/championship/groups';
+import { createRoster } from '../../src/domain/roster/roster';
 import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
 
 const NAMES = [
@@ -8,6 +12,8 @@ const NAMES = [
   'Maximiliana Oyelaran-Whitfield',
   ...'Quinn Rosa Sami Tess Uma Vik Wren Xavi Yara Zoe Abel Bea Cleo Dev Elif'.split(' '),
 ];
+// The printable width of A4, in CSS pixels.
+const REPORT_VIEWPORT = { width: 688, height: 1500 };
 const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: true };
 const GROUPS = { ...KNOCKOUT, kind: 'groups_knockout', groupCount: 2, qualifiersPerGroup: 2 };
 
@@ -134,6 +140,49 @@ test('series', async ({ page }) => {
   await saveScreenshot(page, 'championship-series-matches');
   await tapButton(page, 'New series match');
   await saveScreenshot(page, 'championship-series-table');
+});
+
+test('series before its first match', async ({ page }) => {
+  await openChampionship(page, 14, { kind: 'series' });
+  await tapControl(page, 'radio', 'Matches');
+  await saveScreenshot(page, 'championship-series-empty');
+  await tapButton(page, 'New series match');
+  await tapButton(page, 'Start match');
+  await saveScreenshot(page, 'championship-series-invalid');
+});
+
+test('corrected group result and a match on hold', async ({ page }) => {
+  await openChampionship(page, 6, GROUPS, (builder, cup) => {
+    const [groupMatch] = playFixtures(builder, cup);
+    Object.assign(cup.decisions, decideQualifiers(getProgress(builder, cup).league.tables, 2, []));
+    const [semiFinal] = playFixtures(builder, cup);
+    semiFinal.deleted = true;
+    groupMatch.deleted = true;
+    addFixtureMatch(builder, cup, getProgress(builder, cup).fixtures[0], { rounds: [[88, 102]] });
+  });
+  await saveScreenshot(page, 'championship-on-hold');
+  await page.getByRole('button', { name: 'Review' }).first().click();
+  await saveScreenshot(page, 'championship-qualifiers-changed');
+});
+
+test('report of a knockout of 32', async ({ page }) => {
+  const builder = new RecordBuilder();
+  const entrants = builder.addPlayers(...NAMES);
+  const championship = builder.addChampionship({
+    game: builder.addGame('dominoes'),
+    entrants,
+    format: KNOCKOUT,
+  });
+  playFixtures(builder, championship);
+  const view = {
+    championship,
+    progress: getProgress(builder, championship),
+    roster: createRoster(entrants, []),
+    gameName: 'Dominoes',
+  };
+  await page.setViewportSize(REPORT_VIEWPORT);
+  await page.setContent(renderChampionshipReport(view, builder.context.now));
+  await saveScreenshot(page, 'championship-report');
 });
 
 test('joint champions', async ({ page }) => {

@@ -41,7 +41,7 @@ const PANEL_NAMES: Record<ChampionshipFormat['kind'], [PanelName, ...PanelName[]
 
 type OpenSheet =
   | { kind: 'menu' | 'edit' | 'qualifiers' | 'seriesMatch' }
-  | { kind: 'fixture'; fixture: Fixture }
+  | { kind: 'fixture'; fixtureId: string }
   | { kind: 'result'; entrantIds: string[]; fixture?: Fixture }
   | { kind: 'conflict'; conflict: FixtureConflict };
 
@@ -72,6 +72,12 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
   const reviewQualifiers = (): void => setSheet({ kind: 'qualifiers' });
   const showChampion = (): void => navigation.navigate('Champion', { championshipId });
 
+  // A sync can decide a fixture or reopen a group while its sheet is open, which then closes.
+  const menuFixture =
+    sheet?.kind === 'fixture' &&
+    progress.fixtures.find((fixture) => fixture.id === sheet.fixtureId && isPlayable(fixture));
+  const areQualifiersOpen = sheet?.kind === 'qualifiers' && progress.league?.isComplete;
+
   function playFixture(fixture: Fixture): void {
     const match = dispatch(ensureFixtureMatch(championshipId, fixture));
     navigation.navigate('LiveMatch', { matchId: match.id });
@@ -79,7 +85,7 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
 
   function openFixture(fixture: Fixture): void {
     const [match] = fixture.matches;
-    if (isPlayable(fixture)) setSheet({ kind: 'fixture', fixture });
+    if (isPlayable(fixture)) setSheet({ kind: 'fixture', fixtureId: fixture.id });
     else if (match) navigation.navigate('MatchDetail', { matchId: match.id });
   }
 
@@ -141,13 +147,17 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
       {sheet?.kind === 'edit' && (
         <EditChampionshipSheet championship={championship} onClose={closeSheet} />
       )}
-      {sheet?.kind === 'fixture' && (
+      {menuFixture && (
         <FixtureMenu
           view={view}
-          fixture={sheet.fixture}
-          onPlay={() => playFixture(sheet.fixture)}
+          fixture={menuFixture}
+          onPlay={() => playFixture(menuFixture)}
           onEnterResult={() =>
-            setSheet({ ...sheet, kind: 'result', entrantIds: getKnownEntrantIds(sheet.fixture) })
+            setSheet({
+              kind: 'result',
+              fixture: menuFixture,
+              entrantIds: getKnownEntrantIds(menuFixture),
+            })
           }
           onClose={closeSheet}
         />
@@ -170,7 +180,7 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
       {sheet?.kind === 'conflict' && (
         <ConflictSheet conflict={sheet.conflict} roster={roster} onClose={closeSheet} />
       )}
-      {sheet?.kind === 'qualifiers' && format.kind === 'groups_knockout' && (
+      {areQualifiersOpen && format.kind === 'groups_knockout' && (
         <QualifiersSheet
           view={view}
           qualifiersPerGroup={format.qualifiersPerGroup}

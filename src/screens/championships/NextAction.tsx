@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
@@ -7,6 +8,8 @@ import { getNextFixture, type ChampionshipView } from '../../domain/championship
 import { describePairing, describeStage } from '../../translations/championshipText';
 import { joinDetails } from '../../translations/format';
 import { translate, type TranslationKey } from '../../translations/translate';
+
+const MIN_HEIGHT_FOR_CAPTION = 480;
 
 interface NextActionProps {
   view: ChampionshipView;
@@ -53,12 +56,13 @@ function suggestAction({ view, ...handlers }: NextActionProps): Suggestion | nul
 
 /** The one step that moves the championship on. */
 export function NextAction(props: NextActionProps): ReactElement | null {
+  const { height } = useWindowDimensions();
   const suggestion = suggestAction(props);
   if (!suggestion) return null;
   const { icon, labelKey, caption, onPress } = suggestion;
   return (
     <>
-      {!!caption && (
+      {!!caption && height >= MIN_HEIGHT_FOR_CAPTION && (
         <AppText
           variant="small"
           color="textSecondary"

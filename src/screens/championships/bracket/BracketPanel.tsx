@@ -19,6 +19,7 @@ const CARD_HEIGHT = 76;
 const CARD_GAP = 10;
 const MIN_CARD_WIDTH = 160;
 const CONNECTOR_WIDTH = 20;
+const MAX_UNABBREVIATED_COUNT = 3;
 
 // The negative margin lets the next round show in the gutter, as a cue to scroll.
 const FULL_WIDTH_STYLE = { marginHorizontal: -16, flexGrow: 0 };
@@ -91,7 +92,8 @@ export function BracketPanel({
               role="radio"
               aria-checked={index === firstIndex}
               isHighlighted={index === firstIndex}
-              label={describeStage(stage)}
+              label={describeStage(stage, columns.length > MAX_UNABBREVIATED_COUNT)}
+              accessibilityLabel={describeStage(stage)}
               onPress={() => setChosenIndex(index)}
             />
           ))}

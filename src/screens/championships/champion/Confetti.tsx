@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
-const PIECE_COUNT = 64;
-const CANVAS_SIZE = 400;
+const PIECE_COUNT = 150;
+const CANVAS_SIZE = 520;
 // The R2 low-discrepancy sequence scatters points evenly, and the same way on every render.
 const X_STEP = 0.754878;
 const Y_STEP = 0.56984;
@@ -32,7 +32,7 @@ export function Confetti(): ReactElement {
               height={3}
               rx={1}
               fill={fills[index % fills.length]}
-              opacity={Math.min(0.9, (0.25 + 4 * Math.abs(x - 0.5)) * (1 - y) ** 2)}
+              opacity={Math.min(0.9, (0.25 + 5 * Math.abs(x - 0.5)) * (1 - y) ** 2)}
               transform={`translate(${x * CANVAS_SIZE} ${y * CANVAS_SIZE}) rotate(${angle})`}
             />
           );

@@ -15,13 +15,14 @@ const STEPS = [
 ];
 
 const Container = styled(Row)`
-  width: 100%;
-  max-width: 480px;
+  align-self: stretch;
+  justify-content: center;
   align-items: flex-end;
 `;
 
 const StepColumn = styled.View`
   flex: 1;
+  max-width: 156px;
   align-items: center;
   gap: 6px;
 `;
@@ -50,8 +51,8 @@ export function Podium({ view: { progress, roster } }: { view: ChampionshipView 
           <StepColumn key={rank} accessible aria-label={`${formatOrdinal(rank)}, ${names}`}>
             <AvatarStack
               members={entrantIds.flatMap((id) => getProfile(roster, id).members)}
-              size={isFirst ? 44 : 32}
-              maxCount={isFirst ? 2 : 3}
+              size={isFirst ? 36 : 28}
+              maxCount={3}
             />
             {!isFirst && (
               <AppText

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Column, Fill, Row } from '../../../components/layout';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section, SectionHeader } from '../../../components/Section';
 import { isPlayable } from '../../../domain/championship/fixtures';
+import { updateDecisions } from '../../../store/championships/championshipThunks';
+import { useAppDispatch } from '../../../store/hooks';
 import { describeGroup, describeStage } from '../../../translations/championshipText';
 import { joinDetails } from '../../../translations/format';
 import {
@@ -21,7 +24,8 @@ const MAX_UP_NEXT_COUNT = 4;
 
 export function StandingsPanel({ view, header, actions }: PanelProps): ReactElement {
   const { championship, progress, roster } = view;
-  const { format } = championship;
+  const { format, decisions } = championship;
+  const dispatch = useAppDispatch();
   const qualifierCount = format.kind === 'groups_knockout' ? format.qualifiersPerGroup : null;
   const nextRound = progress.rounds.find(({ fixtures }) => fixtures.some(isPlayable));
 
@@ -35,6 +39,14 @@ export function StandingsPanel({ view, header, actions }: PanelProps): ReactElem
           rows={progress.series.rows}
           highlightedRank={1}
           notes={[describeSeriesPoints(championship)]}
+        />
+      )}
+      {progress.series && progress.finishedCount > 0 && !decisions.isSeriesEnded && (
+        <Button
+          variant="secondary"
+          icon="flag-checkered"
+          label={translate('championships.series.end')}
+          onPress={() => dispatch(updateDecisions(championship.id, { isSeriesEnded: true }))}
         />
       )}
       {progress.league?.tables.map((table) => (

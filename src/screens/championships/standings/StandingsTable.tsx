@@ -9,7 +9,7 @@ import { Card, Column, Fill, Row } from '../../../components/layout';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import { getProfile } from '../../../domain/roster/profiles';
 import { formatScore } from '../../../translations/championshipText';
-import { formatOrdinal, joinDetails } from '../../../translations/format';
+import { formatNumber, formatOrdinal } from '../../../translations/format';
 import {
   formatCell,
   SERIES_COLUMNS,
@@ -22,7 +22,8 @@ const COMPACT_LEAGUE_COLUMNS = ['playedCount', 'scoreDifference', 'standingPoint
 const MIN_WIDTH_FOR_ALL_COLUMNS = 640;
 const MIN_WIDTH_FOR_AVATARS = 350;
 const MAX_FONT_SCALE = 1.4;
-const DIGIT_WIDTH = 9.6;
+// Slightly wider than a bold tabular digit at the table's font size.
+const DIGIT_WIDTH = 10.4;
 const COLLAPSED_NOTE_COUNT = 2;
 
 const Line = styled(Row)<{ $isHighlighted: boolean }>`
@@ -43,6 +44,11 @@ const Notes = styled(Row)`
   padding: 12px;
   border-top-width: 1px;
   border-color: ${({ theme }) => theme.colors.divider};
+`;
+
+const RecordRow = styled.View`
+  flex-flow: row wrap;
+  column-gap: 8px;
 `;
 
 function TableNotes({ notes }: { notes: readonly string[] }): ReactElement {
@@ -74,12 +80,26 @@ function TableNotes({ notes }: { notes: readonly string[] }): ReactElement {
   );
 }
 
-/** The figures that a narrow table shows under the name: "2W 0D 1L · 210–139". */
-function describeRecord(row: TableRow): string {
+/** The figures that a narrow table shows under the name: "2W 0D 1L" and "210–139". */
+function RecordLine({ row }: { row: TableRow }): ReactElement {
   const { winCount = 0, drawCount = 0, lossCount = 0, pointsFor = 0, pointsAgainst = 0 } = row;
-  return joinDetails(
+  const texts = [
     translate('championships.table.record', { winCount, drawCount, lossCount }),
     formatScore([pointsFor, pointsAgainst]),
+  ];
+  return (
+    <RecordRow>
+      {texts.map((text) => (
+        <AppText
+          key={text}
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {text}
+        </AppText>
+      ))}
+    </RecordRow>
   );
 }
 
@@ -103,6 +123,7 @@ export function StandingsTable({
   const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   const isCompact = columns !== SERIES_COLUMNS && width / textScale < MIN_WIDTH_FOR_ALL_COLUMNS;
   const hasAvatars = width / textScale >= MIN_WIDTH_FOR_AVATARS;
+  const hasResults = rows.some(({ playedCount }) => playedCount > 0);
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE };
   const headerProps = {
     ...textProps,
@@ -110,12 +131,12 @@ export function StandingsTable({
     weight: 'semibold',
     color: 'textSecondary',
   } as const;
-  const rankStyle = { width: 2.3 * DIGIT_WIDTH * textScale };
+  const rankStyle = { width: 2.1 * DIGIT_WIDTH * textScale };
 
   const cells = (isCompact ? COMPACT_LEAGUE_COLUMNS : columns).map((column) => {
     const title = translate(`championships.table.short.${column}`);
     const texts = [title, ...rows.map((row) => formatCell(row, column))];
-    const length = Math.max(isCompact ? 2 : 3.5, ...texts.map((text) => text.length));
+    const length = Math.max(isCompact ? 2 : 3, ...texts.map((text) => text.length));
     return { column, title, style: { width: length * DIGIT_WIDTH * textScale } };
   });
 
@@ -149,18 +170,14 @@ export function StandingsTable({
             aria-label={[formatOrdinal(row.rank), name, ...figures].join(', ')}
           >
             <AppText {...textProps} weight="bold" align="center" isNumeric style={rankStyle}>
-              {row.rank}
+              {formatNumber(hasResults ? row.rank : null)}
             </AppText>
             {hasAvatars && <AvatarStack members={members} size={26} maxCount={2} />}
             <Fill>
               <AppText {...textProps} variant="label" numberOfLines={2}>
                 {name}
               </AppText>
-              {isCompact && (
-                <AppText {...textProps} variant="caption" color="textSecondary">
-                  {describeRecord(row)}
-                </AppText>
-              )}
+              {isCompact && row.playedCount > 0 && <RecordLine row={row} />}
             </Fill>
             {cells.map(({ column, style }) => (
               <AppText
