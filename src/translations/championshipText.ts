@@ -64,7 +64,7 @@ export function describePairing(roster: Roster, { entrantIds }: Fixture): string
   });
 }
 
-export function describeMatchPairing(roster: Roster, match: Match): string {
+function describeMatchPairing(roster: Roster, match: Match): string {
   const [first = '', second = ''] = getMatchProfiles(roster, match).map(({ name }) => name);
   return translate('championships.versus', { first, second });
 }

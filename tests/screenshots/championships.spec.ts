@@ -180,6 +180,7 @@ test('report of a knockout of 32', async ({ page }) => {
     roster: createRoster(entrants, []),
     gameName: 'Dominoes',
   };
+  await page.emulateMedia({ media: 'print', colorScheme: 'light' });
   await page.setViewportSize(REPORT_VIEWPORT);
   await page.setContent(renderChampionshipReport(view, builder.context.now));
   await saveScreenshot(page, 'championship-report');

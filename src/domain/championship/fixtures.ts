@@ -72,46 +72,49 @@ function alignParticipants(
   return null;
 }
 
-function getOutcome(
-  roster: Roster,
-  match: Match | undefined,
-  entrantIds: Fixture['entrantIds'],
-): Pick<Fixture, 'status' | 'totals' | 'seats' | 'winnerIds'> {
-  const participants = match && alignParticipants(roster, match, entrantIds);
-  if (!participants) {
-    const status = entrantIds.includes(null) ? 'waiting' : 'ready';
-    return { status, totals: [null, null], seats: [0, 1], winnerIds: [] };
-  }
-  const [first, second] = participants;
-  return {
-    status: match.status === 'active' ? 'active' : 'finished',
-    totals: match.isForfeit ? [null, null] : [first.finalTotal, second.finalTotal],
-    seats: [first.seat, second.seat],
-    winnerIds: participants.flatMap(({ id }, index) =>
-      match.winnerParticipantIds.includes(id) ? (entrantIds[index] ?? []) : [],
-    ),
-  };
+/** Copies the state of the match that counts. `participants` are in the order of `entrantIds`. */
+function applyMatch(
+  fixture: Fixture,
+  match: Match,
+  [first, second]: [Participant, Participant],
+): void {
+  const { winnerParticipantIds } = match;
+  fixture.status = match.status === 'active' ? 'active' : 'finished';
+  fixture.seats = [first.seat, second.seat];
+  if (!match.isForfeit) fixture.totals = [first.finalTotal, second.finalTotal];
+  fixture.winnerIds = getKnownEntrantIds(fixture).filter((_entrantId, index) =>
+    winnerParticipantIds.includes(index === 0 ? first.id : second.id),
+  );
 }
 
 /** `matches` are one championship's, without deleted or abandoned ones. */
 export function createFixtureResolver(matches: readonly Match[], roster: Roster): FixtureResolver {
   const matchesByFixtureId = new Map<string | null, Match[]>();
   for (const match of matches) {
-    const otherMatches = matchesByFixtureId.get(match.fixtureId) ?? [];
-    matchesByFixtureId.set(match.fixtureId, [...otherMatches, match].sort(compareFirstFinished));
+    const fixtureMatches = matchesByFixtureId.get(match.fixtureId);
+    if (fixtureMatches) fixtureMatches.push(match);
+    else matchesByFixtureId.set(match.fixtureId, [match]);
   }
 
-  return (scheduled) => {
-    const candidates = matchesByFixtureId.get(scheduled.id) ?? [];
-    const validMatches = candidates.filter((match) =>
-      alignParticipants(roster, match, scheduled.entrantIds),
-    );
-    return {
-      ...scheduled,
-      ...getOutcome(roster, validMatches[0], scheduled.entrantIds),
-      matches: validMatches,
-      staleMatches: candidates.filter((match) => !validMatches.includes(match)),
+  return ({ id, stage, groupIndex, entrantIds }) => {
+    const fixture: Fixture = {
+      id,
+      stage,
+      groupIndex,
+      entrantIds,
+      status: entrantIds.includes(null) ? 'waiting' : 'ready',
+      matches: [],
+      staleMatches: [],
+      totals: [null, null],
+      seats: [0, 1],
+      winnerIds: [],
     };
+    for (const match of matchesByFixtureId.get(id)?.sort(compareFirstFinished) ?? []) {
+      const participants = alignParticipants(roster, match, entrantIds);
+      if (participants && fixture.matches.length === 0) applyMatch(fixture, match, participants);
+      (participants ? fixture.matches : fixture.staleMatches).push(match);
+    }
+    return fixture;
   };
 }
 

@@ -1,4 +1,4 @@
-export interface RoundRobinRound {
+interface RoundRobinRound {
   pairs: [string, string][];
   /** The entrant that sits out, when the count is odd. */
   byeId: string | null;

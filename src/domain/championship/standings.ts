@@ -7,7 +7,7 @@ export interface FixtureResult {
   winnerIds: readonly string[];
 }
 
-export interface StandingsInput {
+interface StandingsInput {
   /** Entrants that share a rank are returned in this order. */
   entrantIds: readonly string[];
   results: readonly FixtureResult[];

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { playSuccessHaptic } from '../../components/feedback';
 import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
+import { HeaderIconButton } from '../../components/IconButton';
 import { ScrollContent } from '../../components/ScrollContent';
 import {
   countResults,
@@ -28,38 +29,44 @@ import { Confetti } from './champion/Confetti';
 import { Podium } from './champion/Podium';
 import { ChampionshipLoader } from './ChampionshipLoader';
 import { useChampionshipExport } from './useChampionshipExport';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const MAX_SHORT_NAME_LENGTH = 14;
 
-const Stage = styled.View`
+const Stage = styled.View<{ $isShort: boolean }>`
   flex-grow: 1;
-  align-items: center;
+  flex-direction: ${({ $isShort }) => ($isShort ? 'row' : 'column')};
   padding: 0 16px;
   overflow: hidden;
   border: 1px solid ${({ theme }) => theme.colors.gradientBorder};
   border-radius: ${({ theme }) => theme.radii.sheet}px;
 `;
 
+const PodiumArea = styled.View<{ $isShort: boolean }>`
+  width: ${({ $isShort }) => ($isShort ? '45%' : '100%')};
+  justify-content: flex-end;
+`;
+
 const Announcement = styled.View`
   flex-grow: 1;
-  align-self: stretch;
+  flex-shrink: 1;
   align-items: center;
   justify-content: center;
   padding: 24px 0;
 `;
 
-const Medallion = styled.View`
-  width: 148px;
-  height: 148px;
+const Medallion = styled.View<{ $size: number }>`
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
   margin-bottom: 18px;
   align-items: center;
   justify-content: center;
   border: 2px solid ${({ theme }) => theme.colors.trophy};
-  border-radius: 74px;
+  border-radius: ${({ $size }) => $size / 2}px;
   background-color: ${({ theme }) => theme.colors.onColorFill};
 `;
 
-function Trophy(): ReactElement {
+function Trophy({ size }: { size: number }): ReactElement {
   const scale = useSharedValue(0.4);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useEffect(() => {
@@ -68,8 +75,8 @@ function Trophy(): ReactElement {
   }, [scale]);
   return (
     <Animated.View style={scaleStyle}>
-      <Medallion>
-        <Icon name="trophy" size={96} color="trophy" />
+      <Medallion $size={size}>
+        <Icon name="trophy" size={Math.round(size * 0.65)} color="trophy" />
       </Medallion>
     </Animated.View>
   );
@@ -81,13 +88,14 @@ function ChampionStage({ view }: { view: ChampionshipView }): ReactElement {
   const names = listEntrantNames(roster, championIds);
   const [results, ...otherResults] = championIds.map((id) => countResults(progress, id));
   const textProps = { align: 'center', maxFontSizeMultiplier: 1.3 } as const;
+  const isShort = useIsShortWindow();
   useFocusEffect(useServices().keepScreenAwake);
   return (
-    <Stage>
+    <Stage $isShort={isShort}>
       <GradientFill name="action" />
       <Confetti />
       <Announcement>
-        <Trophy />
+        <Trophy size={isShort ? 100 : 148} />
         <AppText {...textProps} variant="title" color="trophy">
           {describeChampionTitle(championship, championIds.length)}
         </AppText>
@@ -109,7 +117,9 @@ function ChampionStage({ view }: { view: ChampionshipView }): ReactElement {
           </AppText>
         )}
       </Announcement>
-      <Podium view={view} />
+      <PodiumArea $isShort={isShort}>
+        <Podium view={view} />
+      </PodiumArea>
     </Stage>
   );
 }
@@ -118,16 +128,30 @@ function LoadedChampion({ view }: { view: ChampionshipView }): ReactElement {
   const { championship, progress, gameName } = view;
   const navigation = useAppNavigation();
   const { isExporting, exportPdf } = useChampionshipExport(view);
+  const isShort = useIsShortWindow();
   const hasChampion = progress.podium.length > 0;
+  const exportLabel = translate('championships.menu.export');
   return (
     <AppScreen
       title={championship.name}
       subtitle={joinDetails(gameName, describeFormat(championship.format))}
+      actions={
+        hasChampion &&
+        isShort && (
+          <HeaderIconButton
+            icon="export-variant"
+            accessibilityLabel={exportLabel}
+            isDisabled={isExporting}
+            onPress={exportPdf}
+          />
+        )
+      }
       footer={
-        hasChampion && (
+        hasChampion &&
+        !isShort && (
           <Button
             icon="export-variant"
-            label={translate('championships.menu.export')}
+            label={exportLabel}
             isBusy={isExporting}
             onPress={exportPdf}
           />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
@@ -8,8 +7,7 @@ import { getNextFixture, type ChampionshipView } from '../../domain/championship
 import { describePairing, describeStage } from '../../translations/championshipText';
 import { joinDetails } from '../../translations/format';
 import { translate, type TranslationKey } from '../../translations/translate';
-
-const MIN_HEIGHT_FOR_CAPTION = 480;
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface NextActionProps {
   view: ChampionshipView;
@@ -56,13 +54,13 @@ function suggestAction({ view, ...handlers }: NextActionProps): Suggestion | nul
 
 /** The one step that moves the championship on. */
 export function NextAction(props: NextActionProps): ReactElement | null {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortWindow();
   const suggestion = suggestAction(props);
   if (!suggestion) return null;
   const { icon, labelKey, caption, onPress } = suggestion;
   return (
     <>
-      {!!caption && height >= MIN_HEIGHT_FOR_CAPTION && (
+      {!!caption && !isShort && (
         <AppText
           variant="small"
           color="textSecondary"

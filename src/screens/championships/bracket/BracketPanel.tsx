@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
-import { Row, WrappingRow } from '../../../components/layout';
+import { Row } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
@@ -17,9 +17,8 @@ import { BracketCard, MAX_BRACKET_FONT_SCALE } from './BracketCard';
 
 const CARD_HEIGHT = 76;
 const CARD_GAP = 10;
-const MIN_CARD_WIDTH = 160;
+const MIN_CARD_WIDTH = 150;
 const CONNECTOR_WIDTH = 20;
-const MAX_UNABBREVIATED_COUNT = 3;
 
 // The negative margin lets the next round show in the gutter, as a cue to scroll.
 const FULL_WIDTH_STYLE = { marginHorizontal: -16, flexGrow: 0 };
@@ -39,6 +38,19 @@ const Stem = styled.View`
   height: 1px;
   background-color: ${({ theme }) => theme.colors.borderStrong};
 `;
+
+function HorizontalScroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={FULL_WIDTH_STYLE}
+      contentContainerStyle={FULL_WIDTH_CONTENT_STYLE}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 function hasUnplayedFixture({ nodes }: BracketColumn): boolean {
   return nodes.some((node) => node.kind === 'fixture' && node.fixture.status !== 'finished');
@@ -77,6 +89,7 @@ export function BracketPanel({
   const firstIndex =
     chosenIndex ??
     Math.min(currentIndex < 0 ? Infinity : currentIndex, columns.length - visibleCount);
+  const isAbbreviated = columns.length - visibleCount > 1;
 
   return (
     <ScrollContent>
@@ -85,27 +98,23 @@ export function BracketPanel({
         <Notice tone="neutral" message={translate('championships.bracket.beforeGroups')} />
       )}
       {columns.length > visibleCount && (
-        <WrappingRow role="radiogroup" $gap={6}>
-          {columns.map(({ stage }, index) => (
-            <Chip
-              key={index}
-              role="radio"
-              aria-checked={index === firstIndex}
-              isHighlighted={index === firstIndex}
-              label={describeStage(stage, columns.length > MAX_UNABBREVIATED_COUNT)}
-              accessibilityLabel={describeStage(stage)}
-              onPress={() => setChosenIndex(index)}
-            />
-          ))}
-        </WrappingRow>
+        <HorizontalScroll>
+          <Row role="radiogroup" $gap={6}>
+            {columns.map(({ stage }, index) => (
+              <Chip
+                key={index}
+                role="radio"
+                aria-checked={index === firstIndex}
+                isHighlighted={index === firstIndex}
+                label={describeStage(stage, isAbbreviated)}
+                accessibilityLabel={describeStage(stage)}
+                onPress={() => setChosenIndex(index)}
+              />
+            ))}
+          </Row>
+        </HorizontalScroll>
       )}
-      <ScrollView
-        key={firstIndex}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={FULL_WIDTH_STYLE}
-        contentContainerStyle={FULL_WIDTH_CONTENT_STYLE}
-      >
+      <HorizontalScroll key={firstIndex}>
         {columns.slice(firstIndex).map(({ stage, nodes }, depth) => (
           <View key={depth}>
             <AppText
@@ -133,7 +142,7 @@ export function BracketPanel({
             ))}
           </View>
         ))}
-      </ScrollView>
+      </HorizontalScroll>
       {thirdPlaceFixture && (
         <Section title={describeStage(thirdPlaceFixture.stage)}>
           <FixtureCard fixture={thirdPlaceFixture} roster={view.roster} actions={actions} />

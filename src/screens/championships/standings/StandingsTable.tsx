@@ -24,6 +24,7 @@ const MIN_WIDTH_FOR_AVATARS = 350;
 const MAX_FONT_SCALE = 1.4;
 // Slightly wider than a bold tabular digit at the table's font size.
 const DIGIT_WIDTH = 10.4;
+const CELL_PADDING = 4;
 const COLLAPSED_NOTE_COUNT = 2;
 
 const Line = styled(Row)<{ $isHighlighted: boolean }>`
@@ -136,8 +137,8 @@ export function StandingsTable({
   const cells = (isCompact ? COMPACT_LEAGUE_COLUMNS : columns).map((column) => {
     const title = translate(`championships.table.short.${column}`);
     const texts = [title, ...rows.map((row) => formatCell(row, column))];
-    const length = Math.max(isCompact ? 2 : 3, ...texts.map((text) => text.length));
-    return { column, title, style: { width: length * DIGIT_WIDTH * textScale } };
+    const length = Math.max(isCompact ? 1 : 3, ...texts.map((text) => text.length));
+    return { column, title, style: { width: length * DIGIT_WIDTH * textScale + CELL_PADDING } };
   });
 
   return (
