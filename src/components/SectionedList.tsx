@@ -88,7 +88,7 @@ export function SectionedList<Item extends { id: string }>({
                   {entry.title}
                 </AppText>
               </Fill>
-              <AppText variant="small" color="textSecondary">
+              <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.3}>
                 {entry.detail}
               </AppText>
             </HeadingRow>

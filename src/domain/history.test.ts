@@ -1,3 +1,4 @@
+/** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { listHistoryMonths } from './history';
 import { compareNewestFirst } from './match/results';
@@ -7,6 +8,8 @@ import { createRoster } from './roster/roster';
 let builder, game, ana, ben, carla, diego;
 
 beforeEach(() => {
+  // UTC-8 in winter, so a late evening is already the next day in UTC.
+  globalThis.setTimeZone('America/Los_Angeles');
   builder = new RecordBuilder();
   game = builder.addGame('dominoes');
   [ana, ben, carla, diego] = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');

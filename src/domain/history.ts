@@ -13,7 +13,7 @@ export interface HistoryIdFilter {
   championshipId?: string;
 }
 
-export interface HistoryMonth {
+interface HistoryMonth {
   /** The start of the month in the device's time zone. */
   start: number;
   matches: Match[];

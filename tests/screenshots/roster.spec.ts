@@ -57,13 +57,13 @@ test('players and teams', async ({ page }) => {
   });
   await tapControl(page, 'tab', 'Players & Teams');
   await saveScreenshot(page, 'players');
-  await tapButton(page, 'Merge');
-  await saveScreenshot(page, 'players-merge');
-  await tapButton(page, 'Merge and keep Ana');
   await swipeRow(page, /^Bea, /);
   await saveScreenshot(page, 'players-swipe');
   await tapLastSwipeAction(page, /^Bea, /);
   await expect(page.getByText('Bea deleted')).toBeVisible();
+  await tapButton(page, 'Merge');
+  await saveScreenshot(page, 'players-merge');
+  await tapButton(page, 'Merge and keep Ana');
   await tapButton(page, /^Ben, /);
   await saveScreenshot(page, 'players-menu');
   await tapButton(page, 'Merge');

@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { HeaderIconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
 import { SectionedList } from '../../components/SectionedList';
 import { SwipeableRow } from '../../components/SwipeableRow';
@@ -12,7 +10,7 @@ import { MenuSheet, type MenuItem } from '../../modals/MenuSheet';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectListedRecords } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
+import { CollectionScreen } from '../shared/CollectionScreen';
 import { NoSearchResults } from '../shared/NoSearchResults';
 import { useFocusedSelector } from '../shared/useFocusedSelector';
 import { useReportActions } from '../shared/useReportActions';
@@ -82,22 +80,13 @@ export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactEleme
   }
 
   return (
-    <AppScreen
+    <CollectionScreen
       title={translate('common.tabs.Games')}
-      actions={
-        <HeaderIconButton
-          icon="archive-outline"
-          accessibilityLabel={translate('players.archive.title.games')}
-          onPress={() => navigation.navigate('Archive', { collection: 'games' })}
-        />
-      }
-      footer={
-        <Button
-          icon="plus"
-          label={translate('games.new')}
-          onPress={() => navigation.navigate('GameEditor')}
-        />
-      }
+      collection="games"
+      addAction={{
+        label: translate('games.new'),
+        onPress: () => navigation.navigate('GameEditor'),
+      }}
     >
       <FirstSyncGate>
         <SectionedList
@@ -123,6 +112,6 @@ export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactEleme
           onClose={() => setMenuGame(null)}
         />
       )}
-    </AppScreen>
+    </CollectionScreen>
   );
 }

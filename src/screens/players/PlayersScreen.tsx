@@ -2,13 +2,11 @@ import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { HeaderIconButton } from '../../components/IconButton';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import type { TabScreenProps } from '../../navigation/routes';
 import { selectListedRecords } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
+import { CollectionScreen } from '../shared/CollectionScreen';
 import { useFocusedSelector } from '../shared/useFocusedSelector';
 import { FirstSyncGate } from '../sync/FirstSyncGate';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
@@ -29,33 +27,23 @@ const Toolbar = styled.View`
   padding: 12px 16px 0;
 `;
 
-export function PlayersScreen({ navigation }: TabScreenProps<'Players'>): ReactElement {
+export function PlayersScreen(): ReactElement {
   const [collection, setCollection] = useState<'players' | 'teams'>('players');
   const [isAdding, setIsAdding] = useState(false);
   const refreshControl = useSyncRefreshControl();
   const listedRecords = useFocusedSelector(selectListedRecords)[collection];
   const records = listedRecords.filter((record) => !record.archived);
   const emptyKind = listedRecords.length === 0 ? 'empty' : 'allArchived';
-
-  const addButton = (
-    <Button
-      icon="plus"
-      label={translate(`players.${collection}.add`)}
-      onPress={() => setIsAdding(true)}
-    />
-  );
+  const addAction = {
+    label: translate(`players.${collection}.add`),
+    onPress: () => setIsAdding(true),
+  };
 
   return (
-    <AppScreen
+    <CollectionScreen
       title={translate('common.tabs.Players')}
-      actions={
-        <HeaderIconButton
-          icon="archive-outline"
-          accessibilityLabel={translate(`players.archive.title.${collection}`)}
-          onPress={() => navigation.navigate('Archive', { collection })}
-        />
-      }
-      footer={records.length > 0 && addButton}
+      collection={collection}
+      addAction={records.length > 0 ? addAction : undefined}
     >
       <Toolbar>
         <SegmentedControl options={SEGMENTS} value={collection} onChange={setCollection} />
@@ -70,12 +58,12 @@ export function PlayersScreen({ navigation }: TabScreenProps<'Players'>): ReactE
               title={translate(`players.${collection}.${emptyKind}Title`)}
               message={translate(`players.${collection}.${emptyKind}Message`)}
             >
-              {addButton}
+              <Button icon="plus" {...addAction} />
             </EmptyState>
           </ScrollContent>
         )}
       </FirstSyncGate>
       {isAdding && <CompetitorForm collection={collection} onClose={() => setIsAdding(false)} />}
-    </AppScreen>
+    </CollectionScreen>
   );
 }
