@@ -18,10 +18,11 @@ export class SimulatedDevice {
 
   async start() {
     const storage = createMemoryStorage(this.storedValues);
-    const lifetime = { remainingWriteCount: Infinity };
+    const lifetime = { remainingWriteCount: Infinity, writeDelay: null };
     const limitWrites =
       (write) =>
       async (...parameters) => {
+        await lifetime.writeDelay;
         if (lifetime.remainingWriteCount-- > 0) await write(...parameters);
       };
     const database = this.remoteDatabase;
@@ -56,7 +57,7 @@ export class SimulatedDevice {
       if (resumeSync) resumeSync(fault);
       else this.syncResult = this.app.syncNow().finally(() => this.notifyIdle());
     });
-    await this.app.dispatch(flushStorage());
+    if (!this.lifetime.writeDelay) await this.app.dispatch(flushStorage());
   }
 
   /** Runs the paused sync, or a new one, to its end without a fault. */
@@ -74,10 +75,17 @@ export class SimulatedDevice {
     }
   }
 
-  /** Takes `stepCount` sync steps, of whose storage writes only `writeCount` happen, and restarts. */
+  /** Syncs for up to `stepCount` steps while storage lags, stores `writeCount` values, and restarts. */
   async crash(stepCount, writeCount) {
+    let releaseWrites;
+    this.lifetime.writeDelay = new Promise((resolve) => (releaseWrites = resolve));
+    for (let step = 0; step < stepCount; step++) {
+      await this.advanceSync();
+      if (!this.resumeSync) break;
+    }
     this.lifetime.remainingWriteCount = writeCount;
-    for (let step = 0; step < stepCount; step++) await this.advanceSync();
+    releaseWrites();
+    await this.app.dispatch(flushStorage());
     await this.stop();
     await this.start();
   }

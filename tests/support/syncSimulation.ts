@@ -157,7 +157,7 @@ class Simulation {
   }
 
   crash(device, value) {
-    return device.crash(value % 16, value % 3);
+    return device.crash(Math.floor(value / 3), value % 5);
   }
 
   async createBackup() {
