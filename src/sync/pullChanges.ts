@@ -14,9 +14,9 @@ import {
 } from '../domain/syncCursor';
 import type { ChangePage, RecordWrite, RemoteDocument } from '../services/remoteDatabase';
 import { REQUEST_TIMEOUT_MS, sendRequest, TRANSFER_TIMEOUT_MS } from './requests';
-import type { SyncContext } from './syncContext';
+import { yieldPeriodically, type SyncContext } from './syncContext';
 
-/** A page is validated and applied in one task, so it is small enough not to delay a touch. */
+/** The SDK decodes a page in one task, so it is smaller than a push batch. */
 export const PULL_PAGE_SIZE = 100;
 
 /** Rejects if the login has been disabled or deleted, which its ID token outlives by an hour. */
@@ -43,11 +43,12 @@ function getStartRevision(cursor: SyncCursor, appVersion: string): number {
 
 /** Applies one collection's changes page by page, and updates `skippedByPath`. */
 async function pullCollection(
-  { ownerId, replica, services, signal }: SyncContext,
+  context: SyncContext,
   collectionName: CollectionName,
   afterRevision: number,
   skippedByPath: Map<string, SkippedDocument>,
 ): Promise<void> {
+  const { ownerId, replica, services, signal } = context;
   const { remoteDatabase, appVersion } = services;
   const reportsProgress = collectionName === 'matches' && replica.getCursor().lastPulledAt === null;
   const countDocuments = (): Promise<number> =>
@@ -66,7 +67,8 @@ async function pullCollection(
   while (getPage) {
     const page: ChangePage = await sendRequest(getPage, TRANSFER_TIMEOUT_MS, signal);
     const writes: RecordWrite[] = [];
-    for (const remoteDocument of page.documents) {
+    for (const [index, remoteDocument] of page.documents.entries()) {
+      await yieldPeriodically(context, index);
       const { id, revision } = remoteDocument;
       const path = getDocumentPath(collectionName, id);
       const result = parseDocument(remoteDocument, collectionName, ownerId);

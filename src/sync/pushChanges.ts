@@ -3,7 +3,7 @@ import { getDocumentPath, indexByPath } from '../domain/syncCursor';
 import type { RecordWrite } from '../services/remoteDatabase';
 import { verifyLogin } from './pullChanges';
 import { sendRequest, TRANSFER_TIMEOUT_MS } from './requests';
-import type { SyncContext } from './syncContext';
+import { yieldPeriodically, type SyncContext } from './syncContext';
 
 const MAX_BATCH_RECORD_COUNT = 200;
 const MAX_BATCH_BYTES = 2_000_000;
@@ -24,12 +24,14 @@ interface Batch {
   invalidPaths: string[];
 }
 
-function createBatch({ replica }: SyncContext): Batch {
+async function createBatch(context: SyncContext): Promise<Batch> {
+  const { replica } = context;
   const skippedByPath = indexByPath(replica.getCursor().skippedDocuments);
   const batch: Batch = { pendingWrites: [], validatedWrites: [], invalidPaths: [] };
   let batchBytes = 0;
 
-  for (const write of replica.listPending()) {
+  for (const [index, write] of replica.listPending().entries()) {
+    await yieldPeriodically(context, index);
     const { collectionName } = write;
     const path = getDocumentPath(collectionName, write.record.id);
     if (skippedByPath.get(path)?.reason === 'newerSchema') continue;
@@ -56,8 +58,8 @@ function createBatch({ replica }: SyncContext): Batch {
  */
 export async function pushChanges(context: SyncContext): Promise<'complete' | 'conflict'> {
   const { ownerId, replica, services, signal } = context;
-  let batch = createBatch(context);
-  for (; batch.pendingWrites.length > 0; batch = createBatch(context)) {
+  let batch = await createBatch(context);
+  while (batch.pendingWrites.length > 0) {
     const { pendingWrites, validatedWrites } = batch;
     const cursor = replica.getCursor();
     // A deleted account also has revision 0.
@@ -80,6 +82,7 @@ export async function pushChanges(context: SyncContext): Promise<'complete' | 'c
       lastPulledRevision: cursor.lastPulledRevision + 1,
       skippedDocuments: [...skippedByPath.values()],
     });
+    batch = await createBatch(context);
   }
 
   if (batch.invalidPaths.length > 0) throw new InvalidRecordError(batch.invalidPaths);

@@ -23,4 +23,13 @@ export interface SyncContext {
   services: Pick<Services, 'auth' | 'remoteDatabase' | 'appVersion' | 'getNow'>;
   /** Aborted when the account is closed or switched. */
   signal: AbortSignal;
+  yieldToEventLoop: () => Promise<void>;
+}
+
+/** Validating this many matches takes about half a frame without a JIT compiler. */
+const RECORDS_PER_TASK = 25;
+
+/** Called before validating the record at `index`, so that a page or batch does not delay input. */
+export async function yieldPeriodically(context: SyncContext, index: number): Promise<void> {
+  if (index % RECORDS_PER_TASK === RECORDS_PER_TASK - 1) await context.yieldToEventLoop();
 }

@@ -31,6 +31,20 @@ describe('pull and push', () => {
     expect(device.getRecords()).toEqual(sortRecords(server.records));
   });
 
+  test('a pull lets other tasks run before it applies a full page', async () => {
+    const server = createServer();
+    for (let index = 0; index < PULL_PAGE_SIZE; index++) server.builder.addPlayer(`P${index}`);
+    server.database.writeRecords(OWNER_ID, listWrites(server.records));
+    const device = await openDevice(server.createServices());
+
+    const recordsAtNextTask = new Promise((resolve) =>
+      setTimeout(() => resolve(device.getRecords())),
+    );
+    await device.syncNow();
+
+    expect((await recordsAtNextTask).players).toEqual([]);
+  });
+
   test('an idle sync reads the revision and nothing else', async () => {
     const device = await createServer().openSyncedDevice();
     const { remoteDatabase } = device.services;

@@ -9,7 +9,7 @@ export type SyncFailure = Exclude<SyncErrorCode, 'unauthorized'>;
 export interface SyncState {
   isOnline: boolean;
   isSyncing: boolean;
-  /** Why the latest finished sync failed, if it did. */
+  /** Why the latest sync failed. Cleared once a sync succeeds, or shows progress. */
   lastError: SyncFailure | null;
   /** From 0 to 1, once the first pull on this device knows how many matches there are. */
   firstPullFraction: number | null;
@@ -30,6 +30,7 @@ export const syncSlice = createSlice({
     },
     firstPullProgressed(state, action: PayloadAction<number>) {
       state.firstPullFraction = action.payload;
+      state.lastError = null;
     },
     syncEnded: ({ isOnline }, action: PayloadAction<{ error: SyncFailure | null }>) => ({
       ...IDLE_STATE,

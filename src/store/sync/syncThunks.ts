@@ -1,5 +1,6 @@
 import { getSyncErrorCode, synchronize, type SyncErrorCode } from '../../sync/synchronize';
 import type { SyncOutcome } from '../../sync/syncScheduler';
+import { yieldToEventLoop } from '../scheduling';
 import { selectOpenAccountId } from '../session/sessionSelectors';
 import { expireSession } from '../session/sessionThunks';
 import type { AppThunk } from '../types';
@@ -40,10 +41,8 @@ export function runSync(signal: AbortSignal): AppThunk<Promise<SyncOutcome>> {
 
     dispatch(syncStarted());
     const replica = createStoreReplica({ dispatch, getState }, signal);
-    const errorCode = await synchronize({ ownerId, replica, services, signal }).then(
-      () => null,
-      getSyncErrorCode,
-    );
+    const context = { ownerId, replica, services, signal, yieldToEventLoop };
+    const errorCode = await synchronize(context).then(() => null, getSyncErrorCode);
     return isAborted() ? 'signedOut' : dispatch(finishSync(errorCode));
   };
 }
