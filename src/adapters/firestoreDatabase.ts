@@ -14,11 +14,13 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type Query,
+  type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 import {
   RemoteError,
   type ChangePage,
   type RemoteDatabase,
+  type RemoteDocument,
   type RemoteErrorCode,
 } from '../services/remoteDatabase';
 
@@ -47,6 +49,18 @@ function readRevision(snapshot: DocumentSnapshot): number {
   return Number(snapshot.get('revision') ?? 0);
 }
 
+function convertSnapshot(snapshot: QueryDocumentSnapshot): RemoteDocument {
+  return {
+    id: snapshot.id,
+    revision: readRevision(snapshot),
+    // Decoded on access, so that the caller can spread a page over several tasks.
+    get fields() {
+      const { revision, ...fields } = snapshot.data();
+      return fields;
+    },
+  };
+}
+
 async function getPage(
   changes: Query,
   pageSize: number,
@@ -59,10 +73,7 @@ async function getPage(
     rethrowAsRemoteError,
   );
   return {
-    documents: docs.map((snapshot) => {
-      const { revision, ...fields } = snapshot.data();
-      return { id: snapshot.id, revision: Number(revision), fields };
-    }),
+    documents: docs.map(convertSnapshot),
     getNextPage: docs.length < pageSize ? null : () => getPage(changes, pageSize, docs.at(-1)),
   };
 }

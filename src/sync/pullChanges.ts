@@ -16,8 +16,9 @@ import type { ChangePage, RecordWrite, RemoteDocument } from '../services/remote
 import { REQUEST_TIMEOUT_MS, sendRequest, TRANSFER_TIMEOUT_MS } from './requests';
 import { yieldPeriodically, type SyncContext } from './syncContext';
 
-/** The SDK decodes a page in one task, so it is smaller than a push batch. */
-export const PULL_PAGE_SIZE = 100;
+export const PULL_PAGE_SIZE = 500;
+/** Each store update is rendered and stored in one task, so a page is applied in parts. */
+const RECORDS_PER_UPDATE = 100;
 
 /** Rejects if the login has been disabled or deleted, which its ID token outlives by an hour. */
 export function verifyLogin({ services, signal }: SyncContext): Promise<void> {
@@ -41,7 +42,30 @@ function getStartRevision(cursor: SyncCursor, appVersion: string): number {
     .reduce((start, { revision }) => Math.min(start, revision - 1), cursor.lastPulledRevision);
 }
 
-/** Applies one collection's changes page by page, and updates `skippedByPath`. */
+/** Applies the readable documents, and enters the others in `skippedByPath`. */
+async function applyDocuments(
+  context: SyncContext,
+  collectionName: CollectionName,
+  documents: readonly RemoteDocument[],
+  skippedByPath: Map<string, SkippedDocument>,
+): Promise<void> {
+  const { appVersion } = context.services;
+  const writes: RecordWrite[] = [];
+  for (const [index, remoteDocument] of documents.entries()) {
+    await yieldPeriodically(context, index);
+    const { id, revision } = remoteDocument;
+    const path = getDocumentPath(collectionName, id);
+    const result = parseDocument(remoteDocument, collectionName, context.ownerId);
+    if (typeof result === 'string') {
+      skippedByPath.set(path, { collectionName, id, revision, reason: result, appVersion });
+    } else {
+      skippedByPath.delete(path);
+      writes.push({ collectionName, record: result });
+    }
+  }
+  context.replica.applyPulled(writes);
+}
+
 async function pullCollection(
   context: SyncContext,
   collectionName: CollectionName,
@@ -49,7 +73,7 @@ async function pullCollection(
   skippedByPath: Map<string, SkippedDocument>,
 ): Promise<void> {
   const { ownerId, replica, services, signal } = context;
-  const { remoteDatabase, appVersion } = services;
+  const { remoteDatabase } = services;
   const reportsProgress = collectionName === 'matches' && replica.getCursor().lastPulledAt === null;
   const countDocuments = (): Promise<number> =>
     remoteDatabase.countDocuments(ownerId, collectionName);
@@ -66,23 +90,12 @@ async function pullCollection(
     });
   while (getPage) {
     const page: ChangePage = await sendRequest(getPage, TRANSFER_TIMEOUT_MS, signal);
-    const writes: RecordWrite[] = [];
-    for (const [index, remoteDocument] of page.documents.entries()) {
-      await yieldPeriodically(context, index);
-      const { id, revision } = remoteDocument;
-      const path = getDocumentPath(collectionName, id);
-      const result = parseDocument(remoteDocument, collectionName, ownerId);
-      if (typeof result === 'string') {
-        skippedByPath.set(path, { collectionName, id, revision, reason: result, appVersion });
-      } else {
-        skippedByPath.delete(path);
-        writes.push({ collectionName, record: result });
-      }
+    for (let startIndex = 0; startIndex < page.documents.length; startIndex += RECORDS_PER_UPDATE) {
+      const documents = page.documents.slice(startIndex, startIndex + RECORDS_PER_UPDATE);
+      await applyDocuments(context, collectionName, documents, skippedByPath);
+      pulledCount += documents.length;
+      if (totalCount > 0) replica.reportFirstPullProgress(Math.min(1, pulledCount / totalCount));
     }
-    if (writes.length > 0) replica.applyPulled(writes);
-
-    pulledCount += page.documents.length;
-    if (totalCount > 0) replica.reportFirstPullProgress(Math.min(1, pulledCount / totalCount));
     getPage = page.getNextPage;
   }
 }

@@ -77,6 +77,8 @@ export class SimulatedDevice {
 
   /** Syncs for up to `stepCount` steps while storage lags, stores `writeCount` values, and restarts. */
   async crash(stepCount, writeCount) {
+    // A new sync waits for outstanding writes, so none may be left when they start to lag.
+    await this.app.dispatch(flushStorage());
     let releaseWrites;
     this.lifetime.writeDelay = new Promise((resolve) => (releaseWrites = resolve));
     for (let step = 0; step < stepCount; step++) {
