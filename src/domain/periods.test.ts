@@ -1,7 +1,17 @@
-/** @jest-environment ./tests/support/timeZoneEnvironment.js */
+import { runInThisContext } from 'node:vm';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { createDayRange, getPeriodRange, moveToDay } from './periods';
 import { filterCountedMatches, NO_FILTER } from './statistics/countedMatches';
+
+// Jest gives a test a copy of `process.env`. Only the original changes the time zone of `Date`.
+const processEnv = runInThisContext('process.env');
+const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+function setTimeZone(timeZone) {
+  processEnv.TZ = timeZone;
+}
+
+afterAll(() => setTimeZone(originalTimeZone));
 
 // Every expected time has an explicit offset, so a test fails if the time zone was not applied.
 function parseRange(start, end) {

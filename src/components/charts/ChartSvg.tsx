@@ -20,8 +20,7 @@ export function ChartSvg({ drawing }: { drawing: Drawing }): ReactElement {
         {texts.map((shape, index) => (
           <Text
             key={index}
-            x={shape.x}
-            y={getBaseline(shape.y, fontSize)}
+            transform={`translate(${shape.x} ${getBaseline(shape.y, fontSize)})`}
             textAnchor={shape.anchor}
             fill={shape.fill}
             fontSize={fontSize}

@@ -18,6 +18,7 @@ const STYLE = html`<style>
   }
   body {
     margin: 0;
+    background: ${colors.surface};
     color: ${colors.textPrimary};
     font:
       13px/1.4 Inter,

@@ -14,7 +14,7 @@ export const NO_FILTER: StatisticsFilter = { gameId: null, championshipId: null,
 /** Returns the matches that count in statistics and pass the filter, in their given order. */
 export function filterCountedMatches(
   matches: readonly Match[],
-  { gameId, championshipId, range }: StatisticsFilter = NO_FILTER,
+  { gameId, championshipId, range } = NO_FILTER,
 ): Match[] {
   return matches.filter(
     (match) =>
@@ -51,12 +51,6 @@ export function indexParticipants(match: Match, roster: Roster): Map<string, Par
     participantsById.set(id, chooseParticipant(match, participantsById.get(id), participant));
   }
   return participantsById;
-}
-
-/** Returns `keptId` and the ids of the players or teams that were merged into it. */
-export function listMergedIds(roster: Roster, keptId: string): string[] {
-  const ids = [...roster.playersById.keys(), ...roster.teamsById.keys()];
-  return [keptId, ...ids.filter((id) => id !== keptId && resolveId(roster, id) === keptId)];
 }
 
 /** False for a match that everyone or no one won, in which nobody beat anybody. */

@@ -1,7 +1,5 @@
-import { getCompetitorId, type Match, type Participant } from '../records/match';
-import type { Roster } from '../roster/roster';
+import type { Match } from '../records/match';
 import { isLowestWins } from '../scoring';
-import { chooseParticipant, isWinner, listMergedIds } from './countedMatches';
 import { compareByWins, type WinTally } from './tallies';
 
 /** One match, from the point of view of one player or team. */
@@ -75,28 +73,10 @@ function summarizeGames(results: readonly CompetitorResult[]): GameFigures[] {
 }
 
 /**
- * `countedMatches` must be ordered newest first. Across games, `best` is the highest score of a game
+ * `results` must be ordered oldest first. Across games, `best` is the highest score of a game
  * in which the highest wins, or the lowest score if there is no such game.
  */
-export function computeOverview(
-  countedMatches: readonly Match[],
-  roster: Roster,
-  competitorId: string,
-): Overview {
-  const mergedIds = listMergedIds(roster, competitorId);
-  const results: CompetitorResult[] = [];
-  for (const match of countedMatches) {
-    let participant: Participant | undefined;
-    for (const candidate of match.participants) {
-      if (mergedIds.includes(getCompetitorId(candidate)))
-        participant = chooseParticipant(match, participant, candidate);
-    }
-    if (!participant) continue;
-    const { seat, finalTotal } = participant;
-    results.push({ match, seat, total: finalTotal, isWin: isWinner(match, participant) });
-  }
-  results.reverse();
-
+export function computeOverview(results: CompetitorResult[]): Overview {
   const games = summarizeGames(results);
   const gameBests = games.flatMap(({ best }) => best ?? []);
   const best = findBest(gameBests, false) ?? findBest(gameBests, true);

@@ -1,8 +1,8 @@
 import { sortByName } from '../names';
-import { getCompetitorId, type Match, type MatchMode } from '../records/match';
+import type { MatchMode } from '../records/match';
 import { getProfile, type Profile } from '../roster/profiles';
-import { resolveId, type Roster } from '../roster/roster';
-import { isWinner } from './countedMatches';
+import type { Roster } from '../roster/roster';
+import type { MatchScan } from './matchScan';
 import { INITIAL_RATING } from './ratings';
 import { compareByWins, type IdentifiedTally, type WinTally } from './tallies';
 
@@ -11,12 +11,6 @@ export interface RankingRow extends Profile, WinTally {
   rank: number;
   /** Rounded. Only present in the order by rating. */
   rating?: number;
-}
-
-/** The last matches keep a competitor whom a merge left with two seats from counting twice. */
-interface WinCounter extends IdentifiedTally {
-  lastPlayed: Match | null;
-  lastWon: Match | null;
 }
 
 /** Rows that `compare` finds equal are listed by name. */
@@ -42,41 +36,12 @@ export function rankTallies(tallies: Iterable<IdentifiedTally>, roster: Roster):
   return assignRanks(rows, compareByWins);
 }
 
-/** Ranks everyone who played one of `countedMatches` in `mode`, by wins and then by win rate. */
-export function rankByWins(
-  countedMatches: readonly Match[],
-  roster: Roster,
-  mode: MatchMode,
-): RankingRow[] {
-  // This loop visits every participant of the history, so it allocates nothing and follows each
-  // id's merges once. A merged id and its kept id share one counter.
-  const countersById = new Map<string, WinCounter>();
-  function createCounter(id: string): WinCounter {
-    const keptId = resolveId(roster, id);
-    const counter = countersById.get(keptId) ?? {
-      id: keptId,
-      playedCount: 0,
-      winCount: 0,
-      lastPlayed: null,
-      lastWon: null,
-    };
-    countersById.set(id, counter).set(keptId, counter);
-    return counter;
-  }
-
-  for (const match of countedMatches) {
-    if (match.mode !== mode) continue;
-    for (const participant of match.participants) {
-      const id = getCompetitorId(participant);
-      const counter = countersById.get(id) ?? createCounter(id);
-      if (counter.lastPlayed !== match) counter.playedCount++;
-      counter.lastPlayed = match;
-      if (counter.lastWon === match || !isWinner(match, participant)) continue;
-      counter.winCount++;
-      counter.lastWon = match;
-    }
-  }
-  return rankTallies(new Set(countersById.values()), roster);
+/** Ranks the players or the teams of a scan, by wins and then by win rate. */
+export function rankByWins({ tallies }: MatchScan, roster: Roster, mode: MatchMode): RankingRow[] {
+  return rankTallies(
+    tallies.filter((tally) => tally.mode === mode),
+    roster,
+  );
 }
 
 /** Ratings are compared as they are displayed, so rows that look equal share a rank. */

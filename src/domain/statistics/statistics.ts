@@ -1,6 +1,7 @@
 import type { Match, MatchMode } from '../records/match';
 import type { Roster } from '../roster/roster';
 import { filterCountedMatches, type StatisticsFilter } from './countedMatches';
+import { scanMatches } from './matchScan';
 import { computeOverview, type Overview } from './overview';
 import { rankByWins, type RankingRow } from './rankings';
 
@@ -25,9 +26,10 @@ export function computeStatistics(
   query: StatisticsQuery,
 ): Statistics {
   const countedMatches = filterCountedMatches(matches, query);
+  const scan = scanMatches(countedMatches, roster, query.competitorId);
   return {
     countedMatches,
-    overview: computeOverview(countedMatches, roster, query.competitorId),
-    rankings: rankByWins(countedMatches, roster, query.mode),
+    overview: computeOverview([...scan.results].reverse()),
+    rankings: rankByWins(scan, roster, query.mode),
   };
 }

@@ -1,6 +1,6 @@
 import { getCompetitorId, type Match, type Participant } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
-import { chooseParticipant, isWinner, listMergedIds } from './countedMatches';
+import { chooseParticipant, isWinner } from './countedMatches';
 import { rankTallies, type RankingRow } from './rankings';
 import type { IdentifiedTally, WinTally } from './tallies';
 
@@ -27,14 +27,13 @@ export function computeTeamPlay(
   roster: Roster,
   playerId: string,
 ): TeamPlay {
-  const mergedIds = listMergedIds(roster, playerId);
   const teamTallies = new Map<string, IdentifiedTally>();
   const partnerTallies = new Map<string, IdentifiedTally>();
   for (const match of countedMatches) {
     if (match.mode !== 'teams') continue;
     let side: Participant | undefined;
     for (const participant of match.participants) {
-      if (participant.memberIds.some((id) => mergedIds.includes(id)))
+      if (participant.memberIds.some((id) => resolveId(roster, id) === playerId))
         side = chooseParticipant(match, side, participant);
     }
     if (!side) continue;

@@ -34,12 +34,12 @@ interface StatsListProps {
 
 /** One list holds both views, so that the controls stay mounted and the rankings are virtualized. */
 export function StatsList({ stats, onChange }: StatsListProps): ReactElement {
-  const { selection, rankings, overview, teamPlay, source } = stats;
+  const { selection, rankings, hasOverview, source } = stats;
   const { view, competitorId } = selection;
   const listRef = useRef<FlatList<RankingRow>>(null);
   const refreshControl = useSyncRefreshControl();
   const rows = view === 'rankings' ? rankings : [];
-  const showsOverview = view === 'overview' && overview.playedCount + teamPlay.playedCount > 0;
+  const showsOverview = view === 'overview' && hasOverview;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -63,7 +63,7 @@ export function StatsList({ stats, onChange }: StatsListProps): ReactElement {
             value={view}
             onChange={(value) => onChange({ view: value })}
           />
-          <StatsFilters stats={stats} onChange={onChange} />
+          <StatsFilters key={view} stats={stats} onChange={onChange} />
           {showsOverview && (
             <OverviewCards
               key={competitorId}

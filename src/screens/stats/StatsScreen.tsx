@@ -32,7 +32,7 @@ function FilledStatsScreen({ source, params }: FilledStatsScreenProps): ReactEle
           icon="export-variant"
           label={translate('stats.report.export')}
           isBusy={isExporting}
-          isDisabled={stats.countedMatches.length === 0}
+          isDisabled={!stats.hasOverview && stats.rankings.length === 0}
           onPress={() =>
             exportReport(getReportSubject(stats), (now) => renderStatsReport(stats, now))
           }

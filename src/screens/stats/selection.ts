@@ -1,6 +1,7 @@
 import type { Period } from '../../domain/periods';
 import type { MatchMode } from '../../domain/records/match';
 import { resolveId, type Roster } from '../../domain/roster/roster';
+import { scanMatches } from '../../domain/statistics/matchScan';
 import { rankByWins } from '../../domain/statistics/rankings';
 import type { TabParams } from '../../navigation/routes';
 import type { StatisticsSource } from '../../store/stats/statsSelectors';
@@ -42,9 +43,8 @@ function findLeaderId(
     championshipId === null
       ? []
       : matches.filter((match) => match.championshipId === championshipId);
-  const candidates = championshipMatches.length > 0 ? championshipMatches : matches;
-  const leader =
-    rankByWins(candidates, roster, 'individual')[0] ?? rankByWins(candidates, roster, 'teams')[0];
+  const scan = scanMatches(championshipMatches.length > 0 ? championshipMatches : matches, roster);
+  const leader = rankByWins(scan, roster, 'individual')[0] ?? rankByWins(scan, roster, 'teams')[0];
   if (!leader) throw new Error('source.matches must not be empty');
   return leader.id;
 }

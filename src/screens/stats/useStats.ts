@@ -27,6 +27,8 @@ export interface Stats extends Statistics {
   /** Ratings are computed only while they are on screen. Otherwise `rankings` is ordered by wins. */
   showsRatings: boolean;
   teamPlay: TeamPlay;
+  /** True if the competitor has a match under the filters, alone or in a team. */
+  hasOverview: boolean;
   getGameName: (gameId: string) => string;
 }
 
@@ -88,6 +90,7 @@ export function useStats(
     rankings,
     showsRatings,
     teamPlay,
+    hasOverview: statistics.overview.playedCount + teamPlay.playedCount > 0,
     source,
     selection,
     range,

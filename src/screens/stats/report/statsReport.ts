@@ -27,10 +27,8 @@ function describeFilters({
 }
 
 /** The overview's player or team, or the rankings if the filters leave it without a match. */
-export function getReportSubject({ overview, teamPlay, profile, selection }: Stats): string {
-  return overview.playedCount + teamPlay.playedCount > 0
-    ? profile.name
-    : translate(`stats.report.rankings.${selection.mode}`);
+export function getReportSubject({ hasOverview, profile, selection }: Stats): string {
+  return hasOverview ? profile.name : translate(`stats.report.rankings.${selection.mode}`);
 }
 
 export function renderStatsReport(stats: Stats, createdAt: number): string {

@@ -1,0 +1,69 @@
+import { getCompetitorId, type Match, type MatchMode, type Participant } from '../records/match';
+import { resolveId, type Roster } from '../roster/roster';
+import { chooseParticipant, isWinner } from './countedMatches';
+import type { CompetitorResult } from './overview';
+import type { IdentifiedTally } from './tallies';
+
+export interface MatchScan {
+  /** One for each player and team that has a match. */
+  tallies: (IdentifiedTally & { mode: MatchMode })[];
+  /** The results of `competitorId`, in the order of the matches. */
+  results: CompetitorResult[];
+}
+
+interface WinCounter extends IdentifiedTally {
+  mode: MatchMode;
+  isSelected: boolean;
+  /** These keep a competitor whom a merge left with two seats from counting twice. */
+  lastPlayed: Match | null;
+  lastWon: Match | null;
+}
+
+/**
+ * Collects the inputs of the rankings and of the overview in one pass, with one lookup and no
+ * allocation per participant, because reading a long history dominates the time of both.
+ */
+export function scanMatches(
+  countedMatches: readonly Match[],
+  roster: Roster,
+  competitorId?: string,
+): MatchScan {
+  // A merged id and its kept id share one counter.
+  const countersById = new Map<string, WinCounter>();
+  function addCounter(id: string, mode: MatchMode): WinCounter {
+    const keptId = resolveId(roster, id);
+    const counter = countersById.get(keptId) ?? {
+      id: keptId,
+      mode,
+      isSelected: keptId === competitorId,
+      playedCount: 0,
+      winCount: 0,
+      lastPlayed: null,
+      lastWon: null,
+    };
+    countersById.set(id, counter).set(keptId, counter);
+    return counter;
+  }
+
+  const results: CompetitorResult[] = [];
+  for (const match of countedMatches) {
+    let selected: Participant | undefined;
+    for (const participant of match.participants) {
+      const id = getCompetitorId(participant);
+      const counter = countersById.get(id) ?? addCounter(id, match.mode);
+      if (counter.isSelected) selected = chooseParticipant(match, selected, participant);
+      if (counter.lastPlayed !== match) {
+        counter.playedCount++;
+        counter.lastPlayed = match;
+      }
+      if (counter.lastWon !== match && isWinner(match, participant)) {
+        counter.winCount++;
+        counter.lastWon = match;
+      }
+    }
+    if (!selected) continue;
+    const { seat, finalTotal } = selected;
+    results.push({ match, seat, total: finalTotal, isWin: isWinner(match, selected) });
+  }
+  return { tallies: [...new Set(countersById.values())], results };
+}
