@@ -78,7 +78,7 @@ describe('import', () => {
   test('refuses a file over the size limit without reading it', async () => {
     const readText = jest.fn();
     await chooseFile('', { sizeBytes: 30_000_001, readText });
-    expect(await screen.findByText(/^The limit is 30 MB\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/^The limit is 30\sMB\./)).toBeOnTheScreen();
     expect(readText).not.toHaveBeenCalled();
   });
 });

@@ -17,7 +17,8 @@ export interface PlannedMatch {
 }
 
 export interface PlannedPlayer {
-  nameInFile: string;
+  /** As the file has it. */
+  name: string;
   player: Player;
   isNew: boolean;
 }
@@ -85,8 +86,8 @@ export function* planImport(
     },
     // A batch of neighbouring dates rewrites few storage shards.
     matches: matches.sort((first, second) => first.source.startedAt - second.source.startedAt),
-    players: [...playersByNameInFile].map(([nameInFile, player]) => ({
-      nameInFile,
+    players: [...playersByNameInFile].map(([name, player]) => ({
+      name,
       player,
       isNew: newPlayers.has(player),
     })),

@@ -7,7 +7,7 @@ import type { ImportFile, ImportOptions } from './types';
 
 // The signatures of ZIP (.xlsx, .ods, .numbers) and of .xls, as they decode to text.
 const WORKBOOK_SIGNATURES = ['PK\u0003\u0004', '\uFFFD\uFFFD\u0011'];
-const JSON_START_PATTERN = /^(\{|\[\s*[[\]{"\d])/;
+const JSON_START_PATTERN = /^(\{|\[\s*[[\]{"])/;
 
 function isUtf16(text: string): boolean {
   return text.startsWith('\uFFFD\uFFFD') || text.slice(0, 2).includes('\0');

@@ -60,16 +60,18 @@ function ExampleTable({ layout }: { layout: 'matchRows' | 'participantRows' }): 
 export function ImportIntroduction(): ReactElement {
   return (
     <ScrollContent>
-      <ListCard>
-        {(['bgStats', 'spreadsheet', 'tallycup'] as const).map((source) => (
-          <ListRow
-            key={source}
-            title={translate(`transfer.start.sources.${source}.title`)}
-            subtitle={translate(`transfer.start.sources.${source}.hint`)}
-            leading={<IconTile name={SOURCE_ICONS[source]} />}
-          />
-        ))}
-      </ListCard>
+      <Section title={translate('transfer.start.title')}>
+        <ListCard>
+          {(['bgStats', 'spreadsheet', 'tallycup'] as const).map((source) => (
+            <ListRow
+              key={source}
+              title={translate(`transfer.start.sources.${source}.title`)}
+              subtitle={translate(`transfer.start.sources.${source}.hint`)}
+              leading={<IconTile name={SOURCE_ICONS[source]} />}
+            />
+          ))}
+        </ListCard>
+      </Section>
       <ExampleTable layout="matchRows" />
       <ExampleTable layout="participantRows" />
       <Notice tone="info" message={describeLimits()} />

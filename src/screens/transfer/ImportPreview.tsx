@@ -12,6 +12,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { PlannedPlayer } from '../../domain/import/importPlan';
 import { countOpenQuestions, type ImportFile } from '../../domain/import/types';
+import { sortByName } from '../../domain/names';
 import { joinDetails } from '../../translations/format';
 import { translate } from '../../translations/translate';
 import { ImportCounts } from './ImportCounts';
@@ -63,10 +64,10 @@ function SummaryCard({ preview: { file, plan } }: { preview: Preview }): ReactEl
   );
 }
 
-function renderPlayer({ nameInFile, player, isNew }: PlannedPlayer): ReactElement {
+function renderPlayer({ name, player, isNew }: PlannedPlayer): ReactElement {
   return (
     <ListRow
-      title={isNew ? player.name : nameInFile}
+      title={isNew ? player.name : name}
       subtitle={isNew ? undefined : translate('transfer.preview.joins', { name: player.name })}
       leading={<AvatarStack members={[player]} />}
       trailing={
@@ -103,7 +104,7 @@ interface ImportPreviewProps {
 export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactElement {
   const { file, plan, answers, restoresDeleted } = preview;
   const addsMatches = plan.addedCount > 0;
-  const joinedPlayersFirst = [...plan.players].sort(
+  const joinedPlayersFirst = sortByName(plan.players).sort(
     (first, second) => Number(first.isNew) - Number(second.isNew),
   );
   return (

@@ -4,20 +4,21 @@ import { HeroCard } from '../../components/HeroCard';
 import { Card } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
-import type { ImportFile } from '../../domain/import/types';
 import type { ImportOutcome } from '../../store/transfer/importThunks';
+import { formatNumber } from '../../translations/format';
 import { translate } from '../../translations/translate';
 import { ImportCounts } from './ImportCounts';
 import { SkippedRowList } from './ImportPreview';
 import { translateCount } from './importText';
+import type { Preview } from './useImportFlow';
 
 interface ImportResultProps {
-  file: ImportFile;
+  preview: Preview;
   outcome: ImportOutcome;
   hasUndoFailed: boolean;
 }
 
-export function ImportResult({ file, outcome, hasUndoFailed }: ImportResultProps): ReactElement {
+export function ImportResult({ preview, outcome, hasUndoFailed }: ImportResultProps): ReactElement {
   const { receipt, isComplete } = outcome;
   const title = isComplete
     ? translateCount('transfer.result.title', receipt.matches.length)
@@ -28,7 +29,10 @@ export function ImportResult({ file, outcome, hasUndoFailed }: ImportResultProps
       <HeroCard
         icon={isComplete ? 'check-circle-outline' : 'alert-circle-outline'}
         title={title}
-        subtitle={translate(`transfer.result.${isComplete ? 'subtitle' : 'stoppedSubtitle'}`)}
+        subtitle={translate(`transfer.result.${isComplete ? 'subtitle' : 'stoppedSubtitle'}`, {
+          importedCount: formatNumber(receipt.matches.length),
+          totalCount: formatNumber(preview.plan.addedCount),
+        })}
       />
       {hasUndoFailed && <Notice tone="error" message={translate('transfer.result.undoFailed')} />}
       <Card>
@@ -39,7 +43,7 @@ export function ImportResult({ file, outcome, hasUndoFailed }: ImportResultProps
           }))}
         />
       </Card>
-      <SkippedRowList file={file} />
+      <SkippedRowList file={preview.file} />
     </ScrollContent>
   );
 }

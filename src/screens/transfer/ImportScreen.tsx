@@ -103,7 +103,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
     case 'imported': {
       const { preview, outcome, hasUndoFailed } = state;
       return renderScreen(
-        <ImportResult file={preview.file} outcome={outcome} hasUndoFailed={hasUndoFailed} />,
+        <ImportResult preview={preview} outcome={outcome} hasUndoFailed={hasUndoFailed} />,
         <>
           {outcome.isComplete ? (
             <Button

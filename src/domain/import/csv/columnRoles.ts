@@ -1,12 +1,13 @@
 /** What a header means, in the languages of `MONTH_PATTERNS`. Patterns match `getHeaderKey`. */
 const ROLE_PATTERNS = {
-  date: /^((play|played|match|game|start) ?)?(date|datum|data|fecha|day|dia|when|timestamp)( ?(and )?time| played)?$|^played( on| at)?$/,
+  date: /^((play|played|match|game|start) ?)?(date|datum|data|fecha)( ?(and )?time| played)?$|^played( on| at)?$/,
+  day: /^(day|dia|when|timestamp)$/,
   time: /^(start )?(time|hora|heure|uhrzeit)$/,
   match:
     /^(match|play|session|partida|partie|partita)( ?(id|no|nr|number))?$|^game ?(id|no|nr|number)$/,
   game: /^(board ?|card ?)?(game|jogo|juego|jeu|spiel|gioco|spel)( ?(name|title|played))?$/,
-  player:
-    /^(players?|participant|jogador|jugador|joueur|spieler|giocatore|speler)( ?name)?$|^(name|nome|nombre|nom|naam|who)$/,
+  player: /^(players?|participant|jogador|jugador|joueur|spieler|giocatore|speler)( ?name)?$/,
+  name: /^(name|nome|nombre|nom|naam|who)$/,
   score: /^((final|total|player) ?)?(scores?|points|pts|pontos|puntos|punkte|punti|punten)$/,
   winner: /^(is ?)?(winners?|won|win|vencedor|ganador|gagnant|gewinner|sieger|vincitore|winnaar)$/,
   rank: /^(rank|place|placing|position|platz)$/,
@@ -44,7 +45,8 @@ export function findColumnIndexes(headers: readonly string[]): ColumnIndexes {
     const index = keys.findIndex((key) => ROLE_PATTERNS[role].test(key));
     if (index >= 0) indexes[role] = index;
   }
-  return indexes;
+  // Beside "Date" and "Player", these hold a weekday and the name of an event.
+  return { date: indexes.day, player: indexes.name, ...indexes };
 }
 
 export function isPlausiblePlayerName(header: string): boolean {

@@ -6,7 +6,7 @@ import { ImportError } from '../importError';
 import { isBlankScore, parseScore } from '../scores';
 import { isPlausiblePlayerName } from './columnRoles';
 import { getDateCell, getLayoutColumns, type Layout, type MatchCells } from './layout';
-import { getCell, type CsvTable } from './table';
+import { collapseSpaces, getCell, getNameCell, type CsvTable } from './table';
 import { readWinnerNames } from './winners';
 
 const MAX_SAMPLE_COUNT = 30;
@@ -40,7 +40,7 @@ function* detectPlayerColumns(table: CsvTable): Task<Layout['playerColumns']> {
     const scoreCount = cells.filter((cell) => parseScore(cell, '.') && !isWrittenDate(cell)).length;
     const isPlayer =
       isPlausiblePlayerName(header) && scoreCount >= cells.length * MIN_SCORE_FRACTION;
-    columns.push({ index, header: header || getColumnLetters(index), isPlayer });
+    columns.push({ index, header: collapseSpaces(header) || getColumnLetters(index), isPlayer });
   }
   return columns;
 }
@@ -80,12 +80,12 @@ export function* readMatchRows(table: CsvTable, playerColumnIndexes?: number[]):
       rows: [row],
       hasConflictingRows: false,
       date: getDateCell(row, columns),
-      game: getCell(row, columns.game),
+      game: getNameCell(row, columns.game),
       notes: getCell(row, columns.notes),
       players,
       readWinners: () =>
         readWinnerNames(
-          getCell(row, columns.winner),
+          getNameCell(row, columns.winner),
           players.map(({ name }) => name),
         ),
     });

@@ -4,7 +4,7 @@ import type { ImportReport } from '../importReport';
 import { isPlausiblePlayerName, isSummaryLabel, type ColumnIndexes } from './columnRoles';
 import type { CsvHeader } from './header';
 import { getDateCell, getLayoutColumns, type Layout, type MatchCells } from './layout';
-import { getCell, type CsvRow, type CsvTable } from './table';
+import { getCell, getNameCell, type CsvRow, type CsvTable } from './table';
 import { readRankCells, readWinnerCells } from './winners';
 
 /** What identifies the match that a row belongs to. */
@@ -24,8 +24,8 @@ interface RowGroup extends MatchIdentity {
 function readIdentity(row: CsvRow, columns: ColumnIndexes, previous?: RowGroup): MatchIdentity {
   const label = getCell(row, columns.match).normalize('NFKC').toLowerCase();
   const date = getDateCell(row, columns);
-  const game = getCell(row, columns.game);
-  const player = getCell(row, columns.player);
+  const game = getNameCell(row, columns.game);
+  const player = getNameCell(row, columns.player);
   const continuesMatch =
     previous &&
     (label === '' || label === previous.label) &&
@@ -48,7 +48,7 @@ function* groupRows(rows: readonly CsvRow[], columns: ColumnIndexes): Task<RowGr
   yield* forEachInSteps(rows, (row) => {
     const { label, date, game } = readIdentity(row, columns, previous);
     const key = JSON.stringify([label, date, getNameKey(game)]);
-    const playerKey = getNameKey(getCell(row, columns.player));
+    const playerKey = getNameKey(getNameCell(row, columns.player));
 
     let group = groupsByKey.get(key);
     if (!group || (label === '' && (group !== previous || group.playerKeys.has(playerKey)))) {
@@ -90,10 +90,10 @@ function createMatchCells(group: RowGroup, columns: ColumnIndexes): MatchCells {
     game,
     notes: [...new Set(getCells(columns.notes))].filter(Boolean).join('\n'),
     players: rows.map((row) => ({
-      name: getCell(row, columns.player),
+      name: getNameCell(row, columns.player),
       occurrence: 0,
       score: getCell(row, columns.score),
-      team: getCell(row, columns.team),
+      team: getNameCell(row, columns.team),
     })),
     readWinners: () =>
       readWinnerCells(getCells(columns.winner), getCells(columns.player)) ??

@@ -58,6 +58,11 @@ describe('one row per match', () => {
     expect(listResults(parseLines(['Date,Mia,mia', '2025-03-04,1,2']))).toEqual(['Mia 1, mia 2 2']);
   });
 
+  test('reads a line break in a name as a space', () => {
+    const file = parseLines(['Date,"Mia\nRose",Noé', '2025-03-04,1,2']);
+    expect(listResults(file)).toEqual(['Mia Rose 1, Noé 2']);
+  });
+
   test('reports a sum that it evaluates', () => {
     expect(parseLines(['Date,Mia,Noé', '2025-03-04,10-8,3']).adjustments).toMatchObject([
       { kind: 'scoreEvaluated', original: '10-8', result: '2' },

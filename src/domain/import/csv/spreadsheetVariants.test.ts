@@ -28,6 +28,7 @@ const VARIANTS = {
   'a delimiter after each data row': (text) =>
     editRows(text, (row, index) => (index === 0 ? row : [...row, ''])),
   'a row number column': (text) => editRows(text, (row, index) => [index || '#', ...row]),
+  'a weekday column': (text) => editRows(text, (row, index) => [index ? 'Tue' : 'Day', ...row]),
   'upper-case headers': (text) =>
     text.replace(/Date|Notes|Match|Game|Player|Score|Winner/g, (header) => header.toUpperCase()),
   'spaces around cells': (text) => editRows(text, (row) => row.map((cell) => ` ${cell} `)),

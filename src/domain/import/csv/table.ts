@@ -25,6 +25,15 @@ export function getCell({ cells }: CsvRow, index: number | undefined): string {
   return index === undefined ? '' : (cells[index]?.trim() ?? '');
 }
 
+/** Replaces the line breaks and no-break spaces that a cell can hold and a typed name cannot. */
+export function collapseSpaces(name: string): string {
+  return name.replace(/\s+/g, ' ');
+}
+
+export function getNameCell(row: CsvRow, index: number | undefined): string {
+  return collapseSpaces(getCell(row, index));
+}
+
 /** An unquoted delimiter, as in 1,250, shifts every later cell into the wrong column. */
 export function checkRowWidth({ cells }: CsvRow, { header, width }: CsvTable): void {
   const extraCells = cells.slice(header.cells.length);
