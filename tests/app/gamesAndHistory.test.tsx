@@ -62,6 +62,19 @@ describe('Games', () => {
     );
   });
 
+  test("New Match's picker puts recently played games first", async () => {
+    builder.addMatch({ game: dominoes, competitors: [ana, ben], startedAt: NOW - 2_000 });
+    builder.addMatch({ game: builder.addGame('uno'), competitors: [ana, ben] });
+    await renderRecords();
+
+    await pressButton('New match');
+    await pressButton(/Change game$/);
+
+    const [first, second] = getFrontLayer().getAllByRole('radio');
+    expect(first).toHaveAccessibleName('Uno');
+    expect(second).toHaveAccessibleName('Dominoes');
+  });
+
   test('a duplicate is a separate game with a numbered name', async () => {
     await openGamesTab();
 

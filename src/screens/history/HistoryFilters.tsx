@@ -46,6 +46,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
         title={translate(`history.filters.${name}.title`)}
         options={[{ value: null, label: translate(`history.filters.${name}.all`) }, ...options]}
         value={filter[name] ?? null}
+        isCompact
         onChange={(id) => onChange({ ...filter, [name]: id ?? undefined })}
       />
     );

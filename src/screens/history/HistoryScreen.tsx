@@ -6,7 +6,7 @@ import { WrappingRow } from '../../components/layout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { listHistoryMonths, type HistoryIdFilter } from '../../domain/history';
-import { getPresetRange, type PeriodPreset, type TimeRange } from '../../domain/periods';
+import { getPeriodRange, type Period } from '../../domain/periods';
 import { HistoryRow } from '../../list-items/HistoryRow';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectHistoryMatches } from '../../store/records/matchSelectors';
@@ -32,14 +32,14 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
   const refreshControl = useSyncRefreshControl();
   const now = useNow();
   const [filter, setFilter] = useState<HistoryIdFilter>(route.params ?? {});
-  const [period, setPeriod] = useState<PeriodPreset | TimeRange>('allTime');
+  const [period, setPeriod] = useState<Period>('allTime');
   // A new key returns the list to its top.
   const [listKey, setListKey] = useState(0);
 
   // A preset depends on the day only, so the minute's tick does not filter again.
   const today = dayjs(now).startOf('day').valueOf();
   const sections = useMemo(() => {
-    const range = typeof period === 'string' ? getPresetRange(period, today) : period;
+    const range = getPeriodRange(period, today);
     return listHistoryMonths(matches, roster, filter, range).map((month) => ({
       heading: {
         title: dayjs(month.start).format('MMMM YYYY'),

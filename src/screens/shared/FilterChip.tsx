@@ -10,6 +10,8 @@ interface FilterChipProps<Value> {
   value: Value;
   /** Replaces the selected option's label on the chip, such as with the days of a custom period. */
   label?: string;
+  /** Shows `title` on the chip while the default is selected, to save space. */
+  isCompact?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -19,16 +21,18 @@ export function FilterChip<Value extends string | null>({
   options,
   value,
   label = options.find((option) => option.value === value)?.label ?? title,
+  isCompact = false,
   onChange,
 }: FilterChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const isDefault = value === options[0]?.value;
   return (
     <>
       <Chip
-        label={label}
+        label={isCompact && isDefault ? title : label}
         accessibilityLabel={`${title}: ${label}`}
         trailingIcon="chevron-down"
-        isHighlighted={value !== options[0]?.value}
+        isHighlighted={!isDefault}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { PERIOD_PRESETS, type PeriodPreset, type TimeRange } from '../../domain/periods';
+import { PERIOD_PRESETS, type Period } from '../../domain/periods';
 import { DateRangeSheet } from '../../modals/CalendarSheets';
 import { formatTimeRange } from '../../translations/format';
 import { translate } from '../../translations/translate';
@@ -11,9 +11,9 @@ const OPTIONS = [
 ];
 
 interface PeriodChipProps {
-  value: PeriodPreset | TimeRange;
+  value: Period;
   now: number;
-  onChange: (period: PeriodPreset | TimeRange) => void;
+  onChange: (period: Period) => void;
 }
 
 /** A filter chip for a preset period, or for days picked on a calendar. */
