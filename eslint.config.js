@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['tests/**', '**/*.{test,spec}.{ts,tsx}'];
 
 // Directories under src/ that each layer may import. Every layer may import domain.
 const VIEW_LAYERS = ['components', 'theme', 'translations'];

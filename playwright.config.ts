@@ -3,6 +3,7 @@ import { getPorts } from './dev/ports';
 import { requireChromium } from './scripts/prerequisites';
 
 const port = Number(process.env.PREVIEW_PORT ?? getPorts().expo);
+const executablePath = requireChromium();
 const PHONE = { width: 390, height: 844 };
 
 // Each run writes to screenshots/<name>/. `large-text` doubles the font scale.
@@ -29,10 +30,17 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: requireChromium() },
+    launchOptions: { executablePath },
   },
   projects: [
     { name: 'browser', testDir: 'tests/browser' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks/screens',
+      timeout: 600_000,
+      // Hermes has no JIT compiler either.
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
+    },
     ...Object.entries(SCREENSHOT_RUNS).map(([name, use]) => ({
       name: `screenshots-${name}`,
       testDir: 'tests/screenshots',
