@@ -72,15 +72,14 @@ function listTickIndexes(
   plotWidth: number,
   { formatIndex, fontSize }: LineChartOptions,
 ): number[] {
-  const labelWidths = [0, lastIndex].map((index) =>
-    estimateTextWidth(formatIndex(index), fontSize),
-  );
-  const labelSpacing = Math.max(...labelWidths) + 2 * LABEL_GAP;
-  const minimumStep = (lastIndex * labelSpacing) / Math.max(1, plotWidth);
-  const step = getRoundStep(minimumStep);
+  // The number of indexes that the label at `index` spans, with its gaps.
+  const getLabelSpan = (index: number): number =>
+    (lastIndex * (estimateTextWidth(formatIndex(index), fontSize) + 2 * LABEL_GAP)) /
+    Math.max(1, plotWidth);
+  const step = getRoundStep(Math.max(getLabelSpan(0), getLabelSpan(lastIndex)));
+  const maxInnerIndex = lastIndex - LAST_TICK_CLEARANCE * getLabelSpan(lastIndex);
   const indexes = [0];
-  for (let index = step; index <= lastIndex - LAST_TICK_CLEARANCE * minimumStep; index += step)
-    indexes.push(index);
+  for (let index = step; index <= maxInnerIndex; index += step) indexes.push(index);
   return lastIndex > 0 ? [...indexes, lastIndex] : indexes;
 }
 
