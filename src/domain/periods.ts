@@ -35,14 +35,14 @@ export const PERIOD_PRESETS = [
   'lastYear',
 ] as const;
 
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 function createCalendarRange(day: Dayjs, unit: 'day' | 'month' | 'year'): TimeRange {
   return { start: day.startOf(unit).valueOf(), end: day.add(1, unit).startOf(unit).valueOf() };
 }
 
 /** Returns whole days in the device's time zone, or `null` for `allTime`. */
-export function getPresetRange(preset: PeriodPreset, now: number): TimeRange | null {
+function getPresetRange(preset: PeriodPreset, now: number): TimeRange | null {
   const today = dayjs(now);
   switch (preset) {
     case 'allTime':
