@@ -22,6 +22,7 @@ import { editRecord } from '../../domain/records/base';
 import { runTask } from '../../domain/task';
 import { addMatch, updateMatchFields, updateRound } from '../matches/matchThunks';
 import { selectMatch } from '../records/matchSelectors';
+import { recordsPulled } from '../records/recordsReducer';
 import { flushStorage } from '../records/recordThunks';
 import { importFile, previewImport, readImportText, undoImport } from './importThunks';
 
@@ -78,6 +79,18 @@ describe('import', () => {
     device.editRecords({ players: [new RecordBuilder().addPlayer('NOÉ')] });
     await importText(device, PARTICIPANT_ROWS_CSV);
     expect(listNames(device, 'players')).toEqual(['Mia', 'NOÉ', 'Omar']);
+  });
+
+  test('does not overwrite a match that arrives between two batches', async () => {
+    const text = `Date,Game,Mia,Noé\n${'2025-03-04,Uno,1,0\n'.repeat(60)}`;
+    const { receipt } = await openDeviceWithImport(text);
+    const arrivingMatch = { ...receipt.matches.at(-1), notes: 'From another device' };
+    const device = await openOfflineDevice();
+    const pullMatch = () => device.dispatch(recordsPulled({ matches: [arrivingMatch] }));
+    await importText(device, text, {
+      onProgress: (fraction) => fraction > 0.1 && fraction < 1 && pullMatch(),
+    });
+    expect(getMatch(device, arrivingMatch)).toBe(arrivingMatch);
   });
 
   test('a preview changes nothing', async () => {

@@ -9,7 +9,6 @@ import {
   type ImportReceipt,
 } from '../../domain/import/undo';
 import type { Match } from '../../domain/records/match';
-import { selectMatch } from '../records/matchSelectors';
 import {
   selectAllGames,
   selectAllRecords,
@@ -19,9 +18,13 @@ import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext, flushStorage, waitUntilHistoryLoaded } from '../records/recordThunks';
 import { yieldToEventLoop } from '../scheduling';
 import type { AppThunk } from '../types';
+import { createMatchIndexSelector } from './matchIndex';
 import { observeStage, runInSlices, type TaskObserver } from './runInSlices';
 
 const BATCH_SIZE = 50;
+
+/** By id, and current at the start of a batch: a sync can run between two batches. */
+type StoredMatches = ReadonlyMap<string, Match>;
 
 interface ImportRequest extends Pick<TaskObserver, 'onProgress'> {
   restoresDeleted?: boolean;
@@ -65,13 +68,14 @@ export function previewImport(
 /** Calls `storeBatch` for each batch of `items`, and waits until it is on the device. */
 function writeInBatches<Item>(
   items: readonly Item[],
-  storeBatch: (batch: Item[]) => void,
+  storeBatch: (batch: Item[], storedMatches: StoredMatches) => void,
   { onProgress }: TaskObserver,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { ownerId } = getState().storage;
+    const selectMatchesById = createMatchIndexSelector();
     for (let offset = 0; offset < items.length; offset += BATCH_SIZE) {
-      storeBatch(items.slice(offset, offset + BATCH_SIZE));
+      storeBatch(items.slice(offset, offset + BATCH_SIZE), selectMatchesById(getState()));
       await dispatch(flushStorage());
       onProgress?.(Math.min(1, (offset + BATCH_SIZE) / items.length));
       await yieldToEventLoop();
@@ -99,9 +103,9 @@ export function importFile(
     // Referenced records come first, so that an interruption leaves no dangling id.
     dispatch(recordsEdited(plan.newRecords));
     const matches = [...receipt.matches];
-    const storeBatch = (batch: ImportPlan['matches']): void => {
+    const storeBatch = (batch: ImportPlan['matches'], storedMatches: StoredMatches): void => {
       const records = batch.flatMap((plannedMatch) => {
-        const storedMatch = selectMatch(getState(), plannedMatch.source.id);
+        const storedMatch = storedMatches.get(plannedMatch.source.id);
         return createImportedRecord(plannedMatch, storedMatch, { restoresDeleted, context }) ?? [];
       });
       dispatch(recordsEdited({ matches: records }));
@@ -137,9 +141,9 @@ export function undoImport(
   return async (dispatch, getState) => {
     const { now } = dispatch(createEditContext());
     let keptCount = 0;
-    const removeBatch = (batch: Match[]): void => {
+    const removeBatch = (batch: Match[], storedMatches: StoredMatches): void => {
       const matches = batch.flatMap((importedMatch) => {
-        const storedMatch = selectMatch(getState(), importedMatch.id);
+        const storedMatch = storedMatches.get(importedMatch.id);
         const removedMatch = removeImportedMatch(importedMatch, storedMatch, now);
         if (!removedMatch && storedMatch?.deleted === false) keptCount++;
         return removedMatch ?? [];

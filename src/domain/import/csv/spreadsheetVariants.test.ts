@@ -6,23 +6,23 @@ function editRows(text, editRow, config = {}) {
   return Papa.unparse(Papa.parse(text.trim()).data.map(editRow), { newline: '\n', ...config });
 }
 
-const useDelimiter = (text, delimiter) => editRows(text, (row) => row, { delimiter });
+const changeDelimiter = (text, delimiter) => editRows(text, (row) => row, { delimiter });
 const formatDates = (text, format) => text.replace(/(\d{4})-(\d\d)-(\d\d)/g, format);
 const groupDigits = (text, format) => text.replace(/\b([25])(1[25]0)\b/, format);
 const getMonthName = (month) => ({ '03': 'March', '05': 'May' })[month];
 
 const VARIANTS = {
-  semicolons: (text) => useDelimiter(text, ';'),
-  tabs: (text) => useDelimiter(text, '\t'),
+  semicolons: (text) => changeDelimiter(text, ';'),
+  tabs: (text) => changeDelimiter(text, '\t'),
   'a byte order mark': (text) => `\uFEFF${text}`,
   CRLF: (text) => text.replaceAll('\n', '\r\n'),
   CR: (text) => text.replaceAll('\n', '\r'),
   'mixed line endings': (text) => text.replace('\n', '\r\n'),
   'no final line ending': (text) => text.trim(),
   'a title': (text) => `Friday cards, since 2019\n\n${text}`,
-  'a title with commas above semicolons': (text) => `Us, them, all\n${useDelimiter(text, ';')}`,
+  'a title with commas above semicolons': (text) => `Us, them, all\n${changeDelimiter(text, ';')}`,
   'metadata rows': (text) => `Date,2025-06-01\nKept by,Mia\n${text}`,
-  'a sep line': (text) => `sep=;\n${useDelimiter(text, ';')}`,
+  'a sep line': (text) => `sep=;\n${changeDelimiter(text, ';')}`,
   'empty rows': (text) => text.replaceAll('\n', '\n\n,,,,\n  \n'),
   'empty columns': (text) => editRows(text, ([first, ...rest]) => ['', first, '', ...rest, '']),
   'a delimiter after each data row': (text) =>
@@ -37,7 +37,7 @@ const VARIANTS = {
   'decomposed accents': (text) => text.normalize('NFD'),
   'spaces in thousands': (text) => groupDigits(text, '$1\u202f$2'),
   'thousands with decimals': (text) => groupDigits(text, '"$1,$2.00"'),
-  'European thousands with decimals': (text) => groupDigits(useDelimiter(text, ';'), '$1.$2,00'),
+  'European thousands with decimals': (text) => groupDigits(changeDelimiter(text, ';'), '$1.$2,00'),
   'an exponent': (text) => groupDigits(text, '$1.$2E+03'),
   'a typographic minus': (text) => text.replace(',-', ',−'),
   'negatives in brackets': (text) => text.replace(/,-(\d+)/, ',($1)'),
@@ -72,7 +72,7 @@ describe.each([
 
   test.each([
     ['commas', groupDigits(cleanText, '"$1,$2"'), { decimalSeparator: '.' }],
-    ['points', groupDigits(useDelimiter(cleanText, ';'), '$1.$2'), { decimalSeparator: ',' }],
+    ['points', groupDigits(changeDelimiter(cleanText, ';'), '$1.$2'), { decimalSeparator: ',' }],
   ])('asks about %s in thousands, then gives the clean result', (_name, text, answers) => {
     expect(parseImportFile(text).questions.decimalSeparator.answer).toBeNull();
     expect(parseImportFile(text, answers).matches).toEqual(cleanMatches);
