@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '../../dev/memory/memoryStorage';
 import { RemoteError } from '../../src/services/remoteDatabase';
-import { flushStorage } from '../../src/store/records/recordThunks';
+import { flushStorage, waitUntilHistoryLoaded } from '../../src/store/records/recordThunks';
 import { openDevice, createOnlineServices } from './syncDevice';
 
 /** A device whose sync pauses before each request and each response, and which can crash. */
@@ -77,7 +77,8 @@ export class SimulatedDevice {
 
   /** Syncs for up to `stepCount` steps while storage lags, stores `writeCount` values, and restarts. */
   async crash(stepCount, writeCount) {
-    // A new sync waits for outstanding writes, so none may be left when they start to lag.
+    // A new sync waits for outstanding loads and writes, so none may be left when storage lags.
+    await this.app.dispatch(waitUntilHistoryLoaded());
     await this.app.dispatch(flushStorage());
     let releaseWrites;
     this.lifetime.writeDelay = new Promise((resolve) => (releaseWrites = resolve));
