@@ -1,5 +1,13 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/themes';
 import { translate } from '../translations/translate';
@@ -7,6 +15,9 @@ import { AppText } from './AppText';
 import { useAnnouncement } from './feedback';
 import { IconButton } from './IconButton';
 import { Column } from './layout';
+
+// Android opens no keyboard for a field that is focused before its Modal's window is.
+const ANDROID_AUTO_FOCUS_DELAY_MS = 250;
 
 const Frame = styled.View<{ $borderColor: ColorName }>`
   flex-direction: row;
@@ -63,6 +74,8 @@ export function TextField({
   isPassword = false,
   leading,
   trailing,
+  autoFocus = false,
+  ref,
   onFocus,
   onBlur,
   ...inputProps
@@ -71,13 +84,25 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const validBorderColor = isFocused ? 'accent' : 'borderStrong';
+  const input = useRef<TextInput>(null);
+  const isAutoFocusDelayed = autoFocus && Platform.OS === 'android';
+
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  useEffect(() => {
+    if (!isAutoFocusDelayed) return;
+    const timer = setTimeout(() => input.current?.focus(), ANDROID_AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isAutoFocusDelayed]);
+
   return (
     <Column $gap={6}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
       <Frame $borderColor={error ? 'errorText' : validBorderColor}>
         {!!leading && <Leading>{leading}</Leading>}
         <Input
+          ref={input}
           aria-label={label}
+          autoFocus={autoFocus && !isAutoFocusDelayed}
           placeholderTextColor={theme.colors.textMuted}
           keyboardAppearance={theme.isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}

@@ -123,6 +123,7 @@ export function RecordResultSheet({
                   isLabelHidden
                   placeholder={formatNumber(null)}
                   keyboardType={rules.allowNegative ? SIGNED_NUMBER_KEYBOARD : 'number-pad'}
+                  returnKeyType="done"
                   value={texts[seat]}
                   onChangeText={(text) =>
                     setTexts(texts.map((other, index) => (index === seat ? text : other)))

@@ -83,23 +83,15 @@ export function RoundEntrySheet({
   const saveOnce = useSingleCall(onSave);
 
   const scrollView = useRef<ScrollView>(null);
-  const rowOffsets = useRef<number[]>([]);
-  const scrollToSeat = useCallback(
-    (seat: number) =>
-      scrollView.current?.scrollTo({
-        y: Math.max(0, (rowOffsets.current[seat] ?? 0) - SCROLL_MARGIN),
-      }),
-    [],
-  );
-  const recordRowOffset = useCallback(
-    (seat: number, event: LayoutChangeEvent) => {
-      const isFirstLayout = rowOffsets.current[seat] === undefined;
-      rowOffsets.current[seat] = event.nativeEvent.layout.y;
-      if (isFirstLayout && seat === initialSeat) scrollToSeat(seat);
-    },
-    [initialSeat, scrollToSeat],
-  );
-  useEffect(() => scrollToSeat(selectedSeat), [scrollToSeat, selectedSeat]);
+  const [rowOffsets, setRowOffsets] = useState<Record<number, number>>({});
+  const recordRowOffset = useCallback((seat: number, event: LayoutChangeEvent) => {
+    const { y } = event.nativeEvent.layout;
+    setRowOffsets((offsets) => ({ ...offsets, [seat]: y }));
+  }, []);
+  const scrollOffset = Math.max(0, (rowOffsets[selectedSeat] ?? 0) - SCROLL_MARGIN);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: scrollOffset });
+  }, [scrollOffset, isLandscape]);
 
   const points = entries.map(evaluateEntry);
   const errors = points.map((value) => validatePoints(rules, value));

@@ -12,8 +12,9 @@ import { Overlay } from './Overlay';
 
 const INITIAL_OFFSET = 320;
 const CLOSE_DRAG_DISTANCE = 90;
+const MIN_BOTTOM_PADDING = 12;
 const TIMING = { duration: 200 };
-const CONTAINER_STYLE = { flex: 1, justifyContent: 'flex-end' } as const;
+const CONTAINER_STYLE = { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' } as const;
 const SLIDER_STYLE = { flexShrink: 1, width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
 export const SHEET_CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 4, gap: 12 };
@@ -27,9 +28,9 @@ const Backdrop = styled.Pressable`
   background-color: ${({ theme }) => theme.colors.backdrop};
 `;
 
-const Panel = styled.View<{ $bottomInset: number }>`
+const Panel = styled.View<{ $bottomPadding: number }>`
   flex-shrink: 1;
-  padding-bottom: ${({ $bottomInset }) => Math.max($bottomInset, 12)}px;
+  padding-bottom: ${({ $bottomPadding }) => $bottomPadding}px;
   border-top-left-radius: ${({ theme }) => theme.radii.sheet}px;
   border-top-right-radius: ${({ theme }) => theme.radii.sheet}px;
   background-color: ${({ theme }) => theme.colors.surface};
@@ -78,6 +79,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomPadding = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
   const offset = useSharedValue(INITIAL_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -99,11 +101,16 @@ export function Sheet({
         <Backdrop aria-hidden accessible={false} onPress={() => onClose()} />
         <KeyboardAvoidingView
           behavior="padding"
-          style={[CONTAINER_STYLE, { paddingTop: insets.top + 8, pointerEvents: 'box-none' }]}
+          // The keyboard covers the bottom inset.
+          keyboardVerticalOffset={MIN_BOTTOM_PADDING - bottomPadding}
+          style={[
+            CONTAINER_STYLE,
+            { paddingTop: insets.top + 8, paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
         >
           <Animated.View style={[SLIDER_STYLE, slideStyle]}>
             <Panel
-              $bottomInset={insets.bottom}
+              $bottomPadding={bottomPadding}
               aria-modal
               onAccessibilityEscape={onClose}
               testID="sheet"

@@ -41,9 +41,10 @@ function getContentWidth(
   return NUMBER_COLUMN_WIDTH + (columnCount * availableWidth) / visibleCount;
 }
 
+// Inside a ScrollView, Yoga ignores `flex-basis`, so the initial size is a `height`.
 const Frame = styled(Card)<{ $minRowCount: number; $maxRowCount: number }>`
   flex-grow: 1;
-  flex-basis: ${({ $minRowCount }) => getTableHeight($minRowCount)}px;
+  height: ${({ $minRowCount }) => getTableHeight($minRowCount)}px;
   max-height: ${({ $maxRowCount }) => getTableHeight($maxRowCount)}px;
 `;
 

@@ -52,10 +52,16 @@ export function AppScreen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isTab = useContext(TabBarLayoutContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+    // The offset lets the keyboard cover the bottom inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={FILL_STYLE}
+    >
       <Header {...headerProps} onBack={isTab ? undefined : () => navigation.goBack()} />
-      <SafeArea $insets={isTab ? { ...insets, bottom: 0 } : insets}>
+      <SafeArea $insets={{ ...insets, bottom: bottomInset }}>
         <WhenFocused>
           <StorageBanner />
           {isTab && <SyncBanner />}
