@@ -12,7 +12,9 @@ const MESSAGES = {
   invalidJson: 'The file is truncated or is not valid JSON',
   notBgStats: 'The JSON lacks the players, games or plays array of a BG Stats export',
   noHeader: 'The file has no CSV header row with a date column',
-  noPlayerColumns: 'The CSV has neither player and score columns nor two columns of scores',
+  noPlayerColumns:
+    'The CSV has neither one player column nor two score columns named after players',
+  multipleTables: 'The CSV has the header of a second table',
   missingExportColumn: 'The CSV is a Tallycup export that lacks a column',
   truncated: 'The CSV is truncated in its last row',
   invalidQuotes: 'The CSV has an unbalanced quotation mark',

@@ -30,6 +30,7 @@ type AdjustmentKind =
   | 'notesShortened'
   | 'nameShortened'
   | 'nameNumbered'
+  | 'roundsNotSummed'
   | 'rowsGrouped';
 
 /** Where a match is in the file: a spreadsheet's row number, or a play's position from 1. */

@@ -42,6 +42,27 @@ test.each([
   ['a stray quotation mark', MATCH_ROWS_CSV.replace('31', '"31'), 'invalidQuotes'],
   ['a letter', 'Dear Mia,\nsee you on Friday.\n', 'noHeader'],
   ['a bank statement', 'Date,Payee,Amount,Balance\n2025-03-04,Shop,-4.50,120\n', 'noPlayerColumns'],
+  [
+    'a second table below the first',
+    `${MATCH_ROWS_CSV}\nDate,Pia,Mia\n2025-06-01,3,4\n`,
+    'multipleTables',
+  ],
+  [
+    'a second table beside the first',
+    'Date,Mia,Noé,,Date,Pia,Omar\n2025-03-04,1,2,,2025-06-01,3,4\n',
+    'multipleTables',
+  ],
+  [
+    'two Player columns',
+    'Date,Player,Score,Player,Score\n2025-03-04,Mia,1,Noé,2\n',
+    'noPlayerColumns',
+  ],
+  ['an Opponent column', 'Date,Player,Score,Opponent\n2025-03-04,Mia,1,Noé\n', 'noPlayerColumns'],
+  [
+    'scores by seat',
+    'Date,Home,Away,Home score,Away score\n2025-03-04,Mia,Noé,1,2\n',
+    'noPlayerColumns',
+  ],
   ['a workbook', 'PK\u0003\u0004\u0014\u0000', 'workbook'],
   ['Latin-1', decodeText(MATCH_ROWS_CSV, 'latin1'), 'notUtf8'],
   ['UTF-16', decodeText(`\uFEFF${MATCH_ROWS_CSV}`, 'utf16le'), 'notUtf8'],

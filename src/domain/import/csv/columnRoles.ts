@@ -13,14 +13,20 @@ const ROLE_PATTERNS = {
   rank: /^(rank|place|placing|position|platz)$/,
   team: /^(team|side|equipe|equipo|squadra)( ?name)?$/,
   notes: /^(notes?|comments?|remarks?|notas|notizen|observacoes|kommentar|commentaires?)$/,
+  round: /^(round|hand|rodada|ronda|manche|runde|ronde)( ?(no|nr|number))?$/,
   total: /^totals?$/,
   result: /^(result|outcome)$/,
 };
 
 // Columns of numbers that are rarely a player. The preview can still select them.
 const NON_PLAYER_PATTERN =
-  /^(|id|no|nr|number|index|row|year|month|week|season|table|sum|average|avg|mean|diff|difference|margin|duration|length|minutes|mins|amount|balance|debit|credit|price|cost|quantity|rating|(rounds?|hands?|scores?|points)( ?\d+)?|(total|duration|number of) .*|.* (total|count|id))$/;
+  /^(|id|no|nr|number|index|row|year|month|week|season|table|sum|average|avg|mean|diff|difference|margin|duration|length|minutes|mins|amount|balance|debit|credit|price|cost|quantity|rating|wins|losses|games|spread|stake|pot|(rounds?|hands?|scores?|points)( ?\d+)?|(total|duration|number of) .*|.* (total|count|id|wins?|rank|place|cumulative))$/;
 
+// The score of whoever another cell of the row names, as in "Player 1 score".
+const SEAT_SCORE_PATTERN =
+  /^((player|team|p) ?[\da-d]|home|away|opponent|winn(er|ing)|los(er|ing))(['’]s)? (score|points|pts)$/;
+
+const OPPONENT_PATTERN = /^(opponent|vs|versus|against|player ?2)( name)?$/;
 const SUMMARY_PATTERN = /^(grand |sub)?(totals?|sum|average)$/;
 
 export type ColumnRole = keyof typeof ROLE_PATTERNS;
@@ -51,8 +57,22 @@ export function findColumnIndexes(headers: readonly string[]): ColumnIndexes {
 
 export function isPlausiblePlayerName(header: string): boolean {
   const key = getHeaderKey(header);
-  const patterns = [NON_PLAYER_PATTERN, ...Object.values(ROLE_PATTERNS)];
+  const patterns = [NON_PLAYER_PATTERN, SEAT_SCORE_PATTERN, ...Object.values(ROLE_PATTERNS)];
   return !patterns.some((pattern) => pattern.test(key));
+}
+
+/** Returns "Ana" for "Ana's score" and "Ana (pts)". */
+export function getPlayerName(header: string): string {
+  return header.replace(/(['’]s)? \(?(score|points|pts)\)?$/i, '');
+}
+
+/** True for "Player, Score, Player, Score" and "Player, Score, Opponent". */
+export function hasSecondPlayerColumn(headers: readonly string[]): boolean {
+  const keys = headers.map(getHeaderKey);
+  return (
+    keys.some((key) => OPPONENT_PATTERN.test(key)) ||
+    keys.filter((key) => ROLE_PATTERNS.player.test(key)).length > 1
+  );
 }
 
 export function isSummaryLabel(cell: string): boolean {

@@ -4,7 +4,7 @@ import { isWrittenDate } from '../dates';
 import { createOccurrenceCounter } from '../ids';
 import { ImportError } from '../importError';
 import { isBlankScore, parseScore } from '../scores';
-import { isPlausiblePlayerName } from './columnRoles';
+import { getPlayerName, isPlausiblePlayerName } from './columnRoles';
 import { getDateCell, getLayoutColumns, type Layout, type MatchCells } from './layout';
 import { collapseSpaces, getCell, getNameCell, type CsvTable } from './table';
 import { readWinnerNames } from './winners';
@@ -60,8 +60,8 @@ export function* readMatchRows(table: CsvTable, playerColumnIndexes?: number[]):
     .filter(({ isPlayer }) => isPlayer)
     .map(({ index, header }) => ({
       index,
-      name: header,
-      occurrence: countOccurrence(getNameKey(header)),
+      name: getPlayerName(header),
+      occurrence: countOccurrence(getNameKey(getPlayerName(header))),
     }));
 
   const columns = getLayoutColumns(table);

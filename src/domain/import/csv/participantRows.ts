@@ -1,7 +1,13 @@
 import { getNameKey } from '../../names';
 import { forEachInSteps, scaleProgress, type Task } from '../../task';
+import { ImportError } from '../importError';
 import type { ImportReport } from '../importReport';
-import { isPlausiblePlayerName, isSummaryLabel, type ColumnIndexes } from './columnRoles';
+import {
+  hasSecondPlayerColumn,
+  isPlausiblePlayerName,
+  isSummaryLabel,
+  type ColumnIndexes,
+} from './columnRoles';
 import type { CsvHeader } from './header';
 import { getDateCell, getLayoutColumns, type Layout, type MatchCells } from './layout';
 import { getCell, getNameCell, type CsvRow, type CsvTable } from './table';
@@ -123,7 +129,11 @@ function assignSecondaryRoles(table: CsvTable): ColumnIndexes {
 /** Reads the layout with one row per player of a match. */
 export function* readParticipantRows(table: CsvTable, report: ImportReport): Task<Layout> {
   const columns = assignSecondaryRoles(table);
-  if (columns.match === undefined) report.addFileAdjustment('rowsGrouped');
+  if (columns.match === undefined) {
+    // Each row is then a whole match, and grouping would pair up players who never met.
+    if (hasSecondPlayerColumn(table.header.cells)) throw new ImportError('noPlayerColumns');
+    report.addFileAdjustment('rowsGrouped');
+  }
   const groups = yield* scaleProgress(groupRows(table.rows, columns), 0, 0.6);
   const matches: MatchCells[] = [];
   const readGroups = forEachInSteps(joinConflictingGroups(groups), (group) => {

@@ -49,6 +49,21 @@ describe('one row per match', () => {
     expect(listResults(file)).toEqual(['Mia 1, Noé 2']);
   });
 
+  test('takes no column of running wins for a player', () => {
+    const file = parseLines(['Date,Mia,Noé,Mia wins,Noé wins', '2025-03-04,5,2,1,0']);
+    expect(listResults(file)).toEqual(['Mia 5, Noé 2']);
+  });
+
+  test('leaves the word for a score out of a name', () => {
+    const file = parseLines(["Date,Mia's score,Noé (pts)", '2025-03-04,5,2']);
+    expect(listResults(file)).toEqual(['Mia 5, Noé 2']);
+  });
+
+  test('reports that it does not add up rounds', () => {
+    const file = parseLines(['Date,Round,Mia,Noé', '2025-03-04,1,5,2', '2025-03-04,2,0,9']);
+    expect(file.adjustments).toMatchObject([{ kind: 'roundsNotSummed' }]);
+  });
+
   test('reads only the columns that the user selects', () => {
     const file = parseImportFile(MATCH_ROWS_CSV, { playerColumnIndexes: [2, 3] });
     expect(listResults(file)).toEqual(['Noé 40, Omar 7', 'Noé 2150, Omar 860']);

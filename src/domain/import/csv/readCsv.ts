@@ -126,6 +126,10 @@ export function* readCsv(text: string, options: ImportOptions): Task<ImportFile>
   if (table.rows.length === 0) throw new ImportError('noMatches');
 
   const report = new ImportReport();
+  const { round, match } = header.columns;
+  // Beside a match number, the rounds of one player's rows are skipped as a repeated player.
+  if (round !== undefined && (format === 'matchRows' || match === undefined))
+    report.addFileAdjustment('roundsNotSummed');
   const readLayout =
     format === 'matchRows'
       ? readMatchRows(table, options.playerColumnIndexes)

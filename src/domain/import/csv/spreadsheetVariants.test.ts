@@ -22,6 +22,7 @@ const VARIANTS = {
   'a title': (text) => `Friday cards, since 2019\n\n${text}`,
   'a title with commas above semicolons': (text) => `Us, them, all\n${changeDelimiter(text, ';')}`,
   'metadata rows': (text) => `Date,2025-06-01\nKept by,Mia\n${text}`,
+  'a repeated header': (text) => text.replace(/^(.*\n)(.*\n)/, '$1$2$1'),
   'a sep line': (text) => `sep=;\n${changeDelimiter(text, ';')}`,
   'empty rows': (text) => text.replaceAll('\n', '\n\n,,,,\n  \n'),
   'empty columns': (text) => editRows(text, ([first, ...rest]) => ['', first, '', ...rest, '']),

@@ -15,7 +15,7 @@ export interface CsvRow {
 
 export interface CsvTable {
   header: CsvHeader;
-  /** The rows below the header that are not empty. */
+  /** The rows below the header that are not empty and do not repeat it. */
   rows: CsvRow[];
   /** The number of cells in a well-formed row. */
   width: number;
@@ -41,6 +41,32 @@ export function checkRowWidth({ cells }: CsvRow, { header, width }: CsvTable): v
     throw new RowError('extraCells');
 }
 
+function getCellKey(cell = ''): string {
+  return cell.trim().toLowerCase();
+}
+
+/** True for a row that has the date column's header in that column, and no number. */
+function isHeaderRow(cells: readonly string[], header: CsvHeader): boolean {
+  const { date } = header.columns;
+  return (
+    getCellKey(cells[date]) === getCellKey(header.cells[date]) &&
+    !cells.some((cell) => /^\s*-?\d/.test(cell)) &&
+    cells.filter((cell) => cell.trim() !== '').length > 1
+  );
+}
+
+/** Read as one table, a second one beside or below the first gives its scores to other players. */
+function checkSingleTable(header: CsvHeader, laterHeaderRows: readonly CsvRow[]): void {
+  const keys = header.cells.map(getCellKey);
+  const dateKey = keys[header.columns.date];
+  if (dateKey && keys.filter((key) => key === dateKey).length > 1)
+    throw new ImportError('multipleTables', header.rowNumber);
+  const otherHeaderRow = laterHeaderRows.find(({ cells }) =>
+    keys.some((key, index) => getCellKey(cells[index]) !== key),
+  );
+  if (otherHeaderRow) throw new ImportError('multipleTables', otherHeaderRow.rowNumber);
+}
+
 function parseChunk(
   chunk: string,
   { delimiter, newline }: CsvHeader,
@@ -58,6 +84,7 @@ export function* readTable(source: string, header: CsvHeader, maxRowCount: numbe
     ? source.replaceAll(`${delimiter} "`, `${delimiter}"`)
     : source;
   const rows: CsvRow[] = [];
+  const laterHeaderRows: CsvRow[] = [];
   let rowNumber = 0;
   for (let offset = 0; offset < text.length;) {
     yield offset / text.length;
@@ -75,11 +102,14 @@ export function* readTable(source: string, header: CsvHeader, maxRowCount: numbe
         const isCutOff = errors[0]?.code === 'MissingQuotes' && !/[\r\n]$/.test(text);
         throw new ImportError(isCutOff ? 'truncated' : 'invalidQuotes', rowNumber);
       }
-      if (rowNumber > header.rowNumber && cells.some((cell) => cell.trim() !== ''))
-        rows.push({ rowNumber, cells });
+      if (rowNumber <= header.rowNumber || cells.every((cell) => cell.trim() === '')) continue;
+      if (isHeaderRow(cells, header)) laterHeaderRows.push({ rowNumber, cells });
+      else rows.push({ rowNumber, cells });
     }
     if (rows.length > maxRowCount) throw new ImportError('tooManyMatches');
   }
+
+  checkSingleTable(header, laterHeaderRows);
 
   // A file that is typed by hand may leave out the empty cells at the end of any row.
   const [shortRow] = rows.filter(({ cells }) => cells.length < header.cells.length);
