@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { extractText } from 'unpdf';
 import { addFamilyYear } from '../../dev/sample/familyYear';
+import { addLargeHistory } from '../../dev/sample/largeHistory';
 import { openPreview, tapButton, tapControl } from '../support/preview';
 
 const MARKUP_NAME = '<b>&"x';
@@ -64,6 +65,16 @@ test('a table that runs over several pages repeats its header and loses no row',
   expect(tablePages.length).toBeGreaterThan(1);
   for (const pageText of tablePages) expect(pageText).toContain('Date Game Score Result');
   expect(`Played: ${tablePages.join(' ').match(/ (Won|Lost)\b/g).length}`).toBe(playedLabel);
+});
+
+test('a report of 5,000 matches lists only the latest 200', async ({ page }) => {
+  await openPreview(page, (builder) => addLargeHistory(builder, 5_000, 4));
+  await tapControl(page, 'tab', 'Stats');
+
+  const text = (await printReport(page)).join(' ');
+
+  expect(text).toContain('The latest 200 of 5,000 matches.');
+  expect(text.match(/ (Won|Lost)\b/g)).toHaveLength(200);
 });
 
 test('a tap on a point of the chart shows its match, which opens', async ({ page }) => {

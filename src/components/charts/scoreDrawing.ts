@@ -67,8 +67,10 @@ export function createScoreChart(
   return { scores, gameIds, layout, hasMarkers };
 }
 
+/** Series beyond the palette are gray, so that a color never stands for two games. */
 export function getSeriesColor(seriesIndex: number, theme: AppTheme): string {
-  return getLineColor(PLAYER_COLORS[seriesIndex % PLAYER_COLORS.length] ?? PLAYER_COLORS[0], theme);
+  const color = PLAYER_COLORS[seriesIndex];
+  return color ? getLineColor(color, theme) : theme.colors.borderStrong;
 }
 
 function drawArea(points: readonly PlottedPoint[], bottom: number, fill: string): PathShape {

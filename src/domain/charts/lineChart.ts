@@ -1,3 +1,4 @@
+import { groupByKey } from '../groupByKey';
 import {
   createScale,
   createTickValues,
@@ -122,14 +123,7 @@ export function layOutLineChart(options: LineChartOptions): LineChartLayout {
 
 /** Groups `points` into columns of `bucketWidth`, from left to right. No group is empty. */
 function groupByColumn(points: readonly PlottedPoint[], bucketWidth: number): PlottedPoint[][] {
-  const pointsByBucket = new Map<number, PlottedPoint[]>();
-  for (const point of points) {
-    const bucket = Math.floor(point.x / bucketWidth);
-    const bucketPoints = pointsByBucket.get(bucket);
-    if (bucketPoints) bucketPoints.push(point);
-    else pointsByBucket.set(bucket, [point]);
-  }
-  return [...pointsByBucket.values()];
+  return [...groupByKey(points, ({ x }) => Math.floor(x / bucketWidth)).values()];
 }
 
 /** Keeps both ends, and the lowest and highest point of each narrow column, so no peak is lost. */

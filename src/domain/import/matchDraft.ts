@@ -1,4 +1,5 @@
 import type { PlayableGame } from '../games/templates';
+import { groupByKey } from '../groupByKey';
 import {
   MAX_NOTES_LENGTH,
   MAX_PARTICIPANT_COUNT,
@@ -71,14 +72,7 @@ export function isValidTeamSize(memberCount: number): boolean {
 }
 
 export function groupItems<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[][] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
+  return [...groupByKey(items, getKey).values()];
 }
 
 function createTeamParticipant(members: PlayerResult[], report: ImportReport): DraftParticipant {

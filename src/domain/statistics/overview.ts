@@ -1,3 +1,4 @@
+import { groupByKey } from '../groupByKey';
 import type { Match } from '../records/match';
 import { isLowestWins } from '../scoring';
 import { compareByWins, type WinTally } from './tallies';
@@ -19,6 +20,8 @@ export interface Figures extends WinTally {
 }
 
 export type GameFigures = Figures & { gameId: string };
+
+export type YearFigures = GameFigures & { year: number };
 
 export interface Overview extends Figures {
   /** Oldest first. */
@@ -57,12 +60,7 @@ function summarizeResults(results: readonly CompetitorResult[]): Omit<Figures, '
 }
 
 function summarizeGames(results: readonly CompetitorResult[]): GameFigures[] {
-  const resultsByGameId = new Map<string, CompetitorResult[]>();
-  for (const result of results) {
-    const gameResults = resultsByGameId.get(result.match.gameId);
-    if (gameResults) gameResults.push(result);
-    else resultsByGameId.set(result.match.gameId, [result]);
-  }
+  const resultsByGameId = groupByKey(results, ({ match }) => match.gameId);
   return Array.from(resultsByGameId, ([gameId, gameResults]) => {
     const scores = gameResults.filter(hasScore);
     // A game's win rule can be edited between matches. The latest one decides what "best" means.
@@ -81,4 +79,12 @@ export function computeOverview(results: CompetitorResult[]): Overview {
   const gameBests = games.flatMap(({ best }) => best ?? []);
   const best = findBest(gameBests, false) ?? findBest(gameBests, true);
   return { ...summarizeResults(results), best, results, games };
+}
+
+/** Returns the figures of each game in each local year. `results` must be ordered oldest first. */
+export function summarizeYears(results: readonly CompetitorResult[]): YearFigures[] {
+  const resultsByYear = groupByKey(results, ({ match }) => new Date(match.startedAt).getFullYear());
+  return [...resultsByYear].flatMap(([year, yearResults]) =>
+    summarizeGames(yearResults).map((figures) => ({ ...figures, year })),
+  );
 }

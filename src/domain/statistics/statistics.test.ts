@@ -1,6 +1,7 @@
 import { createStatisticsHistory } from '../../../tests/support/statisticsHistory';
 import { computeForm } from './form';
 import { computeHeadToHead } from './headToHead';
+import { summarizeYears } from './overview';
 import { getWinPercent } from './tallies';
 import { computeTeamPlay } from './teamPlay';
 
@@ -52,6 +53,19 @@ describe('overview', () => {
     expect(overview).toMatchObject({ playedCount: 1, winCount: 1, averageScore: 50 });
     expect(rankings[0]).toMatchObject({ name: 'Ana', playedCount: 1, winCount: 1 });
   });
+});
+
+test('the figures by year keep the years and the games apart', () => {
+  const { ana, ben, hearts, rummy, addResult, getStatistics } = createStatisticsHistory();
+  const [lastEvening, firstMorning] = [new Date(2024, 11, 31, 23), new Date(2025, 0, 1, 1)];
+  addResult([ana, ben], [500, 90], { startedAt: lastEvening.getTime() });
+  addResult([ana, ben], [520, 90], { startedAt: firstMorning.getTime() });
+  addResult([ana, ben], [104, 90], { startedAt: firstMorning.getTime(), game: hearts });
+  expect(summarizeYears(getStatistics(ana).overview.results)).toMatchObject([
+    { year: 2024, gameId: rummy.id, averageScore: 500 },
+    { year: 2025, gameId: rummy.id, averageScore: 520 },
+    { year: 2025, gameId: hearts.id, averageScore: 104 },
+  ]);
 });
 
 test.each([

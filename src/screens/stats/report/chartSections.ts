@@ -7,6 +7,7 @@ import {
 import { drawWinsChart } from '../../../components/charts/winsDrawing';
 import { renderName, renderSection, renderTable } from '../../../components/report/reportParts';
 import { html, type Html, type HtmlValue } from '../../../domain/report/html';
+import { PLAYER_COLORS } from '../../../domain/roster/colors';
 import type { GameFigures } from '../../../domain/statistics/overview';
 import { lightTheme } from '../../../theme/themes';
 import { FIGURE_METRICS, shortenGameName } from '../../../translations/statsText';
@@ -55,10 +56,12 @@ export function renderScoreChart({ overview, getGameName }: Stats): Html {
   const chart = createScoreChart(overview, { ...CHART_SIZE, height: SCORE_CHART_HEIGHT });
   if (!chart) return renderSection(title, translate('stats.scores.none'));
 
-  const legend = chart.gameIds.map((gameId, index) => {
-    const color = getSeriesColor(index, lightTheme);
-    return html`<span>${renderName({ name: getGameName(gameId), color })}</span> `;
-  });
+  const names = chart.gameIds.slice(0, PLAYER_COLORS.length).map(getGameName);
+  if (names.length < chart.gameIds.length) names.push(translate('stats.report.otherGames'));
+  const legend = names.map(
+    (name, index) =>
+      html`<span>${renderName({ name, color: getSeriesColor(index, lightTheme) })}</span> `,
+  );
   return renderSection(
     title,
     html`<div class="card">

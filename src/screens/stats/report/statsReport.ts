@@ -4,12 +4,14 @@ import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { renderScoreChart, renderWinsChart } from './chartSections';
 import {
+  MAX_LISTED_MATCH_COUNT,
   renderFigures,
   renderForm,
   renderHeadToHead,
   renderRankings,
   renderScoreTable,
   renderTeamPlay,
+  renderYearTable,
 } from './tableSections';
 
 function describeFilters({
@@ -42,7 +44,8 @@ export function renderStatsReport(stats: Stats, createdAt: number): string {
       stats.rankings.length > 0 && renderRankings(stats),
       hasMatches && [renderForm(stats), renderHeadToHead(stats)],
       stats.teamPlay.playedCount > 0 && renderTeamPlay(stats),
-      // Last, because it can run over many pages.
+      // Last, because they can run over many pages.
+      stats.overview.playedCount > MAX_LISTED_MATCH_COUNT && renderYearTable(stats),
       hasMatches && renderScoreTable(stats),
     ],
   });

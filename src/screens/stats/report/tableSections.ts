@@ -8,7 +8,11 @@ import {
 import { html, type Html } from '../../../domain/report/html';
 import { computeForm } from '../../../domain/statistics/form';
 import { computeHeadToHead, type HeadToHeadRow } from '../../../domain/statistics/headToHead';
-import type { CompetitorResult } from '../../../domain/statistics/overview';
+import {
+  summarizeYears,
+  type CompetitorResult,
+  type YearFigures,
+} from '../../../domain/statistics/overview';
 import { isTopThree, type RankingRow } from '../../../domain/statistics/rankings';
 import { formatDate, formatNumber, joinDetails } from '../../../translations/format';
 import {
@@ -23,6 +27,9 @@ import {
 } from '../../../translations/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
+
+/** About five pages. */
+export const MAX_LISTED_MATCH_COUNT = 200;
 
 export function createMetricColumns<Row>(
   definitions: readonly MetricDefinition<Row>[],
@@ -105,6 +112,19 @@ export function renderTeamPlay({ teamPlay }: Stats): Html {
   );
 }
 
+/** Gives the figures of a score chart that has too many points to list. */
+export function renderYearTable({ overview, getGameName }: Stats): Html {
+  const columns: TableColumn<YearFigures>[] = [
+    { title: translate('stats.report.year'), isNumeric: true, renderCell: ({ year }) => year },
+    { title: translate('stats.filters.game'), renderCell: ({ gameId }) => getGameName(gameId) },
+    ...createMetricColumns<YearFigures>(FIGURE_METRICS),
+  ];
+  return renderSection(
+    translate('stats.report.yearTable'),
+    renderTable(columns, summarizeYears(overview.results)),
+  );
+}
+
 export function renderScoreTable({ overview, getGameName }: Stats): Html {
   const columns: TableColumn<CompetitorResult>[] = [
     {
@@ -130,8 +150,15 @@ export function renderScoreTable({ overview, getGameName }: Stats): Html {
       renderCell: ({ isWin }) => translate(isWin ? 'stats.won' : 'stats.lost'),
     },
   ];
+  const latestResults = overview.results.slice(-MAX_LISTED_MATCH_COUNT);
   return renderSection(
     translate('stats.report.scoreTable'),
-    renderTable(columns, overview.results, ({ isWin }) => isWin),
+    renderTable(columns, latestResults, ({ isWin }) => isWin),
+    latestResults.length < overview.playedCount
+      ? translate('stats.report.scoreTableCaption', {
+          listedCount: latestResults.length,
+          playedCount: formatNumber(overview.playedCount),
+        })
+      : undefined,
   );
 }
