@@ -110,7 +110,7 @@ export function describePlayedCount({
 }
 
 /** Names the champion, the leader or the next fixture, whichever says the most. */
-export function describeOutlook(
+export function describeStatus(
   championship: Championship,
   progress: ChampionshipProgress,
   roster: Roster,

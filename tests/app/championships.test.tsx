@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
@@ -140,6 +140,31 @@ test('the form refuses fewer than three entrants', async () => {
   expect(screen.getByText('A championship needs at least 3 players.')).toBeOnTheScreen();
 });
 
+test('a double tap on "Play next fixture" starts one match', async () => {
+  await openChampionship({});
+  const button = screen.getByRole('button', { name: 'Play next fixture' });
+
+  await act(async () => fireEvent.press(button));
+  await act(async () => fireEvent.press(button));
+  await pressButton('Back');
+
+  expect(screen.getAllByText('In play')).toHaveLength(1);
+});
+
+test('a series that is ended during a match offers to resume it', async () => {
+  await openChampionship({ format: { kind: 'series' } });
+  await pressButton('New series match');
+  await saveScores({ Ana: 100, Ben: 80, Carla: 60, Diego: 40 });
+  await pressButton('New series match');
+  await pressButton('Start match');
+  await pressButton('Back');
+  await pressButton('End the series');
+
+  await playLive('Resume match', 100, 5, 9, 20);
+
+  await expectChampion('Ana');
+});
+
 test('a knockout result needs a single winner', async () => {
   await openChampionship({ format: KNOCKOUT });
 
@@ -180,8 +205,9 @@ test('the organiser picks which of two results of a fixture to keep', async () =
   expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
 });
 
-test('the organiser must pick who advances from a tied group', async () => {
-  await openChampionship({
+/** Ana, Diego and Eva share rank 1 of a group from which two advance. */
+function openTiedGroups() {
+  return openChampionship({
     names: NAMES,
     format: GROUPS,
     addResults: (builder, cup) =>
@@ -189,6 +215,26 @@ test('the organiser must pick who advances from a tied group', async () => {
         rounds: [groupIndex === 0 ? [100, 100] : [104, 60 + index]],
       })),
   });
+}
+
+test('the organiser can change a pick after confirming it', async () => {
+  await openTiedGroups();
+  await pressButton('See who advances');
+  await pressControl('checkbox', 'Eva');
+  await pressControl('checkbox', 'Diego');
+  await pressButton('Confirm and draw the bracket');
+
+  await pressButton('More actions');
+  await pressButton('Change who advances');
+  await pressControl('checkbox', 'Diego');
+  await pressControl('checkbox', 'Ana');
+  await pressButton('Update the bracket');
+
+  expect(screen.getByRole('button', { name: /^Semi-finals: .*Ana/ })).toBeOnTheScreen();
+});
+
+test('the organiser must pick who advances from a tied group', async () => {
+  await openTiedGroups();
   await pressButton('See who advances');
   await pressControl('checkbox', 'Eva');
   await pressButton('Confirm and draw the bracket');

@@ -1,11 +1,15 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
 import { addFamilyYear } from '../../dev/sample/familyYear';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { renderChampionshipReport } from '../../src/components/report/championshipReport';
 import { decideQualifiers } from '../../src/domain/championship/groups';
 import { createRoster } from '../../src/domain/roster/roster';
+import { updateChampionship } from '../../src/store/championships/championshipThunks';
+import { updateMatchFields } from '../../src/store/matches/matchThunks';
+import { signInToEmulators } from '../support/emulatorAccount';
 import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import { createOnlineServices, openDevice } from '../support/syncDevice';
 
 const NAMES = [
   ...'Ana Ben Carla Diego Eva Femi Gus Hana Ines José Kai Lena Malik Nora Omar Pia'.split(' '),
@@ -45,6 +49,27 @@ test('first championship', async ({ page }) => {
   await saveScreenshot(page, 'championship-groups-unplayed');
   await tapControl(page, 'radio', 'Bracket');
   await saveScreenshot(page, 'championship-bracket-undecided');
+});
+
+test('history still loading', async ({ page }) => {
+  // Reads of the history shards of 2020 never complete.
+  await page.addInitScript(() => {
+    const getValue = IDBObjectStore.prototype.get;
+    IDBObjectStore.prototype.get = function (key) {
+      return key.includes('shards/2020') ? {} : getValue.call(this, key);
+    };
+  });
+  await openPreview(page, (builder) => {
+    const options = {
+      game: builder.addGame('dominoes'),
+      competitors: builder.addPlayers('Ana', 'Ben'),
+    };
+    builder.addMatch(options);
+    builder.addMatch({ ...options, startedAt: Date.UTC(2020, 5) });
+  });
+  await tapControl(page, 'radio', 'Championships');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await saveScreenshot(page, 'championships-loading');
 });
 
 test('round robin under way', async ({ page }) => {
@@ -127,6 +152,68 @@ test('conflicts', async ({ page }) => {
   await saveScreenshot(page, 'championship-conflict-entrants');
 });
 
+test('drawn knockout match, a forfeit and a match in play', async ({ page }) => {
+  const results = [
+    { rounds: [[100, 100]] },
+    { winnerSeats: [0] },
+    { rounds: [[35, 20]], status: 'active' },
+  ];
+  await openChampionship(page, 8, KNOCKOUT, (builder, cup) => {
+    const matches = playFixtures(builder, cup, results.length, (_fixture, index) => results[index]);
+    matches[1].isForfeit = true;
+  });
+  await saveScreenshot(page, 'championship-bracket-notes');
+  await tapButton(page, 'Review');
+  await saveScreenshot(page, 'championship-conflict-draw');
+});
+
+test('final that was played again', async ({ page }) => {
+  await openChampionship(page, 4, { ...KNOCKOUT, hasThirdPlaceMatch: false }, (builder, cup) => {
+    const [semiFinal] = playFixtures(builder, cup);
+    semiFinal.deleted = true;
+    playFixtures(builder, cup, Infinity, () => ({ rounds: [[88, 102]] }));
+  });
+  await tapButton(page, 'Review');
+  await saveScreenshot(page, 'championship-conflict-superseded');
+});
+
+test('final and championship deleted on another device', async ({ page, context }) => {
+  let cup, final;
+  const login = await openPreview(page, (builder) => {
+    const entrants = builder.addPlayers(...NAMES.slice(0, 4));
+    cup = builder.addChampionship({
+      game: builder.addGame('dominoes'),
+      entrants,
+      format: KNOCKOUT,
+    });
+    final = playFixtures(builder, cup).at(-1);
+  });
+  await expect(getControl(page, 'button', 'Sync status: Synced')).toBeVisible();
+  await tapControl(page, 'radio', 'Championships');
+  await tapButton(page, /^Family Cup/);
+  await tapButton(page, 'Show the champion');
+  const services = await signInToEmulators(login);
+  const device = await openDevice(createOnlineServices(services.remoteDatabase), login.ownerId);
+  await device.syncNow();
+
+  /** The preview pulls the edit when it reconnects. */
+  async function editOnOtherDevice(thunk) {
+    await context.setOffline(true);
+    device.dispatch(thunk);
+    await device.syncNow();
+    await context.setOffline(false);
+  }
+
+  await editOnOtherDevice(updateMatchFields(final.id, { deleted: true }));
+  await expect(getControl(page, 'heading', 'No champion yet')).toBeVisible();
+  await saveScreenshot(page, 'championship-champion-pending');
+  await editOnOtherDevice(updateChampionship(cup.id, { deleted: true }));
+  await expect(getControl(page, 'heading', 'This championship was deleted')).toBeVisible();
+  await saveScreenshot(page, 'championship-deleted');
+  await tapButton(page, 'Back to Matches');
+  await expect(getControl(page, 'heading', 'No championships yet.')).toBeVisible();
+});
+
 test('series', async ({ page }) => {
   await openChampionship(page, 6, { kind: 'series' }, (builder, cup, { game, entrants }) => {
     for (let index = 0; index < 5; index++) {
@@ -140,6 +227,11 @@ test('series', async ({ page }) => {
   await saveScreenshot(page, 'championship-series-matches');
   await tapButton(page, 'New series match');
   await saveScreenshot(page, 'championship-series-table');
+  await tapButton(page, 'Start match');
+  await tapButton(page, 'Back');
+  await tapControl(page, 'radio', 'Standings');
+  await tapButton(page, 'End the series');
+  await saveScreenshot(page, 'championship-series-ending');
 });
 
 test('series before its first match', async ({ page }) => {

@@ -10,10 +10,13 @@ export type FixtureConflict =
   | { kind: 'no_winner'; fixture: Fixture; match: Match }
   /** An earlier result changed, and the fixture now has other entrants. */
   | { kind: 'wrong_entrants'; fixture: Fixture; match: Match }
+  /** As `wrong_entrants`, but the fixture's current entrants already have a match. */
+  | { kind: 'superseded'; fixture: Fixture; match: Match }
   /** An earlier result is missing. The match counts again if it comes out as before. */
   | { kind: 'on_hold'; fixture: Fixture; match: Match };
 
 function getStaleConflict(fixture: Fixture, match: Match, roster: Roster): FixtureConflict {
+  if (fixture.matches.length > 0) return { kind: 'superseded', fixture, match };
   const canCountAgain =
     fixture.status === 'waiting' &&
     getKnownEntrantIds(fixture).every((entrantId) =>

@@ -186,6 +186,15 @@ describe('knockout', () => {
     expect(podium).toEqual([]);
   });
 
+  test('a final that was played again after a correction supersedes the first one', () => {
+    const cup = createCup(4, KNOCKOUT);
+    const [semiFinal, , final] = cup.play();
+    cup.editMatch(semiFinal, swapScores);
+    cup.play();
+
+    expect(cup.getProgress().conflicts).toMatchObject([{ kind: 'superseded', match: final }]);
+  });
+
   test('a reopened semi-final puts the final on hold', () => {
     const cup = createCup(4, KNOCKOUT);
     const [semiFinal, , final] = cup.play();

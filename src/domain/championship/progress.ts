@@ -90,8 +90,7 @@ function resolveStages(
     }
     case 'series': {
       const series = resolveSeries(championship, matches, roster);
-      const isDecided =
-        decisions.isSeriesEnded && matches.every(({ status }) => status === 'finished');
+      const isDecided = decisions.isSeriesEnded && series.activeMatches.length === 0;
       const playedRows = series.rows.filter(({ playedCount }) => playedCount > 0);
       return { series, podium: getTablePodium(isDecided ? playedRows : []) };
     }
@@ -111,12 +110,12 @@ export function computeProgress(
   const stages = resolveStages(championship, matches, roster);
   const rounds = [...(stages.league?.rounds ?? []), ...(stages.bracket?.rounds ?? [])];
   const fixtures = rounds.flatMap((round) => round.fixtures);
-  const contests: { status: string }[] = stages.series?.matches ?? fixtures;
+  const matchesOrFixtures: { status: string }[] = stages.series?.matches ?? fixtures;
   return {
     ...stages,
     rounds,
     fixtures,
-    finishedCount: contests.filter(({ status }) => status === 'finished').length,
+    finishedCount: matchesOrFixtures.filter(({ status }) => status === 'finished').length,
     conflicts: findConflicts(fixtures, roster),
   };
 }

@@ -21,6 +21,7 @@ export interface Series {
   rows: SeriesRow[];
   /** Active matches first, then the latest finished. */
   matches: Match[];
+  activeMatches: Match[];
 }
 
 /** Returns the standing points of each seat. A match that nobody won awards none. */
@@ -59,11 +60,13 @@ export function resolveSeries(
   }
 
   const tallies = [...talliesById.values()].sort(compareTallies);
+  const sortedMatches = [...matches].sort(compareFirstFinished).reverse();
   return {
     rows: tallies.map((tally) => ({
       ...tally,
       rank: 1 + tallies.findIndex((other) => compareTallies(other, tally) === 0),
     })),
-    matches: [...matches].sort(compareFirstFinished).reverse(),
+    matches: sortedMatches,
+    activeMatches: sortedMatches.filter(({ status }) => status === 'active'),
   };
 }

@@ -11,8 +11,8 @@ import { getChampionIds, type ChampionshipView } from '../../domain/championship
 import { getProfile } from '../../domain/roster/profiles';
 import {
   describeFormat,
-  describeOutlook,
   describePlayedCount,
+  describeStatus,
 } from '../../translations/championshipText';
 import { formatDate, joinDetails } from '../../translations/format';
 import { translate } from '../../translations/translate';
@@ -29,7 +29,7 @@ export function ChampionshipCard({ view, onPress }: ChampionshipCardProps): Reac
   const championIds = getChampionIds(progress);
   const hasChampion = championIds.length > 0;
   const subtitle = joinDetails(gameName, describeFormat(format));
-  const outlook = describeOutlook(championship, progress, roster);
+  const statusText = describeStatus(championship, progress, roster);
   const details = joinDetails(
     translate(`championships.entrantCount.${mode}`, { count: entrantIds.length }),
     hasChampion ? formatDate(createdAt) : describePlayedCount(progress),
@@ -43,7 +43,7 @@ export function ChampionshipCard({ view, onPress }: ChampionshipCardProps): Reac
 
   return (
     <Touchable
-      aria-label={[name, subtitle, outlook, details, warning].filter(Boolean).join(', ')}
+      aria-label={[name, subtitle, statusText, details, warning].filter(Boolean).join(', ')}
       onPress={() => onPress()}
     >
       <PaddedCard>
@@ -64,9 +64,9 @@ export function ChampionshipCard({ view, onPress }: ChampionshipCardProps): Reac
         )}
         <Row>
           <Fill>
-            {!!outlook && (
+            {!!statusText && (
               <AppText variant="label" numberOfLines={2}>
-                {outlook}
+                {statusText}
               </AppText>
             )}
             <AppText variant="small" color="textSecondary">

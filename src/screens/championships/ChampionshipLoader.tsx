@@ -1,6 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { ScrollContent } from '../../components/ScrollContent';
 import type { ChampionshipView } from '../../domain/championship/progress';
+import { useAppNavigation } from '../../navigation/routes';
 import { selectChampionship } from '../../store/championships/championshipSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsHistoryLoaded } from '../../store/records/recordSelectors';
@@ -18,6 +21,7 @@ export function ChampionshipLoader({
   championshipId,
   children,
 }: ChampionshipLoaderProps): ReactElement {
+  const navigation = useAppNavigation();
   const championship = useAppSelector((state) => selectChampionship(state, championshipId));
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const [view] = useChampionshipViews(
@@ -31,11 +35,18 @@ export function ChampionshipLoader({
   return (
     <AppScreen title={championship?.name ?? translate('championships.title')}>
       {isHistoryLoaded ? (
-        <EmptyState
-          icon="trash-can-outline"
-          title={translate('championships.missing.title')}
-          message={translate('championships.missing.message')}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="trash-can-outline"
+            title={translate('championships.missing.title')}
+            message={translate('championships.missing.message')}
+          >
+            <Button
+              label={translate('championships.missing.back')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Matches' })}
+            />
+          </EmptyState>
+        </ScrollContent>
       ) : (
         <LoadingState />
       )}

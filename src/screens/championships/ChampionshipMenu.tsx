@@ -11,6 +11,7 @@ interface ChampionshipMenuProps {
   view: ChampionshipView;
   onEdit: () => void;
   onExport: () => void;
+  onChangeQualifiers: () => void;
   onClose: () => void;
 }
 
@@ -18,13 +19,14 @@ export function ChampionshipMenu({
   view: { championship, progress },
   onEdit,
   onExport,
+  onChangeQualifiers,
   onClose,
 }: ChampionshipMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const championshipId = championship.id;
-  const { isSeriesEnded } = championship.decisions;
+  const { isSeriesEnded, qualifierIds } = championship.decisions;
 
   function deleteWithUndo(): void {
     navigation.goBack();
@@ -46,6 +48,12 @@ export function ChampionshipMenu({
     onPress: () => dispatch(updateDecisions(championshipId, { isSeriesEnded: !isSeriesEnded })),
   };
   const hasSeriesItem = !!progress.series && (isSeriesEnded || progress.finishedCount > 0);
+  const qualifiersItem: MenuItem = {
+    icon: 'tournament',
+    label: translate('championships.qualifiers.change'),
+    onPress: onChangeQualifiers,
+  };
+  const hasQualifiersItem = qualifierIds !== null && progress.league?.isComplete;
 
   return (
     <MenuSheet
@@ -53,6 +61,7 @@ export function ChampionshipMenu({
       onClose={onClose}
       items={[
         ...(hasSeriesItem ? [seriesItem] : []),
+        ...(hasQualifiersItem ? [qualifiersItem] : []),
         {
           icon: 'export-variant',
           label: translate('championships.menu.export'),

@@ -29,6 +29,7 @@ import { QualifiersSheet } from './standings/QualifiersSheet';
 import { StandingsPanel } from './standings/StandingsPanel';
 import { hasStatus, StatusHeader } from './StatusHeader';
 import { useChampionshipExport } from './useChampionshipExport';
+import { useIsShortWindow } from './useIsShortWindow';
 
 type PanelName = 'standings' | 'groups' | 'bracket' | 'fixtures' | 'matches';
 
@@ -47,7 +48,7 @@ type OpenSheet =
 
 const Toolbar = styled.View`
   gap: 8px;
-  padding: 12px 16px 0;
+  padding: 12px 16px 4px;
 `;
 
 function Panel({ name, ...props }: PanelProps & { name: PanelName }): ReactElement {
@@ -63,6 +64,7 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { isExporting, exportPdf } = useChampionshipExport(view);
+  const isShort = useIsShortWindow();
   const panelNames = PANEL_NAMES[format.kind];
   const [panelName, setPanelName] = useState(
     championship.decisions.qualifierIds ? 'bracket' : panelNames[0],
@@ -79,6 +81,8 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
   const areQualifiersOpen = sheet?.kind === 'qualifiers' && progress.league?.isComplete;
 
   function playFixture(fixture: Fixture): void {
+    // The first tap of a double tap changes the suggested fixture, which the second would start.
+    if (!navigation.isFocused()) return;
     const match = dispatch(ensureFixtureMatch(championshipId, fixture));
     navigation.navigate('LiveMatch', { matchId: match.id });
   }
@@ -89,26 +93,32 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
     else if (match) navigation.navigate('MatchDetail', { matchId: match.id });
   }
 
+  const nextAction = (
+    <NextAction
+      view={view}
+      onPlayFixture={playFixture}
+      onReviewQualifiers={reviewQualifiers}
+      onAddSeriesMatch={() => setSheet({ kind: 'seriesMatch' })}
+      onResumeMatch={(matchId) => navigation.navigate('LiveMatch', { matchId })}
+      onShowChampion={showChampion}
+    />
+  );
+
   return (
     <AppScreen
       title={championship.name}
       subtitle={joinDetails(gameName, describeFormat(format), describePlayedCount(progress))}
       actions={
-        <HeaderIconButton
-          icon="dots-horizontal"
-          accessibilityLabel={translate('common.moreActions')}
-          onPress={() => setSheet({ kind: 'menu' })}
-        />
+        <>
+          {isShort && nextAction}
+          <HeaderIconButton
+            icon="dots-horizontal"
+            accessibilityLabel={translate('common.moreActions')}
+            onPress={() => setSheet({ kind: 'menu' })}
+          />
+        </>
       }
-      footer={
-        <NextAction
-          view={view}
-          onPlayFixture={playFixture}
-          onReviewQualifiers={reviewQualifiers}
-          onAddSeriesMatch={() => setSheet({ kind: 'seriesMatch' })}
-          onShowChampion={showChampion}
-        />
-      }
+      footer={!isShort && nextAction}
     >
       <Toolbar>
         <SegmentedControl
@@ -141,6 +151,7 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
           view={view}
           onEdit={() => setSheet({ kind: 'edit' })}
           onExport={exportPdf}
+          onChangeQualifiers={reviewQualifiers}
           onClose={closeSheet}
         />
       )}

@@ -14,6 +14,7 @@ interface NextActionProps {
   onPlayFixture: (fixture: Fixture) => void;
   onReviewQualifiers: () => void;
   onAddSeriesMatch: () => void;
+  onResumeMatch: (matchId: string) => void;
   onShowChampion: () => void;
 }
 
@@ -25,7 +26,7 @@ interface Suggestion {
 }
 
 function suggestAction({ view, ...handlers }: NextActionProps): Suggestion | null {
-  const { progress, roster } = view;
+  const { championship, progress, roster } = view;
   const fixture = getNextFixture(progress);
   if (fixture) {
     return {
@@ -48,11 +49,16 @@ function suggestAction({ view, ...handlers }: NextActionProps): Suggestion | nul
     return { icon: 'trophy-outline', labelKey: 'championships.champion.show', onPress };
   }
   if (!progress.series) return null;
+  const [activeMatch] = progress.series.activeMatches;
+  if (activeMatch && championship.decisions.isSeriesEnded) {
+    const onPress = (): void => handlers.onResumeMatch(activeMatch.id);
+    return { icon: 'play', labelKey: 'championships.fixture.resumeNext', onPress };
+  }
   const onPress = handlers.onAddSeriesMatch;
   return { icon: 'plus', labelKey: 'championships.series.newMatch', onPress };
 }
 
-/** The one step that moves the championship on. */
+/** The suggested next step, styled for the header in a short window and otherwise for the footer. */
 export function NextAction(props: NextActionProps): ReactElement | null {
   const isShort = useIsShortWindow();
   const suggestion = suggestAction(props);
@@ -71,7 +77,12 @@ export function NextAction(props: NextActionProps): ReactElement | null {
           {caption}
         </AppText>
       )}
-      <Button variant="action" icon={icon} label={translate(labelKey)} onPress={onPress} />
+      <Button
+        variant={isShort ? 'header' : 'action'}
+        icon={icon}
+        label={translate(labelKey)}
+        onPress={onPress}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { CONTENT_PADDING } from '../../components/ScrollContent';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
 
 // A finished round moves down the list, and the viewport must stay on the next fixtures.
 const POSITION_OPTIONS = { disabled: true };
@@ -19,9 +20,11 @@ interface PanelListProps<Item> extends Pick<
 
 /** A virtualized list of cards under a panel's header. */
 export function PanelList<Item>({ header, ...listProps }: PanelListProps<Item>): ReactElement {
+  const refreshControl = useSyncRefreshControl();
   return (
     <FlashList
       {...listProps}
+      refreshControl={refreshControl}
       contentContainerStyle={CONTENT_PADDING}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       ListHeaderComponent={header}

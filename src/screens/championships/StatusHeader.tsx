@@ -15,12 +15,17 @@ import { translate } from '../../translations/translate';
 
 const MAX_CONFLICT_COUNT = 3;
 
-export function hasStatus({ progress, championship }: ChampionshipView): boolean {
+function isSeriesEnding({ progress, championship }: ChampionshipView): boolean {
+  return championship.decisions.isSeriesEnded && !!progress.series?.activeMatches.length;
+}
+
+export function hasStatus(view: ChampionshipView): boolean {
+  const { progress } = view;
   return (
     progress.podium.length > 0 ||
     progress.conflicts.length > 0 ||
     progress.qualifierStatus === 'changed' ||
-    championship.decisions.isSeriesEnded
+    isSeriesEnding(view)
   );
 }
 
@@ -33,11 +38,12 @@ interface StatusHeaderProps {
 
 /** What needs the organiser's decision, then the champion. */
 export function StatusHeader({
-  view: { championship, progress, roster },
+  view,
   onReviewConflict,
   onReviewQualifiers,
   onShowChampion,
 }: StatusHeaderProps): ReactElement {
+  const { championship, progress, roster } = view;
   const label = translate('championships.conflicts.review');
   const hiddenConflictCount = progress.conflicts.length - MAX_CONFLICT_COUNT;
   const championIds = getChampionIds(progress);
@@ -71,7 +77,7 @@ export function StatusHeader({
           <HeroCard title={championNames} subtitle={championTitle} />
         </Touchable>
       )}
-      {championIds.length === 0 && championship.decisions.isSeriesEnded && (
+      {isSeriesEnding(view) && (
         <Notice tone="info" message={translate('championships.series.endsAfterMatch')} />
       )}
     </Column>

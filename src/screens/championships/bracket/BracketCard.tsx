@@ -12,6 +12,7 @@ import {
   describeFixture,
   describeStage,
   getEntrantName,
+  getFixtureNote,
 } from '../../../translations/championshipText';
 import { formatNumber } from '../../../translations/format';
 import { translate } from '../../../translations/translate';
@@ -39,6 +40,16 @@ const Line = styled(Row)<{ $isWinner?: boolean }>`
 
 const Seed = styled(AppText)`
   min-width: 16px;
+`;
+
+// Centered on the top border, so that the card keeps its fixed height.
+const Note = styled.View`
+  position: absolute;
+  top: -8px;
+  right: 10px;
+  padding: 0 6px;
+  border-radius: 8px;
+  background-color: ${({ theme }) => theme.colors.accentTint};
 `;
 
 interface EntrantLineProps {
@@ -104,6 +115,7 @@ export function BracketCard({ view, node, onPress }: BracketCardProps): ReactEle
   }
 
   const { fixture } = node;
+  const note = getFixtureNote(fixture);
   const renderLine = (index: 0 | 1): ReactElement => {
     const entrantId = fixture.entrantIds[index];
     const outcome = fixture.winnerIds.some((id) => id === entrantId) ? 'won' : 'lost';
@@ -127,6 +139,13 @@ export function BracketCard({ view, node, onPress }: BracketCardProps): ReactEle
         <Divider />
         {renderLine(1)}
       </Frame>
+      {!!note && (
+        <Note>
+          <AppText variant="caption" weight="semibold" color="accent" maxFontSizeMultiplier={1.2}>
+            {note}
+          </AppText>
+        </Note>
+      )}
     </Control>
   );
 }

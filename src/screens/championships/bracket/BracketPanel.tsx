@@ -11,6 +11,7 @@ import { Section } from '../../../components/Section';
 import type { Bracket, BracketColumn } from '../../../domain/championship/bracket';
 import { describeStage } from '../../../translations/championshipText';
 import { translate } from '../../../translations/translate';
+import { useSyncRefreshControl } from '../../sync/useSyncRefreshControl';
 import { FixtureCard } from '../fixtures/FixtureCard';
 import type { PanelProps } from '../panelProps';
 import { BracketCard, MAX_BRACKET_FONT_SCALE } from './BracketCard';
@@ -24,7 +25,7 @@ const CONNECTOR_WIDTH = 20;
 const FULL_WIDTH_STYLE = { marginHorizontal: -16, flexGrow: 0 };
 const FULL_WIDTH_CONTENT_STYLE = { paddingHorizontal: 16 };
 
-const Fork = styled.View`
+const IncomingConnector = styled.View`
   width: ${CONNECTOR_WIDTH / 2}px;
   height: 50%;
   border: 1px solid ${({ theme }) => theme.colors.borderStrong};
@@ -33,7 +34,7 @@ const Fork = styled.View`
   border-bottom-right-radius: 6px;
 `;
 
-const Stem = styled.View`
+const OutgoingConnector = styled.View`
   width: ${CONNECTOR_WIDTH / 2}px;
   height: 1px;
   background-color: ${({ theme }) => theme.colors.borderStrong};
@@ -84,6 +85,7 @@ export function BracketPanel({
   bracket: { columns, thirdPlaceFixture, seedIds },
 }: PanelProps & { bracket: Bracket }): ReactElement {
   const { visibleCount, cardSize } = useBracketLayout(columns.length);
+  const refreshControl = useSyncRefreshControl();
   const [chosenIndex, setChosenIndex] = useState<number>();
   const currentIndex = columns.findIndex(hasUnplayedFixture);
   const firstIndex =
@@ -92,7 +94,7 @@ export function BracketPanel({
   const isAbbreviated = columns.length - visibleCount > 1;
 
   return (
-    <ScrollContent>
+    <ScrollContent refreshControl={refreshControl}>
       {header}
       {seedIds.includes(null) && (
         <Notice tone="neutral" message={translate('championships.bracket.beforeGroups')} />
@@ -133,8 +135,8 @@ export function BracketPanel({
                 $gap={0}
                 style={{ height: (cardSize.height + CARD_GAP) * 2 ** depth }}
               >
-                {depth > 0 && <Fork />}
-                {depth > 0 && <Stem />}
+                {depth > 0 && <IncomingConnector />}
+                {depth > 0 && <OutgoingConnector />}
                 <View style={cardSize}>
                   <BracketCard view={view} node={node} onPress={actions.openFixture} />
                 </View>

@@ -102,9 +102,10 @@ export function QualifiersSheet({
   onClose,
 }: QualifiersSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  const { qualifierIds } = championship.decisions;
+  const [pickedIds, setPickedIds] = useState(qualifierIds ?? []);
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
-  const isCorrection = progress.qualifierStatus === 'changed';
+  const isCorrection = qualifierIds !== null;
   const tables = progress.league?.tables ?? [];
   const groups = tables.map((table) => ({
     table,

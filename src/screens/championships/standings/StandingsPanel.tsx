@@ -16,8 +16,10 @@ import {
   SERIES_COLUMNS,
 } from '../../../translations/standingsText';
 import { translate } from '../../../translations/translate';
+import { useSyncRefreshControl } from '../../sync/useSyncRefreshControl';
 import { FixtureCard } from '../fixtures/FixtureCard';
 import type { PanelProps } from '../panelProps';
+import { SeriesMatchCard } from '../series/SeriesMatchCard';
 import { StandingsTable } from './StandingsTable';
 
 const MAX_UP_NEXT_COUNT = 4;
@@ -26,11 +28,12 @@ export function StandingsPanel({ view, header, actions }: PanelProps): ReactElem
   const { championship, progress, roster } = view;
   const { format, decisions } = championship;
   const dispatch = useAppDispatch();
+  const refreshControl = useSyncRefreshControl();
   const qualifierCount = format.kind === 'groups_knockout' ? format.qualifiersPerGroup : null;
   const nextRound = progress.rounds.find(({ fixtures }) => fixtures.some(isPlayable));
 
   return (
-    <ScrollContent>
+    <ScrollContent refreshControl={refreshControl}>
       {header}
       {progress.series && (
         <StandingsTable
@@ -41,6 +44,9 @@ export function StandingsPanel({ view, header, actions }: PanelProps): ReactElem
           notes={[describeSeriesPoints(championship)]}
         />
       )}
+      {progress.series?.activeMatches.map((match) => (
+        <SeriesMatchCard key={match.id} view={view} match={match} />
+      ))}
       {progress.series && progress.finishedCount > 0 && !decisions.isSeriesEnded && (
         <Button
           variant="secondary"

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Fill, PaddedCard, Row } from '../../../components/layout';
+import { Touchable } from '../../../components/Touchable';
+import type { ChampionshipView } from '../../../domain/championship/progress';
+import type { Match } from '../../../domain/records/match';
+import { getMatchProfiles } from '../../../domain/roster/profiles';
+import { RankedParticipants } from '../../../list-items/RankedParticipants';
+import { useAppNavigation } from '../../../navigation/routes';
+import { formatRelativeDay, joinDetails } from '../../../translations/format';
+import { describeMatch } from '../../../translations/matchText';
+import { translate } from '../../../translations/translate';
+import { useNow } from '../../shared/useNow';
+
+interface SeriesMatchCardProps {
+  view: ChampionshipView;
+  match: Match;
+}
+
+export function SeriesMatchCard({
+  view: { progress, roster },
+  match,
+}: SeriesMatchCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const matches = progress.series?.matches ?? [];
+  const profiles = getMatchProfiles(roster, match);
+  const isActive = match.status === 'active';
+  const title = translate('championships.series.matchNumber', {
+    number: matches.length - matches.indexOf(match),
+  });
+  const subtitle = joinDetails(
+    describeMatch(match, profiles),
+    formatRelativeDay(match.startedAt, now),
+  );
+  return (
+    <Touchable
+      aria-label={`${title}, ${subtitle}`}
+      onPress={() =>
+        navigation.navigate(isActive ? 'LiveMatch' : 'MatchDetail', { matchId: match.id })
+      }
+    >
+      <PaddedCard>
+        <Row>
+          <Fill>
+            <AppText variant="heading" weight="semibold">
+              {title}
+            </AppText>
+            <AppText variant="small" color="textSecondary">
+              {subtitle}
+            </AppText>
+          </Fill>
+          {isActive && <Badge label={translate('championships.fixture.inPlay')} />}
+        </Row>
+        <RankedParticipants match={match} profiles={profiles} />
+      </PaddedCard>
+    </Touchable>
+  );
+}
