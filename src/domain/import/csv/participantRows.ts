@@ -108,12 +108,19 @@ function createMatchCells(group: RowGroup, columns: ColumnIndexes): MatchCells {
 }
 
 /** A sheet with a column per player can also have "Name", "Winner" and "Total" columns. */
-export function hasParticipantRows({ columns, cells }: CsvHeader): boolean {
+export function hasParticipantColumns({ columns, cells }: CsvHeader): boolean {
   const { player, score, total, winner, rank, result } = columns;
   if (player === undefined) return false;
   if (score !== undefined) return true;
   const hasResult = (total ?? result ?? winner ?? rank) !== undefined;
   return hasResult && cells.filter(isPlausiblePlayerName).length < 2;
+}
+
+/** False if the Player column belongs to a short leaderboard beside the matches. */
+export function hasParticipantRows({ header, rows }: CsvTable): boolean {
+  if (!hasParticipantColumns(header)) return false;
+  const namedRows = rows.filter((row) => getCell(row, header.columns.player) !== '');
+  return namedRows.length > rows.length / 2;
 }
 
 /** "Total" can be the score. "Result" can be the score, or the winner beside a score. */

@@ -54,6 +54,19 @@ describe('one row per match', () => {
     expect(listResults(file)).toEqual(['Mia 5, Noé 2']);
   });
 
+  test('ignores a leaderboard beside the matches', () => {
+    const rows = ['1,2,,Noé,20', '3,4,,Mia,16', '5,6,,,', '7,8,,,'].map(
+      (row) => `2025-03-04,${row}`,
+    );
+    const file = parseLines(['Date,Mia,Noé,,Player,Points', ...rows]);
+    expect(listResults(file)).toEqual([
+      'Mia 1, Noé 2',
+      'Mia 3, Noé 4',
+      'Mia 5, Noé 6',
+      'Mia 7, Noé 8',
+    ]);
+  });
+
   test('leaves the word for a score out of a name', () => {
     const file = parseLines(["Date,Mia's score,Noé (pts)", '2025-03-04,5,2']);
     expect(listResults(file)).toEqual(['Mia 5, Noé 2']);

@@ -24,7 +24,7 @@ import { assignGames, type CsvDraft } from './games';
 import { findHeader } from './header';
 import type { MatchCells } from './layout';
 import { readMatchRows } from './matchRows';
-import { hasParticipantRows, readParticipantRows } from './participantRows';
+import { hasParticipantColumns, hasParticipantRows, readParticipantRows } from './participantRows';
 import { checkRowWidth, readTable, type CsvTable } from './table';
 import { isTallycupExport, readTallycupExport } from './tallycupExport';
 
@@ -120,14 +120,16 @@ export function* readCsv(text: string, options: ImportOptions): Task<ImportFile>
   }
   checkEncoding(text);
 
-  const format = hasParticipantRows(header) ? 'participantRows' : 'matchRows';
-  const maxRowCount = format === 'matchRows' ? MAX_IMPORT_MATCH_COUNT : MAX_PARTICIPANT_ROW_COUNT;
+  const maxRowCount = hasParticipantColumns(header)
+    ? MAX_PARTICIPANT_ROW_COUNT
+    : MAX_IMPORT_MATCH_COUNT;
   const table = yield* scaleProgress(readTable(text, header, maxRowCount), 0, 0.1);
   if (table.rows.length === 0) throw new ImportError('noMatches');
 
+  const format = hasParticipantRows(table) ? 'participantRows' : 'matchRows';
   const report = new ImportReport();
   const { round, match } = header.columns;
-  // Beside a match number, the rounds of one player's rows are skipped as a repeated player.
+  // Participant rows with a match number need no adjustment: they are skipped as `repeatedPlayer`.
   if (round !== undefined && (format === 'matchRows' || match === undefined))
     report.addFileAdjustment('roundsNotSummed');
   const readLayout =

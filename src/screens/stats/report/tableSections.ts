@@ -28,7 +28,7 @@ import {
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 
-/** About five pages. */
+/** About six pages. */
 export const MAX_LISTED_MATCH_COUNT = 200;
 
 export function createMetricColumns<Row>(
