@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ColorPicker } from '../components/ColorPicker';
+import { useAnnouncement } from '../components/feedback';
 import { FormTextField } from '../components/FormTextField';
-import { Column } from '../components/layout';
+import { Column, Fill, Row } from '../components/layout';
 import type { Player, PlayerFields } from '../domain/records/player';
 import { getLeastUsedColor } from '../domain/roster/colors';
 import { createPlayerFormSchema } from '../domain/roster/formSchemas';
@@ -22,8 +23,10 @@ interface PlayerFormSheetProps {
   player?: Player;
   /** Buttons below the fields, such as Archive. */
   actions?: readonly MenuItem[];
+  /** Offers to save and stay open for the next player. */
+  canAddAnother?: boolean;
   onSave: (fields: PlayerFields) => void;
-  /** Also called before `onSave` and an action. */
+  /** Also called before an action, and before `onSave` unless another player follows. */
   onClose: () => void;
 }
 
@@ -31,13 +34,16 @@ export function PlayerFormSheet({
   roster,
   player,
   actions,
+  canAddAnother = false,
   onSave,
   onClose,
 }: PlayerFormSheetProps): ReactElement {
   const usedColors = listKeptRecords(roster.playersById).flatMap(({ deleted, color }) =>
     deleted ? [] : [color],
   );
-  const { control, handleSubmit, formState } = useForm({
+  const [confirmation, setConfirmation] = useState<string>();
+  useAnnouncement(confirmation);
+  const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(createPlayerFormSchema(roster, player)),
     defaultValues: {
       name: player?.name ?? '',
@@ -50,17 +56,39 @@ export function PlayerFormSheet({
   });
   const submitForm = (): void => void handleSubmit(savePlayer)();
 
+  function saveAndResetForm(fields: PlayerFields): void {
+    onSave(fields);
+    setConfirmation(translate('roster.status.added', { name: fields.name }));
+    reset({ name: '', color: getLeastUsedColor([...usedColors, fields.color]) });
+  }
+
   return (
     <FormSheet
       title={translate(player ? 'roster.editPlayer' : 'roster.newPlayer')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={translate('roster.savePlayer')} onPress={submitForm} />}
+      footer={
+        <Row>
+          {canAddAnother && (
+            <Fill>
+              <Button
+                variant="secondary"
+                label={translate('roster.addAnother')}
+                onPress={() => void handleSubmit(saveAndResetForm)()}
+              />
+            </Fill>
+          )}
+          <Fill>
+            <Button label={translate('roster.savePlayer')} onPress={submitForm} />
+          </Fill>
+        </Row>
+      }
     >
       <FormTextField
         control={control}
         name="name"
         label={translate('roster.name')}
+        hint={confirmation}
         autoFocus={!player}
         autoCapitalize="words"
         autoCorrect={false}

@@ -11,7 +11,7 @@ import { Column, WrappingRow } from '../components/layout';
 import { Notice } from '../components/Notice';
 import { SearchField } from '../components/SearchField';
 import { FieldError } from '../components/TextField';
-import { MIN_TEAM_SIZE } from '../domain/limits';
+import { MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '../domain/limits';
 import { matchesSearch, sortByName } from '../domain/names';
 import type { Player, PlayerFields } from '../domain/records/player';
 import type { Team, TeamFields } from '../domain/records/team';
@@ -167,6 +167,7 @@ export function TeamFormSheet({
       {isAddingPlayer && (
         <PlayerFormSheet
           roster={roster}
+          canAddAnother={memberIds.length + 1 < MAX_TEAM_SIZE}
           onSave={(fields) => setMemberIds([...memberIds, onCreatePlayer(fields).id])}
           onClose={() => setIsAddingPlayer(false)}
         />

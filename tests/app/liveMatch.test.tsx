@@ -176,6 +176,19 @@ describe('undo', () => {
     expect(getRoundLabels()[1]).toBe('Edit round 2: Ana 2, Ben 0');
   });
 
+  test('tapping a score in the table edits that score', async () => {
+    await openLiveMatch('dominoes', {
+      rounds: [
+        [1, 17],
+        [2, 5],
+      ],
+    });
+    fireEvent(screen.getByText('17'), 'touchStart');
+    await pressButton(/^Edit round 1/);
+
+    expect(screen.getByRole('radio', { checked: true, name: /Ben/ })).toBeOnTheScreen();
+  });
+
   test('an edit and then an added round are undone in reverse order', async () => {
     await openLiveMatch('dominoes', { rounds: [[1, 0]] });
     await pressButton(/^Edit round 1/);

@@ -99,6 +99,30 @@ describe('New Match', () => {
     expect(screen.getByRole('button', { name: 'Remove Carla & Diego' })).toBeOnTheScreen();
   });
 
+  test('one tap swaps the partners', async () => {
+    await openTeamSetup();
+    await pressButton('Add The Aces');
+    await pickSide('Carla', 'Diego');
+    await pressButton('Save team');
+    await pressButton('Swap partners');
+
+    expect(
+      screen.getAllByRole('button', { name: /^Remove (Ana|Ben) & (Carla|Diego)$/ }),
+    ).toHaveLength(2);
+  });
+
+  test('several players are added from one form', async () => {
+    await renderWithHistory();
+    await pressButton('New match');
+    await pressButton('New player');
+    await fillField('Name', 'Eva');
+    await pressButton('Add another');
+    await fillField('Name', 'Femi');
+    await pressButton('Save player');
+
+    expect(screen.getAllByRole('button', { name: /^Remove (Eva|Femi)$/ })).toHaveLength(2);
+  });
+
   test('no player sits on two teams', async () => {
     await openTeamSetup();
     await pressButton('Add The Aces');
@@ -204,6 +228,12 @@ describe('Match Detail', () => {
     await pressButton('3');
 
     expect(screen.getByText('3 Jun 2026 · 10 min')).toBeOnTheScreen();
+  });
+
+  test('the round table has a height, which Yoga needs inside a ScrollView', async () => {
+    await openMatchDetail();
+
+    expect(screen.getByTestId('roundTable')).toHaveStyle({ height: 140 });
   });
 
   test('the result is shared as text', async () => {

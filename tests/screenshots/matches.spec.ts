@@ -19,6 +19,9 @@ test('first match', async ({ page }) => {
   await tapButton(page, 'New player');
   await tapButton(page, 'Save player');
   await saveScreenshot(page, 'new-match-player-invalid');
+  await page.getByLabel('Name', { exact: true }).fill('Ana');
+  await tapButton(page, 'Add another');
+  await saveScreenshot(page, 'new-match-next-player');
 });
 
 test('matches tab and new match', async ({ page }) => {

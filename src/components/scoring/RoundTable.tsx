@@ -61,7 +61,7 @@ interface RoundTableProps {
   profiles: readonly Profile[];
   /** The table takes free space beyond this many rows, and scrolls when it has more. */
   minRowCount?: number;
-  onPressRound?: (roundId: string) => void;
+  onPressRound?: (roundId: string, seat: number) => void;
 }
 
 /** The rounds, newest first. The header and the round numbers stay in view while it scrolls. */
@@ -85,7 +85,11 @@ export const RoundTable = memo(function RoundTable({
     Math.min(fontScale, MAX_TABLE_FONT_SCALE);
 
   return (
-    <Frame $minRowCount={Math.min(minRowCount, rounds.length)} $maxRowCount={rounds.length}>
+    <Frame
+      testID="roundTable"
+      $minRowCount={Math.min(minRowCount, rounds.length)}
+      $maxRowCount={rounds.length}
+    >
       <Viewport onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
         <Animated.ScrollView
           horizontal

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useRef, type ReactElement, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import styled, { css, useTheme } from 'styled-components/native';
@@ -10,6 +10,7 @@ import type { ColorName } from '../../theme/themes';
 import { formatNumber } from '../../translations/format';
 import { translate } from '../../translations/translate';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { ColorDot } from '../layout';
 import { Touchable } from '../Touchable';
 
@@ -97,7 +98,8 @@ interface RoundTableRowProps extends RowProps {
   round: Round;
   number: number;
   rules: GameRules;
-  onPress?: (roundId: string) => void;
+  /** `seat` is the column that was touched, or 0. */
+  onPress?: (roundId: string, seat: number) => void;
 }
 
 export const RoundTableRow = memo(function RoundTableRow({
@@ -108,6 +110,7 @@ export const RoundTableRow = memo(function RoundTableRow({
   pinnedStyle,
   onPress,
 }: RoundTableRowProps): ReactElement {
+  const touchedSeat = useRef(0);
   const bestSeats = getLeaderSeats(rules, round.points);
   const points = round.points
     .map((value, seat) => `${profiles[seat]?.name ?? ''} ${formatNumber(value)}`)
@@ -118,11 +121,12 @@ export const RoundTableRow = memo(function RoundTableRow({
         <AppText {...TEXT_PROPS} color="textMuted" isNumeric>
           {number}
         </AppText>
+        {onPress && <Icon name="pencil-outline" size={13} color="textMuted" />}
       </PinnedCell>
       {round.points.map((value, seat) => {
         const isBest = bestSeats.includes(seat) && bestSeats.length < round.points.length;
         return (
-          <Cell key={seat}>
+          <Cell key={seat} onTouchStart={() => (touchedSeat.current = seat)}>
             <AppText
               {...TEXT_PROPS}
               weight={isBest ? 'bold' : 'regular'}
@@ -146,7 +150,10 @@ export const RoundTableRow = memo(function RoundTableRow({
   return (
     <PressableRow
       aria-label={translate('matches.live.editRound', { number, points })}
-      onPress={() => onPress(round.id)}
+      onPress={() => {
+        onPress(round.id, touchedSeat.current);
+        touchedSeat.current = 0;
+      }}
     >
       {cells}
     </PressableRow>

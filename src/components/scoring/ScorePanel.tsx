@@ -12,7 +12,7 @@ import { FittedTotal } from './FittedTotal';
 import { PANEL_PADDING, type PanelLayout } from './panelLayout';
 
 const MIN_WIDTH_FOR_LAST_POINTS = 135;
-const MIN_WIDTH_FOR_LARGE_NAME = 220;
+const MIN_WIDTHS_FOR_LARGE_NAME = { compact: 220, full: 150 };
 
 const Panel = styled(Touchable)<{ $color: string; $layout: PanelLayout }>`
   width: ${({ $layout }) => $layout.panelWidth}px;
@@ -59,12 +59,9 @@ export function ScorePanel({
   });
   const rankLabel = rank === 1 ? translate('matches.live.leading') : formatOrdinal(rank ?? 0);
 
+  const minWidth = MIN_WIDTHS_FOR_LARGE_NAME[layout.isCompact ? 'compact' : 'full'];
   const name = (
-    <AppText
-      {...textProps}
-      size={layout.isCompact && layout.panelWidth < MIN_WIDTH_FOR_LARGE_NAME ? 13 : 16}
-      weight="bold"
-    >
+    <AppText {...textProps} size={layout.panelWidth < minWidth ? 13 : 16} weight="bold">
       {profile.name}
     </AppText>
   );

@@ -13,6 +13,23 @@ export function findTeamByMembers(roster: Roster, memberIds: readonly string[]):
   return teams.find((team) => !team.archived) ?? teams[0];
 }
 
+/**
+ * Returns the next of the three ways to split two pairs, or `null` for any other line-up. The order
+ * depends on the ids alone, so that three calls go through all three.
+ */
+export function getNextPairing(sides: readonly (readonly string[])[]): string[][] | null {
+  if (sides.length !== 2 || sides.some((memberIds) => memberIds.length !== 2)) return null;
+  const playerIds = sides.flat();
+  const [anchorId = '', ...otherIds] = [...playerIds].sort();
+  const anchorSide = sides.find((memberIds) => memberIds.includes(anchorId));
+  const partnerIndex = otherIds.findIndex((id) => anchorSide?.includes(id));
+  const pairIds = [anchorId, otherIds[(partnerIndex + 1) % otherIds.length]];
+  return [
+    playerIds.filter((id) => pairIds.includes(id)),
+    playerIds.filter((id) => !pairIds.includes(id)),
+  ];
+}
+
 /** Returns a name such as "Ana & Ben" that no team has yet. */
 export function suggestTeamName(roster: Roster, memberIds: readonly string[]): string {
   const takenKeys = listKeptRecords(roster.teamsById)

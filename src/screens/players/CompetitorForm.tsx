@@ -37,6 +37,7 @@ export function CompetitorForm({
       <PlayerFormSheet
         roster={roster}
         player={player}
+        canAddAnother={!player}
         actions={player && getStatusActions(player)}
         onSave={(fields) => {
           if (player) dispatch(updateRecord('players', player.id, fields));

@@ -21,7 +21,7 @@ import {
   selectSelectableTeams,
 } from '../../store/records/recordSelectors';
 import { selectResolvedRoster } from '../../store/roster/rosterSelectors';
-import { addPlayer, addTeam } from '../../store/roster/rosterThunks';
+import { addPlayer, addTeam, ensureTeam } from '../../store/roster/rosterThunks';
 import { formatNameList } from '../../translations/format';
 import { translate } from '../../translations/translate';
 
@@ -162,6 +162,7 @@ export function CompetitorPicker({
       {sheet === 'create' && !isTeams && (
         <PlayerFormSheet
           roster={roster}
+          canAddAnother={selectedIds.length + 1 < maxCount}
           onSave={(fields) => addCompetitor(dispatch(addPlayer(fields)).id)}
           onClose={closeSheet}
         />
@@ -171,7 +172,7 @@ export function CompetitorPicker({
           roster={roster}
           onCreatePlayer={(fields) => dispatch(addPlayer(fields))}
           onSave={(fields) => addCompetitor(dispatch(addTeam(fields)).id)}
-          onReuse={({ id }) => addCompetitor(id)}
+          onReuse={({ memberIds }) => addCompetitor(dispatch(ensureTeam(memberIds)))}
           onClose={closeSheet}
         />
       )}

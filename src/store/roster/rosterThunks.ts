@@ -3,11 +3,13 @@ import type { RecordByCollection } from '../../domain/records/collections';
 import { createGame, type Game, type GameFields } from '../../domain/records/game';
 import { createPlayer, type Player, type PlayerFields } from '../../domain/records/player';
 import { createTeam, type Team, type TeamFields } from '../../domain/records/team';
+import { findTeamByMembers, suggestTeamName } from '../../domain/roster/teamLineup';
 import type { ArchivableCollection } from '../../domain/roster/usage';
 import type { Table } from '../../storage/recordTables';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext } from '../records/recordThunks';
 import type { AppThunk } from '../types';
+import { selectResolvedRoster } from './rosterSelectors';
 
 export function addPlayer(fields: PlayerFields): AppThunk<Player> {
   return (dispatch) => {
@@ -22,6 +24,18 @@ export function addTeam(fields: TeamFields): AppThunk<Team> {
     const team = createTeam(fields, dispatch(createEditContext()));
     dispatch(recordsEdited({ teams: [team] }));
     return team;
+  };
+}
+
+/** Returns the id of the team with `memberIds`, which is created or unarchived if necessary. */
+export function ensureTeam(memberIds: string[]): AppThunk<string> {
+  return (dispatch, getState) => {
+    const roster = selectResolvedRoster(getState());
+    const team = findTeamByMembers(roster, memberIds);
+    if (!team) return dispatch(addTeam({ name: suggestTeamName(roster, memberIds), memberIds })).id;
+    if (team.archived)
+      dispatch(updateRecord('teams', team.id, { archived: false, deleted: false }));
+    return team.id;
   };
 }
 

@@ -60,7 +60,7 @@ function LiveMatch({ view }: { view: MatchView }): ReactElement {
     [canAddRound],
   );
   const openRound = useCallback(
-    (roundId: string) => setSheet({ kind: 'round', roundId, seat: 0 }),
+    (roundId: string, seat: number) => setSheet({ kind: 'round', roundId, seat }),
     [],
   );
 

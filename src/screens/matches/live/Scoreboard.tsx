@@ -31,7 +31,7 @@ const Hint = styled(AppText)`
 interface ScoreboardProps {
   view: MatchView;
   onPressSeat: (seat: number) => void;
-  onPressRound: (roundId: string) => void;
+  onPressRound: (roundId: string, seat: number) => void;
 }
 
 /** The panels above the round table, or beside it in landscape. */

@@ -11,12 +11,14 @@ import type { RecordedResult } from '../../../domain/match/create';
 import { getLimitTexts, overrideLimits } from '../../../domain/match/limitOverrides';
 import { getCompetitor } from '../../../domain/match/seating';
 import { getProfile } from '../../../domain/roster/profiles';
+import { getNextPairing } from '../../../domain/roster/teamLineup';
 import { usesRoundLimit } from '../../../domain/scoring';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { addMatch } from '../../../store/matches/matchThunks';
 import { selectRoster } from '../../../store/records/recordSelectors';
+import { ensureTeam } from '../../../store/roster/rosterThunks';
 import { translate } from '../../../translations/translate';
 import { AppScreen } from '../../shared/AppScreen';
 import { CompetitorPicker } from '../../shared/CompetitorPicker';
@@ -38,6 +40,12 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
   const { rules, errors } = overrideLimits(game, limitTexts);
   const hasValidLimits = Object.keys(errors).length === 0;
   const hasEnoughParticipants = selectedIds.length >= MIN_PARTICIPANT_COUNT;
+  const profiles = selectedIds.map((id) => getProfile(roster, id));
+  const nextPairing = getNextPairing(profiles.map(({ members }) => members.map(({ id }) => id)));
+
+  function setSelectedIds(ids: string[]): void {
+    updateForm({ seatedIds: { ...seatedIds, [mode]: ids } });
+  }
 
   const saveMatch = useSingleCall((result?: RecordedResult, startedAt?: number) => {
     const competitors = selectedIds.map((id) => getCompetitor(roster, id));
@@ -89,7 +97,18 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
             />
           )}
         </ListCard>
-        <Section title={translate('matches.new.seats')}>
+        <Section
+          title={translate('matches.new.seats')}
+          action={
+            nextPairing
+              ? {
+                  label: translate('matches.new.swapPartners'),
+                  onPress: () =>
+                    setSelectedIds(nextPairing.map((memberIds) => dispatch(ensureTeam(memberIds)))),
+                }
+              : undefined
+          }
+        >
           {game.teamsAllowed && (
             <SegmentedControl
               options={MODE_OPTIONS}
@@ -106,7 +125,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
             mode={mode}
             selectedIds={selectedIds}
             maxCount={MAX_PARTICIPANT_COUNT}
-            onChange={(ids) => updateForm({ seatedIds: { ...seatedIds, [mode]: ids } })}
+            onChange={setSelectedIds}
           />
         </Section>
         <Button
@@ -119,7 +138,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
       {isRecording && (
         <PastResultSheet
           rules={rules}
-          profiles={selectedIds.map((id) => getProfile(roster, id))}
+          profiles={profiles}
           onSave={saveMatch}
           onClose={() => setIsRecording(false)}
         />
