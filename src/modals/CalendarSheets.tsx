@@ -15,6 +15,9 @@ type CalendarProps = ComponentProps<typeof DateTimePicker>;
 // Reaches into the sheet's padding, so that a day is 44 points wide on a 320-point screen.
 const CALENDAR_STYLE = { marginHorizontal: -12 };
 
+// Timestamps are not negative, and this day starts after the epoch in every time zone.
+const MIN_DATE = '1970-01-02';
+
 const ICONS = {
   IconPrev: <Icon name="chevron-left" size={26} color="accent" />,
   IconNext: <Icon name="chevron-right" size={26} color="accent" />,
@@ -59,7 +62,7 @@ function Calendar(props: CalendarProps): ReactElement {
     <DateTimePicker
       style={CALENDAR_STYLE}
       firstDayOfWeek={1}
-      minDate={0}
+      minDate={MIN_DATE}
       containerHeight={310}
       components={ICONS}
       styles={styles}
