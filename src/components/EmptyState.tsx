@@ -5,13 +5,14 @@ import { translate } from '../translations/translate';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const Container = styled.View`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
   gap: 16px;
-  padding: 32px 16px;
+  padding: 16px;
 `;
 
 const IconCircle = styled.View`
@@ -36,11 +37,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const isShort = useIsShortWindow();
   return (
     <Container>
-      <IconCircle>
-        <Icon name={icon} size={42} color="accent" />
-      </IconCircle>
+      {!isShort && (
+        <IconCircle>
+          <Icon name={icon} size={42} color="accent" />
+        </IconCircle>
+      )}
       <TextColumn $gap={6}>
         <AppText role="heading" variant="title" align="center">
           {title}

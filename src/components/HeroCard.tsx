@@ -3,11 +3,12 @@ import styled from 'styled-components/native';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
+import { useIsShortWindow } from './useIsShortWindow';
 
-const Container = styled.View`
+const Container = styled.View<{ $isShort: boolean }>`
   align-items: center;
   gap: 4px;
-  padding: 20px 16px;
+  padding: ${({ $isShort }) => ($isShort ? 8 : 20)}px 16px;
   overflow: hidden;
   border: 1px solid ${({ theme }) => theme.colors.gradientBorder};
   border-radius: ${({ theme }) => theme.radii.card}px;
@@ -21,10 +22,13 @@ interface HeroCardProps {
 
 /** The gradient card that names a winner. */
 export function HeroCard({ title, subtitle, icon = 'trophy' }: HeroCardProps): ReactElement {
+  const isShort = useIsShortWindow();
   return (
-    <Container>
+    <Container $isShort={isShort}>
       <GradientFill name="action" />
-      <Icon name={icon} size={46} color={icon === 'trophy' ? 'trophy' : 'onColorSecondary'} />
+      {!isShort && (
+        <Icon name={icon} size={46} color={icon === 'trophy' ? 'trophy' : 'onColorSecondary'} />
+      )}
       <AppText
         role="heading"
         variant="display"

@@ -9,6 +9,7 @@ import { Fill, Row } from '../components/layout';
 import { ListCard } from '../components/ListCard';
 import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
+import { useIsShortWindow } from '../components/useIsShortWindow';
 import { finishMatch } from '../domain/match/edits';
 import { getWinnerSeats, toggleSeat } from '../domain/match/results';
 import { getPlayedRounds, type Match } from '../domain/records/match';
@@ -39,6 +40,7 @@ export function FinishSheet({
   );
   const [isChoosing, setIsChoosing] = useState(manualSeats !== undefined);
   const finishOnce = useSingleCall(onFinish);
+  const isShort = useIsShortWindow();
 
   const preview = finishMatch(match, { winnerSeats: manualSeats }, match.startedAt);
   const winnerSeats = getWinnerSeats(preview);
@@ -47,6 +49,14 @@ export function FinishSheet({
     match.fixtureId !== null && match.ruleSnapshot.requiresSingleWinner && winnerSeats.length !== 1;
   useAnnouncement(headline);
 
+  const finishButton = (
+    <Button
+      label={translate('matches.live.finish')}
+      isDisabled={isSingleWinnerMissing}
+      onPress={() => finishOnce(manualSeats)}
+    />
+  );
+
   return (
     <Sheet
       title={translate('matches.finish.title')}
@@ -54,11 +64,7 @@ export function FinishSheet({
       onClose={onClose}
       footer={
         <>
-          <Button
-            label={translate('matches.live.finish')}
-            isDisabled={isSingleWinnerMissing}
-            onPress={() => finishOnce(manualSeats)}
-          />
+          {!isShort && finishButton}
           <Row>
             <Fill>
               <Button
@@ -76,6 +82,7 @@ export function FinishSheet({
                 />
               </Fill>
             )}
+            {isShort && <Fill>{finishButton}</Fill>}
           </Row>
         </>
       }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
@@ -9,10 +9,10 @@ import { GradientFill } from '../../components/GradientFill';
 import { PaddedCard, WrappingRow } from '../../components/layout';
 import { Logo } from '../../components/Logo';
 import { ToastOutlet } from '../../components/Toast';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { translate } from '../../translations/translate';
 
 const CARD_OVERLAP = 44;
-const MIN_HEIGHT_FOR_LOGO = 500;
 const FILL_STYLE = { flex: 1 };
 
 const Hero = styled.View<{ $topInset: number }>`
@@ -51,7 +51,7 @@ interface AuthLayoutProps {
 export function AuthLayout({ title, alternative, children }: AuthLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_LOGO;
+  const isShort = useIsShortWindow();
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
       <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>

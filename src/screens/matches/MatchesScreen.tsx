@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { TabScreenProps } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
 import { ChampionshipList } from '../championships/ChampionshipList';
@@ -22,18 +23,25 @@ const Toolbar = styled.View`
 export function MatchesScreen({ navigation }: TabScreenProps<'Matches'>): ReactElement {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('matches');
   const showsMatches = segment === 'matches';
+  const hasFooter = !useIsShortWindow();
+  const addButton = (
+    <Button
+      variant={hasFooter ? 'action' : 'header'}
+      icon="plus"
+      label={translate(showsMatches ? 'matches.tab.newMatch' : 'matches.tab.newChampionship')}
+      onPress={() => navigation.navigate(showsMatches ? 'NewMatch' : 'NewChampionship')}
+    />
+  );
   return (
     <AppScreen
       title={translate('common.tabs.Matches')}
-      actions={<SyncIndicator />}
-      footer={
-        <Button
-          variant="action"
-          icon="plus"
-          label={translate(showsMatches ? 'matches.tab.newMatch' : 'matches.tab.newChampionship')}
-          onPress={() => navigation.navigate(showsMatches ? 'NewMatch' : 'NewChampionship')}
-        />
+      actions={
+        <>
+          <SyncIndicator />
+          {!hasFooter && addButton}
+        </>
       }
+      footer={hasFooter && addButton}
     >
       <Toolbar>
         <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />

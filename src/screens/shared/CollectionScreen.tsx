@@ -1,14 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { HeaderIconButton } from '../../components/IconButton';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { ArchivableCollection } from '../../domain/roster/usage';
 import { useAppNavigation } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
 import { AppScreen } from './AppScreen';
-
-// On a phone in landscape, a footer would leave room for two rows.
-const MIN_HEIGHT_WITH_FOOTER = 500;
 
 interface CollectionScreenProps {
   title: string;
@@ -26,7 +23,8 @@ export function CollectionScreen({
   children,
 }: CollectionScreenProps): ReactElement {
   const navigation = useAppNavigation();
-  const hasFooter = useWindowDimensions().height >= MIN_HEIGHT_WITH_FOOTER;
+  // On a phone in landscape, a footer would leave room for two rows.
+  const hasFooter = !useIsShortWindow();
   const addButton = addAction && (
     <Button variant={hasFooter ? 'primary' : 'header'} icon="plus" {...addAction} />
   );
