@@ -1,5 +1,5 @@
-/** @jest-environment ./tests/support/timeZoneEnvironment.js */
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { setTimeZone } from '../../tests/support/timeZone';
 import { listHistoryMonths } from './history';
 import { compareNewestFirst } from './match/results';
 import { createDayRange } from './periods';
@@ -9,7 +9,7 @@ let builder, game, ana, ben, carla, diego;
 
 beforeEach(() => {
   // UTC-8 in winter, so a late evening is already the next day in UTC.
-  globalThis.setTimeZone('America/Los_Angeles');
+  setTimeZone('America/Los_Angeles');
   builder = new RecordBuilder();
   game = builder.addGame('dominoes');
   [ana, ben, carla, diego] = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { DiscardSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { Sheet, type SheetProps } from './Sheet';
 
 /** A sheet that asks before it closes with unsaved input. */

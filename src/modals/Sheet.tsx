@@ -17,7 +17,7 @@ const TIMING = { duration: 200 };
 const CONTAINER_STYLE = { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' } as const;
 const SLIDER_STYLE = { flexShrink: 1, width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
-export const SHEET_CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 4, gap: 12 };
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 4, gap: 12 };
 
 const Backdrop = styled.Pressable`
   position: absolute;
@@ -135,7 +135,7 @@ export function Sheet({
               {isScrollable ? (
                 <ScrollView
                   keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={SHEET_CONTENT_STYLE}
+                  contentContainerStyle={CONTENT_STYLE}
                 >
                   {children}
                 </ScrollView>

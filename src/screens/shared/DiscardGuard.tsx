@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { DiscardSheet } from '../../modals/ConfirmSheet';
+import { DiscardSheet } from '../../modals/DiscardSheet';
 
 /**
  * Asks before the user goes back from a screen with unsaved input. After saving, leave with
