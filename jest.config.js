@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
   'd3-',
 ];
 
+const SOCKET_SETUP = '<rootDir>/tests/support/setUpSockets.js';
+
 function createAppProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -29,7 +31,7 @@ function createAppProject(platform, testMatch) {
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.js', SOCKET_SETUP],
   };
 }
 
@@ -51,7 +53,10 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,dev,scripts,functions/src}/**/*.test.ts']),
-    createNodeProject('emulator', ['<rootDir>/tests/emulator/**/*.test.ts']),
+    {
+      ...createNodeProject('emulator', ['<rootDir>/tests/emulator/**/*.test.ts']),
+      setupFilesAfterEnv: [SOCKET_SETUP],
+    },
     createAppProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/{src,tests/app}/**/*.test.tsx']),
     createAppProject('android', [ACCEPTANCE_TESTS]),
   ],

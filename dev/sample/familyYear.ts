@@ -40,7 +40,7 @@ const ROUND_GENERATORS = {
 
 type SampleGameKey = keyof typeof ROUND_GENERATORS;
 
-export function playRounds(
+function playRounds(
   random: SeededRandom,
   key: SampleGameKey,
   game: Game,

@@ -4,13 +4,18 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const Container = styled(Touchable)<{ $isHighlighted: boolean; $hasLeading: boolean }>`
+const Container = styled(Touchable)<{
+  $isHighlighted: boolean;
+  $hasLeading: boolean;
+  $hasTrailing: boolean;
+}>`
   flex-direction: row;
   align-items: center;
-  gap: 6px;
+  gap: 4px;
   max-width: 100%;
   min-height: ${({ theme }) => theme.minTargetSize}px;
-  padding: 4px 14px 4px ${({ $hasLeading }) => ($hasLeading ? 8 : 14)}px;
+  padding: 4px ${({ $hasTrailing }) => ($hasTrailing ? 8 : 14)}px 4px
+    ${({ $hasLeading }) => ($hasLeading ? 8 : 14)}px;
   border-radius: 22px;
   border: 1px solid
     ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'accentBorder' : 'border']};
@@ -40,12 +45,13 @@ export function Chip({
     <Container
       $isHighlighted={isHighlighted}
       $hasLeading={!!leading}
+      $hasTrailing={!!trailingIcon}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       {...touchableProps}
     >
       {leading}
-      <AppText variant="label" color={color} numberOfLines={1}>
+      <AppText variant="label" size={14} color={color} numberOfLines={1}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from './AppText';
 import { useAnnouncement } from './feedback';
@@ -6,6 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
+
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 const Container = styled(Row)<{ $tone: Tone; $isBanner: boolean }>`
   padding: 0 ${({ $isBanner }) => ($isBanner ? 16 : 12)}px;
@@ -47,9 +50,17 @@ export function Notice({
   const textProps = {
     size: 14,
     color: TONES[tone].text,
-    maxFontSizeMultiplier: isBanner ? 1.3 : 2,
+    maxFontSizeMultiplier: isBanner ? MAX_INLINE_FONT_SCALE : 2,
   };
   useAnnouncement(tone === 'info' || tone === 'neutral' ? undefined : message);
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE && !isBanner;
+  const actionButton = action && (
+    <Action aria-label={action.label} onPress={() => action.onPress()}>
+      <AppText {...textProps} weight="bold">
+        {action.label}
+      </AppText>
+    </Action>
+  );
   return (
     <Container $tone={tone} $isBanner={isBanner}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={TONES[tone].text} />
@@ -57,14 +68,9 @@ export function Notice({
         <AppText {...textProps} role={tone === 'error' ? 'alert' : undefined}>
           {message}
         </AppText>
+        {isStacked && actionButton}
       </Message>
-      {action && (
-        <Action aria-label={action.label} onPress={() => action.onPress()}>
-          <AppText {...textProps} weight="bold">
-            {action.label}
-          </AppText>
-        </Action>
-      )}
+      {!isStacked && actionButton}
     </Container>
   );
 }

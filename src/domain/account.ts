@@ -9,7 +9,7 @@ export const accountSchema = z.object({
 export type Account = z.infer<typeof accountSchema>;
 
 // The messages are translation keys.
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: 'validation.emailInvalid' }));

@@ -1,17 +1,7 @@
-import { runInThisContext } from 'node:vm';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { setTimeZone } from '../../tests/support/timeZone';
 import { createDayRange, getPeriodRange, moveToDay } from './periods';
 import { filterCountedMatches, NO_FILTER } from './statistics/countedMatches';
-
-// Jest gives a test a copy of `process.env`. Only the original changes the time zone of `Date`.
-const processEnv = runInThisContext('process.env');
-const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-function setTimeZone(timeZone) {
-  processEnv.TZ = timeZone;
-}
-
-afterAll(() => setTimeZone(originalTimeZone));
 
 // Every expected time has an explicit offset, so a test fails if the time zone was not applied.
 function parseRange(start, end) {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../components/AppText';
 import { AvatarStack } from '../components/Avatar';
-import { Badge } from '../components/Badge';
 import { getGameIcon } from '../components/gameIcons';
 import { IconTile } from '../components/IconTile';
 import { ListRow } from '../components/ListRow';
@@ -8,9 +9,14 @@ import type { PlayableGame } from '../domain/games/templates';
 import type { Match } from '../domain/records/match';
 import { getMatchProfiles } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
-import { formatNameList, formatRelativeDay, joinDetails } from '../translations/format';
+import { formatNameList, formatRelativeDay } from '../translations/format';
 import { describeMatch } from '../translations/matchText';
 import { translate } from '../translations/translate';
+
+const Details = styled.View`
+  align-items: flex-end;
+  gap: 2px;
+`;
 
 export interface MatchRowProps {
   match: Match;
@@ -26,20 +32,20 @@ export function MatchRow({ match, game, roster, now, onPress }: MatchRowProps): 
   const result = describeMatch(match, profiles);
   const names = formatNameList(profiles.map(({ name }) => name));
   const day = formatRelativeDay(match.startedAt, now);
-  const isAbandoned = match.status === 'abandoned';
   const avatars = match.mode === 'teams' ? profiles.flatMap(({ members }) => members) : profiles;
   return (
     <ListRow
       title={title}
-      subtitle={joinDetails(isAbandoned ? names : result, day)}
+      subtitle={result}
       accessibilityLabel={[title, result, day, names].join(', ')}
       leading={<IconTile name={getGameIcon(game)} />}
       trailing={
-        isAbandoned ? (
-          <Badge tone="neutral" label={result} />
-        ) : (
-          <AvatarStack members={avatars} size={24} />
-        )
+        <Details>
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {day}
+          </AppText>
+          <AvatarStack members={avatars} size={22} />
+        </Details>
       }
       onPress={onPress}
     />

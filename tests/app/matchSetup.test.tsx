@@ -143,7 +143,9 @@ describe('New Match', () => {
     await pressButton('Save result');
     await pressButton('Back');
 
-    expect(screen.getByText('Ben won with 41 · Yesterday')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Hearts, Ben won with 41, Yesterday/ }),
+    ).toBeOnTheScreen();
   });
 
   test('a past result needs scores or a winner', async () => {
@@ -219,7 +221,9 @@ describe('Match Detail', () => {
 
     await pressButton('Undo');
 
-    expect(screen.getByText('Ana won with 36 · Today')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Hearts, Ana won with 36, Today/ }),
+    ).toBeOnTheScreen();
   });
 
   test('the date can be corrected', async () => {

@@ -14,7 +14,7 @@ export interface Profile extends PlayerProfile {
 }
 
 // A match can arrive from another device before the records that it references.
-const MISSING_RECORD = { name: '?', color: PLAYER_COLORS[7] };
+const MISSING_RECORD = { name: 'Unknown', color: PLAYER_COLORS[7] };
 
 function getPlayerProfile(roster: Roster, playerId: string): PlayerProfile {
   const { id, name, color } = roster.playersById.get(playerId) ?? {

@@ -10,6 +10,7 @@ import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
 import { HeaderIconButton } from '../../components/IconButton';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import {
   countResults,
   getChampionIds,
@@ -29,7 +30,6 @@ import { Confetti } from './champion/Confetti';
 import { Podium } from './champion/Podium';
 import { ChampionshipLoader } from './ChampionshipLoader';
 import { useChampionshipExport } from './useChampionshipExport';
-import { useIsShortWindow } from './useIsShortWindow';
 
 const MAX_SHORT_NAME_LENGTH = 14;
 

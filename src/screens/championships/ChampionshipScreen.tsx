@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { HeaderIconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { FixtureConflict } from '../../domain/championship/conflicts';
 import { getKnownEntrantIds, isPlayable, type Fixture } from '../../domain/championship/fixtures';
 import type { ChampionshipView } from '../../domain/championship/progress';
@@ -29,7 +30,6 @@ import { QualifiersSheet } from './standings/QualifiersSheet';
 import { StandingsPanel } from './standings/StandingsPanel';
 import { hasStatus, StatusHeader } from './StatusHeader';
 import { useChampionshipExport } from './useChampionshipExport';
-import { useIsShortWindow } from './useIsShortWindow';
 
 type PanelName = 'standings' | 'groups' | 'bracket' | 'fixtures' | 'matches';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { Fixture } from '../../domain/championship/fixtures';
 import { getNextFixture, type ChampionshipView } from '../../domain/championship/progress';
 import { describePairing, describeStage } from '../../translations/championshipText';
 import { joinDetails } from '../../translations/format';
 import { translate, type TranslationKey } from '../../translations/translate';
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface NextActionProps {
   view: ChampionshipView;

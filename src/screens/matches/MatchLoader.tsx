@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import type { Match } from '../../domain/records/match';
 import { getMatchProfiles, type Profile } from '../../domain/roster/profiles';
@@ -23,13 +23,20 @@ interface MatchLoaderProps {
   children: (view: MatchView) => ReactElement;
 }
 
+// Keeps `profiles` identical when a round is saved, so that the table's other rows do not render.
+function areProfilesEqual(first: Profile[], second: Profile[]): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Renders `children` with the match, or the screen for a match that is loading or gone. */
 export function MatchLoader({ matchId, children }: MatchLoaderProps): ReactElement {
   const match = useAppSelector((state) => selectMatch(state, matchId));
   const isLoading = useAppSelector((state) => !match && !selectIsHistoryLoaded(state));
   const gamesById = useAppSelector(selectGamesById);
-  const roster = useAppSelector(selectRoster);
-  const profiles = useMemo(() => (match ? getMatchProfiles(roster, match) : []), [roster, match]);
+  const profiles = useAppSelector(
+    (state) => (match ? getMatchProfiles(selectRoster(state), match) : []),
+    areProfilesEqual,
+  );
 
   if (match && !match.deleted) {
     return children({

@@ -10,6 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSelectableGames } from '../../store/records/recordSelectors';
 import { describeRules } from '../../translations/ruleText';
 import { translate } from '../../translations/translate';
+import { createGameOption } from './gameOption';
 
 interface GameFieldProps {
   game: PlayableGame;
@@ -27,12 +28,7 @@ function GamePicker({
   return (
     <PickerSheet
       title={translate('matches.new.pickGame')}
-      options={games.map((option) => ({
-        value: option.id,
-        label: option.name,
-        description: describeRules(option),
-        leading: <IconTile name={getGameIcon(option)} />,
-      }))}
+      options={games.map(createGameOption)}
       selectedValue={game.id}
       onSelect={(gameId) => onChange(games.find(({ id }) => id === gameId) ?? game)}
       onClose={onClose}

@@ -17,6 +17,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSelectableGames } from '../../store/records/recordSelectors';
 import { describeRules } from '../../translations/ruleText';
 import { translate } from '../../translations/translate';
+import { createGameOption } from '../shared/gameOption';
 import { TruncatedList } from './TruncatedList';
 
 const DIRECTION_OPTIONS = (['highest', 'lowest'] as const).map((value) => ({
@@ -54,12 +55,7 @@ export function GameQuestion({ gameId, onChange }: GameQuestionProps): ReactElem
       {isPicking && (
         <PickerSheet
           title={translate('transfer.questions.pickGame')}
-          options={games.map((option) => ({
-            value: option.id,
-            label: option.name,
-            description: describeRules(option),
-            leading: <IconTile name={getGameIcon(option)} />,
-          }))}
+          options={games.map(createGameOption)}
           selectedValue={gameId}
           footer={
             <Button

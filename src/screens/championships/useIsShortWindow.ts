@@ -1,8 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MAX_SHORT_HEIGHT = 480;
-
-/** True for a phone in landscape. */
-export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height <= MAX_SHORT_HEIGHT;
-}
