@@ -9,7 +9,7 @@ async function runWithEmulators(command: string): Promise<void> {
   const { cliArguments, env } = await prepareEmulators('127.0.0.1', portOffset);
   const { status } = spawnSync(
     'firebase',
-    ['emulators:exec', ...cliArguments, '--log-verbosity=QUIET', command],
+    ['emulators:exec', ...cliArguments, '--log-verbosity=SILENT', command],
     { env, stdio: 'inherit' },
   );
   process.exitCode = status ?? 1;

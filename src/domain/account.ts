@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_ACCOUNT_NAME_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
+import { limitLength } from './textLength';
 
 export const accountSchema = z.object({
   id: z.string(),
@@ -17,7 +18,7 @@ export const displayNameSchema = z
   .string()
   .trim()
   .min(1, 'validation.nameRequired')
-  .max(MAX_ACCOUNT_NAME_LENGTH, 'validation.accountNameTooLong');
+  .check(limitLength(MAX_ACCOUNT_NAME_LENGTH, 'validation.accountNameTooLong'));
 export const currentPasswordSchema = z.string().min(1, 'validation.passwordRequired');
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH, 'validation.passwordTooShort');
 

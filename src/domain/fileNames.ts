@@ -1,8 +1,8 @@
 import { cleanName, truncateText } from './names';
 
-// File systems allow 255 bytes, and a UTF-16 code unit takes at most 3 in UTF-8.
-const MAX_BASE_NAME_LENGTH = 80;
-const MAX_PART_LENGTH = 40;
+// File systems allow 255 bytes, and a code point takes at most 4 in UTF-8.
+const MAX_BASE_NAME_LENGTH = 62;
+const MAX_PART_LENGTH = 34;
 
 // Characters that file systems or file URIs reserve, control characters and direction overrides.
 const UNSAFE_CHARACTERS = /[<>:"/\\|?*#%^`[\]{}\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]/g;

@@ -27,11 +27,12 @@ export function sortByName<T extends { name: string }>(items: readonly T[]): T[]
     .map(({ item }) => item);
 }
 
-/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+/** Cuts `text` to `maxLength` code points. */
 export function truncateText(text: string, maxLength: number): string {
-  return text
+  // A code point is at most two code units, so the slice bounds the work for a huge text.
+  return Array.from(text.slice(0, 2 * maxLength))
     .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
+    .join('')
     .trimEnd();
 }
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { TextField } from '../components/TextField';
 import { MAX_NOTES_LENGTH } from '../domain/limits';
+import { isWithinLength } from '../domain/textLength';
 import { translate } from '../translations/translate';
 import { FormSheet } from './FormSheet';
 
@@ -14,7 +15,7 @@ interface NotesSheetProps {
 
 export function NotesSheet({ notes, onSave, onClose }: NotesSheetProps): ReactElement {
   const [text, setText] = useState(notes);
-  const isTooLong = text.trim().length > MAX_NOTES_LENGTH;
+  const isTooLong = !isWithinLength(text.trim(), MAX_NOTES_LENGTH);
   const label = translate('matches.detail.notes');
 
   function saveNotes(): void {

@@ -6,6 +6,7 @@ import {
   MAX_QUALIFIERS_PER_GROUP,
   type ChampionshipFormat,
 } from '../records/championship';
+import { limitLength } from '../textLength';
 import { MIN_THIRD_PLACE_ENTRANT_COUNT } from './bracket';
 import { assignGroups } from './groups';
 
@@ -18,7 +19,7 @@ export const championshipNameSchema = z
   .string()
   .overwrite(cleanName)
   .min(1, 'validation.nameRequired')
-  .max(MAX_CHAMPIONSHIP_NAME_LENGTH, 'championships.form.nameTooLong');
+  .check(limitLength(MAX_CHAMPIONSHIP_NAME_LENGTH, 'championships.form.nameTooLong'));
 
 /** The options of every format, so that the form keeps them while the user compares formats. */
 export interface FormatOptions {

@@ -11,6 +11,7 @@ import { findMissingLimit } from '../match/limitOverrides';
 import { cleanName } from '../names';
 import { gameSchema, type GameFields, type GameRules, type WinRule } from '../records/game';
 import { usesRoundLimit, usesTargetScore } from '../scoring';
+import { limitLength } from '../textLength';
 
 const textFormSchema = z.object({
   ...gameSchema.pick({
@@ -24,7 +25,7 @@ const textFormSchema = z.object({
     .string()
     .overwrite(cleanName)
     .min(1, 'validation.nameRequired')
-    .max(MAX_GAME_NAME_LENGTH, 'games.validation.nameTooLong'),
+    .check(limitLength(MAX_GAME_NAME_LENGTH, 'games.validation.nameTooLong')),
   targetScore: z.string(),
   roundLimit: z.string(),
   roundMin: z.string(),

@@ -8,6 +8,7 @@ import {
   MIN_TEAM_SIZE,
 } from '../limits';
 import { getNameKey, truncateText } from '../names';
+import { isWithinLength } from '../textLength';
 import { DEFAULT_RULES, type GameRules } from '../records/game';
 import { getLeaderSeats } from '../scoring';
 import { deriveChildId } from './ids';
@@ -123,7 +124,7 @@ export function createParticipants(
 }
 
 export function limitNotes(notes: string, report: ImportReport): string {
-  if (notes.length <= MAX_NOTES_LENGTH) return notes;
+  if (isWithinLength(notes, MAX_NOTES_LENGTH)) return notes;
   report.addRowAdjustment('notesShortened');
   return truncateText(notes, MAX_NOTES_LENGTH);
 }

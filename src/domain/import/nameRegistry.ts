@@ -1,4 +1,5 @@
 import { cleanName, createUniqueName, getNameKey } from '../names';
+import { isWithinLength } from '../textLength';
 import { deriveId } from './ids';
 import type { ImportReport } from './importReport';
 
@@ -31,7 +32,7 @@ export class NameRegistry {
     if (existingEntry) return existingEntry;
 
     let name = cleanName(originalName);
-    const isTooLong = name.length > this.maxLength;
+    const isTooLong = !isWithinLength(name, this.maxLength);
     if (isTooLong || this.assignedKeys.has(getNameKey(name))) {
       name = createUniqueName(name, this.reservedKeys, this.maxLength);
       const kind = isTooLong ? 'nameShortened' : 'nameNumbered';

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_GAME_NAME_LENGTH, MAX_PARTICIPANT_COUNT } from '../limits';
+import { limitLength } from '../textLength';
 import {
   baseRecordSchema,
   createBaseRecord,
@@ -53,7 +54,7 @@ const decisionsSchema = z.object({
 /** Holds settings and decisions only. Results live in the matches, which merge separately. */
 export const championshipSchema = baseRecordSchema
   .extend({
-    name: z.string().min(1).max(MAX_CHAMPIONSHIP_NAME_LENGTH),
+    name: z.string().min(1).check(limitLength(MAX_CHAMPIONSHIP_NAME_LENGTH)),
     gameId: idSchema,
     ruleSnapshot: gameRulesSchema,
     mode: matchModeSchema,

@@ -6,6 +6,7 @@ import {
   MAX_ROUND_POINTS,
   MAX_TARGET_SCORE,
 } from '../limits';
+import { limitLength } from '../textLength';
 import { baseRecordSchema, createBaseRecord, type EditContext } from './base';
 
 export const GAME_KINDS = ['card', 'board', 'dominoes', 'custom'] as const;
@@ -33,7 +34,7 @@ export const gameRulesSchema = z.object({
 });
 
 export const gameSchema = baseRecordSchema.extend({
-  name: z.string().min(1).max(MAX_GAME_NAME_LENGTH),
+  name: z.string().min(1).check(limitLength(MAX_GAME_NAME_LENGTH)),
   kind: z.enum(GAME_KINDS),
   archived: z.boolean(),
   teamsAllowed: z.boolean(),

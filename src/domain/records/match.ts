@@ -5,6 +5,7 @@ import {
   MAX_TEAM_SIZE,
   MIN_PARTICIPANT_COUNT,
 } from '../limits';
+import { limitLength } from '../textLength';
 import { baseRecordSchema, idSchema, timestampSchema } from './base';
 import { gameRulesSchema, pointsSchema } from './game';
 
@@ -44,7 +45,7 @@ export const matchSchema = baseRecordSchema
     ruleSnapshot: gameRulesSchema,
     mode: matchModeSchema,
     startedAt: timestampSchema,
-    notes: z.string().max(MAX_NOTES_LENGTH),
+    notes: z.string().check(limitLength(MAX_NOTES_LENGTH)),
     championshipId: idSchema.nullable(),
     fixtureId: idSchema.nullable(),
     participants: z.array(participantSchema).min(MIN_PARTICIPANT_COUNT).max(MAX_PARTICIPANT_COUNT),

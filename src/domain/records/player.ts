@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_NAME_LENGTH } from '../limits';
+import { limitLength } from '../textLength';
 import {
   baseRecordSchema,
   createBaseRecord,
@@ -9,7 +10,7 @@ import {
 } from './base';
 
 export const playerSchema = baseRecordSchema.extend({
-  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  name: z.string().min(1).check(limitLength(MAX_NAME_LENGTH)),
   color: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
   archived: z.boolean(),
   createdAt: timestampSchema,

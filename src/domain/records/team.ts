@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { MAX_NAME_LENGTH, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '../limits';
+import { limitLength } from '../textLength';
 import { baseRecordSchema, createBaseRecord, idSchema, type EditContext } from './base';
 
 export const teamSchema = baseRecordSchema.extend({
-  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  name: z.string().min(1).check(limitLength(MAX_NAME_LENGTH)),
   memberIds: z.array(idSchema).min(MIN_TEAM_SIZE).max(MAX_TEAM_SIZE),
   archived: z.boolean(),
   mergedIntoId: idSchema.nullable(),

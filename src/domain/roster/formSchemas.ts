@@ -3,6 +3,7 @@ import { MAX_NAME_LENGTH, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '../limits';
 import { cleanName, getNameKey } from '../names';
 import { playerSchema, type Player, type PlayerFields } from '../records/player';
 import type { Team, TeamFields } from '../records/team';
+import { limitLength } from '../textLength';
 import { listKeptRecords, type Roster } from './roster';
 
 // The messages are translation keys.
@@ -15,7 +16,7 @@ function createNameSchema(
     .string()
     .overwrite(cleanName)
     .min(1, 'validation.nameRequired')
-    .max(MAX_NAME_LENGTH, 'roster.validation.nameTooLong')
+    .check(limitLength(MAX_NAME_LENGTH, 'roster.validation.nameTooLong'))
     .superRefine((name, context) => {
       // Two offline devices can create the same name, and both records must stay editable.
       if (editedRecord && getNameKey(editedRecord.name) === getNameKey(name)) return;
