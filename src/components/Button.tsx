@@ -78,7 +78,7 @@ export function Button({
         variant={variant === 'action' ? 'heading' : 'label'}
         color={colors.text}
         align="center"
-        maxFontSizeMultiplier={variant === 'header' ? 1.2 : 2}
+        maxFontSizeMultiplier={variant === 'header' ? 1.2 : 1.6}
       >
         {label}
       </AppText>

@@ -7,11 +7,23 @@ import { GradientFill } from './GradientFill';
 import { HeaderIconButton } from './IconButton';
 import { Fill, Row } from './layout';
 
+const MAX_UNBROKEN_LENGTH = 14;
+
 const Container = styled(Row)<{ $insets: EdgeInsets }>`
   min-height: ${({ $insets }) => $insets.top + 64}px;
   padding: ${({ $insets }) => $insets.top + 10}px ${({ $insets }) => $insets.right + 16}px 10px
     ${({ $insets }) => $insets.left + 16}px;
 `;
+
+/** Puts no-break spaces in each short detail, so that "25 min" wraps as a whole. */
+function preventDetailBreaks(subtitle: string): string {
+  return subtitle
+    .split(' · ')
+    .map((detail) =>
+      detail.length <= MAX_UNBROKEN_LENGTH ? detail.replaceAll(' ', '\u00a0') : detail,
+    )
+    .join(' · ');
+}
 
 export interface HeaderProps {
   title: string;
@@ -50,7 +62,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
             numberOfLines={2}
             maxFontSizeMultiplier={1.2}
           >
-            {subtitle}
+            {preventDetailBreaks(subtitle)}
           </AppText>
         )}
       </Fill>

@@ -30,6 +30,16 @@ const Content = styled.View<{ $bottomInset: number }>`
   padding: 0 16px ${({ $bottomInset }) => $bottomInset + 16}px;
 `;
 
+// Keeps the light status bar readable when the card scrolls beneath it.
+const StatusBarFill = styled.View<{ $height: number }>`
+  position: absolute;
+  top: 0;
+  right: 0;
+  left: 0;
+  height: ${({ $height }) => $height}px;
+  background-color: ${({ theme }) => theme.gradients.action[0]};
+`;
+
 const ToastArea = styled.View<{ $bottomInset: number }>`
   position: absolute;
   right: 0;
@@ -78,6 +88,7 @@ export function AuthLayout({ title, alternative, children }: AuthLayoutProps): R
           </AlternativeRow>
         </Content>
       </ScrollView>
+      <StatusBarFill $height={insets.top} />
       {isFocused && (
         <ToastArea $bottomInset={insets.bottom}>
           <ToastOutlet />

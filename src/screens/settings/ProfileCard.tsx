@@ -47,7 +47,7 @@ export function ProfileCard({ account, onPress }: ProfileCardProps): ReactElemen
           </AppText>
         </Portrait>
         <Fill>
-          <AppText variant="title" numberOfLines={2}>
+          <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {name}
           </AppText>
           <AppText variant="small" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
