@@ -1,8 +1,5 @@
-/* global afterEach, jest */
+/* global jest */
 require('react-native-gesture-handler/jestSetup');
-
-// Registered first: the library's own cleanup waits before it unmounts, and list timers fire meanwhile.
-afterEach(() => require('@testing-library/react-native/pure').cleanup());
 const { configure } = require('@testing-library/react-native');
 
 Object.assign(globalThis, globalThis.nodeFetchGlobals);
