@@ -5,13 +5,19 @@ const typescriptEslint = require('typescript-eslint');
 const TEST_FILES = ['tests/**', '**/*.{test,spec}.{ts,tsx}'];
 
 // Directories under src/ that each layer may import. Every layer may import domain.
-const VIEW_LAYERS = ['components', 'theme', 'translations'];
+const TEXT_LAYERS = ['formatters', 'translations'];
+const VIEW_LAYERS = ['components', 'theme', ...TEXT_LAYERS];
+const CONTAINER_IMPORTS = ['modals', 'list-items', 'store', 'services', 'navigation/routes.ts'];
 const ALLOWED_IMPORTS = {
-  navigation: ['screens', 'store', ...VIEW_LAYERS],
-  screens: ['modals', 'list-items', 'store', 'services', 'navigation/routes.ts', ...VIEW_LAYERS],
+  navigation: ['screens', 'containers', 'store', ...VIEW_LAYERS],
+  screens: ['containers', 'reports', ...CONTAINER_IMPORTS, ...VIEW_LAYERS],
+  containers: [...CONTAINER_IMPORTS, ...VIEW_LAYERS],
   modals: ['list-items', ...VIEW_LAYERS],
   'list-items': VIEW_LAYERS,
   components: VIEW_LAYERS,
+  // A report draws the same chart shapes as the screen.
+  reports: ['components/charts', 'theme', ...TEXT_LAYERS],
+  formatters: ['translations'],
   theme: [],
   translations: [],
   store: ['sync', 'storage', 'services'],
@@ -71,7 +77,17 @@ module.exports = defineConfig(
   {
     files: ['src/**'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-globals': ['error', 'window', 'document', 'localStorage', '__DEV__'] },
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', '__DEV__'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.name="translate"]:not(:function CallExpression)',
+          message: 'Call translate during render: the language can change after module load.',
+        },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
   },
   {
     files: ['src/domain/**'],

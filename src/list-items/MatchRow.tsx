@@ -9,8 +9,8 @@ import type { PlayableGame } from '../domain/games/templates';
 import type { Match } from '../domain/records/match';
 import { getMatchProfiles } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
-import { formatNameList, formatRelativeDay } from '../translations/format';
-import { describeMatch } from '../translations/matchText';
+import { formatNameList, formatRelativeDay } from '../formatters/format';
+import { describeMatch } from '../formatters/matchText';
 import { translate } from '../translations/translate';
 
 const Details = styled.View`

@@ -7,7 +7,7 @@ import { Column, Fill, Row } from '../components/layout';
 import { getMatchRanks, getWinnerSeats } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
 import type { Profile } from '../domain/roster/profiles';
-import { formatNumber, formatOrdinal } from '../translations/format';
+import { formatNumber, formatOrdinal } from '../formatters/format';
 import { translate } from '../translations/translate';
 
 const ParticipantRow = styled(Row)`

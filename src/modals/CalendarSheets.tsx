@@ -6,7 +6,7 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { createDayRange, type TimeRange } from '../domain/periods';
-import { formatTimeRange } from '../translations/format';
+import { formatTimeRange } from '../formatters/format';
 import { translate } from '../translations/translate';
 import { Sheet } from './Sheet';
 

@@ -15,7 +15,7 @@ import { toggleSeat } from '../domain/match/results';
 import type { GameRules } from '../domain/records/game';
 import type { Profile } from '../domain/roster/profiles';
 import { getLeaderSeats } from '../domain/scoring';
-import { formatNumber } from '../translations/format';
+import { formatNumber } from '../formatters/format';
 import { translate } from '../translations/translate';
 import { FormSheet } from './FormSheet';
 import { useSingleCall } from './useSingleCall';

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
 import { addFamilyYear } from '../../dev/sample/familyYear';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
-import { renderChampionshipReport } from '../../src/components/report/championshipReport';
+import { renderChampionshipReport } from '../../src/reports/championshipReport';
 import { decideQualifiers } from '../../src/domain/championship/groups';
 import { createRoster } from '../../src/domain/roster/roster';
 import { updateChampionship } from '../../src/store/championships/championshipThunks';

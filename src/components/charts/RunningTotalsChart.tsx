@@ -5,7 +5,7 @@ import { findNearestPoint, type Position } from '../../domain/charts/lineChart';
 import { computeRunningTotals } from '../../domain/charts/runningTotals';
 import { getPlayedRounds, type Match } from '../../domain/records/match';
 import type { Profile } from '../../domain/roster/profiles';
-import { formatNumber } from '../../translations/format';
+import { formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { AppText } from '../AppText';
 import { Column, PaddedCard, WrappingRow } from '../layout';

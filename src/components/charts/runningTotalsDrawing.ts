@@ -7,7 +7,7 @@ import {
 import { getInitial } from '../../domain/names';
 import type { Profile } from '../../domain/roster/profiles';
 import type { AppTheme } from '../../theme/themes';
-import { formatNumber } from '../../translations/format';
+import { formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import {
   addPaths,

@@ -8,8 +8,8 @@ import {
 import { PLAYER_COLORS } from '../../domain/roster/colors';
 import { hasScore, type Overview, type ScoredResult } from '../../domain/statistics/overview';
 import type { AppTheme } from '../../theme/themes';
-import { formatNumber } from '../../translations/format';
-import { formatAxisDate } from '../../translations/statsText';
+import { formatNumber } from '../../formatters/format';
+import { formatAxisDate } from '../../formatters/statsText';
 import {
   addPaths,
   createCirclesPath,

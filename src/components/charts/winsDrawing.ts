@@ -2,7 +2,7 @@ import { LABEL_GAP } from '../../domain/charts/axis';
 import { layOutBarChart } from '../../domain/charts/barChart';
 import type { WinTally } from '../../domain/statistics/tallies';
 import type { AppTheme } from '../../theme/themes';
-import { formatNumber } from '../../translations/format';
+import { formatNumber } from '../../formatters/format';
 import { addPaths, type Drawing, type TextShape } from './drawing';
 
 const BAR_THICKNESS = 18;

@@ -1,5 +1,5 @@
 import { forEachInSteps, type Task } from '../task';
-import type { ReadingQuestion } from './types';
+import type { ReadingQuestion } from './readingQuestion';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 const MIN_YEAR = 1970;

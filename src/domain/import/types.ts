@@ -3,6 +3,7 @@ import type { GameRules } from '../records/game';
 import type { Match, Round } from '../records/match';
 import type { DateOrder } from './dates';
 import type { Adjustment, SkippedRow } from './importReport';
+import type { ReadingQuestion } from './readingQuestion';
 import type { DecimalSeparator } from './scores';
 
 export interface ImportedPlayer {
@@ -45,13 +46,6 @@ export interface ImportedMatch extends Pick<
 }
 
 export type WinDirection = 'highest' | 'lowest';
-
-/** A cell that has several readings. `value` is the time or the number that a choice gives. */
-export interface ReadingQuestion<Answer> {
-  example: string;
-  choices: { answer: Answer; value: number }[];
-  answer: Answer | null;
-}
 
 /** A question is open while its `answer` is `null`. A question that does not arise is `null`. */
 export interface ImportQuestions {

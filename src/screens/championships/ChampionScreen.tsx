@@ -22,10 +22,10 @@ import {
   describeChampionTitle,
   describeFormat,
   listEntrantNames,
-} from '../../translations/championshipText';
-import { joinDetails } from '../../translations/format';
+} from '../../formatters/championshipText';
+import { joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../../containers/AppScreen';
 import { Confetti } from './champion/Confetti';
 import { Podium } from './champion/Podium';
 import { ChampionshipLoader } from './ChampionshipLoader';

@@ -13,8 +13,8 @@ import {
   describeFormat,
   describePlayedCount,
   describeStatus,
-} from '../../translations/championshipText';
-import { formatDate, joinDetails } from '../../translations/format';
+} from '../../formatters/championshipText';
+import { formatDate, joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { FORMAT_ICONS } from './formatIcons';
 

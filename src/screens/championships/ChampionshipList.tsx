@@ -8,7 +8,7 @@ import { selectChampionships } from '../../store/championships/championshipSelec
 import { useAppSelector } from '../../store/hooks';
 import { selectIsHistoryLoaded } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { ChampionshipCard } from './ChampionshipCard';
 import { useChampionshipViews } from './useChampionshipViews';
 

@@ -8,7 +8,7 @@ import { selectChampionship } from '../../store/championships/championshipSelect
 import { useAppSelector } from '../../store/hooks';
 import { selectIsHistoryLoaded } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../../containers/AppScreen';
 import { useChampionshipViews } from './useChampionshipViews';
 
 interface ChampionshipLoaderProps {

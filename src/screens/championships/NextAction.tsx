@@ -5,8 +5,8 @@ import type { IconName } from '../../components/Icon';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { Fixture } from '../../domain/championship/fixtures';
 import { getNextFixture, type ChampionshipView } from '../../domain/championship/progress';
-import { describePairing, describeStage } from '../../translations/championshipText';
-import { joinDetails } from '../../translations/format';
+import { describePairing, describeStage } from '../../formatters/championshipText';
+import { joinDetails } from '../../formatters/format';
 import { translate, type TranslationKey } from '../../translations/translate';
 
 interface NextActionProps {

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { CONTENT_PADDING } from '../../components/ScrollContent';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 
 // A finished round moves down the list, and the viewport must stay on the next fixtures.
 const POSITION_OPTIONS = { disabled: true };

@@ -10,7 +10,7 @@ import {
   describeChampionTitle,
   describeConflict,
   listEntrantNames,
-} from '../../translations/championshipText';
+} from '../../formatters/championshipText';
 import { translate } from '../../translations/translate';
 
 const MAX_CONFLICT_COUNT = 3;

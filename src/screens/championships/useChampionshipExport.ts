@@ -1,6 +1,6 @@
-import { renderChampionshipReport } from '../../components/report/championshipReport';
+import { renderChampionshipReport } from '../../reports/championshipReport';
 import type { ChampionshipView } from '../../domain/championship/progress';
-import { useReportExport } from '../shared/useReportExport';
+import { useReportExport } from '../../containers/useReportExport';
 
 export function useChampionshipExport(view: ChampionshipView): {
   isExporting: boolean;

@@ -5,7 +5,7 @@ import { selectMatchesByChampionshipId } from '../../store/championships/champio
 import { useAppSelector } from '../../store/hooks';
 import { selectGamesById, selectRoster } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
-import { useFocusedSelector } from '../shared/useFocusedSelector';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
 
 /** Changes to matches take effect on focus, so a round saved in Live Match recomputes nothing. */
 export function useChampionshipViews(championships: readonly Championship[]): ChampionshipView[] {

@@ -25,9 +25,9 @@ import { selectListedRecords, selectUsage } from '../../store/roster/rosterSelec
 import { addGame, updateRecord } from '../../store/roster/rosterThunks';
 import type { RootState } from '../../store/types';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
-import { DiscardGuard } from '../shared/DiscardGuard';
-import { useStatusActions } from '../shared/useStatusActions';
+import { AppScreen } from '../../containers/AppScreen';
+import { DiscardGuard } from '../../containers/DiscardGuard';
+import { useStatusActions } from '../../containers/useStatusActions';
 import { KindField } from './KindField';
 import { MoreRulesFields } from './MoreRulesFields';
 import { RoundFields } from './RoundFields';

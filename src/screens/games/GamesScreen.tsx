@@ -5,18 +5,18 @@ import { SwipeableRow } from '../../components/SwipeableRow';
 import { GAME_TEMPLATES, isGeneralTemplate, type GameTemplate } from '../../domain/games/templates';
 import { matchesSearch } from '../../domain/names';
 import type { Game } from '../../domain/records/game';
-import { GameRow } from '../../list-items/GameRow';
+import { GameRow } from './GameRow';
 import { MenuSheet, type MenuItem } from '../../modals/MenuSheet';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectListedRecords } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
-import { CollectionScreen } from '../shared/CollectionScreen';
-import { NoSearchResults } from '../shared/NoSearchResults';
-import { useFocusedSelector } from '../shared/useFocusedSelector';
-import { useReportActions } from '../shared/useReportActions';
-import { useStatusActions } from '../shared/useStatusActions';
-import { FirstSyncGate } from '../sync/FirstSyncGate';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { CollectionScreen } from '../../containers/CollectionScreen';
+import { NoSearchResults } from '../../containers/NoSearchResults';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
+import { useReportActions } from '../../containers/useReportActions';
+import { useStatusActions } from '../../containers/useStatusActions';
+import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 
 type ListedGame = Game | GameTemplate;
 

@@ -8,7 +8,7 @@ import { Section } from '../../components/Section';
 import { getPreviewRules, isOpenEnded, type GameForm } from '../../domain/games/gameForm';
 import { WIN_RULES } from '../../domain/records/game';
 import { usesTargetScore } from '../../domain/scoring';
-import { describeRules } from '../../translations/ruleText';
+import { describeRules } from '../../formatters/ruleText';
 import { translate } from '../../translations/translate';
 import { FieldRow, NumberField, type GameFormControl } from './formFields';
 

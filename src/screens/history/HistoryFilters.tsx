@@ -12,8 +12,8 @@ import type { PickerOption } from '../../modals/PickerSheet';
 import { selectAllChampionships, selectRoster } from '../../store/records/recordSelectors';
 import { selectListedRecords } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
-import { FilterChip } from '../shared/FilterChip';
-import { useFocusedSelector } from '../shared/useFocusedSelector';
+import { FilterChip } from '../../containers/FilterChip';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
 
 interface HistoryFiltersProps {
   filter: HistoryIdFilter;

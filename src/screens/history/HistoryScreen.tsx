@@ -7,7 +7,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionedList } from '../../components/SectionedList';
 import { listHistoryMonths, type HistoryIdFilter } from '../../domain/history';
 import { getPeriodRange, type Period } from '../../domain/periods';
-import { HistoryRow } from '../../list-items/HistoryRow';
+import { HistoryRow } from './HistoryRow';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectHistoryMatches } from '../../store/records/matchSelectors';
 import {
@@ -16,12 +16,12 @@ import {
   selectRoster,
 } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
-import { describeMatchCount } from '../../translations/usageText';
-import { AppScreen } from '../shared/AppScreen';
-import { PeriodChip } from '../shared/PeriodChip';
-import { useFocusedSelector } from '../shared/useFocusedSelector';
-import { useNow } from '../shared/useNow';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { describeMatchCount } from '../../formatters/usageText';
+import { AppScreen } from '../../containers/AppScreen';
+import { PeriodChip } from '../../containers/PeriodChip';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
+import { useNow } from '../../containers/useNow';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { HistoryFilters } from './HistoryFilters';
 
 export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>): ReactElement {

@@ -6,7 +6,7 @@ import { ListCard } from '../../components/ListCard';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import type { Match } from '../../domain/records/match';
-import { ActiveMatchCard } from '../../list-items/ActiveMatchCard';
+import { ActiveMatchCard } from './ActiveMatchCard';
 import { MatchRow, type MatchRowProps } from '../../list-items/MatchRow';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -17,8 +17,8 @@ import {
 } from '../../store/records/matchSelectors';
 import { selectGamesById, selectRoster } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
-import { useNow } from '../shared/useNow';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { useNow } from '../../containers/useNow';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 
 export function MatchList(): ReactElement {
   const navigation = useAppNavigation();

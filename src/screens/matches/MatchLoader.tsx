@@ -10,7 +10,7 @@ import {
   selectRoster,
 } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../../containers/AppScreen';
 
 export interface MatchView {
   match: Match;

@@ -6,9 +6,9 @@ import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { TabScreenProps } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
 import { ChampionshipList } from '../championships/ChampionshipList';
-import { AppScreen } from '../shared/AppScreen';
-import { FirstSyncGate } from '../sync/FirstSyncGate';
-import { SyncIndicator } from '../sync/SyncIndicator';
+import { AppScreen } from '../../containers/AppScreen';
+import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
+import { SyncIndicator } from '../../containers/sync/SyncIndicator';
 import { MatchList } from './MatchList';
 
 const SEGMENTS = [

@@ -11,19 +11,19 @@ import { SwipeableRow } from '../../components/SwipeableRow';
 import { matchesSearch } from '../../domain/names';
 import { getProfile } from '../../domain/roster/profiles';
 import type { ArchivableRecord } from '../../domain/roster/usage';
-import { CompetitorRow } from '../../list-items/CompetitorRow';
+import { CompetitorRow } from './CompetitorRow';
 import { MenuSheet, type MenuItem } from '../../modals/MenuSheet';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectRoster } from '../../store/records/recordSelectors';
 import { selectListedRecords, selectUsage } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
-import { describeUsage } from '../../translations/usageText';
-import { AppScreen } from '../shared/AppScreen';
-import { NoSearchResults } from '../shared/NoSearchResults';
-import { useFocusedSelector } from '../shared/useFocusedSelector';
-import { useNow } from '../shared/useNow';
-import { useReportActions } from '../shared/useReportActions';
-import { useStatusActions } from '../shared/useStatusActions';
+import { describeUsage } from '../../formatters/usageText';
+import { AppScreen } from '../../containers/AppScreen';
+import { NoSearchResults } from '../../containers/NoSearchResults';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
+import { useNow } from '../../containers/useNow';
+import { useReportActions } from '../../containers/useReportActions';
+import { useStatusActions } from '../../containers/useStatusActions';
 
 export function ArchiveScreen({ route }: StackScreenProps<'Archive'>): ReactElement {
   const { collection } = route.params;

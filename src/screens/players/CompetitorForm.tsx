@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectResolvedRoster } from '../../store/roster/rosterSelectors';
 import { addPlayer, addTeam, updateRecord } from '../../store/roster/rosterThunks';
 import { translate } from '../../translations/translate';
-import { useStatusActions } from '../shared/useStatusActions';
+import { useStatusActions } from '../../containers/useStatusActions';
 
 interface CompetitorFormProps {
   collection: 'players' | 'teams';

@@ -8,8 +8,8 @@ import { useAppSelector } from '../../store/hooks';
 import { selectRoster } from '../../store/records/recordSelectors';
 import { selectUsage } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
-import { describeUsage } from '../../translations/usageText';
-import { useNow } from '../shared/useNow';
+import { describeUsage } from '../../formatters/usageText';
+import { useNow } from '../../containers/useNow';
 import type { MergePair } from './MergeSheet';
 
 interface MergePickerProps {

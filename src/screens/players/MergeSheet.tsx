@@ -9,7 +9,7 @@ import type { Player } from '../../domain/records/player';
 import type { Team } from '../../domain/records/team';
 import { findMergeConflict, type MergeConflict } from '../../domain/roster/duplicates';
 import { getProfile } from '../../domain/roster/profiles';
-import { CompetitorRow } from '../../list-items/CompetitorRow';
+import { CompetitorRow } from './CompetitorRow';
 import { Sheet } from '../../modals/Sheet';
 import { useSingleCall } from '../../modals/useSingleCall';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -17,10 +17,10 @@ import { selectActiveMatches, selectHistoryMatches } from '../../store/records/m
 import { selectAllChampionships } from '../../store/records/recordSelectors';
 import { selectResolvedRoster, selectUsage } from '../../store/roster/rosterSelectors';
 import { updateRecord } from '../../store/roster/rosterThunks';
-import { formatDate } from '../../translations/format';
+import { formatDate } from '../../formatters/format';
 import { translate } from '../../translations/translate';
-import { describeUsage } from '../../translations/usageText';
-import { useNow } from '../shared/useNow';
+import { describeUsage } from '../../formatters/usageText';
+import { useNow } from '../../containers/useNow';
 
 export type MergePair = readonly [Player | Team, Player | Team];
 

@@ -6,10 +6,10 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { selectListedRecords } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
-import { CollectionScreen } from '../shared/CollectionScreen';
-import { useFocusedSelector } from '../shared/useFocusedSelector';
-import { FirstSyncGate } from '../sync/FirstSyncGate';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { CollectionScreen } from '../../containers/CollectionScreen';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
+import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { CompetitorForm } from './CompetitorForm';
 import { CompetitorList } from './CompetitorList';
 

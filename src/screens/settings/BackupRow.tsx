@@ -7,7 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { Fill, Row, WrappingRow } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import type { BackupSummary } from '../../domain/backup/schemas';
-import { formatDateTime } from '../../translations/format';
+import { formatDateTime } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { formatBackupContents, formatBackupSize } from './backupText';
 

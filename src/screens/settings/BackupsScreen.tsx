@@ -7,7 +7,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { MAX_BACKUP_COUNT, type BackupSummary } from '../../domain/backup/schemas';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../../containers/AppScreen';
 import { BackupRow } from './BackupRow';
 import { RestoreSheet } from './RestoreSheet';
 import { useBackupCreation } from './useBackupCreation';

@@ -7,7 +7,7 @@ import { TextField } from '../../components/TextField';
 import type { BackupSummary } from '../../domain/backup/schemas';
 import { Sheet, type SheetProps } from '../../modals/Sheet';
 import type { AccountErrorCode } from '../../services/accountFunctions';
-import { formatDateTime } from '../../translations/format';
+import { formatDateTime } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { BackupRow } from './BackupRow';
 import { RestoreProgress } from './RestoreProgress';

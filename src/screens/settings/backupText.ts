@@ -1,6 +1,6 @@
 import type { BackupSummary } from '../../domain/backup/schemas';
 import type { CollectionName } from '../../domain/records/collections';
-import { formatNumber, joinDetails } from '../../translations/format';
+import { formatNumber, joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 
 const DISPLAY_ORDER: CollectionName[] = ['matches', 'players', 'teams', 'games', 'championships'];

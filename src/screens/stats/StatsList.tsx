@@ -7,7 +7,7 @@ import { CONTENT_PADDING } from '../../components/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { RankingRow } from '../../domain/statistics/rankings';
 import { translate } from '../../translations/translate';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { NoResults } from './NoResults';
 import { OverviewCards } from './overview/OverviewCards';
 import { RankingListRow } from './rankings/RankingListRow';

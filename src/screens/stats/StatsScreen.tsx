@@ -5,12 +5,12 @@ import { ScrollContent } from '../../components/ScrollContent';
 import type { TabParams, TabScreenProps } from '../../navigation/routes';
 import { selectStatisticsSource, type StatisticsSource } from '../../store/stats/statsSelectors';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
-import { useFocusedSelector } from '../shared/useFocusedSelector';
-import { useReportExport } from '../shared/useReportExport';
-import { FirstSyncGate } from '../sync/FirstSyncGate';
-import { useSyncRefreshControl } from '../sync/useSyncRefreshControl';
-import { getReportSubject, renderStatsReport } from './report/statsReport';
+import { AppScreen } from '../../containers/AppScreen';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
+import { useReportExport } from '../../containers/useReportExport';
+import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
+import { getReportSubject, renderStatsReport } from '../../reports/stats/statsReport';
 import { StatsList } from './StatsList';
 import { useStats } from './useStats';
 

@@ -1,14 +1,15 @@
 import { useMemo, useState } from 'react';
 import { getPeriodRange, type TimeRange } from '../../domain/periods';
-import { getProfile, type Profile } from '../../domain/roster/profiles';
+import { getProfile } from '../../domain/roster/profiles';
 import { rankByRating } from '../../domain/statistics/rankings';
 import { computeRatings } from '../../domain/statistics/ratings';
-import { computeStatistics, type Statistics } from '../../domain/statistics/statistics';
-import { computeTeamPlay, type TeamPlay } from '../../domain/statistics/teamPlay';
+import { computeStatistics } from '../../domain/statistics/statistics';
+import { computeTeamPlay } from '../../domain/statistics/teamPlay';
 import type { TabParams } from '../../navigation/routes';
+import type { StatsReportData } from '../../reports/stats/reportData';
 import type { StatisticsSource } from '../../store/stats/statsSelectors';
 import { translate } from '../../translations/translate';
-import { useNow } from '../shared/useNow';
+import { useNow } from '../../containers/useNow';
 import {
   createSelection,
   resolveSelection,
@@ -17,19 +18,9 @@ import {
 } from './selection';
 
 /** What the Stats tab and its report show. */
-export interface Stats extends Statistics {
+export interface Stats extends StatsReportData {
   source: StatisticsSource;
   selection: StatsSelection;
-  range: TimeRange | null;
-  championshipName: string | undefined;
-  now: number;
-  profile: Profile;
-  /** Ratings are computed only while they are on screen. Otherwise `rankings` is ordered by wins. */
-  showsRatings: boolean;
-  teamPlay: TeamPlay;
-  /** True if the competitor has a match under the filters, alone or in a team. */
-  hasOverview: boolean;
-  getGameName: (gameId: string) => string;
 }
 
 /** Starts again from `params` each time another screen navigates here with new ones. */

@@ -15,9 +15,9 @@ import { PickerSheet } from '../../modals/PickerSheet';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectSelectableGames } from '../../store/records/recordSelectors';
-import { describeRules } from '../../translations/ruleText';
+import { describeRules } from '../../formatters/ruleText';
 import { translate } from '../../translations/translate';
-import { createGameOption } from '../shared/gameOption';
+import { createGameOption } from '../../containers/gameOption';
 import { TruncatedList } from './TruncatedList';
 
 const DIRECTION_OPTIONS = (['highest', 'lowest'] as const).map((value) => ({

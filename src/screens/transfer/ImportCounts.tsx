@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Fill, Row } from '../../components/layout';
-import { formatNumber } from '../../translations/format';
+import { formatNumber } from '../../formatters/format';
 
 const Container = styled(Row)`
   align-items: flex-start;

@@ -13,7 +13,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import type { PlannedPlayer } from '../../domain/import/importPlan';
 import { countOpenQuestions, type ImportFile } from '../../domain/import/types';
 import { sortByName } from '../../domain/names';
-import { joinDetails } from '../../translations/format';
+import { joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { ImportCounts } from './ImportCounts';
 import { SOURCE_ICONS } from './ImportIntroduction';

@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { roundScore } from '../../domain/import/scores';
 import type { ImportAnswers, ImportQuestions } from '../../domain/import/types';
 import { truncateText } from '../../domain/names';
-import { formatDate } from '../../translations/format';
+import { formatDate } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { GameQuestion, WinDirectionQuestions } from './GameQuestions';
 

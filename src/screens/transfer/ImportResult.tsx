@@ -5,7 +5,7 @@ import { Card } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
 import type { ImportOutcome } from '../../store/transfer/importThunks';
-import { formatNumber } from '../../translations/format';
+import { formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { ImportCounts } from './ImportCounts';
 import { SkippedRowList } from './ImportPreview';

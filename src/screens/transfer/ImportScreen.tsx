@@ -12,7 +12,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useShowToast } from '../../components/Toast';
 import type { StackScreenProps } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../../containers/AppScreen';
 import { ImportIntroduction } from './ImportIntroduction';
 import { ImportPreview, PreviewActions } from './ImportPreview';
 import { ImportResult } from './ImportResult';

@@ -7,7 +7,7 @@ import type { Adjustment, RowLocation, SkippedRow } from '../../domain/import/im
 import { MAX_IMPORTED_TOTAL } from '../../domain/import/scores';
 import type { ImportedMatch } from '../../domain/import/types';
 import { MAX_NOTES_LENGTH, MAX_PARTICIPANT_COUNT } from '../../domain/limits';
-import { formatDate, formatNumber, joinDetails } from '../../translations/format';
+import { formatDate, formatNumber, joinDetails } from '../../formatters/format';
 import { translate, type TranslationKey } from '../../translations/translate';
 
 interface RowText {

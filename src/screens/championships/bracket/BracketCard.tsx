@@ -13,8 +13,8 @@ import {
   describeStage,
   getEntrantName,
   getFixtureNote,
-} from '../../../translations/championshipText';
-import { formatNumber } from '../../../translations/format';
+} from '../../../formatters/championshipText';
+import { formatNumber } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 
 /** The tree has fixed geometry, which scales with the font up to this factor. */

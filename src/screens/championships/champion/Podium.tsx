@@ -5,8 +5,8 @@ import { AvatarStack } from '../../../components/Avatar';
 import { Row } from '../../../components/layout';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import { getProfile } from '../../../domain/roster/profiles';
-import { listEntrantNames } from '../../../translations/championshipText';
-import { formatOrdinal } from '../../../translations/format';
+import { listEntrantNames } from '../../../formatters/championshipText';
+import { formatOrdinal } from '../../../formatters/format';
 
 const STEPS = [
   { rank: 2, height: 68 },

@@ -8,10 +8,10 @@ import type { Match } from '../../../domain/records/match';
 import { getMatchProfiles } from '../../../domain/roster/profiles';
 import { RankedParticipants } from '../../../list-items/RankedParticipants';
 import { useAppNavigation } from '../../../navigation/routes';
-import { formatRelativeDay, joinDetails } from '../../../translations/format';
-import { describeMatch } from '../../../translations/matchText';
+import { formatRelativeDay, joinDetails } from '../../../formatters/format';
+import { describeMatch } from '../../../formatters/matchText';
 import { translate } from '../../../translations/translate';
-import { useNow } from '../../shared/useNow';
+import { useNow } from '../../../containers/useNow';
 
 interface SeriesMatchCardProps {
   view: ChampionshipView;

@@ -12,8 +12,8 @@ import {
   selectSelectableTeams,
 } from '../../../store/records/recordSelectors';
 import { translate } from '../../../translations/translate';
-import { CompetitorPicker } from '../../shared/CompetitorPicker';
-import { MODE_OPTIONS } from '../../shared/modeOptions';
+import { CompetitorPicker } from '../../../containers/CompetitorPicker';
+import { MODE_OPTIONS } from '../../../containers/modeOptions';
 
 interface EntrantFieldsProps {
   mode: MatchMode;

@@ -13,7 +13,7 @@ import {
   type TieBreak,
 } from '../../../domain/records/championship';
 import { isLowestWins } from '../../../domain/scoring';
-import { formatOrdinal } from '../../../translations/format';
+import { formatOrdinal } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 import { ControlRow, StepperRow } from './StepperRow';
 

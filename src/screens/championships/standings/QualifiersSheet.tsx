@@ -22,8 +22,8 @@ import type { Roster } from '../../../domain/roster/roster';
 import { Sheet } from '../../../modals/Sheet';
 import { updateDecisions } from '../../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../../store/hooks';
-import { describeGroup, listEntrantNames } from '../../../translations/championshipText';
-import { formatOrdinal, joinDetails } from '../../../translations/format';
+import { describeGroup, listEntrantNames } from '../../../formatters/championshipText';
+import { formatOrdinal, joinDetails } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 import { CheckboxIcon, toggleId } from '../selection';
 

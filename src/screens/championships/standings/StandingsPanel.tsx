@@ -7,16 +7,16 @@ import { Section, SectionHeader } from '../../../components/Section';
 import { isPlayable } from '../../../domain/championship/fixtures';
 import { updateDecisions } from '../../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../../store/hooks';
-import { describeGroup, describeStage } from '../../../translations/championshipText';
-import { joinDetails } from '../../../translations/format';
+import { describeGroup, describeStage } from '../../../formatters/championshipText';
+import { joinDetails } from '../../../formatters/format';
 import {
   describeSeriesPoints,
   describeTies,
   LEAGUE_COLUMNS,
   SERIES_COLUMNS,
-} from '../../../translations/standingsText';
+} from '../../../formatters/standingsText';
 import { translate } from '../../../translations/translate';
-import { useSyncRefreshControl } from '../../sync/useSyncRefreshControl';
+import { useSyncRefreshControl } from '../../../containers/sync/useSyncRefreshControl';
 import { FixtureCard } from '../fixtures/FixtureCard';
 import type { PanelProps } from '../panelProps';
 import { SeriesMatchCard } from '../series/SeriesMatchCard';

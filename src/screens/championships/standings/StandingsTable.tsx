@@ -8,14 +8,14 @@ import { Icon } from '../../../components/Icon';
 import { Card, Column, Fill, Row } from '../../../components/layout';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import { getProfile } from '../../../domain/roster/profiles';
-import { formatScore } from '../../../translations/championshipText';
-import { formatNumber, formatOrdinal } from '../../../translations/format';
+import { formatScore } from '../../../formatters/championshipText';
+import { formatNumber, formatOrdinal } from '../../../formatters/format';
 import {
   formatCell,
   SERIES_COLUMNS,
   type StandingsColumn,
   type TableRow,
-} from '../../../translations/standingsText';
+} from '../../../formatters/standingsText';
 import { translate } from '../../../translations/translate';
 
 const COMPACT_LEAGUE_COLUMNS = ['playedCount', 'scoreDifference', 'standingPoints'] as const;

@@ -5,7 +5,7 @@ import { RunningTotalsChart } from '../../../components/charts/RunningTotalsChar
 import { HeroCard } from '../../../components/HeroCard';
 import { HeaderIconButton } from '../../../components/IconButton';
 import { PaddedCard } from '../../../components/layout';
-import { RoundTable } from '../../../components/scoring/RoundTable';
+import { RoundTable } from '../scoring/RoundTable';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
 import { useShowToast } from '../../../components/Toast';
@@ -15,20 +15,20 @@ import { getPlayedRounds } from '../../../domain/records/match';
 import { RankedParticipants } from '../../../list-items/RankedParticipants';
 import { DateSheet } from '../../../modals/CalendarSheets';
 import { MenuSheet } from '../../../modals/MenuSheet';
-import { NotesSheet } from '../../../modals/NotesSheet';
+import { NotesSheet } from './NotesSheet';
 import { useAppNavigation, type StackScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useServices } from '../../../store/hooks';
 import { updateMatch, updateMatchFields } from '../../../store/matches/matchThunks';
-import { formatDate, formatDuration, joinDetails } from '../../../translations/format';
+import { formatDate, formatDuration, joinDetails } from '../../../formatters/format';
 import {
   createShareText,
   describeWinners,
   describeWinningScore,
-} from '../../../translations/matchText';
-import { summarizeRules } from '../../../translations/ruleText';
+} from '../../../formatters/matchText';
+import { summarizeRules } from '../../../formatters/ruleText';
 import { translate } from '../../../translations/translate';
-import { AppScreen } from '../../shared/AppScreen';
-import { useNow } from '../../shared/useNow';
+import { AppScreen } from '../../../containers/AppScreen';
+import { useNow } from '../../../containers/useNow';
 import { MatchLoader, type MatchView } from '../MatchLoader';
 
 const VISIBLE_ROUND_COUNT = 12;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { getPlayedRounds } from '../../../domain/records/match';
-import { RoundEntrySheet } from '../../../modals/RoundEntrySheet';
+import { RoundEntrySheet } from './RoundEntrySheet';
 import type { MatchView } from '../MatchLoader';
 import type { RoundActions } from './useRoundActions';
 

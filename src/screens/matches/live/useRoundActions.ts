@@ -5,7 +5,7 @@ import type { RoundChanges } from '../../../domain/match/edits';
 import { getPlayedRounds, type Match, type Round } from '../../../domain/records/match';
 import { useAppDispatch } from '../../../store/hooks';
 import { saveRound, updateRound } from '../../../store/matches/matchThunks';
-import { describeMatch } from '../../../translations/matchText';
+import { describeMatch } from '../../../formatters/matchText';
 import { translate } from '../../../translations/translate';
 import type { MatchView } from '../MatchLoader';
 

@@ -11,7 +11,7 @@ import {
 } from '../../../domain/match/limitOverrides';
 import type { WinRule } from '../../../domain/records/game';
 import { usesRoundLimit, usesTargetScore } from '../../../domain/scoring';
-import { formatNumber } from '../../../translations/format';
+import { formatNumber } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 
 const Container = styled(Column)`

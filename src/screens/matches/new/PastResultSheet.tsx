@@ -9,9 +9,9 @@ import type { GameRules } from '../../../domain/records/game';
 import type { Profile } from '../../../domain/roster/profiles';
 import { DateSheet } from '../../../modals/CalendarSheets';
 import { RecordResultSheet } from '../../../modals/RecordResultSheet';
-import { formatDate } from '../../../translations/format';
+import { formatDate } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
-import { useNow } from '../../shared/useNow';
+import { useNow } from '../../../containers/useNow';
 
 interface PastResultSheetProps {
   rules: GameRules;

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Column, Fill, Row, WrappingRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { isLowestWins } from '../../../domain/scoring';
-import { FIGURE_METRICS, listMetrics } from '../../../translations/statsText';
+import { FIGURE_METRICS, listMetrics } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { StatsCard } from './StatsCard';

@@ -5,7 +5,7 @@ import { AvatarStack } from '../../../components/Avatar';
 import { Column, Fill, Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { computeHeadToHead, type HeadToHeadRow } from '../../../domain/statistics/headToHead';
-import { formatNumber } from '../../../translations/format';
+import { formatNumber } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { StatsCard } from './StatsCard';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { WrappingRow } from '../../../components/layout';
-import type { Metric } from '../../../translations/statsText';
+import type { Metric } from '../../../formatters/statsText';
 
 const Container = styled(WrappingRow)`
   align-items: flex-start;

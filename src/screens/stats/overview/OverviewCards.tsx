@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/layout';
 import { SectionHeader } from '../../../components/Section';
-import { describeBestScore, FIGURE_METRICS, listMetrics } from '../../../translations/statsText';
+import { describeBestScore, FIGURE_METRICS, listMetrics } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { FormCard } from './FormCard';

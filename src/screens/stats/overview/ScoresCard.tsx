@@ -14,7 +14,7 @@ import {
 import { useChartSize } from '../../../components/charts/useChartSize';
 import { Column, ColorDot, Divider, Row } from '../../../components/layout';
 import { findNearestPoint, type PlottedPoint } from '../../../domain/charts/lineChart';
-import { describeScores, shortenGameName } from '../../../translations/statsText';
+import { describeScores, shortenGameName } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { SelectedScore } from './SelectedScore';

@@ -6,7 +6,7 @@ import { Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import type { ScoredResult } from '../../../domain/statistics/overview';
 import { useAppNavigation } from '../../../navigation/routes';
-import { formatDate, formatNumber, joinDetails } from '../../../translations/format';
+import { formatDate, formatNumber, joinDetails } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 
 const Container = styled(Row)`

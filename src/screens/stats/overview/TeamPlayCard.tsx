@@ -9,7 +9,7 @@ import {
   describeTally,
   listMetrics,
   TALLY_METRICS,
-} from '../../../translations/statsText';
+} from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { MetricRow } from './MetricRow';

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { ChartSvg } from '../../../components/charts/ChartSvg';
 import { useChartSize } from '../../../components/charts/useChartSize';
 import { drawWinsChart } from '../../../components/charts/winsDrawing';
-import { formatWinCount } from '../../../translations/statsText';
+import { formatWinCount } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { StatsCard } from './StatsCard';

@@ -6,8 +6,8 @@ import { GradientFill } from '../../../components/GradientFill';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout';
 import type { RankingRow } from '../../../domain/statistics/rankings';
-import { formatNameList, formatNumber, formatOrdinal } from '../../../translations/format';
-import { formatWinCount } from '../../../translations/statsText';
+import { formatNameList, formatNumber, formatOrdinal } from '../../../formatters/format';
+import { formatWinCount } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 
 /** From left to right. */

@@ -5,10 +5,10 @@ import { AvatarStack } from '../../../components/Avatar';
 import { Row } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
 import { isTopThree, type RankingRow } from '../../../domain/statistics/rankings';
-import { formatNumber, formatOrdinal, joinDetails } from '../../../translations/format';
-import { describeTally, formatWinRate } from '../../../translations/statsText';
+import { formatNumber, formatOrdinal, joinDetails } from '../../../formatters/format';
+import { describeTally, formatWinRate } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
-import { describeMatchCount } from '../../../translations/usageText';
+import { describeMatchCount } from '../../../formatters/usageText';
 
 const RankBadge = styled.View<{ $isTopThree: boolean }>`
   min-width: 26px;

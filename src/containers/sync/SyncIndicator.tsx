@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPendingCount } from '../../store/records/recordSelectors';
+import { selectSyncStatus } from '../../store/sync/syncSelectors';
+import { syncNow } from '../../store/sync/syncThunks';
+import { formatNumber } from '../../formatters/format';
+import { translate } from '../../translations/translate';
+import { STATUS_ICONS } from './statusIcons';
+
+const Container = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  min-height: ${({ theme }) => theme.minTargetSize}px;
+`;
+
+const TEXT_PROPS = { variant: 'small', color: 'onColor', maxFontSizeMultiplier: 1.2 } as const;
+
+/** The sync status, for a screen's header. Pressing it starts a sync. */
+export function SyncIndicator(): ReactElement {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectSyncStatus);
+  const waitingCount = useAppSelector((state) =>
+    state.sync.isOnline ? 0 : selectPendingCount(state),
+  );
+  const countValues = { count: waitingCount, countText: formatNumber(waitingCount) };
+  const statusText = translate(`sync.indicator.${status}`);
+  const spokenStatus =
+    waitingCount > 0 ? `${statusText}, ${translate('sync.pendingCount', countValues)}` : statusText;
+
+  return (
+    <Container
+      aria-label={translate('sync.indicator.label', { status: spokenStatus })}
+      accessibilityHint={translate('sync.syncNow')}
+      onPress={() => void dispatch(syncNow())}
+    >
+      <Icon name={STATUS_ICONS[status]} size={18} color="onColor" />
+      <View>
+        <AppText {...TEXT_PROPS}>{statusText}</AppText>
+        {waitingCount > 0 && (
+          <AppText {...TEXT_PROPS} color="onColorSecondary">
+            {translate('sync.indicator.waitingCount', countValues)}
+          </AppText>
+        )}
+      </View>
+    </Container>
+  );
+}

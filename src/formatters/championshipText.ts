@@ -1,0 +1,150 @@
+import type { FixtureConflict } from '../domain/championship/conflicts';
+import type { Fixture, FixtureStage } from '../domain/championship/fixtures';
+import {
+  getChampionIds,
+  getNextFixture,
+  type ChampionshipProgress,
+} from '../domain/championship/progress';
+import type { Championship, ChampionshipFormat } from '../domain/records/championship';
+import type { Match } from '../domain/records/match';
+import { getMatchProfiles, getProfile } from '../domain/roster/profiles';
+import type { Roster } from '../domain/roster/roster';
+import { formatNameList, formatNumber, joinDetails } from './format';
+import { translate } from '../translations/translate';
+
+const STAGE_KEYS_BY_SLOT_COUNT: Partial<Record<number, 'final' | 'semiFinals' | 'quarterFinals'>> =
+  {
+    2: 'final',
+    4: 'semiFinals',
+    8: 'quarterFinals',
+  };
+
+export function describeFormat(format: ChampionshipFormat): string {
+  const isDouble = format.kind === 'round_robin' && format.isDouble;
+  return translate(`championships.formats.${isDouble ? 'double_round_robin' : format.kind}`);
+}
+
+/** `isShort` abbreviates a bracket round: "QF" for "Quarter-finals". */
+export function describeStage(stage: FixtureStage, isShort = false): string {
+  if (stage.kind === 'third_place') return translate('championships.stages.thirdPlace');
+  if (stage.kind === 'league')
+    return translate('championships.stages.round', { number: stage.roundNumber });
+  const { slotCount } = stage;
+  const key = STAGE_KEYS_BY_SLOT_COUNT[slotCount] ?? 'roundOf';
+  return translate(`championships.${isShort ? 'shortStages' : 'stages'}.${key}`, { slotCount });
+}
+
+/** Empty for a table that is not one of several groups. */
+export function describeGroup(groupIndex: number | null): string {
+  if (groupIndex === null) return '';
+  const letter = String.fromCharCode('A'.charCodeAt(0) + groupIndex);
+  return translate('championships.group', { letter });
+}
+
+export function getEntrantName(roster: Roster, entrantId: string | null): string {
+  return entrantId === null
+    ? translate('championships.undecided')
+    : getProfile(roster, entrantId).name;
+}
+
+export function listEntrantNames(roster: Roster, entrantIds: readonly string[]): string {
+  return formatNameList(entrantIds.map((id) => getEntrantName(roster, id)));
+}
+
+/** The `count` that selects the verb form. A team's name takes the plural: "Ana & Ben lead". */
+export function getSubjectCount({ mode }: Championship, entrantCount = 1): number {
+  return mode === 'teams' ? 2 * entrantCount : entrantCount;
+}
+
+/** For example "Ana v Ben". */
+export function describePairing(roster: Roster, { entrantIds }: Fixture): string {
+  return translate('championships.versus', {
+    first: getEntrantName(roster, entrantIds[0]),
+    second: getEntrantName(roster, entrantIds[1]),
+  });
+}
+
+function describeMatchPairing(roster: Roster, match: Match): string {
+  const [first = '', second = ''] = getMatchProfiles(roster, match).map(({ name }) => name);
+  return translate('championships.versus', { first, second });
+}
+
+/** For example "104–77". Empty without any score. */
+export function formatScore(totals: readonly (number | null)[]): string {
+  if (totals.every((total) => total === null)) return '';
+  const hasPlainTotals = totals.every((total) => total !== null && total >= 0);
+  return totals.map(formatNumber).join(hasPlainTotals ? '–' : ' : ');
+}
+
+/** What the scores and the winner's mark do not say. Empty for an ordinary result. */
+export function getFixtureNote({ status, matches, winnerIds }: Fixture): string {
+  if (status === 'active') return translate('championships.fixture.inPlay');
+  if (status !== 'finished') return '';
+  if (matches[0]?.isForfeit) return translate('championships.fixture.forfeit');
+  if (winnerIds.length === 0) return translate('championships.fixture.nobodyWon');
+  return winnerIds.length > 1 ? translate('championships.fixture.draw') : '';
+}
+
+/** The label for screen readers, such as "Ana v Ben, 104–77, Ana won". */
+export function describeFixture(roster: Roster, fixture: Fixture): string {
+  const name = listEntrantNames(roster, fixture.winnerIds);
+  return [
+    describePairing(roster, fixture),
+    formatScore(fixture.totals),
+    fixture.winnerIds.length === 1 && translate('championships.status.won', { name }),
+    getFixtureNote(fixture),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** For example "4 of 6 played". */
+export function describePlayedCount({
+  series,
+  finishedCount,
+  fixtures,
+}: ChampionshipProgress): string {
+  return series
+    ? translate('championships.status.matchCount', { count: finishedCount })
+    : translate('championships.status.played', { finishedCount, fixtureCount: fixtures.length });
+}
+
+/** Names the champion, the leader or the next fixture, whichever says the most. */
+export function describeStatus(
+  championship: Championship,
+  progress: ChampionshipProgress,
+  roster: Roster,
+): string {
+  const championIds = getChampionIds(progress);
+  if (championIds.length > 0)
+    return translate('championships.status.won', { name: listEntrantNames(roster, championIds) });
+  if (progress.qualifierStatus === 'due') return translate('championships.qualifiers.due');
+
+  const rows = progress.bracket ? [] : (progress.series ?? progress.league?.tables[0])?.rows;
+  const [leader, runnerUp] = rows ?? [];
+  if (leader && runnerUp?.rank === 2) {
+    return translate('championships.status.leads', {
+      name: getEntrantName(roster, leader.entrantId),
+      count: getSubjectCount(championship),
+    });
+  }
+  const fixture = getNextFixture(progress);
+  return fixture
+    ? translate('championships.status.next', { fixture: describePairing(roster, fixture) })
+    : '';
+}
+
+export function describeChampionTitle(championship: Championship, championCount: number): string {
+  return championCount > 1
+    ? translate('championships.champion.joint')
+    : translate('championships.champion.title', { count: getSubjectCount(championship) });
+}
+
+export function describeConflict(roster: Roster, conflict: FixtureConflict): string {
+  const { kind, fixture } = conflict;
+  return translate(`championships.conflicts.${kind}.notice`, {
+    fixture: describePairing(roster, fixture),
+    stage: joinDetails(describeGroup(fixture.groupIndex), describeStage(fixture.stage)),
+    played: kind === 'duplicate' ? '' : describeMatchPairing(roster, conflict.match),
+  });
+}

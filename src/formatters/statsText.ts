@@ -1,0 +1,109 @@
+import dayjs from 'dayjs';
+import { truncateText } from '../domain/names';
+import type { Form } from '../domain/statistics/form';
+import type { Figures, ScoredResult } from '../domain/statistics/overview';
+import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
+import { formatDate, formatNameList, formatNumber } from './format';
+import { translate } from '../translations/translate';
+import { describeMatchCount } from './usageText';
+
+const MAX_SPAN_WITH_DAYS_MS = 180 * 24 * 3_600_000;
+const MAX_CHART_NAME_LENGTH = 32;
+
+export interface Metric {
+  label: string;
+  value: string;
+}
+
+/** `spanMs` is the time between the axis's first and last date. */
+export function formatAxisDate(time: number, spanMs: number): string {
+  return dayjs(time).format(spanMs <= MAX_SPAN_WITH_DAYS_MS ? 'D MMM' : 'MMM YYYY');
+}
+
+export function shortenGameName(name: string): string {
+  if (name.length <= MAX_CHART_NAME_LENGTH) return name;
+  return `${truncateText(name, MAX_CHART_NAME_LENGTH - 1)}…`;
+}
+
+export function formatWinRate(tally: WinTally): string {
+  const value = getWinPercent(tally);
+  return value === null ? formatNumber(null) : translate('stats.metrics.percent', { value });
+}
+
+export function formatWinCount(count: number): string {
+  return translate('stats.winCount', { count, formattedCount: formatNumber(count) });
+}
+
+/** For example "7 wins in 12 matches". */
+export function describeTally({ winCount, playedCount }: WinTally): string {
+  return translate('stats.winsIn', {
+    wins: formatWinCount(winCount),
+    matches: describeMatchCount(playedCount),
+  });
+}
+
+export function describeBestScore({ total, match }: ScoredResult, gameName: string): string {
+  return translate('stats.metrics.bestIn', {
+    score: formatNumber(total),
+    game: gameName,
+    date: formatDate(match.startedAt),
+  });
+}
+
+export function describeBestPartners(partners: readonly { name: string }[]): string {
+  const names = formatNameList(partners.map(({ name }) => name));
+  return translate('stats.inTeams.bestPartner', { count: partners.length, names });
+}
+
+/** The score chart in words. `scores` must be ordered oldest first, and not be empty. */
+export function describeScores(scores: readonly ScoredResult[]): string {
+  const totals = scores.map(({ total }) => total);
+  return translate('stats.scores.summary', {
+    matches: describeMatchCount(totals.length),
+    lowest: formatNumber(totals.reduce((lowest, total) => Math.min(lowest, total))),
+    highest: formatNumber(totals.reduce((highest, total) => Math.max(highest, total))),
+    latest: formatNumber(totals.at(-1) ?? null),
+  });
+}
+
+/** One figure of a tile row or a table, shared by the screen and the report. */
+export interface MetricDefinition<Source> {
+  label: string;
+  format: (source: Source) => string;
+}
+
+export const TALLY_METRICS: MetricDefinition<WinTally>[] = [
+  { label: translate('stats.metrics.played'), format: (tally) => formatNumber(tally.playedCount) },
+  { label: translate('stats.metrics.wins'), format: (tally) => formatNumber(tally.winCount) },
+  { label: translate('stats.metrics.winRate'), format: formatWinRate },
+];
+
+export const FIGURE_METRICS: MetricDefinition<Figures>[] = [
+  ...TALLY_METRICS,
+  {
+    label: translate('stats.metrics.average'),
+    format: (figures) => formatNumber(figures.averageScore),
+  },
+  {
+    label: translate('stats.metrics.best'),
+    format: ({ best }) => formatNumber(best?.total ?? null),
+  },
+];
+
+export function listMetrics<Source>(
+  definitions: readonly MetricDefinition<Source>[],
+  source: Source,
+): Metric[] {
+  return definitions.map(({ label, format }) => ({ label, value: format(source) }));
+}
+
+export const STREAK_METRICS: MetricDefinition<Form>[] = [
+  {
+    label: translate('stats.form.currentStreak'),
+    format: (form) => formatNumber(form.currentStreak),
+  },
+  {
+    label: translate('stats.form.longestStreak'),
+    format: (form) => formatNumber(form.longestStreak),
+  },
+];

@@ -1,0 +1,54 @@
+import { getProgress, playFixtures } from '../../dev/sample/championships';
+import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { createRoster } from '../domain/roster/roster';
+import { renderChampionshipReport } from './championshipReport';
+
+function renderReport(format, { firstName = 'Ana', name, addResults = playFixtures } = {}) {
+  const builder = new RecordBuilder();
+  const entrants = builder.addPlayers(firstName, 'Ben', 'Carla', 'Diego');
+  const game = builder.addGame('dominoes');
+  const championship = builder.addChampionship({ game, entrants, format, name });
+  addResults(builder, championship);
+  const view = {
+    championship,
+    progress: getProgress(builder, championship),
+    roster: createRoster(entrants, []),
+    gameName: game.name,
+  };
+  return renderChampionshipReport(view, builder.context.now);
+}
+
+const extractText = (markup) =>
+  markup.replace(/<style>.*?<\/style>|<[^>]+>/gs, ' ').replace(/\s+/g, ' ');
+
+const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: false };
+
+test('has the champion, the standings and the results of a round robin', () => {
+  const text = extractText(renderReport());
+
+  expect(text).toContain('Champion Ana 2nd Ben · 3rd Carla');
+  expect(text).toContain('1 Ana 3 3 0 0 330 264 +66 6');
+  expect(text).toContain('Round 1 Ana Diego 107–87');
+});
+
+test('has the bracket of a knockout', () => {
+  expect(extractText(renderReport(KNOCKOUT))).toContain(
+    'Bracket Semi-finals Ana 107 Diego 87 Ben 113 Carla 87 Final Ana 105 Ben 89',
+  );
+});
+
+test('has the finishing order of each match of a series', () => {
+  const addResults = (builder, { id }) => {
+    const { players, games } = builder.records;
+    const rounds = [[60, 100, 80, 5]];
+    builder.addMatch({ game: games[0], competitors: players, rounds, championshipId: id });
+  };
+
+  expect(extractText(renderReport({ kind: 'series' }, { addResults }))).toContain(
+    '1. Ben (100) · 2. Carla (80) · 3. Ana (60) · 4. Diego (5)',
+  );
+});
+
+test.each([undefined, KNOCKOUT])('keeps markup in names as text', (format) => {
+  expect(renderReport(format, { firstName: '<img src=x>', name: '<img>' })).not.toContain('<img');
+});

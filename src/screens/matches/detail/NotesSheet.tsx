@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/TextField';
+import { MAX_NOTES_LENGTH } from '../../../domain/limits';
+import { isWithinLength } from '../../../domain/textLength';
+import { translate } from '../../../translations/translate';
+import { FormSheet } from '../../../modals/FormSheet';
+
+interface NotesSheetProps {
+  notes: string;
+  onSave: (notes: string) => void;
+  /** Also called before `onSave`. */
+  onClose: () => void;
+}
+
+export function NotesSheet({ notes, onSave, onClose }: NotesSheetProps): ReactElement {
+  const [text, setText] = useState(notes);
+  const isTooLong = !isWithinLength(text.trim(), MAX_NOTES_LENGTH);
+  const label = translate('matches.detail.notes');
+
+  function saveNotes(): void {
+    onClose();
+    onSave(text.trim());
+  }
+
+  return (
+    <FormSheet
+      title={label}
+      isDirty={text !== notes}
+      onClose={onClose}
+      footer={
+        <Button
+          label={translate('matches.detail.saveNotes')}
+          isDisabled={isTooLong}
+          onPress={saveNotes}
+        />
+      }
+    >
+      <TextField
+        label={label}
+        isLabelHidden
+        multiline
+        autoFocus
+        value={text}
+        onChangeText={setText}
+        error={isTooLong ? translate('matches.detail.notesTooLong') : undefined}
+      />
+    </FormSheet>
+  );
+}
