@@ -9,6 +9,7 @@ import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { CrashFallback } from './components/CrashFallback';
 import { ToastProvider } from './components/Toast';
+import { ServicesContext, useServices } from './containers/ServicesContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
 import { createAppStore } from './store/createAppStore';
@@ -20,6 +21,7 @@ import { useAppFonts } from './theme/useAppFonts';
 void preventAutoHideAsync();
 
 function ThemedApp(): ReactElement | null {
+  const { logger } = useServices();
   const systemScheme = useColorScheme();
   const themePreference = useAppSelector((state) => state.preferences.theme);
   const isSessionKnown = useAppSelector((state) => state.session.isKnown);
@@ -37,7 +39,10 @@ function ThemedApp(): ReactElement | null {
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
         <StatusBar style="light" />
         {/* Below the store, so that recovering from an error keeps all data. */}
-        <ErrorBoundary FallbackComponent={CrashFallback}>
+        <ErrorBoundary
+          FallbackComponent={CrashFallback}
+          onError={(error) => logger.error('Rendering failed', error)}
+        >
           <ToastProvider>
             <RootNavigator />
           </ToastProvider>
@@ -51,10 +56,13 @@ export function App({ services }: { services: Services }): ReactElement {
   const [store] = useState(() => createAppStore(services));
   useEffect(() => store.dispatch(startApp()), [store]);
   return (
-    <Provider store={store}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemedApp />
-      </SafeAreaProvider>
-    </Provider>
+    <ServicesContext value={services}>
+      {' '}
+      <Provider store={store}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemedApp />
+        </SafeAreaProvider>
+      </Provider>
+    </ServicesContext>
   );
 }

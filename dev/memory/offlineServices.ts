@@ -53,6 +53,7 @@ export function createOfflineServices(overrides: Partial<Services> = {}): Servic
     },
     storage: createMemoryStorage(),
     network: createMemoryNetwork(false),
+    logger: { error: () => undefined },
     subscribeToForeground: () => () => undefined,
     appVersion: '1.0.0',
     getNow: () => Date.now(),

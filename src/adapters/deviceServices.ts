@@ -18,6 +18,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     storage: AsyncStorage,
     files: expoFiles,
+    logger: { error: console.warn },
     network: {
       subscribe: (listener) =>
         NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),

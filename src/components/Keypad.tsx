@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import type { EntryKey } from '../domain/match/keypadEntry';
-import { translate } from '../translations/translate';
+import { translate, type TranslationKey } from '../translations/translate';
 import { AppText } from './AppText';
 import { playKeyHaptic } from './feedback';
 import { Icon, type IconName } from './Icon';
@@ -19,12 +19,12 @@ const KEY_ROWS: KeypadKey[][] = [
   ['sign', '0', 'next'],
 ];
 
-const FUNCTION_KEYS: Partial<Record<KeypadKey, { icon: IconName; label: string }>> = {
-  backspace: { icon: 'backspace-outline', label: translate('matches.entry.keys.backspace') },
-  '+': { icon: 'plus', label: translate('matches.entry.keys.+') },
-  '-': { icon: 'minus', label: translate('matches.entry.keys.-') },
-  sign: { icon: 'plus-minus-variant', label: translate('matches.entry.keys.sign') },
-  next: { icon: 'arrow-down', label: translate('matches.entry.next') },
+const FUNCTION_KEYS: Partial<Record<KeypadKey, { icon: IconName; labelKey: TranslationKey }>> = {
+  backspace: { icon: 'backspace-outline', labelKey: 'matches.entry.keys.backspace' },
+  '+': { icon: 'plus', labelKey: 'matches.entry.keys.+' },
+  '-': { icon: 'minus', labelKey: 'matches.entry.keys.-' },
+  sign: { icon: 'plus-minus-variant', labelKey: 'matches.entry.keys.sign' },
+  next: { icon: 'arrow-down', labelKey: 'matches.entry.next' },
 };
 
 const Key = styled(Touchable)<{ $isFunction: boolean; $columnSpan: number; $height: number }>`
@@ -57,7 +57,7 @@ export const Keypad = memo(function Keypad({ keyHeight, onPressKey }: KeypadProp
                 $isFunction={!!functionKey}
                 $columnSpan={key === 'next' ? 2 : 1}
                 $height={keyHeight}
-                aria-label={functionKey?.label ?? key}
+                aria-label={functionKey ? translate(functionKey.labelKey) : key}
                 onPress={() => {
                   playKeyHaptic();
                   onPressKey(key);
@@ -70,7 +70,7 @@ export const Keypad = memo(function Keypad({ keyHeight, onPressKey }: KeypadProp
                     color="accent"
                     maxFontSizeMultiplier={1.3}
                   >
-                    {functionKey?.label}
+                    {translate('matches.entry.next')}
                   </AppText>
                 )}
                 {functionKey ? (

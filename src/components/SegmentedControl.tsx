@@ -25,8 +25,13 @@ const Thumb = styled.View<{ $isSelected: boolean }>`
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.surface : 'transparent')};
 `;
 
+export interface SegmentOption<Value extends string> {
+  value: Value;
+  label: string;
+}
+
 interface SegmentedControlProps<Value extends string> {
-  options: readonly { value: Value; label: string }[];
+  options: readonly SegmentOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }

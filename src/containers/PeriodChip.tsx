@@ -5,11 +5,6 @@ import { formatTimeRange } from '../formatters/format';
 import { translate } from '../translations/translate';
 import { FilterChip } from './FilterChip';
 
-const OPTIONS = [
-  ...PERIOD_PRESETS.map((value) => ({ value, label: translate(`stats.periods.${value}`) })),
-  { value: 'custom', label: translate('stats.filters.customPeriod') } as const,
-];
-
 interface PeriodChipProps {
   value: Period;
   now: number;
@@ -20,11 +15,15 @@ interface PeriodChipProps {
 export function PeriodChip({ value, now, onChange }: PeriodChipProps): ReactElement {
   const [isPickingDays, setIsPickingDays] = useState(false);
   const isPreset = typeof value === 'string';
+  const options = [
+    ...PERIOD_PRESETS.map((value) => ({ value, label: translate(`stats.periods.${value}`) })),
+    { value: 'custom', label: translate('stats.filters.customPeriod') } as const,
+  ];
   return (
     <>
       <FilterChip
         title={translate('stats.filters.period')}
-        options={OPTIONS}
+        options={options}
         value={isPreset ? value : 'custom'}
         label={isPreset ? undefined : formatTimeRange(value)}
         onChange={(option) => (option === 'custom' ? setIsPickingDays(true) : onChange(option))}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '../store/hooks';
+import { useServices } from './ServicesContext';
 
 const REFRESH_INTERVAL_MS = 60_000;
 

@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useShowToast } from '../components/Toast';
 import { createFileName } from '../domain/fileNames';
-import { useServices } from '../store/hooks';
 import { yieldToEventLoop } from '../store/scheduling';
 import { translate } from '../translations/translate';
+import { useServices } from './ServicesContext';
 
 interface ReportExport {
   isExporting: boolean;
@@ -14,7 +14,7 @@ interface ReportExport {
 
 /** Prints a report to PDF and opens the share sheet. A failure shows a toast with a retry. */
 export function useReportExport(): ReportExport {
-  const { files, getNow } = useServices();
+  const { files, getNow, logger } = useServices();
   const showToast = useShowToast();
   const [isExporting, setIsExporting] = useState(false);
 
@@ -28,15 +28,16 @@ export function useReportExport(): ReportExport {
     // Yields first, so that the busy state is drawn before a long history is rendered.
     yieldToEventLoop()
       .then(() => files.sharePdf({ html: renderHtml(now), fileName }))
-      .catch(() =>
+      .catch((error: unknown) => {
+        logger.error('sharePdf failed', error);
         showToast({
           message: translate('stats.report.failed'),
           action: {
             label: translate('common.tryAgain'),
             onPress: () => exportReport(subject, renderHtml),
           },
-        }),
-      )
+        });
+      })
       .finally(() => setIsExporting(false));
   };
 

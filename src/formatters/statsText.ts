@@ -4,7 +4,7 @@ import type { Form } from '../domain/statistics/form';
 import type { Figures, ScoredResult } from '../domain/statistics/overview';
 import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
 import { formatDate, formatNameList, formatNumber } from './format';
-import { translate } from '../translations/translate';
+import { translate, type TranslationKey } from '../translations/translate';
 import { describeMatchCount } from './usageText';
 
 const MAX_SPAN_WITH_DAYS_MS = 180 * 24 * 3_600_000;
@@ -68,24 +68,24 @@ export function describeScores(scores: readonly ScoredResult[]): string {
 
 /** One figure of a tile row or a table, shared by the screen and the report. */
 export interface MetricDefinition<Source> {
-  label: string;
+  labelKey: TranslationKey;
   format: (source: Source) => string;
 }
 
 export const TALLY_METRICS: MetricDefinition<WinTally>[] = [
-  { label: translate('stats.metrics.played'), format: (tally) => formatNumber(tally.playedCount) },
-  { label: translate('stats.metrics.wins'), format: (tally) => formatNumber(tally.winCount) },
-  { label: translate('stats.metrics.winRate'), format: formatWinRate },
+  { labelKey: 'stats.metrics.played', format: (tally) => formatNumber(tally.playedCount) },
+  { labelKey: 'stats.metrics.wins', format: (tally) => formatNumber(tally.winCount) },
+  { labelKey: 'stats.metrics.winRate', format: formatWinRate },
 ];
 
 export const FIGURE_METRICS: MetricDefinition<Figures>[] = [
   ...TALLY_METRICS,
   {
-    label: translate('stats.metrics.average'),
+    labelKey: 'stats.metrics.average',
     format: (figures) => formatNumber(figures.averageScore),
   },
   {
-    label: translate('stats.metrics.best'),
+    labelKey: 'stats.metrics.best',
     format: ({ best }) => formatNumber(best?.total ?? null),
   },
 ];
@@ -94,16 +94,19 @@ export function listMetrics<Source>(
   definitions: readonly MetricDefinition<Source>[],
   source: Source,
 ): Metric[] {
-  return definitions.map(({ label, format }) => ({ label, value: format(source) }));
+  return definitions.map(({ labelKey, format }) => ({
+    label: translate(labelKey),
+    value: format(source),
+  }));
 }
 
 export const STREAK_METRICS: MetricDefinition<Form>[] = [
   {
-    label: translate('stats.form.currentStreak'),
+    labelKey: 'stats.form.currentStreak',
     format: (form) => formatNumber(form.currentStreak),
   },
   {
-    label: translate('stats.form.longestStreak'),
+    labelKey: 'stats.form.longestStreak',
     format: (form) => formatNumber(form.longestStreak),
   },
 ];

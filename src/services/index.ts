@@ -2,6 +2,7 @@ import type { AccountFunctions } from './accountFunctions';
 import type { AuthService } from './auth';
 import type { FileService } from './files';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Logger } from './logger';
 import type { NetworkService } from './network';
 import type { RemoteDatabase } from './remoteDatabase';
 
@@ -13,6 +14,7 @@ export interface Services {
   storage: KeyValueStorage;
   files: FileService;
   network: NetworkService;
+  logger: Logger;
   /** Calls `listener` each time the app returns to the foreground. Returns an unsubscriber. */
   subscribeToForeground: (listener: () => void) => () => void;
   appVersion: string;

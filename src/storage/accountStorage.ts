@@ -1,6 +1,6 @@
 import { INITIAL_SYNC_CURSOR, syncCursorSchema, type SyncCursor } from '../domain/syncCursor';
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import { readJsonValue } from './jsonValues';
+import { readJsonValue, type StorageServices } from './jsonValues';
 import {
   listTables,
   NAMED_TABLES,
@@ -22,6 +22,7 @@ export interface LoadedTable {
  * given tables that include everything loaded so far.
  */
 export class AccountStorage {
+  private readonly services: StorageServices;
   private readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
   private readonly cursorKey: string;
@@ -29,8 +30,9 @@ export class AccountStorage {
   private readonly writtenTables = new Map<string, Table>();
   private writtenCursor = INITIAL_SYNC_CURSOR;
 
-  constructor(storage: KeyValueStorage, ownerId: string) {
-    this.storage = storage;
+  constructor(services: StorageServices, ownerId: string) {
+    this.services = services;
+    this.storage = services.storage;
     this.keyPrefix = getStorageKey('accounts', ownerId, '');
     this.cursorKey = `${this.keyPrefix}cursor`;
   }
@@ -42,7 +44,7 @@ export class AccountStorage {
       if (kind === 'shards' && tableName)
         this.getShardedTable(tableName).registerShard(Number(shardIndex));
     }
-    const cursor = await readJsonValue(this.storage, this.cursorKey, syncCursorSchema);
+    const cursor = await readJsonValue(this.services, this.cursorKey, syncCursorSchema);
     this.writtenCursor = cursor ?? INITIAL_SYNC_CURSOR;
 
     const namedTables: readonly string[] = NAMED_TABLES;

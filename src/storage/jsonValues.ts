@@ -1,16 +1,19 @@
 import type * as z from 'zod';
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { Services } from '../services';
+
+export type StorageServices = Pick<Services, 'storage' | 'logger'>;
 
 /** For values that can be recreated: a missing or unreadable one gives `null`. */
 export async function readJsonValue<T>(
-  storage: KeyValueStorage,
+  { storage, logger }: StorageServices,
   key: string,
   schema: z.ZodType<T>,
 ): Promise<T | null> {
   try {
     const value = await storage.getItem(key);
     return value === null ? null : schema.parse(JSON.parse(value));
-  } catch {
+  } catch (error) {
+    logger.error(`Could not read storage key "${key}"`, error);
     return null;
   }
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { KeyValueStorage } from '../services/keyValueStorage';
-import { readJsonValue } from './jsonValues';
+import { readJsonValue, type StorageServices } from './jsonValues';
 import { getStorageKey } from './shardFormat';
 
 const THEME_KEY = getStorageKey('theme');
@@ -8,8 +8,8 @@ const themePreferenceSchema = z.enum(['system', 'light', 'dark']);
 
 export type ThemePreference = z.infer<typeof themePreferenceSchema>;
 
-export async function readThemePreference(storage: KeyValueStorage): Promise<ThemePreference> {
-  return (await readJsonValue(storage, THEME_KEY, themePreferenceSchema)) ?? 'system';
+export async function readThemePreference(services: StorageServices): Promise<ThemePreference> {
+  return (await readJsonValue(services, THEME_KEY, themePreferenceSchema)) ?? 'system';
 }
 
 export function writeThemePreference(

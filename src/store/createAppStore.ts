@@ -8,7 +8,7 @@ import { runSync } from './sync/syncThunks';
 import type { AppStore, ThunkDependencies } from './types';
 
 export function createAppStore(services: Services): AppStore {
-  const persistence = new Persistence(services.storage, () => store);
+  const persistence = new Persistence(services, () => store);
   const syncScheduler = new SyncScheduler((signal) => store.dispatch(runSync(signal)));
   const extraArgument: ThunkDependencies = { services, persistence, syncScheduler };
   const store: AppStore = configureStore({

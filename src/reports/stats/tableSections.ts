@@ -34,8 +34,8 @@ export const MAX_LISTED_MATCH_COUNT = 200;
 export function createMetricColumns<Row>(
   definitions: readonly MetricDefinition<Row>[],
 ): TableColumn<Row>[] {
-  return definitions.map(({ label, format }) => ({
-    title: label,
+  return definitions.map(({ labelKey, format }) => ({
+    title: translate(labelKey),
     isNumeric: true,
     renderCell: format,
   }));
@@ -56,7 +56,7 @@ export function renderRankings({
   selection: { mode },
 }: StatsReportData): Html {
   const ratingMetric: MetricDefinition<RankingRow> = {
-    label: translate('stats.rankings.rating'),
+    labelKey: 'stats.rankings.rating',
     format: ({ rating }) => formatNumber(rating ?? null),
   };
   const columns: TableColumn<RankingRow>[] = [
@@ -90,7 +90,7 @@ export function renderHeadToHead({ overview, source, profile }: StatsReportData)
     { title: translate('stats.headToHead.opponent'), renderCell: renderName },
     ...createMetricColumns<HeadToHeadRow>(
       (['ahead', 'behind', 'level'] as const).map((key) => ({
-        label: translate(`stats.headToHead.${key}`),
+        labelKey: `stats.headToHead.${key}` as const,
         format: (row) => formatNumber(row[`${key}Count`]),
       })),
     ),

@@ -5,13 +5,13 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
+import { useServices } from '../../containers/ServicesContext';
 import { signInSchema } from '../../domain/account';
 import type { StackScreenProps } from '../../navigation/routes';
 import { getAuthErrorCode } from '../../services/auth';
-import { useServices } from '../../store/hooks';
 import { translate } from '../../translations/translate';
 import { AuthLayout } from './AuthLayout';
-import { EMAIL_FIELD_PROPS } from './emailField';
+import { getEmailFieldProps } from './emailField';
 
 const formSchema = signInSchema.pick({ email: true });
 
@@ -47,7 +47,7 @@ export function ForgotPasswordScreen({
       <FormTextField
         control={control}
         name="email"
-        {...EMAIL_FIELD_PROPS}
+        {...getEmailFieldProps()}
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />

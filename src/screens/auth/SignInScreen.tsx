@@ -4,12 +4,13 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
+import { useServices } from '../../containers/ServicesContext';
 import { signInSchema } from '../../domain/account';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useAppSelector, useServices } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { translate } from '../../translations/translate';
 import { AuthLayout } from './AuthLayout';
-import { EMAIL_FIELD_PROPS } from './emailField';
+import { getEmailFieldProps } from './emailField';
 import { useAuthRequest } from './useAuthRequest';
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
@@ -36,7 +37,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
       <FormTextField
         control={control}
         name="email"
-        {...EMAIL_FIELD_PROPS}
+        {...getEmailFieldProps()}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}

@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
+import { useServices } from '../../containers/ServicesContext';
 import { signUpSchema } from '../../domain/account';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useServices } from '../../store/hooks';
 import { translate } from '../../translations/translate';
 import { AuthLayout } from './AuthLayout';
-import { EMAIL_FIELD_PROPS } from './emailField';
+import { getEmailFieldProps } from './emailField';
 import { useAuthRequest } from './useAuthRequest';
 
 export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
@@ -44,7 +44,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
       <FormTextField
         control={control}
         name="email"
-        {...EMAIL_FIELD_PROPS}
+        {...getEmailFieldProps()}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useServices } from '../../containers/ServicesContext';
 import { getAuthErrorCode, type AuthErrorCode } from '../../services/auth';
 
 interface AuthRequest {
@@ -8,6 +9,7 @@ interface AuthRequest {
 }
 
 export function useAuthRequest(): AuthRequest {
+  const { logger } = useServices();
   const [errorCode, setErrorCode] = useState<AuthErrorCode | null>(null);
 
   async function runRequest(request: () => Promise<void>): Promise<void> {
@@ -15,6 +17,7 @@ export function useAuthRequest(): AuthRequest {
     try {
       await request();
     } catch (error) {
+      logger.error('The authentication request failed', error);
       setErrorCode(getAuthErrorCode(error));
     }
   }

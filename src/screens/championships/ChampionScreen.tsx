@@ -11,13 +11,13 @@ import { Icon } from '../../components/Icon';
 import { HeaderIconButton } from '../../components/IconButton';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
+import { useServices } from '../../containers/ServicesContext';
 import {
   countResults,
   getChampionIds,
   type ChampionshipView,
 } from '../../domain/championship/progress';
 import { useAppNavigation, type StackScreenProps } from '../../navigation/routes';
-import { useServices } from '../../store/hooks';
 import {
   describeChampionTitle,
   describeFormat,

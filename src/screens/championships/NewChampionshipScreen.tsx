@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { FieldError, TextField } from '../../components/TextField';
 import {
   championshipNameSchema,
@@ -37,10 +37,12 @@ import { EntrantFields } from './setup/EntrantFields';
 import { FormatFields } from './setup/FormatFields';
 import { ScoringFields } from './setup/ScoringFields';
 
-const SEEDING_OPTIONS = (['listed', 'shuffled', 'rating'] as const).map((value) => ({
-  value,
-  label: translate(`championships.form.seedings.${value}`),
-}));
+function listSeedingOptions(): SegmentOption<Seeding>[] {
+  return (['listed', 'shuffled', 'rating'] as const).map((value) => ({
+    value,
+    label: translate(`championships.form.seedings.${value}`),
+  }));
+}
 
 interface SetupForm {
   name: string;
@@ -153,7 +155,7 @@ export function NewChampionshipScreen({
         {format.kind !== 'series' && (
           <Section title={translate('championships.form.seeding')}>
             <SegmentedControl
-              options={SEEDING_OPTIONS}
+              options={listSeedingOptions()}
               value={seeding}
               onChange={(value) => updateForm({ seeding: value })}
             />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { TabScreenProps } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
@@ -11,17 +11,21 @@ import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
 import { SyncIndicator } from '../../containers/sync/SyncIndicator';
 import { MatchList } from './MatchList';
 
-const SEGMENTS = [
-  { value: 'matches', label: translate('matches.tab.matches') },
-  { value: 'championships', label: translate('matches.tab.championships') },
-] as const;
+type SegmentName = 'matches' | 'championships';
+
+function listSegments(): SegmentOption<SegmentName>[] {
+  return [
+    { value: 'matches', label: translate('matches.tab.matches') },
+    { value: 'championships', label: translate('matches.tab.championships') },
+  ];
+}
 
 const Toolbar = styled.View`
   padding: 12px 16px 0;
 `;
 
 export function MatchesScreen({ navigation }: TabScreenProps<'Matches'>): ReactElement {
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('matches');
+  const [segment, setSegment] = useState<SegmentName>('matches');
   const showsMatches = segment === 'matches';
   const hasFooter = !useIsShortWindow();
   const addButton = (
@@ -44,7 +48,7 @@ export function MatchesScreen({ navigation }: TabScreenProps<'Matches'>): ReactE
       footer={hasFooter && addButton}
     >
       <Toolbar>
-        <SegmentedControl options={SEGMENTS} value={segment} onChange={setSegment} />
+        <SegmentedControl options={listSegments()} value={segment} onChange={setSegment} />
       </Toolbar>
       <FirstSyncGate>{showsMatches ? <MatchList /> : <ChampionshipList />}</FirstSyncGate>
     </AppScreen>

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { selectListedRecords } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
 import { CollectionScreen } from '../../containers/CollectionScreen';
@@ -13,10 +13,12 @@ import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshContr
 import { CompetitorForm } from './CompetitorForm';
 import { CompetitorList } from './CompetitorList';
 
-const SEGMENTS = [
-  { value: 'players', label: translate('players.players.title') },
-  { value: 'teams', label: translate('players.teams.title') },
-] as const;
+function listSegments(): SegmentOption<'players' | 'teams'>[] {
+  return [
+    { value: 'players', label: translate('players.players.title') },
+    { value: 'teams', label: translate('players.teams.title') },
+  ];
+}
 
 const EMPTY_ICONS = {
   players: 'account-plus-outline',
@@ -46,7 +48,7 @@ export function PlayersScreen(): ReactElement {
       addAction={records.length > 0 ? addAction : undefined}
     >
       <Toolbar>
-        <SegmentedControl options={SEGMENTS} value={collection} onChange={setCollection} />
+        <SegmentedControl options={listSegments()} value={collection} onChange={setCollection} />
       </Toolbar>
       <FirstSyncGate>
         {records.length > 0 ? (

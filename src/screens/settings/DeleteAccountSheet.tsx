@@ -7,12 +7,13 @@ import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
 import { useShowToast } from '../../components/Toast';
+import { useServices } from '../../containers/ServicesContext';
 import { currentPasswordSchema } from '../../domain/account';
 import { Sheet } from '../../modals/Sheet';
 import { getAccountErrorCode } from '../../services/accountFunctions';
 import { AuthError } from '../../services/auth';
 import { deleteAccount } from '../../store/account/accountThunks';
-import { useAppDispatch, useServices } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { translate, translateFormError } from '../../translations/translate';
 
 const formSchema = z.object({ password: currentPasswordSchema });
@@ -24,7 +25,7 @@ interface DeleteAccountSheetProps {
 
 export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { auth } = useServices();
+  const { auth, logger } = useServices();
   const showToast = useShowToast();
   // A retry skips the password: a failed attempt may have disabled or deleted the login already.
   const [isVerified, setIsVerified] = useState(false);
@@ -56,6 +57,7 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
       await dispatch(deleteAccount());
       showToast({ message: translate('settings.deletion.done') });
     } catch (error) {
+      logger.error('deleteAccount failed', error);
       showError(error);
     }
   }

@@ -5,9 +5,9 @@ import * as z from 'zod';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
+import { useServices } from '../../containers/ServicesContext';
 import { displayNameSchema } from '../../domain/account';
 import { FormSheet } from '../../modals/FormSheet';
-import { useServices } from '../../store/hooks';
 import { translate } from '../../translations/translate';
 import { useAuthRequest } from '../auth/useAuthRequest';
 

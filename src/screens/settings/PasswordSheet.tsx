@@ -6,10 +6,10 @@ import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
 import { useShowToast } from '../../components/Toast';
+import { useServices } from '../../containers/ServicesContext';
 import { currentPasswordSchema, newPasswordSchema } from '../../domain/account';
 import { FormSheet } from '../../modals/FormSheet';
 import { getAuthErrorCode } from '../../services/auth';
-import { useServices } from '../../store/hooks';
 import { translate, translateFormError } from '../../translations/translate';
 
 const formSchema = z.object({

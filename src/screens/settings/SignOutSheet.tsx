@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useServices } from '../../containers/ServicesContext';
 import { Sheet } from '../../modals/Sheet';
 import { signOut } from '../../store/account/accountThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -10,13 +11,17 @@ import { translate } from '../../translations/translate';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
+  const { logger } = useServices();
   const pendingCount = useAppSelector(selectPendingCount);
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
   const isBusy = status === 'busy';
 
   function confirmSignOut(): void {
     setStatus('busy');
-    dispatch(signOut()).catch(() => setStatus('failed'));
+    dispatch(signOut()).catch((error: unknown) => {
+      logger.error('signOut failed', error);
+      setStatus('failed');
+    });
   }
 
   return (

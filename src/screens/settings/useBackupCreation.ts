@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useShowToast } from '../../components/Toast';
+import { useServices } from '../../containers/ServicesContext';
 import { getAccountErrorCode } from '../../services/accountFunctions';
 import { createBackup } from '../../store/account/backupThunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -14,6 +15,7 @@ interface BackupCreation {
 
 export function useBackupCreation(onCreated?: () => void): BackupCreation {
   const dispatch = useAppDispatch();
+  const { logger } = useServices();
   const showToast = useShowToast();
   const [isCreating, setIsCreating] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -26,6 +28,7 @@ export function useBackupCreation(onCreated?: () => void): BackupCreation {
       showToast({ message: translate('settings.backups.created') });
       onCreated?.();
     } catch (error) {
+      logger.error('createBackup failed', error);
       const code = getAccountErrorCode(error);
       setErrorMessage(
         translate(code === 'unknown' ? 'settings.backups.createFailed' : `settings.errors.${code}`),

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useServices } from '../../containers/ServicesContext';
 import type { BackupSummary } from '../../domain/backup/schemas';
 import { listBackups } from '../../store/account/backupThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -8,6 +9,7 @@ export type BackupList = BackupSummary[] | 'loading' | 'offline' | 'failed';
 /** Loads the list on mount and on reconnect. A loaded list stays visible during a reload. */
 export function useBackupList(): { backupList: BackupList; reloadBackups: () => void } {
   const dispatch = useAppDispatch();
+  const { logger } = useServices();
   const isOnline = useAppSelector((state) => state.sync.isOnline);
   const [backupList, setBackupList] = useState<BackupList>('loading');
   const [reloadCount, setReloadCount] = useState(0);
@@ -15,11 +17,13 @@ export function useBackupList(): { backupList: BackupList; reloadBackups: () => 
   useEffect(() => {
     if (!isOnline) return;
     const controller = new AbortController();
-    dispatch(listBackups(controller.signal)).then(setBackupList, () => {
-      if (!controller.signal.aborted) setBackupList('failed');
+    dispatch(listBackups(controller.signal)).then(setBackupList, (error: unknown) => {
+      if (controller.signal.aborted) return;
+      logger.error('listBackups failed', error);
+      setBackupList('failed');
     });
     return () => controller.abort();
-  }, [dispatch, isOnline, reloadCount]);
+  }, [dispatch, isOnline, logger, reloadCount]);
 
   function reloadBackups(): void {
     setBackupList((list) => (list === 'failed' ? 'loading' : list));

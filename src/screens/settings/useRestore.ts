@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { useServices } from '../../containers/ServicesContext';
 import { getAccountErrorCode, type AccountErrorCode } from '../../services/accountFunctions';
 import { restoreBackup, type RestoreStep } from '../../store/account/backupThunks';
-import { useAppDispatch, useServices } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 
 type RestoreState =
   | { status: 'confirming' }
@@ -15,7 +16,7 @@ export function useRestore(
   onAttemptEnded: () => void,
 ): { state: RestoreState; startRestore: () => void } {
   const dispatch = useAppDispatch();
-  const { createId, keepScreenAwake } = useServices();
+  const { createId, keepScreenAwake, logger } = useServices();
   const [requestId] = useState(() => createId());
   const [state, setState] = useState<RestoreState>({ status: 'confirming' });
 
@@ -28,6 +29,7 @@ export function useRestore(
       );
       setState({ status: 'done', isPulled });
     } catch (error) {
+      logger.error('restoreBackup failed', error);
       setState({ status: 'failed', errorCode: getAccountErrorCode(error) });
     }
     releaseScreen();

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { getGameIcon } from '../../components/gameIcons';
 import { IconTile } from '../../components/IconTile';
 import { CONTENT_PADDING } from '../../components/ScrollContent';
+import type { SegmentOption } from '../../components/SegmentedControl';
 import { sortByName } from '../../domain/names';
 import { shortenGameName } from '../../formatters/statsText';
 import { translate } from '../../translations/translate';
@@ -12,10 +13,12 @@ import { CompetitorChip } from './CompetitorChip';
 import { chooseCompetitor, type ChangeSelection } from './selection';
 import type { Stats } from './useStats';
 
-const MODE_OPTIONS = [
-  { value: 'individual', label: translate('stats.rankings.individual') },
-  { value: 'teams', label: translate('stats.rankings.teams') },
-] as const;
+function listModeOptions(): SegmentOption<'individual' | 'teams'>[] {
+  return [
+    { value: 'individual', label: translate('stats.rankings.individual') },
+    { value: 'teams', label: translate('stats.rankings.teams') },
+  ];
+}
 
 // The row scrolls from edge to edge of the screen.
 const { paddingHorizontal } = CONTENT_PADDING;
@@ -50,7 +53,7 @@ export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactEleme
       ) : (
         <FilterChip
           title={translate('stats.rankings.show')}
-          options={MODE_OPTIONS}
+          options={listModeOptions()}
           value={selection.mode}
           onChange={(mode) => onChange({ mode })}
         />

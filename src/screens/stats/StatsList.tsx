@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Column } from '../../components/layout';
 import { ListCardSegment } from '../../components/ListCard';
 import { CONTENT_PADDING } from '../../components/ScrollContent';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import type { RankingRow } from '../../domain/statistics/rankings';
 import { translate } from '../../translations/translate';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
@@ -16,10 +16,12 @@ import { chooseCompetitor, type ChangeSelection } from './selection';
 import { StatsFilters } from './StatsFilters';
 import type { Stats } from './useStats';
 
-const VIEW_OPTIONS = [
-  { value: 'overview', label: translate('stats.overview') },
-  { value: 'rankings', label: translate('stats.rankings.title') },
-] as const;
+function listViewOptions(): SegmentOption<'overview' | 'rankings'>[] {
+  return [
+    { value: 'overview', label: translate('stats.overview') },
+    { value: 'rankings', label: translate('stats.rankings.title') },
+  ];
+}
 
 const CONTENT_STYLE = { ...CONTENT_PADDING, flexGrow: 1 };
 
@@ -59,7 +61,7 @@ export function StatsList({ stats, onChange }: StatsListProps): ReactElement {
       ListHeaderComponent={
         <ListHeader $gap={12}>
           <SegmentedControl
-            options={VIEW_OPTIONS}
+            options={listViewOptions()}
             value={view}
             onChange={(value) => onChange({ view: value })}
           />

@@ -9,8 +9,8 @@ import { Column } from '../../components/layout';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import type { ImportQuestions, WinDirection } from '../../domain/import/types';
+import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
+import { type ImportQuestions, type WinDirection } from '../../domain/import/types';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -20,10 +20,12 @@ import { translate } from '../../translations/translate';
 import { createGameOption } from '../../containers/gameOption';
 import { TruncatedList } from './TruncatedList';
 
-const DIRECTION_OPTIONS = (['highest', 'lowest'] as const).map((value) => ({
-  value,
-  label: translate(`transfer.questions.${value}`),
-}));
+function listDirectionOptions(): SegmentOption<WinDirection>[] {
+  return (['highest', 'lowest'] as const).map((value) => ({
+    value,
+    label: translate(`transfer.questions.${value}`),
+  }));
+}
 
 const DirectionRow = styled(Column)`
   padding: 12px 14px;
@@ -107,7 +109,7 @@ export function WinDirectionQuestions({
           <DirectionRow>
             <AppText variant="label">{gameName}</AppText>
             <SegmentedControl<WinDirection | ''>
-              options={DIRECTION_OPTIONS}
+              options={listDirectionOptions()}
               value={answer ?? ''}
               onChange={(value) => value && onChange({ ...directionByGameId, [gameId]: value })}
             />

@@ -6,6 +6,7 @@ import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useShowToast } from '../../components/Toast';
+import { useServices } from '../../containers/ServicesContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { shareHistory } from '../../store/transfer/exportThunks';
@@ -13,6 +14,7 @@ import { translate } from '../../translations/translate';
 
 function ExportRow(): ReactElement {
   const dispatch = useAppDispatch();
+  const { logger } = useServices();
   const showToast = useShowToast();
   const { colors } = useTheme();
   const [fraction, setFraction] = useState<number | null>(null);
@@ -24,7 +26,8 @@ function ExportRow(): ReactElement {
       const fileCount = await dispatch(shareHistory(title, { onProgress: setFraction }));
       if (fileCount === 0) showToast({ message: translate('transfer.export.empty') });
       if (fileCount > 1) showToast({ message: translate('transfer.export.split', { fileCount }) });
-    } catch {
+    } catch (error) {
+      logger.error('shareHistory failed', error);
       showToast({
         message: translate('transfer.export.failed'),
         action: { label: translate('common.tryAgain'), onPress: () => void exportMatches() },

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { playSuccessHaptic } from '../../components/feedback';
+import { useServices } from '../../containers/ServicesContext';
 import { checkFileSize } from '../../domain/import/importError';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import type { ImportAnswers, ImportFile } from '../../domain/import/types';
 import type { ImportReceipt } from '../../domain/import/undo';
-import { useAppDispatch, useServices } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { syncNow } from '../../store/sync/syncThunks';
 import {
   importFile,
@@ -48,7 +49,7 @@ interface ImportFlow {
 /** The steps of the Import screen, from picking a file to undoing its import. */
 export function useImportFlow(): ImportFlow {
   const dispatch = useAppDispatch();
-  const { files, keepScreenAwake } = useServices();
+  const { files, keepScreenAwake, logger } = useServices();
   const [state, setState] = useState<ImportState>({ step: 'start' });
   const [fileName, setFileName] = useState<string>();
   const readController = useRef<AbortController>(null);
@@ -138,7 +139,8 @@ export function useImportFlow(): ImportFlow {
         const onProgress = (fraction: number): void => showProgress('undoing', fraction);
         const keptCount = await dispatch(undoImport(outcome.receipt, { onProgress }));
         return { step: 'undone', preview, keptCount };
-      } catch {
+      } catch (error) {
+        logger.error('undoImport failed', error);
         return { step: 'imported', preview, outcome, hasUndoFailed: true };
       }
     });

@@ -8,7 +8,7 @@ import { themeChanged } from './preferencesSlice';
 
 export function loadPreferences(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    dispatch(themeChanged(await readThemePreference(services.storage)));
+    dispatch(themeChanged(await readThemePreference(services)));
   };
 }
 

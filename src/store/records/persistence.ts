@@ -1,6 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
-import type { KeyValueStorage } from '../../services/keyValueStorage';
 import { AccountStorage } from '../../storage/accountStorage';
+import type { StorageServices } from '../../storage/jsonValues';
 import { NAMED_TABLES } from '../../storage/recordTables';
 import { yieldToEventLoop } from '../scheduling';
 import { accountClosed, cursorUpdated, tableLoaded, type RecordsState } from './recordsReducer';
@@ -21,7 +21,7 @@ type RecordStore = Pick<
 
 /** Loads one account's records into the store and writes each change back, one task at a time. */
 export class Persistence {
-  private readonly storage: KeyValueStorage;
+  private readonly services: StorageServices;
   private readonly getStore: () => RecordStore;
   private accountStorage: AccountStorage | null = null;
   private lastTask: Promise<unknown> = Promise.resolve();
@@ -29,8 +29,8 @@ export class Persistence {
   private historyLoad: Promise<void> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(storage: KeyValueStorage, getStore: () => RecordStore) {
-    this.storage = storage;
+  constructor(services: StorageServices, getStore: () => RecordStore) {
+    this.services = services;
     this.getStore = getStore;
   }
 
@@ -41,8 +41,11 @@ export class Persistence {
       this.reset();
       dispatch(accountOpened(ownerId));
 
-      const accountStorage = new AccountStorage(this.storage, ownerId);
-      const index = await accountStorage.open().catch(() => null);
+      const accountStorage = new AccountStorage(this.services, ownerId);
+      const index = await accountStorage.open().catch((error: unknown) => {
+        this.services.logger.error('Could not list the storage keys', error);
+        return null;
+      });
       if (!index) {
         dispatch(loadStatusChanged('failed'));
         return;
@@ -87,7 +90,9 @@ export class Persistence {
 
   /** Like `flush`, but a failure is reported through `hasWriteFailed` alone. */
   scheduleWrite(): void {
-    this.flush().catch(() => undefined);
+    this.flush().catch((error: unknown) =>
+      this.services.logger.error('A storage write failed', error),
+    );
   }
 
   /** Empties the store and keeps the account's data on the device. */

@@ -21,14 +21,16 @@ function applyAuthState(account: Account | null): AppThunk<Promise<void>> {
     else if (!isKnown) dispatch(signedOut());
 
     // The stored session only speeds up the next start, which also works without it.
-    await writeStoredSession(services.storage, account).catch(() => undefined);
+    await writeStoredSession(services.storage, account).catch((error: unknown) =>
+      services.logger.error('writeStoredSession failed', error),
+    );
   };
 }
 
 /** Restores the stored login, then follows the auth service. Returns a function that stops it. */
 export function watchSession(): AppThunk<() => void> {
   return (dispatch, _getState, { services }) => {
-    let lastUpdate = readStoredSession(services.storage).then(async (account) => {
+    let lastUpdate = readStoredSession(services).then(async (account) => {
       if (account) await dispatch(openSession(account));
     });
     return services.auth.subscribe((account) => {
@@ -58,6 +60,8 @@ export function expireSession(): AppThunk<Promise<void>> {
     dispatch(sessionExpired());
     // Without this, signing in as the same user would not notify the auth listener. If it fails,
     // the next start restores the login and meets the same refusal.
-    await services.auth.signOut().catch(() => undefined);
+    await services.auth
+      .signOut()
+      .catch((error: unknown) => services.logger.error('auth.signOut failed', error));
   };
 }

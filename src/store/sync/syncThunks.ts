@@ -42,7 +42,13 @@ export function runSync(signal: AbortSignal): AppThunk<Promise<SyncOutcome>> {
     dispatch(syncStarted());
     const replica = createStoreReplica({ dispatch, getState }, signal);
     const context = { ownerId, replica, services, signal, yieldToEventLoop };
-    const errorCode = await synchronize(context).then(() => null, getSyncErrorCode);
+    const errorCode = await synchronize(context).then(
+      () => null,
+      (error: unknown) => {
+        if (!isAborted()) services.logger.error('The sync failed', error);
+        return getSyncErrorCode(error);
+      },
+    );
     return isAborted() ? 'signedOut' : dispatch(finishSync(errorCode));
   };
 }

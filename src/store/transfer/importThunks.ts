@@ -90,7 +90,7 @@ export function importFile(
   file: ImportFile,
   { restoresDeleted = false, receipt = EMPTY_RECEIPT, ...observer }: ImportRequest = {},
 ): AppThunk<Promise<ImportOutcome>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { services }) => {
     if (countOpenQuestions(file.questions) > 0)
       throw new Error('Cannot import: file.questions has an open question');
     const context = dispatch(createEditContext());
@@ -117,7 +117,10 @@ export function importFile(
       .then(() => dispatch(flushStorage()))
       .then(
         () => true,
-        () => false,
+        (error: unknown) => {
+          services.logger.error('importFile failed', error);
+          return false;
+        },
       );
 
     const { players, teams, games } = plan.newRecords;

@@ -13,7 +13,7 @@ import {
 } from '../../../store/records/recordSelectors';
 import { translate } from '../../../translations/translate';
 import { CompetitorPicker } from '../../../containers/CompetitorPicker';
-import { MODE_OPTIONS } from '../../../containers/modeOptions';
+import { listModeOptions } from '../../../containers/modeOptions';
 
 interface EntrantFieldsProps {
   mode: MatchMode;
@@ -55,7 +55,7 @@ export function EntrantFields({
       }
     >
       {allowsTeams && (
-        <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={onChangeMode} />
+        <SegmentedControl options={listModeOptions()} value={mode} onChange={onChangeMode} />
       )}
       {entrantIds.length < MIN_ENTRANT_COUNT && (
         <AppText variant="small" color="textSecondary">

@@ -5,6 +5,7 @@ import { RunningTotalsChart } from '../../../components/charts/RunningTotalsChar
 import { HeroCard } from '../../../components/HeroCard';
 import { HeaderIconButton } from '../../../components/IconButton';
 import { PaddedCard } from '../../../components/layout';
+import { useServices } from '../../../containers/ServicesContext';
 import { RoundTable } from '../scoring/RoundTable';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
@@ -17,7 +18,7 @@ import { DateSheet } from '../../../modals/CalendarSheets';
 import { MenuSheet } from '../../../modals/MenuSheet';
 import { NotesSheet } from './NotesSheet';
 import { useAppNavigation, type StackScreenProps } from '../../../navigation/routes';
-import { useAppDispatch, useServices } from '../../../store/hooks';
+import { useAppDispatch } from '../../../store/hooks';
 import { updateMatch, updateMatchFields } from '../../../store/matches/matchThunks';
 import { formatDate, formatDuration, joinDetails } from '../../../formatters/format';
 import {
@@ -37,7 +38,7 @@ function MatchDetail({ view: { match, gameName, profiles } }: { view: MatchView 
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const { files } = useServices();
+  const { files, logger } = useServices();
   const now = useNow();
   const [sheet, setSheet] = useState<'menu' | 'notes' | 'date' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -74,9 +75,10 @@ function MatchDetail({ view: { match, gameName, profiles } }: { view: MatchView 
   }
 
   function shareResult(): void {
-    files
-      .shareText(createShareText(match, profiles, gameName))
-      .catch(() => showToast({ message: translate('matches.detail.shareFailed') }));
+    files.shareText(createShareText(match, profiles, gameName)).catch((error: unknown) => {
+      logger.error('shareText failed', error);
+      showToast({ message: translate('matches.detail.shareFailed') });
+    });
   }
 
   return (

@@ -23,7 +23,7 @@ import { translate } from '../../../translations/translate';
 import { AppScreen } from '../../../containers/AppScreen';
 import { CompetitorPicker } from '../../../containers/CompetitorPicker';
 import { GameField } from '../../../containers/GameField';
-import { MODE_OPTIONS } from '../../../containers/modeOptions';
+import { listModeOptions } from '../../../containers/modeOptions';
 import { LimitFields } from './LimitFields';
 import { PastResultSheet } from './PastResultSheet';
 import { useMatchSetup } from './useMatchSetup';
@@ -111,7 +111,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
         >
           {game.teamsAllowed && (
             <SegmentedControl
-              options={MODE_OPTIONS}
+              options={listModeOptions()}
               value={mode}
               onChange={(value) => updateForm({ preferredMode: value })}
             />
