@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // A record that passes its schema in src/domain/records passes these rules. They hold no conflict
-// check and no lookup, so `permission-denied` always means that the user must sign in again.
+// check and no lookup.
 service cloud.firestore {
   // The SDK sends JavaScript's -0 as a float.
   function isInteger(value, minimum, maximum) {
@@ -40,7 +40,7 @@ service cloud.firestore {
   function getRuleFields() {
     return [
       'winRule', 'targetScore', 'roundLimit', 'allowNegative', 'roundMin', 'roundMax',
-      'lossThreshold', 'requiresSingleWinner', 'expectedRoundSums'
+      'lossThreshold', 'requiresSingleWinner', 'expectedRoundSums', 'scoreSheet', 'tieBreakHint'
     ];
   }
 
@@ -56,7 +56,9 @@ service cloud.firestore {
       && isOptionalInteger(data.roundMax, -9999, 9999)
       && isOptionalInteger(data.lossThreshold, -100000, 100000)
       && data.requiresSingleWinner is bool
-      && isList(data.expectedRoundSums, 0, 10);
+      && isList(data.expectedRoundSums, 0, 10)
+      && data.scoreSheet.kind in ['rounds', 'turns', 'counter', 'bids', 'categories']
+      && data.get('tieBreakHint', {}) is map;
   }
 
   function hasGameSetup(data) {
@@ -68,12 +70,16 @@ service cloud.firestore {
 
   function hasOnlyFields(data, ownFields) {
     return data.keys().hasOnly(
-      ownFields.concat(['id', 'ownerId', 'schemaVersion', 'updatedAt', 'deleted', 'revision'])
+      ownFields.concat([
+        'id', 'ownerId', 'schemaVersion', 'updatedAt', 'baseUpdatedAt', 'editedAt', 'deleted',
+        'revision'
+      ])
     );
   }
 
   function isPlayer(data) {
-    return hasOnlyFields(data, ['name', 'color', 'archived', 'createdAt', 'mergedIntoId'])
+    return hasOnlyFields(data, ['name', 'color', 'icon', 'archived', 'createdAt', 'mergedIntoId'])
+      && isOptionalId(data.get('icon', null))
       && isName(data.name, 30)
       && data.color is string && data.color.matches('#[0-9A-Fa-f]{6}')
       && data.archived is bool
@@ -82,7 +88,8 @@ service cloud.firestore {
   }
 
   function isTeam(data) {
-    return hasOnlyFields(data, ['name', 'memberIds', 'archived', 'mergedIntoId'])
+    return hasOnlyFields(data, ['name', 'hasSuggestedName', 'memberIds', 'archived', 'mergedIntoId'])
+      && data.get('hasSuggestedName', false) is bool
       && isName(data.name, 30)
       && isList(data.memberIds, 2, 6)
       && data.archived is bool
@@ -90,49 +97,66 @@ service cloud.firestore {
   }
 
   function isGame(data) {
-    return hasOnlyFields(data, getRuleFields().concat(['name', 'kind', 'archived', 'teamsAllowed']))
+    return hasOnlyFields(data, getRuleFields().concat([
+        'name', 'kind', 'cover', 'archived', 'mergedIntoId', 'teamsAllowed', 'defaultMode',
+        'playerCount'
+      ]))
       && isName(data.name, 100)
       && data.kind in ['card', 'board', 'dominoes', 'custom']
       && data.archived is bool
+      && data.get('cover', {}) is map
+      && isOptionalId(data.mergedIntoId)
       && data.teamsAllowed is bool
+      && data.get('defaultMode', 'teams') in ['individual', 'teams']
+      && data.get('playerCount', {}) is map
       && hasGameRules(data);
   }
 
   function isChampionship(data) {
     return hasOnlyFields(data, [
         'name', 'gameId', 'ruleSnapshot', 'mode', 'createdAt', 'entrantIds', 'format', 'scoring',
-        'decisions'
+        'decisions', 'entrantChanges', 'pairings'
       ])
       && isName(data.name, 100)
       && hasGameSetup(data)
       && isTimestamp(data.createdAt)
-      && isList(data.entrantIds, 3, 32)
+      && isList(data.entrantIds, 3, 64)
       && data.format is map
       && data.scoring is map
-      && data.decisions is map;
+      && data.decisions is map
+      && data.entrantChanges is map
+      && data.pairings is map;
   }
 
   // `notes` has up to 2,000 code points of 2 UTF-16 units each. Merging can exceed any limit on
-  // `rounds`, so only the document size limit applies to it.
+  // `rounds` and `participants`, so only the document size limit applies to them.
   function isMatch(data) {
     return hasOnlyFields(data, [
         'gameId', 'ruleSnapshot', 'mode', 'startedAt', 'notes', 'championshipId', 'fixtureId',
         'participants', 'rounds', 'status', 'endedAt', 'winnerParticipantIds', 'isWinnerManual',
-        'isForfeit', 'resultUpdatedAt'
+        'isForfeit', 'durationMs', 'reopenedAt', 'manualRanks', 'removedParticipants', 'seatOrder',
+        'firstDealer', 'notice', 'deletedBy'
       ])
       && hasGameSetup(data)
       && isTimestamp(data.startedAt)
       && data.notes is string && data.notes.size() <= 4000
       && isOptionalId(data.championshipId)
       && isOptionalId(data.fixtureId)
-      && isList(data.participants, 2, 12)
+      && data.participants is list && data.participants.size() >= 2
+      && data.get('removedParticipants', []) is list
+      && data.get('seatOrder', []) is list
+      && data.get('firstDealer', {}) is map
       && data.rounds is list
       && data.status in ['active', 'finished', 'abandoned']
       && (data.endedAt == null || isTimestamp(data.endedAt))
-      && isList(data.winnerParticipantIds, 0, 12)
+      && data.winnerParticipantIds is list
       && data.isWinnerManual is bool
       && data.isForfeit is bool
-      && isTimestamp(data.resultUpdatedAt);
+      && (data.durationMs == null || isTimestamp(data.durationMs))
+      && isTimestamp(data.get('reopenedAt', 0))
+      && data.get('manualRanks', {}) is map
+      && data.get('notice', 'revived') in ['revived', 'winnerChanged']
+      && data.get('deletedBy', 'restore') in ['restore', 'importUndo'];
   }
 
   match /databases/{database}/documents/users/{ownerId} {
@@ -144,20 +168,28 @@ service cloud.firestore {
       return isOwner()
         && data.id == id
         && data.ownerId == ownerId
-        && data.schemaVersion == 1
+        && data.schemaVersion == 2
         && isTimestamp(data.updatedAt)
+        && isTimestamp(data.get('baseUpdatedAt', 0))
+        && data.get('editedAt', {}) is map
         && data.deleted is bool
         && isRevision(data.revision);
     }
 
-    // Any other field of the account, such as a role or a plan, belongs to the server.
+    // A commit sets `revision`, and one writer's entry of `lastCommits` to the same value. Any other
+    // field of the account, such as `isDeleting`, a role or a plan, belongs to the server.
+    function isCommit(data, previousData) {
+      return isOwner()
+        && !previousData.get('isDeleting', false)
+        && data.diff(previousData).affectedKeys().hasOnly(['revision', 'lastCommits'])
+        && isRevision(data.revision)
+        && data.lastCommits.diff(previousData.get('lastCommits', {})).affectedKeys().size() == 1
+        && data.revision in data.lastCommits.values();
+    }
+
     allow get: if isOwner();
-    allow create: if isOwner()
-      && request.resource.data.keys().hasOnly(['revision'])
-      && isRevision(request.resource.data.revision);
-    allow update: if isOwner()
-      && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['revision'])
-      && isRevision(request.resource.data.revision);
+    allow create: if isCommit(request.resource.data, {});
+    allow update: if isCommit(request.resource.data, resource.data);
 
     match /players/{id} {
       allow read: if isOwner();

@@ -1,3 +1,4 @@
+import { getJsonBytes } from '../../src/domain/jsonBytes';
 import type { CollectionName } from '../../src/domain/records/collections';
 import {
   RemoteError,
@@ -6,10 +7,12 @@ import {
   type RecordWrite,
   type RemoteDatabase,
   type RemoteDocument,
+  type AccountHead,
 } from '../../src/services/remoteDatabase';
 
-interface StoredAccount {
-  revision: number;
+const MAX_DOCUMENT_BYTES = 1_048_576;
+
+interface StoredAccount extends AccountHead {
   collections: Partial<Record<CollectionName, Map<string, RemoteDocument>>>;
 }
 
@@ -34,23 +37,30 @@ export class MemoryDatabase {
         : Promise.reject(new RemoteError('unauthorized'));
 
     return {
-      getRevision: (ownerId) => handleRequest(ownerId, () => this.getAccount(ownerId).revision),
+      getHead: (ownerId) =>
+        handleRequest(ownerId, () => {
+          const { collections, ...head } = this.getAccount(ownerId);
+          return head;
+        }),
       countDocuments: (ownerId, collectionName) =>
         handleRequest(ownerId, () => this.listDocuments(ownerId, collectionName).length),
       listChanges: (ownerId, query) => handleRequest(ownerId, () => this.getPage(ownerId, query)),
-      commitRecords: (ownerId, baseRevision, writes) =>
+      commitRecords: (ownerId, { baseRevision, writerId, writes }) =>
         handleRequest(ownerId, () => {
           if (this.getAccount(ownerId).revision !== baseRevision) return 'conflict';
-          this.writeRecords(ownerId, writes);
+          if (writes.some(({ record }) => getJsonBytes(record) > MAX_DOCUMENT_BYTES))
+            return 'rejected';
+          this.writeRecords(ownerId, writes, writerId);
           return 'committed';
         }),
     };
   }
 
   /** Commits `writes` without any check, as a server-side script could. */
-  writeRecords(ownerId: string, writes: readonly RecordWrite[]): void {
+  writeRecords(ownerId: string, writes: readonly RecordWrite[], writerId = 'script'): void {
     const account = this.getAccount(ownerId);
     account.revision++;
+    account.lastCommits = { ...account.lastCommits, [writerId]: account.revision };
     for (const { collectionName, record } of writes) {
       const fields = JSON.parse(JSON.stringify(record)) as RemoteDocument['fields'];
       account.collections[collectionName] ??= new Map();
@@ -67,12 +77,23 @@ export class MemoryDatabase {
     return [...documents].sort(compareDocuments);
   }
 
+  /** Returns a function that rolls the account back to its present state. */
+  createRollback(ownerId: string): () => void {
+    const account = structuredClone(this.getAccount(ownerId));
+    return () => void this.accounts.set(ownerId, structuredClone(account));
+  }
+
   deleteAccount(ownerId: string): void {
     this.accounts.delete(ownerId);
   }
 
   private getAccount(ownerId: string): StoredAccount {
-    const account = this.accounts.get(ownerId) ?? { revision: 0, collections: {} };
+    const account = this.accounts.get(ownerId) ?? {
+      revision: 0,
+      lastCommits: {},
+      isDeleting: false,
+      collections: {},
+    };
     this.accounts.set(ownerId, account);
     return account;
   }

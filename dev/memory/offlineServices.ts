@@ -40,7 +40,7 @@ export function createOfflineServices(overrides: Partial<Services> = {}): Servic
       deleteAccount: rejectRequest,
     },
     remoteDatabase: {
-      getRevision: rejectRemoteRequest,
+      getHead: rejectRemoteRequest,
       countDocuments: rejectRemoteRequest,
       listChanges: rejectRemoteRequest,
       commitRecords: rejectRemoteRequest,

@@ -1,6 +1,7 @@
 import { copyTemplate, getTemplate, type TemplateKey } from '../../src/domain/games/templates';
 import { createMatch, type MatchSetup } from '../../src/domain/match/create';
-import { abandonMatch, addRound, finishMatch } from '../../src/domain/match/edits';
+import { abandonMatch, finishMatch } from '../../src/domain/match/edits';
+import { addRound } from '../../src/domain/match/roundEdits';
 import type { EditContext } from '../../src/domain/records/base';
 import {
   createChampionship,

@@ -9,7 +9,7 @@ import {
 import { createBaseRecord, SCHEMA_VERSION } from '../../src/domain/records/base';
 import type { RecordSet, SyncedRecord } from '../../src/domain/records/collections';
 import { decodePayload, encodePayload, readChunks, writeChunks } from './payload';
-import { readAccountState } from './records';
+import { readAccountState, readRevision } from './records';
 import { createRefusal } from './refusals';
 
 // Unpublished chunks that are younger may belong to a call that is still running.
@@ -83,6 +83,8 @@ export async function writeBackup(
     await writeChunks(backup, payload);
     await account.firestore.runTransaction(async (transaction) => {
       const { docs } = await transaction.get(backup.parent.orderBy('createdAt'));
+      // Refuses an account that is being deleted, where the backup would be left behind.
+      await readRevision(transaction, account);
       await extendTransaction?.(transaction);
       evictedIds = docs
         .map(({ id }) => id)

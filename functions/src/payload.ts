@@ -1,17 +1,32 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { RECORD_SCHEMAS, type RecordSet } from '../../src/domain/records/collections';
+import {
+  RECORD_SCHEMAS,
+  type RecordSet,
+  type CollectionName,
+  type RecordByCollection,
+} from '../../src/domain/records/collections';
+import { migrateRecord } from '../../src/domain/records/migrations';
 
 // A Firestore document holds at most 1 MiB.
 const CHUNK_SIZE_BYTES = 900_000;
 
+function createListSchema<Name extends CollectionName>(
+  name: Name,
+): z.ZodType<RecordByCollection[Name][]> {
+  const recordSchema: z.ZodType<RecordByCollection[Name]> = RECORD_SCHEMAS[name];
+  return z.array(
+    z.preprocess((fields: Record<string, unknown>) => migrateRecord(name, fields), recordSchema),
+  );
+}
+
 const payloadSchema: z.ZodType<RecordSet> = z.object({
-  players: z.array(RECORD_SCHEMAS.players),
-  teams: z.array(RECORD_SCHEMAS.teams),
-  games: z.array(RECORD_SCHEMAS.games),
-  championships: z.array(RECORD_SCHEMAS.championships),
-  matches: z.array(RECORD_SCHEMAS.matches),
+  players: createListSchema('players'),
+  teams: createListSchema('teams'),
+  games: createListSchema('games'),
+  championships: createListSchema('championships'),
+  matches: createListSchema('matches'),
 });
 
 export function encodePayload(records: RecordSet): Buffer {

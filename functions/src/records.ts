@@ -6,11 +6,11 @@ import type {
 import { warn } from 'firebase-functions/logger';
 import { SCHEMA_VERSION } from '../../src/domain/records/base';
 import {
-  RECORD_SCHEMAS,
   type CollectionName,
   type RecordByCollection,
   type RecordSet,
 } from '../../src/domain/records/collections';
+import { parseRecord } from '../../src/domain/records/migrations';
 import { createRefusal } from './refusals';
 
 // A snapshot takes several times the memory of its record, so only one page is held at a time.
@@ -25,7 +25,10 @@ export async function readRevision(
   transaction: Transaction,
   account: DocumentReference,
 ): Promise<number> {
-  return Number((await transaction.get(account)).get('revision') ?? 0);
+  const snapshot = await transaction.get(account);
+  if (snapshot.get('isDeleting') === true)
+    throw createRefusal('deletionPending', `${account.path} has isDeleting set`);
+  return Number(snapshot.get('revision') ?? 0);
 }
 
 /** Returns `null` for an invalid document, which no device shows either. */
@@ -33,17 +36,17 @@ function parseDocument<Name extends CollectionName>(
   name: Name,
   document: QueryDocumentSnapshot,
 ): RecordByCollection[Name] | null {
-  const result = RECORD_SCHEMAS[name].safeParse(document.data());
-  if (result.success) return result.data;
+  const result = parseRecord(name, document.data());
+  if ('record' in result) return result.record;
 
-  const schemaVersion = Number(document.get('schemaVersion'));
-  if (schemaVersion > SCHEMA_VERSION) {
+  if (result.reason === 'newerSchema') {
+    const schemaVersion = Number(document.get('schemaVersion'));
     throw createRefusal(
       'newerSchemaVersion',
       `${document.ref.path} has schemaVersion ${schemaVersion}; the maximum is ${SCHEMA_VERSION}`,
     );
   }
-  warn(`Skipped ${document.ref.path}: validation failed`, { issues: result.error.issues });
+  warn(`Skipped ${document.ref.path}: validation failed`, result.error);
   return null;
 }
 

@@ -7,6 +7,7 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   backupNotFound: 'not-found',
   backupUnreadable: 'data-loss',
   newerSchemaVersion: 'failed-precondition',
+  deletionPending: 'failed-precondition',
 };
 
 // The code alone is ambiguous: a function that is not deployed also answers `not-found`.

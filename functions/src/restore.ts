@@ -51,6 +51,7 @@ async function writeBatch(
   account: DocumentReference,
   batch: Batch,
   revision: number,
+  writerId: string,
 ): Promise<void> {
   const currentRevision = await readRevision(transaction, account);
   if (currentRevision !== revision - 1) {
@@ -59,7 +60,7 @@ async function writeBatch(
   for (const { name, record } of batch) {
     transaction.set(account.collection(name).doc(record.id), { ...record, revision });
   }
-  transaction.set(account, { revision }, { merge: true });
+  transaction.set(account, { revision, lastCommits: { [writerId]: revision } }, { merge: true });
 }
 
 /**
@@ -95,7 +96,8 @@ async function attemptRestore(
       now,
       protectedId: backupId,
       extraFields: { requestId, lastRevision: revision },
-      extendTransaction: (transaction) => writeBatch(transaction, account, firstBatch, revision),
+      extendTransaction: (transaction) =>
+        writeBatch(transaction, account, firstBatch, revision, requestId),
     });
   }
 
@@ -103,7 +105,7 @@ async function attemptRestore(
   for (const batch of batches) {
     revision++;
     await account.firestore.runTransaction(async (transaction) => {
-      await writeBatch(transaction, account, batch, revision);
+      await writeBatch(transaction, account, batch, revision, requestId);
       transaction.update(preRestoreBackup, { lastRevision: revision });
     });
   }

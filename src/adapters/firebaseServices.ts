@@ -1,6 +1,6 @@
 import type { FirebaseApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
+import { initializeFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 import type { Services } from '../services';
 import { createFirebaseAccountFunctions } from './firebaseAccountFunctions';
@@ -20,7 +20,7 @@ export function createFirebaseClients(app: FirebaseApp, persistence: Persistence
   setLogLevel('error');
   return {
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app),
   };
 }

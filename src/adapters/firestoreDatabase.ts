@@ -22,6 +22,7 @@ import {
   type RemoteDatabase,
   type RemoteDocument,
   type RemoteErrorCode,
+  type AccountHead,
 } from '../services/remoteDatabase';
 
 // A request first renews an expired ID token, so it can also fail with an `auth/` code.
@@ -38,7 +39,10 @@ const ERROR_CODES: Partial<Record<string, RemoteErrorCode>> = {
   'deadline-exceeded': 'timeout',
 };
 
-const CONTENTION_CODES = ['aborted', 'failed-precondition', 'already-exists'];
+const CONTENTION_CODES = ['aborted', 'already-exists'];
+// The lite SDK derives its code from the HTTP status. 400 is a moved revision or an invalid record,
+// and 403 is an ended login or a record that the rules refuse. The account document tells which.
+const AMBIGUOUS_CODES = ['failed-precondition', 'invalid-argument', 'permission-denied'];
 
 function rethrowAsRemoteError(error: unknown): never {
   const code = error instanceof FirebaseError ? ERROR_CODES[error.code] : undefined;
@@ -47,6 +51,11 @@ function rethrowAsRemoteError(error: unknown): never {
 
 function readRevision(snapshot: DocumentSnapshot): number {
   return Number(snapshot.get('revision') ?? 0);
+}
+
+function readHead(snapshot: DocumentSnapshot): AccountHead {
+  const { lastCommits = {}, isDeleting = false } = (snapshot.data() ?? {}) as Partial<AccountHead>;
+  return { revision: readRevision(snapshot), lastCommits, isDeleting };
 }
 
 function convertSnapshot(snapshot: QueryDocumentSnapshot): RemoteDocument {
@@ -79,9 +88,11 @@ async function getPage(
 }
 
 export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
+  const getHead: RemoteDatabase['getHead'] = (ownerId) =>
+    getDoc(doc(firestore, 'users', ownerId)).then(readHead, rethrowAsRemoteError);
+
   return {
-    getRevision: (ownerId) =>
-      getDoc(doc(firestore, 'users', ownerId)).then(readRevision, rethrowAsRemoteError),
+    getHead,
 
     countDocuments: (ownerId, collectionName) =>
       getCount(collection(firestore, 'users', ownerId, collectionName)).then(
@@ -95,7 +106,7 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
       return getPage(changes, pageSize);
     },
 
-    async commitRecords(ownerId, baseRevision, writes) {
+    async commitRecords(ownerId, { baseRevision, writerId, writes }) {
       const account = doc(firestore, 'users', ownerId);
       const revision = baseRevision + 1;
       try {
@@ -105,16 +116,22 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
             if (readRevision(await transaction.get(account)) !== baseRevision) return 'conflict';
             for (const { collectionName, record } of writes)
               transaction.set(doc(account, collectionName, record.id), { ...record, revision });
-            transaction.set(account, { revision }, { merge: true });
+            transaction.set(
+              account,
+              { revision, lastCommits: { [writerId]: revision } },
+              { merge: true },
+            );
             return 'committed';
           },
           // A retry is useless without a pull, and would outlive the caller's timeout.
           { maxAttempts: 1 },
         );
       } catch (error) {
-        const isContention =
-          error instanceof FirebaseError && CONTENTION_CODES.includes(error.code);
-        return isContention ? 'conflict' : rethrowAsRemoteError(error);
+        const code = error instanceof FirebaseError ? error.code : '';
+        if (CONTENTION_CODES.includes(code)) return 'conflict';
+        if (!AMBIGUOUS_CODES.includes(code)) return rethrowAsRemoteError(error);
+        const head = await getHead(ownerId);
+        return head.revision === baseRevision && !head.isDeleting ? 'rejected' : 'conflict';
       }
     },
   };

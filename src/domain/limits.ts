@@ -11,4 +11,5 @@ export const MAX_ROUND_COUNT = 500;
 export const MAX_ROUND_POINTS = 9_999;
 export const MAX_TARGET_SCORE = 100_000;
 export const MAX_EXPECTED_SUM_COUNT = 10;
-export const MAX_RECORDED_TOTAL = 999_999;
+export const MAX_RECORDED_TOTAL = MAX_ROUND_COUNT * MAX_ROUND_POINTS;
+export const MAX_EXPRESSION_LENGTH = 120;

@@ -1,8 +1,9 @@
 import { buildActiveMatch } from '../../tests/support/syncDevice';
-import { addRound, editRound, finishMatch } from './match/edits';
+import { finishMatch } from './match/edits';
 import { getFinalTotals, getWinnerSeats } from './match/results';
+import { addRound, editRound } from './match/roundEdits';
 import { mergeRecords } from './merge';
-import { editRecord } from './records/base';
+import { editRecord } from './records/parts';
 
 const NOW = Date.UTC(2026, 5, 1);
 const { ana, match, builder } = buildActiveMatch('owner', NOW);
@@ -26,7 +27,7 @@ test('the remote version wins a tie', () => {
 test('rounds that were added on two devices are both kept, in order of creation', () => {
   const merged = mergeRecords(addRoundAt(NOW + 2, [2, 0]), addRoundAt(NOW + 1, [1, 0]));
 
-  expect(merged.rounds.map(({ points }) => points[0])).toEqual([10, 1, 2]);
+  expect(merged.rounds.map(({ scores }) => scores.a.points)).toEqual([10, 1, 2]);
   expect(getFinalTotals(merged)).toEqual([13, 5]);
 });
 

@@ -1,26 +1,90 @@
-import { recomputeMatch } from './match/edits';
+import isEqual from 'fast-deep-equal';
+import { includeRemovedParticipants, recomputeMatch } from './match/recompute';
 import type { SyncedRecord } from './records/collections';
-import { compareRounds, getMatchResult, type Match, type Round } from './records/match';
+import { getCountedRounds, type Match } from './records/match';
+import { getEntryPartName } from './records/partNames';
+import { getPartTimestamp, mergeParts, stampParts, touchRecord } from './records/parts';
+import { compareRounds, ENTRY_FIELDS, type Round } from './records/round';
 
-function pickLater<T extends { updatedAt: number }>(local: T, remote: T): T {
-  return local.updatedAt > remote.updatedAt ? local : remote;
+function indexRounds({ rounds }: Match): Map<string, Round> {
+  return new Map(rounds.map((round) => [round.id, round]));
 }
 
-function mergeRounds(localRounds: readonly Round[], remoteRounds: readonly Round[]): Round[] {
-  const roundsById = new Map(localRounds.map((round) => [round.id, round]));
-  for (const remoteRound of remoteRounds) {
-    const localRound = roundsById.get(remoteRound.id);
-    roundsById.set(remoteRound.id, localRound ? pickLater(localRound, remoteRound) : remoteRound);
-  }
-  return [...roundsById.values()].sort(compareRounds);
+/** Returns the version whose device deleted `merged` while the other one did not. */
+function findDeletedVersion<T extends { deleted?: boolean }>(
+  merged: T,
+  local: T | undefined,
+  remote: T | undefined,
+): T | undefined {
+  if (!merged.deleted || !local || !remote || local.deleted === remote.deleted) return undefined;
+  return local.deleted ? local : remote;
+}
+
+/** True if `round` has an entry that `seenRound`, another version of it, lacks. */
+function hasUnseenEntry(round: Round, seenRound: Round | undefined): boolean {
+  const isUnseen = (partName: string): boolean =>
+    !seenRound ||
+    getPartTimestamp(round, partName) > getPartTimestamp(seenRound, partName) ||
+    (round.baseUpdatedAt ?? 0) > (seenRound.baseUpdatedAt ?? 0);
+  return ENTRY_FIELDS.some((field) =>
+    Object.keys(round[field] ?? {}).some((key) => isUnseen(getEntryPartName(field, key))),
+  );
+}
+
+function reviveRounds(merged: Match, local: Match, remote: Match): Round[] {
+  const [localRounds, remoteRounds] = [indexRounds(local), indexRounds(remote)];
+  return merged.rounds.map((round) => {
+    const seenRound = findDeletedVersion(
+      round,
+      localRounds.get(round.id),
+      remoteRounds.get(round.id),
+    );
+    if (!seenRound || !hasUnseenEntry(round, seenRound)) return round;
+    const { deleted, ...revivedRound } = round;
+    return stampParts(revivedRound, ['deleted'], 0);
+  });
+}
+
+function hasSameResult(first: Match, second: Match): boolean {
+  return getPartTimestamp(first, 'result') === getPartTimestamp(second, 'result');
+}
+
+function hasUnseenPlay(merged: Match, seenMatch: Match): boolean {
+  const seenRounds = indexRounds(seenMatch);
+  return (
+    (merged.status === 'finished' && !hasSameResult(merged, seenMatch)) ||
+    getCountedRounds(merged).some((round) => hasUnseenEntry(round, seenRounds.get(round.id)))
+  );
+}
+
+/** True if no device that holds the merged result has shown its present winners. */
+function hasNewWinners(merged: Match, versions: Match[]): boolean {
+  return (
+    merged.status === 'finished' &&
+    !versions.some(
+      (version) =>
+        hasSameResult(merged, version) &&
+        isEqual([...version.winnerParticipantIds].sort(), [...merged.winnerParticipantIds].sort()),
+    )
+  );
+}
+
+// The time 0 makes the timestamp one more than the part's last, and so equal on every device.
+function addNotice(match: Match, notice: Match['notice']): Match {
+  return touchRecord({ ...match, notice }, 'notice', 0);
 }
 
 function mergeMatches(local: Match, remote: Match): Match {
-  return recomputeMatch({
-    ...pickLater(local, remote),
-    ...getMatchResult(local.resultUpdatedAt > remote.resultUpdatedAt ? local : remote),
-    rounds: mergeRounds(local.rounds, remote.rounds),
-  });
+  const parts = mergeParts(includeRemovedParticipants(local), includeRemovedParticipants(remote));
+  const rounds = reviveRounds(parts, local, remote).sort(compareRounds);
+  const merged = recomputeMatch({ ...parts, rounds });
+
+  const seenMatch = findDeletedVersion(merged, local, remote);
+  if (seenMatch && hasUnseenPlay(merged, seenMatch)) {
+    const revivedMatch = stampParts({ ...merged, deleted: false }, ['deleted'], 0);
+    return addNotice(recomputeMatch(revivedMatch), 'revived');
+  }
+  return hasNewWinners(merged, [local, remote]) ? addNotice(merged, 'winnerChanged') : merged;
 }
 
 function isMatch(record: SyncedRecord): record is Match {
@@ -28,10 +92,10 @@ function isMatch(record: SyncedRecord): record is Match {
 }
 
 /**
- * The later timestamp wins, and `remote` wins a tie. A match's own fields, its result and each of
- * its rounds are decided separately.
+ * For each part, the later edit wins, and `remote` wins a tie. A deleted match or round comes back
+ * if the other version holds a score or a result that the deleting device had not seen.
  */
 export function mergeRecords<T extends SyncedRecord>(local: T, remote: T): T {
   if (isMatch(local) && isMatch(remote)) return mergeMatches(local, remote) as T;
-  return pickLater(local, remote);
+  return mergeParts(local, remote);
 }

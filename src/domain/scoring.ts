@@ -30,10 +30,7 @@ export function getEndLimits(rules: GameRules): Pick<GameRules, 'targetScore' | 
 }
 
 /** Returns each seat's total, or `null` for a seat without any score. */
-export function computeTotals(
-  roundPoints: RoundPoints,
-  participantCount: number,
-): (number | null)[] {
+function computeTotals(roundPoints: RoundPoints, participantCount: number): (number | null)[] {
   const totals = new Array<number | null>(participantCount).fill(null);
   for (const points of roundPoints) {
     for (let seat = 0; seat < participantCount; seat++) {

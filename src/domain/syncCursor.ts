@@ -12,6 +12,12 @@ const skippedDocumentSchema = z.object({
 
 export const syncCursorSchema = z.object({
   lastPulledRevision: z.int(),
+  /** The account's `lastCommits` at that revision, to notice a rollback of the server. */
+  lastCommits: z.record(z.string(), z.int()).default({}),
+  /** This device's key in `lastCommits`. `null` until its first commit. */
+  writerId: z.string().nullable().default(null),
+  /** Set when stored records may be missing. A cursor of format 1 cannot rule that out. */
+  needsFullPull: z.boolean().default(true),
   /** For display only. `null` until the first sync on this device. */
   lastPulledAt: z.number().nullable(),
   skippedDocuments: z.array(skippedDocumentSchema),
@@ -22,6 +28,9 @@ export type SyncCursor = z.infer<typeof syncCursorSchema>;
 
 export const INITIAL_SYNC_CURSOR: SyncCursor = {
   lastPulledRevision: 0,
+  lastCommits: {},
+  writerId: null,
+  needsFullPull: false,
   lastPulledAt: null,
   skippedDocuments: [],
 };

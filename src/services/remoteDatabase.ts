@@ -36,16 +36,32 @@ export interface RecordWrite {
   record: SyncedRecord;
 }
 
+/** The account document. Its `revision` is 0 before the first commit and after the deletion. */
+export interface AccountHead {
+  revision: number;
+  /** The last revision that each writer committed. */
+  lastCommits: Readonly<Record<string, number>>;
+  /** A deletion of the account has begun, and the server accepts no commit. */
+  isDeleting: boolean;
+}
+
+export interface Commit {
+  baseRevision: number;
+  writerId: string;
+  writes: readonly RecordWrite[];
+}
+
 /** An account's records on the server. Requests reject with a `RemoteError` and have no timeout. */
 export interface RemoteDatabase {
-  /** The account's commit counter, which is 0 before its first commit and after its deletion. */
-  getRevision: (ownerId: string) => Promise<number>;
+  getHead: (ownerId: string) => Promise<AccountHead>;
   countDocuments: (ownerId: string, collectionName: CollectionName) => Promise<number>;
   listChanges: (ownerId: string, query: ChangeQuery) => Promise<ChangePage>;
-  /** Stores all `writes` as revision `baseRevision + 1`, or none if the revision has moved. */
+  /**
+   * Stores all `writes` as revision `baseRevision + 1`, or none: `conflict` if the revision has
+   * moved, and `rejected` if the server refuses one of the records.
+   */
   commitRecords: (
     ownerId: string,
-    baseRevision: number,
-    writes: readonly RecordWrite[],
-  ) => Promise<'committed' | 'conflict'>;
+    commit: Commit,
+  ) => Promise<'committed' | 'conflict' | 'rejected'>;
 }

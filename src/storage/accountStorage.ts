@@ -1,7 +1,8 @@
+import * as z from 'zod';
 import { INITIAL_SYNC_CURSOR, syncCursorSchema, type SyncCursor } from '../domain/syncCursor';
-import type { KeyValueStorage } from '../services/keyValueStorage';
 import { readJsonValue, type StorageServices } from './jsonValues';
 import {
+  getCollectionName,
   listTables,
   NAMED_TABLES,
   type EntryBatch,
@@ -11,10 +12,23 @@ import {
 import { ShardedTable, type UnreadableShard } from './shardedTable';
 import { getStorageKey } from './shardFormat';
 
+/** The cursor vouches for the shards that it lists, as `{table}/{index}`. */
+const storedCursorSchema = syncCursorSchema.extend({ shards: z.array(z.string()).default([]) });
+
 export interface LoadedTable {
   batch: EntryBatch;
-  /** If true, the cursor has been removed so that the next pull restores what had been synced. */
+  /** A shard was missing or unreadable, so only a full pull restores what had been synced. */
   hasUnreadableShard: boolean;
+  /** A shard is on the device without being loaded, and may hold changes that no server has. */
+  hasUnloadedShard: boolean;
+}
+
+interface StorageIndex {
+  cursor: SyncCursor;
+  /** The names of the history tables, newest first. */
+  months: string[];
+  /** An earlier start has set a shard aside. */
+  hasUnloadedShard: boolean;
 }
 
 /**
@@ -23,45 +37,54 @@ export interface LoadedTable {
  */
 export class AccountStorage {
   private readonly services: StorageServices;
-  private readonly storage: KeyValueStorage;
   private readonly keyPrefix: string;
   private readonly cursorKey: string;
+  private readonly shardPrefix: string;
+  private readonly quarantinePrefix: string;
   private readonly shardedTables = new Map<string, ShardedTable>();
   private readonly writtenTables = new Map<string, Table>();
   private writtenCursor = INITIAL_SYNC_CURSOR;
+  private writtenShardCount = 0;
 
   constructor(services: StorageServices, ownerId: string) {
     this.services = services;
-    this.storage = services.storage;
     this.keyPrefix = getStorageKey('accounts', ownerId, '');
     this.cursorKey = `${this.keyPrefix}cursor`;
+    this.shardPrefix = `${this.keyPrefix}shards/`;
+    this.quarantinePrefix = `${this.keyPrefix}unreadable/`;
   }
 
-  /** Finds the stored shards. `months` names the history tables, newest first. */
-  async open(): Promise<{ cursor: SyncCursor; months: string[] }> {
-    for (const key of await this.listKeys()) {
-      const [kind, tableName, shardIndex] = key.slice(this.keyPrefix.length).split('/');
-      if (kind === 'shards' && tableName)
-        this.getShardedTable(tableName).registerShard(Number(shardIndex));
+  /** Finds the shards that are stored, and those that should be. */
+  async open(): Promise<StorageIndex> {
+    const keys = await this.listKeys(this.keyPrefix);
+    const storedCursor = await readJsonValue(this.services, this.cursorKey, storedCursorSchema);
+    const { shards, ...cursor } = storedCursor ?? { ...INITIAL_SYNC_CURSOR, shards: [] };
+    this.writtenCursor = cursor;
+    this.writtenShardCount = shards.length;
+
+    const storedShards = keys
+      .filter((key) => key.startsWith(this.shardPrefix))
+      .map((key) => key.slice(this.shardPrefix.length));
+    for (const shard of [...storedShards, ...shards]) {
+      const [tableName = '', shardIndex] = shard.split('/');
+      this.getShardedTable(tableName).registerShard(Number(shardIndex));
     }
-    const cursor = await readJsonValue(this.services, this.cursorKey, syncCursorSchema);
-    this.writtenCursor = cursor ?? INITIAL_SYNC_CURSOR;
 
     const namedTables: readonly string[] = NAMED_TABLES;
     const months = [...this.shardedTables.keys()].filter((name) => !namedTables.includes(name));
-    return { cursor: this.writtenCursor, months: months.sort().reverse() };
+    const hasUnloadedShard = keys.some((key) => key.startsWith(this.quarantinePrefix));
+    return { cursor, months: months.sort().reverse(), hasUnloadedShard };
   }
 
   async loadTable(tableName: string): Promise<LoadedTable> {
-    const { entries, unreadableShards } = await this.getShardedTable(tableName).load();
+    const table = this.getShardedTable(tableName);
+    const { entries, unreadableShards } = await table.load();
     this.writtenTables.delete(tableName);
-    // A shard that could not be moved stays unloaded, so it is still never overwritten.
-    for (const shard of unreadableShards) await this.quarantineShard(shard).catch(() => undefined);
-
-    const holdsMatches = tableName === 'activeMatches' || /^\d/.test(tableName);
+    for (const shard of unreadableShards) await this.releaseShard(table, shard);
     return {
-      batch: { [holdsMatches ? 'matches' : tableName]: entries },
+      batch: { [getCollectionName(tableName)]: entries },
       hasUnreadableShard: unreadableShards.length > 0,
+      hasUnloadedShard: unreadableShards.some(({ reason }) => reason !== 'missing'),
     };
   }
 
@@ -77,40 +100,50 @@ export class AccountStorage {
       this.writtenTables.set(name, table);
     }
     // Written last: a cursor without its records would skip them on the next pull.
-    if (cursor !== this.writtenCursor) {
-      await this.storage.setItem(this.cursorKey, JSON.stringify(cursor));
-      this.writtenCursor = cursor;
-    }
+    await this.writeCursor(cursor);
   }
 
   async clear(): Promise<void> {
+    const { storage } = this.services;
     // Removed first, so that an interrupted clear is repaired by a full pull.
-    await this.storage.removeItem(this.cursorKey);
-    for (const key of await this.listKeys()) await this.storage.removeItem(key);
+    await storage.removeItem(this.cursorKey);
+    for (const key of await this.listKeys(this.keyPrefix)) await storage.removeItem(key);
   }
 
-  private async listKeys(): Promise<string[]> {
-    return (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
+  private async writeCursor(cursor: SyncCursor): Promise<void> {
+    const shardKeys = [...this.shardedTables.values()].flatMap((table) => table.listShardKeys());
+    if (cursor === this.writtenCursor && shardKeys.length === this.writtenShardCount) return;
+    const shards = shardKeys.map((key) => key.slice(this.shardPrefix.length));
+    await this.services.storage.setItem(this.cursorKey, JSON.stringify({ ...cursor, shards }));
+    this.writtenCursor = cursor;
+    this.writtenShardCount = shards.length;
+  }
+
+  private async listKeys(prefix: string): Promise<string[]> {
+    return (await this.services.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
   private getShardedTable(name: string): ShardedTable {
     const table =
       this.shardedTables.get(name) ??
-      new ShardedTable(this.storage, `${this.keyPrefix}shards/${name}/`);
+      new ShardedTable(this.services, `${this.shardPrefix}${name}/`, getCollectionName(name));
     this.shardedTables.set(name, table);
     return table;
   }
 
-  private async quarantineShard({ key, value }: UnreadableShard): Promise<void> {
-    await this.storage.removeItem(this.cursorKey);
-    this.writtenCursor = INITIAL_SYNC_CURSOR;
-    if (value === null) return;
-
-    const copyPrefix = `${this.keyPrefix}unreadable/`;
-    const copyCount = (await this.listKeys()).filter((other) =>
-      other.startsWith(copyPrefix),
-    ).length;
-    await this.storage.setItem(`${copyPrefix}${copyCount}`, value);
-    await this.storage.removeItem(key);
+  /** Sets a corrupt shard aside. One that cannot be read or moved stays, and is never overwritten. */
+  private async releaseShard(table: ShardedTable, shard: UnreadableShard): Promise<void> {
+    const { storage, logger } = this.services;
+    if (shard.reason === 'readFailed') return;
+    try {
+      if (shard.reason === 'corrupt') {
+        const copyCount = (await this.listKeys(this.quarantinePrefix)).length;
+        await storage.setItem(`${this.quarantinePrefix}${copyCount}`, shard.value);
+        await storage.removeItem(shard.key);
+      }
+      table.unregisterShard(shard.key);
+    } catch (error) {
+      logger.error(`Could not set storage key "${shard.key}" aside`, error);
+    }
   }
 }

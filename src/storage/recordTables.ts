@@ -1,8 +1,9 @@
 import { mergeRecords } from '../domain/merge';
-import type {
-  CollectionName,
-  RecordByCollection,
-  SyncedRecord,
+import {
+  type CollectionName,
+  type RecordByCollection,
+  type SyncedRecord,
+  COLLECTION_NAMES,
 } from '../domain/records/collections';
 import type { Match } from '../domain/records/match';
 
@@ -62,6 +63,10 @@ export function listTables(tables: RecordTables): [name: string, table: Table][]
     ...NAMED_TABLES.map((name): [string, Table] => [name, tables[name]]),
     ...Object.entries(tables.history),
   ];
+}
+
+export function getCollectionName(tableName: string): CollectionName {
+  return COLLECTION_NAMES.find((name) => name === tableName) ?? 'matches';
 }
 
 function getMatchTableName(match: Match): string {

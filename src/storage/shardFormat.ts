@@ -1,6 +1,9 @@
+import { getJsonBytes } from '../domain/jsonBytes';
 import type { Entry } from './recordTables';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+// The layout of the keys has a version of its own, so that a shard is upgraded in one write.
+const KEY_PREFIX = 'tallycup/v1';
 
 /** Android cannot read a value of more than about 2 MB. */
 export const MAX_SHARD_BYTES = 512_000;
@@ -9,34 +12,29 @@ export const MAX_SHARD_BYTES = 512_000;
 export type ShardEntries = ReadonlyMap<string, Entry>;
 
 export function getStorageKey(...segments: string[]): string {
-  return ['tallycup', `v${FORMAT_VERSION}`, ...segments].join('/');
+  return [KEY_PREFIX, ...segments].join('/');
 }
 
 export function serializeShard(entries: ShardEntries): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, entries: [...entries.values()] });
 }
 
-/** Returns `null` for an unreadable value. Records are not validated: that is 15 times slower. */
-export function parseShard(value: string): ShardEntries | null {
-  try {
-    const shard = JSON.parse(value) as { formatVersion: unknown; entries: Entry[] };
-    if (shard.formatVersion !== FORMAT_VERSION) return null;
-    return new Map(shard.entries.map((entry) => [entry.record.id, entry]));
-  } catch {
-    return null;
-  }
+/** Throws for an unreadable value. Records are not validated: that is 15 times slower. */
+export function parseShard(value: string): ShardEntries {
+  const { formatVersion, entries } = JSON.parse(value) as {
+    formatVersion: number;
+    entries: Entry[];
+  };
+  if (!(formatVersion <= FORMAT_VERSION))
+    throw new Error(`formatVersion is ${formatVersion}; the maximum is ${FORMAT_VERSION}`);
+  return new Map(entries.map((entry) => [entry.record.id, entry]));
 }
 
-const textEncoder = new TextEncoder();
-const byteCounts = new WeakMap<Entry, number>();
 const EMPTY_SHARD_BYTES = serializeShard(new Map()).length;
 
 /** Includes the comma that separates the entry from the next one. */
 function getEntryBytes(entry: Entry | undefined): number {
-  if (!entry) return 0;
-  const byteCount = byteCounts.get(entry) ?? textEncoder.encode(JSON.stringify(entry)).length + 1;
-  byteCounts.set(entry, byteCount);
-  return byteCount;
+  return entry ? getJsonBytes(entry) + 1 : 0;
 }
 
 /** Returns `entries` with each of `candidates` that fits added or replaced. */

@@ -1,45 +1,53 @@
-import type { KeyValueStorage } from '../services/keyValueStorage';
+import type { CollectionName } from '../domain/records/collections';
+import { migrateRecord } from '../domain/records/migrations';
+import type { StorageServices } from './jsonValues';
 import type { Entry, Table } from './recordTables';
 import { fillShard, parseShard, serializeShard, type ShardEntries } from './shardFormat';
 
-export interface UnreadableShard {
-  key: string;
-  /** `null` if the read itself failed. */
-  value: string | null;
-}
+const READ_ATTEMPT_COUNT = 3;
+
+export type UnreadableShard = { key: string } & (
+  { reason: 'missing' | 'readFailed' } | { reason: 'corrupt'; value: string }
+);
 
 /** One table in storage, split over numbered shards. Only loaded or new shards are ever written. */
 export class ShardedTable {
-  private readonly storage: KeyValueStorage;
+  private readonly services: StorageServices;
   private readonly keyPrefix: string;
+  private readonly collectionName: CollectionName;
+  /** Each shard as it is stored, so an entry that was migrated on load counts as changed. */
   private readonly loadedShards = new Map<string, ShardEntries>();
-  private unloadedKeys: string[] = [];
+  private readonly unloadedKeys = new Set<string>();
   private nextShardIndex = 0;
 
-  constructor(storage: KeyValueStorage, keyPrefix: string) {
-    this.storage = storage;
+  constructor(services: StorageServices, keyPrefix: string, collectionName: CollectionName) {
+    this.services = services;
     this.keyPrefix = keyPrefix;
+    this.collectionName = collectionName;
   }
 
   registerShard(shardIndex: number): void {
-    this.unloadedKeys.push(`${this.keyPrefix}${shardIndex}`);
+    this.unloadedKeys.add(`${this.keyPrefix}${shardIndex}`);
     this.nextShardIndex = Math.max(this.nextShardIndex, shardIndex + 1);
+  }
+
+  /** For a shard that is no longer in storage. */
+  unregisterShard(key: string): void {
+    this.unloadedKeys.delete(key);
+  }
+
+  listShardKeys(): string[] {
+    return [...this.loadedShards.keys(), ...this.unloadedKeys];
   }
 
   async load(): Promise<{ entries: Entry[]; unreadableShards: UnreadableShard[] }> {
     const entries: Entry[] = [];
     const unreadableShards: UnreadableShard[] = [];
-    for (const key of this.unloadedKeys) {
-      const value = await this.storage.getItem(key).catch(() => null);
-      const shard = value === null ? null : parseShard(value);
-      if (shard) {
-        this.loadedShards.set(key, shard);
-        entries.push(...shard.values());
-      } else {
-        unreadableShards.push({ key, value });
-      }
+    for (const key of [...this.unloadedKeys]) {
+      const result = await this.loadShard(key);
+      if (Array.isArray(result)) entries.push(...result);
+      else unreadableShards.push(result);
     }
-    this.unloadedKeys = [];
     return { entries, unreadableShards };
   }
 
@@ -75,18 +83,45 @@ export class ShardedTable {
     }
   }
 
+  private async loadShard(key: string): Promise<Entry[] | UnreadableShard> {
+    const value = await this.readValue(key);
+    if (value === undefined) return { key, reason: 'readFailed' };
+    if (value === null) return { key, reason: 'missing' };
+    try {
+      const shard = parseShard(value);
+      const entries = Array.from(shard.values(), (entry) => {
+        const record = migrateRecord(this.collectionName, entry.record);
+        return record === entry.record ? entry : { ...entry, record };
+      });
+      this.loadedShards.set(key, shard);
+      this.unloadedKeys.delete(key);
+      return entries;
+    } catch (error) {
+      this.services.logger.error(`Could not parse storage key "${key}"`, error);
+      return { key, reason: 'corrupt', value };
+    }
+  }
+
+  /** Resolves to `undefined` if every attempt fails. */
+  private async readValue(key: string): Promise<string | null | undefined> {
+    for (let attemptCount = 0; attemptCount < READ_ATTEMPT_COUNT; attemptCount++) {
+      try {
+        return await this.services.storage.getItem(key);
+      } catch (error) {
+        this.services.logger.error(`Could not read storage key "${key}"`, error);
+      }
+    }
+    return undefined;
+  }
+
   private filterUnstored(entries: Entry[]): Entry[] {
     const shards = [...this.loadedShards.values()];
     return entries.filter((entry) => !shards.some((shard) => shard.get(entry.record.id) === entry));
   }
 
+  /** An empty shard is kept, so that a missing one always means lost data. */
   private async writeShard(key: string, entries: ShardEntries): Promise<void> {
-    if (entries.size === 0) {
-      await this.storage.removeItem(key);
-      this.loadedShards.delete(key);
-    } else {
-      await this.storage.setItem(key, serializeShard(entries));
-      this.loadedShards.set(key, entries);
-    }
+    await this.services.storage.setItem(key, serializeShard(entries));
+    this.loadedShards.set(key, entries);
   }
 }

@@ -1,10 +1,9 @@
-import { SCHEMA_VERSION } from '../domain/records/base';
 import {
   COLLECTION_NAMES,
-  RECORD_SCHEMAS,
   type CollectionName,
   type SyncedRecord,
 } from '../domain/records/collections';
+import { parseRecord } from '../domain/records/migrations';
 import {
   getDocumentPath,
   indexByPath,
@@ -12,13 +11,24 @@ import {
   type SkippedDocument,
   type SyncCursor,
 } from '../domain/syncCursor';
-import type { ChangePage, RecordWrite, RemoteDocument } from '../services/remoteDatabase';
+import {
+  type ChangePage,
+  type RecordWrite,
+  type RemoteDocument,
+  type AccountHead,
+} from '../services/remoteDatabase';
 import { REQUEST_TIMEOUT_MS, sendRequest, TRANSFER_TIMEOUT_MS } from './requests';
 import { yieldPeriodically, type SyncContext } from './syncContext';
 
 export const PULL_PAGE_SIZE = 500;
 /** Each store update is rendered and stored in one task, so a page is applied in parts. */
 const RECORDS_PER_UPDATE = 100;
+
+export class DeletionPendingError extends Error {
+  constructor() {
+    super('The account document has isDeleting set');
+  }
+}
 
 /** Rejects if the login has been disabled or deleted, which its ID token outlives by an hour. */
 export function verifyLogin({ services, signal }: SyncContext): Promise<void> {
@@ -30,13 +40,14 @@ function parseDocument(
   collectionName: CollectionName,
   ownerId: string,
 ): SyncedRecord | SkippedDocument['reason'] {
-  if (Number(fields.schemaVersion) > SCHEMA_VERSION) return 'newerSchema';
-  const record = RECORD_SCHEMAS[collectionName].safeParse(fields).data;
-  return record?.id === id && record.ownerId === ownerId ? record : 'invalid';
+  const result = parseRecord(collectionName, fields);
+  if ('reason' in result) return result.reason;
+  return result.record.id === id && result.record.ownerId === ownerId ? result.record : 'invalid';
 }
 
 /** Goes back far enough to fetch the documents that another app version skipped. */
 function getStartRevision(cursor: SyncCursor, appVersion: string): number {
+  if (cursor.needsFullPull) return 0;
   return cursor.skippedDocuments
     .filter((skipped) => skipped.appVersion !== appVersion)
     .reduce((start, { revision }) => Math.min(start, revision - 1), cursor.lastPulledRevision);
@@ -100,19 +111,36 @@ async function pullCollection(
   }
 }
 
+/** True if the server no longer has a commit that `cursor` has seen, even under a later revision. */
+function hasLostCommits(cursor: SyncCursor, head: AccountHead): boolean {
+  const { lastPulledRevision, lastCommits } = cursor;
+  // Each writer's last commit is the one that the cursor has seen, or one made after the cursor.
+  const isConsistent = (writerId: string): boolean => {
+    const revision = head.lastCommits[writerId] ?? 0;
+    return revision === lastCommits[writerId] || revision > lastPulledRevision;
+  };
+  return (
+    head.revision < lastPulledRevision ||
+    !Object.keys({ ...lastCommits, ...head.lastCommits }).every(isConsistent)
+  );
+}
+
 /** Applies every commit after the cursor, then advances the cursor. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   const { ownerId, replica, services, signal } = context;
-  const revision = await sendRequest(
-    () => services.remoteDatabase.getRevision(ownerId),
+  const head = await sendRequest(
+    () => services.remoteDatabase.getHead(ownerId),
     REQUEST_TIMEOUT_MS,
     signal,
   );
+  const { revision, lastCommits } = head;
+  if (head.isDeleting) throw new DeletionPendingError();
 
-  if (revision < replica.getCursor().lastPulledRevision) {
+  if (hasLostCommits(replica.getCursor(), head)) {
     await verifyLogin(context);
     // The account still exists, so the server has lost commits that this device can supply.
     replica.markAllPending();
+    // This also drops `writerId`, whose stale entry lets the other devices notice the loss too.
     replica.setCursor({ ...INITIAL_SYNC_CURSOR, lastPulledAt: replica.getCursor().lastPulledAt });
   }
 
@@ -127,7 +155,10 @@ export async function pullChanges(context: SyncContext): Promise<void> {
       await pullCollection(context, collectionName, startRevision, skippedByPath);
   }
   replica.setCursor({
+    ...cursor,
     lastPulledRevision: revision,
+    lastCommits,
+    needsFullPull: false,
     lastPulledAt: services.getNow(),
     skippedDocuments: [...skippedByPath.values()],
   });

@@ -1,4 +1,5 @@
-import { RECORD_SCHEMAS } from '../domain/records/collections';
+import { getJsonBytes } from '../domain/jsonBytes';
+import { RECORD_SCHEMAS, type SyncedRecord } from '../domain/records/collections';
 import { getDocumentPath, indexByPath } from '../domain/syncCursor';
 import type { RecordWrite } from '../services/remoteDatabase';
 import { verifyLogin } from './pullChanges';
@@ -7,12 +8,22 @@ import { yieldPeriodically, type SyncContext } from './syncContext';
 
 const MAX_BATCH_RECORD_COUNT = 200;
 const MAX_BATCH_BYTES = 2_000_000;
+/** Bounds the requests of one sync while the server refuses everything. */
+const MAX_REJECTION_COUNT = 10;
+const WRITER_ID_LENGTH = 13;
 
-const textEncoder = new TextEncoder();
+/** Sent last in later syncs, so that they never use up `MAX_REJECTION_COUNT` before the others. */
+const previouslyRejectedRecords = new WeakSet<SyncedRecord>();
 
-export class InvalidRecordError extends Error {
-  constructor(paths: readonly string[]) {
-    super(`Pending records do not match their schemas: ${paths.join(', ')}`);
+export class RejectedRecordsError extends Error {
+  readonly writes: readonly RecordWrite[];
+
+  constructor(writes: readonly RecordWrite[]) {
+    const paths = writes.map(({ collectionName, record }) =>
+      getDocumentPath(collectionName, record.id),
+    );
+    super(`Pending records failed validation or were rejected: ${paths.join(', ')}`);
+    this.writes = writes;
   }
 }
 
@@ -21,70 +32,106 @@ interface Batch {
   pendingWrites: RecordWrite[];
   /** The same records with only the fields that their schemas, and so the rules, allow. */
   validatedWrites: RecordWrite[];
-  invalidPaths: string[];
 }
 
-async function createBatch(context: SyncContext): Promise<Batch> {
-  const { replica } = context;
-  const skippedByPath = indexByPath(replica.getCursor().skippedDocuments);
-  const batch: Batch = { pendingWrites: [], validatedWrites: [], invalidPaths: [] };
-  let batchBytes = 0;
+/** The records that this sync has given up on. */
+type RejectedWrites = Map<SyncedRecord, RecordWrite>;
 
-  for (const [index, write] of replica.listPending().entries()) {
+function listUploads({ replica }: SyncContext, rejectedWrites: RejectedWrites): RecordWrite[] {
+  const skippedByPath = indexByPath(replica.getCursor().skippedDocuments);
+  const writes = replica.listPending().filter(({ collectionName, record }) => {
+    const skipped = skippedByPath.get(getDocumentPath(collectionName, record.id));
+    return skipped?.reason !== 'newerSchema' && !rejectedWrites.has(record);
+  });
+  const wasRejected = ({ record }: RecordWrite): boolean => previouslyRejectedRecords.has(record);
+  return [...writes.filter((write) => !wasRejected(write)), ...writes.filter(wasRejected)];
+}
+
+/** Enters the records that fail their schema in `rejectedWrites`. */
+async function createBatch(
+  context: SyncContext,
+  maxRecordCount: number,
+  rejectedWrites: RejectedWrites,
+): Promise<Batch> {
+  const batch: Batch = { pendingWrites: [], validatedWrites: [] };
+  let batchBytes = 0;
+  for (const [index, write] of listUploads(context, rejectedWrites).entries()) {
     await yieldPeriodically(context, index);
     const { collectionName } = write;
-    const path = getDocumentPath(collectionName, write.record.id);
-    if (skippedByPath.get(path)?.reason === 'newerSchema') continue;
-
-    // The rules would refuse the whole batch, and a refusal ends the login.
     const record = RECORD_SCHEMAS[collectionName].safeParse(write.record).data;
     if (!record) {
-      batch.invalidPaths.push(path);
+      rejectedWrites.set(write.record, write);
       continue;
     }
 
-    batchBytes += textEncoder.encode(JSON.stringify(record)).length;
+    batchBytes += getJsonBytes(record);
     if (batchBytes > MAX_BATCH_BYTES && batch.pendingWrites.length > 0) break;
     batch.pendingWrites.push(write);
     batch.validatedWrites.push({ collectionName, record });
-    if (batch.pendingWrites.length === MAX_BATCH_RECORD_COUNT) break;
+    if (batch.pendingWrites.length === maxRecordCount) break;
   }
   return batch;
 }
 
+async function commitBatch(
+  context: SyncContext,
+  { pendingWrites, validatedWrites: writes }: Batch,
+): Promise<'committed' | 'conflict' | 'rejected'> {
+  const { ownerId, replica, services, signal } = context;
+  const cursor = replica.getCursor();
+  const baseRevision = cursor.lastPulledRevision;
+  const writerId = cursor.writerId ?? services.createId().slice(0, WRITER_ID_LENGTH);
+  // A deleted account also has revision 0.
+  if (baseRevision === 0) await verifyLogin(context);
+
+  const result = await sendRequest(
+    () => services.remoteDatabase.commitRecords(ownerId, { baseRevision, writerId, writes }),
+    TRANSFER_TIMEOUT_MS,
+    signal,
+  );
+  if (result !== 'committed') return result;
+
+  const skippedByPath = indexByPath(cursor.skippedDocuments);
+  for (const { collectionName, record } of pendingWrites)
+    skippedByPath.delete(getDocumentPath(collectionName, record.id));
+  replica.markPushed(pendingWrites);
+  replica.setCursor({
+    ...cursor,
+    writerId,
+    lastPulledRevision: baseRevision + 1,
+    lastCommits: { ...cursor.lastCommits, [writerId]: baseRevision + 1 },
+    skippedDocuments: [...skippedByPath.values()],
+  });
+  return result;
+}
+
 /**
  * Commits pending records in batches. `conflict` means that another commit came first, and must be
- * pulled. Rejects with an `InvalidRecordError` if only invalid records are left.
+ * pulled. Rejects with a `RejectedRecordsError` if only records that cannot be stored are left.
  */
 export async function pushChanges(context: SyncContext): Promise<'complete' | 'conflict'> {
-  const { ownerId, replica, services, signal } = context;
-  let batch = await createBatch(context);
-  while (batch.pendingWrites.length > 0) {
-    const { pendingWrites, validatedWrites } = batch;
-    const cursor = replica.getCursor();
-    // A deleted account also has revision 0.
-    if (cursor.lastPulledRevision === 0) await verifyLogin(context);
+  const rejectedWrites: RejectedWrites = new Map();
+  let maxRecordCount = MAX_BATCH_RECORD_COUNT;
+  let rejectionCount = 0;
+  while (rejectionCount < MAX_REJECTION_COUNT) {
+    const batch = await createBatch(context, maxRecordCount, rejectedWrites);
+    const [firstWrite, secondWrite] = batch.pendingWrites;
+    if (!firstWrite) break;
 
-    const result = await sendRequest(
-      () =>
-        services.remoteDatabase.commitRecords(ownerId, cursor.lastPulledRevision, validatedWrites),
-      TRANSFER_TIMEOUT_MS,
-      signal,
-    );
+    const result = await commitBatch(context, batch);
     if (result === 'conflict') return 'conflict';
-
-    const skippedByPath = indexByPath(cursor.skippedDocuments);
-    for (const { collectionName, record } of pendingWrites)
-      skippedByPath.delete(getDocumentPath(collectionName, record.id));
-    replica.markPushed(pendingWrites);
-    replica.setCursor({
-      ...cursor,
-      lastPulledRevision: cursor.lastPulledRevision + 1,
-      skippedDocuments: [...skippedByPath.values()],
-    });
-    batch = await createBatch(context);
+    if (result === 'committed') {
+      maxRecordCount = Math.min(MAX_BATCH_RECORD_COUNT, 2 * maxRecordCount);
+    } else if (secondWrite) {
+      // The server does not say which record it refuses, so the batch is halved until one is left.
+      maxRecordCount = Math.floor(batch.pendingWrites.length / 2);
+    } else {
+      rejectedWrites.set(firstWrite.record, firstWrite);
+      previouslyRejectedRecords.add(firstWrite.record);
+      rejectionCount++;
+    }
   }
 
-  if (batch.invalidPaths.length > 0) throw new InvalidRecordError(batch.invalidPaths);
+  if (rejectedWrites.size > 0) throw new RejectedRecordsError([...rejectedWrites.values()]);
   return 'complete';
 }

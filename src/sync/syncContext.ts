@@ -20,7 +20,7 @@ export interface LocalReplica {
 export interface SyncContext {
   ownerId: string;
   replica: LocalReplica;
-  services: Pick<Services, 'auth' | 'remoteDatabase' | 'appVersion' | 'getNow'>;
+  services: Pick<Services, 'auth' | 'remoteDatabase' | 'appVersion' | 'getNow' | 'createId'>;
   /** Aborted when the account is closed or switched. */
   signal: AbortSignal;
   yieldToEventLoop: () => Promise<void>;

@@ -1,12 +1,12 @@
 import { AuthError, type AuthErrorCode } from '../services/auth';
 import { RemoteError, type RemoteErrorCode } from '../services/remoteDatabase';
-import { pullChanges } from './pullChanges';
-import { InvalidRecordError, pushChanges } from './pushChanges';
+import { DeletionPendingError, pullChanges } from './pullChanges';
+import { RejectedRecordsError, pushChanges } from './pushChanges';
 import type { SyncContext } from './syncContext';
 
 const MAX_ATTEMPT_COUNT = 8;
 
-export type SyncErrorCode = RemoteErrorCode | 'invalidRecord';
+export type SyncErrorCode = RemoteErrorCode | 'invalidRecord' | 'deletionPending';
 
 const CODES_BY_AUTH_CODE: Partial<Record<AuthErrorCode, SyncErrorCode>> = {
   sessionExpired: 'unauthorized',
@@ -17,7 +17,8 @@ const CODES_BY_AUTH_CODE: Partial<Record<AuthErrorCode, SyncErrorCode>> = {
 export function getSyncErrorCode(error: unknown): SyncErrorCode {
   if (error instanceof RemoteError) return error.code;
   if (error instanceof AuthError) return CODES_BY_AUTH_CODE[error.code] ?? 'server';
-  return error instanceof InvalidRecordError ? 'invalidRecord' : 'server';
+  if (error instanceof DeletionPendingError) return 'deletionPending';
+  return error instanceof RejectedRecordsError ? 'invalidRecord' : 'server';
 }
 
 /** Pulls, then pushes, and repeats both while other devices commit in between. */

@@ -22,7 +22,7 @@ import {
 } from '../support/syncDevice';
 
 function failNextSync({ remoteDatabase }, code) {
-  jest.spyOn(remoteDatabase, 'getRevision').mockRejectedValueOnce(new RemoteError(code));
+  jest.spyOn(remoteDatabase, 'getHead').mockRejectedValueOnce(new RemoteError(code));
 }
 
 async function renderSyncedApp(server, overrides) {
@@ -110,7 +110,7 @@ test('a refused login leads to the sign-in screen', async () => {
 
 test('a document with a newer schemaVersion asks for an app update', async () => {
   const { database, builder, createServices } = createServer();
-  const player = { ...builder.addPlayer('Carla'), schemaVersion: 2 };
+  const player = { ...builder.addPlayer('Carla'), schemaVersion: 3 };
   database.writeRecords(OWNER_ID, listWrites({ players: [player] }));
 
   await renderApp(createServices());

@@ -2,13 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { inMemoryPersistence } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 import { connectToEmulators } from '../../dev/emulatorClients';
+import { openEmulatorStore } from '../../dev/emulatorStore';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { backUpAccount } from '../../functions/src/backups';
 import { deleteAccountAndLogin } from '../../functions/src/deletion';
 import { getLoginStatus } from '../../functions/src/logins';
 import { createFirebaseServices } from '../../src/adapters/firebaseServices';
+import { deleteAccount } from '../../src/store/account/accountThunks';
+import { recordsEdited } from '../../src/store/records/recordsReducer';
+import { syncNow } from '../../src/store/sync/syncThunks';
 import { getAdminClients, listDescendantPaths, pushRecords } from '../support/adminClients';
 import { registerLogin } from '../support/logins';
+import { buildActiveMatch } from '../support/syncDevice';
 
 const ONE_HOUR_MS = 3_600_000;
 const { auth, firestore } = getAdminClients();
@@ -111,35 +116,48 @@ describe('deleteAccountAndLogin', () => {
     expect(await listDescendantPaths(account)).toHaveLength(4);
   });
 
-  test('disables the login before it removes the records', async () => {
-    const { account } = await createUser();
-    let loginStatus;
-    jest.spyOn(firestore, 'recursiveDelete').mockImplementationOnce(async () => {
-      loginStatus = await getLoginStatus(auth, account.id);
+  describe.each([
+    ['the records', () => jest.spyOn(firestore, 'recursiveDelete')],
+    ['the login', () => jest.spyOn(auth, 'deleteUser')],
+  ])('killed before it removes %s', (_title, spyOnStep) => {
+    async function interruptDeletion() {
+      const login = await registerLogin();
+      const { store } = await openEmulatorStore(login);
+      store.dispatch(recordsEdited(buildActiveMatch(login.ownerId).records));
+      await store.dispatch(syncNow());
+      const account = firestore.collection('users').doc(login.ownerId);
+      // A killed process runs no error handler, so the step never settles.
+      await new Promise((resolve) => {
+        spyOnStep().mockImplementationOnce(() => new Promise(() => resolve()));
+        deleteAccountAndLogin(account, auth, 0);
+      });
+      return { login, store, account };
+    }
+
+    test('a sync reports the unfinished deletion', async () => {
+      const { store } = await interruptDeletion();
+
+      await store.dispatch(syncNow());
+
+      expect(store.getState().sync.lastError).toBe('deletionPending');
     });
 
-    await deleteAccountAndLogin(account, auth, 0);
+    test('the user can sign in and complete it', async () => {
+      const { login, store, account } = await interruptDeletion();
+      await store.dispatch(syncNow());
 
-    expect(loginStatus).toBe('disabled');
-  });
+      await (await openEmulatorStore(login)).store.dispatch(deleteAccount());
 
-  test('enables the login again after a failure, so that the user can retry', async () => {
-    const { account } = await createUser();
-    jest.spyOn(firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('Connection lost'));
+      expect(await listDescendantPaths(account)).toEqual([]);
+      expect(await getLoginStatus(auth, account.id)).toBe('deleted');
+    });
 
-    await expect(deleteAccountAndLogin(account, auth, 0)).rejects.toThrow('Connection lost');
+    test('a backup is refused', async () => {
+      const { account } = await interruptDeletion();
 
-    expect(await getLoginStatus(auth, account.id)).toBe('enabled');
-  });
-
-  test('completes a deletion that crashed with the login disabled', async () => {
-    const { account } = await createUser();
-    await auth.updateUser(account.id, { disabled: true });
-    await account.delete();
-
-    await deleteAccountAndLogin(account, auth, ONE_HOUR_MS);
-
-    expect(await listDescendantPaths(account)).toEqual([]);
-    expect(await getLoginStatus(auth, account.id)).toBe('deleted');
+      await expect(backUpAccount(account, Date.now())).rejects.toMatchObject({
+        details: { reason: 'deletionPending' },
+      });
+    });
   });
 });

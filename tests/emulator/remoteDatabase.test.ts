@@ -31,9 +31,13 @@ describe.each([
     sample = buildActiveMatch(ownerId);
   });
 
+  function commitRecords(baseRevision, records, writerId = 'phone') {
+    return database.commitRecords(ownerId, { baseRevision, writerId, writes: listWrites(records) });
+  }
+
   function commitPlayers(baseRevision, ...ids) {
     const players = ids.map((id) => ({ ...sample.ana, id }));
-    return database.commitRecords(ownerId, baseRevision, listWrites({ players }));
+    return commitRecords(baseRevision, { players });
   }
 
   function listPlayers(afterRevision, pageSize = 10) {
@@ -43,22 +47,40 @@ describe.each([
   const listVersions = (page) => page.documents.map(({ id, revision }) => `${id}@${revision}`);
 
   test('a new account has revision 0 and no documents', async () => {
-    expect(await database.getRevision(ownerId)).toBe(0);
+    expect((await database.getHead(ownerId)).revision).toBe(0);
     expect(await listPlayers(0)).toEqual({ documents: [], getNextPage: null });
   });
 
   test('a commit stores its records unchanged and increments the revision', async () => {
-    expect(await database.commitRecords(ownerId, 0, listWrites(sample.records))).toBe('committed');
+    expect(await commitRecords(0, sample.records)).toBe('committed');
 
-    expect(await database.getRevision(ownerId)).toBe(1);
+    expect((await database.getHead(ownerId)).revision).toBe(1);
     expect(await readServerRecords(database, ownerId)).toEqual(sortRecords(sample.records));
+  });
+
+  test('the account holds the last commit of each writer', async () => {
+    for (const [baseRevision, writerId] of ['phone', 'tablet', 'phone'].entries())
+      await commitRecords(baseRevision, { players: [sample.ana] }, writerId);
+
+    expect((await database.getHead(ownerId)).lastCommits).toEqual({ phone: 3, tablet: 2 });
+  });
+
+  test('a commit with a document past 1 MiB is rejected', async () => {
+    const scores = { a: { points: 1, expression: '1+'.repeat(60) } };
+    const rounds = Array.from({ length: 8_000 }, (_, index) => ({
+      id: `r${index}`,
+      createdAt: index,
+      scores,
+    }));
+
+    expect(await commitRecords(0, { matches: [{ ...sample.match, rounds }] })).toBe('rejected');
   });
 
   test.each([0, 2])('a commit on revision %i of 1 conflicts and writes nothing', async (base) => {
     await commitPlayers(0, 'a');
 
     expect(await commitPlayers(base, 'b')).toBe('conflict');
-    expect(await database.getRevision(ownerId)).toBe(1);
+    expect((await database.getHead(ownerId)).revision).toBe(1);
     expect(listVersions(await listPlayers(0))).toEqual(['a@1']);
   });
 
@@ -99,7 +121,7 @@ describe.each([
   });
 
   test('counts the documents of one collection', async () => {
-    await database.commitRecords(ownerId, 0, listWrites(sample.records));
+    await commitRecords(0, sample.records);
 
     expect(await database.countDocuments(ownerId, 'players')).toBe(2);
   });
@@ -108,10 +130,10 @@ describe.each([
     const query = { collectionName: 'players', afterRevision: 0, pageSize: 1 };
     const errors = await Promise.all(
       [
-        database.getRevision('stranger'),
+        database.getHead('stranger'),
         database.countDocuments('stranger', 'players'),
         database.listChanges('stranger', query),
-        database.commitRecords('stranger', 0, []),
+        database.commitRecords('stranger', { baseRevision: 0, writerId: 'phone', writes: [] }),
       ].map((request) => request.catch((error) => error.code)),
     );
 

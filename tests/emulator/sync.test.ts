@@ -46,7 +46,7 @@ test('a full commit of the largest matches fits in one request', async () => {
   });
 
   expect(await device.syncNow()).toBe('synced');
-  expect(await device.services.remoteDatabase.getRevision(login.ownerId)).toBe(1);
+  expect((await device.services.remoteDatabase.getHead(login.ownerId)).revision).toBe(1);
 });
 
 test('a login that has ended leads to sign-in, and its queue is uploaded afterwards', async () => {
@@ -88,10 +88,10 @@ test('the test login is seeded once, however often the emulators start', async (
   await seedTestLogin(login);
   const { auth, remoteDatabase } = await signInToEmulators(login);
   const { id: ownerId } = await new Promise(auth.subscribe);
-  const revision = await remoteDatabase.getRevision(ownerId);
+  const revision = (await remoteDatabase.getHead(ownerId)).revision;
 
   await seedTestLogin(login);
 
   expect(await remoteDatabase.countDocuments(ownerId, 'matches')).toBeGreaterThan(50);
-  expect(await remoteDatabase.getRevision(ownerId)).toBe(revision);
+  expect((await remoteDatabase.getHead(ownerId)).revision).toBe(revision);
 });

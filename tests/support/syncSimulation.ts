@@ -1,53 +1,27 @@
 import fc from 'fast-check';
+import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { computeRestoreChanges } from '../../src/domain/backup/restore';
-import { createMatch } from '../../src/domain/match/create';
-import {
-  addRound,
-  changeMatchStart,
-  editRound,
-  finishMatch,
-  reopenMatch,
-} from '../../src/domain/match/edits';
-import { editRecord } from '../../src/domain/records/base';
+import { COLLECTION_NAMES } from '../../src/domain/records/collections';
+import { migrateRecord } from '../../src/domain/records/migrations';
 import { createEditContext, flushStorage } from '../../src/store/records/recordThunks';
+import { EditLedger } from './editLedger';
+import { readFormat1Records, readFormat1Storage } from './format1';
 import { SimulatedDevice } from './simulatedDevice';
-import { buildActiveMatch, listWrites, readServerRecords } from './syncDevice';
+import { EDITS, pickItem } from './simulatedEdits';
+import { listWrites, readServerRecords } from './syncDevice';
 
 const HOUR_MS = 3_600_000;
 const CLOCK_OFFSETS_MS = [-HOUR_MS, 0, HOUR_MS];
 
-const pickItem = (items, value) => items[value % items.length];
-
-function editAnyRound(match, value, changes, now) {
-  const round = pickItem(match.rounds, value);
-  return round ? editRound(match, round.id, changes, now) : match;
-}
-
-const MATCH_EDITS = {
-  addRound: (match, value, context) => addRound(match, [value, 1], context),
-  editRound: (match, value, { now }) => editAnyRound(match, value, { points: [2, value] }, now),
-  deleteRound: (match, value, { now }) => editAnyRound(match, value, { deleted: true }, now),
-  editNotes: (match, value, { now }) => editRecord(match, { notes: `Note ${value}` }, now),
-  finishMatch: (match, _value, { now }) => finishMatch(match, {}, now),
-  reopenMatch: (match, _value, { now }) => reopenMatch(match, now),
-  deleteMatch: (match, _value, { now }) => editRecord(match, { deleted: true }, now),
-  changeMonth: (match, value, { now }) => changeMatchStart(match, now - value * 240 * HOUR_MS, now),
-  startRematch: ({ gameId, ruleSnapshot, participants }, _value, context) => {
-    const competitors = participants.map(({ playerId }) => ({ id: playerId }));
-    return createMatch({ gameId, rules: ruleSnapshot, competitors }, context);
-  },
-};
-
-const PLAYER_EDITS = {
-  renamePlayer: (player, value, { now }) => editRecord(player, { name: `Player ${value}` }, now),
-  deletePlayer: (player, _value, { now }) => editRecord(player, { deleted: true }, now),
-};
-
 const COMMAND_WEIGHTS = {
-  ...Object.fromEntries(Object.keys({ ...MATCH_EDITS, ...PLAYER_EDITS }).map((name) => [name, 1])),
-  addRound: 6,
+  ...Object.fromEntries(Object.keys(EDITS.matches).map((name) => [name, 1])),
+  addRound: 5,
+  correctScore: 4,
+  deleteRound: 2,
+  deleteMatch: 2,
+  editOtherRecord: 6,
   advanceSync: 6,
-  completeSync: 3,
+  completeSync: 6,
   dropMessage: 2,
   loseAcknowledgement: 2,
   delayRequest: 2,
@@ -70,40 +44,46 @@ export const commandSequences = fc.array(
   { maxLength: 80, size: 'max' },
 );
 
-/** Every separately merged part of `records`: a record's own fields, a result or a round. */
-function listParts(records) {
-  return listWrites(records).flatMap(({ record }) => [
-    record,
-    ...(record.rounds ?? []),
-    ...(record.rounds ? [{ id: `${record.id}/result`, updatedAt: record.resultUpdatedAt }] : []),
-  ]);
+/** The account of format 1 without its history, so that edits often meet in one match. */
+function readInitialRecords(ownerId) {
+  const records = readFormat1Records(ownerId);
+  records.matches = records.matches.filter(({ status }) => status === 'active');
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      records[name].map((fields) => migrateRecord(name, fields)),
+    ]),
+  );
 }
 
-/** Three devices of one account, with clocks an hour apart. */
+/** Three devices of one account, with clocks an hour apart. One starts with pending format 1 edits. */
 class Simulation {
-  time = Date.UTC(2026, 5, 1);
-  /** By part id, the greatest `updatedAt` that any device or restore has written. */
-  latestTimestamps = {};
-  /** The parts that a user or a restore has deleted at some time. */
-  deletedIds = new Set();
+  time = Date.UTC(2026, 11, 1);
+  ledger = new EditLedger();
 
   constructor(remoteDatabase, ownerId) {
-    const { records, builder } = buildActiveMatch(ownerId, this.time);
-    Object.assign(this, { remoteDatabase, ownerId, backup: records });
+    const { createId } = new RecordBuilder().context;
+    Object.assign(this, { remoteDatabase, ownerId, createId, backup: readInitialRecords(ownerId) });
     this.devices = CLOCK_OFFSETS_MS.map(
       (offset) =>
         new SimulatedDevice({
           remoteDatabase,
           ownerId,
+          createId,
           getNow: () => this.time + offset,
-          createId: builder.context.createId,
         }),
     );
   }
 
   async start() {
+    const [upgradedDevice, ...newDevices] = this.devices;
     await this.restoreBackup();
-    for (const device of this.devices) {
+    upgradedDevice.storedValues = readFormat1Storage(this.ownerId).filter(
+      ([key]) => !/shards\/\d/.test(key),
+    );
+    await upgradedDevice.start();
+    this.ledger.trackWrites(upgradedDevice.app.getRecords());
+    for (const device of newDevices) {
       await device.start();
       await device.completeSync();
     }
@@ -112,20 +92,32 @@ class Simulation {
   async runCommand({ name, deviceIndex, value }) {
     const device = this.devices[deviceIndex];
     this.time += 1_000;
-    if (name in MATCH_EDITS) await this.editRecord(device, 'matches', MATCH_EDITS[name], value);
-    else if (name in PLAYER_EDITS)
-      await this.editRecord(device, 'players', PLAYER_EDITS[name], value);
+    if (name in EDITS.matches) await this.editRecord(device, 'matches', name, value);
     else await this[name](device, value);
   }
 
-  async editRecord({ app }, collectionName, applyEdit, value) {
-    const record = pickItem(app.getRecords()[collectionName], value);
-    const changes = {
-      [collectionName]: [applyEdit(record, value, app.dispatch(createEditContext()))],
-    };
+  editOtherRecord(device, value) {
+    const collectionName = pickItem(['players', 'teams', 'games', 'championships'], value);
+    const editName = pickItem(Object.keys(EDITS[collectionName]), value >> 2);
+    return this.editRecord(device, collectionName, editName, value % 2);
+  }
+
+  async editRecord({ app }, collectionName, editName, value) {
+    const record = pickItem(
+      app.getRecords()[collectionName].filter(({ deleted }) => !deleted),
+      value,
+    );
+    if (!record) return;
+    const editedRecord = EDITS[collectionName][editName](
+      record,
+      value,
+      app.dispatch(createEditContext()),
+    );
+    const changes = { [collectionName]: [editedRecord] };
     app.editRecords(changes);
     await app.dispatch(flushStorage());
-    this.trackWrites(changes);
+    this.ledger.trackWrites(changes);
+    if (editName.startsWith('delete')) this.ledger.trackDeletions(changes);
   }
 
   async advanceSync(device, value) {
@@ -167,20 +159,19 @@ class Simulation {
   async restoreBackup() {
     const { remoteDatabase, ownerId } = this;
     const changes = computeRestoreChanges(this.backup, await this.readServerRecords(), this.time);
-    const revision = await remoteDatabase.getRevision(ownerId);
-    await remoteDatabase.commitRecords(ownerId, revision, listWrites(changes));
-    this.trackWrites(changes);
+    const { revision: baseRevision } = await remoteDatabase.getHead(ownerId);
+    const writes = listWrites(changes);
+    await remoteDatabase.commitRecords(ownerId, {
+      baseRevision,
+      writerId: this.createId(),
+      writes,
+    });
+    this.ledger.trackWrites(changes);
+    this.ledger.trackDeletions(changes);
   }
 
   readServerRecords() {
     return readServerRecords(this.remoteDatabase, this.ownerId);
-  }
-
-  trackWrites(records) {
-    for (const { id, updatedAt, deleted } of listParts(records)) {
-      this.latestTimestamps[id] = Math.max(updatedAt, this.latestTimestamps[id] ?? 0);
-      if (deleted) this.deletedIds.add(id);
-    }
   }
 }
 
@@ -202,9 +193,5 @@ export async function expectConvergence(commands, remoteDatabase, ownerId) {
     expect(app.getRecords()).toEqual(serverRecords);
     expect(app.getPendingCount()).toBe(0);
   }
-  const parts = listParts(serverRecords);
-  expect(Object.fromEntries(parts.map(({ id, updatedAt }) => [id, updatedAt]))).toEqual(
-    simulation.latestTimestamps,
-  );
-  expect(parts.filter(({ id, deleted }) => deleted && !simulation.deletedIds.has(id))).toEqual([]);
+  simulation.ledger.expectNothingLost(serverRecords);
 }

@@ -13,7 +13,10 @@ export function SyncBanner(): ReactElement | null {
   const isRetrying = useAppSelector((state) => hasFailed && state.sync.isSyncing);
   const hasSynced = useAppSelector((state) => selectLastSyncTime(state) !== null);
   const needsUpdate = useAppSelector((state) => selectSkippedCount(state, 'newerSchema') > 0);
+  const isDeleting = useAppSelector((state) => state.sync.lastError === 'deletionPending');
 
+  if (isDeleting)
+    return <Notice isBanner tone="error" message={translate('sync.errors.deletionPending')} />;
   // The banner stays during a retry, so that the content does not move under a finger.
   if (isOnline && hasFailed) {
     return (

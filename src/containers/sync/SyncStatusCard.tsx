@@ -15,6 +15,7 @@ import { syncNow } from '../../store/sync/syncThunks';
 import { formatDateTime, formatNumber } from '../../formatters/format';
 import { translate, type TranslationKey } from '../../translations/translate';
 import { STATUS_ICONS } from './statusIcons';
+import { useSyncErrorMessage } from './useSyncErrorMessage';
 
 function translateCount(key: TranslationKey, count: number): string {
   return translate(key, { count, countText: formatNumber(count) });
@@ -25,7 +26,7 @@ export function SyncStatusCard(): ReactElement {
   const status = useAppSelector(selectSyncStatus);
   const lastSyncTime = useAppSelector(selectLastSyncTime);
   const pendingCount = useAppSelector(selectPendingCount);
-  const lastError = useAppSelector((state) => state.sync.lastError);
+  const errorMessage = useSyncErrorMessage();
   const invalidCount = useAppSelector((state) => selectSkippedCount(state, 'invalid'));
   const isOffline = status === 'offline';
 
@@ -48,9 +49,7 @@ export function SyncStatusCard(): ReactElement {
         </Fill>
       </Row>
       {isOffline && <Notice tone="neutral" message={translate('sync.offlineHint')} />}
-      {!isOffline && lastError !== null && (
-        <Notice tone="warning" message={translate(`sync.errors.${lastError}`)} />
-      )}
+      {!isOffline && errorMessage !== null && <Notice tone="warning" message={errorMessage} />}
       {invalidCount > 0 && (
         <Notice tone="info" message={translateCount('sync.invalidDocuments', invalidCount)} />
       )}

@@ -1,9 +1,11 @@
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
-import { addRound, editRound, finishMatch } from '../match/edits';
+import { finishMatch } from '../match/edits';
+import { addParticipant } from '../match/participantEdits';
 import { getFinalTotals } from '../match/results';
+import { addRound, editRound } from '../match/roundEdits';
 import { mergeRecords } from '../merge';
-import { editRecord } from '../records/base';
 import { getPlayedRounds } from '../records/match';
+import { editRecord } from '../records/parts';
 import { computeRestoreChanges } from './restore';
 
 const BACKUP_TIME = Date.UTC(2026, 0, 1);
@@ -44,13 +46,15 @@ test('returns no changes when the records equal the backup', () => {
 });
 
 test('ignores a difference in updatedAt alone', () => {
-  expect(restorePlayers([ana], [editRecord(ana, {}, EDIT_TIME)])).toEqual([]);
+  expect(restorePlayers([ana], [{ ...ana, updatedAt: EDIT_TIME }])).toEqual([]);
 });
 
 test('gives an edited record the content of the backup and a new timestamp', () => {
   const renamed = editRecord(ana, { name: 'Anna' }, EDIT_TIME);
 
-  expect(restorePlayers([ana, ben], [renamed, ben])).toEqual([{ ...ana, updatedAt: RESTORE_TIME }]);
+  expect(restorePlayers([ana, ben], [renamed, ben])).toEqual([
+    { ...ana, updatedAt: RESTORE_TIME, editedAt: { name: RESTORE_TIME } },
+  ]);
 });
 
 test('outranks an edit made by a clock that is ahead', () => {
@@ -63,7 +67,7 @@ test('outranks an edit made by a clock that is ahead', () => {
 
 test('soft-deletes a record that the backup lacks', () => {
   expect(restorePlayers([ana], [ana, ben])).toEqual([
-    { ...ben, deleted: true, updatedAt: RESTORE_TIME },
+    { ...ben, deleted: true, updatedAt: RESTORE_TIME, editedAt: { deleted: RESTORE_TIME } },
   ]);
 });
 
@@ -72,33 +76,37 @@ test('skips a deleted record that the backup lacks', () => {
 });
 
 test('adds a record that only the backup has', () => {
-  expect(restorePlayers([ana], [])).toEqual([{ ...ana, updatedAt: RESTORE_TIME }]);
+  expect(restorePlayers([ana], [])).toEqual([ana]);
 });
 
 test('soft-deletes a round that the backup lacks', () => {
   const [restored] = restoreMatches([match], [addRound(match, [5, 5], editContext)]);
 
-  expect(restored.rounds.map((round) => round.deleted)).toEqual([false, true]);
+  expect(restored.rounds.map((round) => round.deleted)).toEqual([undefined, true]);
   expect(getFinalTotals(restored)).toEqual([10, 20]);
 });
 
-test('changes only the timestamp of the round that differs', () => {
-  const edited = editRound(match, match.rounds[0].id, { points: [1, 2] }, EDIT_TIME);
+test('changes only the timestamp of the score that differs', () => {
+  const edited = editRound(match, match.rounds[0].id, { scores: { a: { points: 1 } } }, EDIT_TIME);
 
   expect(restoreMatches([match], [edited])).toEqual([
-    { ...match, rounds: [{ ...match.rounds[0], updatedAt: RESTORE_TIME }] },
+    {
+      ...match,
+      updatedAt: RESTORE_TIME,
+      rounds: [{ ...match.rounds[0], editedAt: { 'scores:a': RESTORE_TIME } }],
+    },
   ]);
 });
 
-test('changes only resultUpdatedAt when the result differs', () => {
+test('changes only the timestamp of the result when it differs', () => {
   expect(restoreMatches([match], [finishMatch(match, {}, EDIT_TIME)])).toEqual([
-    { ...match, resultUpdatedAt: RESTORE_TIME },
+    { ...match, updatedAt: RESTORE_TIME, editedAt: { result: RESTORE_TIME } },
   ]);
 });
 
-test('changes only updatedAt when a deleted match returns', () => {
+test('changes only the timestamp of the deletion when a deleted match returns', () => {
   expect(restoreMatches([match], [editRecord(match, { deleted: true }, EDIT_TIME)])).toEqual([
-    { ...match, updatedAt: RESTORE_TIME },
+    { ...match, updatedAt: RESTORE_TIME, editedAt: { deleted: RESTORE_TIME } },
   ]);
 });
 
@@ -114,4 +122,12 @@ test('returns no changes when it runs a second time', () => {
   const edited = finishMatch(addRound(match, [95, 5], editContext), {}, EDIT_TIME);
 
   expect(restoreMatches([match], restoreMatches([match], [edited]))).toEqual([]);
+});
+
+test('removes a participant who joined after the backup', () => {
+  const joinedMatch = addParticipant(match, builder.addPlayer('Carla'), editContext);
+
+  const [restored] = restoreMatches([match], [addRound(joinedMatch, [1, 2, 3], editContext)]);
+
+  expect(getFinalTotals(mergeRecords(joinedMatch, restored))).toEqual([10, 20]);
 });

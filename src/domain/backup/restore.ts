@@ -1,93 +1,46 @@
-import { getNextTimestamp } from '../records/base';
+import { replaceMatch } from '../match/replaceMatch';
+import type { BaseRecord } from '../records/base';
 import type { RecordSet } from '../records/collections';
-import { compareRounds, getMatchResult, type Match } from '../records/match';
+import type { Match } from '../records/match';
+import { replaceRecord } from '../records/parts';
 
-/** A record or a round. */
-interface Versioned {
-  id: string;
-  updatedAt: number;
-  deleted: boolean;
+interface Restorer<T> {
+  /** Returns `current` itself if it already has `content`. */
+  replaceContent: (current: T, content: T, now: number) => T;
+  markDeleted: (record: T) => T;
 }
 
-/** Returns `current` itself if it already has the content of `backup`. */
-type Restorer<T> = (backup: T, current: T, now: number) => T;
+const MATCH_RESTORER: Restorer<Match> = {
+  replaceContent: replaceMatch,
+  markDeleted: (match) => ({ ...match, deleted: true, deletedBy: 'restore' }),
+};
 
-function isObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
-}
-
-function isDeepEqual(first: unknown, second: unknown): boolean {
-  if (!isObject(first) || !isObject(second)) return first === second;
-  const keys = Object.keys(first);
-  return (
-    keys.length === Object.keys(second).length &&
-    keys.every((key) => isDeepEqual(first[key], second[key]))
-  );
-}
-
-function restoreFields<T extends Versioned>(backup: T, current: T, now: number): T {
-  if (isDeepEqual({ ...backup, updatedAt: current.updatedAt }, current)) return current;
-  return { ...backup, updatedAt: getNextTimestamp(current.updatedAt, now) };
-}
-
-function computeChanges<T extends Versioned>(
-  backupItems: readonly T[],
-  currentItems: readonly T[],
+function computeChanges<T extends BaseRecord>(
+  backupRecords: readonly T[],
+  currentRecords: readonly T[],
   now: number,
-  restoreItem: Restorer<T> = restoreFields,
+  { replaceContent, markDeleted }: Restorer<T> = {
+    replaceContent: replaceRecord,
+    markDeleted: (record) => ({ ...record, deleted: true }),
+  },
 ): T[] {
-  const remainingById = new Map(currentItems.map((item) => [item.id, item]));
+  const remainingById = new Map(currentRecords.map((record) => [record.id, record]));
   const changes: T[] = [];
-  for (const backup of backupItems) {
+  for (const backup of backupRecords) {
     const current = remainingById.get(backup.id);
     remainingById.delete(backup.id);
-    const restored = current
-      ? restoreItem(backup, current, now)
-      : { ...backup, updatedAt: getNextTimestamp(backup.updatedAt, now) };
+    const restored = current ? replaceContent(current, backup, now) : backup;
     if (restored !== current) changes.push(restored);
   }
   for (const current of remainingById.values()) {
-    if (current.deleted) continue;
-    changes.push(restoreFields({ ...current, deleted: true }, current, now));
+    if (!current.deleted) changes.push(replaceContent(current, markDeleted(current), now));
   }
   return changes;
 }
 
-// Unchanged parts keep their timestamps, so that another device's unsynced edit of them still wins.
-function restoreMatch(backup: Match, current: Match, now: number): Match {
-  const currentResult = getMatchResult(current);
-  const isResultEqual = isDeepEqual(
-    { ...getMatchResult(backup), resultUpdatedAt: current.resultUpdatedAt },
-    currentResult,
-  );
-  // A match's participants are fixed at its start, and their totals follow from the rounds.
-  const { updatedAt } = restoreFields(
-    { ...backup, ...currentResult, participants: current.participants, rounds: current.rounds },
-    current,
-    now,
-  );
-  const changedRounds = computeChanges(backup.rounds, current.rounds, now);
-  if (isResultEqual && updatedAt === current.updatedAt && changedRounds.length === 0) {
-    return current;
-  }
-
-  const roundsById = new Map(
-    [...current.rounds, ...changedRounds].map((round) => [round.id, round]),
-  );
-  return {
-    ...backup,
-    updatedAt,
-    resultUpdatedAt: isResultEqual
-      ? current.resultUpdatedAt
-      : getNextTimestamp(current.resultUpdatedAt, now),
-    rounds: [...roundsById.values()].sort(compareRounds),
-  };
-}
-
 /**
- * Returns the records to write so that `current` shows what `backup` holds. A record, result or
- * round that differs takes the backup's content, one that the backup lacks is soft-deleted, and
- * each of them gets a timestamp that outranks its current one.
+ * Returns the records to write so that `current` shows what `backup` holds. Only the parts that
+ * differ get a new timestamp, so another device's unsynced edit of any other part still holds.
  */
 export function computeRestoreChanges(
   backup: RecordSet,
@@ -99,6 +52,6 @@ export function computeRestoreChanges(
     teams: computeChanges(backup.teams, current.teams, now),
     games: computeChanges(backup.games, current.games, now),
     championships: computeChanges(backup.championships, current.championships, now),
-    matches: computeChanges(backup.matches, current.matches, now, restoreMatch),
+    matches: computeChanges(backup.matches, current.matches, now, MATCH_RESTORER),
   };
 }

@@ -27,6 +27,7 @@ export const refusalSchema = z.object({
     'backupNotFound',
     'backupUnreadable',
     'newerSchemaVersion',
+    'deletionPending',
   ]),
 });
 

@@ -1,6 +1,7 @@
 import { addFixtureMatch, getProgress, playFixtures } from '../../../dev/sample/championships';
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
-import { abandonMatch, editRound, finishMatch, reopenMatch } from '../match/edits';
+import { abandonMatch, finishMatch, reopenMatch } from '../match/edits';
+import { editRound } from '../match/roundEdits';
 import { decideQualifiers, getQualification } from './groups';
 import { getNextFixture, sortRoundsNextFirst } from './progress';
 
@@ -33,8 +34,8 @@ function createCup(entrantCount, format, gameKey = 'dominoes') {
 }
 
 function swapScores(match, now) {
-  const [{ id, points }] = match.rounds;
-  return editRound(match, id, { points: [...points].reverse() }, now);
+  const [{ id, scores }] = match.rounds;
+  return editRound(match, id, { scores: { a: scores.b, b: scores.a } }, now);
 }
 
 describe('round robin', () => {

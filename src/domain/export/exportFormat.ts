@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { timestampSchema } from '../records/base';
-import { gameRulesSchema, gameSchema } from '../records/game';
+import { timestampSchema, idSchema } from '../records/base';
 
 /** The headers of an export, in column order. Changing one makes older exports unreadable. */
 export const EXPORT_HEADERS = {
@@ -37,22 +36,35 @@ export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
 }
 
-/** The JSON in a match's first row: what a spreadsheet would reformat, or has no column for. */
+const fieldsSchema = z.record(z.string(), z.unknown());
+
+/**
+ * The JSON in a match's first row: what a spreadsheet would reformat, or has no column for. Its
+ * record fields are of `schemaVersion`, so they are validated only after their migration.
+ */
 export const matchDetailsSchema = z.object({
+  schemaVersion: z.int().default(1),
   rowCount: z.int(),
   startedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
   isWinnerManual: z.boolean(),
   isForfeit: z.boolean(),
-  rules: gameRulesSchema,
-  game: gameSchema.pick({ kind: true, teamsAllowed: true }).extend({
-    id: z.guid(),
-    /** Absent if equal to the match's rules. */
-    rules: gameRulesSchema.optional(),
-  }),
+  rules: fieldsSchema,
+  /** The game's other fields are beside `id`. `rules` is absent if equal to the match's. */
+  game: z.looseObject({ id: z.guid(), rules: fieldsSchema.optional() }),
   archivedIds: z.array(z.string()),
-  /** Each round's `id` and `createdAt`. Other ids would double the rounds in a sync merge. */
-  rounds: z.array(z.tuple([z.guid(), timestampSchema])),
+  iconsByPlayerId: z.record(z.string(), idSchema).optional(),
+  /** The match's remaining fields, and each participant's by id. Version 1 has neither. */
+  match: fieldsSchema.optional(),
+  participants: z.record(z.string(), fieldsSchema).optional(),
+  /** Each round's `id`, `createdAt` and inputs. Other ids would double the rounds in a merge. */
+  rounds: z.array(
+    z.tuple([
+      idSchema,
+      timestampSchema,
+      z.looseObject({ scores: z.record(z.string(), fieldsSchema).optional() }).optional(),
+    ]),
+  ),
 });
 
 export type MatchDetails = z.infer<typeof matchDetailsSchema>;

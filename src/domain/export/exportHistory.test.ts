@@ -4,9 +4,11 @@ import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { parseImportFile } from '../import';
 import { createMatchRecord } from '../import/importedRecord';
 import { planImport } from '../import/importPlan';
+import { editMatch, finishMatch } from '../match/edits';
+import { addParticipant, editParticipant } from '../match/participantEdits';
 import { compareNewestFirst } from '../match/results';
+import { addRound, upsertRound } from '../match/roundEdits';
 import { cleanName, getNameKey } from '../names';
-import { getPlayedRounds } from '../records/match';
 import { createRoster } from '../roster/roster';
 import { NO_FILTER } from '../statistics/countedMatches';
 import { computeRatings } from '../statistics/ratings';
@@ -27,6 +29,14 @@ function importIntoEmptyAccount(text) {
   const plan = runTask(planImport(parseImportFile(text), records, { context }));
   const matches = plan.matches.map((match) => createMatchRecord(match, context.ownerId));
   return { ...records, ...plan.newRecords, matches };
+}
+
+/** An export holds the content of a match, and not when its parts were edited. */
+function omitTimestamps(value) {
+  const timestampFields = ['updatedAt', 'baseUpdatedAt', 'editedAt'];
+  return JSON.parse(
+    JSON.stringify(value, (key, field) => (timestampFields.includes(key) ? undefined : field)),
+  );
 }
 
 function buildHistory({ names = ['Mia', 'Noé'], matchCount = 1, ...options } = {}) {
@@ -76,6 +86,59 @@ test('writes a merged player as the one that was kept', () => {
   records.players.push({ ...records.players[0], id: crypto.randomUUID(), name: 'Mia R.' });
   records.players[0].mergedIntoId = records.players[2].id;
   expect(parseRows(exportText(records))[0].Player).toBe('Mia R.');
+});
+
+describe('an export and its import keep', () => {
+  function expectRoundTrip(editHistory) {
+    const builder = new RecordBuilder();
+    const players = builder.addPlayers('Mia', 'Noé', 'Omar');
+    const addMatch = (competitors) =>
+      builder.addMatch({
+        game: builder.addGame('spades'),
+        competitors,
+        rounds: [[1, 2]],
+        status: 'active',
+      });
+    const match = editHistory(addMatch, players, builder.context);
+
+    const { matches } = importIntoEmptyAccount(
+      exportText({ ...builder.records, matches: [match] }),
+    );
+
+    expect(matches.map(omitTimestamps)).toEqual([omitTimestamps(match)]);
+  }
+
+  test('the inputs of a round', () =>
+    expectRoundTrip((addMatch, players, { now }) => {
+      const scores = { a: { points: 36, expression: '12×3', isPhaseMade: true } };
+      const inputs = {
+        scores,
+        bids: { 'b-0': { bid: 0, isBlind: true } },
+        tricks: { 'b-0': { tricks: 2 } },
+      };
+      return upsertRound(addMatch(players), { id: 'hand-2' }, inputs, now);
+    }));
+
+  test('participants who joined, left and changed seats', () =>
+    expectRoundTrip((addMatch, [mia, noe, omar], context) => {
+      const joinedMatch = addRound(
+        addParticipant(addMatch([mia, noe]), omar, context),
+        [3, 4, 5],
+        context,
+      );
+      const leftMatch = editParticipant(joinedMatch, 'a', { leftAt: context.now }, context.now);
+      return editMatch(leftMatch, { seatOrder: ['b', 'a'] }, context.now);
+    }));
+
+  test('an ad hoc pair and an unnamed side', () =>
+    expectRoundTrip((addMatch, [mia, noe]) =>
+      addMatch([{ memberIds: [mia.id, noe.id] }, { memberIds: [], label: { key: 'them' } }]),
+    ));
+
+  test('a finishing order chosen by hand', () =>
+    expectRoundTrip((addMatch, players, { now }) =>
+      finishMatch(addMatch(players), { ranks: [3, 1, 2] }, now),
+    ));
 });
 
 describe('an export that a spreadsheet has saved again', () => {
@@ -145,12 +208,7 @@ describe('a random history', () => {
     });
 
   function listMatchContents({ matches }) {
-    return [...matches].sort(compareNewestFirst).map((match) => ({
-      ...match,
-      updatedAt: 0,
-      resultUpdatedAt: 0,
-      rounds: getPlayedRounds(match).map((round) => ({ ...round, updatedAt: 0 })),
-    }));
+    return [...matches].sort(compareNewestFirst).map(omitTimestamps);
   }
 
   function computeAllStatistics(records, competitorIds) {

@@ -3,10 +3,10 @@ import Papa from 'papaparse';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MATCH_COUNT } from '../import/importError';
 import { compareNewestFirst } from '../match/results';
 import type { RecordSet } from '../records/collections';
-import { copyRules, type Game } from '../records/game';
-import { getPlayedRounds, type Match } from '../records/match';
-import { getProfile } from '../roster/profiles';
-import { createRoster, type Roster } from '../roster/roster';
+import { type Game } from '../records/game';
+import { type Match, getCountedRounds } from '../records/match';
+import { getProfile, getMatchProfiles } from '../roster/profiles';
+import { createRoster, type Roster, resolveId } from '../roster/roster';
 import { forEachInSteps, type Task } from '../task';
 import {
   EXPORT_COLUMNS,
@@ -14,8 +14,8 @@ import {
   FORMULA_PATTERN,
   ROUND_SEPARATOR,
   type ExportColumn,
-  type MatchDetails,
 } from './exportFormat';
+import { createMatchDetails } from './matchDetails';
 
 // Without it, Excel decodes the file in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -29,66 +29,40 @@ interface ExportOptions {
   maxMatchCount?: number;
 }
 
-function createDetails(match: Match, game: Game | undefined, roster: Roster): MatchDetails {
-  const { startedAt, endedAt, isWinnerManual, isForfeit, ruleSnapshot } = match;
-  const playerIds = match.participants.flatMap(({ playerId, memberIds }) => playerId ?? memberIds);
-  const referencedRecords = [
-    game,
-    ...playerIds.map((id) => roster.playersById.get(id)),
-    ...match.participants.map(({ teamId }) => roster.teamsById.get(teamId ?? '')),
-  ];
-  const gameRules = copyRules(game ?? ruleSnapshot);
-  return {
-    rowCount: playerIds.length,
-    startedAt,
-    endedAt,
-    isWinnerManual,
-    isForfeit,
-    rules: ruleSnapshot,
-    game: {
-      id: match.gameId,
-      kind: game?.kind ?? 'custom',
-      teamsAllowed: game?.teamsAllowed ?? true,
-      rules: JSON.stringify(gameRules) === JSON.stringify(ruleSnapshot) ? undefined : gameRules,
-    },
-    archivedIds: referencedRecords.flatMap((record) =>
-      record && (record.archived || record.deleted) ? [record.id] : [],
-    ),
-    rounds: getPlayedRounds(match).map(({ id, createdAt }) => [id, createdAt]),
-  };
-}
-
-/** Returns one row per player. The members of a team repeat its score. */
+/** Returns one row per player, or one for a side without players. Members repeat their side's score. */
 function createRows(match: Match, game: Game | undefined, roster: Roster): ExportRow[] {
   const date = dayjs(match.startedAt).format('YYYY-MM-DD HH:mm');
-  const rounds = getPlayedRounds(match);
+  const rounds = getCountedRounds(match);
+  const profiles = getMatchProfiles(roster, match);
   const rows = match.participants.flatMap((participant) => {
-    const { playerId, teamId, memberIds, seat, finalTotal } = participant;
-    const team = teamId === null ? null : getProfile(roster, teamId);
-    const points = rounds.map((round) => round.points[seat] ?? null);
-    return (playerId === null ? memberIds : [playerId]).map((id): ExportRow => {
-      const player = getProfile(roster, id);
+    const { key, playerId, teamId, memberIds, seat, finalTotal } = participant;
+    const side = playerId === null ? profiles[seat] : undefined;
+    const points = rounds.map((round) => round.scores[key]?.points ?? null);
+    const players = (playerId === null ? memberIds : [playerId]).map((id) =>
+      getProfile(roster, id),
+    );
+    return (players.length > 0 ? players : [undefined]).map((player): ExportRow => {
       return {
         date,
         game: game?.name ?? '?',
-        player: player.name,
-        team: team?.name ?? null,
+        player: player?.name ?? null,
+        team: side?.name ?? null,
         score: finalTotal,
         winner: match.winnerParticipantIds.includes(participant.id) ? 'yes' : 'no',
         status: match.status,
         rounds: points.length > 1 ? points.join(` ${ROUND_SEPARATOR} `) : finalTotal,
         notes: null,
         seat: seat + 1,
-        color: player.color,
+        color: player?.color ?? null,
         matchId: match.id,
         participantId: participant.id,
-        playerId: player.id,
-        teamId: team?.id ?? null,
+        playerId: player?.id ?? null,
+        teamId: teamId && resolveId(roster, teamId),
         details: null,
       };
     });
   });
-  const details = JSON.stringify(createDetails(match, game, roster));
+  const details = JSON.stringify(createMatchDetails(match, game, roster, rows.length));
   return rows.map((row, index) => (index === 0 ? { ...row, notes: match.notes, details } : row));
 }
 

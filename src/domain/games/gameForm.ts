@@ -20,6 +20,7 @@ const textFormSchema = z.object({
     teamsAllowed: true,
     allowNegative: true,
     requiresSingleWinner: true,
+    scoreSheet: true,
   }).shape,
   name: z
     .string()
@@ -50,6 +51,7 @@ export function createGameForm(game: GameFields): GameForm {
     teamsAllowed,
     allowNegative,
     requiresSingleWinner,
+    scoreSheet: game.scoreSheet,
     targetScore: String(game.targetScore ?? ''),
     roundLimit: String(game.roundLimit ?? ''),
     roundMin: String(game.roundMin ?? ''),

@@ -2,7 +2,7 @@ import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { getWinnerSeats } from '../match/results';
 import { validatePoints } from '../match/roundValidation';
 import { mergeRecords } from '../merge';
-import { editRecord } from '../records/base';
+import { editRecord } from '../records/parts';
 import { getMatchOutcome } from '../scoring';
 import { copyTemplate, GAME_TEMPLATES, getTemplate } from './templates';
 

@@ -1,6 +1,7 @@
 import { v5 as createNameBasedUuid } from 'uuid';
-import { editRecord, type EditContext } from '../records/base';
+import { type EditContext } from '../records/base';
 import { createGame, DEFAULT_RULES, type Game, type GameFields } from '../records/game';
+import { editRecord } from '../records/parts';
 
 const TEMPLATE_NAMESPACE = '7c0f6a52-3d0b-4b8e-9a41-5e2f8c1d7b63';
 

@@ -4,6 +4,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_PARTICIPANT_COUNT,
   MAX_TEAM_SIZE,
+  MAX_RECORDED_TOTAL,
 } from '../limits';
 import type { GameRules } from '../records/game';
 import { isLowestWins } from '../scoring';
@@ -21,7 +22,7 @@ import {
   type PlayerResult,
 } from './matchDraft';
 import { createNameKey, NameRegistry } from './nameRegistry';
-import { isBlankScore, MAX_IMPORTED_TOTAL, parseScore } from './scores';
+import { isBlankScore, parseScore } from './scores';
 import {
   NO_QUESTIONS,
   type ImportedGame,
@@ -116,7 +117,7 @@ function* registerEntities(
 function readScore(text: string, report: ImportReport): number | null {
   if (isBlankScore(text)) return null;
   const score = parseScore(text, '.');
-  if (score && Math.abs(score.value) <= MAX_IMPORTED_TOTAL) return score.value;
+  if (score && Math.abs(score.value) <= MAX_RECORDED_TOTAL) return score.value;
   // The play states its winners, so it is worth keeping without this score.
   report.addRowAdjustment('scoreDropped', text);
   return null;

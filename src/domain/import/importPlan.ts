@@ -5,7 +5,7 @@ import type { GameRules } from '../records/game';
 import type { Player } from '../records/player';
 import { forEachInSteps, scaleProgress, type Task } from '../task';
 import { ReferenceResolver } from './referenceResolver';
-import { isDeletedByUser } from './timestamps';
+import { isDeletedByUser } from './importTime';
 import type { ImportedMatch, ImportFile } from './types';
 
 /** A match of the file, with the ids of the account's records. */

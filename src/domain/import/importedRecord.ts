@@ -1,75 +1,62 @@
-import { createMatch, splitTotalsIntoRounds } from '../match/create';
-import { recomputeMatch } from '../match/edits';
-import { editRecord } from '../records/base';
-import { compareRounds, type Match, type Round } from '../records/match';
-import { getLeaderSeats } from '../scoring';
+import { createMatch, getParticipantReferences } from '../match/create';
+import { editMatch } from '../match/edits';
+import { recomputeMatch } from '../match/recompute';
+import { replaceMatch } from '../match/replaceMatch';
+import { createScores } from '../match/roundEdits';
+import type { Match } from '../records/match';
 import { deriveChildId } from './ids';
 import type { ImportSettings, PlannedMatch } from './importPlan';
-import { getImportTimestamp, isDeletedByUser } from './timestamps';
-import type { ImportedMatch } from './types';
+import { IMPORT_TIME, isDeletedByUser, demoteImportEdit } from './importTime';
 
-function createRounds({ id, startedAt, participants, rounds }: ImportedMatch): Round[] {
-  const sourceRounds =
-    rounds ??
-    splitTotalsIntoRounds(participants.map(({ total }) => total)).map((points, index) => ({
-      id: deriveChildId(id, 'round', index),
-      createdAt: startedAt + index,
-      points,
-    }));
-  return sourceRounds.map((round) => ({ ...round, updatedAt: 0, deleted: false }));
-}
-
-/** Returns the record of a match that the account has never had. Its update timestamps are 0. */
-export function createMatchRecord(plannedMatch: PlannedMatch, ownerId: string): Match {
+function createTotalsMatch(plannedMatch: PlannedMatch, ownerId: string): Match {
   const { source, gameId, rules, competitors } = plannedMatch;
-  const { startedAt, endedAt, status, notes, isForfeit, participants } = source;
-  const ids = [source.id, ...participants.map(({ id }) => id)];
-  const emptyMatch = createMatch(
+  const { id, startedAt, endedAt, status, notes, participants } = source;
+  const ids = [id, ...participants.map((participant) => participant.id)];
+  const match = createMatch(
     { gameId, rules, competitors, startedAt },
-    { ownerId, now: 0, createId: () => ids.shift() ?? '' },
+    { ownerId, now: IMPORT_TIME, createId: () => ids.shift() ?? '' },
   );
-
-  const isFinished = status === 'finished';
-  const leaderSeats = getLeaderSeats(
-    rules,
-    participants.map(({ total }) => total),
-  );
-  const followsRule = participants.every(
-    ({ isWinner }, seat) => isWinner === leaderSeats.includes(seat),
-  );
-  return recomputeMatch({
-    ...emptyMatch,
-    notes,
-    rounds: createRounds(source).sort(compareRounds),
-    status,
-    endedAt,
-    winnerParticipantIds: participants.flatMap(({ id, isWinner }) =>
-      isFinished && isWinner ? [id] : [],
-    ),
-    isWinnerManual: isFinished && (source.isWinnerManual || !followsRule),
-    isForfeit,
-  });
-}
-
-/** Gives each part of `match` a timestamp that outranks the copy which Undo removed. */
-function replaceUndoneMatch(undoneMatch: Match, match: Match, now: number): Match {
-  const roundsById = new Map(match.rounds.map((round) => [round.id, round]));
-  for (const oldRound of undoneMatch.rounds) {
-    const points = match.participants.map(() => null);
-    const round = roundsById.get(oldRound.id) ?? { ...oldRound, deleted: true, points };
-    roundsById.set(round.id, { ...round, updatedAt: oldRound.updatedAt + 1 });
-  }
+  const totals = participants.map(({ total }) => total);
+  const scores = createScores(match, totals);
+  const roundId = deriveChildId(id, 'round', 0);
+  const hasScore = totals.some((total) => total !== null);
   return {
     ...match,
-    updatedAt: getImportTimestamp(undoneMatch, now),
-    resultUpdatedAt: undoneMatch.resultUpdatedAt + 1,
-    rounds: [...roundsById.values()].sort(compareRounds),
+    notes,
+    status,
+    durationMs: endedAt === null ? null : endedAt - startedAt,
+    rounds: hasScore ? [{ id: roundId, createdAt: startedAt, kind: 'total', scores }] : [],
   };
+}
+
+/** Points an exported record at the account's game, players and teams. */
+function adoptRecord(record: Match, { gameId, competitors }: PlannedMatch, ownerId: string): Match {
+  const participants = record.participants.map((participant) => ({
+    ...participant,
+    ...getParticipantReferences(competitors[participant.seat] ?? {}),
+  }));
+  return { ...record, ownerId, gameId, participants };
+}
+
+/** Returns the record of a match that the account has never had. None of its parts has a timestamp. */
+export function createMatchRecord(plannedMatch: PlannedMatch, ownerId: string): Match {
+  const { record, participants } = plannedMatch.source;
+  const match = recomputeMatch(
+    record ? adoptRecord(record, plannedMatch, ownerId) : createTotalsMatch(plannedMatch, ownerId),
+  );
+  const hasStatedWinners = participants.every(
+    ({ id, isWinner }) => isWinner === match.winnerParticipantIds.includes(id),
+  );
+  if (match.status !== 'finished' || hasStatedWinners) return match;
+
+  const { manualRanks, ...fields } = match;
+  const winnerParticipantIds = participants.filter(({ isWinner }) => isWinner).map(({ id }) => id);
+  return { ...fields, winnerParticipantIds, isWinnerManual: true };
 }
 
 /**
  * Returns the record to store, or `null` if `storedMatch` stays as it is. A match that the user
- * deleted comes back as it was, with its edits, and not as the file has it.
+ * deleted, or that a restore removed, comes back as it was, with its edits.
  */
 export function createImportedRecord(
   plannedMatch: PlannedMatch,
@@ -77,12 +64,9 @@ export function createImportedRecord(
   { restoresDeleted, context }: ImportSettings,
 ): Match | null {
   if (!storedMatch) return createMatchRecord(plannedMatch, context.ownerId);
-  if (!storedMatch.deleted) return null;
-  if (isDeletedByUser(storedMatch))
-    return restoresDeleted ? editRecord(storedMatch, { deleted: false }, context.now) : null;
-  return replaceUndoneMatch(
-    storedMatch,
-    createMatchRecord(plannedMatch, context.ownerId),
-    context.now,
-  );
+  if (!storedMatch.deleted || (isDeletedByUser(storedMatch) && !restoresDeleted)) return null;
+  if (storedMatch.deletedBy !== 'importUndo')
+    return editMatch(storedMatch, { deleted: false }, context.now);
+  const content = createMatchRecord(plannedMatch, context.ownerId);
+  return demoteImportEdit(storedMatch, replaceMatch(storedMatch, content, IMPORT_TIME));
 }

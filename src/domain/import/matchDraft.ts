@@ -6,6 +6,7 @@ import {
   MAX_TEAM_SIZE,
   MIN_PARTICIPANT_COUNT,
   MIN_TEAM_SIZE,
+  MAX_RECORDED_TOTAL,
 } from '../limits';
 import { getNameKey, truncateText } from '../names';
 import { isWithinLength } from '../textLength';
@@ -13,7 +14,7 @@ import { DEFAULT_RULES, type GameRules } from '../records/game';
 import { getLeaderSeats } from '../scoring';
 import { deriveChildId } from './ids';
 import { RowError, type ImportReport } from './importReport';
-import { MAX_IMPORTED_TOTAL, roundScore } from './scores';
+import { roundScore } from './scores';
 import type {
   ImportedGame,
   ImportedMatch,
@@ -63,7 +64,7 @@ export function createGameFinder(
   return ({ id, name }) => gamesById.get(id) ?? gamesByName.get(getNameKey(name));
 }
 
-export function checkParticipantCount(count: number): void {
+function checkParticipantCount(count: number): void {
   if (count < MIN_PARTICIPANT_COUNT) throw new RowError('tooFewParticipants');
   if (count > MAX_PARTICIPANT_COUNT) throw new RowError('tooManyParticipants', String(count));
 }
@@ -115,7 +116,7 @@ export function createParticipants(
   checkParticipantCount(participants.length);
   for (const { score } of participants) {
     if (score === null) continue;
-    if (!(Math.abs(score) <= MAX_IMPORTED_TOTAL))
+    if (!(Math.abs(score) <= MAX_RECORDED_TOTAL))
       throw new RowError('scoreTooLarge', String(score));
     if (!Number.isInteger(score))
       report.addRowAdjustment('scoreRounded', String(+score.toFixed(6)), String(roundScore(score)));
@@ -156,8 +157,6 @@ export function completeDraft(
     game,
     rules,
     participants,
-    rounds: null,
-    isWinnerManual: false,
-    isForfeit: false,
+    record: null,
   };
 }

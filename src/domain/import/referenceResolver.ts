@@ -4,6 +4,7 @@ import { createUniqueName, getNameKey } from '../names';
 import type { BaseRecord, EditContext } from '../records/base';
 import type { RecordSet } from '../records/collections';
 import { createGame, type Game } from '../records/game';
+import { replaceRecord } from '../records/parts';
 import { createPlayer, type Player } from '../records/player';
 import { createTeam, type Team } from '../records/team';
 import { getLeastUsedColor } from '../roster/colors';
@@ -11,7 +12,7 @@ import { createRoster, listKeptRecords, type Roster } from '../roster/roster';
 import { findTeamByMembers, suggestTeamName } from '../roster/teamLineup';
 import { isLowestWins } from '../scoring';
 import { deriveId } from './ids';
-import { getImportTimestamp } from './timestamps';
+import { IMPORT_TIME, demoteImportEdit } from './importTime';
 import type { ImportedGame, ImportedParticipant, ImportedPlayer, ImportedTeam } from './types';
 
 // Bounds the cost of picking a color in a file with thousands of players.
@@ -51,11 +52,12 @@ class RecordIndex<T extends BaseRecord & { name: string; archived: boolean }> {
   ): T {
     const deletedRecord = this.recordsById.get(id);
     const uniqueName = createUniqueName(name, this.takenKeys, this.maxNameLength);
-    const record = {
-      ...createRecord(uniqueName, { ...this.context, createId: () => deletedRecord?.id ?? id }),
-      archived,
-      updatedAt: getImportTimestamp(deletedRecord, this.context.now),
-    };
+    const createId = (): string => deletedRecord?.id ?? id;
+    const context = { ...this.context, now: IMPORT_TIME, createId };
+    const content = { ...createRecord(uniqueName, context), archived };
+    const record = deletedRecord
+      ? demoteImportEdit(deletedRecord, replaceRecord(deletedRecord, content, IMPORT_TIME))
+      : content;
     this.takenKeys.add(getNameKey(uniqueName));
     this.newRecords.push(record);
     return record;
@@ -111,8 +113,7 @@ export class ReferenceResolver {
   resolveCompetitor({ players, team: source }: ImportedParticipant): Competitor {
     const members = players.map((player) => this.resolvePlayer(player));
     const memberIds = members.map(({ id }) => id);
-    const [playerId = ''] = memberIds;
-    if (!source) return { id: playerId };
+    if (!source) return memberIds.length === 1 ? { id: memberIds[0] } : { memberIds };
 
     const key = source.id ?? [...memberIds].sort().join();
     const team =
@@ -140,7 +141,7 @@ export class ReferenceResolver {
     const color = source.color ?? getLeastUsedColor(this.usedColors.slice(-MAX_COLOR_SAMPLE_COUNT));
     this.usedColors.push(color);
     return this.players.addRecord(source, (name, context) =>
-      createPlayer({ name, color }, context),
+      createPlayer({ name, color, icon: source.icon }, context),
     );
   }
 

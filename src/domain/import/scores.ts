@@ -1,9 +1,5 @@
 import { evaluateExpression } from '../expression';
-import { MAX_ROUND_COUNT, MAX_ROUND_POINTS } from '../limits';
 import type { ReadingQuestion } from './readingQuestion';
-
-/** The largest total that can be spread over the rounds of one match. */
-export const MAX_IMPORTED_TOTAL = MAX_ROUND_COUNT * MAX_ROUND_POINTS;
 
 const MAX_SCORE_LENGTH = 500;
 const INTEGER_PATTERN = /^-?\d+$/;

@@ -1,6 +1,6 @@
 import type { PlayableGame } from '../games/templates';
 import type { GameRules } from '../records/game';
-import type { Match, Round } from '../records/match';
+import type { Match } from '../records/match';
 import type { DateOrder } from './dates';
 import type { Adjustment, SkippedRow } from './importReport';
 import type { ReadingQuestion } from './readingQuestion';
@@ -10,6 +10,7 @@ export interface ImportedPlayer {
   id: string;
   name: string;
   color?: string;
+  icon?: string;
   archived?: boolean;
 }
 
@@ -35,14 +36,14 @@ export interface ImportedParticipant {
 
 export interface ImportedMatch extends Pick<
   Match,
-  'id' | 'startedAt' | 'endedAt' | 'status' | 'notes' | 'isWinnerManual' | 'isForfeit'
+  'id' | 'startedAt' | 'endedAt' | 'status' | 'notes'
 > {
   /** `game` and `rules` are `null` while a question about the game is open. */
   game: ImportedGame | null;
   rules: GameRules | null;
   participants: ImportedParticipant[];
-  /** `null` if the file has only totals. */
-  rounds: Pick<Round, 'id' | 'createdAt' | 'points'>[] | null;
+  /** The whole match of a Tallycup export, with the file's ids. Other files have only totals. */
+  record: Match | null;
 }
 
 export type WinDirection = 'highest' | 'lowest';

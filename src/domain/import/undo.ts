@@ -1,39 +1,35 @@
+import { editMatch } from '../match/edits';
 import type { BaseRecord } from '../records/base';
 import type { RecordSet } from '../records/collections';
 import type { Match } from '../records/match';
+import { replaceRecord, getPartTimestamp } from '../records/parts';
 import { createRoster } from '../roster/roster';
 import { computeUsage, countMatchUsage, type UsageById } from '../roster/usage';
-import { getImportTimestamp } from './timestamps';
+import { IMPORT_TIME, demoteImportEdit } from './importTime';
 
 /** The records that an import stored, as it stored them. */
 export type ImportReceipt = Omit<RecordSet, 'championships'>;
 
 export const EMPTY_RECEIPT: ImportReceipt = { players: [], teams: [], games: [], matches: [] };
 
-function removeRecord<T extends BaseRecord>(record: T, now: number): T {
-  return { ...record, deleted: true, updatedAt: getImportTimestamp(record, now) };
-}
-
-function getVersionKey({ updatedAt, resultUpdatedAt, rounds }: Match): string {
-  return [updatedAt, resultUpdatedAt, ...rounds.map((round) => round.updatedAt)].join();
-}
-
 /** Returns the deletion of an imported match, or `null` if it was edited or deleted since. */
 export function removeImportedMatch(
   importedMatch: Match,
   storedMatch: Match | undefined,
-  now: number,
 ): Match | null {
-  if (!storedMatch || storedMatch.deleted) return null;
-  const isEdited = getVersionKey(storedMatch) !== getVersionKey(importedMatch);
-  return isEdited ? null : removeRecord(storedMatch, now);
+  if (storedMatch?.updatedAt !== importedMatch.updatedAt || storedMatch.deleted) return null;
+  // A match that the import brought back returns to being deleted by the user.
+  const deletedBy = getPartTimestamp(storedMatch, 'deleted') > 0 ? undefined : 'importUndo';
+  return demoteImportEdit(
+    storedMatch,
+    editMatch(storedMatch, { deleted: true, deletedBy }, IMPORT_TIME),
+  );
 }
 
 /** Returns the deletions of the imported players, teams and games that are unedited and unused. */
 export function removeUnusedRecords(
   receipt: ImportReceipt,
   { players, teams, games, championships, matches }: RecordSet,
-  now: number,
 ): Omit<ImportReceipt, 'matches'> {
   const matchUsages = [countMatchUsage(matches.filter((match) => !match.deleted))];
   const mergeTargetIds = new Set([...players, ...teams].map(({ mergedIntoId }) => mergedIntoId));
@@ -47,7 +43,9 @@ export function removeUnusedRecords(
     return storedRecords
       .filter(({ id, updatedAt }) => timestampsById.get(id) === updatedAt && !usageById.has(id))
       .filter(({ id, deleted }) => !deleted && !mergeTargetIds.has(id))
-      .map((record) => removeRecord(record, now));
+      .map((record) =>
+        demoteImportEdit(record, replaceRecord(record, { ...record, deleted: true }, IMPORT_TIME)),
+      );
   }
 
   const usageById = computeUsage(createRoster(players, teams), matchUsages, championships);

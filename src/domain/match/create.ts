@@ -1,67 +1,71 @@
-import { MAX_ROUND_POINTS } from '../limits';
-import { createBaseRecord, type EditContext } from '../records/base';
+import { clampTimestamp, createBaseRecord, type EditContext } from '../records/base';
 import { copyRules, type GameRules } from '../records/game';
-import type { Match, Participant } from '../records/match';
-import { ACTIVE_RESULT, addRound, finishMatch, type FinishOptions } from './edits';
+import type { Label } from '../records/label';
+import { getInitialKey, type Match, type Participant } from '../records/match';
+import { ACTIVE_RESULT, finishMatch, type FinishOptions } from './edits';
+import { appendRound, createScores } from './roundEdits';
 
-/** A player, or a team with its current members. */
+/**
+ * A player (`id`), a team (`id` and `memberIds`), an ad hoc pair (`memberIds`), or an unnamed side
+ * (`label` and empty `memberIds`).
+ */
 export interface Competitor {
-  id: string;
+  id?: string;
   memberIds?: readonly string[];
+  label?: Label;
 }
 
 export interface MatchSetup {
   gameId: string;
   rules: GameRules;
-  /** In seat order: all players or all teams. */
+  /** In seat order: all players or all sides. */
   competitors: readonly Competitor[];
   startedAt?: number;
   championshipId?: string;
   fixtureId?: string;
 }
 
-export function createMatch(setup: MatchSetup, context: EditContext): Match {
-  const baseRecord = createBaseRecord(context);
-  const participants = setup.competitors.map(({ id, memberIds }, seat): Participant => ({
-    id: context.createId(),
-    playerId: memberIds ? null : id,
-    teamId: memberIds ? id : null,
-    memberIds: [...(memberIds ?? [])],
-    seat,
-    finalTotal: null,
-  }));
+export function getParticipantReferences({
+  id,
+  memberIds,
+}: Competitor): Pick<Participant, 'playerId' | 'teamId' | 'memberIds'> {
   return {
-    ...baseRecord,
-    gameId: setup.gameId,
-    ruleSnapshot: copyRules(setup.rules),
-    mode: participants.some(({ teamId }) => teamId !== null) ? 'teams' : 'individual',
-    startedAt: setup.startedAt ?? context.now,
-    notes: '',
-    championshipId: setup.championshipId ?? null,
-    fixtureId: setup.fixtureId ?? null,
-    participants,
-    rounds: [],
-    ...ACTIVE_RESULT,
-    resultUpdatedAt: context.now,
+    playerId: memberIds ? null : (id ?? null),
+    teamId: memberIds ? (id ?? null) : null,
+    memberIds: [...(memberIds ?? [])],
   };
 }
 
-/** Spreads totals over as many rounds as the per-round limit requires. */
-export function splitTotalsIntoRounds(totals: readonly (number | null)[]): (number | null)[][] {
-  const scores = totals.filter((total) => total !== null);
-  if (scores.length === 0) return [];
+export function createParticipant(id: string, competitor: Competitor, seat: number): Participant {
+  const { label } = competitor;
+  return {
+    id,
+    key: getInitialKey(seat),
+    ...getParticipantReferences(competitor),
+    ...(label && { label }),
+    seat,
+    finalTotal: null,
+  };
+}
 
-  const roundCount = Math.max(
-    1,
-    ...scores.map((total) => Math.ceil(Math.abs(total) / MAX_ROUND_POINTS)),
-  );
-  return Array.from({ length: roundCount }, (_, roundIndex) =>
-    totals.map((total) => {
-      if (total === null) return null;
-      const magnitude = Math.min(MAX_ROUND_POINTS, Math.abs(total) - roundIndex * MAX_ROUND_POINTS);
-      return magnitude > 0 ? magnitude * Math.sign(total) : 0;
-    }),
-  );
+export function createMatch(setup: MatchSetup, context: EditContext): Match {
+  const { competitors } = setup;
+  return {
+    ...createBaseRecord(context),
+    gameId: setup.gameId,
+    ruleSnapshot: copyRules(setup.rules),
+    mode: competitors.some(({ memberIds }) => memberIds) ? 'teams' : 'individual',
+    startedAt: clampTimestamp(setup.startedAt ?? context.now),
+    endedAt: null,
+    notes: '',
+    championshipId: setup.championshipId ?? null,
+    fixtureId: setup.fixtureId ?? null,
+    participants: competitors.map((competitor, seat) =>
+      createParticipant(context.createId(), competitor, seat),
+    ),
+    rounds: [],
+    ...ACTIVE_RESULT,
+  };
 }
 
 export interface RecordedResult extends FinishOptions {
@@ -69,13 +73,17 @@ export interface RecordedResult extends FinishOptions {
   totals: readonly (number | null)[];
 }
 
-/** Creates a finished match from a result that was typed in or imported. */
+/** Creates a finished match from a result that was typed in. */
 export function createRecordedMatch(
   setup: MatchSetup,
   { totals, ...options }: RecordedResult,
   context: EditContext,
 ): Match {
+  const { now, createId } = context;
   let match = createMatch(setup, context);
-  for (const points of splitTotalsIntoRounds(totals)) match = addRound(match, points, context);
-  return finishMatch(match, { endedAt: match.startedAt, ...options }, context.now);
+  if (totals.some((total) => total !== null)) {
+    const scores = createScores(match, totals);
+    match = appendRound(match, { id: createId(), kind: 'total', scores }, now);
+  }
+  return finishMatch(match, { endedAt: match.startedAt, ...options }, now);
 }

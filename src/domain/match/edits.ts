@@ -1,105 +1,81 @@
-import { getNextTimestamp, editRecord, type EditContext } from '../records/base';
-import { getPlayedRounds, type Match, type MatchResult, type Round } from '../records/match';
-import { computeTotals, getLeaderSeats } from '../scoring';
+import { clampTimestamp } from '../records/base';
+import { getPlayedRounds, type Match, type MatchResult } from '../records/match';
+import { editRecord } from '../records/parts';
+import { recomputeMatch } from './recompute';
 
-/** Recomputes `finalTotal`, and the winners of a finished match unless they were chosen by hand. */
-export function recomputeMatch(match: Match): Match {
-  const roundPoints = getPlayedRounds(match).map((round) => round.points);
-  const totals = computeTotals(roundPoints, match.participants.length);
-  const participants = match.participants.map((participant) => ({
-    ...participant,
-    finalTotal: totals[participant.seat] ?? null,
-  }));
-  if (match.status !== 'finished' || match.isWinnerManual) return { ...match, participants };
-
-  const winnerParticipantIds = getParticipantIds(match, getLeaderSeats(match.ruleSnapshot, totals));
-  return { ...match, participants, winnerParticipantIds };
+/** Returns `match` itself if `changes` changes nothing. */
+export function editMatch(match: Match, changes: Partial<Match>, now: number): Match {
+  const editedMatch = editRecord(match, changes, now);
+  return editedMatch === match ? match : recomputeMatch(editedMatch);
 }
 
-function getParticipantIds(match: Match, seats: readonly number[]): string[] {
-  return match.participants.filter(({ seat }) => seats.includes(seat)).map(({ id }) => id);
-}
-
-export function addRound(
-  match: Match,
-  points: Round['points'],
-  { now, createId }: Pick<EditContext, 'now' | 'createId'>,
-): Match {
-  const createdAt = getNextTimestamp(match.rounds.at(-1)?.createdAt ?? 0, now);
-  const round = { id: createId(), createdAt, updatedAt: createdAt, deleted: false, points };
-  return recomputeMatch({ ...match, rounds: [...match.rounds, round] });
-}
-
-export type RoundChanges = Partial<Pick<Round, 'points' | 'deleted'>>;
-
-export function editRound(
-  match: Match,
-  roundId: string,
-  changes: RoundChanges,
-  now: number,
-): Match {
-  const rounds = match.rounds.map((round) =>
-    round.id === roundId
-      ? { ...round, ...changes, updatedAt: getNextTimestamp(round.updatedAt, now) }
-      : round,
-  );
-  return recomputeMatch({ ...match, rounds });
-}
-
-export const ACTIVE_RESULT: Omit<MatchResult, 'resultUpdatedAt'> = {
+export const ACTIVE_RESULT = {
   status: 'active',
-  endedAt: null,
+  durationMs: null,
   winnerParticipantIds: [],
   isWinnerManual: false,
   isForfeit: false,
-};
+} satisfies MatchResult;
 
 function replaceResult(match: Match, result: Partial<MatchResult>, now: number): Match {
-  const resultUpdatedAt = getNextTimestamp(match.resultUpdatedAt, now);
-  return recomputeMatch({ ...match, ...ACTIVE_RESULT, ...result, resultUpdatedAt });
+  const clearedResult = { ...ACTIVE_RESULT, reopenedAt: undefined, manualRanks: undefined };
+  return editMatch(match, { ...clearedResult, ...result }, now);
+}
+
+/** The time since a match was reopened counts only if another round was played. */
+function getDurationMs(match: Match, now: number): number {
+  const { startedAt, durationMs, reopenedAt = Infinity } = match;
+  if (durationMs === null) return clampTimestamp(now - startedAt);
+  const hasResumed = getPlayedRounds(match).some(({ createdAt }) => createdAt > reopenedAt);
+  return clampTimestamp(durationMs + (hasResumed ? Math.max(0, now - reopenedAt) : 0));
 }
 
 export interface FinishOptions {
-  /** Winners chosen by hand. When absent, the leaders win. */
+  /** Winners chosen by hand. When absent, rank 1 of `ranks` wins, or else the leaders. */
   winnerSeats?: readonly number[];
+  /** A finishing order chosen by hand, indexed by seat. */
+  ranks?: readonly number[];
   isForfeit?: boolean;
   endedAt?: number;
 }
 
+/** Also corrects the result of a finished match, which keeps its duration. */
 export function finishMatch(match: Match, options: FinishOptions, now: number): Match {
-  const { winnerSeats, isForfeit = false, endedAt = now } = options;
+  const { ranks, isForfeit = false, endedAt = now } = options;
+  const { participants } = match;
+  const winnerSeats =
+    options.winnerSeats ?? ranks?.flatMap((rank, seat) => (rank === 1 ? [seat] : []));
+  const winners = participants.filter(({ seat }) => winnerSeats?.includes(seat));
   return replaceResult(
     match,
     {
       status: 'finished',
-      endedAt: Math.max(endedAt, match.startedAt),
-      winnerParticipantIds: getParticipantIds(match, winnerSeats ?? []),
+      durationMs: getDurationMs(match, endedAt),
+      winnerParticipantIds: winners.map(({ id }) => id),
       isWinnerManual: winnerSeats !== undefined,
       isForfeit,
+      manualRanks:
+        ranks &&
+        Object.fromEntries(participants.map(({ key, seat }) => [key, ranks[seat] ?? ranks.length])),
     },
     now,
   );
 }
 
 export function abandonMatch(match: Match, now: number): Match {
+  return replaceResult(match, { status: 'abandoned', durationMs: getDurationMs(match, now) }, now);
+}
+
+export function reopenMatch(match: Match, now: number): Match {
+  if (match.status === 'active') return match;
   return replaceResult(
     match,
-    { status: 'abandoned', endedAt: Math.max(now, match.startedAt) },
+    { durationMs: match.durationMs, reopenedAt: clampTimestamp(now) },
     now,
   );
 }
 
-export function reopenMatch(match: Match, now: number): Match {
-  return replaceResult(match, ACTIVE_RESULT, now);
-}
-
-/** Moves `endedAt` with `startedAt`, so that the duration stays the same. */
+/** `endedAt` moves with it, since the result stores the duration. */
 export function changeMatchStart(match: Match, startedAt: number, now: number): Match {
-  const movedMatch = editRecord(match, { startedAt }, now);
-  if (match.endedAt === null) return movedMatch;
-  return {
-    ...movedMatch,
-    endedAt: startedAt + Math.max(0, match.endedAt - match.startedAt),
-    resultUpdatedAt: getNextTimestamp(match.resultUpdatedAt, now),
-  };
+  return editMatch(match, { startedAt: clampTimestamp(startedAt) }, now);
 }

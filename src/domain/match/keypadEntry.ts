@@ -1,11 +1,11 @@
 import { evaluateExpression } from '../expression';
+import { MAX_EXPRESSION_LENGTH } from '../limits';
 
 type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type EntryKey = Digit | '+' | '-' | 'sign' | 'backspace';
 
 // One digit more than a valid value has, so that an excessive value gets an error, not truncation.
 const MAX_TERM_DIGIT_COUNT = 5;
-const MAX_ENTRY_LENGTH = 120;
 
 function splitLastTerm(entry: string): { prefix: string; operator: string; digits: string } {
   const [lastTerm = '', operator = '', digits = ''] = /([+-]?)(\d*)$/.exec(entry) ?? [];
@@ -19,7 +19,7 @@ export function applyEntryKey(entry: string, key: EntryKey): string {
 
   if (key === 'backspace') return entry.slice(0, -1);
   if (key === 'sign') return prefix + (operator === '-' ? plusOperator : '-') + digits;
-  if (entry.length >= MAX_ENTRY_LENGTH) return entry;
+  if (entry.length >= MAX_EXPRESSION_LENGTH) return entry;
   if (key === '+') return digits === '' ? prefix + plusOperator : `${entry}+`;
   if (key === '-') return digits === '' ? `${prefix}-` : `${entry}-`;
   if (digits === '0') return prefix + operator + key;

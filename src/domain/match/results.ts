@@ -11,9 +11,18 @@ export function getWinnerSeats(match: Match): number[] {
     .map(({ seat }) => seat);
 }
 
-/** Returns each seat's rank, with the recorded winners first. */
+/** Returns each seat's rank: the order chosen by hand, or winners first and those who left last. */
 export function getMatchRanks(match: Match): number[] {
-  return computeRanks(match.ruleSnapshot, getFinalTotals(match), getWinnerSeats(match));
+  const { participants, manualRanks } = match;
+  if (manualRanks) return participants.map(({ key }) => manualRanks[key] ?? participants.length);
+
+  const ranks = computeRanks(match.ruleSnapshot, getFinalTotals(match), getWinnerSeats(match));
+  if (participants.every(({ leftAt }) => leftAt === undefined)) return ranks;
+  const sortKeys = participants.map(({ id, seat, leftAt }) => {
+    const isRankedLast = leftAt !== undefined && !match.winnerParticipantIds.includes(id);
+    return (ranks[seat] ?? 0) + (isRankedLast ? participants.length : 0);
+  });
+  return sortKeys.map((key) => 1 + sortKeys.filter((otherKey) => otherKey < key).length);
 }
 
 export function compareNewestFirst(first: Match, second: Match): number {

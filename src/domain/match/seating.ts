@@ -4,7 +4,7 @@ import type { Roster } from '../roster/roster';
 import type { Competitor } from './create';
 
 /** `id` is a player's or a team's. */
-export function getCompetitor(roster: Roster, id: string): Competitor {
+export function getCompetitor(roster: Roster, id: string): Competitor & { id: string } {
   const profile = getProfile(roster, id);
   return roster.teamsById.has(id)
     ? { id: profile.id, memberIds: profile.members.map((member) => member.id) }

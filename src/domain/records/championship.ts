@@ -7,12 +7,14 @@ import {
   idSchema,
   timestampSchema,
   type EditContext,
+  clampTimestamp,
 } from './base';
-import { copyRules, gameRulesSchema } from './game';
-import { matchModeSchema } from './match';
+import { copyRules, gameRulesSchema, matchModeSchema } from './game';
 
 export const MIN_ENTRANT_COUNT = 3;
 export const MAX_ENTRANT_COUNT = 32;
+/** The limit of any format. Forms apply a format's own limit. */
+export const MAX_STORED_ENTRANT_COUNT = 64;
 export const MAX_CHAMPIONSHIP_NAME_LENGTH = MAX_GAME_NAME_LENGTH;
 export const MAX_GROUP_COUNT = 8;
 export const MAX_QUALIFIERS_PER_GROUP = 4;
@@ -51,6 +53,19 @@ const decisionsSchema = z.object({
   isSeriesEnded: z.boolean(),
 });
 
+const entrantChangeSchema = z.object({
+  /** Only for an entrant that `entrantIds` lacks. */
+  joinedAt: timestampSchema.optional(),
+  withdrawnAt: timestampSchema.optional(),
+  replacedById: idSchema.optional(),
+});
+
+// Firestore stores no array directly inside an array.
+const pairingSchema = z.object({
+  tables: z.array(z.object({ firstIds: z.array(idSchema), secondIds: z.array(idSchema) })),
+  byeIds: z.array(idSchema),
+});
+
 /** Holds settings and decisions only. Results live in the matches, which merge separately. */
 export const championshipSchema = baseRecordSchema
   .extend({
@@ -59,11 +74,15 @@ export const championshipSchema = baseRecordSchema
     ruleSnapshot: gameRulesSchema,
     mode: matchModeSchema,
     createdAt: timestampSchema,
-    /** Player or team ids, in seed order. */
-    entrantIds: z.array(idSchema).min(MIN_ENTRANT_COUNT).max(MAX_ENTRANT_COUNT),
+    /** The players or teams of the draw, in seed order. Later changes are in `entrantChanges`. */
+    entrantIds: z.array(idSchema).min(MIN_ENTRANT_COUNT).max(MAX_STORED_ENTRANT_COUNT),
     format: formatSchema,
     scoring: scoringSchema,
     decisions: decisionsSchema,
+    /** By entrant id. */
+    entrantChanges: z.record(idSchema, entrantChangeSchema),
+    /** By round number, for the formats that draw one round at a time. */
+    pairings: z.record(z.string().regex(/^\d+$/), pairingSchema),
   })
   .refine(
     ({ entrantIds }) => new Set(entrantIds).size === entrantIds.length,
@@ -96,7 +115,9 @@ export function createChampionship(fields: ChampionshipFields, context: EditCont
     ...createBaseRecord(context),
     ...fields,
     ruleSnapshot: copyRules(fields.ruleSnapshot),
-    createdAt: context.now,
+    createdAt: clampTimestamp(context.now),
     decisions: { qualifierIds: null, reviewedRanks: [], isSeriesEnded: false },
+    entrantChanges: {},
+    pairings: {},
   };
 }

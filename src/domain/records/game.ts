@@ -3,11 +3,13 @@ import {
   MAX_EXPECTED_SUM_COUNT,
   MAX_GAME_NAME_LENGTH,
   MAX_ROUND_COUNT,
-  MAX_ROUND_POINTS,
+  MAX_PARTICIPANT_COUNT,
   MAX_TARGET_SCORE,
 } from '../limits';
 import { limitLength } from '../textLength';
-import { baseRecordSchema, createBaseRecord, type EditContext } from './base';
+import { baseRecordSchema, createBaseRecord, type EditContext, idSchema } from './base';
+import { labelSchema } from './label';
+import { roundPointsSchema, scoreSheetSchema } from './scoreSheet';
 
 export const GAME_KINDS = ['card', 'board', 'dominoes', 'custom'] as const;
 export const WIN_RULES = [
@@ -18,7 +20,8 @@ export const WIN_RULES = [
   'lowest_open_ended',
 ] as const;
 
-export const pointsSchema = z.int().min(-MAX_ROUND_POINTS).max(MAX_ROUND_POINTS);
+export const matchModeSchema = z.enum(['individual', 'teams']);
+const playerCountSchema = z.int().min(1).max(MAX_PARTICIPANT_COUNT);
 const totalSchema = z.int().min(-MAX_TARGET_SCORE).max(MAX_TARGET_SCORE);
 
 export const gameRulesSchema = z.object({
@@ -26,26 +29,39 @@ export const gameRulesSchema = z.object({
   targetScore: z.int().min(1).max(MAX_TARGET_SCORE).nullable(),
   roundLimit: z.int().min(1).max(MAX_ROUND_COUNT).nullable(),
   allowNegative: z.boolean(),
-  roundMin: pointsSchema.nullable(),
-  roundMax: pointsSchema.nullable(),
+  roundMin: roundPointsSchema.nullable(),
+  roundMax: roundPointsSchema.nullable(),
   lossThreshold: totalSchema.nullable(),
   requiresSingleWinner: z.boolean(),
   expectedRoundSums: z.array(totalSchema).max(MAX_EXPECTED_SUM_COUNT),
+  scoreSheet: scoreSheetSchema,
+  tieBreakHint: labelSchema.optional(),
+});
+
+/** What a user describes. */
+export const gameFieldsSchema = z.object({
+  name: z.string().min(1).check(limitLength(MAX_GAME_NAME_LENGTH)),
+  kind: z.enum(GAME_KINDS),
+  /** Absent until the user chooses one. */
+  cover: z.object({ artwork: idSchema, gradient: idSchema }).optional(),
+  teamsAllowed: z.boolean(),
+  defaultMode: matchModeSchema.optional(),
+  /** A suggestion. */
+  playerCount: z.object({ minimum: playerCountSchema, maximum: playerCountSchema }).optional(),
+  ...gameRulesSchema.shape,
 });
 
 export const gameSchema = baseRecordSchema.extend({
-  name: z.string().min(1).check(limitLength(MAX_GAME_NAME_LENGTH)),
-  kind: z.enum(GAME_KINDS),
+  ...gameFieldsSchema.shape,
   archived: z.boolean(),
-  teamsAllowed: z.boolean(),
-  ...gameRulesSchema.shape,
+  mergedIntoId: idSchema.nullable(),
 });
 
 export type GameRules = z.infer<typeof gameRulesSchema>;
 export type WinRule = GameRules['winRule'];
 export type Game = z.infer<typeof gameSchema>;
 export type GameKind = Game['kind'];
-export type GameFields = GameRules & Pick<Game, 'name' | 'kind' | 'teamsAllowed'>;
+export type GameFields = z.infer<typeof gameFieldsSchema>;
 
 export const DEFAULT_RULES: GameRules = {
   winRule: 'highest_at_target',
@@ -57,6 +73,7 @@ export const DEFAULT_RULES: GameRules = {
   lossThreshold: null,
   requiresSingleWinner: false,
   expectedRoundSums: [],
+  scoreSheet: { kind: 'rounds' },
 };
 
 /** Returns the rule fields alone, for a `ruleSnapshot`. */
@@ -65,13 +82,10 @@ export function copyRules(rules: GameRules): GameRules {
 }
 
 export function createGame(fields: GameFields, context: EditContext): Game {
-  const { name, kind, teamsAllowed } = fields;
   return {
     ...createBaseRecord(context),
-    name,
-    kind,
-    teamsAllowed,
+    ...gameFieldsSchema.parse(fields),
     archived: false,
-    ...copyRules(fields),
+    mergedIntoId: null,
   };
 }

@@ -5,6 +5,8 @@ import { baseRecordSchema, createBaseRecord, idSchema, type EditContext } from '
 
 export const teamSchema = baseRecordSchema.extend({
   name: z.string().min(1).check(limitLength(MAX_NAME_LENGTH)),
+  /** True while `name` is made of the members' names, and so follows them. */
+  hasSuggestedName: z.boolean().optional(),
   memberIds: z.array(idSchema).min(MIN_TEAM_SIZE).max(MAX_TEAM_SIZE),
   archived: z.boolean(),
   mergedIntoId: idSchema.nullable(),

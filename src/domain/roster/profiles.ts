@@ -1,4 +1,4 @@
-import { getCompetitorId, type Match } from '../records/match';
+import { getCompetitorId, type Match, isCompetitor, type Participant } from '../records/match';
 import { assignDistinctColors, PLAYER_COLORS } from './colors';
 import type { Roster } from './roster';
 
@@ -37,6 +37,15 @@ export function getProfile(roster: Roster, id: string, lineupIds?: readonly stri
   return { id: team.id, name: team.name, color: (members[0] ?? MISSING_RECORD).color, members };
 }
 
+function getParticipantProfile(roster: Roster, participant: Participant): Profile {
+  const { id, memberIds, label } = participant;
+  if (isCompetitor(participant)) return getProfile(roster, getCompetitorId(participant), memberIds);
+  const members = memberIds.map((memberId) => getPlayerProfile(roster, memberId));
+  const name = label ? (label.text ?? label.key) : members.map((member) => member.name).join(' & ');
+  const color = members[0]?.color ?? PLAYER_COLORS[0];
+  return { id, name, color, members: members.length > 0 ? members : [{ id, name, color }] };
+}
+
 function replaceColor(profile: Profile, color: string): Profile {
   const isPlayer = profile.members.length === 1;
   const members = isPlayer
@@ -48,7 +57,7 @@ function replaceColor(profile: Profile, color: string): Profile {
 /** Returns one profile per seat, each in a color that no other seat has. */
 export function getMatchProfiles(roster: Roster, match: Pick<Match, 'participants'>): Profile[] {
   const profiles = match.participants.map((participant) =>
-    getProfile(roster, getCompetitorId(participant), participant.memberIds),
+    getParticipantProfile(roster, participant),
   );
   const colors = assignDistinctColors(profiles.map(({ color }) => color));
   return profiles.map((profile, seat) => replaceColor(profile, colors[seat] ?? profile.color));

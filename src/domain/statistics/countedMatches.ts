@@ -1,5 +1,5 @@
 import type { TimeRange } from '../periods';
-import { getCompetitorId, type Match, type Participant } from '../records/match';
+import { getCompetitorId, type Match, type Participant, isCompetitor } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
 
 /** A `null` field does not restrict the matches. */
@@ -46,7 +46,7 @@ export function chooseParticipant(
 /** Maps each player's or team's id, after merges, to its participant. */
 export function indexParticipants(match: Match, roster: Roster): Map<string, Participant> {
   const participantsById = new Map<string, Participant>();
-  for (const participant of match.participants) {
+  for (const participant of match.participants.filter(isCompetitor)) {
     const id = resolveId(roster, getCompetitorId(participant));
     participantsById.set(id, chooseParticipant(match, participantsById.get(id), participant));
   }

@@ -1,4 +1,10 @@
-import { getCompetitorId, type Match, type MatchMode, type Participant } from '../records/match';
+import {
+  getCompetitorId,
+  type Match,
+  type MatchMode,
+  type Participant,
+  isCompetitor,
+} from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
 import { chooseParticipant, isWinner } from './countedMatches';
 import type { CompetitorResult } from './overview';
@@ -49,6 +55,7 @@ export function scanMatches(
   for (const match of countedMatches) {
     let selected: Participant | undefined;
     for (const participant of match.participants) {
+      if (!isCompetitor(participant)) continue;
       const id = getCompetitorId(participant);
       const counter = countersById.get(id) ?? addCounter(id, match.mode);
       if (counter.isSelected) selected = chooseParticipant(match, selected, participant);

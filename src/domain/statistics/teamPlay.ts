@@ -1,10 +1,10 @@
-import { getCompetitorId, type Match, type Participant } from '../records/match';
+import { type Match, type Participant } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
 import { chooseParticipant, isWinner } from './countedMatches';
 import { rankTallies, type RankingRow } from './rankings';
 import type { IdentifiedTally, WinTally } from './tallies';
 
-/** A player's results as a member of teams. */
+/** A player's results as a member of teams and ad hoc pairs. */
 export interface TeamPlay extends WinTally {
   /** Each team's tally covers only the matches that had the player in its line-up. */
   teams: RankingRow[];
@@ -29,6 +29,7 @@ export function computeTeamPlay(
 ): TeamPlay {
   const teamTallies = new Map<string, IdentifiedTally>();
   const partnerTallies = new Map<string, IdentifiedTally>();
+  const total = { playedCount: 0, winCount: 0 };
   for (const match of countedMatches) {
     if (match.mode !== 'teams') continue;
     let side: Participant | undefined;
@@ -39,17 +40,17 @@ export function computeTeamPlay(
     if (!side) continue;
 
     const isWin = isWinner(match, side);
-    countResult(teamTallies, resolveId(roster, getCompetitorId(side)), isWin);
+    total.playedCount++;
+    if (isWin) total.winCount++;
+    if (side.teamId !== null) countResult(teamTallies, resolveId(roster, side.teamId), isWin);
     for (const memberId of new Set(side.memberIds.map((id) => resolveId(roster, id)))) {
       if (memberId !== playerId) countResult(partnerTallies, memberId, isWin);
     }
   }
 
-  const teams = rankTallies(teamTallies.values(), roster);
   return {
-    playedCount: teams.reduce((sum, team) => sum + team.playedCount, 0),
-    winCount: teams.reduce((sum, team) => sum + team.winCount, 0),
-    teams,
+    ...total,
+    teams: rankTallies(teamTallies.values(), roster),
     bestPartners: rankTallies(partnerTallies.values(), roster).filter(
       ({ rank, winCount }) => rank === 1 && winCount > 0,
     ),

@@ -6,6 +6,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useShowToast } from '../../components/Toast';
+import { useConfirmSaved } from '../../containers/useConfirmSaved';
 import {
   createGameForm,
   gameFormSchema,
@@ -68,6 +69,7 @@ export function GameEditorScreen({
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const confirmSaved = useConfirmSaved();
   const record = useAppSelector(selectListedRecords).games.find(({ id }) => id === gameId);
   const isInUse = useAppSelector((state) => !!record && !!selectUsage(state)?.has(record.id));
   const getStatusActions = useStatusActions('games');
@@ -95,7 +97,9 @@ export function GameEditorScreen({
       // Saving without a change must not outrank an edit made on another device.
       if (isDirty) dispatch(updateRecord('games', gameId, fields));
     }
-    showToast({ message: translate('games.editor.saved', { name: fields.name }) });
+    confirmSaved(() =>
+      showToast({ message: translate('games.editor.saved', { name: fields.name }) }),
+    );
     closeEditor();
   });
 

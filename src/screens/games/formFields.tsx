@@ -26,7 +26,7 @@ const FieldSlot = styled.View`
 
 interface NumberFieldProps extends Pick<TextFieldProps, 'hint' | 'keyboardType' | 'placeholder'> {
   control: GameFormControl;
-  name: Exclude<FieldPathByValue<GameForm, string>, 'name' | 'kind' | 'winRule'>;
+  name: Exclude<FieldPathByValue<GameForm, string> & keyof GameForm, 'name' | 'kind' | 'winRule'>;
 }
 
 export function NumberField({ name, ...fieldProps }: NumberFieldProps): ReactElement {
@@ -48,7 +48,7 @@ export function NumberField({ name, ...fieldProps }: NumberFieldProps): ReactEle
 
 interface SwitchFieldProps {
   control: GameFormControl;
-  name: FieldPathByValue<GameForm, boolean>;
+  name: FieldPathByValue<GameForm, boolean> & keyof GameForm;
 }
 
 export function SwitchField({ control, name }: SwitchFieldProps): ReactElement {

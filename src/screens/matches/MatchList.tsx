@@ -14,11 +14,13 @@ import {
   selectActiveMatches,
   selectHistoryMatches,
   selectRecentMatches,
+  selectMatchesWithNotice,
 } from '../../store/records/matchSelectors';
 import { selectGamesById, selectRoster } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
 import { useNow } from '../../containers/useNow';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
+import { MatchNotice } from './MatchNotice';
 
 export function MatchList(): ReactElement {
   const navigation = useAppNavigation();
@@ -28,6 +30,7 @@ export function MatchList(): ReactElement {
   const hasHistory = useAppSelector(
     (state) => selectRecentMatches(state).length > 0 || selectHistoryMatches(state).length > 0,
   );
+  const matchesWithNotice = useAppSelector(selectMatchesWithNotice, shallowEqual);
   const gamesById = useAppSelector(selectGamesById);
   const roster = useAppSelector(selectRoster);
   const refreshControl = useSyncRefreshControl();
@@ -41,6 +44,13 @@ export function MatchList(): ReactElement {
 
   return (
     <ScrollContent refreshControl={refreshControl}>
+      {matchesWithNotice.map((match) => (
+        <MatchNotice
+          key={match.id}
+          match={match}
+          gameName={gamesById.get(match.gameId)?.name ?? translate('matches.unknownGame')}
+        />
+      ))}
       {activeMatches.length === 0 && !hasHistory && (
         <EmptyState
           icon="scoreboard-outline"

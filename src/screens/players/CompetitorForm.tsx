@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useShowToast } from '../../components/Toast';
+import { useConfirmSaved } from '../../containers/useConfirmSaved';
 import { PlayerFormSheet } from '../../modals/PlayerFormSheet';
 import { TeamFormSheet } from '../../modals/TeamFormSheet';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -23,12 +24,13 @@ export function CompetitorForm({
 }: CompetitorFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const confirmSaved = useConfirmSaved();
   const roster = useAppSelector(selectResolvedRoster);
   const getStatusActions = useStatusActions(collection);
 
   // In a long or searched list, the new row can be out of view.
   function confirmAddition({ name }: { name: string }): void {
-    showToast({ message: translate('roster.status.added', { name }) });
+    confirmSaved(() => showToast({ message: translate('roster.status.added', { name }) }));
   }
 
   if (collection === 'players') {

@@ -13,12 +13,13 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
   const dispatch = useAppDispatch();
   const { logger } = useServices();
   const pendingCount = useAppSelector(selectPendingCount);
+  const hasUnloadedData = useAppSelector((state) => state.storage.hasUnloadedData);
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
   const isBusy = status === 'busy';
 
-  function confirmSignOut(): void {
+  function confirmSignOut(removesUnloadedData: boolean): void {
     setStatus('busy');
-    dispatch(signOut()).catch((error: unknown) => {
+    dispatch(signOut({ removesUnloadedData })).catch((error: unknown) => {
       logger.error('signOut failed', error);
       setStatus('failed');
     });
@@ -34,8 +35,16 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
           <Button
             label={translate('settings.signOut.action')}
             isBusy={isBusy}
-            onPress={confirmSignOut}
+            onPress={() => confirmSignOut(false)}
           />
+          {hasUnloadedData && pendingCount === 0 && (
+            <Button
+              variant="danger"
+              label={translate('settings.signOut.removeUnloaded')}
+              isDisabled={isBusy}
+              onPress={() => confirmSignOut(true)}
+            />
+          )}
           <Button
             variant="secondary"
             label={translate('common.cancel')}
@@ -51,9 +60,16 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
           message={translate('settings.signOut.pending', { count: pendingCount })}
         />
       )}
-      <AppText color="textSecondary">
-        {translate(pendingCount > 0 ? 'settings.signOut.pendingDetail' : 'settings.signOut.synced')}
-      </AppText>
+      {hasUnloadedData && (
+        <Notice tone="warning" message={translate('settings.signOut.unloaded')} />
+      )}
+      {(pendingCount > 0 || !hasUnloadedData) && (
+        <AppText color="textSecondary">
+          {translate(
+            pendingCount > 0 ? 'settings.signOut.pendingDetail' : 'settings.signOut.synced',
+          )}
+        </AppText>
+      )}
       {status === 'failed' && (
         <Notice tone="error" message={translate('settings.signOut.failed')} />
       )}

@@ -4,9 +4,8 @@ import {
   MAX_IMPORT_MEGABYTES,
 } from '../../domain/import/importError';
 import type { Adjustment, RowLocation, SkippedRow } from '../../domain/import/importReport';
-import { MAX_IMPORTED_TOTAL } from '../../domain/import/scores';
 import type { ImportedMatch } from '../../domain/import/types';
-import { MAX_NOTES_LENGTH, MAX_PARTICIPANT_COUNT } from '../../domain/limits';
+import { MAX_NOTES_LENGTH, MAX_PARTICIPANT_COUNT, MAX_RECORDED_TOTAL } from '../../domain/limits';
 import { formatDate, formatNumber, joinDetails } from '../../formatters/format';
 import { translate, type TranslationKey } from '../../translations/translate';
 
@@ -19,7 +18,7 @@ const LIMIT_TEXTS = {
   maxMegabytes: MAX_IMPORT_MEGABYTES,
   maxMatchCount: formatNumber(MAX_IMPORT_MATCH_COUNT),
   maxParticipantCount: MAX_PARTICIPANT_COUNT,
-  maxTotal: formatNumber(MAX_IMPORTED_TOTAL),
+  maxTotal: formatNumber(MAX_RECORDED_TOTAL),
   maxNotesLength: formatNumber(MAX_NOTES_LENGTH),
 };
 

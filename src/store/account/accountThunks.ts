@@ -4,12 +4,17 @@ import { closeSession } from '../session/sessionThunks';
 import { syncNow } from '../sync/syncThunks';
 import type { AppThunk } from '../types';
 
-/** Removes the account's data from the device, unless some of it is on no server yet. */
-export function signOut(): AppThunk<Promise<void>> {
+/**
+ * Removes the account's data from the device, unless some of it is on no server yet. Data that could
+ * not be loaded may be such, and goes only with `removesUnloadedData`.
+ */
+export function signOut({ removesUnloadedData = false } = {}): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(waitUntilHistoryLoaded());
     if (selectPendingCount(getState()) > 0) await dispatch(syncNow());
-    await dispatch(closeSession({ keepsLocalData: selectPendingCount(getState()) > 0 }));
+    const keepsUnloadedData = getState().storage.hasUnloadedData && !removesUnloadedData;
+    const keepsLocalData = keepsUnloadedData || selectPendingCount(getState()) > 0;
+    await dispatch(closeSession({ keepsLocalData }));
   };
 }
 

@@ -6,13 +6,13 @@ import {
 import { sortByWeight, type Seeding } from '../../domain/championship/setup';
 import type { RecordedResult } from '../../domain/match/create';
 import { finishMatch } from '../../domain/match/edits';
-import { editRecord } from '../../domain/records/base';
 import {
   createChampionship,
   type Championship,
   type ChampionshipFields,
 } from '../../domain/records/championship';
 import type { Match } from '../../domain/records/match';
+import { editRecord, touchRecord } from '../../domain/records/parts';
 import { computeRatings, INITIAL_RATING } from '../../domain/statistics/ratings';
 import { addMatch, updateMatch, updateMatchFields } from '../matches/matchThunks';
 import { selectHistoryMatches } from '../records/matchSelectors';
@@ -141,6 +141,9 @@ export function reattachMatches(matches: readonly Match[]): AppThunk {
 export function keepFixtureMatch(fixture: Fixture, keptMatch: Match): AppThunk {
   return (dispatch) => {
     dispatch(reattachMatches([keptMatch]));
+    dispatch(
+      updateMatch(keptMatch.id, (match, { now }) => touchRecord(match, 'championshipLink', now)),
+    );
     for (const { id } of fixture.matches) if (id !== keptMatch.id) dispatch(detachMatch(id));
   };
 }

@@ -4,8 +4,9 @@ import {
   type MatchSetup,
   type RecordedResult,
 } from '../../domain/match/create';
-import { addRound, editRound, type RoundChanges } from '../../domain/match/edits';
-import { editRecord, type EditContext } from '../../domain/records/base';
+import { editMatch } from '../../domain/match/edits';
+import { addRound, editRound, type RoundChanges } from '../../domain/match/roundEdits';
+import { type EditContext } from '../../domain/records/base';
 import type { Match } from '../../domain/records/match';
 import { selectMatch } from '../records/matchSelectors';
 import { recordsEdited } from '../records/recordsReducer';
@@ -34,7 +35,7 @@ export function updateMatch(
     const match = selectMatch(getState(), matchId);
     if (!match) throw new Error(`No match has matchId "${matchId}"`);
     const editedMatch = edit(match, dispatch(createEditContext()));
-    dispatch(recordsEdited({ matches: [editedMatch] }));
+    if (editedMatch !== match) dispatch(recordsEdited({ matches: [editedMatch] }));
     return editedMatch;
   };
 }
@@ -53,7 +54,7 @@ export function updateRound(
 
 export function updateMatchFields(
   matchId: string,
-  changes: Partial<Pick<Match, 'notes' | 'deleted' | 'championshipId' | 'fixtureId'>>,
+  changes: Partial<Pick<Match, 'notes' | 'deleted' | 'notice' | 'championshipId' | 'fixtureId'>>,
 ): AppThunk<Match> {
-  return updateMatch(matchId, (match, { now }) => editRecord(match, changes, now));
+  return updateMatch(matchId, (match, { now }) => editMatch(match, changes, now));
 }

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { createMemoryStorage } from '../../../dev/memory/memoryStorage';
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { openLoadedStore } from '../../../tests/support/store';
-import { addRound, changeMatchStart, finishMatch, reopenMatch } from '../../domain/match/edits';
-import { editRecord } from '../../domain/records/base';
+import { changeMatchStart, finishMatch, reopenMatch, editMatch } from '../../domain/match/edits';
+import { addRound } from '../../domain/match/roundEdits';
 import { updateMatch } from '../matches/matchThunks';
 import { selectAllRecords } from './recordSelectors';
 import { cursorUpdated, recordsEdited } from './recordsReducer';
@@ -15,11 +15,11 @@ const EDITS = {
   addRound: (match, context) => addRound(match, [1, 2], context),
   finish: (match, { now }) => finishMatch(match, {}, now),
   reopen: (match, { now }) => reopenMatch(match, now),
-  toggleDeleted: (match, { now }) => editRecord(match, { deleted: !match.deleted }, now),
+  toggleDeleted: (match, { now }) => editMatch(match, { deleted: !match.deleted }, now),
   moveToMay: (match, { now }) => changeMatchStart(match, Date.UTC(2026, 4, 5), now),
   moveToJune: (match, { now }) => changeMatchStart(match, Date.UTC(2026, 5, 5), now),
   // Three such matches overflow a shard, which forces a split.
-  enlarge: (match, { now }) => editRecord(match, { notes: 'x'.repeat(200_000) }, now),
+  enlarge: (match, { now }) => editMatch(match, { notes: 'x'.repeat(200_000) }, now),
 };
 
 const editArbitrary = fc.tuple(fc.nat(MATCH_COUNT - 1), fc.constantFrom(...Object.keys(EDITS)));

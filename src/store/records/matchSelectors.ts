@@ -50,3 +50,14 @@ export const selectRecentMatches = createSelector([selectMonthTables], (tables) 
 export function selectMatch(state: State, matchId: string): Match | undefined {
   return findMatchEntry(state.records.tables, matchId)?.record;
 }
+
+const listMatchesWithNotice = weakMapMemoize((table: Table<Match>): Match[] =>
+  listMatches(table).filter(({ notice }) => notice !== undefined),
+);
+
+/** The matches that a merge brought back or gave another winner, until the user has seen it. */
+export const selectMatchesWithNotice = createSelector(
+  [(state: State): Table<Match> => state.records.tables.activeMatches, selectMonthTables],
+  (activeMatches, tables) =>
+    [activeMatches, ...tables].flatMap((table) => listMatchesWithNotice(table)),
+);

@@ -131,9 +131,9 @@ describe('an unreadable shard', () => {
     expect(selectHistoryMatches(state)).toHaveLength(200);
   });
 
-  test('resets the cursor, also across a restart', async () => {
+  test('asks for a full pull, also across a restart', async () => {
     const { storage } = await loadDamagedDevice();
-    expect((await openLoadedStore(storage)).getState().records.cursor).toEqual(INITIAL_SYNC_CURSOR);
+    expect((await openLoadedStore(storage)).getState().records.cursor.needsFullPull).toBe(true);
   });
 });
 

@@ -10,6 +10,7 @@ import {
   loadStatusChanged,
   writeStatusChanged,
   type StorageState,
+  unloadedDataFound,
 } from './storageSlice';
 
 const WRITE_RETRY_DELAY_MS = 5_000;
@@ -51,6 +52,7 @@ export class Persistence {
         return;
       }
       dispatch(cursorUpdated(index.cursor));
+      if (index.hasUnloadedShard) dispatch(unloadedDataFound());
       for (const name of NAMED_TABLES) dispatch(tableLoaded(await accountStorage.loadTable(name)));
 
       let loadedMonthCount = 0;

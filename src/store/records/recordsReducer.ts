@@ -1,4 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 import { mergeRecords } from '../../domain/merge';
 import type { RecordBatch, SyncedRecord } from '../../domain/records/collections';
 import { INITIAL_SYNC_CURSOR, type SyncCursor } from '../../domain/syncCursor';
@@ -22,7 +23,7 @@ const INITIAL_STATE: RecordsState = { tables: EMPTY_TABLES, cursor: INITIAL_SYNC
 
 /** Local edits. The records replace their stored versions and become pending. */
 export const recordsEdited = createAction<RecordBatch>('records/edited');
-/** Remote versions. Each replaces a synced record, or is merged into a pending one. */
+/** Remote versions. Each is merged, and is pending afterwards if the server lacks any part. */
 export const recordsPulled = createAction<RecordBatch>('records/pulled');
 /** The very record objects that were sent. A record edited since then stays pending. */
 export const recordsPushed = createAction<RecordBatch>('records/pushed');
@@ -32,10 +33,12 @@ export const accountClosed = createAction('records/accountClosed');
 
 const resolveEdit: ConflictResolver = (_existing, incoming) => incoming;
 
-const resolvePull: ConflictResolver = (existing, incoming) =>
-  existing.isPending
-    ? { record: mergeRecords(existing.record, incoming.record), isPending: true }
-    : incoming;
+// A synced record is merged too, because the server may have lost a commit that this device has.
+const resolvePull: ConflictResolver = (existing, incoming) => {
+  const record = mergeRecords(existing.record, incoming.record);
+  if (!isEqual(record, incoming.record)) return { record, isPending: true };
+  return !existing.isPending && isEqual(record, existing.record) ? existing : incoming;
+};
 
 const resolvePush: ConflictResolver = (existing, incoming) =>
   existing.record === incoming.record ? incoming : existing;
@@ -70,7 +73,9 @@ export function recordsReducer(
     return upsert(createEntryBatch(action.payload, false), resolvePush);
   if (cursorUpdated.match(action)) return { ...state, cursor: action.payload };
   if (tableLoaded.match(action)) {
-    const cursor = action.payload.hasUnreadableShard ? INITIAL_SYNC_CURSOR : state.cursor;
+    const cursor = action.payload.hasUnreadableShard
+      ? { ...state.cursor, needsFullPull: true }
+      : state.cursor;
     return { ...upsert(action.payload.batch, mergeDuplicates), cursor };
   }
   return accountClosed.match(action) ? INITIAL_STATE : state;

@@ -9,7 +9,10 @@ export interface StorageState {
   ownerId: string | null;
   loadStatus: LoadStatus;
   hasWriteFailed: boolean;
+  /** Until the user has acknowledged it. */
   hasUnreadableData: boolean;
+  /** The device holds data that is not in the store, and perhaps on no server. */
+  hasUnloadedData: boolean;
 }
 
 const initialState: StorageState = {
@@ -17,6 +20,7 @@ const initialState: StorageState = {
   loadStatus: 'none',
   hasWriteFailed: false,
   hasUnreadableData: false,
+  hasUnloadedData: false,
 };
 
 export const storageSlice = createSlice({
@@ -32,6 +36,9 @@ export const storageSlice = createSlice({
     writeStatusChanged(state, action: PayloadAction<{ hasFailed: boolean }>) {
       state.hasWriteFailed = action.payload.hasFailed;
     },
+    unloadedDataFound(state) {
+      state.hasUnloadedData = true;
+    },
     unreadableDataAcknowledged(state) {
       state.hasUnreadableData = false;
     },
@@ -41,9 +48,15 @@ export const storageSlice = createSlice({
       .addCase(accountClosed, () => initialState)
       .addCase(tableLoaded, (state, action) => {
         state.hasUnreadableData ||= action.payload.hasUnreadableShard;
+        state.hasUnloadedData ||= action.payload.hasUnloadedShard;
       });
   },
 });
 
-export const { accountOpened, loadStatusChanged, writeStatusChanged, unreadableDataAcknowledged } =
-  storageSlice.actions;
+export const {
+  accountOpened,
+  loadStatusChanged,
+  writeStatusChanged,
+  unloadedDataFound,
+  unreadableDataAcknowledged,
+} = storageSlice.actions;

@@ -1,6 +1,6 @@
-import { editRecord } from '../../domain/records/base';
 import type { RecordByCollection } from '../../domain/records/collections';
 import { createGame, type Game, type GameFields } from '../../domain/records/game';
+import { editRecord } from '../../domain/records/parts';
 import { createPlayer, type Player, type PlayerFields } from '../../domain/records/player';
 import { createTeam, type Team, type TeamFields } from '../../domain/records/team';
 import { findTeamByMembers, suggestTeamName } from '../../domain/roster/teamLineup';

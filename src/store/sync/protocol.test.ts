@@ -10,14 +10,14 @@ import {
   sortRecords,
 } from '../../../tests/support/syncDevice';
 import { finishMatch } from '../../domain/match/edits';
-import { editRecord } from '../../domain/records/base';
+import { editRecord } from '../../domain/records/parts';
 import { PULL_PAGE_SIZE } from '../../sync/pullChanges';
 import { saveRound, updateMatch, updateMatchFields } from '../matches/matchThunks';
 import { flushStorage } from '../records/recordThunks';
 import { selectSkippedCount, selectSyncStatus } from './syncSelectors';
 
 function listBatchSizes(commitSpy) {
-  return commitSpy.mock.calls.map(([, , writes]) => writes.length);
+  return commitSpy.mock.calls.map(([, { writes }]) => writes.length);
 }
 
 describe('pull and push', () => {
@@ -55,7 +55,7 @@ describe('pull and push', () => {
 
     await device.syncNow();
 
-    expect(spies.flatMap(([name, spy]) => spy.mock.calls.map(() => name))).toEqual(['getRevision']);
+    expect(spies.flatMap(([name, spy]) => spy.mock.calls.map(() => name))).toEqual(['getHead']);
   });
 
   test('a new round uploads its match alone', async () => {
@@ -117,7 +117,7 @@ describe('pull and push', () => {
   test('a commit by another device between pull and push is merged, not overwritten', async () => {
     const server = createServer();
     const [first, second] = [await server.openSyncedDevice(), await server.openSyncedDevice()];
-    const revisionRead = delayNextResponse(first.services.remoteDatabase, 'getRevision');
+    const revisionRead = delayNextResponse(first.services.remoteDatabase, 'getHead');
     first.dispatch(saveRound(server.match.id, [1, 2]));
     const outcome = first.syncNow();
     await revisionRead.received;
@@ -193,6 +193,50 @@ describe('pull and push', () => {
   });
 });
 
+describe('a record that the server rejects', () => {
+  async function openDeviceWithRejections(rejectedCount, acceptedCount) {
+    const server = createServer();
+    const device = await server.openSyncedDevice();
+    const { remoteDatabase } = device.services;
+    const { commitRecords } = remoteDatabase;
+    remoteDatabase.commitRecords = async (ownerId, commit) =>
+      commit.writes.some(({ record }) => record.name === 'Rejected')
+        ? 'rejected'
+        : commitRecords(ownerId, commit);
+    const names = [...Array(rejectedCount).fill('Rejected'), ...Array(acceptedCount).fill('Eva')];
+    const players = names.map((name) => server.builder.addPlayer(name));
+    device.editRecords({ players });
+    return { device, players };
+  }
+
+  test('is the only one that is reported', async () => {
+    const { device, players } = await openDeviceWithRejections(1, 300);
+
+    await device.syncNow();
+
+    expect(device.getState().sync.rejectedRecords).toEqual([
+      { collectionName: 'players', id: players[0].id },
+    ]);
+  });
+
+  test('does not block the others', async () => {
+    const { device } = await openDeviceWithRejections(1, 300);
+
+    await device.syncNow();
+
+    expect(device.getPendingCount()).toBe(1);
+  });
+
+  test('does not block the others in the next sync, however many are rejected', async () => {
+    const { device } = await openDeviceWithRejections(15, 5);
+
+    await device.syncNow();
+    await device.syncNow();
+
+    expect(device.getPendingCount()).toBe(15);
+  });
+});
+
 describe('unreadable documents', () => {
   function createServerWithAna(changes) {
     const server = createServer();
@@ -238,7 +282,7 @@ describe('unreadable documents', () => {
   });
 
   test('a document with a newer schemaVersion is not overwritten by a local edit', async () => {
-    const server = createServerWithAna({ schemaVersion: 2 });
+    const server = createServerWithAna({ schemaVersion: 3 });
     const device = await server.openSyncedDevice();
 
     device.editRecords({ players: [editRecord(server.ana, { name: 'Anna' }, Date.now())] });
@@ -246,7 +290,7 @@ describe('unreadable documents', () => {
     await device.syncNow();
 
     const { players, matches } = await server.readRecords();
-    expect(players).toContainEqual({ ...server.ana, schemaVersion: 2 });
+    expect(players).toContainEqual({ ...server.ana, schemaVersion: 3 });
     expect(matches[0].rounds).toHaveLength(2);
     expect(device.getPendingCount()).toBe(1);
     expect(selectSyncStatus(device.getState())).toBe('needsUpdate');
@@ -256,7 +300,7 @@ describe('unreadable documents', () => {
     ['another app version fetches', '1.1.0', 2],
     ['the same app version does not fetch', '1.0.0', 1],
   ])('after a restart, %s a skipped document again', async (_title, appVersion, playerCount) => {
-    const { database, ana, openSyncedDevice } = createServerWithAna({ schemaVersion: 2 });
+    const { database, ana, openSyncedDevice } = createServerWithAna({ schemaVersion: 3 });
     const device = await openSyncedDevice({ appVersion: '1.0.0' });
     await device.dispatch(flushStorage());
     // The document becomes readable without a new revision, as it does for a newer app.

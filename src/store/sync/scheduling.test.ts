@@ -18,13 +18,13 @@ const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs
 async function startDevice(overrides = {}) {
   const server = createServer();
   const services = server.createServices(overrides);
-  const { getRevision } = services.remoteDatabase;
+  const { getHead } = services.remoteDatabase;
   const startTime = Date.now();
   const syncTimes = [];
   let isServerDown = false;
-  services.remoteDatabase.getRevision = (ownerId) => {
+  services.remoteDatabase.getHead = (ownerId) => {
     syncTimes.push(Date.now() - startTime);
-    return isServerDown ? Promise.reject(new RemoteError('server')) : getRevision(ownerId);
+    return isServerDown ? Promise.reject(new RemoteError('server')) : getHead(ownerId);
   };
 
   const device = await openDevice(services);
@@ -86,7 +86,7 @@ describe('triggers', () => {
 
   test('calls during a sync share one further sync, which starts after it', async () => {
     const device = await startDevice();
-    const revisionRead = delayNextResponse(device.services.remoteDatabase, 'getRevision');
+    const revisionRead = delayNextResponse(device.services.remoteDatabase, 'getHead');
     void device.syncNow();
     await revisionRead.received;
 
@@ -100,7 +100,7 @@ describe('triggers', () => {
 
   test('stopping during a request leaves no timer', async () => {
     const device = await startDevice();
-    const revisionRead = delayNextResponse(device.services.remoteDatabase, 'getRevision');
+    const revisionRead = delayNextResponse(device.services.remoteDatabase, 'getHead');
     void device.syncNow();
     await revisionRead.received;
     device.saveRound();
@@ -162,7 +162,7 @@ describe('failures', () => {
   });
 
   test.each([
-    ['getRevision', REQUEST_TIMEOUT_MS],
+    ['getHead', REQUEST_TIMEOUT_MS],
     ['commitRecords', TRANSFER_TIMEOUT_MS],
   ])('a %s request that never answers times out, and is retried', async (methodName, timeoutMs) => {
     const device = await startDevice();
@@ -181,7 +181,7 @@ describe('failures', () => {
 
   test('losing the connection during a sync is not a failure', async () => {
     const device = await startDevice();
-    device.services.remoteDatabase.getRevision = async () => {
+    device.services.remoteDatabase.getHead = async () => {
       device.services.network.setOnline(false);
       throw new RemoteError('unreachable');
     };

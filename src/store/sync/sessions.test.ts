@@ -57,49 +57,46 @@ describe('a refused login', () => {
 
     expect(await device.syncNow()).toBe('synced');
     expect(listWrites(device.getRecords())).toEqual([]);
-    expect(await device.services.remoteDatabase.getRevision(OTHER_ACCOUNT.id)).toBe(0);
+    expect((await device.services.remoteDatabase.getHead(OTHER_ACCOUNT.id)).revision).toBe(0);
   });
 });
 
-describe.each(['getRevision', 'listChanges', 'commitRecords'])(
-  'a late %s response',
-  (methodName) => {
-    async function startDelayedSync() {
-      const { builder, createServices } = createServer();
-      const device = await openDevice(createServices());
-      device.editRecords({ players: [builder.addPlayer('Carla')] });
-      const request = delayNextResponse(device.services.remoteDatabase, methodName);
-      const outcome = device.syncNow();
-      await request.received;
-      return { device, request, outcome };
-    }
+describe.each(['getHead', 'listChanges', 'commitRecords'])('a late %s response', (methodName) => {
+  async function startDelayedSync() {
+    const { builder, createServices } = createServer();
+    const device = await openDevice(createServices());
+    device.editRecords({ players: [builder.addPlayer('Carla')] });
+    const request = delayNextResponse(device.services.remoteDatabase, methodName);
+    const outcome = device.syncNow();
+    await request.received;
+    return { device, request, outcome };
+  }
 
-    test('does not reach the account that signed in meanwhile', async () => {
-      const { device, request, outcome } = await startDelayedSync();
+  test('does not reach the account that signed in meanwhile', async () => {
+    const { device, request, outcome } = await startDelayedSync();
 
-      await device.dispatch(expireSession());
-      await device.dispatch(openSession(OTHER_ACCOUNT));
-      request.release();
-      await waitForMicrotasks();
+    await device.dispatch(expireSession());
+    await device.dispatch(openSession(OTHER_ACCOUNT));
+    request.release();
+    await waitForMicrotasks();
 
-      expect(await outcome).toBe('signedOut');
-      expect(listWrites(device.getRecords())).toEqual([]);
-      expect(device.getState().records.cursor).toEqual(INITIAL_SYNC_CURSOR);
-      expect(device.getState().sync.isSyncing).toBe(false);
-    });
+    expect(await outcome).toBe('signedOut');
+    expect(listWrites(device.getRecords())).toEqual([]);
+    expect(device.getState().records.cursor).toEqual(INITIAL_SYNC_CURSOR);
+    expect(device.getState().sync.isSyncing).toBe(false);
+  });
 
-    test('leaves nothing on a device that was cleared meanwhile', async () => {
-      const { device, request } = await startDelayedSync();
+  test('leaves nothing on a device that was cleared meanwhile', async () => {
+    const { device, request } = await startDelayedSync();
 
-      request.release();
-      await device.dispatch(closeSession({ keepsLocalData: false }));
-      await waitForMicrotasks();
+    request.release();
+    await device.dispatch(closeSession({ keepsLocalData: false }));
+    await waitForMicrotasks();
 
-      expect(listWrites(device.getRecords())).toEqual([]);
-      expect([...device.services.storage.values]).toEqual([]);
-    });
-  },
-);
+    expect(listWrites(device.getRecords())).toEqual([]);
+    expect([...device.services.storage.values]).toEqual([]);
+  });
+});
 
 describe('a deleted account', () => {
   const rejectAsDeleted = () => Promise.reject(new AuthError('sessionExpired'));

@@ -5,7 +5,7 @@ import {
   type RecordBatch,
 } from '../../domain/records/collections';
 import type { RecordWrite } from '../../services/remoteDatabase';
-import { listTables, type Table } from '../../storage/recordTables';
+import { listTables, type Table, getCollectionName } from '../../storage/recordTables';
 import { throwIfAborted } from '../../sync/requests';
 import type { LocalReplica } from '../../sync/syncContext';
 import { selectAllRecords } from '../records/recordSelectors';
@@ -27,10 +27,6 @@ const listPendingWrites = weakMapMemoize(
       .filter(({ isPending }) => isPending)
       .map(({ record }) => ({ collectionName, record })),
 );
-
-function getCollectionName(tableName: string): CollectionName {
-  return COLLECTION_NAMES.find((name) => name === tableName) ?? 'matches';
-}
 
 function groupByCollection(writes: readonly RecordWrite[]): RecordBatch {
   return Object.fromEntries(

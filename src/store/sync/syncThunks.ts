@@ -1,4 +1,5 @@
-import { getSyncErrorCode, synchronize, type SyncErrorCode } from '../../sync/synchronize';
+import { RejectedRecordsError } from '../../sync/pushChanges';
+import { getSyncErrorCode, synchronize } from '../../sync/synchronize';
 import type { SyncOutcome } from '../../sync/syncScheduler';
 import { yieldToEventLoop } from '../scheduling';
 import { selectOpenAccountId } from '../session/sessionSelectors';
@@ -15,16 +16,20 @@ export function syncNow(): AppThunk<Promise<SyncOutcome>> {
   return (_dispatch, _getState, { syncScheduler }) => syncScheduler.syncNow();
 }
 
-function finishSync(errorCode: SyncErrorCode | null): AppThunk<Promise<SyncOutcome>> {
-  return async (dispatch, getState) => {
+function failSync(error: unknown): AppThunk<Promise<SyncOutcome>> {
+  return async (dispatch, getState, { services }) => {
+    services.logger.error('The sync failed', error);
+    const errorCode = getSyncErrorCode(error);
     if (errorCode === 'unauthorized') {
       await dispatch(expireSession());
       return 'signedOut';
     }
+    const rejectedRecords = (error instanceof RejectedRecordsError ? error.writes : []).map(
+      ({ collectionName, record }) => ({ collectionName, id: record.id }),
+    );
     // Losing the connection during a sync is not a failure.
     const { isOnline } = getState().sync;
-    dispatch(syncEnded({ error: isOnline ? errorCode : null }));
-    if (errorCode === null) return 'synced';
+    dispatch(syncEnded({ error: isOnline ? errorCode : null, rejectedRecords }));
     return isOnline ? 'failed' : 'offline';
   };
 }
@@ -42,14 +47,14 @@ export function runSync(signal: AbortSignal): AppThunk<Promise<SyncOutcome>> {
     dispatch(syncStarted());
     const replica = createStoreReplica({ dispatch, getState }, signal);
     const context = { ownerId, replica, services, signal, yieldToEventLoop };
-    const errorCode = await synchronize(context).then(
-      () => null,
-      (error: unknown) => {
-        if (!isAborted()) services.logger.error('The sync failed', error);
-        return getSyncErrorCode(error);
-      },
-    );
-    return isAborted() ? 'signedOut' : dispatch(finishSync(errorCode));
+    try {
+      await synchronize(context);
+    } catch (error) {
+      return isAborted() ? 'signedOut' : dispatch(failSync(error));
+    }
+    if (isAborted()) return 'signedOut';
+    dispatch(syncEnded({ error: null, rejectedRecords: [] }));
+    return 'synced';
   };
 }
 

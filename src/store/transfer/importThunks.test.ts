@@ -18,7 +18,7 @@ import {
 import { exportHistory } from '../../domain/export/exportHistory';
 import { getTemplate } from '../../domain/games/templates';
 import { getFinalTotals, getWinnerSeats } from '../../domain/match/results';
-import { editRecord } from '../../domain/records/base';
+import { editRecord } from '../../domain/records/parts';
 import { runTask } from '../../domain/task';
 import { addMatch, updateMatchFields, updateRound } from '../matches/matchThunks';
 import { selectMatch } from '../records/matchSelectors';
@@ -69,9 +69,9 @@ describe('import', () => {
     expect([getWinnerSeats(match), match.isWinnerManual]).toEqual([[1], true]);
   });
 
-  test('spreads a large total over rounds', async () => {
+  test('stores a large total as one value', async () => {
     const { receipt } = await openDeviceWithImport();
-    expect(receipt.matches[1].rounds.map(({ points }) => points[1])).toEqual([9_999, 9_999, 1_302]);
+    expect(receipt.matches[1].rounds.map(({ scores }) => scores.b.points)).toEqual([21_300]);
   });
 
   test('joins an existing player whose name differs in case', async () => {
@@ -186,7 +186,9 @@ describe('undo', () => {
 
   test('keeps a match whose round was edited since', async () => {
     const { device, receipt, match } = await openDeviceWithImport();
-    device.dispatch(updateRound(match.id, match.rounds[0].id, { points: [1, 2] }));
+    device.dispatch(
+      updateRound(match.id, match.rounds[0].id, { scores: { a: { points: 1 }, b: { points: 2 } } }),
+    );
     expect(await device.dispatch(undoImport(receipt))).toBe(1);
     expect(getMatch(device, match).deleted).toBe(false);
   });
@@ -235,7 +237,11 @@ describe('two devices', () => {
   test('a later import overwrites no edit or deletion of the other', async () => {
     const { first, second, syncBoth } = await openDevices();
     const [edited, deleted] = (await importText(first, BG_STATS_JSON)).receipt.matches;
-    first.dispatch(updateRound(edited.id, edited.rounds[0].id, { points: [1, 2] }));
+    first.dispatch(
+      updateRound(edited.id, edited.rounds[0].id, {
+        scores: { a: { points: 1 }, b: { points: 2 } },
+      }),
+    );
     first.dispatch(updateMatchFields(deleted.id, { deleted: true }));
     await importText(second, BG_STATS_JSON);
     await syncBoth();

@@ -142,19 +142,18 @@ export function undoImport(
   observer: TaskObserver = {},
 ): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
-    const { now } = dispatch(createEditContext());
     let keptCount = 0;
     const removeBatch = (batch: Match[], storedMatches: StoredMatches): void => {
       const matches = batch.flatMap((importedMatch) => {
         const storedMatch = storedMatches.get(importedMatch.id);
-        const removedMatch = removeImportedMatch(importedMatch, storedMatch, now);
+        const removedMatch = removeImportedMatch(importedMatch, storedMatch);
         if (!removedMatch && storedMatch?.deleted === false) keptCount++;
         return removedMatch ?? [];
       });
       dispatch(recordsEdited({ matches }));
     };
     await dispatch(writeInBatches(receipt.matches, removeBatch, observer));
-    dispatch(recordsEdited(removeUnusedRecords(receipt, selectAllRecords(getState()), now)));
+    dispatch(recordsEdited(removeUnusedRecords(receipt, selectAllRecords(getState()))));
     await dispatch(flushStorage());
     return keptCount;
   };

@@ -8,24 +8,23 @@ import {
   type MatchDetails,
 } from '../../export/exportFormat';
 import { parseOptionalInteger } from '../../integers';
-import { MAX_GAME_NAME_LENGTH, MAX_NAME_LENGTH, MAX_ROUND_POINTS } from '../../limits';
-import { matchSchema } from '../../records/match';
+import {
+  MAX_GAME_NAME_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_RECORDED_TOTAL,
+  MIN_PARTICIPANT_COUNT,
+} from '../../limits';
 import { playerSchema } from '../../records/player';
 import { forEachInSteps, scaleProgress, type Task } from '../../task';
 import { readUuid } from '../ids';
 import { checkEncoding, checkMatchCount, ImportError } from '../importError';
 import { ImportReport, RowError } from '../importReport';
-import { checkParticipantCount, groupItems, isValidTeamSize, limitNotes } from '../matchDraft';
+import { groupItems, isValidTeamSize, limitNotes } from '../matchDraft';
 import { NameRegistry } from '../nameRegistry';
 import { parseScore } from '../scores';
-import {
-  NO_QUESTIONS,
-  type ImportedMatch,
-  type ImportedParticipant,
-  type ImportedPlayer,
-  type ImportFile,
-} from '../types';
+import { NO_QUESTIONS, type ImportedMatch, type ImportedPlayer, type ImportFile } from '../types';
 import { getHeaderKey } from './columnRoles';
+import { createExportedGame, createExportedMatch, type ExportedSeat } from './exportedRecord';
 import type { CsvHeader } from './header';
 import { checkRowWidth, type CsvRow, type CsvTable } from './table';
 import { readWinnerFlag } from './winners';
@@ -82,6 +81,7 @@ function readPlayer(row: CsvRow, details: MatchDetails, context: ExportContext):
   return {
     ...playerNames.registerName(id, name, id),
     color: playerSchema.shape.color.safeParse(getText(row, 'color').trim()).data,
+    icon: details.iconsByPlayerId?.[id],
     archived: details.archivedIds.includes(id),
   };
 }
@@ -90,7 +90,7 @@ function readPoints(row: CsvRow, roundCount: number, context: ExportContext): (n
   const text = context.getText(row, 'rounds');
   const points = text
     .split(ROUND_SEPARATOR)
-    .map((cell) => parseOptionalInteger(cell, -MAX_ROUND_POINTS, MAX_ROUND_POINTS));
+    .map((cell) => parseOptionalInteger(cell, -MAX_RECORDED_TOTAL, MAX_RECORDED_TOTAL));
   if (roundCount === 0 && text.trim() === '') return [];
   if (points.length !== roundCount || points.some(Number.isNaN))
     throw new RowError('invalidScore', text);
@@ -101,7 +101,7 @@ function readParticipant(
   rows: CsvRow[],
   details: MatchDetails,
   context: ExportContext,
-): { participant: ImportedParticipant; points: (number | null)[] } {
+): ExportedSeat {
   const { getText } = context;
   const row = requireValue(rows[0]);
   const points = readPoints(row, details.rounds.length, context);
@@ -115,12 +115,14 @@ function readParticipant(
   const isWinner = readWinnerFlag(getText(row, 'winner'));
   if (isWinner === null) throw new RowError('invalidWinner', getText(row, 'winner'));
   const teamId = readUuid(getText(row, 'teamId'));
-  if (teamId === null ? rows.length > 1 : !isValidTeamSize(rows.length))
-    throw new RowError('invalidData');
+  const isSide = teamId !== null || rows.length > 1;
+  if (isSide && !isValidTeamSize(rows.length)) throw new RowError('invalidData');
 
-  const players = rows.map((memberRow) => readPlayer(memberRow, details, context));
+  const id = requireValue(readUuid(getText(row, 'participantId')));
+  const isUnnamed = !isSide && details.participants?.[id]?.label !== undefined;
+  const players = isUnnamed ? [] : rows.map((memberRow) => readPlayer(memberRow, details, context));
   const participant = {
-    id: requireValue(readUuid(getText(row, 'participantId'))),
+    id,
     players,
     playerNames: players.map(({ name }) => name),
     team:
@@ -152,38 +154,25 @@ function readMatch(rows: CsvRow[], context: ExportContext): ImportedMatch {
     [...rows].sort((first, second) => getSeat(first) - getSeat(second)),
     (row) => getText(row, 'participantId').trim().toLowerCase(),
   );
-  checkParticipantCount(rowsBySeat.length);
+  if (rowsBySeat.length < MIN_PARTICIPANT_COUNT) throw new RowError('tooFewParticipants');
   const seats = rowsBySeat.map((seatRows) => readParticipant(seatRows, details, context));
   const participants = seats.map(({ participant }) => participant);
-  if (new Set(participants.map(({ team }) => team === null)).size > 1)
+  if (new Set(participants.map(({ players }) => players.length === 1)).size > 1)
     throw new RowError('invalidData');
 
-  const { id: gameId, rules: gameRules = details.rules, ...gameFields } = details.game;
   const gameName = getText(mainRow, 'game').trim();
   if (gameName === '') throw new RowError('missingGame');
-  const status = getText(mainRow, 'status').trim().toLowerCase();
-  return {
+  const gameId = details.game.id;
+  const { name } = gameNames.registerName(gameId, gameName, gameId);
+  const record = createExportedMatch(details, seats, {
     id: requireValue(readUuid(getText(mainRow, 'matchId'))),
-    game: {
-      ...gameNames.registerName(gameId, gameName, gameId),
-      ...gameFields,
-      ...gameRules,
-      archived: details.archivedIds.includes(gameId),
-    },
-    rules: details.rules,
-    startedAt: details.startedAt,
-    endedAt: details.endedAt,
-    status: requireValue(matchSchema.shape.status.safeParse(status).data),
-    isWinnerManual: details.isWinnerManual,
-    isForfeit: details.isForfeit,
+    status: getText(mainRow, 'status').trim().toLowerCase(),
     notes: limitNotes(getText(mainRow, 'notes'), report),
-    participants,
-    rounds: details.rounds.map(([id, createdAt], index) => ({
-      id,
-      createdAt,
-      points: seats.map(({ points }) => points[index] ?? null),
-    })),
-  };
+  });
+  const { id, ruleSnapshot: rules, startedAt, endedAt, status, notes } = record;
+  const archived = details.archivedIds.includes(gameId);
+  const game = { ...createExportedGame(details, name), id: gameId, archived };
+  return { id, game, rules, startedAt, endedAt, status, notes, participants, record };
 }
 
 export function* readTallycupExport(table: CsvTable): Task<ImportFile> {

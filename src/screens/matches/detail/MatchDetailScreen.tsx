@@ -6,6 +6,7 @@ import { HeroCard } from '../../../components/HeroCard';
 import { HeaderIconButton } from '../../../components/IconButton';
 import { PaddedCard } from '../../../components/layout';
 import { useServices } from '../../../containers/ServicesContext';
+import { MatchNotice } from '../MatchNotice';
 import { RoundTable } from '../scoring/RoundTable';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
@@ -111,6 +112,7 @@ function MatchDetail({ view: { match, gameName, profiles } }: { view: MatchView 
         />
       }
     >
+      <MatchNotice match={match} />
       <ScrollContent>
         <HeroCard
           title={describeWinners(match, profiles)}

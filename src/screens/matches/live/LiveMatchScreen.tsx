@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { playSuccessHaptic } from '../../../components/feedback';
@@ -9,8 +10,10 @@ import { useServices } from '../../../containers/ServicesContext';
 import { MAX_ROUND_COUNT } from '../../../domain/limits';
 import { abandonMatch, finishMatch, reopenMatch } from '../../../domain/match/edits';
 import { getDealer } from '../../../domain/match/progress';
-import { getPlayedRounds, type Match } from '../../../domain/records/match';
+import { isMatchFull } from '../../../domain/match/roundEdits';
+import { getPlayedRounds, getRoundPoints } from '../../../domain/records/match';
 import { getMatchOutcome } from '../../../domain/scoring';
+import { MatchNotice } from '../MatchNotice';
 import { FinishSheet } from './FinishSheet';
 import { MenuSheet } from '../../../modals/MenuSheet';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -29,11 +32,6 @@ import { useRoundActions } from './useRoundActions';
 type OpenSheet =
   { kind: 'round'; roundId: string | null; seat: number } | { kind: 'menu' | 'finish' };
 
-/** Increases with every change to any round, because each edit increases its `updatedAt`. */
-function getRoundsVersion(match: Match): number {
-  return match.rounds.reduce((sum, round) => sum + round.updatedAt, 0);
-}
-
 function LiveMatch({ view }: { view: MatchView }): ReactElement {
   const { match, gameName, profiles } = view;
   const dispatch = useAppDispatch();
@@ -41,18 +39,18 @@ function LiveMatch({ view }: { view: MatchView }): ReactElement {
   const actions = useRoundActions(view);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [drafts, setDrafts] = useState(new Map<string | null, readonly string[] | undefined>());
-  const [dismissedVersion, setDismissedVersion] = useState(() => getRoundsVersion(match));
+  const [dismissedRounds, setDismissedRounds] = useState(match.rounds);
   useFocusEffect(useServices().keepScreenAwake);
   useLeaveWhenEnded(match, sheet?.kind === 'round');
 
   const rounds = getPlayedRounds(match);
-  const canAddRound = rounds.length < MAX_ROUND_COUNT;
+  const canAddRound = rounds.length < MAX_ROUND_COUNT && !isMatchFull(match);
   const { isEndRuleMet } = getMatchOutcome(
     match.ruleSnapshot,
-    rounds.map(({ points }) => points),
+    rounds.map((round) => getRoundPoints(match, round)),
     profiles.length,
   );
-  const isPromptDue = isEndRuleMet && getRoundsVersion(match) !== dismissedVersion;
+  const isPromptDue = isEndRuleMet && !isEqual(match.rounds, dismissedRounds);
   const isFinishOpen = match.status === 'active' && (sheet ? sheet.kind === 'finish' : isPromptDue);
   const dealer = getDealer(profiles, rounds.length);
 
@@ -133,6 +131,7 @@ function LiveMatch({ view }: { view: MatchView }): ReactElement {
         </>
       }
     >
+      <MatchNotice match={match} />
       <Scoreboard view={view} onPressSeat={openNewRound} onPressRound={openRound} />
       {sheet?.kind === 'round' && (
         <RoundEditor
@@ -173,7 +172,7 @@ function LiveMatch({ view }: { view: MatchView }): ReactElement {
           profiles={profiles}
           onFinish={confirmFinish}
           onClose={() => {
-            setDismissedVersion(getRoundsVersion(match));
+            setDismissedRounds(match.rounds);
             setSheet(null);
           }}
         />

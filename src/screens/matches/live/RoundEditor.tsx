@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { getPlayedRounds } from '../../../domain/records/match';
+import { getPlayedRounds, getRoundPoints } from '../../../domain/records/match';
 import { RoundEntrySheet } from './RoundEntrySheet';
 import type { MatchView } from '../MatchLoader';
 import type { RoundActions } from './useRoundActions';
@@ -25,7 +25,8 @@ export function RoundEditor({
 }: RoundEditorProps): ReactElement {
   const round = match.rounds.find(({ id }) => id === roundId);
   const earlierRounds = round ? match.rounds.slice(0, match.rounds.indexOf(round)) : match.rounds;
-  const countedPoints = round?.deleted ? undefined : round?.points;
+  const roundPoints = round && getRoundPoints(match, round);
+  const countedPoints = round?.deleted ? undefined : roundPoints;
 
   return (
     <RoundEntrySheet
@@ -35,7 +36,7 @@ export function RoundEditor({
       baseTotals={match.participants.map(
         (participant) => (participant.finalTotal ?? 0) - (countedPoints?.[participant.seat] ?? 0),
       )}
-      initialEntries={draft ?? profiles.map((_, index) => String(round?.points[index] ?? ''))}
+      initialEntries={draft ?? profiles.map((_, index) => String(roundPoints?.[index] ?? ''))}
       initialSeat={seat}
       onCancel={() => onClose()}
       onDismiss={onClose}

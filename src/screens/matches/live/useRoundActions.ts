@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { announceMessage, playSuccessHaptic } from '../../../components/feedback';
 import { useShowToast } from '../../../components/Toast';
-import type { RoundChanges } from '../../../domain/match/edits';
-import { getPlayedRounds, type Match, type Round } from '../../../domain/records/match';
+import { useConfirmSaved } from '../../../containers/useConfirmSaved';
+import { type RoundChanges, createScores } from '../../../domain/match/roundEdits';
+import { getPlayedRounds, type Match } from '../../../domain/records/match';
+import type { Round } from '../../../domain/records/round';
 import { useAppDispatch } from '../../../store/hooks';
 import { saveRound, updateRound } from '../../../store/matches/matchThunks';
 import { describeMatch } from '../../../formatters/matchText';
@@ -30,6 +32,7 @@ function getRoundNumber(match: Match, roundId: string): number {
 export function useRoundActions({ match, profiles }: MatchView): RoundActions {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const confirmSaved = useConfirmSaved();
   const [undoSteps, setUndoSteps] = useState<UndoStep[]>([]);
   const lastStep = undoSteps.at(-1);
 
@@ -44,13 +47,15 @@ export function useRoundActions({ match, profiles }: MatchView): RoundActions {
 
   function confirmSave(editedMatch: Match, step: UndoStep): void {
     setUndoSteps([...undoSteps, step]);
-    playSuccessHaptic();
-    announceMessage(
-      translate('matches.live.roundSaved', {
-        number: getRoundNumber(editedMatch, step.roundId),
-        result: describeMatch(editedMatch, profiles),
-      }),
-    );
+    confirmSaved(() => {
+      playSuccessHaptic();
+      announceMessage(
+        translate('matches.live.roundSaved', {
+          number: getRoundNumber(editedMatch, step.roundId),
+          result: describeMatch(editedMatch, profiles),
+        }),
+      );
+    });
   }
 
   return {
@@ -61,8 +66,13 @@ export function useRoundActions({ match, profiles }: MatchView): RoundActions {
     },
     editRound(round, points) {
       // `deleted: false` keeps the edit if another device deleted the round while it was open.
-      const editedMatch = dispatch(updateRound(match.id, round.id, { points, deleted: false }));
-      confirmSave(editedMatch, { roundId: round.id, changes: { points: round.points } });
+      const editedMatch = dispatch(
+        updateRound(match.id, round.id, { scores: createScores(match, points), deleted: false }),
+      );
+      const scores = Object.fromEntries(
+        match.participants.map(({ key }) => [key, round.scores[key]]),
+      );
+      confirmSave(editedMatch, { roundId: round.id, changes: { scores } });
     },
     deleteRound(round) {
       const step = { roundId: round.id, changes: { deleted: false } };

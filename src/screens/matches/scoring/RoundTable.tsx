@@ -74,11 +74,13 @@ export const RoundTable = memo(function RoundTable({
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [viewportWidth, setViewportWidth] = useState(windowWidth);
   const rounds = getPlayedRounds(match).reverse();
+  // A string, so that a row does not render again when only the totals change.
+  const seatKeys = match.participants.map(({ key }) => key).join();
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
-  const hasLongValues = rounds.some(({ points }) =>
-    points.some((value) => Math.abs(value ?? 0) >= 1_000),
+  const hasLongValues = rounds.some(({ scores }) =>
+    Object.values(scores).some(({ points }) => Math.abs(points) >= 1_000),
   );
   const minColumnWidth =
     MIN_COLUMN_WIDTHS[hasLongValues ? 'longValues' : 'shortValues'] *
@@ -107,6 +109,7 @@ export const RoundTable = memo(function RoundTable({
               renderItem={({ item, index }) => (
                 <RoundTableRow
                   round={item}
+                  seatKeys={seatKeys}
                   number={rounds.length - index}
                   rules={match.ruleSnapshot}
                   profiles={profiles}

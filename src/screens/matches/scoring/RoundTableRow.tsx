@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import styled, { css, useTheme } from 'styled-components/native';
 import type { GameRules } from '../../../domain/records/game';
-import type { Round } from '../../../domain/records/match';
+import type { Round } from '../../../domain/records/round';
 import type { Profile } from '../../../domain/roster/profiles';
 import { getLeaderSeats } from '../../../domain/scoring';
 import type { ColorName } from '../../../theme/themes';
@@ -96,6 +96,8 @@ export function RoundTableHeader({ profiles, pinnedStyle }: RowProps): ReactElem
 
 interface RoundTableRowProps extends RowProps {
   round: Round;
+  /** The participants' keys in seat order, separated by commas. */
+  seatKeys: string;
   number: number;
   rules: GameRules;
   /** `seat` is the column that was touched, or 0. */
@@ -104,6 +106,7 @@ interface RoundTableRowProps extends RowProps {
 
 export const RoundTableRow = memo(function RoundTableRow({
   round,
+  seatKeys,
   number,
   rules,
   profiles,
@@ -111,8 +114,9 @@ export const RoundTableRow = memo(function RoundTableRow({
   onPress,
 }: RoundTableRowProps): ReactElement {
   const touchedSeat = useRef(0);
-  const bestSeats = getLeaderSeats(rules, round.points);
-  const points = round.points
+  const pointsBySeat = seatKeys.split(',').map((key) => round.scores[key]?.points ?? null);
+  const bestSeats = getLeaderSeats(rules, pointsBySeat);
+  const points = pointsBySeat
     .map((value, seat) => `${profiles[seat]?.name ?? ''} ${formatNumber(value)}`)
     .join(', ');
   const cells = (
@@ -123,8 +127,8 @@ export const RoundTableRow = memo(function RoundTableRow({
         </AppText>
         {onPress && <Icon name="pencil-outline" size={13} color="textMuted" />}
       </PinnedCell>
-      {round.points.map((value, seat) => {
-        const isBest = bestSeats.includes(seat) && bestSeats.length < round.points.length;
+      {pointsBySeat.map((value, seat) => {
+        const isBest = bestSeats.includes(seat) && bestSeats.length < pointsBySeat.length;
         return (
           <Cell key={seat} onTouchStart={() => (touchedSeat.current = seat)}>
             <AppText

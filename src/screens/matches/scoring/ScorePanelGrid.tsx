@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { getProgressFraction } from '../../../domain/match/progress';
 import { getFinalTotals, getMatchRanks } from '../../../domain/match/results';
-import { getPlayedRounds, type Match } from '../../../domain/records/match';
+import { getPlayedRounds, type Match, getRoundPoints } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
 import { getEndLimits } from '../../../domain/scoring';
 import { formatNumber } from '../../../formatters/format';
@@ -43,6 +43,8 @@ export const ScorePanelGrid = memo(function ScorePanelGrid({
   const { fontScale } = useWindowDimensions();
   const rounds = getPlayedRounds(match);
   const totals = getFinalTotals(match).map((total) => total ?? 0);
+  const lastRound = rounds.at(-1);
+  const lastPoints = lastRound ? getRoundPoints(match, lastRound) : [];
   const ranks = getMatchRanks(match);
   const layout = getPanelLayout({
     participantCount: profiles.length,
@@ -63,7 +65,7 @@ export const ScorePanelGrid = memo(function ScorePanelGrid({
             profile={profile}
             total={total}
             rank={rounds.length > 0 ? (ranks[seat] ?? null) : null}
-            lastPoints={rounds.at(-1)?.points[seat] ?? null}
+            lastPoints={lastPoints[seat] ?? null}
             progress={
               fraction === null
                 ? null

@@ -1,0 +1,86 @@
+import { MIN_PARTICIPANT_COUNT } from '../limits';
+import { clampTimestamp } from '../records/base';
+import { getCountedRounds, type Match, type Participant } from '../records/match';
+import { ENTRY_FIELDS, type Round } from '../records/round';
+import { getLeaderSeats } from '../scoring';
+
+/** Returns `match` with its removed participants among the others, as merging and restoring need. */
+export function includeRemovedParticipants({ removedParticipants = [], ...match }: Match): Match {
+  return { ...match, participants: [...match.participants, ...removedParticipants] };
+}
+
+function hasEntry(round: Round, { key }: Participant): boolean {
+  return ENTRY_FIELDS.some((field) =>
+    Object.keys(round[field] ?? {}).some((entryKey) => entryKey.split('-')[0] === key),
+  );
+}
+
+/** One device can remove a participant for whom another has entered a score or a win. */
+function listRemovedParticipants(match: Match, rounds: readonly Round[]): Participant[] {
+  const removedParticipants = match.participants.filter(
+    (participant) =>
+      participant.isRemoved &&
+      !(match.isWinnerManual && match.winnerParticipantIds.includes(participant.id)) &&
+      !rounds.some((round) => hasEntry(round, participant)),
+  );
+  const remainingCount = match.participants.length - removedParticipants.length;
+  return remainingCount < MIN_PARTICIPANT_COUNT ? [] : removedParticipants;
+}
+
+function sortBySeat({ participants, seatOrder = [] }: Match): Participant[] {
+  const getOrderIndex = ({ key }: Participant): number =>
+    seatOrder.includes(key) ? seatOrder.indexOf(key) : seatOrder.length;
+  return [...participants].sort(
+    (first, second) =>
+      getOrderIndex(first) - getOrderIndex(second) ||
+      (first.joinedAt ?? 0) - (second.joinedAt ?? 0) ||
+      (first.key < second.key ? -1 : 1),
+  );
+}
+
+function computeTotal(rounds: readonly Round[], { key }: Participant): number | null {
+  let total: number | null = null;
+  for (const { scores } of rounds) {
+    const score = scores[key];
+    if (score) total = (total ?? 0) + score.points;
+  }
+  return total;
+}
+
+function recomputeParticipants(storedMatch: Match): Match {
+  const match = includeRemovedParticipants(storedMatch);
+  const rounds = getCountedRounds(match);
+  const sortedParticipants = sortBySeat(match);
+  const removed = listRemovedParticipants({ ...match, participants: sortedParticipants }, rounds);
+  const participants = sortedParticipants
+    .filter((participant) => !removed.includes(participant))
+    .map((participant, seat) => ({
+      ...participant,
+      seat,
+      finalTotal: computeTotal(rounds, participant),
+    }));
+  const removedParticipants = removed.map((other) => ({ ...other, seat: 0, finalTotal: null }));
+  return { ...match, participants, ...(removed.length > 0 && { removedParticipants }) };
+}
+
+/** A participant who left cannot win by the rule. */
+function computeWinnerIds({ participants, ruleSnapshot }: Match): string[] {
+  const totals = participants.map(({ leftAt, finalTotal }) =>
+    leftAt === undefined ? finalTotal : null,
+  );
+  const leaderSeats = getLeaderSeats(ruleSnapshot, totals);
+  return participants.filter(({ seat }) => leaderSeats.includes(seat)).map(({ id }) => id);
+}
+
+/** Derives seats, totals, `endedAt` and the winners by rule. Every edit and merge ends with it. */
+export function recomputeMatch({ deletedBy, ...storedMatch }: Match): Match {
+  const match = recomputeParticipants(storedMatch);
+  const { status, startedAt, durationMs, isWinnerManual, deleted } = match;
+  return {
+    ...match,
+    endedAt: status === 'active' ? null : clampTimestamp(startedAt + (durationMs ?? 0)),
+    ...(status === 'finished' &&
+      !isWinnerManual && { winnerParticipantIds: computeWinnerIds(match) }),
+    ...(deleted && deletedBy && { deletedBy }),
+  };
+}
