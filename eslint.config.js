@@ -7,7 +7,7 @@ const TEST_FILES = ['tests/**', '**/*.{test,spec}.{ts,tsx}'];
 // Directories under src/ that each layer may import. Every layer may import domain.
 const TEXT_LAYERS = ['formatters', 'translations'];
 const VIEW_LAYERS = ['components', 'theme', ...TEXT_LAYERS];
-const CONTAINER_IMPORTS = ['modals', 'list-items', 'store', 'services', 'navigation/routes.ts'];
+const CONTAINER_IMPORTS = ['modals', 'list-items', 'store', 'services', 'navigation/routes'];
 const ALLOWED_IMPORTS = {
   navigation: ['screens', 'containers', 'store', ...VIEW_LAYERS],
   screens: ['containers', 'reports', ...CONTAINER_IMPORTS, ...VIEW_LAYERS],

@@ -3,6 +3,7 @@ import type { Account } from '../../src/domain/account';
 import type { Services } from '../../src/services';
 import { AuthError } from '../../src/services/auth';
 import { RemoteError } from '../../src/services/remoteDatabase';
+import { createMemoryFiles } from './memoryFiles';
 import { createMemoryNetwork } from './memoryNetwork';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -45,12 +46,7 @@ export function createOfflineServices(overrides: Partial<Services> = {}): Servic
       listChanges: rejectRemoteRequest,
       commitRecords: rejectRemoteRequest,
     },
-    files: {
-      pickFile: () => Promise.resolve(null),
-      sharePdf: () => Promise.resolve(),
-      shareCsv: () => Promise.resolve(),
-      shareText: () => Promise.resolve(),
-    },
+    files: createMemoryFiles(),
     storage: createMemoryStorage(),
     network: createMemoryNetwork(false),
     logger: { error: () => undefined },

@@ -1,35 +1,5 @@
 import { I18n } from 'i18n-js';
-import auth from './en/auth.json';
-import championships from './en/championships.json';
-import common from './en/common.json';
-import games from './en/games.json';
-import history from './en/history.json';
-import matches from './en/matches.json';
-import players from './en/players.json';
-import roster from './en/roster.json';
-import rules from './en/rules.json';
-import settings from './en/settings.json';
-import stats from './en/stats.json';
-import sync from './en/sync.json';
-import transfer from './en/transfer.json';
-import validation from './en/validation.json';
-
-const en = {
-  auth,
-  championships,
-  common,
-  games,
-  history,
-  matches,
-  players,
-  roster,
-  rules,
-  settings,
-  stats,
-  sync,
-  transfer,
-  validation,
-};
+import { en } from './en';
 
 type Message = string | { one: string; other: string };
 

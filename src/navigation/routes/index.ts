@@ -5,6 +5,11 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AccountRoutes } from './accountRoutes';
+import type { ChampionshipRoutes } from './championshipRoutes';
+import type { GameRoutes } from './gameRoutes';
+import type { MatchRoutes } from './matchRoutes';
+import type { RosterRoutes } from './rosterRoutes';
 
 export type TabParams = {
   Matches: undefined;
@@ -15,25 +20,11 @@ export type TabParams = {
   Settings: undefined;
 };
 
-export type StackParams = {
-  SignIn: undefined;
-  SignUp: undefined;
-  ForgotPassword: { email: string };
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
-  NewMatch: { rematchOfId?: string; gameId?: string } | undefined;
-  LiveMatch: { matchId: string };
-  MatchDetail: { matchId: string };
-  History:
-    { gameId?: string; playerId?: string; teamId?: string; championshipId?: string } | undefined;
-  Archive: { collection: 'players' | 'teams' | 'games' };
-  /** `gameId` edits a game or template, and `duplicateOfId` starts a new game from one. */
-  GameEditor: { gameId?: string; duplicateOfId?: string } | undefined;
-  NewChampionship: undefined;
-  Championship: { championshipId: string };
-  Champion: { championshipId: string };
-  Backups: undefined;
-  Import: undefined;
-};
+export type StackParams = AccountRoutes &
+  MatchRoutes &
+  RosterRoutes &
+  GameRoutes &
+  ChampionshipRoutes & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
   StackParams,

@@ -1,0 +1,21 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { FileService } from '../src/services/files';
+
+function downloadFile(content: string, fileName: string, type: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type }));
+  link.download = fileName;
+  link.click();
+  return Promise.resolve();
+}
+
+export const browserFiles: FileService = {
+  async pickFile() {
+    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+  },
+  // A page cannot write a PDF, so the preview downloads the HTML that a phone prints.
+  sharePdf: ({ html, fileName }) => downloadFile(html, `${fileName}.html`, 'text/html'),
+  shareCsv: ({ text, fileName }) => downloadFile(text, fileName, 'text/csv'),
+  shareText: (text) => downloadFile(text, 'result.txt', 'text/plain'),
+};

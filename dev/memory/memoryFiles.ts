@@ -1,0 +1,11 @@
+import type { FileService } from '../../src/services/files';
+
+/** Picks nothing, and accepts every file. */
+export function createMemoryFiles(): FileService {
+  return {
+    pickFile: () => Promise.resolve(null),
+    sharePdf: () => Promise.resolve(),
+    shareCsv: () => Promise.resolve(),
+    shareText: () => Promise.resolve(),
+  };
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { GameEditorScreen } from '../../screens/games/GameEditorScreen';
+import { Stack } from '../Stack';
+
+export function renderGameScreens(): ReactElement {
+  return (
+    <Stack.Group>
+      <Stack.Screen name="GameEditor" component={GameEditorScreen} />
+    </Stack.Group>
+  );
+}

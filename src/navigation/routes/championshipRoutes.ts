@@ -1,0 +1,5 @@
+export type ChampionshipRoutes = {
+  NewChampionship: undefined;
+  Championship: { championshipId: string };
+  Champion: { championshipId: string };
+};
