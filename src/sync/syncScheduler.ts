@@ -15,6 +15,7 @@ export class SyncScheduler {
   private lastRun: Promise<unknown> = Promise.resolve();
   private queuedRun: Promise<SyncOutcome> | null = null;
   private isStarted = false;
+  private isRunning = false;
   private failureCount = 0;
   /** The periodic sync, or the retry after a failure. */
   private nextRunTimer: ReturnType<typeof setTimeout> | undefined;
@@ -35,6 +36,14 @@ export class SyncScheduler {
   scheduleAfterEdit(): void {
     if (!this.isStarted || this.failureCount > 0) return;
     this.editTimer ??= setTimeout(() => void this.syncNow(), EDIT_DELAY_MS);
+  }
+
+  /** Syncs every `intervalMs`, except during a backoff. Returns a function that stops it. */
+  startPolling(intervalMs: number): () => void {
+    const timer = setInterval(() => {
+      if (this.isStarted && this.failureCount === 0 && !this.isRunning) void this.syncNow();
+    }, intervalMs);
+    return () => clearInterval(timer);
   }
 
   start(): void {
@@ -60,7 +69,9 @@ export class SyncScheduler {
     const { signal } = this.abortController;
     this.queuedRun = null;
     this.clearTimers();
+    this.isRunning = true;
     const outcome = await this.runSync(signal);
+    this.isRunning = false;
     if (!signal.aborted && this.isStarted) this.scheduleNextRun(outcome);
     return outcome;
   }

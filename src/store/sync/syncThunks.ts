@@ -77,3 +77,8 @@ export function startSync(): AppThunk<() => void> {
     };
   };
 }
+
+/** Syncs every `intervalMs`. Returns a function that stops it. */
+export function startPolling(intervalMs: number): AppThunk<() => void> {
+  return (_dispatch, _getState, { syncScheduler }) => syncScheduler.startPolling(intervalMs);
+}
