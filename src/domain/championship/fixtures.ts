@@ -1,7 +1,8 @@
 import type { MatchSetup } from '../match/create';
 import { getCompetitor } from '../match/seating';
 import type { Championship } from '../records/championship';
-import { getCompetitorId, type Match, type Participant } from '../records/match';
+import { getCompetitorId, getCountedRounds, type Match, type Participant } from '../records/match';
+import { ENTRY_FIELDS } from '../records/round';
 import { resolveId, type Roster } from '../roster/roster';
 
 export type FixtureStage =
@@ -148,4 +149,17 @@ export function createMatchSetup(
     championshipId: id,
     fixtureId: fixture?.id,
   };
+}
+
+/**
+ * True for an active match without a score, bid or trick. Deleting it cancels it, and its fixture is
+ * ready again. If another device scores it meanwhile, the merge brings it back.
+ */
+export function isUnscored(match: Match): boolean {
+  return (
+    match.status === 'active' &&
+    getCountedRounds(match).every((round) =>
+      ENTRY_FIELDS.every((field) => Object.keys(round[field] ?? {}).length === 0),
+    )
+  );
 }

@@ -1,7 +1,9 @@
+import type { MatchSetup } from '../match/create';
 import { getMatchRanks } from '../match/results';
 import type { Championship } from '../records/championship';
 import { getCompetitorId, type Match } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
+import { listAllEntrantIds } from './entrants';
 import { compareFirstFinished } from './fixtures';
 
 export const MIN_SERIES_PARTICIPANT_COUNT = 3;
@@ -69,4 +71,20 @@ export function resolveSeries(
     matches: sortedMatches,
     activeMatches: sortedMatches.filter(({ status }) => status === 'active'),
   };
+}
+
+/** True if a match with `setup` counts in `championship`, as one more match of a running series. */
+export function canJoinSeries(
+  championship: Championship,
+  { gameId, competitors }: Pick<MatchSetup, 'gameId' | 'competitors'>,
+  roster: Roster,
+): boolean {
+  const entrantIds = listAllEntrantIds(championship).map((id) => resolveId(roster, id));
+  return (
+    championship.format.kind === 'series' &&
+    !championship.decisions.isSeriesEnded &&
+    championship.gameId === gameId &&
+    competitors.length >= MIN_SERIES_PARTICIPANT_COUNT &&
+    competitors.every(({ id }) => id !== undefined && entrantIds.includes(resolveId(roster, id)))
+  );
 }

@@ -2,4 +2,5 @@ export type ChampionshipRoutes = {
   NewChampionship: undefined;
   Championship: { championshipId: string };
   Champion: { championshipId: string };
+  BigScreen: { championshipId: string } | { matchId: string };
 };

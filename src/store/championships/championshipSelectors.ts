@@ -1,5 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { computeProgress, type ChampionshipProgress } from '../../domain/championship/progress';
+import { canJoinSeries } from '../../domain/championship/series';
+import type { MatchSetup } from '../../domain/match/create';
 import type { Championship } from '../../domain/records/championship';
 import type { Match } from '../../domain/records/match';
 import type { Table } from '../../storage/recordTables';
@@ -51,4 +53,29 @@ export const selectMatchesByChampionshipId = createSelector(
 export function selectProgress(state: RootState, championship: Championship): ChampionshipProgress {
   const matches = selectMatchesByChampionshipId(state).get(championship.id) ?? [];
   return computeProgress(championship, matches, selectRoster(state));
+}
+
+/** `undefined` for an ordinary match, and once the championship is deleted. */
+export function selectMatchChampionship(
+  state: RootState,
+  { championshipId }: Pick<Match, 'championshipId'>,
+): Championship | undefined {
+  const championship = championshipId ? selectChampionship(state, championshipId) : undefined;
+  return championship?.deleted ? undefined : championship;
+}
+
+/**
+ * Returns the series that a rematch of `match` joins: give its `id` to `addMatch` as
+ * `setup.championshipId`. `setup` holds the rematch's game and competitors as they are now.
+ * `undefined` if `match` is in no running series, or `setup` does not fit that series.
+ */
+export function selectRematchSeries(
+  state: RootState,
+  match: Match,
+  setup: Pick<MatchSetup, 'gameId' | 'competitors'>,
+): Championship | undefined {
+  const championship = selectMatchChampionship(state, match);
+  return championship && canJoinSeries(championship, setup, selectRoster(state))
+    ? championship
+    : undefined;
 }
