@@ -1,56 +1,78 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
-import { getInitial } from '../domain/names';
+import { View, type ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { listInitials } from '../domain/roster/initials';
 import type { PlayerProfile } from '../domain/roster/profiles';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { findPlayerIcon } from './playerIcons';
 
 const RING_WIDTH = 2;
-
-const Circle = styled.View<{ $size: number; $color?: string; $overlap?: number }>`
-  width: ${({ $size }) => $size + 2 * RING_WIDTH}px;
-  height: ${({ $size }) => $size + 2 * RING_WIDTH}px;
-  margin-left: ${({ $overlap = 0 }) => -$overlap}px;
-  border-radius: ${({ $size }) => $size}px;
-  border: ${RING_WIDTH}px solid ${({ theme }) => theme.colors.surface};
-  background-color: ${({ theme, $color }) => $color ?? theme.colors.surfaceMuted};
-  align-items: center;
-  justify-content: center;
-`;
-
-const Stack = styled.View`
-  flex-direction: row;
-`;
+const STACK_STYLE = { flexDirection: 'row' } as const;
 
 interface AvatarStackProps {
   /** Pass `profile.members` to show a player or a team. */
-  members: readonly Pick<PlayerProfile, 'name' | 'color'>[];
+  members: readonly (Pick<PlayerProfile, 'name' | 'color' | 'icon'> & { initials?: string })[];
   size?: number;
   maxCount?: number;
+  /** Draws a white ring in both themes, for a cover or a player's color as the ground. */
+  isOnColor?: boolean;
 }
 
-export function AvatarStack({ members, size = 30, maxCount = 4 }: AvatarStackProps): ReactElement {
+// Plain styles, because a list draws dozens of these and each styled view parses its own CSS.
+export function AvatarStack({
+  members,
+  size = 30,
+  maxCount = 4,
+  isOnColor = false,
+}: AvatarStackProps): ReactElement {
+  const { colors } = useTheme();
   const visibleMembers = members.length > maxCount ? members.slice(0, maxCount - 1) : members;
   const hiddenCount = members.length - visibleMembers.length;
-  const overlap = Math.round(size * 0.34);
   const textProps = {
-    size: Math.round(size * 0.42),
+    size: Math.round(size * 0.4),
     weight: 'bold',
     allowFontScaling: false,
+    numberOfLines: 1,
+    ellipsizeMode: 'clip',
   } as const;
+
+  function getCircleStyle(backgroundColor: string, index: number): ViewStyle {
+    return {
+      width: size + 2 * RING_WIDTH,
+      height: size + 2 * RING_WIDTH,
+      // The overlap leaves both letters of the previous avatar in view.
+      marginLeft: index > 0 ? -RING_WIDTH - Math.round(size * 0.16) : 0,
+      borderRadius: size,
+      borderWidth: RING_WIDTH,
+      borderColor: isOnColor ? colors.onColor : colors.surface,
+      backgroundColor,
+      alignItems: 'center',
+      justifyContent: 'center',
+    };
+  }
+
   return (
-    <Stack aria-hidden>
-      {visibleMembers.map(({ name, color }, index) => (
-        <Circle key={index} $size={size} $color={color} $overlap={index > 0 ? overlap : 0}>
-          <AppText {...textProps} color="onColor">
-            {getInitial(name)}
-          </AppText>
-        </Circle>
-      ))}
+    <View style={STACK_STYLE} aria-hidden>
+      {visibleMembers.map(({ name, color, initials, icon }, index) => {
+        const iconName = findPlayerIcon(icon);
+        return (
+          <View key={index} style={getCircleStyle(color, index)}>
+            {iconName ? (
+              <Icon name={iconName} size={Math.round(size * 0.64)} color="onColor" />
+            ) : (
+              <AppText {...textProps} color="onColor">
+                {initials ?? listInitials(name)[0]}
+              </AppText>
+            )}
+          </View>
+        );
+      })}
       {hiddenCount > 0 && (
-        <Circle $size={size} $overlap={overlap}>
+        <View style={getCircleStyle(colors.surfaceMuted, visibleMembers.length)}>
           <AppText {...textProps} color="textSecondary">{`+${hiddenCount}`}</AppText>
-        </Circle>
+        </View>
       )}
-    </Stack>
+    </View>
   );
 }

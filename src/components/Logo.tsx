@@ -9,7 +9,7 @@ export function Logo({ size }: { size: number }): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Rect width={100} height={100} rx={24} fill={colors.scoreTile} />
+        <Rect width={100} height={100} rx={24} fill={colors.lightFill} />
         <Path
           d="M30 20h40v24a20 20 0 0 1-16 19.6V72h6a6 6 0 0 1 6 6v2H34v-2a6 6 0 0 1 6-6h6v-8.4A20 20 0 0 1 30 44z"
           fill={colors.logo}
@@ -23,7 +23,7 @@ export function Logo({ size }: { size: number }): ReactElement {
         />
         <Path
           d="M40.5 30v19M46.8 30v19M53.2 30v19M59.5 30v19M36 45l28-11"
-          stroke={colors.scoreTile}
+          stroke={colors.lightFill}
           strokeWidth={2.6}
           strokeLinecap="round"
         />

@@ -3,18 +3,31 @@ export function cleanName(name: string): string {
   return name.trim().normalize('NFC');
 }
 
-/** Names with equal keys collide. Case and Unicode composition are ignored; accents are not. */
+/** Like `cleanName`, with each run of whitespace as one space. */
+export function collapseWhitespace(name: string): string {
+  return cleanName(name).replace(/\s+/g, ' ');
+}
+
+/**
+ * Ignores case and Unicode composition, but not accents. Imports derive record ids from it, so a
+ * change would duplicate every file that is imported again.
+ */
 export function getNameKey(name: string): string {
   return cleanName(name).toLowerCase();
 }
 
-function getSearchKey(text: string): string {
-  return getNameKey(text)
+/** Names with equal keys are duplicates. Unlike `getNameKey`, it ignores repeated whitespace. */
+export function getDuplicateKey(name: string): string {
+  return getNameKey(collapseWhitespace(name));
+}
+
+/** Also ignores accents, so that "jose" finds "José". */
+export function getSearchKey(text: string): string {
+  return getDuplicateKey(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 }
 
-/** Search also ignores accents, so that "jose" finds "José". */
 export function matchesSearch(name: string, searchText: string): boolean {
   return getSearchKey(name).includes(getSearchKey(searchText));
 }

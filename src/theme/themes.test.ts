@@ -33,7 +33,8 @@ const COLOR_PAIRS = [
   ['errorText', 'errorFill'],
   ['warningText', 'warningFill'],
   ['successText', 'successFill'],
-  ['onScoreTile', 'scoreTile'],
+  ['onLightFill', 'lightFill'],
+  ['onLightFill', 'trophy'],
 ];
 
 describe.each([

@@ -30,6 +30,9 @@ const lightColors = {
   onColorBorder: 'rgba(255, 255, 255, 0.32)',
   gradientBorder: '#3B6FF0',
   trophy: '#FDE68A',
+  // A shape that stays light in both themes, such as a button on a cover or a podium's top step.
+  lightFill: '#FFFFFF',
+  onLightFill: '#18181B',
   scoreTile: '#FFFFFF',
   onScoreTile: '#18181B',
   logo: '#1D4ED8',
@@ -63,6 +66,9 @@ const darkColors: Record<ColorName, string> = {
   successBorder: '#14532D',
   successText: '#86EFAC',
   backdrop: 'rgba(0, 0, 0, 0.64)',
+  // Translucent, so that the tile is a dark wash of the panel under it.
+  scoreTile: 'rgba(0, 0, 0, 0.5)',
+  onScoreTile: '#FFFFFF',
 };
 
 const sharedTokens = {

@@ -5,7 +5,7 @@ import { baseRecordSchema, createBaseRecord, idSchema, type EditContext } from '
 
 export const teamSchema = baseRecordSchema.extend({
   name: z.string().min(1).check(limitLength(MAX_NAME_LENGTH)),
-  /** True while `name` is made of the members' names, and so follows them. */
+  /** True if the displayed name follows the members' names. Absent in format 1 and in imports. */
   hasSuggestedName: z.boolean().optional(),
   memberIds: z.array(idSchema).min(MIN_TEAM_SIZE).max(MAX_TEAM_SIZE),
   archived: z.boolean(),
@@ -13,8 +13,18 @@ export const teamSchema = baseRecordSchema.extend({
 });
 
 export type Team = z.infer<typeof teamSchema>;
-export type TeamFields = Pick<Team, 'name' | 'memberIds'>;
+export type TeamFields = Pick<Team, 'name' | 'hasSuggestedName' | 'memberIds'>;
 
-export function createTeam({ name, memberIds }: TeamFields, context: EditContext): Team {
-  return { ...createBaseRecord(context), name, memberIds, archived: false, mergedIntoId: null };
+export function createTeam(
+  { name, hasSuggestedName, memberIds }: TeamFields,
+  context: EditContext,
+): Team {
+  return {
+    ...createBaseRecord(context),
+    name,
+    ...(hasSuggestedName !== undefined && { hasSuggestedName }),
+    memberIds,
+    archived: false,
+    mergedIntoId: null,
+  };
 }

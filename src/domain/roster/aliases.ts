@@ -3,9 +3,9 @@ import { resolveId, type Roster } from './roster';
 
 /** Returns every id that counts for the same player or team as `id`, after merges. */
 export function getAliasIds(roster: Roster, id: string): ReadonlySet<string> {
-  const keptId = resolveId(roster, id);
+  const canonicalId = resolveId(roster, id);
   const aliasIds = [...roster.playersById, ...roster.teamsById]
-    .filter(([, keptRecord]) => keptRecord.id === keptId)
+    .filter(([, canonicalRecord]) => canonicalRecord.id === canonicalId)
     .map(([aliasId]) => aliasId);
   return new Set([id, ...aliasIds]);
 }

@@ -1,16 +1,17 @@
 import type { Player } from '../records/player';
 import type { Team } from '../records/team';
+import { resolveTeamNames } from './teamNames';
 
 /**
- * Every player and team by id, deleted ones included. The id of a merged record maps to the record
- * that was kept, so one lookup follows any chain of merges.
+ * Every player and team by id, deleted ones included. The id of a merged record maps to its
+ * canonical record, so one lookup follows any chain of merges.
  */
 export interface Roster {
   playersById: ReadonlyMap<string, Player>;
   teamsById: ReadonlyMap<string, Team>;
 }
 
-function findKeptRecord<T extends Player | Team>(record: T, recordsById: Map<string, T>): T {
+function findCanonicalRecord<T extends Player | Team>(record: T, recordsById: Map<string, T>): T {
   const chain: T[] = [];
   let current = record;
   while (!chain.includes(current)) {
@@ -19,22 +20,24 @@ function findKeptRecord<T extends Player | Team>(record: T, recordsById: Map<str
     if (!next) return current;
     current = next;
   }
-  // Two devices merged in opposite directions: the lowest id of the cycle is kept.
+  // Two devices merged in opposite directions: the lowest id of the cycle is canonical.
   return chain
     .slice(chain.indexOf(current))
     .reduce((lowest, candidate) => (candidate.id < lowest.id ? candidate : lowest));
 }
 
-function indexKeptRecords<T extends Player | Team>(records: readonly T[]): Map<string, T> {
+function indexCanonicalRecords<T extends Player | Team>(records: readonly T[]): Map<string, T> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  return new Map(records.map((record) => [record.id, findKeptRecord(record, recordsById)]));
+  return new Map(records.map((record) => [record.id, findCanonicalRecord(record, recordsById)]));
 }
 
+/** A team with a suggested name gets the name that its members' current names give. */
 export function createRoster(players: readonly Player[], teams: readonly Team[]): Roster {
-  return { playersById: indexKeptRecords(players), teamsById: indexKeptRecords(teams) };
+  const playersById = indexCanonicalRecords(players);
+  return { playersById, teamsById: indexCanonicalRecords(resolveTeamNames(teams, playersById)) };
 }
 
-/** Returns each kept record once, without those that were merged into another. */
+/** Returns each canonical record once, without those that were merged into another. */
 export function listKeptRecords<T extends Player | Team>(recordsById: ReadonlyMap<string, T>): T[] {
   return [...new Set(recordsById.values())];
 }

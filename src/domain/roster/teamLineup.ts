@@ -3,6 +3,7 @@ import { createUniqueName, getNameKey } from '../names';
 import type { Team } from '../records/team';
 import { getProfile } from './profiles';
 import { getLineupKey, listKeptRecords, type Roster } from './roster';
+import { joinMemberNames } from './teamNames';
 
 /** Prefers a team in use to an archived one with the same members. */
 export function findTeamByMembers(roster: Roster, memberIds: readonly string[]): Team | undefined {
@@ -30,16 +31,15 @@ export function getNextPairing(sides: readonly (readonly string[])[]): string[][
   ];
 }
 
-/** Returns a name such as "Ana & Ben" that no team has yet. */
-export function suggestTeamName(roster: Roster, memberIds: readonly string[]): string {
+/** Returns a name such as "Ana & Ben" that no team other than `editedTeamId` has. */
+export function suggestTeamName(
+  roster: Roster,
+  memberIds: readonly string[],
+  editedTeamId?: string,
+): string {
   const takenKeys = listKeptRecords(roster.teamsById)
-    .filter((team) => !team.deleted)
+    .filter((team) => !team.deleted && team.id !== editedTeamId)
     .map((team) => getNameKey(team.name));
-  const memberNames = memberIds.map((id) => getProfile(roster, id).name);
-  const fullName = memberNames.join(' & ');
-  const name =
-    fullName.length <= MAX_NAME_LENGTH
-      ? fullName
-      : memberNames.map((memberName) => memberName.split(' ')[0]).join(' & ');
+  const name = joinMemberNames(memberIds.map((id) => getProfile(roster, id).name));
   return createUniqueName(name, new Set(takenKeys), MAX_NAME_LENGTH);
 }

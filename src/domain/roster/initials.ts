@@ -1,0 +1,40 @@
+import { collapseWhitespace } from '../names';
+import type { Player } from '../records/player';
+
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/gu;
+
+/** Returns the possible initials of `name`, best first: "An", "Aa" for Ana; "MA", "Ma" for Mary Ann. */
+export function listInitials(name: string): string[] {
+  const words = collapseWhitespace(name).split(' ');
+  const [firstLetter, ...otherLetters] = name.match(LETTER_OR_DIGIT) ?? [];
+  // A name of symbols only, such as an emoji.
+  if (firstLetter === undefined) return Array.from(name.trim()).slice(0, 1);
+  const wordInitials = words.flatMap((word) => word.match(LETTER_OR_DIGIT)?.[0] ?? []).slice(1);
+  const secondLetters = [
+    ...wordInitials.reverse().map((letter) => letter.toUpperCase()),
+    ...otherLetters.map((letter) => letter.toLowerCase()),
+    '',
+  ];
+  return secondLetters.map((letter) => firstLetter.toUpperCase() + letter);
+}
+
+/** Returns the first initials of `name` that are not in `takenInitials`, or else its best. */
+export function chooseInitials(name: string, takenInitials: ReadonlySet<string>): string {
+  const candidates = listInitials(name);
+  return candidates.find((initials) => !takenInitials.has(initials)) ?? candidates[0] ?? '';
+}
+
+/** Returns initials by player id. The older player chooses first, so a new one changes no avatar. */
+export function assignInitials(players: readonly Player[]): Map<string, string> {
+  const takenInitials = new Set<string>();
+  const oldestFirst = [...players].sort(
+    (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
+  );
+  const initialsById = new Map<string, string>();
+  for (const { id, name, deleted, icon } of oldestFirst) {
+    const initials = chooseInitials(name, takenInitials);
+    initialsById.set(id, initials);
+    if (!deleted && !icon) takenInitials.add(initials);
+  }
+  return initialsById;
+}
