@@ -1,15 +1,13 @@
 import { collapseWhitespace } from '../names';
 import type { Player } from '../records/player';
 
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/gu;
+const PUNCTUATION = /[.,'’"()&_-]/g;
 
-/** Returns the possible initials of `name`, best first: "An", "Aa" for Ana; "MA", "Ma" for Mary Ann. */
+/** Returns the possible initials of `name`, best first: "An" for Ana, "MA" for Mary Ann. */
 export function listInitials(name: string): string[] {
-  const words = collapseWhitespace(name).split(' ');
-  const [firstLetter, ...otherLetters] = name.match(LETTER_OR_DIGIT) ?? [];
-  // A name of symbols only, such as an emoji.
-  if (firstLetter === undefined) return Array.from(name.trim()).slice(0, 1);
-  const wordInitials = words.flatMap((word) => word.match(LETTER_OR_DIGIT)?.[0] ?? []).slice(1);
+  const words = collapseWhitespace(name.replace(PUNCTUATION, '')).split(' ');
+  const [firstLetter = '?', ...otherLetters] = Array.from(words.join(''));
+  const wordInitials = words.slice(1).flatMap((word) => Array.from(word).slice(0, 1));
   const secondLetters = [
     ...wordInitials.reverse().map((letter) => letter.toUpperCase()),
     ...otherLetters.map((letter) => letter.toLowerCase()),
