@@ -2,41 +2,9 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { type EditContext } from '../records/base';
 import { createGame, DEFAULT_RULES, type Game, type GameFields } from '../records/game';
 import { editRecord } from '../records/parts';
+import { TEMPLATE_FIELDS } from './templateFields';
 
 const TEMPLATE_NAMESPACE = '7c0f6a52-3d0b-4b8e-9a41-5e2f8c1d7b63';
-
-const SIGNED = { allowNegative: true };
-const TEAMS = { teamsAllowed: true };
-const LOWEST = { winRule: 'lowest_at_end' } as const;
-
-// A key determines the id of the template's copy on every device, so it must never change.
-const TEMPLATE_FIELDS = {
-  card: { name: 'Card game', targetScore: 100, ...SIGNED, ...TEAMS },
-  board: { name: 'Board game', kind: 'board', targetScore: 100, ...SIGNED, ...TEAMS },
-  dominoes: { name: 'Dominoes', kind: 'dominoes', targetScore: 100, ...TEAMS },
-  partnerDominoes: { name: 'Partner dominoes', kind: 'dominoes', targetScore: 200, ...TEAMS },
-  mexicanTrain: { name: 'Mexican Train', kind: 'dominoes', roundLimit: 13, ...LOWEST },
-  hearts: { name: 'Hearts', targetScore: 100, expectedRoundSums: [26, 78], ...LOWEST },
-  spades: {
-    name: 'Spades',
-    targetScore: 500,
-    lossThreshold: -200,
-    requiresSingleWinner: true,
-    ...SIGNED,
-    ...TEAMS,
-  },
-  rummy500: { name: 'Rummy 500', targetScore: 500, ...SIGNED, ...TEAMS },
-  ginRummy: { name: 'Gin Rummy', targetScore: 100 },
-  canasta: { name: 'Canasta', targetScore: 5_000, ...SIGNED, ...TEAMS },
-  buraco: { name: 'Buraco', targetScore: 3_000, ...SIGNED, ...TEAMS },
-  truco: { name: 'Truco', targetScore: 12, ...TEAMS },
-  belote: { name: 'Belote', targetScore: 1_000, ...TEAMS },
-  uno: { name: 'Uno', targetScore: 500, ...TEAMS },
-  skyjo: { name: 'Skyjo', targetScore: 100, ...LOWEST, ...SIGNED },
-  flip7: { name: 'Flip 7', targetScore: 200, requiresSingleWinner: true },
-  golf: { name: 'Golf', roundLimit: 9, ...LOWEST, ...SIGNED },
-  scrabble: { name: 'Scrabble', kind: 'board', winRule: 'highest_open_ended', ...SIGNED, ...TEAMS },
-} satisfies Record<string, Partial<GameFields> & { name: string }>;
 
 export type TemplateKey = keyof typeof TEMPLATE_FIELDS;
 
@@ -68,8 +36,10 @@ export function isGeneralTemplate({ key }: GameTemplate): boolean {
   return key === 'card' || key === 'board' || key === 'dominoes';
 }
 
+const TEMPLATES_BY_ID = new Map(GAME_TEMPLATES.map((template) => [template.id, template]));
+
 export function findTemplate(gameId: string): GameTemplate | undefined {
-  return GAME_TEMPLATES.find((template) => template.id === gameId);
+  return TEMPLATES_BY_ID.get(gameId);
 }
 
 /**

@@ -1,0 +1,64 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Fragment, memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Text } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import { ARTWORK_COLORS, COVER_GRADIENTS } from '../../theme/covers';
+import { ARTWORKS, type Artwork } from './artworks';
+import type { Cover } from './getCover';
+
+const ICON_SCALE = 0.84;
+/** Below this font size in points, a label is a blur. */
+const MIN_LABEL_SIZE = 5;
+
+export const CoverArtwork = memo(function CoverArtwork({
+  artwork: artworkName,
+  gradient,
+  size,
+}: Cover & { size: number }): ReactElement {
+  const { fonts } = useTheme();
+  const artwork: Artwork = ARTWORKS[artworkName];
+  // Red suits need a brighter ink than the other drawings.
+  const ink = COVER_GRADIENTS[gradient][gradient === 'rose' ? 'textSafe' : 'dark'];
+  return (
+    <View
+      aria-hidden
+      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
+    >
+      {typeof artwork === 'string' ? (
+        <MaterialCommunityIcons
+          name={artwork}
+          size={size * ICON_SCALE}
+          color={ARTWORK_COLORS.face}
+        />
+      ) : (
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          {artwork.map(({ transform, outline, fill, marks, label }) => (
+            <Fragment key={transform}>
+              <Path
+                d={outline}
+                transform={`translate(-1 2.5) ${transform}`}
+                fill={ARTWORK_COLORS.shadow}
+              />
+              <Path d={outline} transform={transform} fill={fill} />
+              {marks && <Path d={marks} transform={transform} fill={ink} />}
+              {label && (label.size * size) / 100 >= MIN_LABEL_SIZE && (
+                <Text
+                  x={label.x}
+                  y={label.y}
+                  transform={transform}
+                  fontFamily={fonts.bold}
+                  fontSize={label.size}
+                  textAnchor="middle"
+                  fill={ink}
+                >
+                  {label.text}
+                </Text>
+              )}
+            </Fragment>
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+});
