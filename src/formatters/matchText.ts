@@ -1,3 +1,4 @@
+import type { EveningTally } from '../domain/match/eveningTally';
 import { getFinalTotals, getMatchRanks, getWinnerSeats } from '../domain/match/results';
 import { getPlayedRounds, type Match } from '../domain/records/match';
 import type { Profile } from '../domain/roster/profiles';
@@ -51,16 +52,41 @@ export function describeMatch(match: Match, profiles: readonly Profile[]): strin
   return translate('matches.result.wonWith', { name, total: formatNumber(total) });
 }
 
-/** The present-tense headline of a match with a result, such as "Carla wins". */
-export function describeWinners(match: Match, profiles: readonly Profile[]): string {
-  const winnerSeats = getWinnerSeats(match);
-  if (winnerSeats.length === 0) return describeMatch(match, profiles);
-  if (winnerSeats.length > 2 && winnerSeats.length === profiles.length)
-    return translate('matches.finish.everyoneWins');
-  const isPlural = match.mode === 'teams' || winnerSeats.length > 1;
+/** The present-tense outcome, such as "Carla wins", "A draw" or "No winner". */
+export function describeOutcome(
+  profiles: readonly Profile[],
+  winnerSeats: readonly number[],
+  isTeams: boolean,
+): string {
+  if (winnerSeats.length === 0) return translate('matches.result.noWinner');
+  if (winnerSeats.length === profiles.length)
+    return translate(`matches.finish.${profiles.length > 2 ? 'everyoneWins' : 'draw'}`);
+  const isPlural = isTeams || winnerSeats.length > 1;
   return translate(`matches.finish.${isPlural ? 'teamWins' : 'playerWins'}`, {
     name: listNames(profiles, winnerSeats),
   });
+}
+
+/** The headline of a match that has ended. */
+export function describeWinners(match: Match, profiles: readonly Profile[]): string {
+  if (match.status !== 'finished') return describeMatch(match, profiles);
+  return describeOutcome(profiles, getWinnerSeats(match), match.mode === 'teams');
+}
+
+/** "Tonight 2–1" for two seats, in seat order, and "Tonight Ana 2, Ben 1" for more. */
+export function describeEveningTally(
+  { winCounts, isDaytime }: EveningTally,
+  profiles: readonly Pick<Profile, 'name'>[],
+): string {
+  const entries = profiles
+    .map(({ name }, seat) => ({ name, winCount: winCounts[seat] ?? 0 }))
+    .filter(({ winCount }) => winCount > 0)
+    .sort((first, second) => second.winCount - first.winCount)
+    .map(({ name, winCount }) =>
+      translate('matches.tally.entry', { name, wins: formatNumber(winCount) }),
+    );
+  const score = winCounts.length === 2 ? winCounts.map(formatNumber).join('–') : entries.join(', ');
+  return translate(`matches.tally.${isDaytime ? 'today' : 'tonight'}`, { score });
 }
 
 /** For example "520 points after 6 rounds". Empty for a match without rounds. */

@@ -1,162 +1,174 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
-import { AvatarStack } from '../components/Avatar';
 import { Button } from '../components/Button';
+import { useAnnouncement } from '../components/feedback';
 import { Icon } from '../components/Icon';
+import { IconTile } from '../components/IconTile';
 import { SIGNED_NUMBER_KEYBOARD } from '../components/keyboards';
-import { Column, Fill, Row } from '../components/layout';
+import { Card } from '../components/layout';
+import { ListRow } from '../components/ListRow';
 import { FieldError, TextField } from '../components/TextField';
-import { Touchable } from '../components/Touchable';
 import { parseOptionalInteger } from '../domain/integers';
 import { MAX_RECORDED_TOTAL } from '../domain/limits';
 import type { RecordedResult } from '../domain/match/create';
-import { toggleSeat } from '../domain/match/results';
+import {
+  findResultError,
+  getChosenWinnerSeats,
+  getFinishOptions,
+  RULE_CHOICE,
+  type ResultRequirements,
+} from '../domain/match/resultChoice';
+import { moveToDay } from '../domain/periods';
 import type { GameRules } from '../domain/records/game';
 import type { Profile } from '../domain/roster/profiles';
-import { getLeaderSeats } from '../domain/scoring';
-import { formatNumber } from '../formatters/format';
+import { computeRanks, getLeaderSeats } from '../domain/scoring';
+import { formatDate, formatNumber } from '../formatters/format';
+import { describeOutcome } from '../formatters/matchText';
 import { translate } from '../translations/translate';
+import { DateSheet } from './CalendarSheets';
 import { FormSheet } from './FormSheet';
+import { describeResultError, ResultEditor } from './ResultEditor';
+import { TieBreakHint } from './TieBreakHint';
 import { useSingleCall } from './useSingleCall';
 
 const ScoreField = styled.View`
-  width: 104px;
+  width: 96px;
 `;
 
-const WinnerToggle = styled(Touchable)<{ $isWinner: boolean }>`
-  width: 48px;
-  height: 48px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${({ theme }) => theme.radii.tile}px;
-  background-color: ${({ theme, $isWinner }) => theme.colors[$isWinner ? 'logo' : 'surfaceMuted']};
-`;
+/** With the date field, the saved result has `startedAt`. `now` is its default and its maximum. */
+type DateProps = { hasDateField?: false; now?: number } | { hasDateField: boolean; now: number };
 
-interface RecordResultSheetProps {
-  rules: GameRules;
-  profiles: readonly Profile[];
-  /** For a knockout fixture. */
-  requiresSingleWinner?: boolean;
-  /** Further fields, shown above the scores. */
-  children?: ReactNode;
-  onSave: (result: RecordedResult) => void;
-  /** Also called before `onSave`. */
-  onClose: () => void;
-}
+type RecordResultSheetProps = ResultRequirements &
+  DateProps & {
+    rules: GameRules;
+    profiles: readonly Profile[];
+    /** Further fields, shown above the scores. */
+    children?: ReactNode;
+    /** The result has `ranks` if its order was chosen by hand; otherwise the totals give the order. */
+    onSave: (result: RecordedResult) => void;
+    /** Also called before `onSave`. */
+    onClose: () => void;
+  };
 
-/** Takes final scores, or none, and the winners of a match that was not scored live. */
+/** Takes final scores, or none, and the outcome of a match that was not scored live. */
 export function RecordResultSheet({
   rules,
   profiles,
-  requiresSingleWinner = false,
+  hasDateField = false,
+  now = 0,
   children,
   onSave,
   onClose,
+  ...requirements
 }: RecordResultSheetProps): ReactElement {
   const [texts, setTexts] = useState(() => profiles.map(() => ''));
-  const [manualSeats, setManualSeats] = useState<number[]>();
+  const [choice, setChoice] = useState(RULE_CHOICE);
+  const [pickedStart, setPickedStart] = useState<number>();
+  const [isPickingDate, setIsPickingDate] = useState(false);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const saveOnce = useSingleCall((result: RecordedResult) => {
     onClose();
     onSave(result);
   });
 
+  const startedAt = pickedStart ?? now;
   const minimum = rules.allowNegative ? -MAX_RECORDED_TOTAL : 0;
-  const totals = texts.map((text) => parseOptionalInteger(text, minimum, MAX_RECORDED_TOTAL));
-  const winnerSeats =
-    manualSeats ??
-    getLeaderSeats(
-      rules,
-      totals.map((total) => (Number.isNaN(total) ? null : total)),
-    );
+  const values = texts.map((text) => parseOptionalInteger(text, minimum, MAX_RECORDED_TOTAL));
+  const totals = values.map((value) => (Number.isNaN(value) ? null : value));
+  const result = {
+    keys: profiles.map(({ id }) => id),
+    totals,
+    ranks: computeRanks(rules, totals),
+    winnerSeats: getLeaderSeats(rules, totals),
+  };
+  const error = findResultError(choice, result, requirements);
+  const winnerSeats = getChosenWinnerSeats(choice, result);
+  const isTeams = profiles.some(({ members }) => members.length > 1);
+  const isDecided = winnerSeats.length > 0 || choice.kind === 'none';
+  const outcome = isDecided ? describeOutcome(profiles, winnerSeats, isTeams) : undefined;
   const rangeError = translate('validation.wholeNumberRange', {
     minimum: formatNumber(minimum),
     maximum: formatNumber(MAX_RECORDED_TOTAL),
   });
-
-  function getWinnerError(): string | undefined {
-    if (requiresSingleWinner && winnerSeats.length !== 1)
-      return translate('matches.finish.singleWinner');
-    if (!manualSeats && winnerSeats.length === 0) return translate('matches.record.winnerRequired');
-    return undefined;
-  }
+  useAnnouncement(outcome);
 
   function submitResult(): void {
     setHasTriedToSave(true);
-    if (!totals.some(Number.isNaN) && !getWinnerError())
-      saveOnce({ totals, winnerSeats: manualSeats });
+    if (values.some(Number.isNaN) || error) return;
+    saveOnce({ totals, ...getFinishOptions(choice, result), ...(hasDateField && { startedAt }) });
   }
 
   return (
-    <FormSheet
-      title={translate('matches.record.title')}
-      isDirty={manualSeats !== undefined || texts.some(Boolean)}
-      onClose={onClose}
-      footer={
-        <>
-          <FieldError
-            message={hasTriedToSave && !totals.some(Number.isNaN) ? getWinnerError() : undefined}
-          />
-          <Button label={translate('matches.record.save')} onPress={submitResult} />
-        </>
-      }
-    >
-      {children}
-      <AppText variant="small" color="textSecondary">
-        {translate('matches.record.hint')}
-      </AppText>
-      {profiles.map(({ name, members }, seat) => {
-        const isWinner = winnerSeats.includes(seat);
-        return (
-          <Column key={seat} $gap={4}>
-            <Row>
-              <AvatarStack members={members} size={28} maxCount={2} />
-              <Fill>
-                <AppText variant="label" numberOfLines={2}>
-                  {name}
-                </AppText>
-              </Fill>
-              <ScoreField>
-                <TextField
-                  label={translate('matches.record.scoreOf', { name })}
-                  isLabelHidden
-                  placeholder={formatNumber(null)}
-                  keyboardType={rules.allowNegative ? SIGNED_NUMBER_KEYBOARD : 'number-pad'}
-                  returnKeyType="done"
-                  value={texts[seat]}
-                  onChangeText={(text) =>
-                    setTexts(texts.map((other, index) => (index === seat ? text : other)))
-                  }
-                />
-              </ScoreField>
-              <WinnerToggle
-                $isWinner={isWinner}
-                role="checkbox"
-                aria-checked={isWinner}
-                aria-label={translate('matches.record.winner', { name })}
-                onPress={() => setManualSeats(toggleSeat(winnerSeats, seat))}
-              >
-                <Icon
-                  name={isWinner ? 'trophy' : 'trophy-outline'}
-                  color={isWinner ? 'trophy' : 'textMuted'}
-                />
-              </WinnerToggle>
-            </Row>
+    <>
+      <FormSheet
+        title={translate('matches.record.title')}
+        isDirty={!isEqual(choice, RULE_CHOICE) || texts.some(Boolean) || pickedStart !== undefined}
+        onClose={onClose}
+        footer={
+          <>
+            <AppText role="heading" variant="heading" align="center" numberOfLines={2}>
+              {outcome ?? translate('matches.record.pending')}
+            </AppText>
             <FieldError
-              message={hasTriedToSave && Number.isNaN(totals[seat]) ? rangeError : undefined}
+              message={
+                hasTriedToSave && !values.some(Number.isNaN)
+                  ? describeResultError(error)
+                  : undefined
+              }
             />
-          </Column>
-        );
-      })}
-      {!requiresSingleWinner && (
-        <Button
-          variant="link"
-          icon={manualSeats?.length === 0 ? 'check' : undefined}
-          label={translate('matches.record.noWinner')}
-          onPress={() => setManualSeats([])}
+            <Button label={translate('matches.record.save')} onPress={submitResult} />
+          </>
+        }
+      >
+        {hasDateField && (
+          <Card>
+            <ListRow
+              title={translate('matches.record.date')}
+              subtitle={formatDate(startedAt)}
+              leading={<IconTile name="calendar-outline" />}
+              trailing={<Icon name="chevron-down" />}
+              onPress={() => setIsPickingDate(true)}
+            />
+          </Card>
+        )}
+        {children}
+        <ResultEditor
+          {...requirements}
+          profiles={profiles}
+          result={result}
+          choice={choice}
+          totalErrors={values.map((value) =>
+            hasTriedToSave && Number.isNaN(value) ? rangeError : undefined,
+          )}
+          renderTotal={(seat) => (
+            <ScoreField>
+              <TextField
+                label={translate('matches.record.scoreOf', { name: profiles[seat]?.name ?? '' })}
+                isLabelHidden
+                placeholder={translate('matches.record.score')}
+                keyboardType={rules.allowNegative ? SIGNED_NUMBER_KEYBOARD : 'number-pad'}
+                returnKeyType="done"
+                value={texts[seat]}
+                onChangeText={(text) =>
+                  setTexts(texts.map((other, index) => (index === seat ? text : other)))
+                }
+              />
+            </ScoreField>
+          )}
+          onChange={setChoice}
+        />
+        <TieBreakHint rules={rules} result={result} />
+      </FormSheet>
+      {isPickingDate && (
+        <DateSheet
+          value={startedAt}
+          now={now}
+          onSelect={(day) => setPickedStart(moveToDay(now, day))}
+          onClose={() => setIsPickingDate(false)}
         />
       )}
-    </FormSheet>
+    </>
   );
 }

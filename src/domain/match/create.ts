@@ -71,16 +71,18 @@ export function createMatch(setup: MatchSetup, context: EditContext): Match {
 export interface RecordedResult extends FinishOptions {
   /** Indexed by seat; `null` means no score. */
   totals: readonly (number | null)[];
+  /** Overrides the setup's. */
+  startedAt?: number;
 }
 
 /** Creates a finished match from a result that was typed in. */
 export function createRecordedMatch(
   setup: MatchSetup,
-  { totals, ...options }: RecordedResult,
+  { totals, startedAt = setup.startedAt, ...options }: RecordedResult,
   context: EditContext,
 ): Match {
   const { now, createId } = context;
-  let match = createMatch(setup, context);
+  let match = createMatch({ ...setup, startedAt }, context);
   if (totals.some((total) => total !== null)) {
     const scores = createScores(match, totals);
     match = appendRound(match, { id: createId(), kind: 'total', scores }, now);

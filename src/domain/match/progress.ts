@@ -9,11 +9,45 @@ export function getProgressFraction(match: Match, seat: number): number | null {
   return roundLimit === null ? null : getPlayedRounds(match).length / roundLimit;
 }
 
-/** The deal passes seat by seat. Teammates sit apart, so a team's members take it in turn. */
+export interface DealerPosition {
+  seat: number;
+  memberIndex: number;
+}
+
+function getModulo(value: number, divisor: number): number {
+  return ((value % divisor) + divisor) % divisor;
+}
+
+/**
+ * The deal passes seat by seat from `firstDealer`, and skips those who left. Teammates sit apart, so
+ * a side's members take it in turn.
+ */
+export function getDealerPosition(
+  { participants, firstDealer }: Pick<Match, 'participants' | 'firstDealer'>,
+  roundIndex: number,
+): DealerPosition | undefined {
+  const remaining = participants.filter(({ leftAt }) => leftAt === undefined);
+  const firstSeat = participants.find(({ key }) => key === firstDealer?.key)?.seat ?? 0;
+  const turnIndex =
+    remaining.filter(({ seat }) => seat < firstSeat).length +
+    (firstDealer?.memberIndex ?? 0) * remaining.length +
+    (roundIndex - (firstDealer?.roundIndex ?? 0));
+  const dealer = remaining[getModulo(turnIndex, remaining.length)];
+  if (!dealer) return undefined;
+  const lapIndex = Math.floor(turnIndex / remaining.length);
+  return { seat: dealer.seat, memberIndex: getModulo(lapIndex, dealer.memberIds.length || 1) };
+}
+
+/** The profile of the player at `getDealerPosition`. Without `match`, the first seat deals first. */
 export function getDealer(
   profiles: readonly Profile[],
-  playedRoundCount: number,
+  roundIndex: number,
+  match?: Pick<Match, 'participants' | 'firstDealer'>,
 ): PlayerProfile | undefined {
-  const members = profiles[playedRoundCount % profiles.length]?.members ?? [];
-  return members[Math.floor(playedRoundCount / profiles.length) % members.length];
+  const { seat, memberIndex } = (match && getDealerPosition(match, roundIndex)) ?? {
+    seat: roundIndex % profiles.length,
+    memberIndex: Math.floor(roundIndex / profiles.length),
+  };
+  const members = profiles[seat]?.members ?? [];
+  return members[memberIndex % members.length];
 }

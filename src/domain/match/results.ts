@@ -28,7 +28,3 @@ export function getMatchRanks(match: Match): number[] {
 export function compareNewestFirst(first: Match, second: Match): number {
   return second.startedAt - first.startedAt || (first.id < second.id ? -1 : 1);
 }
-
-export function toggleSeat(seats: readonly number[], seat: number): number[] {
-  return seats.includes(seat) ? seats.filter((other) => other !== seat) : [...seats, seat];
-}

@@ -24,6 +24,14 @@ const participantSchema = versionedSchema.extend({
   finalTotal: z.int().nullable(),
 });
 
+/** The player from whom the deal passes on. */
+const firstDealerSchema = z.object({
+  key: participantKeySchema,
+  memberIndex: z.int().min(0),
+  /** The round that this player deals; 0 if absent. */
+  roundIndex: z.int().min(0).optional(),
+});
+
 const matchResultSchema = z.object({
   status: z.enum(['active', 'finished', 'abandoned']),
   /** `null` until the match first ends. Reopening keeps it. */
@@ -56,7 +64,7 @@ export const matchSchema = baseRecordSchema
     removedParticipants: z.array(participantSchema).optional(),
     /** Participant keys, once the seats were reordered. Other participants follow as they joined. */
     seatOrder: z.array(participantKeySchema).optional(),
-    firstDealer: z.object({ key: participantKeySchema, memberIndex: z.int().min(0) }).optional(),
+    firstDealer: firstDealerSchema.optional(),
     /** Ordered by `createdAt`, then `id`. Includes deleted rounds. */
     rounds: z.array(roundSchema),
     ...matchResultSchema.shape,

@@ -1,31 +1,32 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
-import { AvatarStack } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { useAnnouncement } from '../../../components/feedback';
 import { HeroCard } from '../../../components/HeroCard';
-import { Icon } from '../../../components/Icon';
 import { Fill, Row } from '../../../components/layout';
-import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { useIsShortWindow } from '../../../components/useIsShortWindow';
-import { finishMatch } from '../../../domain/match/edits';
-import { getWinnerSeats, toggleSeat } from '../../../domain/match/results';
-import { getPlayedRounds, type Match } from '../../../domain/records/match';
+import { finishMatch, type FinishOptions } from '../../../domain/match/edits';
+import {
+  getFinishOptions,
+  getRuleResult,
+  RULE_CHOICE,
+  type ResultChoice,
+} from '../../../domain/match/resultChoice';
+import type { Match } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
-import { RankedParticipants } from '../../../list-items/RankedParticipants';
-import { formatNumber } from '../../../formatters/format';
 import { describeWinners, describeWinningScore } from '../../../formatters/matchText';
-import { translate } from '../../../translations/translate';
+import { RankedParticipants } from '../../../list-items/RankedParticipants';
+import { ResultEditor } from '../../../modals/ResultEditor';
 import { Sheet } from '../../../modals/Sheet';
+import { TieBreakHint } from '../../../modals/TieBreakHint';
 import { useSingleCall } from '../../../modals/useSingleCall';
+import { translate } from '../../../translations/translate';
 
 interface FinishSheetProps {
   match: Match;
   profiles: readonly Profile[];
-  /** `winnerSeats` is absent if the user accepted the computed winners. */
-  onFinish: (winnerSeats?: number[]) => void;
+  /** Take `FinishOptions` and pass them to `finishMatch`. The array type serves the earlier caller. */
+  onFinish: (options: FinishOptions & number[]) => void;
   onClose: () => void;
 }
 
@@ -35,25 +36,35 @@ export function FinishSheet({
   onFinish,
   onClose,
 }: FinishSheetProps): ReactElement {
-  const [manualSeats, setManualSeats] = useState<number[] | undefined>(
-    getPlayedRounds(match).length > 0 ? undefined : [],
-  );
-  const [isChoosing, setIsChoosing] = useState(manualSeats !== undefined);
+  const [manualChoice, setManualChoice] = useState<ResultChoice>();
   const finishOnce = useSingleCall(onFinish);
   const isShort = useIsShortWindow();
 
-  const preview = finishMatch(match, { winnerSeats: manualSeats }, match.startedAt);
-  const winnerSeats = getWinnerSeats(preview);
+  const result = getRuleResult(match);
+  const choice = manualChoice ?? RULE_CHOICE;
+  const options = getFinishOptions(choice, result);
+  const preview = finishMatch(match, options, match.startedAt);
+  const winnerCount = preview.winnerParticipantIds.length;
   const headline = describeWinners(preview, profiles);
-  const isSingleWinnerMissing =
-    match.fixtureId !== null && match.ruleSnapshot.requiresSingleWinner && winnerSeats.length !== 1;
+  const { ruleSnapshot: rules } = match;
+  const requiresSingleWinner = match.fixtureId !== null && rules.requiresSingleWinner;
+  const isSingleWinnerMissing = requiresSingleWinner && winnerCount !== 1;
+  const hasTieToBreak = result.winnerSeats.length > 1 && !!rules.tieBreakHint;
+  const isChoosing = !!manualChoice || result.winnerSeats.length === 0 || hasTieToBreak;
   useAnnouncement(headline);
 
   const finishButton = (
     <Button
+      variant="action"
       label={translate('matches.live.finish')}
       isDisabled={isSingleWinnerMissing}
-      onPress={() => finishOnce(manualSeats)}
+      onPress={() =>
+        finishOnce(
+          (choice.kind === 'rule'
+            ? undefined
+            : Object.assign([...(options.winnerSeats ?? [])], options)) as FinishOptions & number[],
+        )
+      }
     />
   );
 
@@ -78,7 +89,7 @@ export function FinishSheet({
                 <Button
                   variant="secondary"
                   label={translate('matches.finish.changeWinner')}
-                  onPress={() => setIsChoosing(true)}
+                  onPress={() => setManualChoice(RULE_CHOICE)}
                 />
               </Fill>
             )}
@@ -90,42 +101,20 @@ export function FinishSheet({
       <HeroCard
         title={headline}
         subtitle={describeWinningScore(preview)}
-        icon={winnerSeats.length > 0 ? 'trophy' : 'flag-checkered'}
+        icon={winnerCount > 0 ? 'trophy' : 'flag-checkered'}
       />
+      <TieBreakHint rules={rules} result={result} />
       {isSingleWinnerMissing && (
         <Notice tone="warning" message={translate('matches.finish.singleWinner')} />
       )}
       {isChoosing ? (
-        <>
-          <AppText color="textSecondary">{translate('matches.finish.pickWinners')}</AppText>
-          <ListCard>
-            {profiles.map((profile, seat) => {
-              const isWinner = winnerSeats.includes(seat);
-              return (
-                <ListRow
-                  key={seat}
-                  role="checkbox"
-                  aria-checked={isWinner}
-                  title={profile.name}
-                  leading={<AvatarStack members={profile.members} size={28} maxCount={3} />}
-                  trailing={
-                    <>
-                      <AppText variant="heading" isNumeric>
-                        {formatNumber(match.participants[seat]?.finalTotal ?? null)}
-                      </AppText>
-                      <Icon
-                        name={isWinner ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                        size={26}
-                        color={isWinner ? 'accent' : 'textMuted'}
-                      />
-                    </>
-                  }
-                  onPress={() => setManualSeats(toggleSeat(winnerSeats, seat))}
-                />
-              );
-            })}
-          </ListCard>
-        </>
+        <ResultEditor
+          profiles={profiles}
+          result={result}
+          choice={choice}
+          requiresSingleWinner={requiresSingleWinner}
+          onChange={setManualChoice}
+        />
       ) : (
         <RankedParticipants match={preview} profiles={profiles} />
       )}

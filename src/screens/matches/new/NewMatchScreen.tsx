@@ -47,9 +47,9 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
     updateForm({ seatedIds: { ...seatedIds, [mode]: ids } });
   }
 
-  const saveMatch = useSingleCall((result?: RecordedResult, startedAt?: number) => {
+  const saveMatch = useSingleCall((result?: RecordedResult) => {
     const competitors = selectedIds.map((id) => getCompetitor(roster, id));
-    const match = dispatch(addMatch({ gameId: game.id, rules, competitors, startedAt }, result));
+    const match = dispatch(addMatch({ gameId: game.id, rules, competitors }, result));
     navigation.replace(result ? 'MatchDetail' : 'LiveMatch', { matchId: match.id });
   });
 

@@ -1,0 +1,47 @@
+import dayjs from 'dayjs';
+import type { Match, Participant } from '../records/match';
+
+// An evening runs past midnight, so its day changes in the early morning.
+const DAY_START_HOUR = 5;
+const EVENING_START_HOUR = 17;
+
+export interface EveningTally {
+  /** Indexed by seat. */
+  winCounts: number[];
+  isDaytime: boolean;
+}
+
+type Side = Pick<Participant, 'playerId' | 'memberIds' | 'label'>;
+
+/** Equal for the same people, with or without a team record. */
+function getSideKey({ playerId, memberIds, label }: Side): string {
+  return playerId ?? (memberIds.length > 0 ? [...memberIds].sort().join() : (label?.key ?? ''));
+}
+
+/**
+ * Counts this evening's wins among the same sides at the same game, or returns `null` if there are
+ * none. `historyMatches` is newest first, and only this evening's are read.
+ */
+export function getEveningTally(
+  { gameId, participants }: { gameId: string; participants: readonly Side[] },
+  historyMatches: readonly Match[],
+  now: number,
+): EveningTally | null {
+  const dayStart = dayjs(now).subtract(DAY_START_HOUR, 'hour').startOf('day').hour(DAY_START_HOUR);
+  const sideKeys = participants.map(getSideKey);
+  const winnerKeys: string[] = [];
+  for (const match of historyMatches) {
+    if (dayStart.isAfter(match.startedAt)) break;
+    const hasSameSides =
+      match.participants.length === sideKeys.length &&
+      match.participants.every((participant) => sideKeys.includes(getSideKey(participant)));
+    if (match.gameId !== gameId || !hasSameSides) continue;
+    const winners = match.participants.filter(({ id }) => match.winnerParticipantIds.includes(id));
+    if (winners.length < sideKeys.length) winnerKeys.push(...winners.map(getSideKey));
+  }
+  if (winnerKeys.length === 0) return null;
+  return {
+    winCounts: sideKeys.map((key) => winnerKeys.filter((winnerKey) => winnerKey === key).length),
+    isDaytime: dayStart.hour(EVENING_START_HOUR).isAfter(now),
+  };
+}

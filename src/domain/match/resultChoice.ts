@@ -1,0 +1,124 @@
+import type { Match } from '../records/match';
+import { finishMatch, type FinishOptions } from './edits';
+import { getFinalTotals, getMatchRanks, getWinnerSeats } from './results';
+
+/** How the user decides a result. */
+export interface ResultChoice {
+  /** `rule` leaves it to the scores, and `none` gives the match no winner. */
+  kind: 'rule' | 'single' | 'shared' | 'order' | 'none';
+  /** The winners, or for `order` the participants ranked so far. */
+  keys: readonly string[];
+}
+
+/** What the scores say. `keys`, `totals` and `ranks` are indexed by seat. */
+export interface RuleResult {
+  /** A choice holds these, since another device can reorder the seats while it is made. */
+  keys: readonly string[];
+  totals: readonly (number | null)[];
+  ranks: readonly number[];
+  winnerSeats: readonly number[];
+}
+
+export const RULE_CHOICE: ResultChoice = { kind: 'rule', keys: [] };
+
+export function getRuleResult(match: Match): RuleResult {
+  const finishedMatch = finishMatch(match, {}, match.startedAt);
+  return {
+    keys: match.participants.map(({ key }) => key),
+    totals: getFinalTotals(finishedMatch),
+    ranks: getMatchRanks(finishedMatch),
+    winnerSeats: getWinnerSeats(finishedMatch),
+  };
+}
+
+/** Returns the choice that gave a finished match its result. */
+export function getStoredChoice(match: Match): ResultChoice {
+  const { participants, manualRanks, isWinnerManual, winnerParticipantIds } = match;
+  if (manualRanks) {
+    const rankedKeys = participants
+      .map(({ key }) => ({ key, rank: manualRanks[key] ?? participants.length }))
+      .sort((first, second) => first.rank - second.rank)
+      .map(({ key }) => key);
+    return { kind: 'order', keys: rankedKeys };
+  }
+  if (!isWinnerManual) return RULE_CHOICE;
+  const keys = participants
+    .filter(({ id }) => winnerParticipantIds.includes(id))
+    .map(({ key }) => key);
+  return { kind: (['none', 'single'] as const)[keys.length] ?? 'shared', keys };
+}
+
+function listSeats({ keys }: RuleResult, chosenKeys: readonly string[]): number[] {
+  return chosenKeys.map((key) => keys.indexOf(key)).filter((seat) => seat >= 0);
+}
+
+export function getChosenWinnerSeats(choice: ResultChoice, result: RuleResult): readonly number[] {
+  if (choice.kind === 'rule') return result.winnerSeats;
+  const seats = listSeats(result, choice.keys);
+  return choice.kind === 'order' ? seats.slice(0, 1) : seats;
+}
+
+/** Between two participants a shared win is a draw, so it needs no further tap. */
+export function changeChoiceKind(
+  choice: ResultChoice,
+  kind: ResultChoice['kind'],
+  result: RuleResult,
+): ResultChoice {
+  if (kind !== 'shared') return { kind, keys: [] };
+  const winnerSeats = getChosenWinnerSeats(choice, result);
+  const isDraw = result.keys.length === 2;
+  return { kind, keys: result.keys.filter((_, seat) => isDraw || winnerSeats.includes(seat)) };
+}
+
+/** A tap names the one winner, unless the user has asked for several winners or for an order. */
+export function pickParticipant(
+  { kind, keys }: ResultChoice,
+  key: string,
+  result: RuleResult,
+): ResultChoice {
+  const isToggled = kind === 'order' || (kind === 'shared' && result.keys.length > 2);
+  if (!isToggled) return { kind: 'single', keys: [key] };
+  return {
+    kind,
+    keys: keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
+  };
+}
+
+/** Those who were not ranked by hand follow in the order of their scores. */
+function getChosenRanks(choice: ResultChoice, result: RuleResult): number[] {
+  const rankedSeats = listSeats(result, choice.keys);
+  const sortKeys = result.ranks.map((rank, seat) =>
+    rankedSeats.includes(seat) ? rankedSeats.indexOf(seat) : rankedSeats.length + rank,
+  );
+  return sortKeys.map((sortKey) => 1 + sortKeys.filter((other) => other < sortKey).length);
+}
+
+export function getFinishOptions(choice: ResultChoice, result: RuleResult): FinishOptions {
+  if (choice.kind === 'rule') return {};
+  if (choice.kind === 'order' && choice.keys.length > 0)
+    return { ranks: getChosenRanks(choice, result) };
+  return { winnerSeats: listSeats(result, choice.keys) };
+}
+
+export interface ResultRequirements {
+  /** For a knockout fixture. */
+  requiresSingleWinner?: boolean;
+  /** Every participant needs a score or a rank, except the last, whose rank follows. */
+  requiresOrder?: boolean;
+}
+
+export type ResultError = 'singleWinner' | 'winnerRequired' | 'orderRequired';
+
+export function findResultError(
+  choice: ResultChoice,
+  result: RuleResult,
+  { requiresSingleWinner, requiresOrder }: ResultRequirements,
+): ResultError | null {
+  const winnerCount = getChosenWinnerSeats(choice, result).length;
+  const unorderedKeys = result.keys.filter(
+    (key, seat) => result.totals[seat] === null && !choice.keys.includes(key),
+  );
+  if (requiresOrder && unorderedKeys.length > 1) return 'orderRequired';
+  if (requiresSingleWinner && winnerCount !== 1) return 'singleWinner';
+  return winnerCount === 0 && choice.kind !== 'none' ? 'winnerRequired' : null;
+}
