@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import type { TextProps } from 'react-native';
+import { PixelRatio, Platform, type TextProps } from 'react-native';
 import styled from 'styled-components/native';
 import type { AppTheme, ColorName } from '../theme/themes';
 
 type FontWeight = keyof AppTheme['fonts'];
+
+const MAX_FONT_SCALE = 2;
 
 const VARIANTS = {
   caption: { size: 12, weight: 'regular' },
@@ -28,6 +30,7 @@ interface AppTextProps extends TextProps {
 
 const StyledText = styled.Text<{
   $size: number;
+  $lineHeight: number;
   $weight: FontWeight;
   $color: ColorName;
   $align: string;
@@ -35,12 +38,19 @@ const StyledText = styled.Text<{
 }>`
   font-family: ${({ theme, $weight }) => theme.fonts[$weight]};
   font-size: ${({ $size }) => $size}px;
-  line-height: ${({ $size }) => Math.round($size * ($size > 20 ? 1.22 : 1.35))}px;
+  line-height: ${({ $lineHeight }) => $lineHeight}px;
   color: ${({ theme, $color }) => theme.colors[$color]};
   text-align: ${({ $align }) => $align};
   flex-shrink: ${({ $isNumeric }) => ($isNumeric ? 0 : 1)};
   ${({ $isNumeric }) => ($isNumeric ? 'font-variant: tabular-nums;' : '')}
 `;
+
+/** Android limits the font size to `maxFontScale`, but scales the line height without limit. */
+function getLineHeight(fontSize: number, maxFontScale: number | null): number {
+  const lineHeight = Math.round(fontSize * (fontSize > 20 ? 1.22 : 1.35));
+  if (Platform.OS !== 'android' || !maxFontScale) return lineHeight;
+  return lineHeight * Math.min(1, maxFontScale / PixelRatio.getFontScale());
+}
 
 export function AppText({
   variant = 'body',
@@ -49,16 +59,20 @@ export function AppText({
   size,
   align = 'left',
   isNumeric = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   ...textProps
 }: AppTextProps): ReactElement {
+  const fontSize = size ?? VARIANTS[variant].size;
+  const maxFontScale = textProps.allowFontScaling === false ? null : maxFontSizeMultiplier;
   return (
     <StyledText
-      $size={size ?? VARIANTS[variant].size}
+      $size={fontSize}
+      $lineHeight={getLineHeight(fontSize, maxFontScale)}
       $weight={weight ?? VARIANTS[variant].weight}
       $color={color}
       $align={align}
       $isNumeric={isNumeric}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
     />
   );

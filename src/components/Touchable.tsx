@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useGuardedPress } from './useGuardedPress';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   'aria-label': string;
@@ -9,12 +10,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-lab
 const PRESSED_STYLE = { opacity: 0.6 };
 const DISABLED_STYLE = { opacity: 0.4 };
 
-/** The base of every control: it requires a label and shows pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+/** The base of every control: it has a label, pressed and disabled states, and a double tap guard. */
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  const handlePress = useGuardedPress(props['aria-label'], onPress);
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE, props.disabled && DISABLED_STYLE]}
     />
   );

@@ -1,12 +1,18 @@
-import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Column, Fill, Row } from '../components/layout';
+import { useGuardedPress } from '../components/useGuardedPress';
 import { translate } from '../translations/translate';
 import { Overlay } from './Overlay';
 
@@ -80,10 +86,14 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomPadding = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
-  const offset = useSharedValue(INITIAL_OFFSET);
+  const pressBackdrop = useGuardedPress('backdrop', () => onClose());
+  // Mounted at its resting position, so that a dropped animation cannot leave it half hidden.
+  const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
-  useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
+  useLayoutEffect(() => {
+    offset.set(withSequence(withTiming(INITIAL_OFFSET, { duration: 0 }), withTiming(0, TIMING)));
+  }, [offset]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -98,7 +108,7 @@ export function Sheet({
     <>
       <KeyboardDismissal />
       <Overlay onRequestClose={onClose}>
-        <Backdrop aria-hidden accessible={false} onPress={() => onClose()} />
+        <Backdrop aria-hidden accessible={false} onPress={pressBackdrop} />
         <KeyboardAvoidingView
           behavior="padding"
           // The keyboard covers the bottom inset.

@@ -13,6 +13,12 @@ export type TranslationKey = KeyPaths<typeof en>;
 
 const i18n = new I18n({ en });
 
+// The default replaces one placeholder after another, also inside the values that it has inserted.
+i18n.interpolate = (_i18n, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+    String(values[name] ?? placeholder),
+  );
+
 /** A numeric `count` in `values` selects the plural form. */
 export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
   return i18n.t(key, values);

@@ -5,6 +5,8 @@ import { applyFontScale, findAccessibilityProblems } from './accessibility';
 import { registerLogin } from './logins';
 
 const LARGE_FONT_SCALE = 2;
+const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_RADIUS = 45;
 
 function getRunName() {
   return test.info().project.name.replace('screenshots-', '');
@@ -14,7 +16,10 @@ function getRunName() {
 function reportFontScale(page, fontScale) {
   return page.route('**/_expo/**/*.js', async (route) => {
     const response = await route.fetch();
-    const body = (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`);
+    const bundle = await response.text();
+    if (route.request().url().includes('/index-'))
+      expect(bundle.includes('fontScale:1,')).toBe(true);
+    const body = bundle.replaceAll('fontScale:1,', `fontScale:${fontScale},`);
     await route.fulfill({ response, body });
   });
 }
@@ -55,8 +60,27 @@ export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
 }
 
+const lastTapsByPage = new WeakMap();
+
+/** Waits first if the app would take this tap for the second of a double tap. */
+export async function tapLocator(locator) {
+  const page = locator.page();
+  await locator.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await locator.boundingBox();
+  const tap = { x: x + width / 2, y: y + height / 2, target: String(locator) };
+  const lastTap = lastTapsByPage.get(page);
+  if (
+    lastTap &&
+    lastTap.target !== tap.target &&
+    Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < DOUBLE_TAP_RADIUS
+  )
+    await page.waitForTimeout(Math.max(0, lastTap.time + DOUBLE_TAP_INTERVAL_MS - Date.now()));
+  await locator.click();
+  lastTapsByPage.set(page, { ...tap, time: Date.now() });
+}
+
 export function tapControl(page, role, name) {
-  return getControl(page, role, name).click();
+  return tapLocator(getControl(page, role, name));
 }
 
 export function tapButton(page, name) {

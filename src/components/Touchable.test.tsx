@@ -1,0 +1,62 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Touchable } from './Touchable';
+
+/** Shows the controls of `before` until the first press, and those of `after` from then on. */
+function renderControls(before, after) {
+  const pressedLabels = [];
+  function Controls() {
+    const [labels, setLabels] = useState(before);
+    const recordPress = (label) => {
+      pressedLabels.push(label);
+      setLabels(after);
+    };
+    return labels.map((label) => (
+      <Touchable key={label} aria-label={label} onPress={() => recordPress(label)} />
+    ));
+  }
+  render(<Controls />);
+  return pressedLabels;
+}
+
+function pressAfter(delayMs, name, pageX = 100) {
+  jest.advanceTimersByTime(delayMs);
+  fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX, pageY: 700 } });
+}
+
+beforeAll(() => jest.useFakeTimers());
+afterAll(() => jest.useRealTimers());
+
+test.each([
+  ['a sheet that opens', ['Add'], ['Add', 'Save']],
+  ['a button that replaces the first', ['Add'], ['Save']],
+  ['the screen behind a sheet that closes', ['Add', 'Save'], ['Save']],
+])('the second tap of a double tap does not reach %s', (_title, before, after) => {
+  const pressedLabels = renderControls(before, after);
+
+  pressAfter(1_000, 'Add');
+  pressAfter(250, 'Save');
+
+  expect(pressedLabels).toEqual(['Add']);
+});
+
+test.each([
+  ['after a pause', 500, 100],
+  ['at another position', 150, 200],
+])('a tap %s reaches a new control', (_title, delayMs, pageX) => {
+  const pressedLabels = renderControls(['Add'], ['Save']);
+
+  pressAfter(1_000, 'Add');
+  pressAfter(delayMs, 'Save', pageX);
+
+  expect(pressedLabels).toEqual(['Add', 'Save']);
+});
+
+test.each(['1', '2'])('a quick tap on key %s after key 1 counts', (key) => {
+  const pressedLabels = renderControls(['1', '2'], ['1', '2']);
+
+  pressAfter(1_000, '1');
+  pressAfter(100, key, 110);
+
+  expect(pressedLabels).toEqual(['1', key]);
+});

@@ -1,0 +1,62 @@
+import { useLayoutEffect, useRef } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+const DOUBLE_TAP_RADIUS = 40;
+
+/** One control with one label. A new label makes it another control, such as "Save anyway". */
+interface Control {
+  label: string;
+  isMounted: boolean;
+  /** The `index` of the last press before the control appeared. */
+  precedingPressIndex: number | undefined;
+}
+
+interface Press {
+  index: number;
+  control: Control;
+  time: number;
+  x: number;
+  y: number;
+}
+
+// Shared by all controls, since the two taps of a double tap can hit different ones.
+let lastPress: Press | null = null;
+
+/** True if `press` hits a control that `firstPress` has put under the finger. */
+function isSecondTap(press: Press, firstPress: Press): boolean {
+  const hasAppeared =
+    press.control.precedingPressIndex === firstPress.index || !firstPress.control.isMounted;
+  return (
+    hasAppeared &&
+    press.control.label !== firstPress.control.label &&
+    Math.abs(press.time - firstPress.time) < DOUBLE_TAP_INTERVAL_MS &&
+    Math.hypot(press.x - firstPress.x, press.y - firstPress.y) < DOUBLE_TAP_RADIUS
+  );
+}
+
+type PressHandler = (event: GestureResponderEvent) => void;
+
+/** Returns `onPress`, except that it ignores the rest of a double tap on another control. */
+export function useGuardedPress(label: string, onPress?: PressHandler | null): PressHandler {
+  const controlRef = useRef<Control>(null);
+  useLayoutEffect(() => {
+    const control = { label, isMounted: true, precedingPressIndex: lastPress?.index };
+    controlRef.current = control;
+    return () => {
+      control.isMounted = false;
+    };
+  }, [label]);
+
+  // A press by a screen reader can come without a position.
+  return (event?: GestureResponderEvent) => {
+    const control = controlRef.current;
+    if (control && event?.nativeEvent) {
+      const { pageX: x, pageY: y } = event.nativeEvent;
+      const press = { index: (lastPress?.index ?? 0) + 1, control, time: Date.now(), x, y };
+      if (lastPress && isSecondTap(press, lastPress)) return;
+      lastPress = press;
+    }
+    onPress?.(event as GestureResponderEvent);
+  };
+}
