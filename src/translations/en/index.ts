@@ -1,5 +1,6 @@
 import auth from './auth.json';
 import bids from './bids.json';
+import calendar from './calendar.json';
 import categories from './categories.json';
 import championships from './championships.json';
 import common from './common.json';
@@ -22,6 +23,7 @@ import validation from './validation.json';
 export const en = {
   auth,
   bids,
+  calendar,
   categories,
   championships,
   common,
