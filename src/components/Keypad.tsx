@@ -8,81 +8,88 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Touchable } from './Touchable';
 
-export type KeypadKey = EntryKey | 'next';
+export type KeypadKey = EntryKey | 'action';
 
 const KEY_GAP = 6;
+const DOUBLE_KEY_STYLE = { flexGrow: 2, flexBasis: KEY_GAP };
 
 const KEY_ROWS: KeypadKey[][] = [
   ['7', '8', '9', 'backspace'],
   ['4', '5', '6', '+'],
-  ['1', '2', '3', '-'],
-  ['sign', '0', 'next'],
+  ['1', '2', '3', '*'],
+  ['sign', '0', 'action', '-'],
 ];
 
 const FUNCTION_KEYS: Partial<Record<KeypadKey, { icon: IconName; labelKey: TranslationKey }>> = {
   backspace: { icon: 'backspace-outline', labelKey: 'matches.entry.keys.backspace' },
   '+': { icon: 'plus', labelKey: 'matches.entry.keys.+' },
   '-': { icon: 'minus', labelKey: 'matches.entry.keys.-' },
+  '*': { icon: 'close', labelKey: 'matches.entry.keys.*' },
   sign: { icon: 'plus-minus-variant', labelKey: 'matches.entry.keys.sign' },
-  next: { icon: 'arrow-down', labelKey: 'matches.entry.next' },
 };
 
-const Key = styled(Touchable)<{ $isFunction: boolean; $columnSpan: number; $height: number }>`
-  flex-grow: ${({ $columnSpan }) => $columnSpan};
-  flex-basis: ${({ $columnSpan }) => ($columnSpan - 1) * KEY_GAP}px;
+const Key = styled(Touchable)<{ $isFunction: boolean; $height: number }>`
+  flex: 1;
   height: ${({ $height }) => $height}px;
-  flex-direction: row;
   align-items: center;
   justify-content: center;
-  gap: 6px;
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ theme, $isFunction }) => theme.colors[$isFunction ? 'accentTint' : 'surfaceMuted']};
 `;
 
 interface KeypadProps {
   keyHeight: number;
+  /** The label of the `action` key, such as Next or Pass. Without it, 0 takes its space. */
+  actionLabel?: string;
   onPressKey: (key: KeypadKey) => void;
 }
 
-export const Keypad = memo(function Keypad({ keyHeight, onPressKey }: KeypadProps): ReactElement {
+function renderKeyFace(key: KeypadKey, label: string): ReactElement {
+  const functionKey = FUNCTION_KEYS[key];
+  if (functionKey) return <Icon name={functionKey.icon} size={24} color="accent" />;
+  return key === 'action' ? (
+    <AppText variant="label" color="accent" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      {label}
+    </AppText>
+  ) : (
+    <AppText size={24} weight="semibold" isNumeric maxFontSizeMultiplier={1.3}>
+      {label}
+    </AppText>
+  );
+}
+
+export const Keypad = memo(function Keypad({
+  keyHeight,
+  actionLabel,
+  onPressKey,
+}: KeypadProps): ReactElement {
+  function renderKey(key: KeypadKey): ReactElement | null {
+    const functionKey = FUNCTION_KEYS[key];
+    const keyText = key === 'action' ? actionLabel : key;
+    const label = functionKey ? translate(functionKey.labelKey) : keyText;
+    if (label === undefined) return null;
+    return (
+      <Key
+        key={key}
+        $isFunction={!!functionKey || key === 'action'}
+        $height={keyHeight}
+        style={key === '0' && actionLabel === undefined && DOUBLE_KEY_STYLE}
+        aria-label={label}
+        onPress={() => {
+          playKeyHaptic();
+          onPressKey(key);
+        }}
+      >
+        {renderKeyFace(key, label)}
+      </Key>
+    );
+  }
+
   return (
     <Column $gap={KEY_GAP}>
       {KEY_ROWS.map((keys) => (
         <Row key={keys.join()} $gap={KEY_GAP}>
-          {keys.map((key) => {
-            const functionKey = FUNCTION_KEYS[key];
-            return (
-              <Key
-                key={key}
-                $isFunction={!!functionKey}
-                $columnSpan={key === 'next' ? 2 : 1}
-                $height={keyHeight}
-                aria-label={functionKey ? translate(functionKey.labelKey) : key}
-                onPress={() => {
-                  playKeyHaptic();
-                  onPressKey(key);
-                }}
-              >
-                {key === 'next' && (
-                  <AppText
-                    variant="heading"
-                    weight="semibold"
-                    color="accent"
-                    maxFontSizeMultiplier={1.3}
-                  >
-                    {translate('matches.entry.next')}
-                  </AppText>
-                )}
-                {functionKey ? (
-                  <Icon name={functionKey.icon} size={24} color="accent" />
-                ) : (
-                  <AppText size={24} weight="semibold" isNumeric maxFontSizeMultiplier={1.3}>
-                    {key}
-                  </AppText>
-                )}
-              </Key>
-            );
-          })}
+          {keys.map(renderKey)}
         </Row>
       ))}
     </Column>

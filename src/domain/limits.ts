@@ -8,6 +8,7 @@ export const MAX_TEAM_SIZE = 6;
 export const MIN_PARTICIPANT_COUNT = 2;
 export const MAX_PARTICIPANT_COUNT = 12;
 export const MAX_ROUND_COUNT = 500;
+export const MAX_ENTRY_COUNT = 2_000;
 export const MAX_ROUND_POINTS = 9_999;
 export const MAX_TARGET_SCORE = 100_000;
 export const MAX_EXPECTED_SUM_COUNT = 10;

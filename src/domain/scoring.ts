@@ -47,25 +47,33 @@ export function getLeaderSeats(rules: GameRules, totals: readonly (number | null
   return totals.flatMap((total, seat) => (total === bestTotal ? [seat] : []));
 }
 
+/** `totals` holds `null` for a seat that takes no part in the decision. */
+export function isEndRuleMetByTotals(
+  rules: GameRules,
+  totals: readonly (number | null)[],
+  completedRoundCount: number,
+): boolean {
+  const scores = totals.filter((total) => total !== null);
+  const leaderCount = getLeaderSeats(rules, totals).length;
+  const { targetScore, roundLimit } = getEndLimits(rules);
+  const isLimitReached =
+    (targetScore !== null && Math.max(...scores) >= targetScore) ||
+    (roundLimit !== null && completedRoundCount >= roundLimit) ||
+    (rules.lossThreshold !== null && Math.min(...scores) <= rules.lossThreshold);
+  return isLimitReached && (rules.requiresSingleWinner ? leaderCount === 1 : leaderCount > 0);
+}
+
 export function getMatchOutcome(
   rules: GameRules,
   roundPoints: RoundPoints,
   participantCount: number,
 ): MatchOutcome {
-  const scoredTotals = computeTotals(roundPoints, participantCount);
-  const totals = scoredTotals.map((total) => total ?? 0);
-  const leaderSeats = getLeaderSeats(rules, scoredTotals);
-  const { targetScore, roundLimit } = getEndLimits(rules);
-
-  const isLimitReached =
-    (targetScore !== null && Math.max(...totals) >= targetScore) ||
-    (roundLimit !== null && roundPoints.length >= roundLimit) ||
-    (rules.lossThreshold !== null && Math.min(...totals) <= rules.lossThreshold);
-  const isLeadDecided = rules.requiresSingleWinner
-    ? leaderSeats.length === 1
-    : leaderSeats.length > 0;
-
-  return { totals, leaderSeats, isEndRuleMet: isLimitReached && isLeadDecided };
+  const totals = computeTotals(roundPoints, participantCount);
+  return {
+    totals: totals.map((total) => total ?? 0),
+    leaderSeats: getLeaderSeats(rules, totals),
+    isEndRuleMet: isEndRuleMetByTotals(rules, totals, roundPoints.length),
+  };
 }
 
 /** Ranks by seat. Winners come first, seats without a score last, and ties share a rank: 1, 1, 3. */

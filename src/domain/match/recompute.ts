@@ -2,7 +2,7 @@ import { MIN_PARTICIPANT_COUNT } from '../limits';
 import { clampTimestamp } from '../records/base';
 import { getCountedRounds, type Match, type Participant } from '../records/match';
 import { ENTRY_FIELDS, type Round } from '../records/round';
-import { getLeaderSeats } from '../scoring';
+import { getMatchLeaderSeats, getScoreSheetModule } from '../scoreSheets';
 
 /** Returns `match` with its removed participants among the others, as merging and restoring need. */
 export function includeRemovedParticipants({ removedParticipants = [], ...match }: Match): Match {
@@ -47,34 +47,36 @@ function computeTotal(rounds: readonly Round[], { key }: Participant): number | 
   return total;
 }
 
-function recomputeParticipants(storedMatch: Match): Match {
+function recomputeSeats(storedMatch: Match): Match {
   const match = includeRemovedParticipants(storedMatch);
   const rounds = getCountedRounds(match);
   const sortedParticipants = sortBySeat(match);
   const removed = listRemovedParticipants({ ...match, participants: sortedParticipants }, rounds);
   const participants = sortedParticipants
     .filter((participant) => !removed.includes(participant))
-    .map((participant, seat) => ({
-      ...participant,
-      seat,
-      finalTotal: computeTotal(rounds, participant),
-    }));
+    .map((participant, seat) => ({ ...participant, seat }));
   const removedParticipants = removed.map((other) => ({ ...other, seat: 0, finalTotal: null }));
   return { ...match, participants, ...(removed.length > 0 && { removedParticipants }) };
 }
 
-/** A participant who left cannot win by the rule. */
-function computeWinnerIds({ participants, ruleSnapshot }: Match): string[] {
-  const totals = participants.map(({ leftAt, finalTotal }) =>
-    leftAt === undefined ? finalTotal : null,
-  );
-  const leaderSeats = getLeaderSeats(ruleSnapshot, totals);
-  return participants.filter(({ seat }) => leaderSeats.includes(seat)).map(({ id }) => id);
+function recomputeTotals(match: Match): Match {
+  const rounds = getScoreSheetModule(match).deriveRounds?.(match) ?? match.rounds;
+  const countedRounds = getCountedRounds({ rounds });
+  const participants = match.participants.map((participant) => ({
+    ...participant,
+    finalTotal: computeTotal(countedRounds, participant),
+  }));
+  return { ...match, rounds, participants };
 }
 
-/** Derives seats, totals, `endedAt` and the winners by rule. Every edit and merge ends with it. */
+function computeWinnerIds(match: Match): string[] {
+  const leaderSeats = getMatchLeaderSeats(match);
+  return match.participants.filter(({ seat }) => leaderSeats.includes(seat)).map(({ id }) => id);
+}
+
+/** Derives seats, points, totals, `endedAt` and the winners. Every edit and merge ends with it. */
 export function recomputeMatch({ deletedBy, ...storedMatch }: Match): Match {
-  const match = recomputeParticipants(storedMatch);
+  const match = recomputeTotals(recomputeSeats(storedMatch));
   const { status, startedAt, durationMs, isWinnerManual, deleted } = match;
   return {
     ...match,

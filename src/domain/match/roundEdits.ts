@@ -14,9 +14,30 @@ export type RoundChanges = Pick<Round, 'deleted'> & {
   [Field in EntryField]?: Partial<NonNullable<Round[Field]>>;
 };
 
+// Rounds are immutable, so an edit serializes only the one that it changed.
+const byteCountsByRound = new WeakMap<Round, number>();
+
+function getRoundsBytes({ rounds }: Match): number {
+  let sum = 0;
+  for (const round of rounds) {
+    let byteCount = byteCountsByRound.get(round);
+    if (byteCount === undefined) byteCountsByRound.set(round, (byteCount = getJsonBytes(round)));
+    sum += byteCount + 1;
+  }
+  return sum;
+}
+
 /** Limits the deleted rounds and typed calculations that the round count alone does not. */
-export function isMatchFull({ rounds }: Match): boolean {
-  return rounds.reduce((sum, round) => sum + getJsonBytes(round) + 1, 0) > MAX_ROUNDS_BYTES;
+export function isMatchFull(match: Match): boolean {
+  return getRoundsBytes(match) > MAX_ROUNDS_BYTES;
+}
+
+export function isGrowingFullMatch(match: Match, editedMatch: Match): boolean {
+  return isMatchFull(match) && getRoundsBytes(editedMatch) > getRoundsBytes(match);
+}
+
+export function hasEntries(round: Round): boolean {
+  return ENTRY_FIELDS.some((field) => Object.keys(round[field] ?? {}).length > 0);
 }
 
 /** `pointsBySeat` holds `null` for a participant without a score. */
@@ -71,6 +92,7 @@ export function editRound(
 /**
  * Edits a round whose `id` every device derives alike, such as a hand or a category row. It is
  * created empty if missing, so that each entry gets a timestamp and merges with the other devices'.
+ * Unless `changes` says otherwise, a deleted round comes back, as one does after an undo.
  */
 export function upsertRound(
   match: Match,
@@ -80,5 +102,6 @@ export function upsertRound(
 ): Match {
   const hasRound = match.rounds.some((round) => round.id === id);
   const emptyRound = { id, scores: {}, ...(kind && { kind }) };
-  return editRound(hasRound ? match : appendRound(match, emptyRound, now), id, changes, now);
+  const matchWithRound = hasRound ? match : appendRound(match, emptyRound, now);
+  return editRound(matchWithRound, id, { deleted: false, ...changes }, now);
 }

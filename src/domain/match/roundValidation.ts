@@ -6,7 +6,9 @@ export type PointsError =
   | { kind: 'belowMinimum'; limit: number }
   | { kind: 'aboveMaximum'; limit: number };
 
-export function validatePoints(rules: GameRules, points: number): PointsError | null {
+export type PointsLimits = Pick<GameRules, 'allowNegative' | 'roundMin' | 'roundMax'>;
+
+export function validatePoints(rules: PointsLimits, points: number): PointsError | null {
   const minimum = rules.roundMin ?? -MAX_ROUND_POINTS;
   const maximum = rules.roundMax ?? MAX_ROUND_POINTS;
   if (points < 0 && !rules.allowNegative) return { kind: 'negative' };
@@ -16,8 +18,11 @@ export function validatePoints(rules: GameRules, points: number): PointsError | 
 }
 
 /** Returns the round's sum if the game expects another one, otherwise `null`. */
-export function findUnexpectedSum(rules: GameRules, points: readonly number[]): number | null {
+export function findUnexpectedSum(
+  expectedSums: readonly number[],
+  points: readonly number[],
+): number | null {
   const sum = points.reduce((total, value) => total + value, 0);
-  const isExpected = rules.expectedRoundSums.length === 0 || rules.expectedRoundSums.includes(sum);
+  const isExpected = expectedSums.length === 0 || expectedSums.includes(sum);
   return isExpected ? null : sum;
 }

@@ -36,6 +36,7 @@ export const roundSchema = versionedSchema.extend({
 });
 
 export type Round = z.infer<typeof roundSchema>;
+export type Score = z.infer<typeof scoreSchema>;
 
 /** The maps of a round that hold what users entered. */
 export const ENTRY_FIELDS = ['scores', 'bids', 'tricks'] as const;

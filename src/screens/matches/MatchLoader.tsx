@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import type { Match } from '../../domain/records/match';
@@ -23,11 +24,6 @@ interface MatchLoaderProps {
   children: (view: MatchView) => ReactElement;
 }
 
-// Keeps `profiles` identical when a round is saved, so that the table's other rows do not render.
-function areProfilesEqual(first: Profile[], second: Profile[]): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
-}
-
 /** Renders `children` with the match, or the screen for a match that is loading or gone. */
 export function MatchLoader({ matchId, children }: MatchLoaderProps): ReactElement {
   const match = useAppSelector((state) => selectMatch(state, matchId));
@@ -35,7 +31,7 @@ export function MatchLoader({ matchId, children }: MatchLoaderProps): ReactEleme
   const gamesById = useAppSelector(selectGamesById);
   const profiles = useAppSelector(
     (state) => (match ? getMatchProfiles(selectRoster(state), match) : []),
-    areProfilesEqual,
+    isEqual,
   );
 
   if (match && !match.deleted) {

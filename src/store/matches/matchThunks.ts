@@ -5,7 +5,12 @@ import {
   type RecordedResult,
 } from '../../domain/match/create';
 import { editMatch } from '../../domain/match/edits';
-import { addRound, editRound, type RoundChanges } from '../../domain/match/roundEdits';
+import {
+  addRound,
+  editRound,
+  isGrowingFullMatch,
+  type RoundChanges,
+} from '../../domain/match/roundEdits';
 import { type EditContext } from '../../domain/records/base';
 import type { Match } from '../../domain/records/match';
 import { selectMatch } from '../records/matchSelectors';
@@ -40,16 +45,40 @@ export function updateMatch(
   };
 }
 
-export function saveRound(matchId: string, points: number[]): AppThunk<Match> {
-  return updateMatch(matchId, (match, context) => addRound(match, points, context));
+export interface ScoreUpdate {
+  previousMatch: Match;
+  match: Match;
+}
+
+/** Like `updateMatch`, for scores. Returns `null`, and changes nothing, if a full match would grow. */
+export function updateScores(
+  matchId: string,
+  edit: (match: Match, context: EditContext) => Match,
+): AppThunk<ScoreUpdate | null> {
+  return (dispatch) => {
+    let update: ScoreUpdate | null = null;
+    dispatch(
+      updateMatch(matchId, (previousMatch, context) => {
+        const match = edit(previousMatch, context);
+        if (isGrowingFullMatch(previousMatch, match)) return previousMatch;
+        update = { previousMatch, match };
+        return match;
+      }),
+    );
+    return update;
+  };
+}
+
+export function saveRound(matchId: string, points: number[]): AppThunk<ScoreUpdate | null> {
+  return updateScores(matchId, (match, context) => addRound(match, points, context));
 }
 
 export function updateRound(
   matchId: string,
   roundId: string,
   changes: RoundChanges,
-): AppThunk<Match> {
-  return updateMatch(matchId, (match, { now }) => editRound(match, roundId, changes, now));
+): AppThunk<ScoreUpdate | null> {
+  return updateScores(matchId, (match, { now }) => editRound(match, roundId, changes, now));
 }
 
 export function updateMatchFields(

@@ -1,13 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
-import { RoundTable } from '../scoring/RoundTable';
-import { ScorePanelGrid } from '../scoring/ScorePanelGrid';
+import { ScorePanelGrid, type PanelOptions } from '../scoring/ScorePanelGrid';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { getPlayedRounds } from '../../../domain/records/match';
-import { translate } from '../../../translations/translate';
+import { getCountedRounds } from '../../../domain/records/match';
 import type { MatchView } from '../MatchLoader';
 
 /** The header, the footer and the content padding. */
@@ -28,17 +26,22 @@ const Hint = styled(AppText)`
   padding: 24px 16px;
 `;
 
-interface ScoreboardProps {
+interface ScoreboardProps extends PanelOptions {
   view: MatchView;
-  onPressSeat: (seat: number) => void;
-  onPressRound: (roundId: string, seat: number) => void;
+  /** Shown under the panels. */
+  notice?: ReactNode;
+  /** Replaces the table until the match has a counted round. */
+  emptyMessage: string;
+  renderTable: (minRowCount: number) => ReactNode;
 }
 
-/** The panels above the round table, or beside it in landscape. */
+/** The panels above the score sheet's table, or beside it in landscape. */
 export function Scoreboard({
-  view: { match, profiles },
-  onPressSeat,
-  onPressRound,
+  view,
+  notice,
+  emptyMessage,
+  renderTable,
+  ...panelOptions
 }: ScoreboardProps): ReactElement {
   const { gutter } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -52,24 +55,18 @@ export function Scoreboard({
 
   const panels = (
     <ScorePanelGrid
-      match={match}
-      profiles={profiles}
+      {...panelOptions}
+      view={view}
       width={panelAreaWidth - 2 * gutter}
       maxHeight={panelAreaHeight}
-      onPressSeat={onPressSeat}
     />
   );
   const table =
-    getPlayedRounds(match).length > 0 ? (
-      <RoundTable
-        match={match}
-        profiles={profiles}
-        minRowCount={isLandscape ? 1 : 3}
-        onPressRound={onPressRound}
-      />
+    getCountedRounds(view.match).length > 0 ? (
+      renderTable(isLandscape ? 1 : 3)
     ) : (
       <Hint color="textSecondary" align="center">
-        {translate('matches.live.emptyTable')}
+        {emptyMessage}
       </Hint>
     );
 
@@ -78,6 +75,7 @@ export function Scoreboard({
       <View style={{ width: panelAreaWidth }}>
         <ScrollContent>
           {panels}
+          {notice}
           {!isLandscape && table}
         </ScrollContent>
       </View>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useShowToast } from '../../../components/Toast';
 import type { Match } from '../../../domain/records/match';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
@@ -10,6 +11,7 @@ export function useLeaveWhenEnded(
   isEnteringRound: boolean,
 ): void {
   const navigation = useAppNavigation();
+  const showToast = useShowToast();
   const hasChampionship = useAppSelector((state) =>
     selectAllChampionships(state).some(
       (championship) => championship.id === championshipId && !championship.deleted,
@@ -18,8 +20,10 @@ export function useLeaveWhenEnded(
 
   useEffect(() => {
     if (status === 'active' || isEnteringRound) return;
+    // An earlier toast offers to undo a score that the confirmed result includes.
+    if (status === 'finished') showToast(null);
     if (hasChampionship && championshipId) navigation.popTo('Championship', { championshipId });
     else if (status === 'abandoned') navigation.goBack();
     else navigation.replace('MatchDetail', { matchId: id });
-  }, [championshipId, hasChampionship, id, isEnteringRound, navigation, status]);
+  }, [championshipId, hasChampionship, id, isEnteringRound, navigation, showToast, status]);
 }

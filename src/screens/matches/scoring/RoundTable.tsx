@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -7,9 +7,11 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import styled from 'styled-components/native';
-import { getPlayedRounds, type Match } from '../../../domain/records/match';
+import type { Match } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
 import { Card } from '../../../components/layout';
+import { translate } from '../../../translations/translate';
+import { fitNames } from './fitNames';
 import {
   MAX_TABLE_FONT_SCALE,
   NUMBER_COLUMN_WIDTH,
@@ -17,9 +19,14 @@ import {
   RoundTableRow,
   ROW_HEIGHT,
 } from './RoundTableRow';
+import { createTableRow, listNumberedRounds, type TableWording } from './tableRows';
 
-const MIN_COLUMN_WIDTHS = { shortValues: 56, longValues: 70 };
-const MIN_VISIBLE_ROW_COUNT = 3;
+const MIN_COLUMN_WIDTH = 68;
+/** The colour dot and the padding. */
+const HEADER_NAME_INSET = 18;
+const DETAIL_ROW_COUNT = 12;
+/** The screen's gutters and the card's border, as an estimate until the first layout. */
+const HORIZONTAL_MARGIN = 34;
 const BORDER_WIDTH = 2;
 // New rounds are inserted at the top and must come into view, which the default prevents.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
@@ -56,35 +63,41 @@ const Viewport = styled.View`
   left: 0;
 `;
 
-interface RoundTableProps {
+interface RoundTableProps extends TableWording {
   match: Match;
   profiles: readonly Profile[];
+  /** The heading of the first column, "Round" by default. */
+  title?: string;
+  /** Needed where cells have a caption. */
+  minColumnWidth?: number;
   /** The table takes free space beyond this many rows, and scrolls when it has more. */
   minRowCount?: number;
+  /** Also called for a round with a `kind`. Keep its identity, or every row renders again. */
   onPressRound?: (roundId: string, seat: number) => void;
 }
 
-/** The rounds, newest first. The header and the round numbers stay in view while it scrolls. */
-export const RoundTable = memo(function RoundTable({
+/** The counted rounds, newest first. The header and the first column stay in view while it scrolls. */
+export function RoundTable({
   match,
   profiles,
-  minRowCount = MIN_VISIBLE_ROW_COUNT,
+  title = translate('matches.live.roundColumn'),
+  minColumnWidth = MIN_COLUMN_WIDTH,
+  minRowCount = DETAIL_ROW_COUNT,
   onPressRound,
+  ...wording
 }: RoundTableProps): ReactElement {
   const { fontScale, width: windowWidth } = useWindowDimensions();
-  const [viewportWidth, setViewportWidth] = useState(windowWidth);
-  const rounds = getPlayedRounds(match).reverse();
-  // A string, so that a row does not render again when only the totals change.
-  const seatKeys = match.participants.map(({ key }) => key).join();
+  const [viewportWidth, setViewportWidth] = useState(windowWidth - HORIZONTAL_MARGIN);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
-  const hasLongValues = rounds.some(({ scores }) =>
-    Object.values(scores).some(({ points }) => Math.abs(points) >= 1_000),
-  );
-  const minColumnWidth =
-    MIN_COLUMN_WIDTHS[hasLongValues ? 'longValues' : 'shortValues'] *
-    Math.min(fontScale, MAX_TABLE_FONT_SCALE);
+
+  const rounds = listNumberedRounds(match);
+  const names = profiles.map(({ name }) => name);
+  const textScale = Math.min(fontScale, MAX_TABLE_FONT_SCALE);
+  const contentWidth = getContentWidth(viewportWidth, profiles.length, minColumnWidth * textScale);
+  const columnWidth = (contentWidth - NUMBER_COLUMN_WIDTH) / profiles.length;
+  const shortNames = fitNames(profiles, columnWidth - HEADER_NAME_INSET, 13 * textScale);
 
   return (
     <Frame
@@ -99,20 +112,21 @@ export const RoundTable = memo(function RoundTable({
           onScroll={handleScroll}
           scrollEventThrottle={16}
         >
-          <View style={{ width: getContentWidth(viewportWidth, profiles.length, minColumnWidth) }}>
-            <RoundTableHeader profiles={profiles} pinnedStyle={pinnedStyle} />
+          <View style={{ width: contentWidth }}>
+            <RoundTableHeader
+              title={title}
+              columns={profiles.map(({ color }, seat) => ({ color, name: shortNames[seat] ?? '' }))}
+              pinnedStyle={pinnedStyle}
+            />
             <FlashList
               data={rounds}
-              keyExtractor={({ id }) => id}
+              keyExtractor={({ round }) => round.id}
+              drawDistance={ROW_HEIGHT}
               nestedScrollEnabled
               maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-              renderItem={({ item, index }) => (
+              renderItem={({ item }) => (
                 <RoundTableRow
-                  round={item}
-                  seatKeys={seatKeys}
-                  number={rounds.length - index}
-                  rules={match.ruleSnapshot}
-                  profiles={profiles}
+                  row={createTableRow(match, names, item, wording, !!onPressRound)}
                   pinnedStyle={pinnedStyle}
                   onPress={onPressRound}
                 />
@@ -123,4 +137,4 @@ export const RoundTable = memo(function RoundTable({
       </Viewport>
     </Frame>
   );
-});
+}

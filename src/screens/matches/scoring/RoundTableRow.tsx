@@ -1,24 +1,30 @@
+import isEqual from 'fast-deep-equal';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated, { type AnimatedStyle } from 'react-native-reanimated';
 import styled, { css, useTheme } from 'styled-components/native';
-import type { GameRules } from '../../../domain/records/game';
-import type { Round } from '../../../domain/records/round';
-import type { Profile } from '../../../domain/roster/profiles';
-import { getLeaderSeats } from '../../../domain/scoring';
-import type { ColorName } from '../../../theme/themes';
-import { formatNumber } from '../../../formatters/format';
-import { translate } from '../../../translations/translate';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
-import { ColorDot } from '../../../components/layout';
+import { ColorDot, Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
+import type { ColorName } from '../../../theme/themes';
+import type { TableCell, TableRow } from './tableRows';
 
 export const ROW_HEIGHT = 46;
 export const NUMBER_COLUMN_WIDTH = 62;
 export const MAX_TABLE_FONT_SCALE = 1.4;
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_TABLE_FONT_SCALE };
+// Two lines have less room to grow.
+const CAPTIONED_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+const CAPTION_PROPS = {
+  ...CAPTIONED_TEXT_PROPS,
+  variant: 'caption',
+  color: 'textSecondary',
+} as const;
+const TONE_COLORS: Partial<Record<NonNullable<TableCell['tone']>, ColorName>> = {
+  muted: 'textMuted',
+  loss: 'errorText',
+};
 
 const rowStyle = css`
   flex-direction: row;
@@ -39,15 +45,24 @@ const HeaderRow = styled(StaticRow)`
 const Cell = styled.View`
   flex: 1;
   min-width: 0;
-  flex-direction: row;
   align-items: center;
   justify-content: center;
-  gap: 4px;
   padding: 0 3px;
 `;
 
-interface RowProps {
-  profiles: readonly Profile[];
+const HeaderName = styled(Row)`
+  max-width: 100%;
+`;
+
+const NextBox = styled.View`
+  width: 44px;
+  height: 28px;
+  border: 2px solid ${({ theme }) => theme.colors.accent};
+  border-radius: 8px;
+  background-color: ${({ theme }) => theme.colors.accentTint};
+`;
+
+interface PinnedProps {
   /** Offsets the first cell by the horizontal scroll position, which keeps it in view. */
   pinnedStyle: AnimatedStyle<ViewStyle>;
 }
@@ -56,110 +71,106 @@ function PinnedCell({
   pinnedStyle,
   fill,
   children,
-}: Pick<RowProps, 'pinnedStyle'> & { fill: ColorName; children: ReactNode }): ReactElement {
+}: PinnedProps & { fill: ColorName; children: ReactNode }): ReactElement {
   const { colors } = useTheme();
-  return (
-    <Animated.View
-      style={[
-        { width: NUMBER_COLUMN_WIDTH, zIndex: 1, backgroundColor: colors[fill] },
-        pinnedStyle,
-      ]}
-    >
-      <Cell>{children}</Cell>
-    </Animated.View>
-  );
+  const style = {
+    width: NUMBER_COLUMN_WIDTH,
+    zIndex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors[fill],
+  } as const;
+  return <Animated.View style={[style, pinnedStyle]}>{children}</Animated.View>;
 }
 
-export function RoundTableHeader({ profiles, pinnedStyle }: RowProps): ReactElement {
-  const textProps = {
-    ...TEXT_PROPS,
-    variant: 'small',
-    weight: 'semibold',
-    color: 'textSecondary',
-  } as const;
+interface RoundTableHeaderProps extends PinnedProps {
+  title: string;
+  columns: readonly { name: string; color: string }[];
+}
+
+export const RoundTableHeader = memo(function RoundTableHeader({
+  title,
+  columns,
+  pinnedStyle,
+}: RoundTableHeaderProps): ReactElement {
+  const textProps = { ...CAPTION_PROPS, variant: 'small', weight: 'semibold' } as const;
   return (
     <HeaderRow aria-hidden>
       <PinnedCell pinnedStyle={pinnedStyle} fill="surfaceMuted">
-        <AppText {...textProps} maxFontSizeMultiplier={1.2}>
-          {translate('matches.live.roundColumn')}
-        </AppText>
+        <AppText {...textProps}>{title}</AppText>
       </PinnedCell>
-      {profiles.map(({ name, color }, seat) => (
+      {columns.map(({ name, color }, seat) => (
         <Cell key={seat}>
-          <ColorDot $color={color} />
-          <AppText {...textProps}>{name}</AppText>
+          <HeaderName $gap={4}>
+            <ColorDot $color={color} />
+            <AppText {...textProps}>{name}</AppText>
+          </HeaderName>
         </Cell>
       ))}
     </HeaderRow>
   );
+}, isEqual);
+
+function renderCellContent({ text, caption, tone }: TableCell): ReactElement {
+  if (tone === 'next') return <NextBox />;
+  return (
+    <>
+      <AppText
+        {...(caption ? CAPTIONED_TEXT_PROPS : TEXT_PROPS)}
+        weight={tone === 'best' ? 'bold' : 'regular'}
+        color={tone && TONE_COLORS[tone]}
+        isNumeric
+      >
+        {text}
+      </AppText>
+      {!!caption && <AppText {...CAPTION_PROPS}>{caption}</AppText>}
+    </>
+  );
 }
 
-interface RoundTableRowProps extends RowProps {
-  round: Round;
-  /** The participants' keys in seat order, separated by commas. */
-  seatKeys: string;
-  number: number;
-  rules: GameRules;
+interface RoundTableRowProps extends PinnedProps {
+  row: TableRow;
   /** `seat` is the column that was touched, or 0. */
   onPress?: (roundId: string, seat: number) => void;
 }
 
 export const RoundTableRow = memo(function RoundTableRow({
-  round,
-  seatKeys,
-  number,
-  rules,
-  profiles,
+  row: { roundId, heading, caption, cells, accessibilityLabel },
   pinnedStyle,
   onPress,
 }: RoundTableRowProps): ReactElement {
   const touchedSeat = useRef(0);
-  const pointsBySeat = seatKeys.split(',').map((key) => round.scores[key]?.points ?? null);
-  const bestSeats = getLeaderSeats(rules, pointsBySeat);
-  const points = pointsBySeat
-    .map((value, seat) => `${profiles[seat]?.name ?? ''} ${formatNumber(value)}`)
-    .join(', ');
-  const cells = (
+  const content = (
     <>
       <PinnedCell pinnedStyle={pinnedStyle} fill="surface">
-        <AppText {...TEXT_PROPS} color="textMuted" isNumeric>
-          {number}
+        <AppText {...CAPTIONED_TEXT_PROPS} variant="small" color="textMuted" isNumeric>
+          {heading}
         </AppText>
-        {onPress && <Icon name="pencil-outline" size={13} color="textMuted" />}
+        {!!caption && <AppText {...CAPTION_PROPS}>{caption}</AppText>}
       </PinnedCell>
-      {pointsBySeat.map((value, seat) => {
-        const isBest = bestSeats.includes(seat) && bestSeats.length < pointsBySeat.length;
-        return (
-          <Cell key={seat} onTouchStart={() => (touchedSeat.current = seat)}>
-            <AppText
-              {...TEXT_PROPS}
-              weight={isBest ? 'bold' : 'regular'}
-              color={value || isBest ? 'textPrimary' : 'textMuted'}
-              isNumeric
-            >
-              {formatNumber(value)}
-            </AppText>
-          </Cell>
-        );
-      })}
+      {cells.map((cell, seat) => (
+        <Cell key={seat} onTouchStart={() => (touchedSeat.current = seat)}>
+          {renderCellContent(cell)}
+        </Cell>
+      ))}
     </>
   );
 
   if (!onPress)
     return (
-      <StaticRow accessible aria-label={translate('matches.live.roundRow', { number, points })}>
-        {cells}
+      <StaticRow accessible aria-label={accessibilityLabel}>
+        {content}
       </StaticRow>
     );
   return (
     <PressableRow
-      aria-label={translate('matches.live.editRound', { number, points })}
+      aria-label={accessibilityLabel}
       onPress={() => {
-        onPress(round.id, touchedSeat.current);
+        onPress(roundId, touchedSeat.current);
         touchedSeat.current = 0;
       }}
     >
-      {cells}
+      {content}
     </PressableRow>
   );
-});
+}, isEqual);

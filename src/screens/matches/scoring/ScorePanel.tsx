@@ -1,18 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
-import type { Profile } from '../../../domain/roster/profiles';
-import { formatNumber, formatOrdinal, formatSignedNumber } from '../../../formatters/format';
-import { translate } from '../../../translations/translate';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import { Fill, Row } from '../../../components/layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Touchable } from '../../../components/Touchable';
+import { formatSignedNumber } from '../../../formatters/format';
+import { translate } from '../../../translations/translate';
 import { FittedTotal } from './FittedTotal';
 import { PANEL_PADDING, type PanelLayout } from './panelLayout';
+import { MarkPill, PANEL_TEXT_PROPS, RankMark, type PanelMark } from './PanelMarks';
+import { describeStanding, getPanelColor, type Standing } from './standings';
 
-const MIN_WIDTH_FOR_LAST_POINTS = 135;
-const MIN_WIDTHS_FOR_LARGE_NAME = { compact: 220, full: 150 };
+const MIN_WIDTH_FOR_TWO_DETAILS = 135;
 
 const Panel = styled(Touchable)<{ $color: string; $layout: PanelLayout }>`
   width: ${({ $layout }) => $layout.panelWidth}px;
@@ -20,6 +19,16 @@ const Panel = styled(Touchable)<{ $color: string; $layout: PanelLayout }>`
   padding: ${({ $layout }) => ($layout.isCompact ? 6 : 10)}px ${PANEL_PADDING}px;
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ $color }) => $color};
+`;
+
+const Ring = styled.View`
+  position: absolute;
+  top: -4px;
+  right: -4px;
+  bottom: -4px;
+  left: -4px;
+  border: 2px solid ${({ theme }) => theme.colors.textPrimary};
+  border-radius: ${({ theme }) => theme.radii.card + 4}px;
 `;
 
 const Tile = styled.View<{ $layout: PanelLayout }>`
@@ -31,50 +40,51 @@ const Tile = styled.View<{ $layout: PanelLayout }>`
   background-color: ${({ theme }) => theme.colors.scoreTile};
 `;
 
+const DetailRow = styled(Row)`
+  min-height: 18px;
+`;
+
+/** What a score sheet adds to a participant's panel. */
+export interface PanelDetails {
+  mark?: PanelMark;
+  /** Draws a ring around the panel. */
+  isActive?: boolean;
+  /** Replaces the progress text, in full and compact panels: "Phase 3", "Bid 2". */
+  caption?: string;
+  /** Drawn at the bottom of the panel, which is one button. Reserve room with `extraHeight`. */
+  renderExtra?: (layout: PanelLayout) => ReactNode;
+  /** What `renderExtra` shows, for screen readers. */
+  extraLabel?: string;
+}
+
 interface ScorePanelProps {
-  profile: Profile;
-  total: number;
-  /** `null` before the first round. */
-  rank: number | null;
-  lastPoints: number | null;
-  progress: { fraction: number; label: string } | null;
+  standing: Standing;
+  /** The name as it fits the panel. */
+  shortName: string;
+  details: PanelDetails;
   layout: PanelLayout;
   onPress: () => void;
 }
 
 export function ScorePanel({
-  profile,
-  total,
-  rank,
-  lastPoints,
-  progress,
+  standing,
+  shortName,
+  details,
   layout,
   onPress,
 }: ScorePanelProps): ReactElement {
-  const { colors } = useTheme();
-  const textProps = { color: 'onColor', numberOfLines: 1, maxFontSizeMultiplier: 1.4 } as const;
-  const label = translate('matches.live.panelLabel', {
-    name: profile.name,
-    total: formatNumber(total),
-  });
-  const rankLabel = rank === 1 ? translate('matches.live.leading') : formatOrdinal(rank ?? 0);
+  const theme = useTheme();
+  const { total, rank, lastPoints, hasLeft, progress } = standing;
+  const { mark, isActive, renderExtra, extraLabel } = details;
+  const caption = hasLeft ? translate('matches.live.hasLeft') : details.caption;
+  const isWide = layout.panelWidth >= MIN_WIDTH_FOR_TWO_DETAILS;
+  const footerText = caption ?? (mark ? undefined : progress?.label);
 
-  const minWidth = MIN_WIDTHS_FOR_LARGE_NAME[layout.isCompact ? 'compact' : 'full'];
   const name = (
-    <AppText {...textProps} size={layout.panelWidth < minWidth ? 13 : 16} weight="bold">
-      {profile.name}
+    <AppText {...PANEL_TEXT_PROPS} size={layout.nameFontSize} weight="bold">
+      {shortName}
     </AppText>
   );
-  const rankMark =
-    rank === 1 ? (
-      <Icon name="crown" size={layout.isCompact ? 16 : 20} color="trophy" />
-    ) : (
-      rank !== null && (
-        <AppText {...textProps} variant="caption" weight="semibold" isNumeric>
-          {rankLabel}
-        </AppText>
-      )
-    );
   const tile = (
     <Tile $layout={layout}>
       <FittedTotal total={total} size={layout.fontSize} />
@@ -83,29 +93,37 @@ export function ScorePanel({
   const progressBar = progress && (
     <ProgressBar
       fraction={progress.fraction}
-      color={colors.onColor}
-      trackColor={colors.onColorBorder}
+      color={theme.colors.onColor}
+      trackColor={theme.colors.onColorBorder}
     />
   );
 
   return (
     <Panel
-      $color={profile.color}
+      $color={getPanelColor(standing, theme)}
       $layout={layout}
-      aria-label={
-        rank === null ? label : translate('matches.live.panelRank', { label, rank: rankLabel })
-      }
+      aria-label={describeStanding(standing, details.caption, extraLabel, mark?.label)}
       accessibilityHint={translate('matches.live.panelHint')}
       onPress={() => onPress()}
     >
+      {isActive && <Ring />}
       {layout.isCompact ? (
         <Row $gap={6}>
           <Fill>
             {name}
-            <Row $gap={6}>
-              {rankMark}
-              <Fill>{progressBar}</Fill>
-            </Row>
+            <DetailRow $gap={4}>
+              {mark && <MarkPill icon={mark.icon} />}
+              {!(mark && caption) && <RankMark rank={rank} size={16} />}
+              <Fill>
+                {caption ? (
+                  <AppText {...PANEL_TEXT_PROPS} variant="caption">
+                    {caption}
+                  </AppText>
+                ) : (
+                  progressBar
+                )}
+              </Fill>
+            </DetailRow>
           </Fill>
           {tile}
         </Row>
@@ -113,27 +131,28 @@ export function ScorePanel({
         <>
           <Row $gap={4}>
             <Fill>{name}</Fill>
-            {rankMark}
+            <RankMark rank={rank} size={20} />
           </Row>
           {tile}
           {progressBar}
-          <Row $gap={4}>
+          <DetailRow $gap={4}>
+            {mark && <MarkPill icon={mark.icon} label={caption ? undefined : mark.label} />}
             <Fill>
-              {progress && (
-                <AppText {...textProps} variant="small">
-                  {progress.label}
+              {!!footerText && (
+                <AppText {...PANEL_TEXT_PROPS} variant="small">
+                  {footerText}
                 </AppText>
               )}
             </Fill>
-            {lastPoints !== null &&
-              (!progress || layout.panelWidth >= MIN_WIDTH_FOR_LAST_POINTS) && (
-                <AppText {...textProps} variant="small" weight="bold" isNumeric>
-                  {formatSignedNumber(lastPoints)}
-                </AppText>
-              )}
-          </Row>
+            {lastPoints !== null && (isWide || !(mark ?? footerText)) && (
+              <AppText {...PANEL_TEXT_PROPS} variant="small" weight="bold" isNumeric>
+                {formatSignedNumber(lastPoints)}
+              </AppText>
+            )}
+          </DetailRow>
         </>
       )}
+      {renderExtra?.(layout)}
     </Panel>
   );
 }

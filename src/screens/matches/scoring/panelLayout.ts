@@ -11,6 +11,8 @@ const PANEL_DETAIL_HEIGHT = 88;
 const COMPACT_PANEL_PADDING = 12;
 const COMPACT_TILE_HEIGHTS = { minimum: 36, maximum: 60 };
 const MIN_COMPACT_NAME_WIDTH = 44;
+const RANK_MARK_WIDTH = 28;
+const MIN_WIDTH_FOR_LARGE_NAME = 110;
 
 export interface PanelLayout {
   isCompact: boolean;
@@ -18,6 +20,8 @@ export interface PanelLayout {
   tileWidth: number;
   tileHeight: number;
   fontSize: number;
+  nameWidth: number;
+  nameFontSize: number;
 }
 
 interface PanelLayoutInput {
@@ -25,6 +29,8 @@ interface PanelLayoutInput {
   gridWidth: number;
   /** The grid stays within this height unless its panels would become too small. */
   maxGridHeight: number;
+  /** What a score sheet adds to the height of each panel. */
+  extraHeight: number;
   fontScale: number;
   /** The character count of the longest total. */
   totalLength: number;
@@ -32,6 +38,10 @@ interface PanelLayoutInput {
 
 function divideLength(length: number, partCount: number): number {
   return Math.floor((length - PANEL_GAP * (partCount - 1)) / partCount);
+}
+
+function getNameLayout(nameWidth: number): Pick<PanelLayout, 'nameWidth' | 'nameFontSize'> {
+  return { nameWidth, nameFontSize: nameWidth < MIN_WIDTH_FOR_LARGE_NAME ? 13 : 16 };
 }
 
 function getFullLayout(input: PanelLayoutInput): PanelLayout {
@@ -43,12 +53,14 @@ function getFullLayout(input: PanelLayoutInput): PanelLayout {
   const tileHeight = Math.min(
     Math.round(tileWidth * (participantCount === 2 ? 0.88 : aspectRatio)),
     divideLength(maxGridHeight, Math.ceil(participantCount / columnCount)) -
-      PANEL_DETAIL_HEIGHT * fontScale,
+      PANEL_DETAIL_HEIGHT * fontScale -
+      input.extraHeight,
   );
   const fittingFontSize =
     (tileWidth - 2 * TILE_PADDING) / (Math.max(2, totalLength) * DIGIT_WIDTH_EM);
   const fontSize = Math.floor(Math.min(fittingFontSize, tileHeight * 0.72));
-  return { isCompact: false, panelWidth, tileWidth, tileHeight, fontSize };
+  const nameLayout = getNameLayout(tileWidth - RANK_MARK_WIDTH);
+  return { isCompact: false, panelWidth, tileWidth, tileHeight, fontSize, ...nameLayout };
 }
 
 function getCompactLayout(input: PanelLayoutInput): PanelLayout {
@@ -64,14 +76,18 @@ function getCompactLayout(input: PanelLayoutInput): PanelLayout {
   const panelWidth = divideLength(gridWidth, columnCount);
   const rowHeight = divideLength(maxGridHeight, Math.ceil(participantCount / columnCount));
   const { minimum, maximum } = COMPACT_TILE_HEIGHTS;
-  const tileHeight = Math.min(maximum, Math.max(minimum, rowHeight - COMPACT_PANEL_PADDING));
+  const tileHeight = Math.min(
+    maximum,
+    Math.max(minimum, rowHeight - COMPACT_PANEL_PADDING - input.extraHeight),
+  );
   // The total takes at most half of the panel, so that the name stays readable.
   const fontSize = Math.max(
     15,
     Math.floor(Math.min(tileHeight * 0.6, (panelWidth / 2 - 2 * TILE_PADDING) / totalWidthEm)),
   );
   const tileWidth = Math.ceil(totalWidthEm * fontSize) + TILE_PADDING;
-  return { isCompact: true, panelWidth, tileWidth, tileHeight, fontSize };
+  const nameLayout = getNameLayout(panelWidth - tileWidth - 2 * PANEL_PADDING - TILE_PADDING);
+  return { isCompact: true, panelWidth, tileWidth, tileHeight, fontSize, ...nameLayout };
 }
 
 /** Tall panels for 2 participants, a grid up to 6, and compact rows for more or where space is short. */

@@ -1,0 +1,4 @@
+import { roundsView } from '../rounds';
+import type { ScoreSheetView } from '../types';
+
+export const categoriesView: ScoreSheetView = roundsView;

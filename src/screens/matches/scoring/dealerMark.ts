@@ -1,0 +1,25 @@
+import { getDealerPosition } from '../../../domain/match/progress';
+import { translate } from '../../../translations/translate';
+import type { MatchView } from '../MatchLoader';
+import type { PanelMark } from './PanelMarks';
+
+export interface DealerMark {
+  seat: number;
+  /** For the header: "Ben deals". */
+  sentence: string;
+  mark: PanelMark;
+}
+
+/** On a side's panel, the mark names the member who deals. */
+export function getDealerMark(
+  { match, profiles }: MatchView,
+  roundIndex: number,
+): DealerMark | undefined {
+  const position = getDealerPosition(match, roundIndex);
+  const members = (position && profiles[position.seat]?.members) ?? [];
+  const dealer = position && members[position.memberIndex];
+  if (!position || !dealer) return undefined;
+  const sentence = translate('matches.live.playerDeals', { name: dealer.name });
+  const label = members.length > 1 ? sentence : translate('matches.live.deals');
+  return { seat: position.seat, sentence, mark: { icon: 'cards-playing-outline', label } };
+}

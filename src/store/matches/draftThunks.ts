@@ -1,0 +1,28 @@
+import { roundDraftsSchema, type RoundDrafts } from '../../domain/match/roundDraft';
+import type { Match } from '../../domain/records/match';
+import { readJsonValue } from '../../storage/jsonValues';
+import { getStorageKey } from '../../storage/shardFormat';
+import type { AppThunk } from '../types';
+
+type MatchReference = Pick<Match, 'id' | 'ownerId'>;
+
+/** Drafts stay on this device, under the account's prefix, and go with its other data. */
+function getDraftsKey(ownerId: string, matchId: string): string {
+  return getStorageKey('accounts', ownerId, `drafts/${matchId}`);
+}
+
+export function loadRoundDrafts({ ownerId, id }: MatchReference): AppThunk<Promise<RoundDrafts>> {
+  return async (_dispatch, _getState, { services }) =>
+    (await readJsonValue(services, getDraftsKey(ownerId, id), roundDraftsSchema)) ?? {};
+}
+
+export function storeRoundDrafts({ ownerId, id }: MatchReference, drafts: RoundDrafts): AppThunk {
+  return (_dispatch, _getState, { services: { storage, logger } }) => {
+    const key = getDraftsKey(ownerId, id);
+    const write =
+      Object.keys(drafts).length > 0
+        ? storage.setItem(key, JSON.stringify(drafts))
+        : storage.removeItem(key);
+    write.catch((error: unknown) => logger.error(`Could not write storage key "${key}"`, error));
+  };
+}
