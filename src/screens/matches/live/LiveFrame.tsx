@@ -7,7 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { AppScreen } from '../../../containers/AppScreen';
 import { useServices } from '../../../containers/ServicesContext';
 import { useFrequentSync } from '../../../containers/sync/useFrequentSync';
-import { finishMatch } from '../../../domain/match/edits';
+import { finishMatch, type FinishOptions } from '../../../domain/match/edits';
 import { isMatchFull } from '../../../domain/match/roundEdits';
 import { getScoreSheetModule } from '../../../domain/scoreSheets';
 import { useAppDispatch } from '../../../store/hooks';
@@ -60,6 +60,11 @@ export function LiveFrame({
   const isFinishOpen = match.status === 'active' && (sheet ? sheet === 'finish' : isPromptDue);
   const requestFinish = onBeforeFinish ?? (() => setSheet('finish'));
 
+  function confirmFinish(options: FinishOptions = {}): void {
+    playSuccessHaptic();
+    dispatch(updateMatch(match.id, (current, { now }) => finishMatch(current, options, now)));
+  }
+
   const mainAction = isMatchFull(match) ? (
     <Notice tone="neutral" message={translate('matches.live.full')} />
   ) : (
@@ -110,14 +115,7 @@ export function LiveFrame({
         <FinishSheet
           match={match}
           profiles={profiles}
-          onFinish={(winnerSeats) => {
-            playSuccessHaptic();
-            dispatch(
-              updateMatch(match.id, (current, { now }) =>
-                finishMatch(current, { winnerSeats }, now),
-              ),
-            );
-          }}
+          onFinish={confirmFinish}
           onClose={() => {
             setDismissedRounds(match.rounds);
             setSheet(null);

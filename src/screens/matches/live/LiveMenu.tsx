@@ -69,6 +69,11 @@ export function LiveMenu({
       items={[
         { icon: 'flag-checkered', label: translate('matches.live.finish'), onPress: onFinish },
         {
+          icon: 'pencil-outline',
+          label: translate('matches.live.editMatch'),
+          onPress: () => navigation.navigate('EditMatch', { matchId }),
+        },
+        {
           icon: 'television',
           label: translate('matches.live.bigScreen'),
           onPress: () => navigation.navigate('BigScreen', { matchId }),
