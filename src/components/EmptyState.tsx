@@ -3,7 +3,8 @@ import { ActivityIndicator } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { translate } from '../translations/translate';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { EmptyArtwork } from './EmptyArtwork';
+import type { IconName } from './Icon';
 import { Column } from './layout';
 import { useIsShortWindow } from './useIsShortWindow';
 
@@ -13,15 +14,6 @@ const Container = styled.View`
   justify-content: center;
   gap: 16px;
   padding: 16px;
-`;
-
-const IconCircle = styled.View`
-  width: 88px;
-  height: 88px;
-  border-radius: 44px;
-  align-items: center;
-  justify-content: center;
-  background-color: ${({ theme }) => theme.colors.accentTint};
 `;
 
 const TextColumn = styled(Column)`
@@ -40,11 +32,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   const isShort = useIsShortWindow();
   return (
     <Container>
-      {!isShort && (
-        <IconCircle>
-          <Icon name={icon} size={42} color="accent" />
-        </IconCircle>
-      )}
+      {!isShort && <EmptyArtwork icon={icon} />}
       <TextColumn $gap={6}>
         <AppText role="heading" variant="title" align="center">
           {title}

@@ -26,18 +26,21 @@ function preventDetailBreaks(subtitle: string): string {
 }
 
 export interface HeaderProps {
+  /** Empty while the screen's content shows the title itself. */
   title: string;
   subtitle?: string;
   /** Without it, the title is large, as on a tab. */
   onBack?: () => void;
   actions?: ReactNode;
+  /** Replaces the black-to-blue gradient. */
+  color?: string;
 }
 
-export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, onBack, actions, color }: HeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Container $insets={insets} $gap={12}>
-      <GradientFill name="header" />
+      <GradientFill name={color ? 'shade' : 'header'} backgroundColor={color} />
       {onBack && (
         <HeaderIconButton
           icon="arrow-left"
@@ -46,15 +49,17 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
         />
       )}
       <Fill>
-        <AppText
-          role="heading"
-          variant={onBack ? 'heading' : 'display'}
-          color="onColor"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-        >
-          {title}
-        </AppText>
+        {title !== '' && (
+          <AppText
+            role="heading"
+            variant={onBack ? 'heading' : 'display'}
+            color="onColor"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
+            {title}
+          </AppText>
+        )}
         {!!subtitle && (
           <AppText
             variant="small"

@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -16,16 +17,14 @@ import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
 
-const Actions = styled.View`
-  flex-direction: row;
-`;
+const ACTION_WIDTH = 80;
 
 const Action = styled(Touchable)<{ $tone: Tone }>`
-  min-width: 72px;
+  flex: 1;
   align-items: center;
   justify-content: center;
   gap: 2px;
-  padding: 0 8px;
+  padding: 0 4px;
   background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};
 `;
 
@@ -60,6 +59,8 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): 
   const { colors } = useTheme();
   const row = useRef<SwipeableMethods>(null);
   const onRowTouch = useContext(OnRowTouchContext);
+  // Most rows are never swiped, and their buttons would double what a list renders.
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
   useEffect(() => row.current?.reset(), [itemId]);
 
   function renderAction({ icon, label, isDestructive, onPress }: SwipeAction): ReactElement {
@@ -79,6 +80,7 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): 
         <AppText
           variant="caption"
           weight="semibold"
+          align="center"
           color={TONES[tone].text}
           maxFontSizeMultiplier={1.2}
         >
@@ -93,7 +95,12 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): 
       ref={row}
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
-      renderRightActions={() => <Actions aria-hidden>{actions.map(renderAction)}</Actions>}
+      onSwipeableOpenStartDrag={() => setHasBeenDragged(true)}
+      renderRightActions={() => (
+        <View aria-hidden style={{ flexDirection: 'row', width: ACTION_WIDTH * actions.length }}>
+          {hasBeenDragged && actions.map(renderAction)}
+        </View>
+      )}
     >
       <View onTouchStart={() => onRowTouch(row.current)}>{children}</View>
     </ReanimatedSwipeable>

@@ -36,6 +36,15 @@ export function formatDate(time: number): string {
   return dayjs(time).format('D MMM YYYY');
 }
 
+/** For example "Sat 3 Jan". */
+export function formatWeekdayAndDate(time: number): string {
+  return dayjs(time).format('ddd D MMM');
+}
+
+export function formatMonth(time: number): string {
+  return dayjs(time).format('MMMM YYYY');
+}
+
 export function formatDateTime(time: number): string {
   return dayjs(time).format('D MMM YYYY, HH:mm');
 }

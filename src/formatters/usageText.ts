@@ -1,4 +1,5 @@
 import type { UsageById } from '../domain/roster/usage';
+import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
 import { formatNumber, formatRelativeDay, joinDetails } from './format';
 import { translate } from '../translations/translate';
 
@@ -17,4 +18,18 @@ export function describeUsage(usageById: UsageById | null, id: string, now: numb
     describeMatchCount(usage.playedCount),
     translate('roster.usage.lastPlayed', { day: formatRelativeDay(usage.lastPlayedAt, now) }),
   );
+}
+
+/** For example "9 wins in 14". */
+export function describeWinCount({ winCount, playedCount }: WinTally): string {
+  return translate('players.page.winCount', {
+    count: winCount,
+    wins: formatNumber(winCount),
+    played: formatNumber(playedCount),
+  });
+}
+
+/** For example "64%". */
+export function describeWinRate(tally: WinTally): string {
+  return translate('players.page.percent', { percent: formatNumber(getWinPercent(tally)) });
 }

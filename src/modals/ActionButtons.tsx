@@ -12,7 +12,7 @@ const Slot = styled.View`
 interface ActionButtonsProps {
   actions: readonly MenuItem[];
   /** Closes the form that holds the buttons. */
-  onBeforeAction: () => void;
+  onBeforeAction?: () => void;
 }
 
 /** A form's secondary actions as a row of buttons. A single action also shows its description. */
@@ -29,7 +29,7 @@ export function ActionButtons({ actions, onBeforeAction }: ActionButtonsProps): 
               label={label}
               isCompact
               onPress={() => {
-                onBeforeAction();
+                onBeforeAction?.();
                 onPress();
               }}
             />

@@ -20,25 +20,35 @@ interface MenuSheetProps {
   onClose: () => void;
 }
 
+export function MenuItemList({ items }: { items: readonly MenuItem[] }): ReactElement {
+  return (
+    <ListCard>
+      {items.map(({ icon, label, description, isDestructive, onPress }) => (
+        <ListRow
+          key={label}
+          title={label}
+          subtitle={description}
+          accessibilityLabel={label}
+          titleColor={isDestructive ? 'errorText' : undefined}
+          leading={<IconTile name={icon} isDanger={isDestructive} />}
+          onPress={onPress}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
+  const closingItems = items.map((item) => ({
+    ...item,
+    onPress: () => {
+      onClose();
+      item.onPress();
+    },
+  }));
   return (
     <Sheet title={title} onClose={onClose}>
-      <ListCard>
-        {items.map(({ icon, label, description, isDestructive, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={description}
-            accessibilityLabel={label}
-            titleColor={isDestructive ? 'errorText' : undefined}
-            leading={<IconTile name={icon} isDanger={isDestructive} />}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </ListCard>
+      <MenuItemList items={closingItems} />
     </Sheet>
   );
 }

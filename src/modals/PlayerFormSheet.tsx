@@ -1,18 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ColorPicker } from '../components/ColorPicker';
 import { useAnnouncement } from '../components/feedback';
 import { FormTextField } from '../components/FormTextField';
 import { Column, Fill, Row } from '../components/layout';
+import { PlayerIconPicker } from '../components/PlayerIconPicker';
 import type { Player, PlayerFields } from '../domain/records/player';
 import { getLeastUsedColor } from '../domain/roster/colors';
+import { pickChangedFields } from '../domain/roster/formChanges';
 import { createPlayerFormSchema } from '../domain/roster/formSchemas';
+import { previewInitials } from '../domain/roster/initials';
 import { listKeptRecords, type Roster } from '../domain/roster/roster';
 import { translate } from '../translations/translate';
-import { ActionButtons } from './ActionButtons';
 import { FormSheet } from './FormSheet';
 import type { MenuItem } from './MenuSheet';
 import { useSingleCall } from './useSingleCall';
@@ -25,7 +27,8 @@ interface PlayerFormSheetProps {
   actions?: readonly MenuItem[];
   /** Offers to save and stay open for the next player. */
   canAddAnother?: boolean;
-  onSave: (fields: PlayerFields) => void;
+  /** `changes` holds only the fields that the user changed. */
+  onSave: (fields: PlayerFields, changes: Partial<PlayerFields>) => void;
   /** Also called before an action, and before `onSave` unless another player follows. */
   onClose: () => void;
 }
@@ -38,34 +41,50 @@ export function PlayerFormSheet({
   onSave,
   onClose,
 }: PlayerFormSheetProps): ReactElement {
-  const usedColors = listKeptRecords(roster.playersById).flatMap(({ deleted, color }) =>
-    deleted ? [] : [color],
-  );
-  const [confirmation, setConfirmation] = useState<string>();
+  const players = listKeptRecords(roster.playersById).filter(({ deleted }) => !deleted);
+  const usedColors = players.map(({ color }) => color);
+  // A sync can change `player` while the form is open.
+  const [initialFields] = useState<PlayerFields>(() => ({
+    name: player?.name ?? '',
+    color: player?.color ?? getLeastUsedColor(usedColors),
+    icon: player?.icon,
+  }));
+  const [addedName, setAddedName] = useState<string>();
+  const confirmation = addedName && translate('roster.status.added', { name: addedName });
   useAnnouncement(confirmation);
+
   const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(createPlayerFormSchema(roster, player)),
-    defaultValues: {
-      name: player?.name ?? '',
-      color: player?.color ?? getLeastUsedColor(usedColors),
-    },
+    resolver: zodResolver(
+      createPlayerFormSchema(roster, player && { ...player, ...initialFields }),
+    ),
+    defaultValues: { ...initialFields, icon: initialFields.icon ?? '' },
   });
+  const name = useWatch({ control, name: 'name' });
+  const { field: colorField } = useController({ control, name: 'color' });
+  const { field: iconField } = useController({ control, name: 'icon' });
+
   const savePlayer = useSingleCall((fields: PlayerFields) => {
     onClose();
-    onSave(fields);
+    onSave(fields, pickChangedFields(initialFields, fields));
   });
-  const submitForm = (): void => void handleSubmit(savePlayer)();
+
+  function submitForm(): void {
+    // After "Add another", an empty name means that the last player has been entered.
+    if (addedName && name.trim() === '') onClose();
+    else void handleSubmit(savePlayer)();
+  }
 
   function saveAndResetForm(fields: PlayerFields): void {
-    onSave(fields);
-    setConfirmation(translate('roster.status.added', { name: fields.name }));
-    reset({ name: '', color: getLeastUsedColor([...usedColors, fields.color]) });
+    onSave(fields, fields);
+    setAddedName(fields.name);
+    reset({ name: '', color: getLeastUsedColor([...usedColors, fields.color]), icon: '' });
   }
 
   return (
     <FormSheet
       title={translate(player ? 'roster.editPlayer' : 'roster.newPlayer')}
       isDirty={formState.isDirty}
+      actions={actions}
       onClose={onClose}
       footer={
         <Row>
@@ -97,13 +116,21 @@ export function PlayerFormSheet({
       />
       <Column $gap={6}>
         <AppText variant="label">{translate('roster.color')}</AppText>
-        <Controller
-          control={control}
-          name="color"
-          render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
+        <ColorPicker value={colorField.value} onChange={colorField.onChange} />
+      </Column>
+      <Column $gap={6}>
+        <AppText variant="label">{translate('roster.avatar')}</AppText>
+        <PlayerIconPicker
+          value={iconField.value ?? ''}
+          initials={
+            name.trim() === ''
+              ? translate('roster.sampleInitials')
+              : previewInitials(name, player, players)
+          }
+          color={colorField.value}
+          onChange={iconField.onChange}
         />
       </Column>
-      {actions && <ActionButtons actions={actions} onBeforeAction={onClose} />}
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { AppText } from '../components/AppText';
 import { AvatarStack } from '../components/Avatar';
@@ -15,11 +15,12 @@ import { MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '../domain/limits';
 import { matchesSearch, sortByName } from '../domain/names';
 import type { Player, PlayerFields } from '../domain/records/player';
 import type { Team, TeamFields } from '../domain/records/team';
+import { pickChangedFields } from '../domain/roster/formChanges';
+import { getProfile } from '../domain/roster/profiles';
 import { createTeamFormSchema } from '../domain/roster/formSchemas';
 import { listKeptRecords, resolveId, type Roster } from '../domain/roster/roster';
 import { findTeamByMembers, suggestTeamName } from '../domain/roster/teamLineup';
 import { translate, translateFormError } from '../translations/translate';
-import { ActionButtons } from './ActionButtons';
 import { FormSheet } from './FormSheet';
 import type { MenuItem } from './MenuSheet';
 import { PlayerFormSheet } from './PlayerFormSheet';
@@ -34,7 +35,10 @@ interface TeamFormSheetProps {
   /** Buttons below the fields, such as Archive. */
   actions?: readonly MenuItem[];
   onCreatePlayer: (fields: PlayerFields) => Player;
-  onSave: (fields: TeamFields) => void;
+  /** Returns why the team cannot have `memberIds`, which prevents saving. */
+  findMembersError?: (memberIds: string[]) => string | undefined;
+  /** `changes` holds only the fields that the user changed. */
+  onSave: (fields: TeamFields, changes: Partial<TeamFields>) => void;
   /** If given, picking the members of an existing team uses that team instead of saving another. */
   onReuse?: (team: Team) => void;
   /** Also called before `onSave`, `onReuse` and an action. */
@@ -46,29 +50,37 @@ export function TeamFormSheet({
   team,
   actions,
   onCreatePlayer,
+  findMembersError,
   onSave,
   onReuse,
   onClose,
 }: TeamFormSheetProps): ReactElement {
   const [isAddingPlayer, setIsAddingPlayer] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const [isNameSuggested, setIsNameSuggested] = useState(!team);
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(createTeamFormSchema(roster, team)),
-    defaultValues: {
-      name: team?.name ?? '',
-      memberIds: [...new Set(team?.memberIds.map((id) => resolveId(roster, id)))],
-    },
+  // A sync can change `team` while the form is open.
+  const [initialFields] = useState(() => ({
+    name: team?.name ?? '',
+    memberIds: [...new Set(team?.memberIds.map((id) => resolveId(roster, id)))],
+  }));
+  const [hadSuggestedName] = useState(!!team && roster.suggestedNameTeamIds.has(team.id));
+  const { control, handleSubmit, getValues, setValue, formState } = useForm({
+    resolver: zodResolver(createTeamFormSchema(roster, team && { ...team, ...initialFields })),
+    defaultValues: initialFields,
   });
   const {
     field: { value: memberIds, onChange: setMemberIds },
     fieldState,
   } = useController({ control, name: 'memberIds' });
 
-  const suggestedName = memberIds.length >= MIN_TEAM_SIZE ? suggestTeamName(roster, memberIds) : '';
+  // The name field follows the members until the user types another name.
+  const suggestedName =
+    memberIds.length >= MIN_TEAM_SIZE ? suggestTeamName(roster, memberIds, team?.id) : '';
+  const lastSuggestedName = useRef(hadSuggestedName ? initialFields.name : '');
   useEffect(() => {
-    if (isNameSuggested) setValue('name', suggestedName, { shouldValidate: suggestedName !== '' });
-  }, [isNameSuggested, suggestedName, setValue]);
+    if (getValues('name') !== lastSuggestedName.current) return;
+    lastSuggestedName.current = suggestedName;
+    setValue('name', suggestedName, { shouldValidate: suggestedName !== '' });
+  }, [suggestedName, getValues, setValue]);
 
   const players = sortByName(
     listKeptRecords(roster.playersById).filter(
@@ -85,13 +97,25 @@ export function TeamFormSheet({
     onClose();
     action();
   });
-  const submitForm = (): void => void handleSubmit((fields) => closeAndRun(() => onSave(fields)))();
+  const membersError = findMembersError?.(memberIds);
+
+  function saveTeam(fields: TeamFields): void {
+    if (membersError) return;
+    const hasSuggestedName = fields.name === suggestedName;
+    const { name, ...otherChanges } = pickChangedFields<TeamFields>(initialFields, fields);
+    // A name that only followed the members is no change by the user.
+    const isRenamed = name !== undefined && !(hasSuggestedName && hadSuggestedName);
+    const changes = isRenamed ? { ...otherChanges, name, hasSuggestedName } : otherChanges;
+    closeAndRun(() => onSave({ ...fields, hasSuggestedName }, changes));
+  }
+  const submitForm = (): void => void handleSubmit(saveTeam)();
 
   return (
     <>
       <FormSheet
         title={translate(team ? 'roster.editTeam' : 'roster.newTeam')}
         isDirty={formState.isDirty}
+        actions={actions}
         onClose={onClose}
         footer={
           reusedTeam ? (
@@ -124,7 +148,9 @@ export function TeamFormSheet({
                   role="checkbox"
                   aria-checked={isMember}
                   label={player.name}
-                  leading={<AvatarStack members={[player]} size={24} />}
+                  leading={
+                    <AvatarStack members={getProfile(roster, player.id).members} size={24} />
+                  }
                   trailingIcon={isMember ? 'check' : undefined}
                   isHighlighted={isMember}
                   onPress={() =>
@@ -143,7 +169,7 @@ export function TeamFormSheet({
               onPress={() => setIsAddingPlayer(true)}
             />
           </WrappingRow>
-          <FieldError message={translateFormError(fieldState.error)} />
+          <FieldError message={membersError ?? translateFormError(fieldState.error)} />
         </Column>
         {existingTeam && existingTeam.id !== team?.id && (
           <Notice
@@ -158,11 +184,9 @@ export function TeamFormSheet({
             label={translate('roster.teamName')}
             autoCapitalize="words"
             returnKeyType="done"
-            onFocus={() => setIsNameSuggested(false)}
             onSubmitEditing={submitForm}
           />
         )}
-        {actions && <ActionButtons actions={actions} onBeforeAction={onClose} />}
       </FormSheet>
       {isAddingPlayer && (
         <PlayerFormSheet

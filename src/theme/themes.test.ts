@@ -35,6 +35,7 @@ const COLOR_PAIRS = [
   ['successText', 'successFill'],
   ['onLightFill', 'lightFill'],
   ['onLightFill', 'trophy'],
+  ['onColor', 'winFill'],
 ];
 
 describe.each([

@@ -29,6 +29,7 @@ const lightColors = {
   onColorFill: 'rgba(255, 255, 255, 0.14)',
   onColorBorder: 'rgba(255, 255, 255, 0.32)',
   gradientBorder: '#3B6FF0',
+  winFill: '#15803D',
   trophy: '#FDE68A',
   // A shape that stays light in both themes, such as a button on a cover or a podium's top step.
   lightFill: '#FFFFFF',
@@ -74,6 +75,8 @@ const darkColors: Record<ColorName, string> = {
 const sharedTokens = {
   gradients: {
     header: ['#000000', '#0028FF'],
+    shade: ['rgba(0, 0, 0, 0.72)', 'rgba(0, 0, 0, 0.08)'],
+    tile: ['#1D4ED8', '#0B1F4D'],
     action: ['#020617', '#07111F', '#0B1F4D', '#1D4ED8'],
   },
   fonts: { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' },

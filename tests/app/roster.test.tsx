@@ -55,7 +55,7 @@ describe('the list', () => {
     await fillField('Name', 'Anita');
     await pressButton('Save player');
 
-    await pressRowAction('Anita', 'Match history');
+    await pressButton('Match history');
 
     expect(await screen.findByText(/^Anita won with 100/)).toBeOnTheScreen();
   });
@@ -66,6 +66,27 @@ describe('the list', () => {
     await pressRowAction('Ben', 'Stats');
 
     expect(screen.getByRole('tab', { name: 'Stats' })).toBeSelected();
+  });
+});
+
+describe('the page of a player', () => {
+  test('shows the record', async () => {
+    await openPlayersTab();
+
+    await pressButton(/^Ana, /);
+
+    for (const label of ['Played: 1', 'Wins: 1', 'Win rate: 100%', 'Rating: 1,516'])
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+
+  test('shows the team matches of someone who has no others', async () => {
+    const competitors = [builder.addTeam([carla, ana]), { memberIds: [], label: { key: 'them' } }];
+    builder.addMatch({ game, competitors, rounds: [[100, 0]] });
+    await openPlayersTab();
+
+    await pressButton(/^Carla, /);
+
+    expect(screen.getByLabelText('Wins: 1')).toBeOnTheScreen();
   });
 });
 
@@ -96,7 +117,7 @@ describe('deleting and archiving', () => {
 
     await pressButton(/^Carla, /);
 
-    expect(getFrontLayer().getByText('In a team, so can’t be deleted.')).toBeOnTheScreen();
+    expect(screen.getByText('In a team, so can’t be deleted.')).toBeOnTheScreen();
     expect(getFrontLayer().queryByRole('button', { name: 'Delete' })).toBeNull();
   });
 
@@ -137,29 +158,29 @@ describe('deleting and archiving', () => {
 });
 
 describe('merging', () => {
-  async function mergeNamesakes() {
+  async function mergeDuplicateNames() {
     builder.addMatch({ game, competitors: [builder.addPlayer('Ana'), ben], rounds: [[100, 0]] });
     await openPlayersTab();
     await pressButton('Merge');
     await pressButton('Merge and keep Ana');
   }
 
-  test('the list offers to merge namesakes, and the kept one gets all matches', async () => {
-    await mergeNamesakes();
+  test('the list offers to merge duplicate names, and the canonical one gets all matches', async () => {
+    await mergeDuplicateNames();
 
     expect(queryRows('Ana')).toHaveLength(1);
     expect(queryRows('Ana')[0]).toHaveTextContent(/2 matches/);
   });
 
   test('Undo separates merged players', async () => {
-    await mergeNamesakes();
+    await mergeDuplicateNames();
 
     await pressButton('Undo');
 
     expect(queryRows('Ana')).toHaveLength(2);
   });
 
-  test('players who share a match are refused, with the reason', async () => {
+  test('players who share a match are rejected, with the reason', async () => {
     await openPlayersTab();
 
     await pressRowAction('Ana', 'Merge');
@@ -169,7 +190,7 @@ describe('merging', () => {
     expect(getFrontLayer().queryByRole('button', { name: /^Merge/ })).toBeNull();
   });
 
-  test('of two teams with the same members, the chosen one is kept', async () => {
+  test('of two teams with the same members, the chosen one remains', async () => {
     builder.addTeam([ana, ben], 'Aces');
     builder.addTeam([ben, ana], 'Kings');
     await openPlayersTab();
@@ -179,6 +200,7 @@ describe('merging', () => {
     await pressControl('radio', 'Kings');
     await pressControl('radio', /^Kings, /);
     await pressButton('Merge and keep Kings');
+    await pressButton('Back');
 
     expect([queryRows('Aces').length, queryRows('Kings').length]).toEqual([0, 1]);
   });

@@ -17,6 +17,8 @@ describe('a player name', () => {
     ['Ana', 'Ana'],
     [' ana ', 'Ana'],
     ['ANA', 'Ana'],
+    ['Mary  Ann', 'Mary Ann'],
+    ['Mary Ann', 'Mary  Ann'],
     [DECOMPOSED_JOSE, COMPOSED_JOSE],
     [COMPOSED_JOSE, DECOMPOSED_JOSE],
   ])('%j collides with %j', (name, existingName) => {
@@ -54,7 +56,7 @@ describe('a player name', () => {
     expect(findNameError('Annie', [ana, { ...annie, mergedIntoId: ana.id }])).toBeUndefined();
   });
 
-  test('can be kept while a namesake from another device exists', () => {
+  test('can stay unchanged while a duplicate from another device exists', () => {
     const players = createPlayers('Ana', 'ana');
     expect(findNameError('Ana', players, players[0])).toBeUndefined();
   });

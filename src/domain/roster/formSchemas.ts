@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_NAME_LENGTH, MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '../limits';
-import { cleanName, getNameKey } from '../names';
+import { collapseWhitespace, getDuplicateKey } from '../names';
 import { playerSchema, type Player, type PlayerFields } from '../records/player';
 import type { Team, TeamFields } from '../records/team';
 import { limitLength } from '../textLength';
@@ -14,18 +14,18 @@ function createNameSchema(
 ): z.ZodType<string, string> {
   return z
     .string()
-    .overwrite(cleanName)
+    .overwrite(collapseWhitespace)
     .min(1, 'validation.nameRequired')
     .check(limitLength(MAX_NAME_LENGTH, 'roster.validation.nameTooLong'))
     .superRefine((name, context) => {
       // Two offline devices can create the same name, and both records must stay editable.
-      if (editedRecord && getNameKey(editedRecord.name) === getNameKey(name)) return;
-      const namesake = listKeptRecords(recordsById).find(
-        (record) => !record.deleted && getNameKey(record.name) === getNameKey(name),
+      if (editedRecord && getDuplicateKey(editedRecord.name) === getDuplicateKey(name)) return;
+      const duplicate = listKeptRecords(recordsById).find(
+        (record) => !record.deleted && getDuplicateKey(record.name) === getDuplicateKey(name),
       );
-      if (namesake)
+      if (duplicate)
         context.addIssue(
-          `roster.validation.${kind}Name${namesake.archived ? 'Archived' : 'Taken'}`,
+          `roster.validation.${kind}Name${duplicate.archived ? 'Archived' : 'Taken'}`,
         );
     });
 }
@@ -37,6 +37,11 @@ export function createPlayerFormSchema(
   return z.object({
     name: createNameSchema('player', roster.playersById, player),
     color: playerSchema.shape.color,
+    // The form holds the empty string for no icon.
+    icon: z
+      .string()
+      .optional()
+      .overwrite((icon) => (icon === '' ? undefined : icon)),
   });
 }
 

@@ -23,7 +23,9 @@ export function chooseInitials(name: string, takenInitials: ReadonlySet<string>)
 }
 
 /** Returns initials by player id. The older player chooses first, so a new one changes no avatar. */
-export function assignInitials(players: readonly Player[]): Map<string, string> {
+export function assignInitials(
+  players: readonly Pick<Player, 'id' | 'name' | 'icon' | 'createdAt' | 'deleted'>[],
+): Map<string, string> {
   const takenInitials = new Set<string>();
   const oldestFirst = [...players].sort(
     (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
@@ -35,4 +37,16 @@ export function assignInitials(players: readonly Player[]): Map<string, string> 
     if (!deleted && !icon) takenInitials.add(initials);
   }
   return initialsById;
+}
+
+/** Returns the initials that `name` would give `player`, or a new player, among `players`. */
+export function previewInitials(
+  name: string,
+  player: Player | undefined,
+  players: readonly Player[],
+): string {
+  const draft = { id: '', createdAt: Number.MAX_SAFE_INTEGER, deleted: false, ...player, name };
+  return (
+    assignInitials([...players.filter(({ id }) => id !== draft.id), draft]).get(draft.id) ?? ''
+  );
 }

@@ -28,7 +28,7 @@ const NO_INITIALS: ReadonlySet<string> = new Set();
 const initialsByRoster = new WeakMap<Roster, Map<string, string>>();
 
 /** Returns initials by player id. They are assigned once for each roster, on first use. */
-export function getRosterInitials(roster: Roster): ReadonlyMap<string, string> {
+function getRosterInitials(roster: Roster): ReadonlyMap<string, string> {
   const initialsById =
     initialsByRoster.get(roster) ?? assignInitials(listKeptRecords(roster.playersById));
   initialsByRoster.set(roster, initialsById);
@@ -51,7 +51,7 @@ function createSideProfile(id: string, name: string, members: PlayerProfile[]): 
 function getTeamProfile(roster: Roster, team: Team, lineupIds: readonly string[]): Profile {
   const members = lineupIds.map((id) => getPlayerProfile(roster, id));
   const namesOtherPlayers =
-    team.hasSuggestedName &&
+    roster.suggestedNameTeamIds.has(team.id) &&
     getLineupKey(roster, lineupIds) !== getLineupKey(roster, team.memberIds);
   const name = namesOtherPlayers ? joinMemberNames(members.map(({ name }) => name)) : team.name;
   return createSideProfile(team.id, name, members);

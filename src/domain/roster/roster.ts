@@ -9,6 +9,8 @@ import { resolveTeamNames } from './teamNames';
 export interface Roster {
   playersById: ReadonlyMap<string, Player>;
   teamsById: ReadonlyMap<string, Team>;
+  /** The teams whose name follows their members, also without `hasSuggestedName`. */
+  suggestedNameTeamIds: ReadonlySet<string>;
 }
 
 function findCanonicalRecord<T extends Player | Team>(record: T, recordsById: Map<string, T>): T {
@@ -34,7 +36,8 @@ function indexCanonicalRecords<T extends Player | Team>(records: readonly T[]): 
 /** A team with a suggested name gets the name that its members' current names give. */
 export function createRoster(players: readonly Player[], teams: readonly Team[]): Roster {
   const playersById = indexCanonicalRecords(players);
-  return { playersById, teamsById: indexCanonicalRecords(resolveTeamNames(teams, playersById)) };
+  const { teams: namedTeams, suggestedNameTeamIds } = resolveTeamNames(teams, playersById);
+  return { playersById, teamsById: indexCanonicalRecords(namedTeams), suggestedNameTeamIds };
 }
 
 /** Returns each canonical record once, without those that were merged into another. */

@@ -27,29 +27,42 @@ function isNamedAfter(teamName: string, memberNames: readonly string[]): boolean
   );
 }
 
+/** `null` if a member has not arrived from another device yet. */
+function listMemberNames(team: Team, playersById: ReadonlyMap<string, Player>): string[] | null {
+  const names = team.memberIds.flatMap((id) => playersById.get(id)?.name ?? []);
+  return names.length === team.memberIds.length ? names : null;
+}
+
+interface ResolvedTeams {
+  teams: Team[];
+  suggestedNameTeamIds: Set<string>;
+}
+
 /**
- * Sets `hasSuggestedName` where a team without the flag is named after its members, and replaces
- * each suggested name that is out of date. Names are derived and not stored, so that two devices
- * that each rename one member agree after a sync.
+ * Finds the teams with a suggested name, by their flag or else by their name, and replaces each such
+ * name that is out of date. Names are derived and not stored, so that two devices that each rename
+ * one member agree after a sync.
  */
 export function resolveTeamNames(
   teams: readonly Team[],
   playersById: ReadonlyMap<string, Player>,
-): Team[] {
-  const takenKeys = new Set(
-    teams
-      .filter(({ deleted, mergedIntoId }) => !deleted && mergedIntoId === null)
-      .map(({ name }) => getNameKey(name)),
-  );
-  return teams.map((team) => {
-    const memberNames = team.memberIds.flatMap((id) => playersById.get(id)?.name ?? []);
-    // A team can arrive from another device before its members.
-    if (team.hasSuggestedName === false || memberNames.length < team.memberIds.length) return team;
-    if (isNamedAfter(team.name, memberNames))
-      return team.hasSuggestedName ? team : { ...team, hasSuggestedName: true };
-    if (!team.hasSuggestedName) return team;
-    takenKeys.delete(getNameKey(team.name));
-    const name = createUniqueName(joinMemberNames(memberNames), takenKeys, MAX_NAME_LENGTH);
-    return { ...team, name };
-  });
+): ResolvedTeams {
+  const suggestedNameTeamIds = new Set<string>();
+  const newNamesById = new Map<string, string>();
+  const takenKeys = new Set<string>();
+  for (const team of teams) {
+    const memberNames = listMemberNames(team, playersById);
+    const isCurrent = memberNames !== null && isNamedAfter(team.name, memberNames);
+    if (team.hasSuggestedName ?? isCurrent) suggestedNameTeamIds.add(team.id);
+    if (team.hasSuggestedName && memberNames && !isCurrent)
+      newNamesById.set(team.id, joinMemberNames(memberNames));
+    else if (!team.deleted && team.mergedIntoId === null) takenKeys.add(getNameKey(team.name));
+  }
+  return {
+    suggestedNameTeamIds,
+    teams: teams.map((team) => {
+      const name = newNamesById.get(team.id);
+      return name ? { ...team, name: createUniqueName(name, takenKeys, MAX_NAME_LENGTH) } : team;
+    }),
+  };
 }

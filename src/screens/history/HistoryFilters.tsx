@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AvatarStack } from '../../components/Avatar';
-import { getGameIcon } from '../../components/gameIcons';
+import { GameCoverTile } from '../../components/covers/GameCover';
 import { IconTile } from '../../components/IconTile';
 import type { HistoryIdFilter } from '../../domain/history';
 import { sortByName } from '../../domain/names';
@@ -21,7 +21,10 @@ interface HistoryFiltersProps {
 }
 
 /** One chip each for game, player, team and championship, where the account has any. */
-export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactElement {
+export const HistoryFilters = memo(function HistoryFilters({
+  filter,
+  onChange,
+}: HistoryFiltersProps): ReactElement {
   const roster = useFocusedSelector(selectRoster);
   const { games, players, teams } = useFocusedSelector(selectListedRecords);
   const championships = useFocusedSelector(selectAllChampionships);
@@ -59,7 +62,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
         games.filter(isOffered).map((game) => ({
           value: game.id,
           label: game.name,
-          leading: <IconTile name={getGameIcon(game)} />,
+          leading: <GameCoverTile game={game} />,
         })),
       )}
       {renderChip('playerId', players.filter(isOffered).map(createCompetitorOption))}
@@ -74,4 +77,4 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
       )}
     </>
   );
-}
+});

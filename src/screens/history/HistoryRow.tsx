@@ -1,17 +1,17 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { getGameIcon } from '../../components/gameIcons';
-import { IconTile } from '../../components/IconTile';
+import { GameCoverTile } from '../../components/covers/GameCover';
+import { Icon } from '../../components/Icon';
 import { ColorDot, Fill, Row, WrappingRow } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
-import { getMatchProfiles } from '../../domain/roster/profiles';
-import { formatNameList } from '../../formatters/format';
+import { collapseWhitespace } from '../../domain/names';
+import { formatNameList, formatWeekdayAndDate } from '../../formatters/format';
 import { describeMatch } from '../../formatters/matchText';
-import { translate } from '../../translations/translate';
+import { describeLineup, getTranslatedProfiles } from '../../formatters/profileText';
 import type { MatchRowProps } from '../../list-items/MatchRow';
+import { translate } from '../../translations/translate';
 
 const MAX_NAME_COUNT = 6;
 
@@ -35,6 +35,15 @@ const Name = styled(Row)`
   max-width: 100%;
 `;
 
+const Note = styled(Row)`
+  align-self: flex-start;
+  max-width: 100%;
+  margin-top: 3px;
+  padding: 4px 8px;
+  border-radius: 8px;
+  background-color: ${({ theme }) => theme.colors.surfaceMuted};
+`;
+
 /** A match under the heading of its month. Unlike `MatchRow`, it names the participants. */
 export function HistoryRow({
   match,
@@ -42,17 +51,19 @@ export function HistoryRow({
   roster,
   onPress,
 }: Omit<MatchRowProps, 'now'>): ReactElement {
-  const profiles = getMatchProfiles(roster, match);
+  const profiles = getTranslatedProfiles(roster, match);
   const visibleProfiles =
     profiles.length > MAX_NAME_COUNT ? profiles.slice(0, MAX_NAME_COUNT - 1) : profiles;
   const hiddenCount = profiles.length - visibleProfiles.length;
   const title = game?.name ?? translate('matches.unknownGame');
   const result = describeMatch(match, profiles);
-  const day = dayjs(match.startedAt).format('ddd D MMM');
-  const names = formatNameList(profiles.map(({ name }) => name));
+  const day = formatWeekdayAndDate(match.startedAt);
+  const names = formatNameList(profiles.map(describeLineup));
+  const note = collapseWhitespace(match.notes);
+  const label = [title, result, day, names, note && translate('history.note', { note })];
   return (
-    <Container aria-label={`${title}, ${result}, ${day}, ${names}`} onPress={() => onPress()}>
-      <IconTile name={getGameIcon(game)} />
+    <Container aria-label={label.filter(Boolean).join(', ')} onPress={() => onPress()}>
+      <GameCoverTile game={game} />
       <Details>
         <Row>
           <Fill>
@@ -72,11 +83,11 @@ export function HistoryRow({
           <AppText variant="small">{result}</AppText>
         )}
         <Names>
-          {visibleProfiles.map(({ name, color }, seat) => (
+          {visibleProfiles.map((profile, seat) => (
             <Name key={seat} $gap={4}>
-              <ColorDot $color={color} />
-              <AppText variant="small" color="textSecondary" numberOfLines={1}>
-                {name}
+              <ColorDot $color={profile.color} />
+              <AppText variant="small" color="textSecondary" numberOfLines={2}>
+                {describeLineup(profile)}
               </AppText>
             </Name>
           ))}
@@ -86,6 +97,14 @@ export function HistoryRow({
             </AppText>
           )}
         </Names>
+        {note !== '' && (
+          <Note $gap={6}>
+            <Icon name="note-text-outline" size={16} />
+            <AppText variant="small" color="textSecondary" numberOfLines={2}>
+              {note}
+            </AppText>
+          </Note>
+        )}
       </Details>
     </Container>
   );

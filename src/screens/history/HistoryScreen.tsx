@@ -1,11 +1,13 @@
 import dayjs from 'dayjs';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { WrappingRow } from '../../components/layout';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SearchField } from '../../components/SearchField';
 import { SectionedList } from '../../components/SectionedList';
 import { listHistoryMonths, type HistoryIdFilter } from '../../domain/history';
+import { createSearchIndex, searchMatches } from '../../domain/historySearch';
 import { getPeriodRange, type Period } from '../../domain/periods';
 import { HistoryRow } from './HistoryRow';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -16,8 +18,10 @@ import {
   selectRoster,
 } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
+import { formatMonth } from '../../formatters/format';
 import { describeMatchCount } from '../../formatters/usageText';
 import { AppScreen } from '../../containers/AppScreen';
+import { NoSearchResults } from '../../containers/NoSearchResults';
 import { PeriodChip } from '../../containers/PeriodChip';
 import { useFocusedSelector } from '../../containers/useFocusedSelector';
 import { useNow } from '../../containers/useNow';
@@ -33,21 +37,26 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
   const now = useNow();
   const [filter, setFilter] = useState<HistoryIdFilter>(route.params ?? {});
   const [period, setPeriod] = useState<Period>('allTime');
+  const [searchText, setSearchText] = useState('');
+  // The field shows each key at once, and the list follows.
+  const appliedSearchText = useDeferredValue(searchText);
   // A new key returns the list to its top.
   const [listKey, setListKey] = useState(0);
 
   // A preset depends on the day only, so the minute's tick does not filter again.
   const today = dayjs(now).startOf('day').valueOf();
+  const searchIndex = useMemo(() => createSearchIndex(roster, gamesById), [roster, gamesById]);
   const sections = useMemo(() => {
+    const foundMatches = searchMatches(matches, searchIndex, appliedSearchText);
     const range = getPeriodRange(period, today);
-    return listHistoryMonths(matches, roster, filter, range).map((month) => ({
+    return listHistoryMonths(foundMatches, roster, filter, range).map((month) => ({
       heading: {
-        title: dayjs(month.start).format('MMMM YYYY'),
+        title: formatMonth(month.start),
         detail: describeMatchCount(month.matches.length),
       },
       items: month.matches,
     }));
-  }, [matches, roster, filter, period, today]);
+  }, [matches, searchIndex, appliedSearchText, roster, filter, period, today]);
   const matchCount = sections.reduce((count, { items }) => count + items.length, 0);
   const isFiltered = period !== 'allTime' || Object.values(filter).some(Boolean);
 
@@ -55,6 +64,21 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
     setFilter({});
     setPeriod('allTime');
     setListKey(listKey + 1);
+  }
+
+  function renderNoResults(): ReactElement {
+    return appliedSearchText.trim() === '' ? (
+      <EmptyState
+        icon="filter-outline"
+        title={translate('history.noResultsTitle')}
+        message={translate('history.noResultsMessage')}
+      />
+    ) : (
+      <NoSearchResults
+        searchText={appliedSearchText}
+        message={translate(isFiltered ? 'history.noResultsMessage' : 'history.searchHint')}
+      />
+    );
   }
 
   if (isLoaded && matches.length === 0) {
@@ -67,6 +91,7 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
             message={translate('history.emptyMessage')}
           >
             <Button
+              variant="action"
               icon="plus"
               label={translate('matches.tab.newMatch')}
               onPress={() => navigation.navigate('NewMatch', { gameId: filter.gameId })}
@@ -96,27 +121,26 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
         sections={sections}
         refreshControl={refreshControl}
         header={
-          <WrappingRow>
-            <HistoryFilters filter={filter} onChange={setFilter} />
-            <PeriodChip value={period} now={now} onChange={setPeriod} />
-          </WrappingRow>
+          <>
+            <SearchField
+              label={translate('history.search')}
+              value={searchText}
+              onChange={setSearchText}
+            />
+            <WrappingRow>
+              <HistoryFilters filter={filter} onChange={setFilter} />
+              <PeriodChip value={period} now={now} onChange={setPeriod} />
+            </WrappingRow>
+          </>
         }
         footer={isLoaded ? undefined : <LoadingState message={translate('history.loading')} />}
-        emptyState={
-          isLoaded ? (
-            <EmptyState
-              icon="filter-outline"
-              title={translate('history.noResultsTitle')}
-              message={translate('history.noResultsMessage')}
-            />
-          ) : undefined
-        }
+        emptyState={isLoaded ? renderNoResults() : undefined}
         renderRow={(match) => (
           <HistoryRow
             match={match}
             game={gamesById.get(match.gameId)}
             roster={roster}
-            onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+            onPress={() => navigation.push('MatchDetail', { matchId: match.id })}
           />
         )}
       />

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
-import { getGameIcon } from '../../components/gameIcons';
+import { GameCoverTile } from '../../components/covers/GameCover';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SearchField } from '../../components/SearchField';
@@ -25,7 +24,7 @@ import { useNow } from '../../containers/useNow';
 import { useReportActions } from '../../containers/useReportActions';
 import { useStatusActions } from '../../containers/useStatusActions';
 
-export function ArchiveScreen({ route }: StackScreenProps<'Archive'>): ReactElement {
+export function ArchiveScreen({ navigation, route }: StackScreenProps<'Archive'>): ReactElement {
   const { collection } = route.params;
   const roster = useFocusedSelector(selectRoster);
   const usageById = useFocusedSelector(selectUsage);
@@ -39,7 +38,13 @@ export function ArchiveScreen({ route }: StackScreenProps<'Archive'>): ReactElem
 
   function getMenuItems(record: ArchivableRecord): MenuItem[] {
     const hasStats = collection !== 'games' && !!usageById?.get(record.id)?.playedCount;
+    const pageAction: MenuItem = {
+      icon: 'card-account-details-outline',
+      label: translate('players.page.open'),
+      onPress: () => navigation.push('Competitor', { competitorId: record.id }),
+    };
     return [
+      ...(collection === 'games' ? [] : [pageAction]),
       ...(hasStats ? [getStatsAction(record.id)] : []),
       getHistoryAction(record.id),
       ...getStatusActions(record),
@@ -58,7 +63,7 @@ export function ArchiveScreen({ route }: StackScreenProps<'Archive'>): ReactElem
           <ListRow
             title={record.name}
             subtitle={usageText}
-            leading={<IconTile name={getGameIcon(record)} />}
+            leading={<GameCoverTile game={record} />}
             {...rowProps}
           />
         ) : (

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { AvatarStack } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import type { Profile } from '../../domain/roster/profiles';
-import { formatNameList } from '../../formatters/format';
+import { describeMembers } from '../../formatters/profileText';
 
 interface CompetitorRowProps extends Pick<
   ComponentProps<typeof ListRow>,
@@ -14,13 +14,12 @@ interface CompetitorRowProps extends Pick<
 
 /** A player or a team. A team also lists its members, unless its name already does. */
 export function CompetitorRow({
-  profile: { name, members },
+  profile,
   usageText,
   ...rowProps
 }: CompetitorRowProps): ReactElement {
-  const memberNames = members.map((member) => member.name);
-  const isNamedAfterMembers = memberNames.every((memberName) => name.includes(memberName));
-  const lines = isNamedAfterMembers ? [usageText] : [formatNameList(memberNames), usageText];
+  const { name, members } = profile;
+  const lines = [describeMembers(profile), usageText].filter(Boolean);
   return (
     <ListRow
       title={name}

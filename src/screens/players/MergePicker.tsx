@@ -14,8 +14,7 @@ import type { MergePair } from './MergeSheet';
 
 interface MergePickerProps {
   record: Player | Team;
-  /** The list that `record` belongs to. */
-  records: readonly (Player | Team)[];
+  candidates: readonly (Player | Team)[];
   onSelect: (pair: MergePair) => void;
   onClose: () => void;
 }
@@ -23,14 +22,13 @@ interface MergePickerProps {
 /** Picks the record to merge `record` with. */
 export function MergePicker({
   record,
-  records,
+  candidates,
   onSelect,
   onClose,
 }: MergePickerProps): ReactElement {
   const roster = useAppSelector(selectRoster);
   const usageById = useAppSelector(selectUsage);
   const now = useNow();
-  const candidates = records.filter(({ id }) => id !== record.id);
   return (
     <PickerSheet
       title={translate('players.merge.pickTitle', { name: record.name })}

@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveMatches, selectHistoryMatches } from '../../store/records/matchSelectors';
 import { selectAllChampionships } from '../../store/records/recordSelectors';
 import { selectResolvedRoster, selectUsage } from '../../store/roster/rosterSelectors';
-import { updateRecord } from '../../store/roster/rosterThunks';
+import { updateCompetitor } from '../../store/roster/rosterThunks';
 import { formatDate } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { describeUsage } from '../../formatters/usageText';
@@ -66,16 +66,21 @@ export function MergeSheet({ collection, pair, onClose }: MergeSheetProps): Reac
 
   const [first, second] = pair;
   const getPlayedCount = ({ id }: Player | Team): number => usageById?.get(id)?.playedCount ?? 0;
-  const [kept, setKept] = useState(getPlayedCount(second) > getPlayedCount(first) ? second : first);
-  const duplicate = kept === first ? second : first;
+  const [canonical, setCanonical] = useState(
+    getPlayedCount(second) > getPlayedCount(first) ? second : first,
+  );
+  const duplicate = canonical === first ? second : first;
 
   const mergePair = useSingleCall(() => {
     const setMergedIntoId = (mergedIntoId: string | null): void =>
-      dispatch(updateRecord(collection, duplicate.id, { mergedIntoId }));
+      dispatch(updateCompetitor(collection, duplicate.id, { mergedIntoId }));
     onClose();
-    setMergedIntoId(kept.id);
+    setMergedIntoId(canonical.id);
     showToast({
-      message: translate('players.merge.merged', { duplicate: duplicate.name, kept: kept.name }),
+      message: translate('players.merge.merged', {
+        duplicate: duplicate.name,
+        canonical: canonical.name,
+      }),
       action: {
         label: translate('common.undo'),
         onPress: () => setMergedIntoId(duplicate.mergedIntoId),
@@ -91,7 +96,7 @@ export function MergeSheet({ collection, pair, onClose }: MergeSheetProps): Reac
         !conflict && (
           <Button
             icon="call-merge"
-            label={translate('players.merge.confirm', { name: kept.name })}
+            label={translate('players.merge.confirm', { name: canonical.name })}
             // A conflict can still be in the part of the history that has not loaded.
             isBusy={usageById === null}
             onPress={mergePair}
@@ -112,9 +117,9 @@ export function MergeSheet({ collection, pair, onClose }: MergeSheetProps): Reac
             usageText={describeUsage(usageById, record.id, now)}
             {...(!conflict && {
               role: 'radio',
-              'aria-checked': record === kept,
-              trailing: <RadioMark isChecked={record === kept} />,
-              onPress: () => setKept(record),
+              'aria-checked': record === canonical,
+              trailing: <RadioMark isChecked={record === canonical} />,
+              onPress: () => setCanonical(record),
             })}
           />
         ))}

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { sortByName } from '../../domain/names';
 import { createRoster, listKeptRecords } from '../../domain/roster/roster';
 import {
@@ -8,6 +8,7 @@ import {
   type ArchivableRecord,
   type UsageById,
 } from '../../domain/roster/usage';
+import { computeRatingHistories } from '../../domain/statistics/ratingHistory';
 import { selectActiveMatches, selectHistoryMatches } from '../records/matchSelectors';
 import {
   selectAllChampionships,
@@ -60,3 +61,6 @@ export const selectListedRecords = createSelector(
     games: sortUndeleted(resolveDeletions(games, usageById)),
   }),
 );
+
+/** One replay of the history serves the page of every player, or of every team. */
+export const getRatingHistories = weakMapMemoize(computeRatingHistories);

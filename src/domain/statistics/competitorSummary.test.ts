@@ -1,0 +1,88 @@
+import { addFamilyYear } from '../../../dev/sample/familyYear';
+import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { compareNewestFirst } from '../match/results';
+import { createRoster } from '../roster/roster';
+import { computeCompetitorSummary } from './competitorSummary';
+import { filterCountedMatches } from './countedMatches';
+import { computeRatingHistories } from './ratingHistory';
+import { computeRatings } from './ratings';
+
+let builder;
+
+beforeEach(() => {
+  builder = new RecordBuilder();
+});
+
+const getRoster = () => createRoster(builder.records.players, builder.records.teams);
+const listMatches = () => filterCountedMatches(builder.records.matches).sort(compareNewestFirst);
+
+describe('computeCompetitorSummary', () => {
+  let game, ana, ben, carla, diego;
+
+  beforeEach(() => {
+    game = builder.addGame('dominoes');
+    [ana, ben, carla, diego] = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
+  });
+
+  function addWins(winner, loser, count) {
+    for (let index = 0; index < count; index++)
+      builder.addMatch({ game, competitors: [winner, loser], rounds: [[100, 0]] });
+  }
+
+  const createPair = (...players) => ({ memberIds: players.map(({ id }) => id) });
+  const getSummary = ({ id }) => computeCompetitorSummary(listMatches(), getRoster(), id);
+
+  test('prefers 4–3 as the closest rivalry to 1–1 and to 9–1', () => {
+    for (const [opponent, winCount, lossCount] of [
+      [ben, 1, 1],
+      [carla, 4, 3],
+      [diego, 9, 1],
+    ]) {
+      addWins(ana, opponent, winCount);
+      addWins(opponent, ana, lossCount);
+    }
+
+    expect(getSummary(ana).closestRival).toMatchObject({ name: 'Carla', meetingCount: 7 });
+  });
+
+  test('has no rival after a single meeting', () => {
+    addWins(ana, ben, 1);
+
+    expect(getSummary(ana).closestRival).toBeUndefined();
+  });
+
+  test('counts matches in ad hoc pairs apart from individual ones', () => {
+    addWins(ben, ana, 1);
+    addWins(createPair(ana, carla), createPair(ben, diego), 2);
+
+    expect(getSummary(ana)).toMatchObject({
+      overview: { playedCount: 1, winCount: 0 },
+      memberOverview: { playedCount: 2, winCount: 2 },
+    });
+  });
+
+  test('names the partner with the most wins together', () => {
+    addWins(createPair(ana, ben), createPair(carla, diego), 1);
+    addWins(createPair(ana, carla), createPair(ben, diego), 2);
+
+    expect(getSummary(ana).bestPartner).toMatchObject({ name: 'Carla', winCount: 2 });
+  });
+
+  test('ranks a team among the teams only', () => {
+    const [winner, loser] = [builder.addTeam([ana, ben]), builder.addTeam([carla, diego])];
+    addWins(ana, ben, 3);
+    addWins(winner, loser, 1);
+
+    expect(getSummary(loser)).toMatchObject({ rank: 2, rankedCount: 2 });
+  });
+});
+
+test('each rating history ends in the rating of the rankings', () => {
+  addFamilyYear(builder);
+
+  const finalRatings = ['individual', 'teams']
+    .flatMap((mode) => [...computeRatingHistories(listMatches(), getRoster(), mode)])
+    .map(([id, points]) => [id, points.at(-1).rating]);
+
+  expect(new Map(finalRatings)).toEqual(computeRatings(listMatches(), getRoster()));
+});

@@ -1,0 +1,79 @@
+import type { Match } from '../records/match';
+import { getAliasIds } from '../roster/aliases';
+import type { Roster } from '../roster/roster';
+import { chooseParticipant, isWinner } from './countedMatches';
+import { computeHeadToHead, type HeadToHeadRow } from './headToHead';
+import { scanMatches } from './matchScan';
+import { computeOverview, type CompetitorResult, type Overview } from './overview';
+import { rankByWins, type RankingRow } from './rankings';
+import { computeTeamPlay } from './teamPlay';
+
+const MIN_RIVAL_MEETING_COUNT = 2;
+// Added to both terms of the gap ratio, so that 12–11 is closer than 1–1.
+const GAP_SMOOTHING = 2;
+
+export type Rival = HeadToHeadRow & { meetingCount: number };
+
+/** What the page of a player or a team shows. */
+export interface CompetitorSummary {
+  /** A player's individual matches, or a team's matches. */
+  overview: Overview;
+  /** A player's matches in teams and ad hoc pairs. Empty for a team. */
+  memberOverview: Overview;
+  /** By wins, among `rankedCount` players or teams. */
+  rank: number | undefined;
+  rankedCount: number;
+  closestRival: Rival | undefined;
+  bestPartner: RankingRow | undefined;
+}
+
+function getGapRatio({ aheadCount, behindCount, meetingCount }: Rival): number {
+  return (Math.abs(aheadCount - behindCount) + GAP_SMOOTHING) / (meetingCount + GAP_SMOOTHING);
+}
+
+function findClosestRival(results: readonly CompetitorResult[], roster: Roster): Rival | undefined {
+  return computeHeadToHead(results, roster)
+    .map((row) => ({ ...row, meetingCount: row.aheadCount + row.behindCount + row.levelCount }))
+    .filter(({ meetingCount }) => meetingCount >= MIN_RIVAL_MEETING_COUNT)
+    .sort((first, second) => getGapRatio(first) - getGapRatio(second))[0];
+}
+
+function listMemberResults(
+  countedMatches: readonly Match[],
+  aliasIds: ReadonlySet<string>,
+): CompetitorResult[] {
+  const results: CompetitorResult[] = [];
+  for (const match of countedMatches) {
+    if (match.mode !== 'teams') continue;
+    const sides = match.participants.filter(({ memberIds }) =>
+      memberIds.some((id) => aliasIds.has(id)),
+    );
+    if (sides.length === 0) continue;
+    const side = sides.reduce((earlier, later) => chooseParticipant(match, earlier, later));
+    results.push({ match, seat: side.seat, total: side.finalTotal, isWin: isWinner(match, side) });
+  }
+  return results;
+}
+
+/** `countedMatches` must be ordered newest first, and `competitorId` must be canonical. */
+export function computeCompetitorSummary(
+  countedMatches: readonly Match[],
+  roster: Roster,
+  competitorId: string,
+): CompetitorSummary {
+  const isTeam = roster.teamsById.has(competitorId);
+  const scan = scanMatches(countedMatches, roster, competitorId);
+  const rankings = rankByWins(scan, roster, isTeam ? 'teams' : 'individual');
+  const memberResults = isTeam
+    ? []
+    : listMemberResults(countedMatches, getAliasIds(roster, competitorId));
+  const memberMatches = memberResults.map(({ match }) => match);
+  return {
+    overview: computeOverview([...scan.results].reverse()),
+    memberOverview: computeOverview(memberResults.reverse()),
+    rank: rankings.find(({ id }) => id === competitorId)?.rank,
+    rankedCount: rankings.length,
+    closestRival: findClosestRival(scan.results, roster),
+    bestPartner: computeTeamPlay(memberMatches, roster, competitorId).bestPartners[0],
+  };
+}

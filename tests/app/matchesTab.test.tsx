@@ -1,0 +1,57 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { fillField, pressButton, renderOfflineApp } from '../support/app';
+
+const NOW = new Date(2026, 5, 10, 21).getTime();
+const REPLAY_LABEL = 'Play Dominoes again with Ana and Ben';
+
+let builder, game, ana, ben;
+
+beforeEach(() => {
+  builder = new RecordBuilder({ now: NOW });
+  game = builder.addGame('dominoes');
+  [ana, ben] = builder.addPlayers('Ana', 'Ben');
+  builder.addMatch({ game, competitors: [ana, ben], rounds: [[20, 100]], notes: 'On the porch' });
+});
+
+const renderRecords = () => renderOfflineApp(builder.records, { getNow: () => NOW });
+
+test('a running match shows its round and the evening’s tally', async () => {
+  builder.addMatch({ game, competitors: [ana, ben], rounds: [[5, 0]], status: 'active' });
+
+  await renderRecords();
+
+  expect(await screen.findByText('Round 2 · Tonight 0–1')).toBeOnTheScreen();
+});
+
+test('"Play again" uses the current rules of the game', async () => {
+  game.targetScore = 250;
+  await renderRecords();
+
+  await pressButton(REPLAY_LABEL);
+
+  expect(screen.getAllByText(/250/)).not.toHaveLength(0);
+});
+
+test('a double tap on "Play again" starts one match', async () => {
+  await renderRecords();
+  const card = await screen.findByRole('button', { name: REPLAY_LABEL });
+
+  await act(async () => {
+    fireEvent.press(card);
+    fireEvent.press(card);
+  });
+  await pressButton('Back');
+
+  expect(screen.getAllByText('Resume')).toHaveLength(1);
+});
+
+test('History finds a match by its note', async () => {
+  builder.addMatch({ game, competitors: [ana, ben], rounds: [[100, 0]] });
+  await renderRecords();
+  await pressButton('See all');
+
+  await fillField('Search games, players, notes', 'porch');
+
+  expect(screen.getByRole('button', { name: /^Dominoes, / })).toHaveTextContent(/On the porch/);
+});
