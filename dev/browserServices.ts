@@ -24,6 +24,7 @@ export const browserServices: Pick<
       reportStatus();
       return () => controller.abort();
     },
+    refresh: () => Promise.resolve(),
   },
   keepScreenAwake: () => () => undefined,
 };

@@ -23,6 +23,8 @@ export async function seedTestLogin(login = TEST_LOGIN): Promise<void> {
     throw error;
   }
 
+  await services.auth.updateDisplayName(login.displayName);
+
   const ownerId = clients.auth.currentUser?.uid;
   if (!ownerId) throw new Error(`auth.currentUser is null after signing up ${login.email}`);
   const builder = new RecordBuilder({ ownerId });

@@ -2,6 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { networkInterfaces, tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
 import qrCode from 'qrcode-terminal';
 import { getPorts } from '../dev/ports';
 import { TEST_LOGIN } from '../dev/project';
@@ -9,6 +10,8 @@ import { seedTestLogin } from '../dev/seedTestLogin';
 import { prepareEmulators } from './emulators';
 
 const DATA_DIRECTORY = 'dev/emulator-data';
+// Expo Go on an iPhone opens a project only from a signed-in Expo CLI, which needs the network.
+const { online: isOnline } = parseArgs({ options: { online: { type: 'boolean' } } }).values;
 
 const children: ChildProcess[] = [];
 let isStopping = false;
@@ -57,7 +60,12 @@ function printInstructions(port: number): void {
   const phoneUrl = `exp://${getLanAddress()}:${port}`;
   console.log('\nTallycup is running. Ctrl-C stops it and keeps the data.\n');
   qrCode.generate(phoneUrl, { small: true });
-  console.log(`Phone (Expo Go): ${phoneUrl}`);
+  console.log(`Phone:           ${phoneUrl}`);
+  console.log('                 Needs Expo Go for SDK 57: https://expo.dev/go');
+  if (!isOnline)
+    console.log(
+      '                 An iPhone also needs `npx expo login` and `npm run dev -- --online`',
+    );
   console.log(`Browser preview: http://localhost:${port}`);
   console.log(`Test login:      ${TEST_LOGIN.email} / ${TEST_LOGIN.password}\n`);
 }
@@ -83,7 +91,12 @@ async function startDevelopment(): Promise<void> {
       { ...env, TMPDIR: temporaryDirectory },
       'All emulators ready',
     ),
-    startChild('expo', ['start', 'dev', '--go', `--port=${port}`], env, 'Waiting on'),
+    startChild(
+      'expo',
+      ['start', 'dev', '--go', `--port=${port}`],
+      { ...env, EXPO_OFFLINE: isOnline ? '0' : '1' },
+      'Waiting on',
+    ),
   ]);
   await seedTestLogin();
   printInstructions(port);

@@ -14,6 +14,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
 import { createAppStore } from './store/createAppStore';
 import { useAppSelector } from './store/hooks';
+import { selectSessionOwnerId } from './store/session/sessionSelectors';
 import { startApp } from './store/startApp';
 import { darkTheme, lightTheme } from './theme/themes';
 import { useAppFonts } from './theme/useAppFonts';
@@ -25,6 +26,7 @@ function ThemedApp(): ReactElement | null {
   const systemScheme = useColorScheme();
   const themePreference = useAppSelector((state) => state.preferences.theme);
   const isSessionKnown = useAppSelector((state) => state.session.isKnown);
+  const ownerId = useAppSelector(selectSessionOwnerId);
   const isReady = useAppFonts() && isSessionKnown && themePreference !== null;
 
   useEffect(() => {
@@ -43,7 +45,8 @@ function ThemedApp(): ReactElement | null {
           FallbackComponent={CrashFallback}
           onError={(error) => logger.error('Rendering failed', error)}
         >
-          <ToastProvider>
+          {/* The key drops every screen and toast of the previous owner, also one that is shown late. */}
+          <ToastProvider key={ownerId}>
             <RootNavigator />
           </ToastProvider>
         </ErrorBoundary>
@@ -57,7 +60,6 @@ export function App({ services }: { services: Services }): ReactElement {
   useEffect(() => store.dispatch(startApp()), [store]);
   return (
     <ServicesContext value={services}>
-      {' '}
       <Provider store={store}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemedApp />

@@ -14,6 +14,7 @@ export function createMemoryNetwork(isInitiallyOnline: boolean): MemoryNetwork {
       isOnline = value;
       for (const listener of listeners) listener(value);
     },
+    refresh: () => Promise.resolve(),
     subscribe(listener) {
       listeners.add(listener);
       listener(isOnline);

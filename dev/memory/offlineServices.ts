@@ -33,6 +33,7 @@ export function createOfflineServices(overrides: Partial<Services> = {}): Servic
       reauthenticate: rejectAuthRequest,
       updatePassword: rejectAuthRequest,
       refreshToken: rejectAuthRequest,
+      reloadAccount: rejectAuthRequest,
     },
     accountFunctions: {
       listBackups: rejectRequest,
@@ -51,6 +52,7 @@ export function createOfflineServices(overrides: Partial<Services> = {}): Servic
     network: createMemoryNetwork(false),
     logger: { error: () => undefined },
     subscribeToForeground: () => () => undefined,
+    subscribeToBackground: () => () => undefined,
     appVersion: '1.0.0',
     getNow: () => Date.now(),
     createId: randomUUID,

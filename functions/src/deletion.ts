@@ -12,9 +12,14 @@ const MAX_SIGN_IN_AGE_MS = 5 * 60_000;
 export async function deleteAccountAndLogin(
   account: DocumentReference,
   auth: Auth,
-  signInAgeMs: number,
+  signInTimeSeconds: number,
+  now: number,
 ): Promise<void> {
-  const hasLogin = (await getLoginStatus(auth, account.id)) !== 'deleted';
+  const status = await getLoginStatus(auth, { uid: account.id, auth_time: signInTimeSeconds });
+  if (status === 'revoked' || status === 'disabled')
+    throw createRefusal('sessionExpired', `Login "${account.id}" is ${status}`);
+  const hasLogin = status === 'valid';
+  const signInAgeMs = now - signInTimeSeconds * 1_000;
   if (hasLogin && signInAgeMs > MAX_SIGN_IN_AGE_MS) {
     throw createRefusal(
       'recentSignInRequired',

@@ -46,24 +46,25 @@ function parseCall<Input>(
   };
 }
 
-async function requireEnabledLogin(uid: string): Promise<void> {
-  const status = await getLoginStatus(getAuth(), uid);
-  if (status !== 'enabled') throw createRefusal('sessionExpired', `Login "${uid}" is ${status}`);
+async function requireValidLogin(token: DecodedIdToken): Promise<void> {
+  const status = await getLoginStatus(getAuth(), token);
+  if (status !== 'valid')
+    throw createRefusal('sessionExpired', `Login "${token.uid}" is ${status}`);
 }
 
 export const createBackup = onCall<unknown>(OPTIONS, async (request) => {
-  const { account } = parseCall(request, z.null());
-  await requireEnabledLogin(account.id);
+  const { account, token } = parseCall(request, z.null());
+  await requireValidLogin(token);
   await backUpAccount(account, Date.now());
 });
 
 export const restoreBackup = onCall<unknown>(OPTIONS, async (request) => {
-  const { account, input } = parseCall(request, restoreRequestSchema);
-  await requireEnabledLogin(account.id);
+  const { account, token, input } = parseCall(request, restoreRequestSchema);
+  await requireValidLogin(token);
   await restoreAccount(account, input, Date.now);
 });
 
 export const deleteAccount = onCall<unknown>(OPTIONS, async (request) => {
   const { account, token } = parseCall(request, z.null());
-  await deleteAccountAndLogin(account, getAuth(), Date.now() - token.auth_time * 1_000);
+  await deleteAccountAndLogin(account, getAuth(), token.auth_time, Date.now());
 });

@@ -1,12 +1,19 @@
-import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
+import { FirebaseAuthError, type Auth, type DecodedIdToken } from 'firebase-admin/auth';
 
-/** An ID token stays valid for up to an hour after its login is disabled or deleted. */
+type LoginStatus = 'valid' | 'revoked' | 'disabled' | 'deleted';
+
+/**
+ * An ID token stays valid for up to an hour after its login is disabled or deleted, or after a
+ * password change has revoked every earlier sign-in.
+ */
 export async function getLoginStatus(
   auth: Auth,
-  uid: string,
-): Promise<'enabled' | 'disabled' | 'deleted'> {
+  token: Pick<DecodedIdToken, 'uid' | 'auth_time'>,
+): Promise<LoginStatus> {
   try {
-    return (await auth.getUser(uid)).disabled ? 'disabled' : 'enabled';
+    const { disabled, tokensValidAfterTime = 0 } = await auth.getUser(token.uid);
+    if (disabled) return 'disabled';
+    return token.auth_time * 1_000 < new Date(tokensValidAfterTime).getTime() ? 'revoked' : 'valid';
   } catch (error) {
     if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')
       return 'deleted';

@@ -4,13 +4,24 @@ import NetInfo from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { v4 as createRandomUuid } from 'uuid';
 import type { Services } from '../services';
 import { expoFiles } from './expoFiles';
 import type { FirebaseServices } from './firebaseServices';
 
 export type DeviceServices = Omit<Services, keyof FirebaseServices>;
+
+function subscribeToAppState(statuses: AppStateStatus[], listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (status) => {
+    if (statuses.includes(status)) listener();
+  });
+  return () => subscription.remove();
+}
+
+function createId(): string {
+  return createRandomUuid({ random: getRandomValues(new Uint8Array(16)) });
+}
 
 export function createDeviceServices(): DeviceServices {
   // The default reachability probe sends requests to a Google URL.
@@ -22,19 +33,21 @@ export function createDeviceServices(): DeviceServices {
     network: {
       subscribe: (listener) =>
         NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+      async refresh() {
+        await NetInfo.refresh();
+      },
     },
-    subscribeToForeground(listener) {
-      const subscription = AppState.addEventListener('change', (status) => {
-        if (status === 'active') listener();
-      });
-      return () => subscription.remove();
-    },
+    subscribeToForeground: (listener) => subscribeToAppState(['active'], listener),
+    // iOS reports `inactive` first, which leaves more time before the app is suspended.
+    subscribeToBackground: (listener) => subscribeToAppState(['inactive', 'background'], listener),
     appVersion: Constants.expoConfig?.version ?? '',
     getNow: Date.now,
-    createId: () => createRandomUuid({ random: getRandomValues(new Uint8Array(16)) }),
+    createId,
     keepScreenAwake() {
-      void activateKeepAwakeAsync();
-      return () => void deactivateKeepAwake();
+      // A tag of its own, so that releasing it leaves another caller's lock in force.
+      const tag = createId();
+      void activateKeepAwakeAsync(tag);
+      return () => void deactivateKeepAwake(tag);
     },
   };
 }

@@ -4,6 +4,7 @@ import {
   EmailAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
+  reload,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
   signOut,
@@ -34,9 +35,9 @@ const ERROR_CODES: Partial<Record<string, AuthErrorCode>> = {
   'auth/timeout': 'network',
 };
 
-async function runRequest(request: () => Promise<unknown>): Promise<void> {
+async function runRequest<Result>(request: () => Promise<Result>): Promise<Result> {
   try {
-    await request();
+    return await request();
   } catch (error) {
     if (error instanceof AuthError) throw error;
     const code = error instanceof FirebaseError ? ERROR_CODES[error.code] : undefined;
@@ -44,57 +45,57 @@ async function runRequest(request: () => Promise<unknown>): Promise<void> {
   }
 }
 
-function convertUser(user: User | null): Account | null {
-  return user && { id: user.uid, email: user.email ?? '', displayName: user.displayName ?? '' };
+function convertUser(user: User): Account {
+  return { id: user.uid, email: user.email ?? '', displayName: user.displayName ?? '' };
 }
 
 export function createFirebaseAuthService(auth: Auth): AuthService {
   // onAuthStateChanged does not fire for a profile change, so listeners are also called directly.
-  const listeners = new Set<(account: Account | null) => void>();
+  const listeners = new Set<(account: Account) => void>();
 
-  function getCurrentUser(): User {
-    if (!auth.currentUser) throw new AuthError('sessionExpired');
-    return auth.currentUser;
-  }
-
-  async function updateDisplayName(displayName: string): Promise<void> {
-    await updateProfile(getCurrentUser(), { displayName });
-    for (const listener of listeners) listener(convertUser(auth.currentUser));
+  function runUserRequest(request: (user: User) => Promise<unknown>): Promise<void> {
+    return runRequest(async () => {
+      await auth.authStateReady();
+      const user = auth.currentUser;
+      if (!user) throw new AuthError('notSignedIn');
+      const previousName = user.displayName;
+      await request(user);
+      if (user !== auth.currentUser || user.displayName === previousName) return;
+      for (const listener of listeners) listener(convertUser(user));
+    });
   }
 
   return {
     subscribe(listener) {
       listeners.add(listener);
-      const unsubscribe = onAuthStateChanged(auth, (user) => listener(convertUser(user)));
+      const unsubscribe = onAuthStateChanged(auth, (user) => listener(user && convertUser(user)));
       return () => {
         listeners.delete(listener);
         unsubscribe();
       };
     },
-    signIn: ({ email, password }) =>
-      runRequest(() => signInWithEmailAndPassword(auth, email, password)),
-    signUp: ({ displayName, email, password }) =>
-      runRequest(async () => {
-        await createUserWithEmailAndPassword(auth, email, password);
-        await updateDisplayName(displayName);
-      }),
+    async signIn({ email, password }) {
+      await runRequest(() => signInWithEmailAndPassword(auth, email, password));
+    },
+    async signUp({ email, password }) {
+      const { user } = await runRequest(() =>
+        createUserWithEmailAndPassword(auth, email, password),
+      );
+      return convertUser(user);
+    },
     signOut: () => runRequest(() => signOut(auth)),
     sendPasswordReset: (email) => runRequest(() => sendPasswordResetEmail(auth, email)),
-    updateDisplayName: (displayName) => runRequest(() => updateDisplayName(displayName)),
+    updateDisplayName: (displayName) =>
+      runUserRequest((user) => updateProfile(user, { displayName })),
     reauthenticate: (password) =>
-      runRequest(() => {
-        const user = getCurrentUser();
-        return reauthenticateWithCredential(
+      runUserRequest((user) =>
+        reauthenticateWithCredential(
           user,
           EmailAuthProvider.credential(user.email ?? '', password),
-        );
-      }),
-    updatePassword: (newPassword) =>
-      runRequest(() => updatePassword(getCurrentUser(), newPassword)),
-    refreshToken: () =>
-      runRequest(async () => {
-        await auth.authStateReady();
-        await getCurrentUser().getIdToken(true);
-      }),
+        ),
+      ),
+    updatePassword: (newPassword) => runUserRequest((user) => updatePassword(user, newPassword)),
+    refreshToken: () => runUserRequest((user) => user.getIdToken(true)),
+    reloadAccount: () => runUserRequest(reload),
   };
 }

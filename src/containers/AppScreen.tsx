@@ -7,6 +7,7 @@ import styled from 'styled-components/native';
 import { Header, type HeaderProps } from '../components/Header';
 import { Column, Fill } from '../components/layout';
 import { ToastOutlet } from '../components/Toast';
+import { PollingBanner } from './sync/PollingBanner';
 import { SyncBanner } from './sync/SyncBanner';
 import { StorageBanner } from './StorageBanner';
 
@@ -42,7 +43,7 @@ interface AppScreenProps extends Omit<HeaderProps, 'onBack'> {
   children: ReactNode;
 }
 
-/** The frame of every signed-in screen: header, banners, safe areas, toast and footer. */
+/** The frame of every screen but Welcome: header, banners, safe areas, toast and footer. */
 export function AppScreen({
   footer,
   isWide = false,
@@ -64,7 +65,7 @@ export function AppScreen({
       <SafeArea $insets={{ ...insets, bottom: bottomInset }}>
         <WhenFocused>
           <StorageBanner />
-          {isTab && <SyncBanner />}
+          {isTab ? <SyncBanner /> : <PollingBanner />}
         </WhenFocused>
         <Body $isWide={isWide}>
           <Fill>

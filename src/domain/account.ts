@@ -2,18 +2,26 @@ import * as z from 'zod';
 import { MAX_ACCOUNT_NAME_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
 import { limitLength } from './textLength';
 
+/** The `ownerId` of the records that were entered without an account. No Firebase uid is this short. */
+export const GUEST_OWNER_ID = 'guest';
+
+// One @, then at least two labels of letters, digits and hyphens.
+const DELIVERABLE_EMAIL_PATTERN =
+  /^[^\s@",;]{1,64}@(?:[a-z\d\u00c0-\uffff-]+\.)+[a-z\u00c0-\uffff][a-z\d\u00c0-\uffff-]+$/i;
+
 export const accountSchema = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),
+  /** `displayName` was typed at sign-up, and the server does not have it yet. */
+  hasPendingName: z.boolean().optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
 // The messages are translation keys.
-const emailSchema = z
-  .string()
-  .trim()
-  .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: 'validation.emailInvalid' }));
+function createEmailSchema(pattern: RegExp): z.ZodString {
+  return z.string().trim().regex(pattern, 'validation.emailInvalid');
+}
 export const displayNameSchema = z
   .string()
   .trim()
@@ -22,10 +30,14 @@ export const displayNameSchema = z
 export const currentPasswordSchema = z.string().min(1, 'validation.passwordRequired');
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH, 'validation.passwordTooShort');
 
-export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export const signInSchema = z.object({
+  // Lenient, because an account with a mistyped address may exist.
+  email: createEmailSchema(z.regexes.unicodeEmail),
+  password: currentPasswordSchema,
+});
 export const signUpSchema = z.object({
   displayName: displayNameSchema,
-  email: emailSchema,
+  email: createEmailSchema(DELIVERABLE_EMAIL_PATTERN),
   password: newPasswordSchema,
 });
 

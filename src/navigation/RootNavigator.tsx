@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
+import { PrivacyScreen } from '../screens/auth/PrivacyScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { GuestTransferSheet } from '../screens/settings/GuestTransferSheet';
 import { useAppSelector } from '../store/hooks';
-import { selectIsAccountOpen } from '../store/session/sessionSelectors';
+import { selectIsSessionOpen, selectSessionOwnerId } from '../store/session/sessionSelectors';
 import { renderAccountScreens } from './groups/accountScreens';
 import { renderChampionshipScreens } from './groups/championshipScreens';
 import { renderGameScreens } from './groups/gameScreens';
@@ -17,19 +20,18 @@ import { Stack } from './Stack';
 
 export function RootNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
-  const accountId = useAppSelector((state) => state.session.account?.id);
-  const isAccountOpen = useAppSelector(selectIsAccountOpen);
+  const hasOwner = useAppSelector((state) => selectSessionOwnerId(state) !== null);
+  const isSessionOpen = useAppSelector(selectIsSessionOpen);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
-  if (accountId && !isAccountOpen) return <OpeningScreen />;
+  if (hasOwner && !isSessionOpen) return <OpeningScreen />;
 
   return (
     <NavigationContainer
-      key={accountId}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {accountId ? (
+        {hasOwner && (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
             {renderAccountScreens()}
@@ -38,14 +40,13 @@ export function RootNavigator(): ReactElement {
             {renderGameScreens()}
             {renderChampionshipScreens()}
           </>
-        ) : (
-          <>
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="SignUp" component={SignUpScreen} />
-            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-          </>
         )}
+        <Stack.Screen name="SignIn" component={hasOwner ? SignInScreen : WelcomeScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
+      <GuestTransferSheet />
     </NavigationContainer>
   );
 }

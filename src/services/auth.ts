@@ -1,4 +1,4 @@
-import type { Account, SignInFields, SignUpFields } from '../domain/account';
+import type { Account, SignInFields } from '../domain/account';
 
 export type AuthErrorCode =
   | 'invalidCredentials'
@@ -8,6 +8,7 @@ export type AuthErrorCode =
   | 'tooManyAttempts'
   | 'accountDisabled'
   | 'sessionExpired'
+  | 'notSignedIn'
   | 'network'
   | 'unknown';
 
@@ -24,12 +25,18 @@ export function getAuthErrorCode(error: unknown): AuthErrorCode {
   return error instanceof AuthError ? error.code : 'unknown';
 }
 
+/** True only if Auth itself has refused the login, as opposed to an outage or a missing login. */
+export function isLoginRejection(error: unknown): boolean {
+  return ['sessionExpired', 'accountDisabled'].includes(getAuthErrorCode(error));
+}
+
 /** Every request rejects with an `AuthError`. */
 export interface AuthService {
   /** Calls `listener` once the stored login is known, then on each change. Returns an unsubscriber. */
   subscribe: (listener: (account: Account | null) => void) => () => void;
   signIn: (fields: SignInFields) => Promise<void>;
-  signUp: (fields: SignUpFields) => Promise<void>;
+  /** Creates and signs in an account without a name. */
+  signUp: (credentials: SignInFields) => Promise<Account>;
   signOut: () => Promise<void>;
   sendPasswordReset: (email: string) => Promise<void>;
   updateDisplayName: (displayName: string) => Promise<void>;
@@ -37,4 +44,6 @@ export interface AuthService {
   updatePassword: (newPassword: string) => Promise<void>;
   /** Rejects with `sessionExpired` or `accountDisabled` if the login is no longer valid. */
   refreshToken: () => Promise<void>;
+  /** Fetches the name that another device may have changed. Rejects as `refreshToken` does. */
+  reloadAccount: () => Promise<void>;
 }

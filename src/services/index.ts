@@ -17,6 +17,8 @@ export interface Services {
   logger: Logger;
   /** Calls `listener` each time the app returns to the foreground. Returns an unsubscriber. */
   subscribeToForeground: (listener: () => void) => () => void;
+  /** Calls `listener` each time the app leaves the foreground. Returns an unsubscriber. */
+  subscribeToBackground: (listener: () => void) => () => void;
   appVersion: string;
   getNow: () => number;
   createId: () => string;

@@ -1,10 +1,14 @@
 import * as z from 'zod';
+import type { RecordSet, SyncedRecord } from '../domain/records/collections';
 import { INITIAL_SYNC_CURSOR, syncCursorSchema, type SyncCursor } from '../domain/syncCursor';
 import { readJsonValue, type StorageServices } from './jsonValues';
 import {
+  EMPTY_TABLES,
   getCollectionName,
   listTables,
+  mergeDuplicates,
   NAMED_TABLES,
+  upsertEntries,
   type EntryBatch,
   type RecordTables,
   type Table,
@@ -21,6 +25,15 @@ export interface LoadedTable {
   hasUnreadableShard: boolean;
   /** A shard is on the device without being loaded, and may hold changes that no server has. */
   hasUnloadedShard: boolean;
+}
+
+export interface StoredRecords {
+  records: RecordSet;
+  hasUnloadedShard: boolean;
+}
+
+function listRecords<T extends SyncedRecord>(...tables: Table<T>[]): T[] {
+  return tables.flatMap((table) => Object.values(table).map(({ record }) => record));
 }
 
 interface StorageIndex {
@@ -86,6 +99,25 @@ export class AccountStorage {
       hasUnreadableShard: unreadableShards.length > 0,
       hasUnloadedShard: unreadableShards.some(({ reason }) => reason !== 'missing'),
     };
+  }
+
+  async readAllRecords(): Promise<StoredRecords> {
+    const index = await this.open();
+    let { hasUnloadedShard } = index;
+    let tables = EMPTY_TABLES;
+    for (const name of [...NAMED_TABLES, ...index.months]) {
+      const loadedTable = await this.loadTable(name);
+      tables = upsertEntries(tables, loadedTable.batch, mergeDuplicates);
+      hasUnloadedShard ||= loadedTable.hasUnloadedShard;
+    }
+    const records = {
+      players: listRecords(tables.players),
+      teams: listRecords(tables.teams),
+      games: listRecords(tables.games),
+      championships: listRecords(tables.championships),
+      matches: listRecords(tables.activeMatches, ...Object.values(tables.history)),
+    };
+    return { records, hasUnloadedShard };
   }
 
   /** Every prefix of these writes is a valid state: a moved record is copied before it is removed. */

@@ -17,3 +17,12 @@ export async function readJsonValue<T>(
     return null;
   }
 }
+
+/** `null` removes the key. */
+export function writeJsonValue(
+  { storage }: StorageServices,
+  key: string,
+  value: unknown,
+): Promise<void> {
+  return value === null ? storage.removeItem(key) : storage.setItem(key, JSON.stringify(value));
+}

@@ -1,21 +1,34 @@
-import { accountSchema, type Account } from '../domain/account';
-import type { KeyValueStorage } from '../services/keyValueStorage';
-import { readJsonValue, type StorageServices } from './jsonValues';
+import * as z from 'zod';
+import { accountSchema, GUEST_OWNER_ID, type Account } from '../domain/account';
+import { readJsonValue, writeJsonValue, type StorageServices } from './jsonValues';
 import { getStorageKey } from './shardFormat';
 
 // Firebase reports its stored login only after a network request, which can hang on a bad
 // connection. This copy lets the app open the account's data at once.
 const SESSION_KEY = getStorageKey('session');
+const EXPIRED_ACCOUNT_KEY = getStorageKey('expiredAccount');
 
-export function readStoredSession(services: StorageServices): Promise<Account | null> {
-  return readJsonValue(services, SESSION_KEY, accountSchema);
+const ownerSchema = z.union([accountSchema, z.literal(GUEST_OWNER_ID)]);
+
+interface StoredSession {
+  owner: z.infer<typeof ownerSchema> | null;
+  expiredAccount: Account | null;
 }
 
-export function writeStoredSession(
-  storage: KeyValueStorage,
-  account: Account | null,
+export async function readStoredSession(services: StorageServices): Promise<StoredSession> {
+  const [owner, expiredAccount] = await Promise.all([
+    readJsonValue(services, SESSION_KEY, ownerSchema),
+    readJsonValue(services, EXPIRED_ACCOUNT_KEY, accountSchema),
+  ]);
+  return { owner, expiredAccount };
+}
+
+export async function writeStoredSession(
+  services: StorageServices,
+  { owner, expiredAccount }: StoredSession,
 ): Promise<void> {
-  return account
-    ? storage.setItem(SESSION_KEY, JSON.stringify(account))
-    : storage.removeItem(SESSION_KEY);
+  await Promise.all([
+    writeJsonValue(services, EXPIRED_ACCOUNT_KEY, expiredAccount),
+    writeJsonValue(services, SESSION_KEY, owner),
+  ]);
 }

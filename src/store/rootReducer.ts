@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { guestTransferSlice } from './guest/guestTransferSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { recordsReducer } from './records/recordsReducer';
 import { storageSlice } from './records/storageSlice';
@@ -7,6 +8,7 @@ import { syncSlice } from './sync/syncSlice';
 
 export const rootReducer = combineReducers({
   session: sessionSlice.reducer,
+  guestTransfer: guestTransferSlice.reducer,
   preferences: preferencesSlice.reducer,
   records: recordsReducer,
   storage: storageSlice.reducer,

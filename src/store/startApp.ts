@@ -1,5 +1,5 @@
 import { loadPreferences } from './preferences/preferencesThunks';
-import { watchSession } from './session/sessionThunks';
+import { watchSession } from './session/watchSession';
 import { startSync } from './sync/syncThunks';
 import type { AppThunk } from './types';
 

@@ -20,7 +20,10 @@ export interface LocalReplica {
 export interface SyncContext {
   ownerId: string;
   replica: LocalReplica;
-  services: Pick<Services, 'auth' | 'remoteDatabase' | 'appVersion' | 'getNow' | 'createId'>;
+  services: Pick<
+    Services,
+    'auth' | 'logger' | 'remoteDatabase' | 'appVersion' | 'getNow' | 'createId'
+  >;
   /** Aborted when the account is closed or switched. */
   signal: AbortSignal;
   yieldToEventLoop: () => Promise<void>;

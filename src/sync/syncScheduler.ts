@@ -5,8 +5,14 @@ const SYNC_INTERVAL_MS = 5 * 60_000;
 const FIRST_RETRY_DELAYS_MS = [30_000, 2 * 60_000];
 const MAX_RETRY_DELAY_MS = 10 * 60_000;
 
+export interface SyncRequest {
+  signal: AbortSignal;
+  /** Also reads the connection's state and checks the login, before the records are synced. */
+  isFullCheck: boolean;
+}
+
 /** Must not reject, and must end promptly once `signal` is aborted. */
-type SyncRunner = (signal: AbortSignal) => Promise<SyncOutcome>;
+type SyncRunner = (request: SyncRequest) => Promise<SyncOutcome>;
 
 /** Runs one sync at a time. Between `start` and `stop`, it also decides when the next one is due. */
 export class SyncScheduler {
@@ -14,6 +20,7 @@ export class SyncScheduler {
   private abortController = new AbortController();
   private lastRun: Promise<unknown> = Promise.resolve();
   private queuedRun: Promise<SyncOutcome> | null = null;
+  private isFullCheckQueued = false;
   private isStarted = false;
   private isRunning = false;
   private failureCount = 0;
@@ -26,7 +33,8 @@ export class SyncScheduler {
   }
 
   /** A running sync may have missed the caller's changes, so callers share the one after it. */
-  syncNow(): Promise<SyncOutcome> {
+  syncNow({ isFullCheck = false } = {}): Promise<SyncOutcome> {
+    this.isFullCheckQueued ||= isFullCheck;
     this.queuedRun ??= this.lastRun.then(() => this.executeRun());
     this.lastRun = this.queuedRun;
     return this.queuedRun;
@@ -67,10 +75,12 @@ export class SyncScheduler {
 
   private async executeRun(): Promise<SyncOutcome> {
     const { signal } = this.abortController;
+    const isFullCheck = this.isFullCheckQueued;
+    this.isFullCheckQueued = false;
     this.queuedRun = null;
     this.clearTimers();
     this.isRunning = true;
-    const outcome = await this.runSync(signal);
+    const outcome = await this.runSync({ signal, isFullCheck });
     this.isRunning = false;
     if (!signal.aborted && this.isStarted) this.scheduleNextRun(outcome);
     return outcome;

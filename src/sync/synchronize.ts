@@ -1,6 +1,6 @@
 import { AuthError, type AuthErrorCode } from '../services/auth';
 import { RemoteError, type RemoteErrorCode } from '../services/remoteDatabase';
-import { DeletionPendingError, pullChanges } from './pullChanges';
+import { DeletionPendingError, pullChanges, verifyLogin } from './pullChanges';
 import { RejectedRecordsError, pushChanges } from './pushChanges';
 import type { SyncContext } from './syncContext';
 
@@ -9,8 +9,7 @@ const MAX_ATTEMPT_COUNT = 8;
 export type SyncErrorCode = RemoteErrorCode | 'invalidRecord' | 'deletionPending';
 
 const CODES_BY_AUTH_CODE: Partial<Record<AuthErrorCode, SyncErrorCode>> = {
-  sessionExpired: 'unauthorized',
-  accountDisabled: 'unauthorized',
+  notSignedIn: 'unauthorized',
   network: 'unreachable',
 };
 
@@ -22,10 +21,21 @@ export function getSyncErrorCode(error: unknown): SyncErrorCode {
 }
 
 /** Pulls, then pushes, and repeats both while other devices commit in between. */
-export async function synchronize(context: SyncContext): Promise<void> {
+async function exchangeChanges(context: SyncContext): Promise<void> {
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
     await pullChanges(context);
     if ((await pushChanges(context)) === 'complete') return;
   }
   throw new Error(`The push met a conflict in all of ${MAX_ATTEMPT_COUNT} attempts`);
+}
+
+/** After the database has refused the ID token, this gets a new one and tries once more. */
+export async function synchronize(context: SyncContext): Promise<void> {
+  try {
+    await exchangeChanges(context);
+  } catch (error) {
+    if (getSyncErrorCode(error) !== 'unauthorized') throw error;
+    await verifyLogin(context);
+    await exchangeChanges(context);
+  }
 }

@@ -57,6 +57,7 @@ test.each([
   ['a blank name', { displayName: ' ' }, 'Enter a name.'],
   ['a 41-character name', { displayName: 'x'.repeat(41) }, 'Use at most 40 characters.'],
   ['an e-mail without a domain', { email: 'ana' }, /^Enter an e-mail address/],
+  ['a comma in the domain', { email: 'ana@gmail,com' }, /^Enter an e-mail address/],
 ])('signing up refuses %s', async (_title, changes, expectedMessage) => {
   await renderSignedOutApp();
   await submitSignUp({ ...createLogin(), ...changes });

@@ -6,7 +6,6 @@ import { openEmulatorStore } from '../../dev/emulatorStore';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { backUpAccount } from '../../functions/src/backups';
 import { deleteAccountAndLogin } from '../../functions/src/deletion';
-import { getLoginStatus } from '../../functions/src/logins';
 import { createFirebaseServices } from '../../src/adapters/firebaseServices';
 import { deleteAccount } from '../../src/store/account/accountThunks';
 import { recordsEdited } from '../../src/store/records/recordsReducer';
@@ -80,13 +79,27 @@ describe('callable functions', () => {
     await expect(user.createBackup()).rejects.toMatchObject({ code: 'sessionExpired' });
   });
 
+  test.each(['createBackup', 'restoreBackup', 'deleteAccount'])(
+    '%s rejects a token that a password change has revoked',
+    async (name) => {
+      const user = await createUser();
+      // Revocation has a resolution of one second.
+      await new Promise((resolve) => setTimeout(resolve, 1_000));
+      await auth.updateUser(user.account.id, { password: 'new-password' });
+
+      const call = user[name]({ backupId: user.backupId, requestId: 'request' });
+
+      await expect(call).rejects.toMatchObject({ code: 'sessionExpired' });
+    },
+  );
+
   test('deleteAccount removes the documents, the backups and the login', async () => {
     const { account, deleteAccount } = await createUser();
 
     await deleteAccount();
 
     expect(await listDescendantPaths(account)).toEqual([]);
-    expect(await getLoginStatus(auth, account.id)).toBe('deleted');
+    await expect(auth.getUser(account.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   });
 
   test("deleteAccount keeps another user's documents", async () => {
@@ -109,7 +122,14 @@ describe('deleteAccountAndLogin', () => {
   test('deletes nothing without a recent sign-in', async () => {
     const { account } = await createUser();
 
-    await expect(deleteAccountAndLogin(account, auth, ONE_HOUR_MS)).rejects.toMatchObject({
+    const deletion = deleteAccountAndLogin(
+      account,
+      auth,
+      Date.now() / 1_000,
+      Date.now() + ONE_HOUR_MS,
+    );
+
+    await expect(deletion).rejects.toMatchObject({
       details: { reason: 'recentSignInRequired' },
     });
 
@@ -129,7 +149,7 @@ describe('deleteAccountAndLogin', () => {
       // A killed process runs no error handler, so the step never settles.
       await new Promise((resolve) => {
         spyOnStep().mockImplementationOnce(() => new Promise(() => resolve()));
-        deleteAccountAndLogin(account, auth, 0);
+        deleteAccountAndLogin(account, auth, Date.now() / 1_000, Date.now());
       });
       return { login, store, account };
     }
@@ -149,7 +169,7 @@ describe('deleteAccountAndLogin', () => {
       await (await openEmulatorStore(login)).store.dispatch(deleteAccount());
 
       expect(await listDescendantPaths(account)).toEqual([]);
-      expect(await getLoginStatus(auth, account.id)).toBe('deleted');
+      await expect(auth.getUser(account.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
     });
 
     test('a backup is refused', async () => {

@@ -14,7 +14,8 @@ export const OWNER_ID = OFFLINE_ACCOUNT.id;
 /** The services of an online device with a valid login. */
 export function createOnlineServices(remoteDatabase, overrides = {}) {
   const services = createOfflineServices({ remoteDatabase, network: createMemoryNetwork(true) });
-  return { ...services, auth: { ...services.auth, refreshToken: async () => {} }, ...overrides };
+  const auth = { ...services.auth, refreshToken: async () => {}, reloadAccount: async () => {} };
+  return { ...services, auth, ...overrides };
 }
 
 export function sortRecords(records) {

@@ -1,21 +1,27 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsGuest } from '../../store/session/sessionSelectors';
 import { selectLastSyncTime, selectSkippedCount } from '../../store/sync/syncSelectors';
 import { syncNow } from '../../store/sync/syncThunks';
 import { translate } from '../../translations/translate';
+import { SignInBanner } from './SignInBanner';
 import { STATUS_ICONS } from './statusIcons';
 
 export function SyncBanner(): ReactElement | null {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector((state) => state.sync.isOnline);
-  const hasFailed = useAppSelector((state) => state.sync.lastError !== null);
+  const lastError = useAppSelector((state) => state.sync.lastError);
+  const hasFailed = lastError !== null;
   const isRetrying = useAppSelector((state) => hasFailed && state.sync.isSyncing);
   const hasSynced = useAppSelector((state) => selectLastSyncTime(state) !== null);
   const needsUpdate = useAppSelector((state) => selectSkippedCount(state, 'newerSchema') > 0);
-  const isDeleting = useAppSelector((state) => state.sync.lastError === 'deletionPending');
+  const isGuest = useAppSelector(selectIsGuest);
+  const isTransferPending = useAppSelector((state) => state.guestTransfer.status === 'accepted');
 
-  if (isDeleting)
+  if (isGuest) return null;
+  if (isOnline && lastError === 'unauthorized') return <SignInBanner />;
+  if (lastError === 'deletionPending')
     return <Notice isBanner tone="error" message={translate('sync.errors.deletionPending')} />;
   // The banner stays during a retry, so that the content does not move under a finger.
   if (isOnline && hasFailed) {
@@ -31,6 +37,10 @@ export function SyncBanner(): ReactElement | null {
         }}
       />
     );
+  }
+  if (isTransferPending) {
+    const message = translate('sync.guestTransferPending');
+    return <Notice isBanner tone="info" icon={STATUS_ICONS.pending} message={message} />;
   }
   if (needsUpdate) {
     const message = translate('sync.needsUpdate');

@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPendingCount } from '../../store/records/recordSelectors';
 import { selectSyncStatus } from '../../store/sync/syncSelectors';
@@ -21,12 +22,13 @@ const Container = styled(Touchable)`
 
 const TEXT_PROPS = { variant: 'small', color: 'onColor', maxFontSizeMultiplier: 1.2 } as const;
 
-/** The sync status, for a screen's header. Pressing it starts a sync. */
+/** The sync status, for a screen's header. Pressing it starts a sync, or a guest's sign-up. */
 export function SyncIndicator(): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const status = useAppSelector(selectSyncStatus);
   const waitingCount = useAppSelector((state) =>
-    state.sync.isOnline ? 0 : selectPendingCount(state),
+    status === 'offline' ? selectPendingCount(state) : 0,
   );
   const countValues = { count: waitingCount, countText: formatNumber(waitingCount) };
   const statusText = translate(`sync.indicator.${status}`);
@@ -36,8 +38,10 @@ export function SyncIndicator(): ReactElement {
   return (
     <Container
       aria-label={translate('sync.indicator.label', { status: spokenStatus })}
-      accessibilityHint={translate('sync.syncNow')}
-      onPress={() => void dispatch(syncNow())}
+      accessibilityHint={translate(status === 'guest' ? 'auth.signUp' : 'sync.syncNow')}
+      onPress={() =>
+        status === 'guest' ? navigation.navigate('SignUp') : void dispatch(syncNow())
+      }
     >
       <Icon name={STATUS_ICONS[status]} size={18} color="onColor" />
       <View>

@@ -59,7 +59,6 @@ export function SyncStatusCard(): ReactElement {
         icon="sync"
         label={translate('sync.syncNow')}
         isBusy={status === 'syncing'}
-        isDisabled={isOffline}
         onPress={() => void dispatch(syncNow())}
       />
     </PaddedCard>

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
@@ -37,13 +36,13 @@ export function ForgotPasswordScreen({
   return (
     <AuthLayout
       title={translate('auth.resetTitle')}
+      message={translate('auth.resetMessage')}
       alternative={{
         question: translate('auth.rememberPassword'),
         label: translate('auth.signIn'),
         onPress: () => navigation.goBack(),
       }}
     >
-      <AppText color="textSecondary">{translate('auth.resetMessage')}</AppText>
       <FormTextField
         control={control}
         name="email"

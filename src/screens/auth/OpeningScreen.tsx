@@ -3,18 +3,17 @@ import { Button } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { openSession } from '../../store/session/sessionThunks';
+import { loadSessionRecords } from '../../store/session/sessionThunks';
 import { translate } from '../../translations/translate';
 
 /** Shown between sign-in and the first records from the device's storage. */
 export function OpeningScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const account = useAppSelector((state) => state.session.account);
   const hasFailed = useAppSelector((state) => state.storage.loadStatus === 'failed');
   return (
     <>
       <Header title={translate('common.appName')} />
-      {hasFailed && account ? (
+      {hasFailed ? (
         <EmptyState
           icon="database-alert-outline"
           title={translate('common.storage.loadFailedTitle')}
@@ -22,7 +21,7 @@ export function OpeningScreen(): ReactElement {
         >
           <Button
             label={translate('common.tryAgain')}
-            onPress={() => void dispatch(openSession(account))}
+            onPress={() => void dispatch(loadSessionRecords())}
           />
         </EmptyState>
       ) : (

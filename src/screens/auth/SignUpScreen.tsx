@@ -4,31 +4,36 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
-import { useServices } from '../../containers/ServicesContext';
 import { signUpSchema } from '../../domain/account';
 import type { StackScreenProps } from '../../navigation/routes';
+import { signUp } from '../../store/account/accountThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsGuest } from '../../store/session/sessionSelectors';
 import { translate } from '../../translations/translate';
 import { AuthLayout } from './AuthLayout';
 import { getEmailFieldProps } from './emailField';
+import { PrivacyLink } from './PrivacyLink';
 import { useAuthRequest } from './useAuthRequest';
 
 export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
-  const { auth } = useServices();
+  const dispatch = useAppDispatch();
+  const isGuest = useAppSelector(selectIsGuest);
   const { errorCode, runRequest } = useAuthRequest();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
   const submitForm = (): void =>
-    void handleSubmit((fields) => runRequest(() => auth.signUp(fields)))();
+    void handleSubmit((fields) => runRequest(() => dispatch(signUp(fields))))();
 
   return (
     <AuthLayout
       title={translate('auth.signUp')}
+      message={translate(isGuest ? 'auth.guestSignUp' : 'auth.accountMessage')}
       alternative={{
         question: translate('auth.haveAccount'),
         label: translate('auth.signIn'),
-        onPress: () => navigation.goBack(),
+        onPress: () => navigation.popTo('SignIn'),
       }}
     >
       <FormTextField
@@ -65,6 +70,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
         isBusy={formState.isSubmitting}
         onPress={submitForm}
       />
+      <PrivacyLink />
     </AuthLayout>
   );
 }

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import type { BackupSummary } from '../../domain/backup/schemas';
 import { formatDateTime } from '../../formatters/format';
 import { translate } from '../../translations/translate';
-import { formatBackupContents, formatBackupSize } from './backupText';
+import { formatRecordCounts, formatBackupSize } from './backupText';
 
 const Container = styled(Row)`
   padding: 12px 14px;
@@ -28,7 +28,7 @@ export function BackupRow({ backup, onPress }: BackupRowProps): ReactElement {
   const isPreRestore = backup.kind === 'pre_restore';
   const kindLabel = isPreRestore ? translate('settings.backups.preRestore') : null;
   const date = formatDateTime(backup.createdAt);
-  const contents = formatBackupContents(backup.recordCounts);
+  const contents = formatRecordCounts(backup.recordCounts);
   const size = formatBackupSize(backup.sizeBytes);
 
   const row = (

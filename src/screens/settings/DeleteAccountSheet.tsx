@@ -6,7 +6,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
-import { useShowToast } from '../../components/Toast';
 import { useServices } from '../../containers/ServicesContext';
 import { currentPasswordSchema } from '../../domain/account';
 import { Sheet } from '../../modals/Sheet';
@@ -26,8 +25,7 @@ interface DeleteAccountSheetProps {
 export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { auth, logger } = useServices();
-  const showToast = useShowToast();
-  // A retry skips the password: a failed attempt may have disabled or deleted the login already.
+  // A retry skips the password: a failed attempt may have deleted the login already.
   const [isVerified, setIsVerified] = useState(false);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -55,7 +53,6 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
       if (!isVerified) await auth.reauthenticate(password);
       setIsVerified(true);
       await dispatch(deleteAccount());
-      showToast({ message: translate('settings.deletion.done') });
     } catch (error) {
       logger.error('deleteAccount failed', error);
       showError(error);
@@ -65,8 +62,13 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
   return (
     <Sheet
       title={translate('settings.deletion.title')}
-      titleAction={isSubmitting ? null : undefined}
-      onClose={isSubmitting ? () => undefined : onClose}
+      // The request cannot be cancelled, and completes without the sheet.
+      titleAction={
+        isSubmitting ? (
+          <Button variant="link" label={translate('common.close')} onPress={onClose} />
+        ) : undefined
+      }
+      onClose={onClose}
       footer={
         <>
           {!!requestError && <Notice tone="error" message={requestError} />}

@@ -18,7 +18,7 @@ const formSchema = z.object({
 });
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { auth } = useServices();
+  const { auth, logger } = useServices();
   const showToast = useShowToast();
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -30,6 +30,10 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
     try {
       await auth.reauthenticate(fields.currentPassword);
       await auth.updatePassword(fields.newPassword);
+      // The change revokes every earlier sign-in, and the functions check the token's sign-in time.
+      await auth
+        .reauthenticate(fields.newPassword)
+        .catch((error: unknown) => logger.error('reauthenticate failed', error));
       showToast({ message: translate('settings.password.changed') });
       onClose();
     } catch (error) {

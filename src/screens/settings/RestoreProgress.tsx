@@ -42,7 +42,9 @@ export function RestoreProgress({ currentStep }: { currentStep: RestoreStep }): 
         </Row>
       ))}
       <AppText variant="small" color="textSecondary">
-        {translate('settings.restore.keepOpen')}
+        {translate(
+          currentStep === 'pushing' ? 'settings.restore.canCancel' : 'settings.restore.canClose',
+        )}
       </AppText>
     </Column>
   );

@@ -25,6 +25,7 @@ export function RestoreSheet({ backup, onAttemptEnded, onClose }: RestoreSheetPr
   const { state, startRestore } = useRestore(backup.id, onAttemptEnded);
   const [typedText, setTypedText] = useState('');
   const isConfirmed = typedText.trim().toUpperCase() === translate('settings.restore.word');
+  const closeButton = <Button variant="link" label={translate('common.close')} onPress={onClose} />;
 
   function renderSheet(
     props: Pick<SheetProps, 'title'> & Partial<SheetProps>,
@@ -68,12 +69,11 @@ export function RestoreSheet({ backup, onAttemptEnded, onClose }: RestoreSheetPr
         </>,
       );
     case 'running':
-      // The sheet stays open: an edit made now would be merged into the restored records.
       return renderSheet(
         {
           title: translate('settings.restore.runningTitle'),
-          titleAction: null,
-          onClose: () => undefined,
+          // Only the first step can be cancelled.
+          titleAction: state.step === 'pushing' ? undefined : closeButton,
         },
         <RestoreProgress currentStep={state.step} />,
       );
@@ -81,9 +81,7 @@ export function RestoreSheet({ backup, onAttemptEnded, onClose }: RestoreSheetPr
       return renderSheet(
         {
           title: translate('settings.restore.failedTitle'),
-          titleAction: (
-            <Button variant="link" label={translate('common.close')} onPress={onClose} />
-          ),
+          titleAction: closeButton,
           footer: RETRYABLE_CODES.includes(state.errorCode) && (
             <Button label={translate('common.tryAgain')} onPress={startRestore} />
           ),

@@ -3,33 +3,41 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../containers/ServicesContext';
+import { STATUS_ICONS } from '../../containers/sync/statusIcons';
 import { Sheet } from '../../modals/Sheet';
 import { signOut } from '../../store/account/accountThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPendingCount } from '../../store/records/recordSelectors';
+import { selectSyncStatus } from '../../store/sync/syncSelectors';
 import { translate } from '../../translations/translate';
+import { useUnmountSignal } from './useUnmountSignal';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const { logger } = useServices();
   const pendingCount = useAppSelector(selectPendingCount);
   const hasUnloadedData = useAppSelector((state) => state.storage.hasUnloadedData);
+  const syncStatus = useAppSelector(selectSyncStatus);
+  const getUnmountSignal = useUnmountSignal();
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
   const isBusy = status === 'busy';
+  const unchangedKey = syncStatus === 'synced' ? 'synced' : 'nothingPending';
 
   function confirmSignOut(removesUnloadedData: boolean): void {
     setStatus('busy');
-    dispatch(signOut({ removesUnloadedData })).catch((error: unknown) => {
-      logger.error('signOut failed', error);
-      setStatus('failed');
-    });
+    dispatch(signOut({ removesUnloadedData, signal: getUnmountSignal() })).catch(
+      (error: unknown) => {
+        logger.error('signOut failed', error);
+        setStatus('failed');
+      },
+    );
   }
 
   return (
     <Sheet
       title={translate('settings.signOut.title')}
       titleAction={null}
-      onClose={isBusy ? () => undefined : onClose}
+      onClose={onClose}
       footer={
         <>
           <Button
@@ -45,15 +53,17 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
               onPress={() => confirmSignOut(true)}
             />
           )}
-          <Button
-            variant="secondary"
-            label={translate('common.cancel')}
-            isDisabled={isBusy}
-            onPress={onClose}
-          />
+          <Button variant="secondary" label={translate('common.cancel')} onPress={onClose} />
         </>
       }
     >
+      {syncStatus !== 'synced' && syncStatus !== 'pending' && (
+        <Notice
+          tone="neutral"
+          icon={STATUS_ICONS[syncStatus]}
+          message={translate(`sync.status.${syncStatus}`)}
+        />
+      )}
       {pendingCount > 0 && (
         <Notice
           tone="warning"
@@ -66,7 +76,9 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactElement
       {(pendingCount > 0 || !hasUnloadedData) && (
         <AppText color="textSecondary">
           {translate(
-            pendingCount > 0 ? 'settings.signOut.pendingDetail' : 'settings.signOut.synced',
+            pendingCount > 0
+              ? 'settings.signOut.pendingDetail'
+              : `settings.signOut.${unchangedKey}`,
           )}
         </AppText>
       )}

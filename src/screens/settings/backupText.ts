@@ -12,7 +12,7 @@ export function formatBackupSize(sizeBytes: number): string {
     : translate('settings.backups.megabytes', { size: formatNumber(kilobytes / 1_000) });
 }
 
-export function formatBackupContents(recordCounts: BackupSummary['recordCounts']): string {
+export function formatRecordCounts(recordCounts: BackupSummary['recordCounts']): string {
   const parts = DISPLAY_ORDER.filter((name) => recordCounts[name] > 0).map((name) =>
     translate(`settings.backups.counts.${name}`, {
       count: recordCounts[name],

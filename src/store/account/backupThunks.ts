@@ -1,6 +1,7 @@
 import type { BackupSummary, RestoreRequest } from '../../domain/backup/schemas';
-import { AccountError } from '../../services/accountFunctions';
-import { REQUEST_TIMEOUT_MS, sendRequest } from '../../sync/requests';
+import { AccountError, getAccountErrorCode } from '../../services/accountFunctions';
+import { REQUEST_TIMEOUT_MS, sendRequest, throwIfAborted } from '../../sync/requests';
+import { selectOpenAccountId } from '../session/sessionSelectors';
 import { expireSession } from '../session/sessionThunks';
 import { syncNow } from '../sync/syncThunks';
 import type { AppThunk } from '../types';
@@ -22,14 +23,15 @@ function requireSync(): AppThunk<Promise<void>> {
   };
 }
 
-function expireSessionIfRefused(call: Promise<void>): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+function expireSessionIfRejected(call: Promise<void>): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const accountId = selectOpenAccountId(getState());
     try {
       await call;
     } catch (error) {
-      if (error instanceof AccountError && error.code === 'sessionExpired') {
+      const isRejected = getAccountErrorCode(error) === 'sessionExpired';
+      if (isRejected && selectOpenAccountId(getState()) === accountId)
         await dispatch(expireSession());
-      }
       throw error;
     }
   };
@@ -48,20 +50,25 @@ export function listBackups(signal: AbortSignal): AppThunk<Promise<BackupSummary
 export function createBackup(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     await dispatch(requireSync());
-    await dispatch(expireSessionIfRefused(services.accountFunctions.createBackup()));
+    await dispatch(expireSessionIfRejected(services.accountFunctions.createBackup()));
   };
 }
 
-/** Resolves once the server has restored the backup. Without `isPulled`, a later sync fetches it. */
+/**
+ * Resolves once the server has restored the backup. Without `isPulled`, a later sync fetches it.
+ * Aborting `signal` prevents the restore only during the step `pushing`.
+ */
 export function restoreBackup(
   request: RestoreRequest,
   onStep: (step: RestoreStep) => void,
+  signal?: AbortSignal,
 ): AppThunk<Promise<{ isPulled: boolean }>> {
   return async (dispatch, _getState, { services }) => {
     onStep('pushing');
     await dispatch(requireSync());
+    if (signal) throwIfAborted(signal);
     onStep('restoring');
-    await dispatch(expireSessionIfRefused(services.accountFunctions.restoreBackup(request)));
+    await dispatch(expireSessionIfRejected(services.accountFunctions.restoreBackup(request)));
     onStep('pulling');
     return { isPulled: (await dispatch(syncNow())) === 'synced' };
   };

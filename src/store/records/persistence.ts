@@ -1,8 +1,9 @@
 import type { Store } from '@reduxjs/toolkit';
-import { AccountStorage } from '../../storage/accountStorage';
+import { AccountStorage, type StoredRecords } from '../../storage/accountStorage';
 import type { StorageServices } from '../../storage/jsonValues';
 import { NAMED_TABLES } from '../../storage/recordTables';
 import { yieldToEventLoop } from '../scheduling';
+import { TaskQueue } from '../taskQueue';
 import { accountClosed, cursorUpdated, tableLoaded, type RecordsState } from './recordsReducer';
 import { selectRecentMatches } from './matchSelectors';
 import {
@@ -24,8 +25,8 @@ type RecordStore = Pick<
 export class Persistence {
   private readonly services: StorageServices;
   private readonly getStore: () => RecordStore;
+  private readonly queue = new TaskQueue();
   private accountStorage: AccountStorage | null = null;
-  private lastTask: Promise<unknown> = Promise.resolve();
   private queuedWrite: Promise<void> | null = null;
   private historyLoad: Promise<void> = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -37,7 +38,7 @@ export class Persistence {
 
   /** Resolves once the active matches and the latest month are loaded. The rest follows later. */
   open(ownerId: string): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       const { dispatch, getState } = this.getStore();
       this.reset();
       dispatch(accountOpened(ownerId));
@@ -68,13 +69,13 @@ export class Persistence {
   }
 
   async waitUntilHistoryLoaded(): Promise<void> {
-    await this.lastTask;
+    await this.queue.waitUntilSettled();
     await this.historyLoad;
   }
 
   /** Resolves once the current state is stored. After a failure it rejects, and a retry follows. */
   flush(): Promise<void> {
-    this.queuedWrite ??= this.enqueue(async () => {
+    this.queuedWrite ??= this.queue.enqueue(async () => {
       this.queuedWrite = null;
       clearTimeout(this.retryTimer);
       const { tables, cursor } = this.getStore().getState().records;
@@ -100,16 +101,20 @@ export class Persistence {
   /** Empties the store and keeps the account's data on the device. */
   async close(): Promise<void> {
     await this.flush();
-    await this.enqueue(() => this.reset());
+    await this.queue.enqueue(() => this.reset());
   }
 
-  /** Empties the store and removes the account's data from the device. */
-  clear(): Promise<void> {
-    return this.enqueue(async () => {
-      const { accountStorage } = this;
-      this.reset();
-      await accountStorage?.clear();
+  /** Removes the data of `ownerId` from the device, and from the store if it is there. */
+  clear(ownerId: string): Promise<void> {
+    return this.queue.enqueue(async () => {
+      if (this.getStore().getState().storage.ownerId === ownerId) this.reset();
+      await new AccountStorage(this.services, ownerId).clear();
     });
+  }
+
+  /** Reads all records of an owner that is not open, and leaves the store as it is. */
+  readRecords(ownerId: string): Promise<StoredRecords> {
+    return this.queue.enqueue(() => new AccountStorage(this.services, ownerId).readAllRecords());
   }
 
   private async loadHistory(accountStorage: AccountStorage, months: string[]): Promise<void> {
@@ -118,11 +123,11 @@ export class Persistence {
     for (const month of months) {
       await yieldToEventLoop();
       if (!isOpen()) return;
-      await this.enqueue(async () => {
+      await this.queue.enqueue(async () => {
         if (isOpen()) dispatch(tableLoaded(await accountStorage.loadTable(month)));
       });
     }
-    await this.lastTask;
+    await this.queue.waitUntilSettled();
     if (isOpen()) dispatch(loadStatusChanged('complete'));
   }
 
@@ -136,11 +141,5 @@ export class Persistence {
     const { dispatch, getState } = this.getStore();
     if (getState().storage.hasWriteFailed !== hasFailed)
       dispatch(writeStatusChanged({ hasFailed }));
-  }
-
-  private enqueue(task: () => Promise<void> | void): Promise<void> {
-    const result = this.lastTask.then(task);
-    this.lastTask = result.catch(() => undefined);
-    return result;
   }
 }

@@ -1,11 +1,23 @@
+import { GUEST_OWNER_ID } from '../../domain/account';
 import type { RootState } from '../types';
 
-/** True once the store holds the recent records of the signed-in account, and of no other. */
-export function selectIsAccountOpen({ session, storage }: RootState): boolean {
-  const isLoaded = storage.loadStatus === 'recent' || storage.loadStatus === 'complete';
-  return isLoaded && session.account?.id === storage.ownerId;
+export function selectIsGuest(state: RootState): boolean {
+  return state.session.isGuest;
 }
 
+/** The owner whose records the app shows: an account, the guest, or `null` on the Welcome screen. */
+export function selectSessionOwnerId({ session }: RootState): string | null {
+  return session.isGuest ? GUEST_OWNER_ID : (session.account?.id ?? null);
+}
+
+/** True once the store holds the recent records of the session's owner, and of no other. */
+export function selectIsSessionOpen(state: RootState): boolean {
+  const { loadStatus, ownerId } = state.storage;
+  const isLoaded = loadStatus === 'recent' || loadStatus === 'complete';
+  return isLoaded && selectSessionOwnerId(state) === ownerId;
+}
+
+/** `null` for a guest, whose records are never synced. */
 export function selectOpenAccountId(state: RootState): string | null {
-  return selectIsAccountOpen(state) ? state.storage.ownerId : null;
+  return selectIsSessionOpen(state) && !selectIsGuest(state) ? state.storage.ownerId : null;
 }

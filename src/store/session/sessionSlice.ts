@@ -4,25 +4,45 @@ import type { Account } from '../../domain/account';
 export interface SessionState {
   /** False until the stored login has been read. */
   isKnown: boolean;
+  /** `null` on the Welcome screen and for a guest. */
   account: Account | null;
-  /** True if the login ended without the user signing out. */
-  hasExpired: boolean;
+  isGuest: boolean;
+  /** The account whose login Auth rejected, for as long as its records are on the device. */
+  expiredAccount: Account | null;
+  /** True from the deletion of the account until the next session. */
+  hasDeletedAccount: boolean;
 }
 
-const initialState: SessionState = { isKnown: false, account: null, hasExpired: false };
+const NO_SESSION = { isKnown: true, account: null, isGuest: false, hasDeletedAccount: false };
+const initialState: SessionState = { ...NO_SESSION, isKnown: false, expiredAccount: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_state, action: PayloadAction<Account>) => ({
-      isKnown: true,
-      account: action.payload,
-      hasExpired: false,
+    signedIn: ({ expiredAccount }, { payload: account }: PayloadAction<Account>) => ({
+      ...NO_SESSION,
+      account,
+      expiredAccount: expiredAccount?.id === account.id ? null : expiredAccount,
     }),
-    signedOut: () => ({ isKnown: true, account: null, hasExpired: false }),
-    sessionExpired: () => ({ isKnown: true, account: null, hasExpired: true }),
+    guestStarted: (state) => ({ ...state, ...NO_SESSION, isGuest: true }),
+    signedOut: (state) => ({ ...state, ...NO_SESSION }),
+    sessionExpired: (state) =>
+      state.account ? { ...NO_SESSION, expiredAccount: state.account } : state,
+    expiredAccountChanged(state, action: PayloadAction<Account | null>) {
+      state.expiredAccount = action.payload;
+    },
+    accountDeleted(state) {
+      state.hasDeletedAccount = true;
+    },
   },
 });
 
-export const { signedIn, signedOut, sessionExpired } = sessionSlice.actions;
+export const {
+  signedIn,
+  guestStarted,
+  signedOut,
+  sessionExpired,
+  expiredAccountChanged,
+  accountDeleted,
+} = sessionSlice.actions;

@@ -1,41 +1,56 @@
-import type { Account } from '../../domain/account';
-import { readStoredSession, writeStoredSession } from '../../storage/storedSession';
+import { GUEST_OWNER_ID, type Account } from '../../domain/account';
+import { writeStoredSession } from '../../storage/storedSession';
+import { writeTransferDecision } from '../../storage/storedTransferDecision';
 import type { AppThunk } from '../types';
-import { sessionExpired, signedIn, signedOut } from './sessionSlice';
+import { selectSessionOwnerId } from './sessionSelectors';
+import {
+  expiredAccountChanged,
+  guestStarted,
+  sessionExpired,
+  signedIn,
+  signedOut,
+} from './sessionSlice';
 
-/** Shows `account` and loads its records, unless they are in the store already. */
-export function openSession(account: Account): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { persistence }) => {
-    dispatch(signedIn(account));
-    const { ownerId, loadStatus } = getState().storage;
-    if (ownerId !== account.id || loadStatus === 'failed') await persistence.open(account.id);
-  };
-}
-
-function applyAuthState(account: Account | null): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const { isKnown, account: currentAccount } = getState().session;
-    // An expired session leaves its records in the store, so that a failed write is still retried.
-    if (account) await dispatch(openSession(account));
-    else if (currentAccount) dispatch(sessionExpired());
-    else if (!isKnown) dispatch(signedOut());
-
-    // The stored session only speeds up the next start, which also works without it.
-    await writeStoredSession(services.storage, account).catch((error: unknown) =>
+/** Stores the session for the next start. Never rejects: that start also works without it. */
+export function storeSession(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services }) => {
+    const { account, isGuest, expiredAccount } = getState().session;
+    const owner = isGuest ? GUEST_OWNER_ID : account;
+    await writeStoredSession(services, { owner, expiredAccount }).catch((error: unknown) =>
       services.logger.error('writeStoredSession failed', error),
     );
   };
 }
 
-/** Restores the stored login, then follows the auth service. Returns a function that stops it. */
-export function watchSession(): AppThunk<() => void> {
-  return (dispatch, _getState, { services }) => {
-    let lastUpdate = readStoredSession(services).then(async (account) => {
-      if (account) await dispatch(openSession(account));
-    });
-    return services.auth.subscribe((account) => {
-      lastUpdate = lastUpdate.then(() => dispatch(applyAuthState(account)));
-    });
+/** Loads the records of the session's owner, unless they are in the store already. */
+export function loadSessionRecords(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { persistence }) => {
+    const ownerId = selectSessionOwnerId(getState());
+    const { storage } = getState();
+    if (ownerId !== null && (storage.ownerId !== ownerId || storage.loadStatus === 'failed'))
+      await persistence.open(ownerId);
+  };
+}
+
+export function openSession(account: Account): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(signedIn(account));
+    await dispatch(loadSessionRecords());
+  };
+}
+
+export function openGuestSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    if (getState().session.isGuest) return;
+    dispatch(guestStarted());
+    await Promise.all([
+      dispatch(storeSession()),
+      // An earlier consent does not cover what is entered from here on.
+      writeTransferDecision(services, null).catch((error: unknown) =>
+        services.logger.error('writeTransferDecision failed', error),
+      ),
+      dispatch(loadSessionRecords()),
+    ]);
   };
 }
 
@@ -45,23 +60,41 @@ export function closeSession({
 }: {
   keepsLocalData: boolean;
 }): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services, persistence }) => {
+  return async (dispatch, getState, { services, persistence }) => {
+    const ownerId = selectSessionOwnerId(getState());
+    if (ownerId === null) return;
     if (keepsLocalData) await persistence.flush();
     dispatch(signedOut());
-    await (keepsLocalData ? persistence.close() : persistence.clear()).finally(
-      services.auth.signOut,
-    );
+    await Promise.all([
+      dispatch(storeSession()),
+      keepsLocalData ? persistence.close() : persistence.clear(ownerId),
+    ]).finally(services.auth.signOut);
   };
 }
 
-/** Leads to the sign-in screen after the server refused the login. All records stay on the device. */
+/** Removes the records of `ownerId` from the device, and ends that owner's session if it is open. */
+export function removeLocalData(ownerId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { persistence }) => {
+    if (selectSessionOwnerId(getState()) === ownerId)
+      return dispatch(closeSession({ keepsLocalData: false }));
+    await persistence.clear(ownerId);
+    if (getState().session.expiredAccount?.id === ownerId) dispatch(expiredAccountChanged(null));
+    await dispatch(storeSession());
+  };
+}
+
+/** Leads to the sign-in screen after Auth rejected the login. All records stay on the device. */
 export function expireSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
+    // The records stay in the store too, so that a failed write is still retried.
     dispatch(sessionExpired());
-    // Without this, signing in as the same user would not notify the auth listener. If it fails,
-    // the next start restores the login and meets the same refusal.
-    await services.auth
-      .signOut()
-      .catch((error: unknown) => services.logger.error('auth.signOut failed', error));
+    await Promise.all([
+      dispatch(storeSession()),
+      // Without this, signing in as the same user would not notify the auth listener. If it fails,
+      // the next start restores the login and meets the same rejection.
+      services.auth
+        .signOut()
+        .catch((error: unknown) => services.logger.error('auth.signOut failed', error)),
+    ]);
   };
 }

@@ -1,10 +1,11 @@
 import { createMemoryNetwork } from '../../../dev/memory/memoryNetwork';
 import { createServer, delayNextResponse, openDevice } from '../../../tests/support/syncDevice';
+import { AuthError } from '../../services/auth';
 import { RemoteError } from '../../services/remoteDatabase';
 import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from '../../sync/requests';
 import { saveRound } from '../matches/matchThunks';
 import { selectSyncStatus } from './syncSelectors';
-import { startSync } from './syncThunks';
+import { startPolling, startSync } from './syncThunks';
 
 const SECOND_MS = 1_000;
 const MINUTE_MS = 60 * SECOND_MS;
@@ -72,6 +73,57 @@ describe('triggers', () => {
     await advanceTime();
 
     expect(device.syncTimes).toEqual([0, MINUTE_MS]);
+  });
+
+  test('checks the login when the app returns to the foreground', async () => {
+    const subscribeToForeground = jest.fn(() => () => {});
+    const device = await startDevice({ subscribeToForeground });
+    device.services.auth.reloadAccount = () => Promise.reject(new AuthError('sessionExpired'));
+
+    subscribeToForeground.mock.calls[0][0]();
+    await advanceTime();
+
+    expect(device.getState().session.account).toBeNull();
+  });
+
+  test('pushes an edit at once when the app leaves the foreground', async () => {
+    const subscribeToBackground = jest.fn(() => () => {});
+    const device = await startDevice({ subscribeToBackground });
+    device.saveRound();
+
+    subscribeToBackground.mock.calls[0][0]();
+    await advanceTime();
+
+    expect(device.getPendingCount()).toBe(0);
+  });
+
+  test('a manual sync finds a connection that the system did not report', async () => {
+    const network = createMemoryNetwork(false);
+    const device = await startDevice({ network });
+    network.refresh = async () => network.setOnline(true);
+
+    expect(await device.syncNow()).toBe('synced');
+  });
+
+  test('polls at its interval until it is stopped', async () => {
+    const device = await startDevice();
+
+    const stopPolling = device.dispatch(startPolling(15 * SECOND_MS));
+    await advanceTime(40 * SECOND_MS);
+    stopPolling();
+    await advanceTime(MINUTE_MS);
+
+    expect(device.syncTimes).toEqual([0, 15 * SECOND_MS, 30 * SECOND_MS]);
+  });
+
+  test('polling does not shorten a backoff', async () => {
+    const device = await startDevice();
+    device.setServerDown(true);
+
+    device.dispatch(startPolling(15 * SECOND_MS));
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(device.syncTimes).toEqual([0, 15 * SECOND_MS, 45 * SECOND_MS]);
   });
 
   test('sends nothing while offline, and syncs on reconnect', async () => {

@@ -22,7 +22,7 @@ const OTHER_ACCOUNT = { id: 'other', email: 'ben@example.test', displayName: 'Be
 
 const waitForMicrotasks = () => new Promise((resolve) => setTimeout(resolve, 0));
 
-describe('a refused login', () => {
+describe('a login that Auth rejects', () => {
   async function openRefusedDevice() {
     const server = createServer();
     const device = await server.openSyncedDevice();
@@ -30,6 +30,9 @@ describe('a refused login', () => {
     jest
       .spyOn(device.services.remoteDatabase, 'commitRecords')
       .mockRejectedValueOnce(new RemoteError('unauthorized'));
+    jest
+      .spyOn(device.services.auth, 'refreshToken')
+      .mockRejectedValueOnce(new AuthError('sessionExpired'));
     return { server, device, outcome: await device.syncNow() };
   }
 
@@ -37,7 +40,10 @@ describe('a refused login', () => {
     const { device, outcome } = await openRefusedDevice();
 
     expect(outcome).toBe('signedOut');
-    expect(device.getState().session).toMatchObject({ account: null, hasExpired: true });
+    expect(device.getState().session).toMatchObject({
+      account: null,
+      expiredAccount: OFFLINE_ACCOUNT,
+    });
   });
 
   test('keeps the queue for the next sign-in', async () => {
@@ -59,6 +65,38 @@ describe('a refused login', () => {
     expect(listWrites(device.getRecords())).toEqual([]);
     expect((await device.services.remoteDatabase.getHead(OTHER_ACCOUNT.id)).revision).toBe(0);
   });
+});
+
+describe('a valid login that the database refuses', () => {
+  async function openValidDevice() {
+    const device = await createServer().openSyncedDevice();
+    return { device, getHead: jest.spyOn(device.services.remoteDatabase, 'getHead') };
+  }
+
+  test('syncs with a refreshed token', async () => {
+    const { device, getHead } = await openValidDevice();
+    getHead.mockRejectedValue(new RemoteError('unauthorized'));
+    device.services.auth.refreshToken = async () => getHead.mockRestore();
+
+    expect(await device.syncNow()).toBe('synced');
+  });
+
+  test('stays signed in if the refreshed token is refused too', async () => {
+    const { device, getHead } = await openValidDevice();
+    getHead.mockRejectedValue(new RemoteError('unauthorized'));
+
+    await device.syncNow();
+
+    expect(device.getState().session.account).toEqual(OFFLINE_ACCOUNT);
+    expect(device.getState().sync.lastError).toBe('unauthorized');
+  });
+});
+
+test('an Auth outage does not stop a sync', async () => {
+  const device = await createServer().openSyncedDevice();
+  device.services.auth.reloadAccount = () => Promise.reject(new AuthError('unknown'));
+
+  expect(await device.syncNow()).toBe('synced');
 });
 
 describe.each(['getHead', 'listChanges', 'commitRecords'])('a late %s response', (methodName) => {

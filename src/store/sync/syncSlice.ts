@@ -4,9 +4,6 @@ import type { SyncErrorCode } from '../../sync/synchronize';
 import { accountClosed } from '../records/recordsReducer';
 import { sessionExpired, signedOut } from '../session/sessionSlice';
 
-/** A refused login is not among them: it leads to the sign-in screen. */
-export type SyncFailure = Exclude<SyncErrorCode, 'unauthorized'>;
-
 export interface RecordReference {
   collectionName: CollectionName;
   id: string;
@@ -14,9 +11,11 @@ export interface RecordReference {
 
 export interface SyncState {
   isOnline: boolean;
+  /** How many focused screens sync frequently. */
+  pollerCount: number;
   isSyncing: boolean;
   /** Why the latest sync failed. Cleared once a sync succeeds, or shows progress. */
-  lastError: SyncFailure | null;
+  lastError: SyncErrorCode | null;
   /** The records that the latest sync could not upload. */
   rejectedRecords: RecordReference[];
   /** From 0 to 1, once the first pull on this device knows how many matches there are. */
@@ -29,7 +28,7 @@ const IDLE_STATE = {
   rejectedRecords: [],
   firstPullFraction: null,
 };
-const initialState: SyncState = { ...IDLE_STATE, isOnline: true };
+const initialState: SyncState = { ...IDLE_STATE, isOnline: true, pollerCount: 0 };
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -37,6 +36,12 @@ export const syncSlice = createSlice({
   reducers: {
     connectivityChanged(state, action: PayloadAction<{ isOnline: boolean }>) {
       state.isOnline = action.payload.isOnline;
+    },
+    pollingStarted(state) {
+      state.pollerCount++;
+    },
+    pollingStopped(state) {
+      state.pollerCount--;
     },
     syncStarted(state) {
       state.isSyncing = true;
@@ -46,22 +51,28 @@ export const syncSlice = createSlice({
       state.lastError = null;
     },
     syncEnded: (
-      { isOnline },
-      action: PayloadAction<{ error: SyncFailure | null; rejectedRecords: RecordReference[] }>,
+      state,
+      action: PayloadAction<{ error: SyncErrorCode | null; rejectedRecords: RecordReference[] }>,
     ) => ({
+      ...state,
       ...IDLE_STATE,
-      isOnline,
       lastError: action.payload.error,
       rejectedRecords: action.payload.rejectedRecords,
     }),
   },
   extraReducers: (builder) => {
-    builder.addMatcher(isAnyOf(signedOut, sessionExpired, accountClosed), ({ isOnline }) => ({
+    builder.addMatcher(isAnyOf(signedOut, sessionExpired, accountClosed), (state) => ({
+      ...state,
       ...IDLE_STATE,
-      isOnline,
     }));
   },
 });
 
-export const { connectivityChanged, syncStarted, firstPullProgressed, syncEnded } =
-  syncSlice.actions;
+export const {
+  connectivityChanged,
+  pollingStarted,
+  pollingStopped,
+  syncStarted,
+  firstPullProgressed,
+  syncEnded,
+} = syncSlice.actions;

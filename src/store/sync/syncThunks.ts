@@ -1,26 +1,36 @@
+import { isLoginRejection } from '../../services/auth';
+import { checkAccount } from '../../sync/accountCheck';
 import { RejectedRecordsError } from '../../sync/pushChanges';
 import { getSyncErrorCode, synchronize } from '../../sync/synchronize';
-import type { SyncOutcome } from '../../sync/syncScheduler';
+import type { SyncOutcome, SyncRequest } from '../../sync/syncScheduler';
+import { resumeGuestTransfer } from '../guest/guestTransferThunks';
+import { selectPendingCount } from '../records/recordSelectors';
 import { yieldToEventLoop } from '../scheduling';
 import { selectOpenAccountId } from '../session/sessionSelectors';
 import { expireSession } from '../session/sessionThunks';
 import type { AppThunk } from '../types';
 import { createStoreReplica } from './storeReplica';
-import { connectivityChanged, syncEnded, syncStarted } from './syncSlice';
+import {
+  connectivityChanged,
+  pollingStarted,
+  pollingStopped,
+  syncEnded,
+  syncStarted,
+} from './syncSlice';
 
 /**
- * Pulls and pushes everything that changed before this call. Never rejects. After `synced`, records
- * are still pending if a newer app version owns their documents.
+ * Checks the connection and the login, then pulls and pushes everything that changed before this
+ * call. Never rejects. A guest gets `signedOut`. After `synced`, records are still pending if a newer
+ * app version owns their documents.
  */
 export function syncNow(): AppThunk<Promise<SyncOutcome>> {
-  return (_dispatch, _getState, { syncScheduler }) => syncScheduler.syncNow();
+  return (_dispatch, _getState, { syncScheduler }) => syncScheduler.syncNow({ isFullCheck: true });
 }
 
 function failSync(error: unknown): AppThunk<Promise<SyncOutcome>> {
   return async (dispatch, getState, { services }) => {
     services.logger.error('The sync failed', error);
-    const errorCode = getSyncErrorCode(error);
-    if (errorCode === 'unauthorized') {
+    if (isLoginRejection(error)) {
       await dispatch(expireSession());
       return 'signedOut';
     }
@@ -29,31 +39,41 @@ function failSync(error: unknown): AppThunk<Promise<SyncOutcome>> {
     );
     // Losing the connection during a sync is not a failure.
     const { isOnline } = getState().sync;
-    dispatch(syncEnded({ error: isOnline ? errorCode : null, rejectedRecords }));
+    dispatch(syncEnded({ error: isOnline ? getSyncErrorCode(error) : null, rejectedRecords }));
     return isOnline ? 'failed' : 'offline';
   };
 }
 
 /** One sync of the open account. Only the scheduler dispatches this; others use `syncNow`. */
-export function runSync(signal: AbortSignal): AppThunk<Promise<SyncOutcome>> {
+export function runSync({ signal, isFullCheck }: SyncRequest): AppThunk<Promise<SyncOutcome>> {
   return async (dispatch, getState, { services, persistence }) => {
     const isAborted = (): boolean => signal.aborted;
     // A pulled record must meet its local version, which may be in any shard.
     await persistence.waitUntilHistoryLoaded();
+    if (isFullCheck) {
+      // iOS does not report a change of the connection to a suspended app.
+      await services.network
+        .refresh()
+        .catch((error: unknown) => services.logger.error('network.refresh failed', error));
+    }
     const ownerId = selectOpenAccountId(getState());
-    if (ownerId === null || isAborted()) return 'signedOut';
+    const { account } = getState().session;
+    if (ownerId === null || !account || isAborted()) return 'signedOut';
     if (!getState().sync.isOnline) return 'offline';
 
     dispatch(syncStarted());
     const replica = createStoreReplica({ dispatch, getState }, signal);
     const context = { ownerId, replica, services, signal, yieldToEventLoop };
     try {
+      await checkAccount(context, account, isFullCheck);
       await synchronize(context);
     } catch (error) {
       return isAborted() ? 'signedOut' : dispatch(failSync(error));
     }
     if (isAborted()) return 'signedOut';
     dispatch(syncEnded({ error: null, rejectedRecords: [] }));
+    if (getState().guestTransfer.status === 'accepted')
+      void dispatch(resumeGuestTransfer({ isPulled: true }));
     return 'synced';
   };
 }
@@ -67,12 +87,17 @@ export function startSync(): AppThunk<() => void> {
       if (isOnline) void syncScheduler.syncNow();
     });
     const unsubscribeFromForeground = services.subscribeToForeground(
-      () => void syncScheduler.syncNow(),
+      () => void dispatch(syncNow()),
     );
+    // The timer that follows an edit does not fire in the background.
+    const unsubscribeFromBackground = services.subscribeToBackground(() => {
+      if (selectPendingCount(getState()) > 0) void syncScheduler.syncNow();
+    });
     syncScheduler.start();
     return () => {
       unsubscribeFromNetwork();
       unsubscribeFromForeground();
+      unsubscribeFromBackground();
       syncScheduler.stop();
     };
   };
@@ -80,5 +105,12 @@ export function startSync(): AppThunk<() => void> {
 
 /** Syncs every `intervalMs`. Returns a function that stops it. */
 export function startPolling(intervalMs: number): AppThunk<() => void> {
-  return (_dispatch, _getState, { syncScheduler }) => syncScheduler.startPolling(intervalMs);
+  return (dispatch, _getState, { syncScheduler }) => {
+    const stopPolling = syncScheduler.startPolling(intervalMs);
+    dispatch(pollingStarted());
+    return () => {
+      stopPolling();
+      dispatch(pollingStopped());
+    };
+  };
 }

@@ -1,0 +1,138 @@
+import { addFamilyYear } from '../../../dev/sample/familyYear';
+import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { COLLECTION_NAMES, RECORD_SCHEMAS } from '../records/collections';
+import { createRoster, resolveId } from '../roster/roster';
+import { adoptGuestRecords, countRecords } from './guestRecords';
+
+const CONTEXT = { ownerId: 'owner', now: Date.now(), createId: () => 'unused' };
+
+function createBuilders() {
+  return {
+    guest: new RecordBuilder({ ownerId: 'guest' }),
+    account: new RecordBuilder({ ownerId: 'owner' }),
+  };
+}
+
+/** The account's records after the move. */
+function moveRecords(guestRecords, accountRecords) {
+  const edits = adoptGuestRecords(guestRecords, accountRecords, CONTEXT);
+  return Object.fromEntries(
+    COLLECTION_NAMES.map((name) => {
+      const entries = [...accountRecords[name], ...edits[name]].map((record) => [
+        record.id,
+        record,
+      ]);
+      return [name, [...new Map(entries).values()]];
+    }),
+  );
+}
+
+function listNames(records) {
+  return records.filter(({ mergedIntoId }) => mergedIntoId === null).map(({ name }) => name);
+}
+
+test('an empty account gets every record unchanged, apart from its owner', () => {
+  const { guest, account } = createBuilders();
+  addFamilyYear(guest);
+
+  const records = moveRecords(guest.records, account.records);
+
+  for (const name of COLLECTION_NAMES)
+    expect(records[name]).toEqual(
+      guest.records[name].map((each) => ({ ...each, ownerId: 'owner' })),
+    );
+});
+
+test('a player of the same name, in any case, counts as the account’s', () => {
+  const { guest, account } = createBuilders();
+  const [guestAna] = guest.addPlayers('ana', 'Carla');
+  const [accountAna] = account.addPlayers('Ana', 'Ben');
+
+  const { players } = moveRecords(guest.records, account.records);
+
+  expect(listNames(players)).toEqual(['Ana', 'Ben', 'Carla']);
+  expect(resolveId(createRoster(players, []), guestAna.id)).toBe(accountAna.id);
+});
+
+test('a deleted player of the account is not joined', () => {
+  const { guest, account } = createBuilders();
+  guest.addPlayer('Ana');
+  const players = [{ ...account.addPlayer('Ana'), deleted: true }];
+
+  expect(countRecords(moveRecords(guest.records, { ...account.records, players })).players).toBe(1);
+});
+
+test('an archived player of the account comes back when a guest’s player joins it', () => {
+  const { guest, account } = createBuilders();
+  guest.addPlayer('Ana');
+  const players = [{ ...account.addPlayer('Ana'), archived: true }];
+
+  expect(moveRecords(guest.records, { ...account.records, players }).players[0].archived).toBe(
+    false,
+  );
+});
+
+test('a match moves to the account’s game of the same name', () => {
+  const { guest, account } = createBuilders();
+  const guestGame = { ...guest.addGame('dominoes'), id: 'guestGame', name: 'Farkle' };
+  const accountGame = { ...account.addGame('dominoes'), id: 'accountGame', name: 'farkle' };
+  guest.addMatch({ game: guestGame, competitors: guest.addPlayers('Ana', 'Ben') });
+
+  const { games, matches } = moveRecords(
+    { ...guest.records, games: [guestGame] },
+    { ...account.records, games: [accountGame] },
+  );
+
+  expect(listNames(games)).toEqual(['farkle']);
+  expect(matches[0].gameId).toBe('accountGame');
+});
+
+test('a ready-made game keeps the account’s rules', () => {
+  const { guest, account } = createBuilders();
+  const guestGames = [{ ...guest.addGame('dominoes'), targetScore: 50, editedAt: { rules: 9 } }];
+  const games = [{ ...account.addGame('dominoes'), targetScore: 150 }];
+
+  const records = moveRecords(
+    { ...guest.records, games: guestGames },
+    { ...account.records, games },
+  );
+
+  expect(records.games).toEqual(games);
+});
+
+test.each([
+  ['the same players joins it', ['Ana', 'Ben'], ['Aces']],
+  ['other players is numbered', ['Ana', 'Carla'], ['Aces', 'Aces 2']],
+])('a team with an account team’s name and %s', (_title, memberNames, expectedNames) => {
+  const { guest, account } = createBuilders();
+  guest.addTeam('Aces', guest.addPlayers(...memberNames));
+  account.addTeam('Aces', account.addPlayers('Ben', 'Ana'));
+
+  expect(listNames(moveRecords(guest.records, account.records).teams)).toEqual(expectedNames);
+});
+
+test('a match that the guest deleted is not uploaded', () => {
+  const { guest, account } = createBuilders();
+  const competitors = guest.addPlayers('Ana', 'Ben');
+  const match = guest.addMatch({ game: guest.addGame('dominoes'), competitors });
+  const guestRecords = { ...guest.records, matches: [{ ...match, deleted: true }] };
+
+  expect(moveRecords(guestRecords, account.records).matches).toEqual([]);
+});
+
+describe('two full histories', () => {
+  const { guest, account } = createBuilders();
+  addFamilyYear(guest);
+  addFamilyYear(account);
+  const records = moveRecords(guest.records, account.records);
+
+  test('give valid records', () => {
+    for (const name of COLLECTION_NAMES)
+      for (const record of records[name])
+        expect(RECORD_SCHEMAS[name].parse(record)).toEqual(record);
+  });
+
+  test('are not changed by a second move', () => {
+    expect(moveRecords(guest.records, records)).toEqual(records);
+  });
+});

@@ -1,0 +1,248 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { connectToEmulators } from '../../dev/emulatorClients';
+import { createMemoryNetwork } from '../../dev/memory/memoryNetwork';
+import { createMemoryStorage } from '../../dev/memory/memoryStorage';
+import { createFirebaseServices } from '../../src/adapters/firebaseServices';
+import { AccountError } from '../../src/services/accountFunctions';
+import { RemoteError } from '../../src/services/remoteDatabase';
+import { fillField, getFrontLayer, openTab, pressButton, renderApp } from '../support/app';
+import { signInToEmulators } from '../support/emulatorAccount';
+import {
+  createEmulatorDevice,
+  signUp,
+  submitSignIn,
+  waitForSyncStatus,
+} from '../support/emulatorDevice';
+import { addRound } from '../support/matchActions';
+import { makeBackup, signOut, startRestore } from '../support/settingsActions';
+import { createOnlineServices, createServer, delayNextResponse } from '../support/syncDevice';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function renderSyncedApp(overrides) {
+  const services = await renderApp(createServer().createServices(overrides));
+  await waitForSyncStatus('Synced');
+  return services;
+}
+
+async function addPlayer(name) {
+  await openTab('Players & Teams');
+  await pressButton('Add player');
+  await fillField('Name', name);
+  await pressButton('Save player');
+}
+
+function listAccountKeys({ storage }) {
+  return [...storage.values.keys()].filter((key) => key.includes('/accounts/'));
+}
+
+test.each([403, 429, 500, 503])(
+  'the app opens while Auth answers %i, and syncs after a sign-in',
+  async (status) => {
+    const [appName, storage] = [randomUUID(), createMemoryStorage()];
+    function connectDevice() {
+      const clients = connectToEmulators({
+        appName,
+        persistence: getReactNativePersistence(storage),
+      });
+      const firebase = createFirebaseServices(clients);
+      const services = createOnlineServices(firebase.remoteDatabase, { ...firebase, storage });
+      return { firebaseApp: clients.auth.app, services };
+    }
+    const firstStart = connectDevice();
+    const login = await signUp(firstStart.services);
+    screen.unmount();
+    await deleteApp(firstStart.firebaseApp);
+    const sendRequest = fetch;
+    const fetchSpy = jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (url, options) =>
+        String(url).includes('identitytoolkit')
+          ? new Response(JSON.stringify({ error: { message: 'UNAVAILABLE' } }), { status })
+          : sendRequest(url, options),
+      );
+
+    await renderApp(connectDevice().services);
+
+    await screen.findByText(/^Sync is paused\./);
+    expect(screen.getByRole('button', { name: 'New match' })).toBeOnTheScreen();
+    fetchSpy.mockRestore();
+    await pressButton('Sign in again');
+    await submitSignIn(login);
+    expect(await waitForSyncStatus('Synced')).toBeOnTheScreen();
+  },
+);
+
+describe('an open match', () => {
+  test('goes on under a sign-in banner while Firestore refuses a valid login', async () => {
+    const subscribeToForeground = jest.fn(() => () => {});
+    const { remoteDatabase } = await renderSyncedApp({ subscribeToForeground });
+    await pressButton(/^Dominoes/);
+    remoteDatabase.getHead = () => Promise.reject(new RemoteError('unauthorized'));
+
+    await act(async () => subscribeToForeground.mock.calls[0][0]());
+    await screen.findByRole('button', { name: 'Sign in again' });
+    await addRound(7, 8);
+
+    expect(screen.getByRole('button', { name: /^Ana, total 17/ })).toBeOnTheScreen();
+  });
+
+  test('shows when the device is offline', async () => {
+    const { network } = await renderSyncedApp();
+    await pressButton(/^Dominoes/);
+
+    await act(async () => network.setOnline(false));
+
+    expect(screen.getByText(/^No connection\. Scores are saved/)).toBeOnTheScreen();
+  });
+});
+
+describe('after a change on another device', () => {
+  async function signUpOnTwoDevices() {
+    const device = createEmulatorDevice();
+    const login = await signUp(device);
+    await waitForSyncStatus('Synced');
+    return { device, otherDevice: await signInToEmulators(login) };
+  }
+
+  test('a sync shows the new name', async () => {
+    const { otherDevice } = await signUpOnTwoDevices();
+    await otherDevice.auth.updateDisplayName('Ana Lima');
+    await openTab('Settings');
+
+    await pressButton('Sync now');
+
+    expect(await screen.findByRole('button', { name: /^Ana Lima, / })).toBeOnTheScreen();
+  });
+
+  test('a sync asks for the new password', async () => {
+    const { otherDevice } = await signUpOnTwoDevices();
+    // Revocation has a resolution of one second.
+    await act(() => new Promise((resolve) => setTimeout(resolve, 1_000)));
+    await otherDevice.auth.updatePassword('new-password');
+
+    await pressButton('Sync status: Synced');
+
+    expect(await screen.findByText(/^Please sign in to .* again\./)).toBeOnTheScreen();
+  });
+
+  test('the copy of a deleted account can be removed, also after a restart', async () => {
+    const { device, otherDevice } = await signUpOnTwoDevices();
+    await otherDevice.accountFunctions.deleteAccount();
+    await pressButton('Sync status: Synced');
+    await screen.findByRole('button', { name: 'Start scoring' });
+    await renderApp(device);
+    expect(listAccountKeys(device)).not.toEqual([]);
+
+    await pressButton('Account deleted? Remove its data');
+    await pressButton('Remove for good');
+
+    await waitFor(() => expect(screen.queryByText(/^Please sign in to/)).toBeNull());
+    expect(listAccountKeys(device)).toEqual([]);
+  });
+});
+
+test('a deletion whose reply is lost is reported as done', async () => {
+  const device = createEmulatorDevice();
+  const { deleteAccount } = device.accountFunctions;
+  device.accountFunctions.deleteAccount = () =>
+    deleteAccount().then(() => Promise.reject(new AccountError('unknown')));
+  const { password } = await signUp(device);
+  await openTab('Settings');
+  await pressButton('Delete account');
+  await fillField('Password', password);
+
+  await pressButton('Delete my account for good');
+
+  expect(await screen.findByText('Your account and its data have been deleted.')).toBeOnTheScreen();
+  expect(listAccountKeys(device)).toEqual([]);
+});
+
+describe('sign-out', () => {
+  test.each([
+    ['Offline', ({ network }) => network.setOnline(false)],
+    [
+      'Sync failed, will retry',
+      ({ remoteDatabase }) => (remoteDatabase.getHead = () => Promise.reject(new Error())),
+    ],
+  ])('shows the state "%s"', async (expectedText, breakSync) => {
+    const services = await renderSyncedApp({ network: createMemoryNetwork(true) });
+    await openTab('Settings');
+    await act(async () => void breakSync(services));
+    await pressButton('Sync now');
+
+    await pressButton('Sign out');
+
+    expect(await getFrontLayer().findByText(expectedText)).toBeOnTheScreen();
+    expect(getFrontLayer().queryByText(/Everything is synced/)).toBeNull();
+  });
+
+  test('can be cancelled while the server hangs', async () => {
+    const { remoteDatabase } = await renderSyncedApp();
+    const request = delayNextResponse(remoteDatabase, 'getHead');
+    await addPlayer('Carla');
+    await openTab('Settings');
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    await pressButton('Cancel');
+    await act(async () => request.release());
+
+    await screen.findByText('Everything is synced');
+    expect(screen.getByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  test('clears the account’s toast', async () => {
+    await signUp();
+    await makeBackup();
+
+    await signOut();
+    await pressButton('Start scoring');
+
+    await screen.findByRole('button', { name: 'New match' });
+    expect(screen.queryByText('Backup saved.')).toBeNull();
+  });
+});
+
+describe('a restore while the server hangs', () => {
+  const backup = {
+    id: 'backup',
+    createdAt: Date.now(),
+    kind: 'manual',
+    sizeBytes: 1,
+    recordCounts: { players: 1 },
+  };
+  const createFunctions = () => ({
+    listBackups: async () => [backup],
+    restoreBackup: jest.fn(async () => {}),
+  });
+
+  test('is cancelled before it has begun', async () => {
+    const { remoteDatabase, accountFunctions } = await renderSyncedApp({
+      accountFunctions: createFunctions(),
+    });
+    const request = delayNextResponse(remoteDatabase, 'getHead');
+    await startRestore();
+
+    await pressButton('Cancel');
+    await act(async () => request.release());
+
+    await pressButton('Back');
+    await screen.findByText('Everything is synced');
+    expect(accountFunctions.restoreBackup).not.toHaveBeenCalled();
+  });
+
+  test('can be closed, and then reports its result in a toast', async () => {
+    const { accountFunctions } = await renderSyncedApp({ accountFunctions: createFunctions() });
+    const request = delayNextResponse(accountFunctions, 'restoreBackup');
+    await startRestore();
+
+    await pressButton('Close');
+    await act(async () => request.release());
+
+    expect(await screen.findByText('Backup restored.')).toBeOnTheScreen();
+  });
+});

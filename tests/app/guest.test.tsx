@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import { getFrontLayer, fillField, openTab, pressButton, renderApp } from '../support/app';
+import { createEmulatorDevice, submitSignIn, waitForSyncStatus } from '../support/emulatorDevice';
+import { createGuestStorage, listGuestKeys } from '../support/guestDevice';
+import { createLogin, registerLogin } from '../support/logins';
+import { addRound, startMatch } from '../support/matchActions';
+
+const RUNNING_MATCH = /Ana leads by 18/;
+
+async function renderGuestSettings() {
+  const services = await renderApp(createEmulatorDevice({ storage: await createGuestStorage() }));
+  await openTab('Settings');
+  return services;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a guest scores a match, finds it after a restart, and sends no request', async () => {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+  const services = await renderApp(createEmulatorDevice());
+  await pressButton('Start scoring');
+  await startMatch('Dominoes', ['Ana', 'Ben']);
+  await addRound(30, 12);
+
+  await renderApp(services);
+
+  expect(await screen.findByRole('button', { name: RUNNING_MATCH })).toBeOnTheScreen();
+  expect(await waitForSyncStatus('On this device')).toBeOnTheScreen();
+  expect(fetchSpy).not.toHaveBeenCalled();
+});
+
+test('a guest’s Settings says where the data is, and offers no sync or backup', async () => {
+  await renderGuestSettings();
+
+  expect(screen.getByRole('heading', { name: 'Saved on this device only' })).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /^(Sync now|Backup now|Restore|Sign out)/ }),
+  ).toBeNull();
+});
+
+test('signing up keeps the running match', async () => {
+  const { displayName, email, password } = createLogin();
+  await renderGuestSettings();
+
+  await pressButton('Sign up');
+  await fillField('Name', displayName);
+  await fillField('E-mail', email);
+  await fillField('Password', password);
+  await pressButton('Create account');
+
+  await waitForSyncStatus('Synced');
+  expect(await screen.findByRole('button', { name: RUNNING_MATCH })).toBeOnTheScreen();
+});
+
+test('matches that were declined at sign-in can be added from Settings', async () => {
+  await renderGuestSettings();
+  await pressButton('Sign in');
+  await submitSignIn(await registerLogin());
+  await screen.findByText('2 matches · 2 players · 1 game');
+  await pressButton('Not now');
+  await screen.findByText(/^No matches yet\./);
+
+  await openTab('Settings');
+  await pressButton(/^Add this device’s matches/);
+  await pressButton('Add to my account');
+  await openTab('Matches');
+
+  expect(await screen.findByRole('button', { name: RUNNING_MATCH })).toBeOnTheScreen();
+});
+
+test('a guest erases all data', async () => {
+  const { storage } = await renderGuestSettings();
+
+  await pressButton('Erase all data');
+  expect(getFrontLayer().getByText(/can’t be undone/)).toBeOnTheScreen();
+  await pressButton('Remove for good');
+
+  await screen.findByRole('button', { name: 'Start scoring' });
+  expect(listGuestKeys(storage)).toEqual([]);
+});
+
+test.each([
+  ['Welcome', async () => {}],
+  ['Sign up', () => pressButton('Sign up')],
+  ['Settings', () => pressButton('Start scoring').then(() => openTab('Settings'))],
+])('%s links to Privacy', async (_title, openScreen) => {
+  await renderApp(createEmulatorDevice());
+  await openScreen();
+
+  await pressButton('Privacy');
+
+  expect(screen.getByRole('heading', { name: 'Deleting your data' })).toBeOnTheScreen();
+});
