@@ -5,7 +5,7 @@ import { writeStoredSession } from '../../src/storage/storedSession';
 
 /** The storage of a guest with Ana, Carla, a finished match of theirs and a running one. */
 export async function createGuestStorage() {
-  const builder = new RecordBuilder({ ownerId: GUEST_OWNER_ID });
+  const builder = new RecordBuilder({ ownerId: GUEST_OWNER_ID, seed: 2 });
   const options = {
     game: builder.addGame('dominoes'),
     competitors: builder.addPlayers('Ana', 'Carla'),

@@ -8,7 +8,7 @@ const CONTEXT = { ownerId: 'owner', now: Date.now(), createId: () => 'unused' };
 
 function createBuilders() {
   return {
-    guest: new RecordBuilder({ ownerId: 'guest' }),
+    guest: new RecordBuilder({ ownerId: 'guest', seed: 2 }),
     account: new RecordBuilder({ ownerId: 'owner' }),
   };
 }
@@ -105,8 +105,8 @@ test.each([
   ['other players is numbered', ['Ana', 'Carla'], ['Aces', 'Aces 2']],
 ])('a team with an account team’s name and %s', (_title, memberNames, expectedNames) => {
   const { guest, account } = createBuilders();
-  guest.addTeam('Aces', guest.addPlayers(...memberNames));
-  account.addTeam('Aces', account.addPlayers('Ben', 'Ana'));
+  guest.addTeam(guest.addPlayers(...memberNames), 'Aces');
+  account.addTeam(account.addPlayers('Ben', 'Ana'), 'Aces');
 
   expect(listNames(moveRecords(guest.records, account.records).teams)).toEqual(expectedNames);
 });
