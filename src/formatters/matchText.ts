@@ -1,10 +1,44 @@
+import { createParticipant, type Competitor } from '../domain/match/create';
 import type { EveningTally } from '../domain/match/eveningTally';
+import { UNNAMED_SIDE_KEYS } from '../domain/match/seating';
 import { getFinalTotals, getMatchRanks, getWinnerSeats } from '../domain/match/results';
-import { getPlayedRounds, type Match } from '../domain/records/match';
-import type { Profile } from '../domain/roster/profiles';
-import { getLeaderSeats } from '../domain/scoring';
+import type { Match } from '../domain/records/match';
+import { getMatchProfiles, type Profile } from '../domain/roster/profiles';
+import type { Roster } from '../domain/roster/roster';
+import { getMatchLeaderSeats, getScoreSheetModule } from '../domain/scoreSheets';
+import { isLowestWins } from '../domain/scoring';
 import { formatDate, formatNameList, formatNumber, joinDetails } from './format';
+import { getLabelText } from './gameText';
 import { translate } from '../translations/translate';
+
+/** The profiles that `competitors` will have in a match. */
+export function getCompetitorProfiles(
+  roster: Roster,
+  competitors: readonly Competitor[],
+): Profile[] {
+  const participants = competitors.map((competitor, seat) =>
+    createParticipant(competitor.label?.key ?? String(competitor.memberIds), competitor, seat),
+  );
+  return getMatchProfiles(roster, { participants }, getLabelText);
+}
+
+/** Names the players of a side whose own name does not. Otherwise empty. */
+export function describeMembers({ name, members }: Profile): string {
+  const memberNames = members.map((member) => member.name);
+  const nameParts = name.split(' & ');
+  const isNamedAfterMembers = memberNames.every((memberName) => nameParts.includes(memberName));
+  return members.length < 2 || isNamedAfterMembers ? '' : formatNameList(memberNames);
+}
+
+/** A team takes the plural, and so do "Us" and "Them". */
+function isPlural(profiles: readonly Profile[], seats: readonly number[]): boolean {
+  const unnamedNames = UNNAMED_SIDE_KEYS.map((key) => getLabelText({ key }));
+  const [profile, otherProfile] = seats.map((seat) => profiles[seat]);
+  return (
+    !!otherProfile ||
+    (!!profile && (profile.members.length > 1 || unnamedNames.includes(profile.name)))
+  );
+}
 
 function listNames(profiles: readonly Profile[], seats: readonly number[]): string {
   return formatNameList(profiles.filter((_, seat) => seats.includes(seat)).map(({ name }) => name));
@@ -16,23 +50,28 @@ function getWinningTotal(match: Match): number | null {
   return totals.size === 1 ? ([...totals][0] ?? null) : null;
 }
 
+/** Those who left are out of the race. */
 function describeLead(match: Match, profiles: readonly Profile[]): string {
-  const totals = getFinalTotals(match);
-  const leaderSeats = getLeaderSeats(match.ruleSnapshot, totals);
-  const [leaderSeat] = leaderSeats;
-  const names = listNames(profiles, leaderSeats);
-  if (leaderSeat === undefined) return translate('matches.result.noRounds');
-  if (leaderSeats.length === totals.length) return translate('matches.result.allLevel');
-  if (leaderSeats.length > 1) return translate('matches.result.leadTied', { names });
+  const leaderSeats = getMatchLeaderSeats(match);
+  const present = match.participants.filter(({ leftAt }) => leftAt === undefined);
+  const leader = present.find(({ seat }) => leaderSeats.includes(seat));
+  const name = listNames(profiles, leaderSeats);
+  if (!leader) return translate('matches.result.noRounds');
+  if (leaderSeats.length > 1)
+    return leaderSeats.length === present.length
+      ? translate('matches.result.allLevel')
+      : translate('matches.result.leadTied', { names: name });
 
-  const margins = totals
-    .filter((_, seat) => seat !== leaderSeat)
-    .map((total) => Math.abs((totals[leaderSeat] ?? 0) - (total ?? 0)));
-  const key = match.mode === 'teams' ? 'teamLeads' : 'playerLeads';
-  return translate(`matches.result.${key}`, {
-    name: names,
-    margin: formatNumber(Math.min(...margins)),
-  });
+  const direction = isLowestWins(match.ruleSnapshot) ? -1 : 1;
+  const margins = present
+    .filter((participant) => participant !== leader)
+    .map(({ finalTotal }) => direction * ((leader.finalTotal ?? 0) - (finalTotal ?? 0)));
+  const margin = Math.min(...margins);
+  const subject = isPlural(profiles, leaderSeats) ? 'team' : 'player';
+  // A lead in phases, or over nobody, has no margin in points.
+  return margin > 0 && margins.length > 0
+    ? translate(`matches.result.${subject}Leads`, { name, margin: formatNumber(margin) })
+    : translate(`matches.result.${subject}IsAhead`, { name });
 }
 
 /** For example "Carla won with 41" or "Ana & Ben lead by 24". */
@@ -56,21 +95,22 @@ export function describeMatch(match: Match, profiles: readonly Profile[]): strin
 export function describeOutcome(
   profiles: readonly Profile[],
   winnerSeats: readonly number[],
-  isTeams: boolean,
 ): string {
   if (winnerSeats.length === 0) return translate('matches.result.noWinner');
   if (winnerSeats.length === profiles.length)
     return translate(`matches.finish.${profiles.length > 2 ? 'everyoneWins' : 'draw'}`);
-  const isPlural = isTeams || winnerSeats.length > 1;
-  return translate(`matches.finish.${isPlural ? 'teamWins' : 'playerWins'}`, {
-    name: listNames(profiles, winnerSeats),
-  });
+  return translate(
+    `matches.finish.${isPlural(profiles, winnerSeats) ? 'teamWins' : 'playerWins'}`,
+    {
+      name: listNames(profiles, winnerSeats),
+    },
+  );
 }
 
 /** The headline of a match that has ended. */
 export function describeWinners(match: Match, profiles: readonly Profile[]): string {
   if (match.status !== 'finished') return describeMatch(match, profiles);
-  return describeOutcome(profiles, getWinnerSeats(match), match.mode === 'teams');
+  return describeOutcome(profiles, getWinnerSeats(match));
 }
 
 /** "Tonight 2–1" for two seats, in seat order, and "Tonight Ana 2, Ben 1" for more. */
@@ -89,9 +129,17 @@ export function describeEveningTally(
   return translate(`matches.tally.${isDaytime ? 'today' : 'tonight'}`, { score });
 }
 
-/** For example "520 points after 6 rounds". Empty for a match without rounds. */
+/** The completed rounds; 0 for a counter's entries and a category sheet's rows, which are none. */
+export function countNamedRounds(match: Match): number {
+  const { kind } = match.ruleSnapshot.scoreSheet;
+  if (kind === 'counter' || kind === 'categories') return 0;
+  return getScoreSheetModule(match).countCompletedRounds(match);
+}
+
+/** For example "520 points after 6 rounds". Empty for a match without scores. */
 export function describeWinningScore(match: Match): string {
-  const roundCount = getPlayedRounds(match).length;
+  if (match.isForfeit) return translate('matches.result.forfeit');
+  const roundCount = countNamedRounds(match);
   const total = getWinningTotal(match);
   const rounds = translate('matches.finish.rounds', { count: roundCount });
   if (total === null) return roundCount > 1 ? rounds : '';

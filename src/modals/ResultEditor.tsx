@@ -12,7 +12,6 @@ import {
   getChosenWinnerSeats,
   pickParticipant,
   type ResultChoice,
-  type ResultError,
   type ResultRequirements,
   type RuleResult,
 } from '../domain/match/resultChoice';
@@ -70,17 +69,12 @@ function RankMark({ name, rank, onPress }: MarkProps & { rank: number }): ReactE
   );
 }
 
-export function describeResultError(error: ResultError | null): string | undefined {
-  if (error === 'singleWinner') return translate('matches.finish.singleWinner');
-  return error ? translate(`matches.record.${error}`) : undefined;
-}
-
 interface ResultEditorProps extends ResultRequirements {
   profiles: readonly Profile[];
   result: RuleResult;
   choice: ResultChoice;
   /** Replaces the seat's total, with a field for example. */
-  renderTotal?: (seat: number) => ReactNode;
+  renderTotal?: (key: string, seat: number) => ReactNode;
   /** Indexed by seat. */
   totalErrors?: readonly (string | undefined)[];
   onChange: (choice: ResultChoice) => void;
@@ -127,7 +121,7 @@ export function ResultEditor({
                   {name}
                 </AppText>
               </Fill>
-              {renderTotal?.(seat) ?? (
+              {renderTotal?.(key, seat) ?? (
                 <AppText variant="heading" isNumeric>
                   {formatNumber(result.totals[seat] ?? null)}
                 </AppText>

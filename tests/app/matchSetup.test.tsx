@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { fillField, pressButton, pressControl, renderApp, renderOfflineApp } from '../support/app';
-import { pickGame } from '../support/matchActions';
+import { pickGame, pickMenuItem } from '../support/matchActions';
 
 const NOW = new Date(2026, 5, 10, 20).getTime();
 
@@ -163,11 +163,6 @@ describe('Match Detail', () => {
     const services = await renderWithHistory(overrides);
     await pressButton(/^Hearts, Ana won with 36/);
     return services;
-  }
-
-  async function pickMenuItem(label) {
-    await pressButton('More actions');
-    await pressButton(label);
   }
 
   test('shows the lowest total as the winner, and the duration', async () => {

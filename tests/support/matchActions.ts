@@ -38,3 +38,16 @@ export async function startMatch(gameName, newPlayerNames) {
   for (const name of newPlayerNames) await createPlayerInline(name);
   await pressButton('Start match');
 }
+
+export async function pickMenuItem(label) {
+  await pressButton('More actions');
+  await pressButton(label);
+}
+
+/** Types each name into New Match's name field. */
+export async function typePlayerNames(...names) {
+  for (const name of names) {
+    await fillField('Player name', name);
+    await pressButton('Add this name');
+  }
+}

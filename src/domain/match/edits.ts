@@ -40,7 +40,7 @@ export interface FinishOptions {
 }
 
 /** Also corrects the result of a finished match, which keeps its duration. */
-export function finishMatch(match: Match, options: FinishOptions = {}, now: number): Match {
+export function finishMatch(match: Match, options: FinishOptions, now: number): Match {
   const { ranks, isForfeit = false, endedAt = now } = options;
   const { participants } = match;
   const winnerSeats =

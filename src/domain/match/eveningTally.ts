@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import type { Match, Participant } from '../records/match';
 
 // An evening runs past midnight, so its day changes in the early morning.
@@ -18,6 +18,14 @@ function getSideKey({ playerId, memberIds, label }: Side): string {
   return playerId ?? (memberIds.length > 0 ? [...memberIds].sort().join() : (label?.key ?? ''));
 }
 
+function getDayStart(now: number): Dayjs {
+  return dayjs(now).subtract(DAY_START_HOUR, 'hour').startOf('day').hour(DAY_START_HOUR);
+}
+
+export function isFromThisEvening({ startedAt }: Match, now: number): boolean {
+  return !getDayStart(now).isAfter(startedAt);
+}
+
 /**
  * Counts this evening's wins among the same sides at the same game, or returns `null` if there are
  * none. `historyMatches` is newest first, and only this evening's are read.
@@ -27,7 +35,7 @@ export function getEveningTally(
   historyMatches: readonly Match[],
   now: number,
 ): EveningTally | null {
-  const dayStart = dayjs(now).subtract(DAY_START_HOUR, 'hour').startOf('day').hour(DAY_START_HOUR);
+  const dayStart = getDayStart(now);
   const sideKeys = participants.map(getSideKey);
   const winnerKeys: string[] = [];
   for (const match of historyMatches) {

@@ -7,6 +7,10 @@ import { includeRemovedParticipants } from './recompute';
 // Random, since two devices can each add a participant without seeing the other's.
 const ADDED_KEY_LENGTH = 6;
 
+export function getAddedKey(participantId: string): string {
+  return participantId.slice(0, ADDED_KEY_LENGTH);
+}
+
 /** The new participant takes the last seat. */
 export function addParticipant(
   match: Match,
@@ -17,7 +21,7 @@ export function addParticipant(
   const lastJoinedAt = Math.max(...match.participants.map(({ joinedAt = 0 }) => joinedAt));
   const participant = {
     ...createParticipant(id, competitor, match.participants.length),
-    key: id.slice(0, ADDED_KEY_LENGTH),
+    key: getAddedKey(id),
     joinedAt: getNextTimestamp(lastJoinedAt, now),
   };
   return editMatch(match, { participants: [...match.participants, participant] }, now);

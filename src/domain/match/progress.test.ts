@@ -1,10 +1,32 @@
-import { getDealer } from './progress';
+import { getDealerPosition } from './progress';
+
+function listDealers(participants, firstDealer) {
+  const match = {
+    participants: participants.map((fields, seat) => ({
+      key: 'abcd'[seat],
+      seat,
+      memberIds: [],
+      ...fields,
+    })),
+    firstDealer,
+  };
+  return [0, 1, 2, 3, 4].map((roundIndex) => {
+    const { seat, memberIndex } = getDealerPosition(match, roundIndex);
+    return `${'abcd'[seat]}${memberIndex}`;
+  });
+}
 
 test('the deal alternates between teams and rotates within each', () => {
-  const teams = [
-    { members: [{ name: 'Ana' }, { name: 'Ben' }] },
-    { members: [{ name: 'Carla' }, { name: 'Diego' }] },
-  ];
-  const dealerNames = [0, 1, 2, 3, 4].map((roundCount) => getDealer(teams, roundCount).name);
-  expect(dealerNames).toEqual(['Ana', 'Carla', 'Ben', 'Diego', 'Ana']);
+  const teams = [{ memberIds: ['ana', 'ben'] }, { memberIds: ['carla', 'diego'] }];
+  expect(listDealers(teams)).toEqual(['a0', 'b0', 'a1', 'b1', 'a0']);
+});
+
+test('the deal passes on from the player and the round of firstDealer', () => {
+  const firstDealer = { key: 'a', memberIndex: 0, roundIndex: 2 };
+  expect(listDealers([{}, {}, {}], firstDealer)).toEqual(['b0', 'c0', 'a0', 'b0', 'c0']);
+});
+
+test('the deal skips a participant who left, even if that is firstDealer', () => {
+  const firstDealer = { key: 'b', memberIndex: 0 };
+  expect(listDealers([{}, { leftAt: 1 }, {}], firstDealer)).toEqual(['c0', 'a0', 'c0', 'a0', 'c0']);
 });

@@ -1,12 +1,11 @@
 import { getPlayedRounds, type Match } from '../records/match';
-import type { PlayerProfile, Profile } from '../roster/profiles';
 import { getEndLimits } from '../scoring';
 
 /** Returns the seat's progress toward the target or the round limit, or `null` without either. */
 export function getProgressFraction(match: Match, seat: number): number | null {
   const { targetScore, roundLimit } = getEndLimits(match.ruleSnapshot);
   if (targetScore !== null) return (match.participants[seat]?.finalTotal ?? 0) / targetScore;
-  return roundLimit === null ? null : getPlayedRounds(match).length / roundLimit;
+  return roundLimit === null ? null : Math.min(1, getPlayedRounds(match).length / roundLimit);
 }
 
 export interface DealerPosition {
@@ -36,18 +35,4 @@ export function getDealerPosition(
   if (!dealer) return undefined;
   const lapIndex = Math.floor(turnIndex / remaining.length);
   return { seat: dealer.seat, memberIndex: getModulo(lapIndex, dealer.memberIds.length || 1) };
-}
-
-/** The profile of the player at `getDealerPosition`. Without `match`, the first seat deals first. */
-export function getDealer(
-  profiles: readonly Profile[],
-  roundIndex: number,
-  match?: Pick<Match, 'participants' | 'firstDealer'>,
-): PlayerProfile | undefined {
-  const { seat, memberIndex } = (match && getDealerPosition(match, roundIndex)) ?? {
-    seat: roundIndex % profiles.length,
-    memberIndex: Math.floor(roundIndex / profiles.length),
-  };
-  const members = profiles[seat]?.members ?? [];
-  return members[memberIndex % members.length];
 }

@@ -107,18 +107,23 @@ export interface ResultRequirements {
   requiresOrder?: boolean;
 }
 
-export type ResultError = 'singleWinner' | 'winnerRequired' | 'orderRequired';
+/** Elsewhere the rule only delays the end, and the user may still finish on a tie. */
+export function requiresSingleWinner({ fixtureId, ruleSnapshot }: Match): boolean {
+  return fixtureId !== null && ruleSnapshot.requiresSingleWinner;
+}
+
+type ResultError = 'singleWinner' | 'winnerRequired' | 'orderRequired';
 
 export function findResultError(
   choice: ResultChoice,
   result: RuleResult,
-  { requiresSingleWinner, requiresOrder }: ResultRequirements,
+  requirements: ResultRequirements,
 ): ResultError | null {
   const winnerCount = getChosenWinnerSeats(choice, result).length;
   const unorderedKeys = result.keys.filter(
     (key, seat) => result.totals[seat] === null && !choice.keys.includes(key),
   );
-  if (requiresOrder && unorderedKeys.length > 1) return 'orderRequired';
-  if (requiresSingleWinner && winnerCount !== 1) return 'singleWinner';
+  if (requirements.requiresOrder && unorderedKeys.length > 1) return 'orderRequired';
+  if (requirements.requiresSingleWinner && winnerCount !== 1) return 'singleWinner';
   return winnerCount === 0 && choice.kind !== 'none' ? 'winnerRequired' : null;
 }

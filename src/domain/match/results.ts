@@ -1,5 +1,5 @@
 import type { Match } from '../records/match';
-import { computeRanks } from '../scoring';
+import { computeSheetRanks } from '../scoreSheets';
 
 export function getFinalTotals(match: Match): (number | null)[] {
   return match.participants.map((participant) => participant.finalTotal);
@@ -16,7 +16,7 @@ export function getMatchRanks(match: Match): number[] {
   const { participants, manualRanks } = match;
   if (manualRanks) return participants.map(({ key }) => manualRanks[key] ?? participants.length);
 
-  const ranks = computeRanks(match.ruleSnapshot, getFinalTotals(match), getWinnerSeats(match));
+  const ranks = computeSheetRanks(match, getWinnerSeats(match));
   if (participants.every(({ leftAt }) => leftAt === undefined)) return ranks;
   const sortKeys = participants.map(({ id, seat, leftAt }) => {
     const isRankedLast = leftAt !== undefined && !match.winnerParticipantIds.includes(id);

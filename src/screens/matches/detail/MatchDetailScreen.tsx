@@ -2,66 +2,74 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { RunningTotalsChart } from '../../../components/charts/RunningTotalsChart';
-import { HeroCard } from '../../../components/HeroCard';
 import { HeaderIconButton } from '../../../components/IconButton';
 import { PaddedCard } from '../../../components/layout';
-import { useServices } from '../../../containers/ServicesContext';
-import { MatchNotice } from '../MatchNotice';
-import { RoundTable } from '../scoring/RoundTable';
+import { Notice } from '../../../components/Notice';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
 import { useShowToast } from '../../../components/Toast';
-import { changeMatchStart, reopenMatch } from '../../../domain/match/edits';
+import { AppScreen } from '../../../containers/AppScreen';
+import { ChampionshipLink } from '../../../containers/ChampionshipLink';
+import { useServices } from '../../../containers/ServicesContext';
+import { useNow } from '../../../containers/useNow';
+import { changeMatchStart } from '../../../domain/match/edits';
+import { getEveningTally, isFromThisEvening } from '../../../domain/match/eveningTally';
+import { getParticipantCompetitor, isUnnamed } from '../../../domain/match/seating';
 import { moveToDay } from '../../../domain/periods';
 import { getPlayedRounds } from '../../../domain/records/match';
-import { RankedParticipants } from '../../../list-items/RankedParticipants';
-import { DateSheet } from '../../../modals/CalendarSheets';
-import { MenuSheet } from '../../../modals/MenuSheet';
-import { NotesSheet } from './NotesSheet';
-import { useAppNavigation, type StackScreenProps } from '../../../navigation/routes';
-import { useAppDispatch } from '../../../store/hooks';
-import { updateMatch, updateMatchFields } from '../../../store/matches/matchThunks';
 import { formatDate, formatDuration, joinDetails } from '../../../formatters/format';
-import {
-  createShareText,
-  describeWinners,
-  describeWinningScore,
-} from '../../../formatters/matchText';
-import { summarizeRules } from '../../../formatters/ruleText';
+import { createShareText, describeEveningTally } from '../../../formatters/matchText';
+import { listResultRows } from '../../../formatters/resultRows';
+import { DateSheet } from '../../../modals/CalendarSheets';
+import { useAppNavigation, type StackScreenProps } from '../../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { updateMatch, updateMatchFields } from '../../../store/matches/matchThunks';
+import { selectHistoryMatches } from '../../../store/records/matchSelectors';
+import { selectGamesById } from '../../../store/records/recordSelectors';
 import { translate } from '../../../translations/translate';
-import { AppScreen } from '../../../containers/AppScreen';
-import { useNow } from '../../../containers/useNow';
 import { MatchLoader, type MatchView } from '../MatchLoader';
+import { MatchNotice } from '../MatchNotice';
+import { CorrectResultSheet } from './CorrectResultSheet';
+import { DetailMenu } from './DetailMenu';
+import { NotesSheet } from './NotesSheet';
+import { ResultCard } from './ResultCard';
+import { ScoresSection } from './ScoresSection';
 
-const VISIBLE_ROUND_COUNT = 12;
+/** The evening's tally in the order of the result's rows, if the match is part of it. */
+function useTallyText({ match, profiles }: MatchView, now: number): string | undefined {
+  const historyMatches = useAppSelector(selectHistoryMatches);
+  if (!isFromThisEvening(match, now)) return undefined;
+  const rows = listResultRows(match, profiles);
+  const participants = rows.flatMap((row) =>
+    match.participants.filter(({ key }) => key === row.key),
+  );
+  const tally = getEveningTally({ gameId: match.gameId, participants }, historyMatches, now);
+  const winCount = tally?.winCounts.reduce((sum, count) => sum + count) ?? 0;
+  // A tally of this match alone repeats the headline.
+  if (!tally || winCount <= match.winnerParticipantIds.length) return undefined;
+  return describeEveningTally(
+    tally,
+    rows.map(({ profile }) => profile),
+  );
+}
 
-function MatchDetail({ view: { match, gameName, profiles } }: { view: MatchView }): ReactElement {
+function MatchDetail({ view }: { view: MatchView }): ReactElement {
+  const { match, gameName, profiles } = view;
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const { files, logger } = useServices();
   const now = useNow();
-  const [sheet, setSheet] = useState<'menu' | 'notes' | 'date' | null>(null);
+  const game = useAppSelector((state) => selectGamesById(state).get(match.gameId));
+  const tallyText = useTallyText(view, now);
+  const [sheet, setSheet] = useState<'menu' | 'notes' | 'date' | 'result' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const roundCount = getPlayedRounds(match).length;
-  const durationMs = (match.endedAt ?? match.startedAt) - match.startedAt;
-
-  function reopenAndScore(): void {
-    dispatch(updateMatch(match.id, (current, context) => reopenMatch(current, context.now)));
-    navigation.replace('LiveMatch', { matchId: match.id });
-  }
-
-  function deleteWithUndo(): void {
-    navigation.goBack();
-    dispatch(updateMatchFields(match.id, { deleted: true }));
-    showToast({
-      message: translate('matches.detail.deleted'),
-      action: {
-        label: translate('common.undo'),
-        onPress: () => dispatch(updateMatchFields(match.id, { deleted: false })),
-      },
-    });
-  }
+  const hasChart = roundCount > 1 && match.ruleSnapshot.scoreSheet.kind !== 'categories';
+  const hasUnnamedSide = match.participants.some((participant) =>
+    isUnnamed(getParticipantCompetitor(participant, match.mode)),
+  );
+  const durationMs = match.durationMs ?? 0;
 
   function changeDay(day: number): void {
     dispatch(
@@ -114,26 +122,25 @@ function MatchDetail({ view: { match, gameName, profiles } }: { view: MatchView 
     >
       <MatchNotice match={match} />
       <ScrollContent>
-        <HeroCard
-          title={describeWinners(match, profiles)}
-          subtitle={joinDetails(describeWinningScore(match), summarizeRules(match.ruleSnapshot))}
-          icon={match.winnerParticipantIds.length > 0 ? 'trophy' : 'flag-checkered'}
-        />
-        <Section title={translate('matches.detail.finalTotals')}>
-          <PaddedCard>
-            <RankedParticipants match={match} profiles={profiles} />
-          </PaddedCard>
-        </Section>
-        {roundCount > 1 && (
+        <ChampionshipLink match={match} />
+        <ResultCard game={game} match={match} profiles={profiles} remark={tallyText} />
+        {hasUnnamedSide && (
+          <Notice
+            tone="info"
+            icon="account-question-outline"
+            message={translate('matches.detail.unnamedSides')}
+            action={{
+              label: translate('matches.detail.nameSides'),
+              onPress: () => navigation.navigate('EditMatch', { matchId: match.id }),
+            }}
+          />
+        )}
+        {hasChart && (
           <Section title={translate('matches.detail.runningTotals')}>
             <RunningTotalsChart match={match} profiles={profiles} />
           </Section>
         )}
-        {roundCount > 0 && (
-          <Section title={translate('matches.detail.rounds')}>
-            <RoundTable match={match} profiles={profiles} minRowCount={VISIBLE_ROUND_COUNT} />
-          </Section>
-        )}
+        {roundCount > 0 && <ScoresSection view={view} />}
         <Section
           title={translate('matches.detail.notes')}
           action={{
@@ -149,30 +156,14 @@ function MatchDetail({ view: { match, gameName, profiles } }: { view: MatchView 
         </Section>
       </ScrollContent>
       {sheet === 'menu' && (
-        <MenuSheet
-          title={gameName}
+        <DetailMenu
+          view={view}
+          onChangeResult={() => setSheet('result')}
+          onChangeDate={() => setSheet('date')}
           onClose={closeSheet}
-          items={[
-            {
-              icon: 'lock-open-variant-outline',
-              label: translate('matches.detail.reopen'),
-              description: translate('matches.detail.reopenDescription'),
-              onPress: reopenAndScore,
-            },
-            {
-              icon: 'calendar-outline',
-              label: translate('matches.detail.changeDate'),
-              onPress: () => setSheet('date'),
-            },
-            {
-              icon: 'trash-can-outline',
-              label: translate('matches.detail.delete'),
-              isDestructive: true,
-              onPress: deleteWithUndo,
-            },
-          ]}
         />
       )}
+      {sheet === 'result' && <CorrectResultSheet view={view} onClose={closeSheet} />}
       {sheet === 'notes' && (
         <NotesSheet
           notes={match.notes}

@@ -9,6 +9,7 @@ import { finishMatch, type FinishOptions } from '../../../domain/match/edits';
 import {
   getFinishOptions,
   getRuleResult,
+  requiresSingleWinner,
   RULE_CHOICE,
   type ResultChoice,
 } from '../../../domain/match/resultChoice';
@@ -25,8 +26,8 @@ import { translate } from '../../../translations/translate';
 interface FinishSheetProps {
   match: Match;
   profiles: readonly Profile[];
-  /** Take `FinishOptions` and pass them to `finishMatch`. The array type serves the earlier caller. */
-  onFinish: (options: FinishOptions & number[]) => void;
+  /** `options` is empty if the user accepted the computed winners. */
+  onFinish: (options: FinishOptions) => void;
   onClose: () => void;
 }
 
@@ -47,10 +48,10 @@ export function FinishSheet({
   const winnerCount = preview.winnerParticipantIds.length;
   const headline = describeWinners(preview, profiles);
   const { ruleSnapshot: rules } = match;
-  const requiresSingleWinner = match.fixtureId !== null && rules.requiresSingleWinner;
-  const isSingleWinnerMissing = requiresSingleWinner && winnerCount !== 1;
+  const isSingleWinnerMissing = requiresSingleWinner(match) && winnerCount !== 1;
   const hasTieToBreak = result.winnerSeats.length > 1 && !!rules.tieBreakHint;
-  const isChoosing = !!manualChoice || result.winnerSeats.length === 0 || hasTieToBreak;
+  const isChoosing =
+    !!manualChoice || result.winnerSeats.length === 0 || hasTieToBreak || isSingleWinnerMissing;
   useAnnouncement(headline);
 
   const finishButton = (
@@ -58,13 +59,7 @@ export function FinishSheet({
       variant="action"
       label={translate('matches.live.finish')}
       isDisabled={isSingleWinnerMissing}
-      onPress={() =>
-        finishOnce(
-          (choice.kind === 'rule'
-            ? undefined
-            : Object.assign([...(options.winnerSeats ?? [])], options)) as FinishOptions & number[],
-        )
-      }
+      onPress={() => finishOnce(options)}
     />
   );
 
@@ -105,14 +100,14 @@ export function FinishSheet({
       />
       <TieBreakHint rules={rules} result={result} />
       {isSingleWinnerMissing && (
-        <Notice tone="warning" message={translate('matches.finish.singleWinner')} />
+        <Notice tone="warning" message={translate('matches.record.singleWinner')} />
       )}
       {isChoosing ? (
         <ResultEditor
           profiles={profiles}
           result={result}
           choice={choice}
-          requiresSingleWinner={requiresSingleWinner}
+          requiresSingleWinner={requiresSingleWinner(match)}
           onChange={setManualChoice}
         />
       ) : (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { AppText } from '../../../components/AppText';
-import { Column, Fill } from '../../../components/layout';
+import { Fill } from '../../../components/layout';
 import { TextField } from '../../../components/TextField';
 import {
   LIMIT_MAXIMUMS,
@@ -14,10 +13,6 @@ import { usesRoundLimit, usesTargetScore } from '../../../domain/scoring';
 import { formatNumber } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 
-const Container = styled(Column)`
-  padding: 12px 14px;
-`;
-
 const Fields = styled.View`
   flex-direction: row;
   gap: 12px;
@@ -27,7 +22,8 @@ interface LimitFieldsProps {
   winRule: WinRule;
   texts: LimitTexts;
   errors: LimitErrors;
-  onChange: (texts: LimitTexts) => void;
+  /** Receives only the edited field. */
+  onChange: (texts: Partial<LimitTexts>) => void;
 }
 
 export function LimitFields({ winRule, texts, errors, onChange }: LimitFieldsProps): ReactElement {
@@ -51,21 +47,16 @@ export function LimitFields({ winRule, texts, errors, onChange }: LimitFieldsPro
           selectTextOnFocus
           value={texts[name]}
           error={describeError(name)}
-          onChangeText={(text) => onChange({ ...texts, [name]: text })}
+          onChangeText={(text) => onChange({ [name]: text })}
         />
       </Fill>
     );
   }
 
   return (
-    <Container $gap={6}>
-      <Fields>
-        {usesTargetScore(winRule) && renderField('targetScore')}
-        {usesRoundLimit(winRule) && renderField('roundLimit')}
-      </Fields>
-      <AppText variant="small" color="textSecondary">
-        {translate('matches.new.limitsHint')}
-      </AppText>
-    </Container>
+    <Fields>
+      {usesTargetScore(winRule) && renderField('targetScore')}
+      {usesRoundLimit(winRule) && renderField('roundLimit')}
+    </Fields>
   );
 }

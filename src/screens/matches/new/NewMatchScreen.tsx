@@ -1,75 +1,130 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { ListCard } from '../../../components/ListCard';
+import { Card, Divider } from '../../../components/layout';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { Section } from '../../../components/Section';
-import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { FieldError } from '../../../components/TextField';
-import { MAX_PARTICIPANT_COUNT, MIN_PARTICIPANT_COUNT } from '../../../domain/limits';
-import type { RecordedResult } from '../../../domain/match/create';
-import { getLimitTexts, overrideLimits } from '../../../domain/match/limitOverrides';
-import { getCompetitor } from '../../../domain/match/seating';
-import { getProfile } from '../../../domain/roster/profiles';
-import { getNextPairing } from '../../../domain/roster/teamLineup';
-import { usesRoundLimit } from '../../../domain/scoring';
+import { AppScreen } from '../../../containers/AppScreen';
+import { GameField } from '../../../containers/GameField';
+import { useNow } from '../../../containers/useNow';
+import { MIN_PARTICIPANT_COUNT } from '../../../domain/limits';
+import {
+  getParticipantReferences,
+  type Competitor,
+  type RecordedResult,
+} from '../../../domain/match/create';
+import { getEveningTally } from '../../../domain/match/eveningTally';
+import { overrideLimits } from '../../../domain/match/limitOverrides';
+import { getPlainRules } from '../../../domain/match/plainSheet';
+import {
+  isUnnamed,
+  listPlayerIds,
+  needsPartner,
+  resolveTeam,
+  seatPlayer,
+} from '../../../domain/match/seating';
+import { describeEveningTally, getCompetitorProfiles } from '../../../formatters/matchText';
+import { RecordResultSheet } from '../../../modals/RecordResultSheet';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { selectRematchSeries } from '../../../store/championships/championshipSelectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { addMatch } from '../../../store/matches/matchThunks';
+import { selectHistoryMatches, selectMatch } from '../../../store/records/matchSelectors';
 import { selectRoster } from '../../../store/records/recordSelectors';
 import { ensureTeam } from '../../../store/roster/rosterThunks';
 import { translate } from '../../../translations/translate';
-import { AppScreen } from '../../../containers/AppScreen';
-import { CompetitorPicker } from '../../../containers/CompetitorPicker';
-import { GameField } from '../../../containers/GameField';
-import { listModeOptions } from '../../../containers/modeOptions';
-import { LimitFields } from './LimitFields';
-import { PastResultSheet } from './PastResultSheet';
+import { RuleOptions } from './RuleOptions';
+import { SeatingSection } from './SeatingSection';
 import { useMatchSetup } from './useMatchSetup';
+import { usePlayerName } from './usePlayerName';
+
+function isComplete(seated: readonly Competitor[]): boolean {
+  return seated.length >= MIN_PARTICIPANT_COUNT && !seated.some(needsPartner);
+}
 
 export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch'>): ReactElement {
+  const { rematchOfId, gameId } = route.params ?? {};
   const dispatch = useAppDispatch();
+  const now = useNow();
   const roster = useAppSelector(selectRoster);
-  const [{ game, limitTexts, preferredMode, seatedIds }, updateForm] = useMatchSetup(route.params);
+  const historyMatches = useAppSelector(selectHistoryMatches);
+  const rematchOf = useAppSelector((state) =>
+    rematchOfId ? selectMatch(state, rematchOfId) : undefined,
+  );
+  const { form, mode, updateForm, changeGame, changeMode, changeSeating } = useMatchSetup(
+    rematchOf,
+    gameId,
+  );
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
   const [isRecording, setIsRecording] = useState(false);
+  const [joinsSeries, setJoinsSeries] = useState(true);
 
-  const mode = game.teamsAllowed ? preferredMode : 'individual';
-  const selectedIds = seatedIds[mode];
-  const { rules, errors } = overrideLimits(game, limitTexts);
-  const hasValidLimits = Object.keys(errors).length === 0;
-  const hasEnoughParticipants = selectedIds.length >= MIN_PARTICIPANT_COUNT;
-  const profiles = selectedIds.map((id) => getProfile(roster, id));
-  const nextPairing = getNextPairing(profiles.map(({ members }) => members.map(({ id }) => id)));
+  const { game } = form;
+  const seated = form.seating[mode].map((side) => resolveTeam(roster, side));
+  const profiles = getCompetitorProfiles(roster, seated);
+  const typedName = usePlayerName(seated.flatMap(listPlayerIds));
+  const series = useAppSelector(
+    (state) =>
+      rematchOf && selectRematchSeries(state, rematchOf, { gameId: game.id, competitors: seated }),
+  );
+  const joinedSeries = joinsSeries ? series : undefined;
+  const overridden = overrideLimits(
+    form.isPlainSheet ? getPlainRules(game) : game,
+    form.limitTexts,
+  );
+  const rules = joinedSeries?.ruleSnapshot ?? overridden.rules;
+  const hasValidRules = !!joinedSeries || Object.keys(overridden.errors).length === 0;
+  const tally = getEveningTally(
+    {
+      gameId: game.id,
+      participants: seated.map((side) => ({
+        ...getParticipantReferences(side),
+        label: side.label,
+      })),
+    },
+    historyMatches,
+    now,
+  );
 
-  function setSelectedIds(ids: string[]): void {
-    updateForm({ seatedIds: { ...seatedIds, [mode]: ids } });
-  }
-
-  const saveMatch = useSingleCall((result?: RecordedResult) => {
-    const competitors = selectedIds.map((id) => getCompetitor(roster, id));
-    const match = dispatch(addMatch({ gameId: game.id, rules, competitors }, result));
+  const saveMatch = useSingleCall((sides: readonly Competitor[], result?: RecordedResult) => {
+    // A pair becomes a team only now, so that trying out partners leaves no teams behind.
+    const competitors = sides.map((side) =>
+      side.id === undefined && !isUnnamed(side)
+        ? { ...side, id: dispatch(ensureTeam([...listPlayerIds(side)])) }
+        : side,
+    );
+    const setup = { gameId: game.id, rules, competitors, championshipId: joinedSeries?.id };
+    const match = dispatch(addMatch(setup, result));
     navigation.replace(result ? 'MatchDetail' : 'LiveMatch', { matchId: match.id });
   });
 
-  function runIfValid(action: () => void): void {
+  /** A name that is still in the field is seated first, and never dropped. */
+  function runIfValid(action: (sides: readonly Competitor[]) => void): void {
+    const typedId = typedName.text.trim() === '' ? undefined : typedName.submitName();
+    if (typedId === null) return;
+    const sides = typedId ? seatPlayer(seated, typedId, mode) : seated;
+    if (typedId) changeSeating(sides);
     setHasTriedToSubmit(true);
-    if (hasValidLimits && hasEnoughParticipants) action();
+    // One more player can take the match out of the series, which the user should see first.
+    if (hasValidRules && isComplete(sides) && !(typedId && joinedSeries)) action(sides);
+  }
+
+  function describeSeatingError(): string | undefined {
+    if (!hasTriedToSubmit || isComplete(seated)) return undefined;
+    const name = profiles[seated.findIndex(needsPartner)]?.name;
+    return name
+      ? translate('matches.new.partnerRequired', { name })
+      : translate(`matches.new.tooFew.${mode}`);
   }
 
   return (
     <AppScreen
       title={translate('matches.new.title')}
+      subtitle={tally ? describeEveningTally(tally, profiles) : undefined}
       footer={
         <>
-          <FieldError
-            message={
-              hasTriedToSubmit && !hasEnoughParticipants
-                ? translate(`matches.new.tooFew.${mode}`)
-                : undefined
-            }
-          />
+          <FieldError message={describeSeatingError()} />
           <Button
             variant="action"
             icon="play"
@@ -80,54 +135,37 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
       }
     >
       <ScrollContent>
-        <ListCard>
-          <GameField
-            game={game}
-            rules={hasValidLimits ? rules : game}
-            onChange={(pickedGame) =>
-              updateForm({ game: pickedGame, limitTexts: getLimitTexts(pickedGame) })
-            }
-          />
-          {usesRoundLimit(game.winRule) && (
-            <LimitFields
-              winRule={game.winRule}
-              texts={limitTexts}
-              errors={errors}
-              onChange={(texts) => updateForm({ limitTexts: texts })}
+        <Card>
+          <GameField game={game} rules={hasValidRules ? rules : game} onChange={changeGame} />
+          {series && (
+            <>
+              <Divider />
+              <SwitchRow
+                title={translate('matches.new.joinSeries', { name: series.name })}
+                subtitle={translate('matches.new.joinSeriesHint')}
+                value={joinsSeries}
+                onChange={setJoinsSeries}
+              />
+            </>
+          )}
+          {!joinedSeries && (
+            <RuleOptions
+              form={form}
+              errors={overridden.errors}
+              rematchOf={rematchOf}
+              onChange={updateForm}
             />
           )}
-        </ListCard>
-        <Section
-          title={translate('matches.new.seats')}
-          action={
-            nextPairing
-              ? {
-                  label: translate('matches.new.swapPartners'),
-                  onPress: () =>
-                    setSelectedIds(nextPairing.map((memberIds) => dispatch(ensureTeam(memberIds)))),
-                }
-              : undefined
-          }
-        >
-          {game.teamsAllowed && (
-            <SegmentedControl
-              options={listModeOptions()}
-              value={mode}
-              onChange={(value) => updateForm({ preferredMode: value })}
-            />
-          )}
-          {!hasEnoughParticipants && (
-            <AppText variant="small" color="textSecondary">
-              {translate(`matches.new.seatHint.${mode}`)}
-            </AppText>
-          )}
-          <CompetitorPicker
-            mode={mode}
-            selectedIds={selectedIds}
-            maxCount={MAX_PARTICIPANT_COUNT}
-            onChange={setSelectedIds}
-          />
-        </Section>
+        </Card>
+        <SeatingSection
+          game={game}
+          mode={mode}
+          seated={seated}
+          profiles={profiles}
+          typedName={typedName}
+          onChangeMode={changeMode}
+          onChange={changeSeating}
+        />
         <Button
           variant="link"
           icon="history"
@@ -136,10 +174,12 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
         />
       </ScrollContent>
       {isRecording && (
-        <PastResultSheet
+        <RecordResultSheet
+          hasDateField
+          now={now}
           rules={rules}
           profiles={profiles}
-          onSave={saveMatch}
+          onSave={(result) => saveMatch(seated, result)}
           onClose={() => setIsRecording(false)}
         />
       )}

@@ -1,0 +1,129 @@
+import { MAX_PARTICIPANT_COUNT, MIN_PARTICIPANT_COUNT } from '../limits';
+import { getNextTimestamp } from '../records/base';
+import { getPlayedRounds, type Match, type Participant } from '../records/match';
+import { ENTRY_FIELDS } from '../records/round';
+import { getScoreSheetModule } from '../scoreSheets';
+import { getParticipantReferences, type Competitor } from './create';
+import { editMatch } from './edits';
+import { addParticipant, editParticipant, getAddedKey } from './participantEdits';
+import { getDealerPosition, type DealerPosition } from './progress';
+import { getParticipantCompetitor, listPlayerIds } from './seating';
+import { clearUnplayedScores, setStartingTotal } from './startingTotals';
+
+/** One step of Edit match. The steps are kept as data, and applied to the match as it is on saving. */
+export type LineupEdit =
+  | { kind: 'add'; id: string; competitor: Competitor; startingTotal: number }
+  | { kind: 'replace'; key: string; competitor: Competitor }
+  | { kind: 'leave' | 'return' | 'remove'; key: string }
+  | { kind: 'start'; key: string; startingTotal: number }
+  | { kind: 'reorder'; keys: string[] }
+  | { kind: 'dealer'; key: string; memberIndex: number };
+
+/** Turns and counters have no hand that someone deals. */
+function hasDealer({ status, ruleSnapshot: { scoreSheet } }: Match): boolean {
+  return status === 'active' && (scoreSheet.kind === 'rounds' || scoreSheet.kind === 'bids');
+}
+
+function getCurrentRoundIndex(match: Match): number {
+  return getScoreSheetModule(match).countCompletedRounds(match);
+}
+
+export function getCurrentDealer(match: Match): DealerPosition | undefined {
+  return hasDealer(match) ? getDealerPosition(match, getCurrentRoundIndex(match)) : undefined;
+}
+
+function setDealer(match: Match, key: string, memberIndex: number, now: number): Match {
+  const firstDealer = { key, memberIndex, roundIndex: getCurrentRoundIndex(match) };
+  return editMatch(match, { firstDealer }, now);
+}
+
+/** Keeps the deal where it is while the seats change. Before the first round, the first seat deals. */
+function pinDealer(match: Match, now: number): Match {
+  const position = getCurrentDealer(match);
+  const dealer = position && match.participants[position.seat];
+  if (!dealer || getCurrentRoundIndex(match) === 0) return match;
+  return setDealer(match, dealer.key, position.memberIndex, now);
+}
+
+/** Another device can have seated the same player since the step was made. */
+function isSeatedElsewhere(match: Match, competitor: Competitor, ownKey?: string): boolean {
+  const seatedIds = match.participants
+    .filter(({ key }) => key !== ownKey)
+    .flatMap((participant) => listPlayerIds(getParticipantCompetitor(participant, match.mode)));
+  return listPlayerIds(competitor).some((id) => seatedIds.includes(id));
+}
+
+/** A fixture's sides come from the draw. */
+export function hasFixedSides({ fixtureId }: Match): boolean {
+  return fixtureId !== null;
+}
+
+export function canAddParticipant(match: Match): boolean {
+  return !hasFixedSides(match) && match.participants.length < MAX_PARTICIPANT_COUNT;
+}
+
+export function canLeave(match: Match, { key }: Participant): boolean {
+  const hasOtherPlaying = match.participants.some(
+    (other) => other.key !== key && other.leftAt === undefined,
+  );
+  return !hasFixedSides(match) && hasOtherPlaying;
+}
+
+/** Someone who has played a round can only leave, so that no score is hidden. */
+export function canRemove(match: Match, { id, key }: Participant): boolean {
+  const hasPlayed = getPlayedRounds(match).some((round) =>
+    ENTRY_FIELDS.some((field) =>
+      Object.keys(round[field] ?? {}).some((entryKey) => entryKey.split('-')[0] === key),
+    ),
+  );
+  const isChosenWinner = match.isWinnerManual && match.winnerParticipantIds.includes(id);
+  const hasEnoughOthers = match.participants.length > MIN_PARTICIPANT_COUNT;
+  return !hasFixedSides(match) && hasEnoughOthers && !hasPlayed && !isChosenWinner;
+}
+
+/** Returns the number of the last played round in which the participant scored, or 0. */
+export function getLastRoundNumber(match: Match, key: string): number {
+  return getPlayedRounds(match).reduce(
+    (number, { scores }, index) => (scores[key] ? index + 1 : number),
+    0,
+  );
+}
+
+function applyLineupEdit(match: Match, edit: LineupEdit, now: number): Match {
+  switch (edit.kind) {
+    case 'add': {
+      const { id, competitor, startingTotal } = edit;
+      if (!canAddParticipant(match) || isSeatedElsewhere(match, competitor)) return match;
+      const added = addParticipant(pinDealer(match, now), competitor, { now, createId: () => id });
+      return setStartingTotal(added, getAddedKey(id), startingTotal, now);
+    }
+    case 'replace': {
+      const { key, competitor } = edit;
+      if (hasFixedSides(match) || isSeatedElsewhere(match, competitor, key)) return match;
+      const changes = { ...getParticipantReferences(competitor), label: competitor.label };
+      return editParticipant(match, key, changes, now);
+    }
+    case 'leave': {
+      const leftAt = getNextTimestamp(match.rounds.at(-1)?.createdAt ?? 0, now);
+      return editParticipant(pinDealer(match, now), edit.key, { leftAt }, now);
+    }
+    case 'return':
+      return editParticipant(pinDealer(match, now), edit.key, { leftAt: undefined }, now);
+    case 'remove': {
+      const participant = match.participants.find(({ key }) => key === edit.key);
+      if (!participant || !canRemove(match, participant)) return match;
+      const cleared = clearUnplayedScores(pinDealer(match, now), edit.key, now);
+      return editParticipant(cleared, edit.key, { isRemoved: true }, now);
+    }
+    case 'start':
+      return setStartingTotal(match, edit.key, edit.startingTotal, now);
+    case 'reorder':
+      return editMatch(pinDealer(match, now), { seatOrder: edit.keys }, now);
+    case 'dealer':
+      return setDealer(match, edit.key, edit.memberIndex, now);
+  }
+}
+
+export function applyLineupEdits(match: Match, edits: readonly LineupEdit[], now: number): Match {
+  return edits.reduce((current, edit) => applyLineupEdit(current, edit, now), match);
+}

@@ -1,0 +1,47 @@
+import { getMatchRanks } from '../domain/match/results';
+import type { Match } from '../domain/records/match';
+import type { Profile } from '../domain/roster/profiles';
+import { translate } from '../translations/translate';
+import { formatNumber, formatOrdinal, joinDetails } from './format';
+import { describeMembers } from './matchText';
+
+export interface ResultRow {
+  key: string;
+  profile: Profile;
+  rank: number;
+  isWinner: boolean;
+  /** Empty if the match has no scores at all. */
+  totalText: string;
+  /** Who played for the side, and whether it left early. */
+  details: string;
+  accessibilityLabel: string;
+}
+
+/** Returns one row per participant, best first. */
+export function listResultRows(match: Match, profiles: readonly Profile[]): ResultRow[] {
+  const ranks = getMatchRanks(match);
+  const hasScores = match.participants.some(({ finalTotal }) => finalTotal !== null);
+  return match.participants
+    .flatMap(({ id, key, seat, finalTotal, leftAt }) => {
+      const [profile, rank = 0] = [profiles[seat], ranks[seat]];
+      if (!profile) return [];
+      const details = joinDetails(
+        describeMembers(profile),
+        leftAt !== undefined && translate('matches.result.left'),
+      );
+      const totalLabel =
+        finalTotal === null ? translate('matches.result.noScore') : formatNumber(finalTotal);
+      return {
+        key,
+        profile,
+        rank,
+        isWinner: match.winnerParticipantIds.includes(id),
+        totalText: hasScores ? formatNumber(finalTotal) : '',
+        details,
+        accessibilityLabel: [formatOrdinal(rank), profile.name, totalLabel, details]
+          .filter(Boolean)
+          .join(', '),
+      };
+    })
+    .sort((first, second) => first.rank - second.rank);
+}

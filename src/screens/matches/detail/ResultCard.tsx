@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { AppText } from '../../../components/AppText';
+import { AvatarStack } from '../../../components/Avatar';
+import { GameArtwork, GameCoverGround } from '../../../components/covers/GameCover';
+import { Icon } from '../../../components/Icon';
+import { Column, Fill, Row } from '../../../components/layout';
+import { useIsShortWindow } from '../../../components/useIsShortWindow';
+import type { PlayableGame } from '../../../domain/games/templates';
+import type { Match } from '../../../domain/records/match';
+import type { Profile } from '../../../domain/roster/profiles';
+import { formatNumber, joinDetails } from '../../../formatters/format';
+import { describeWinners, describeWinningScore } from '../../../formatters/matchText';
+import { listResultRows, type ResultRow } from '../../../formatters/resultRows';
+import { summarizeRules } from '../../../formatters/ruleText';
+
+const GROUND_STYLE = { padding: 16, gap: 14, borderRadius: 18, overflow: 'hidden' } as const;
+const MAX_LARGE_HEADLINE_LENGTH = 20;
+
+const TopRow = styled.View`
+  flex-direction: row;
+  gap: 8px;
+`;
+
+const Corner = styled(Fill)`
+  justify-content: space-between;
+  gap: 4px;
+`;
+
+const RowContainer = styled(Row)<{ $isWinner: boolean }>`
+  min-height: 52px;
+  padding: 6px 14px 6px 10px;
+  border-radius: ${({ theme }) => theme.radii.card}px;
+  background-color: ${({ theme, $isWinner }) => theme.colors[$isWinner ? 'lightFill' : 'backdrop']};
+`;
+
+const Rank = styled(AppText)`
+  min-width: 18px;
+`;
+
+function RankedRow({ row }: { row: ResultRow }): ReactElement {
+  const { profile, isWinner, details } = row;
+  const color = isWinner ? 'onLightFill' : 'onColor';
+  return (
+    <RowContainer $isWinner={isWinner} accessible aria-label={row.accessibilityLabel}>
+      <Rank variant="label" color={color} align="center" isNumeric maxFontSizeMultiplier={1.3}>
+        {formatNumber(row.rank)}
+      </Rank>
+      <AvatarStack members={profile.members} size={28} maxCount={2} isOnColor />
+      <Fill>
+        <AppText variant="heading" color={color} maxFontSizeMultiplier={1.4}>
+          {profile.name}
+        </AppText>
+        {!!details && (
+          <AppText variant="small" color={color} maxFontSizeMultiplier={1.4}>
+            {details}
+          </AppText>
+        )}
+      </Fill>
+      <AppText
+        variant={row.totalText.length > 4 ? 'title' : 'display'}
+        color={color}
+        isNumeric
+        maxFontSizeMultiplier={1.2}
+      >
+        {row.totalText}
+      </AppText>
+    </RowContainer>
+  );
+}
+
+interface ResultCardProps {
+  game: PlayableGame | undefined;
+  match: Match;
+  profiles: readonly Profile[];
+  /** A further detail under the headline, such as the evening's tally. */
+  remark?: string;
+}
+
+/** The outcome and the final totals, on the game's cover. */
+export function ResultCard({ game, match, profiles, remark }: ResultCardProps): ReactElement {
+  const isShort = useIsShortWindow();
+  const hasWinner = match.winnerParticipantIds.length > 0;
+  const headline = describeWinners(match, profiles);
+  const details = joinDetails(describeWinningScore(match), remark);
+  return (
+    <GameCoverGround game={game} style={GROUND_STYLE}>
+      <Column $gap={2}>
+        <TopRow>
+          <Corner>
+            <AppText variant="label" color="onColor" maxFontSizeMultiplier={1.4}>
+              {summarizeRules(match.ruleSnapshot)}
+            </AppText>
+            <Icon
+              name={hasWinner ? 'trophy' : 'flag-checkered'}
+              size={isShort ? 28 : 42}
+              color={hasWinner ? 'trophy' : 'onColorSecondary'}
+            />
+          </Corner>
+          <GameArtwork game={game} size={isShort ? 56 : 104} />
+        </TopRow>
+        <AppText
+          role="heading"
+          variant="display"
+          size={headline.length > MAX_LARGE_HEADLINE_LENGTH ? undefined : 34}
+          color="onColor"
+          maxFontSizeMultiplier={1.2}
+        >
+          {headline}
+        </AppText>
+        {!!details && (
+          <AppText color="onColorSecondary" maxFontSizeMultiplier={1.4}>
+            {details}
+          </AppText>
+        )}
+      </Column>
+      <Column $gap={6}>
+        {listResultRows(match, profiles).map((row) => (
+          <RankedRow key={row.key} row={row} />
+        ))}
+      </Column>
+    </GameCoverGround>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { AppText } from '../../../components/AppText';
+import { AvatarStack } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Icon } from '../../../components/Icon';
+import { Fill, WrappingRow } from '../../../components/layout';
+import { Touchable } from '../../../components/Touchable';
+import { getLastRoundNumber } from '../../../domain/match/lineupEdits';
+import type { DealerPosition } from '../../../domain/match/progress';
+import { getInitialTotal, getStartingTotal } from '../../../domain/match/startingTotals';
+import type { Match, Participant } from '../../../domain/records/match';
+import type { Profile } from '../../../domain/roster/profiles';
+import { formatNumber, joinDetails } from '../../../formatters/format';
+import { countNamedRounds, describeMembers } from '../../../formatters/matchText';
+import { translate } from '../../../translations/translate';
+
+const Container = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: 10px;
+  min-height: 56px;
+  padding: 8px 10px 8px 0;
+`;
+
+function describeStatus(match: Match, { key, finalTotal, leftAt }: Participant): string {
+  const total =
+    finalTotal === null ? translate('matches.result.noScore') : formatNumber(finalTotal);
+  const lastRoundNumber = getLastRoundNumber(match, key);
+  const startingTotal = getStartingTotal(match, key);
+  if (leftAt !== undefined) {
+    return joinDetails(
+      total,
+      lastRoundNumber > 0 && countNamedRounds(match) > 0
+        ? translate('matches.edit.leftAfter', { number: lastRoundNumber })
+        : translate('matches.result.left'),
+    );
+  }
+  if (startingTotal === getInitialTotal(match.ruleSnapshot)) return total;
+  const values = { total: formatNumber(startingTotal) };
+  return lastRoundNumber === 0 && match.status === 'active'
+    ? translate('matches.edit.joinsWith', values)
+    : joinDetails(total, translate('matches.edit.startedWith', values));
+}
+
+interface ParticipantRowProps {
+  match: Match;
+  participant: Participant;
+  profile: Profile;
+  dealer: DealerPosition | undefined;
+  onPress: () => void;
+}
+
+export function ParticipantRow({
+  match,
+  participant,
+  profile,
+  dealer,
+  onPress,
+}: ParticipantRowProps): ReactElement {
+  const { name, members } = profile;
+  const hasLeft = participant.leftAt !== undefined;
+  const details = joinDetails(describeStatus(match, participant), describeMembers(profile));
+  const dealerName = dealer?.seat === participant.seat && members[dealer.memberIndex]?.name;
+  const dealerLabel =
+    dealerName &&
+    (members.length > 1
+      ? translate('matches.edit.memberDeals', { name: dealerName })
+      : translate('matches.edit.deals'));
+
+  return (
+    <Container
+      aria-label={[name, details, dealerLabel].filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
+      <View style={{ opacity: hasLeft ? 0.5 : 1 }}>
+        <AvatarStack members={members} size={30} maxCount={2} />
+      </View>
+      <Fill>
+        <WrappingRow $gap={4} style={{ justifyContent: 'space-between' }}>
+          <View style={{ flexShrink: 1 }}>
+            <AppText variant="label" color={hasLeft ? 'textMuted' : 'textPrimary'}>
+              {name}
+            </AppText>
+            <AppText variant="small" color={hasLeft ? 'textMuted' : 'textSecondary'}>
+              {details}
+            </AppText>
+          </View>
+          {!!dealerLabel && <Badge label={dealerLabel} />}
+        </WrappingRow>
+      </Fill>
+      <Icon name="dots-vertical" />
+    </Container>
+  );
+}

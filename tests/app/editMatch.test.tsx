@@ -1,0 +1,122 @@
+import { screen } from '@testing-library/react-native';
+import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import {
+  fillField,
+  getFrontLayer,
+  pressButton,
+  pressControl,
+  renderOfflineApp,
+} from '../support/app';
+import { pickMenuItem } from '../support/matchActions';
+
+const NOW = new Date(2026, 5, 10, 20).getTime();
+const WEEK_MS = 7 * 86_400_000;
+
+/** Ana has 60, Ben 40 and Carla 25 after two rounds, in a match from last week. Eva is not in it. */
+async function openMatch(status) {
+  const builder = new RecordBuilder({ now: NOW });
+  const [ana, ben, carla] = builder.addPlayers('Ana', 'Ben', 'Carla', 'Eva');
+  builder.addMatch({
+    game: builder.addGame('dominoes'),
+    competitors: [ana, ben, carla],
+    rounds: [
+      [50, 30, 20],
+      [10, 10, 5],
+    ],
+    startedAt: NOW - WEEK_MS,
+    status,
+  });
+  await renderOfflineApp(builder.records, { getNow: () => NOW });
+  await pressButton(/^Dominoes,/);
+}
+
+function listResultLabels() {
+  return screen.getAllByLabelText(/^\d(st|nd|rd|th),/).map((row) => row.props['aria-label']);
+}
+
+describe('Edit match', () => {
+  async function openEditMatch() {
+    await openMatch('active');
+    await pickMenuItem('Edit match');
+  }
+
+  test('a player joins with the last-placed total, and Undo takes it back', async () => {
+    await openEditMatch();
+    await pressButton('Add a player');
+    await pressButton('Add Eva');
+    await pressButton(/^25, The total of whoever is last/);
+    await pressButton('Save changes');
+    expect(screen.getByRole('button', { name: /^Eva, total 25/ })).toBeOnTheScreen();
+
+    await pressButton('Undo');
+
+    expect(screen.queryByRole('button', { name: /^Eva, total/ })).toBeNull();
+  });
+
+  test('a typed name replaces a player, and the target is lowered, without losing a round', async () => {
+    await openEditMatch();
+    await pressButton(/^Ben, 40/);
+    await pressButton('Replace');
+    await fillField('Player name', 'Femi');
+    await pressButton('Add this name');
+    await fillField('Target score', '70');
+    await pressButton('Save changes');
+
+    expect(screen.getByRole('button', { name: /^Femi, total 40/ })).toBeOnTheScreen();
+    expect(screen.getByText(/^First to 70/)).toBeOnTheScreen();
+  });
+
+  test('the header undoes the last step before saving', async () => {
+    await openEditMatch();
+    await pressButton(/^Ana, 60/);
+    await pressButton('Mark as left');
+    expect(screen.getByText('60 · Left after round 2')).toBeOnTheScreen();
+
+    await pressButton('Undo last step');
+
+    expect(screen.getByRole('button', { name: 'Ana, 60' })).toBeOnTheScreen();
+  });
+
+  test('leaving with a moved seat asks first', async () => {
+    await openEditMatch();
+    await pressButton(/^Ana, 60/);
+    await pressButton('Move down');
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+});
+
+describe('a finished match', () => {
+  test('takes a finishing order, and keeps its date and duration', async () => {
+    await openMatch('finished');
+    await pickMenuItem('Change result');
+    await pressControl('checkbox', 'Finishing order');
+    await pressButton('Place Carla next');
+    await pressButton('Place Ben next');
+    expect(getFrontLayer().getByRole('heading', { name: 'Carla wins' })).toBeOnTheScreen();
+    await pressButton('Save result');
+
+    expect(listResultLabels()).toEqual(['1st, Carla, 25', '2nd, Ben, 40', '3rd, Ana, 60']);
+    expect(screen.getByText('3 Jun 2026 · 10 min')).toBeOnTheScreen();
+  });
+
+  test('gets its winner from a score that is corrected in place', async () => {
+    await openMatch('finished');
+    await pressButton('Correct scores');
+    await pressButton(/^Edit round 1/);
+    await pressButton('5');
+    await pressButton('Save round');
+
+    expect(screen.getByRole('heading', { name: 'Ben wins' })).toBeOnTheScreen();
+  });
+
+  test('keeps its duration when it is reopened and finished a week later', async () => {
+    await openMatch('finished');
+    await pickMenuItem('Reopen');
+    await pickMenuItem('Finish match');
+    await pressButton('Finish match');
+
+    expect(screen.getByText('3 Jun 2026 · 10 min')).toBeOnTheScreen();
+  });
+});
