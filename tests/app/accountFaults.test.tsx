@@ -105,12 +105,14 @@ describe('after a change on another device', () => {
     const device = createEmulatorDevice();
     const login = await signUp(device);
     await waitForSyncStatus('Synced');
-    return { device, otherDevice: await signInToEmulators(login) };
+    let otherDevice;
+    await act(async () => (otherDevice = await signInToEmulators(login)));
+    return { device, otherDevice };
   }
 
   test('a sync shows the new name', async () => {
     const { otherDevice } = await signUpOnTwoDevices();
-    await otherDevice.auth.updateDisplayName('Ana Lima');
+    await act(() => otherDevice.auth.updateDisplayName('Ana Lima'));
     await openTab('Settings');
 
     await pressButton('Sync now');
@@ -122,7 +124,7 @@ describe('after a change on another device', () => {
     const { otherDevice } = await signUpOnTwoDevices();
     // Revocation has a resolution of one second.
     await act(() => new Promise((resolve) => setTimeout(resolve, 1_000)));
-    await otherDevice.auth.updatePassword('new-password');
+    await act(() => otherDevice.auth.updatePassword('new-password'));
 
     await pressButton('Sync status: Synced');
 
@@ -131,7 +133,7 @@ describe('after a change on another device', () => {
 
   test('the copy of a deleted account can be removed, also after a restart', async () => {
     const { device, otherDevice } = await signUpOnTwoDevices();
-    await otherDevice.accountFunctions.deleteAccount();
+    await act(() => otherDevice.accountFunctions.deleteAccount());
     await pressButton('Sync status: Synced');
     await screen.findByRole('button', { name: 'Start scoring' });
     await renderApp(device);

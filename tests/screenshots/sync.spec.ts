@@ -24,7 +24,11 @@ async function signInOnNewDevice(page, addRecords) {
   const builder = new RecordBuilder({ ownerId: login.ownerId });
   addRecords(builder);
   const { remoteDatabase } = await signInToEmulators(login);
-  await remoteDatabase.commitRecords(login.ownerId, 0, listWrites(builder.records));
+  await remoteDatabase.commitRecords(login.ownerId, {
+    baseRevision: 0,
+    writerId: 'other',
+    writes: listWrites(builder.records),
+  });
   await page.goto('/');
   await signInPreview(page, login);
 }
@@ -81,7 +85,7 @@ test('documents that this version cannot read', async ({ page }) => {
     const response = await route.fetch();
     const results = await response.json();
     if (route.request().postData().includes('teams')) {
-      results[0].document.fields.schemaVersion = { integerValue: '2' };
+      results[0].document.fields.schemaVersion = { integerValue: '3' };
       results[1].document.fields.name = { integerValue: '7' };
     }
     await route.fulfill({ response, json: results });

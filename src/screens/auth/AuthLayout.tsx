@@ -6,6 +6,7 @@ import { Column, Fill, Row, WrappingRow } from '../../components/layout';
 import { Logo } from '../../components/Logo';
 import { ScrollContent } from '../../components/ScrollContent';
 import { AppScreen } from '../../containers/AppScreen';
+import { PrivacyLink } from './PrivacyLink';
 
 const Content = styled(Column)`
   width: 100%;
@@ -23,6 +24,7 @@ interface AuthLayoutProps {
   message: string;
   /** The link below the form. */
   alternative?: { question: string; label: string; onPress: () => void };
+  hasPrivacyLink?: boolean;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function AuthLayout({
   title,
   message,
   alternative,
+  hasPrivacyLink = false,
   children,
 }: AuthLayoutProps): ReactElement {
   return (
@@ -49,6 +52,7 @@ export function AuthLayout({
               <Button variant="link" label={alternative.label} onPress={alternative.onPress} />
             </AlternativeRow>
           )}
+          {hasPrivacyLink && <PrivacyLink />}
         </Content>
       </ScrollContent>
     </AppScreen>

@@ -12,7 +12,6 @@ import { selectIsGuest } from '../../store/session/sessionSelectors';
 import { translate } from '../../translations/translate';
 import { AuthLayout } from './AuthLayout';
 import { getEmailFieldProps } from './emailField';
-import { PrivacyLink } from './PrivacyLink';
 import { useAuthRequest } from './useAuthRequest';
 
 export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
@@ -30,6 +29,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
     <AuthLayout
       title={translate('auth.signUp')}
       message={translate(isGuest ? 'auth.guestSignUp' : 'auth.accountMessage')}
+      hasPrivacyLink
       alternative={{
         question: translate('auth.haveAccount'),
         label: translate('auth.signIn'),
@@ -70,7 +70,6 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
         isBusy={formState.isSubmitting}
         onPress={submitForm}
       />
-      <PrivacyLink />
     </AuthLayout>
   );
 }
