@@ -41,6 +41,7 @@ interface KeypadProps {
   keyHeight: number;
   /** The label of the `action` key, such as Next or Pass. Without it, 0 takes its space. */
   actionLabel?: string;
+  actionAccessibilityLabel?: string;
   onPressKey: (key: KeypadKey) => void;
 }
 
@@ -61,6 +62,7 @@ function renderKeyFace(key: KeypadKey, label: string): ReactElement {
 export const Keypad = memo(function Keypad({
   keyHeight,
   actionLabel,
+  actionAccessibilityLabel = actionLabel,
   onPressKey,
 }: KeypadProps): ReactElement {
   function renderKey(key: KeypadKey): ReactElement | null {
@@ -74,7 +76,7 @@ export const Keypad = memo(function Keypad({
         $isFunction={!!functionKey || key === 'action'}
         $height={keyHeight}
         style={key === '0' && actionLabel === undefined && DOUBLE_KEY_STYLE}
-        aria-label={label}
+        aria-label={(key === 'action' && actionAccessibilityLabel) || label}
         onPress={() => {
           playKeyHaptic();
           onPressKey(key);

@@ -60,7 +60,7 @@ export function createEntryScore(entry: string): Score {
 
 /** Returns what was typed for `score`. */
 export function getScoreEntry(score: Score | undefined): string {
-  if (!score || score.isPass) return '';
+  if (!score) return '';
   return score.expression ?? String(score.value ?? score.points);
 }
 

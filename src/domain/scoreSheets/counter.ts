@@ -1,4 +1,5 @@
-import { getPlayedRounds, type Match } from '../records/match';
+import { getCountedRounds, getPlayedRounds, type Match } from '../records/match';
+import type { Round } from '../records/round';
 import { getPresentParticipants, isGameRuleMet } from './shared';
 import type { ScoreSheetModule } from './types';
 
@@ -23,3 +24,27 @@ export const counterModule: ScoreSheetModule = {
   countCompletedRounds,
   isEndRuleMet: (match) => isGameRuleMet(match, countCompletedRounds(match)),
 };
+
+export interface LogEntry {
+  round: Round;
+  seat: number;
+  points: number;
+  /** The participant's total after this entry. */
+  total: number;
+}
+
+/** Returns one entry per score, newest first. */
+export function listLogEntries(match: Match): LogEntry[] {
+  const totals = match.participants.map(() => 0);
+  const entries: LogEntry[] = [];
+  for (const round of getCountedRounds(match)) {
+    for (const { key, seat } of match.participants) {
+      const points = round.scores[key]?.points;
+      if (points === undefined) continue;
+      const total = (totals[seat] ?? 0) + points;
+      totals[seat] = total;
+      entries.push({ round, seat, points, total });
+    }
+  }
+  return entries.reverse();
+}

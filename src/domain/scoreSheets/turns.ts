@@ -121,3 +121,13 @@ function isEndRuleMet(match: Match): boolean {
 }
 
 export const turnsModule: ScoreSheetModule = { deriveRounds, countCompletedRounds, isEndRuleMet };
+
+/** Returns the points that the participant's turn must reach to count, or 0 once they have opened. */
+export function getOpeningRequirement(match: Match, key: string): number {
+  const hasOpened = getCountedRounds(match).some(({ scores }) => (scores[key]?.points ?? 0) > 0);
+  return hasOpened ? 0 : (getTurnsSettings(match).openingMinimum ?? 0);
+}
+
+export function countTurns(match: Match): number {
+  return getPlayedRounds(match).reduce((sum, { scores }) => sum + Object.keys(scores).length, 0);
+}

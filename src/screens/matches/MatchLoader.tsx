@@ -12,6 +12,7 @@ import {
 } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
 import { AppScreen } from '../../containers/AppScreen';
+import { FinishConfetti } from './scoring/FinishConfetti';
 
 export interface MatchView {
   match: Match;
@@ -35,11 +36,13 @@ export function MatchLoader({ matchId, children }: MatchLoaderProps): ReactEleme
   );
 
   if (match && !match.deleted) {
-    return children({
-      match,
-      profiles,
-      gameName: gamesById.get(match.gameId)?.name ?? translate('matches.unknownGame'),
-    });
+    const gameName = gamesById.get(match.gameId)?.name ?? translate('matches.unknownGame');
+    return (
+      <>
+        {children({ match, profiles, gameName })}
+        <FinishConfetti match={match} />
+      </>
+    );
   }
   return (
     <AppScreen title={translate('matches.detail.title')}>

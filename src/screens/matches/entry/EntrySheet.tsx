@@ -70,8 +70,6 @@ export interface EntrySheetProps {
   computePoints?: (values: number[]) => number[];
   saveLabel: string;
   deleteAction?: { label: string; onPress: () => void };
-  /** Offers Pass in the place of Next. */
-  onPass?: () => void;
   onChange?: (edits: Entries) => void;
   /** Receives only the entries to write. */
   onSave: (entries: Entries) => void;
@@ -83,7 +81,7 @@ export interface EntrySheetProps {
 /** The keypad, for the scores of one or more participants. */
 export function EntrySheet(props: EntrySheetProps): ReactElement {
   const { title, hint, rows, savedEntries, limits, expectedSums = [], deleteAction } = props;
-  const { onPass, onChange, onCancel, onDismiss = onCancel } = props;
+  const { onChange, onCancel, onDismiss = onCancel } = props;
   const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
   const keys = rows.map(({ key }) => key);
@@ -159,7 +157,6 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
     );
   }
 
-  const nextLabel = rows.length > 1 ? translate('matches.entry.next') : undefined;
   return (
     <Sheet
       title={title}
@@ -209,10 +206,8 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
         <Pane $isLandscape={isLandscape} $canShrink={false}>
           <Keypad
             keyHeight={height < MIN_HEIGHT_FOR_TALL_KEYS ? 44 : 54}
-            actionLabel={onPass ? translate('matches.turns.pass') : nextLabel}
-            onPressKey={(key) =>
-              key === 'action' && onPass ? runOnce(onPass) : editor.pressKey(key)
-            }
+            actionLabel={rows.length > 1 ? translate('matches.entry.next') : undefined}
+            onPressKey={editor.pressKey}
           />
           <Button
             variant="action"

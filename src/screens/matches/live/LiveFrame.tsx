@@ -1,10 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import styled from 'styled-components/native';
 import { playSuccessHaptic } from '../../../components/feedback';
 import { HeaderIconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
+import { useIsShortWindow } from '../../../components/useIsShortWindow';
 import { AppScreen } from '../../../containers/AppScreen';
+import { ChampionshipLink } from '../../../containers/ChampionshipLink';
 import { useServices } from '../../../containers/ServicesContext';
 import { useFrequentSync } from '../../../containers/sync/useFrequentSync';
 import { finishMatch, type FinishOptions } from '../../../domain/match/edits';
@@ -21,6 +24,10 @@ import { useLeaveWhenEnded } from './useLeaveWhenEnded';
 import type { ScoreActions } from './useScoreActions';
 
 const SYNC_INTERVAL_MS = 15_000;
+
+const LinkArea = styled.View`
+  padding: 8px ${({ theme }) => theme.gutter}px 0;
+`;
 
 interface LiveFrameProps {
   view: MatchView;
@@ -48,6 +55,7 @@ export function LiveFrame({
 }: LiveFrameProps): ReactElement {
   const { match, gameName, profiles } = view;
   const dispatch = useAppDispatch();
+  const isShort = useIsShortWindow();
   const [sheet, setSheet] = useState<'menu' | 'finish' | null>(null);
   const [dismissedRounds, setDismissedRounds] = useState(match.rounds);
   useFocusEffect(useServices().keepScreenAwake);
@@ -77,6 +85,7 @@ export function LiveFrame({
       subtitle={subtitle}
       actions={
         <>
+          {isShort && <ChampionshipLink match={match} />}
           <HeaderIconButton
             icon="undo-variant"
             accessibilityLabel={translate('matches.live.undo')}
@@ -107,6 +116,11 @@ export function LiveFrame({
       }
     >
       <MatchNotice match={match} />
+      {match.championshipId !== null && !isShort && (
+        <LinkArea>
+          <ChampionshipLink match={match} />
+        </LinkArea>
+      )}
       {children}
       {sheet === 'menu' && (
         <LiveMenu view={view} onFinish={requestFinish} onClose={() => setSheet(null)} />

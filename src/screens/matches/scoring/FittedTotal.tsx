@@ -1,30 +1,90 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import Animated, {
+  Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
-  withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { formatNumber } from '../../../formatters/format';
+import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
+import { formatNumber } from '../../../formatters/format';
 
-/** A total that pulses when it changes. The caller fits `size` to the tile, so it does not scale. */
-export function FittedTotal({ total, size }: { total: number; size: number }): ReactElement {
-  const scale = useSharedValue(1);
-  const style = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  const lastTotal = useRef(total);
+const MAX_STEP_COUNT = 5;
+const TIMING = { duration: 450, easing: Easing.out(Easing.cubic) };
+const TEXT_PROPS = {
+  weight: 'bold',
+  color: 'onScoreTile',
+  align: 'center',
+  isNumeric: true,
+  allowFontScaling: false,
+} as const;
 
-  useEffect(() => {
-    if (lastTotal.current === total) return;
-    lastTotal.current = total;
-    scale.set(withSequence(withTiming(1.12, { duration: 110 }), withTiming(1, { duration: 160 })));
-  }, [scale, total]);
+const Window = styled.View`
+  align-self: stretch;
+  overflow: hidden;
+`;
 
+const EarlierValues = styled.View`
+  position: absolute;
+  right: 0;
+  bottom: 100%;
+  left: 0;
+`;
+
+/** Returns the values that a count passes, from `from` up to but without `to`. */
+function listSteps(from: number, to: number): number[] {
+  const stepCount = Math.min(MAX_STEP_COUNT, Math.abs(to - from));
+  return Array.from({ length: stepCount }, (_, index) =>
+    Math.round(from + ((to - from) * index) / stepCount),
+  );
+}
+
+interface FittedTotalProps {
+  total: number;
+  /** The caller fits it to the tile, so the text does not scale. */
+  size: number;
+}
+
+/** Rolls through `steps` like an odometer. It runs on the UI thread, and renders once. */
+function RollingTotal({
+  total,
+  size,
+  steps,
+}: FittedTotalProps & { steps: number[] }): ReactElement {
+  const lineOffset = useSharedValue(steps.length);
+  const style = useAnimatedStyle(() => ({
+    transform: [{ translateY: `${lineOffset.get() * 100}%` as const }],
+  }));
+  useEffect(() => lineOffset.set(withTiming(0, TIMING)), [lineOffset]);
   return (
     <Animated.View style={style}>
-      <AppText size={size} weight="bold" color="onScoreTile" isNumeric allowFontScaling={false}>
+      <EarlierValues aria-hidden>
+        <AppText {...TEXT_PROPS} size={size}>
+          {steps.map(formatNumber).join('\n')}
+        </AppText>
+      </EarlierValues>
+      <AppText {...TEXT_PROPS} size={size}>
         {formatNumber(total)}
       </AppText>
     </Animated.View>
+  );
+}
+
+/** A total that counts to its new value, except under reduced motion. */
+export function FittedTotal({ total, size }: FittedTotalProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [count, setCount] = useState({ from: total, to: total });
+  if (count.to !== total) setCount({ from: count.to, to: total });
+  return (
+    <Window>
+      {isMotionReduced || count.from === total ? (
+        <AppText {...TEXT_PROPS} size={size}>
+          {formatNumber(total)}
+        </AppText>
+      ) : (
+        <RollingTotal key={total} total={total} size={size} steps={listSteps(count.from, total)} />
+      )}
+    </Window>
   );
 }

@@ -1,4 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
@@ -10,6 +17,24 @@ export const PANEL_TEXT_PROPS = {
   numberOfLines: 1,
   maxFontSizeMultiplier: 1.4,
 } as const;
+
+/** Surrounds the panel of whoever is to play. */
+export const PanelRing = styled.View`
+  position: absolute;
+  top: -4px;
+  right: -4px;
+  bottom: -4px;
+  left: -4px;
+  border: 2px solid ${({ theme }) => theme.colors.textPrimary};
+  border-radius: ${({ theme }) => theme.radii.card + 4}px;
+`;
+
+export const ScoreTile = styled.View`
+  align-items: center;
+  justify-content: center;
+  border-radius: ${({ theme }) => theme.radii.tile}px;
+  background-color: ${({ theme }) => theme.colors.scoreTile};
+`;
 
 const Pill = styled(Row)`
   flex-shrink: 1;
@@ -37,16 +62,36 @@ export function MarkPill({ icon, label }: { icon: IconName; label?: string }): R
   );
 }
 
-/** `rank` is `null` before the first score. */
-export function RankMark({
-  rank,
-  size,
-}: {
+function Crown({ size, isCelebrated }: { size: number; isCelebrated: boolean }): ReactElement {
+  const lift = useSharedValue(0);
+  const style = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 + lift.get() }, { rotate: `${lift.get() * -18}deg` }],
+  }));
+  // Reanimated skips both steps under reduced motion.
+  useEffect(() => {
+    if (isCelebrated) lift.set(withSequence(withTiming(1, { duration: 180 }), withSpring(0)));
+  }, [isCelebrated, lift]);
+  return (
+    <Animated.View style={style}>
+      <Icon name="crown" size={size} color="trophy" />
+    </Animated.View>
+  );
+}
+
+interface RankMarkProps {
+  /** `null` before the first score. */
   rank: number | null;
   size: number;
-}): ReactElement | null {
-  if (rank === null) return null;
-  if (rank === 1) return <Icon name="crown" size={size} color="trophy" />;
+  /** Shows only the leader's crown. */
+  isBrief?: boolean;
+}
+
+/** The crown jumps when the participant takes the lead from another. */
+export function RankMark({ rank, size, isBrief = false }: RankMarkProps): ReactElement | null {
+  const [hasTrailed, setHasTrailed] = useState(false);
+  if (rank !== null && rank > 1 && !hasTrailed) setHasTrailed(true);
+  if (rank === 1) return <Crown size={size} isCelebrated={hasTrailed} />;
+  if (rank === null || isBrief) return null;
   return (
     <AppText {...PANEL_TEXT_PROPS} variant="caption" weight="semibold" isNumeric>
       {formatOrdinal(rank)}

@@ -8,7 +8,14 @@ import { formatSignedNumber } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 import { FittedTotal } from './FittedTotal';
 import { PANEL_PADDING, type PanelLayout } from './panelLayout';
-import { MarkPill, PANEL_TEXT_PROPS, RankMark, type PanelMark } from './PanelMarks';
+import {
+  MarkPill,
+  PANEL_TEXT_PROPS,
+  PanelRing,
+  RankMark,
+  ScoreTile,
+  type PanelMark,
+} from './PanelMarks';
 import { describeStanding, getPanelColor, type Standing } from './standings';
 
 const MIN_WIDTH_FOR_TWO_DETAILS = 135;
@@ -19,25 +26,6 @@ const Panel = styled(Touchable)<{ $color: string; $layout: PanelLayout }>`
   padding: ${({ $layout }) => ($layout.isCompact ? 6 : 10)}px ${PANEL_PADDING}px;
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ $color }) => $color};
-`;
-
-const Ring = styled.View`
-  position: absolute;
-  top: -4px;
-  right: -4px;
-  bottom: -4px;
-  left: -4px;
-  border: 2px solid ${({ theme }) => theme.colors.textPrimary};
-  border-radius: ${({ theme }) => theme.radii.card + 4}px;
-`;
-
-const Tile = styled.View<{ $layout: PanelLayout }>`
-  width: ${({ $layout }) => $layout.tileWidth}px;
-  height: ${({ $layout }) => $layout.tileHeight}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${({ $layout, theme }) => ($layout.isCompact ? 8 : theme.radii.tile)}px;
-  background-color: ${({ theme }) => theme.colors.scoreTile};
 `;
 
 const DetailRow = styled(Row)`
@@ -86,9 +74,9 @@ export function ScorePanel({
     </AppText>
   );
   const tile = (
-    <Tile $layout={layout}>
+    <ScoreTile style={{ width: layout.tileWidth, height: layout.tileHeight }}>
       <FittedTotal total={total} size={layout.fontSize} />
-    </Tile>
+    </ScoreTile>
   );
   const progressBar = progress && (
     <ProgressBar
@@ -102,11 +90,11 @@ export function ScorePanel({
     <Panel
       $color={getPanelColor(standing, theme)}
       $layout={layout}
-      aria-label={describeStanding(standing, details.caption, extraLabel, mark?.label)}
+      aria-label={describeStanding(standing, details.caption, extraLabel)}
       accessibilityHint={translate('matches.live.panelHint')}
       onPress={() => onPress()}
     >
-      {isActive && <Ring />}
+      {isActive && <PanelRing />}
       {layout.isCompact ? (
         <Row $gap={6}>
           <Fill>

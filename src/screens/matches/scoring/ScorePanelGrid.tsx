@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { formatNumber } from '../../../formatters/format';
 import type { MatchView } from '../MatchLoader';
 import { fitNames } from './fitNames';
 import { getPanelLayout, PANEL_GAP } from './panelLayout';
 import { PANEL_TEXT_PROPS } from './PanelMarks';
 import { ScorePanel, type PanelDetails } from './ScorePanel';
-import { getStandings } from './standings';
+import { getStandings, getTotalLength } from './standings';
 
 const Grid = styled.View`
   flex-direction: row;
@@ -47,7 +46,7 @@ export function ScorePanelGrid({
     maxGridHeight: maxHeight,
     extraHeight,
     fontScale,
-    totalLength: Math.max(...standings.map(({ total }) => formatNumber(total).length)),
+    totalLength: getTotalLength(standings),
   });
   const names = fitNames(view.profiles, layout.nameWidth, layout.nameFontSize * fontScale);
 

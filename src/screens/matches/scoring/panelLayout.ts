@@ -36,7 +36,7 @@ interface PanelLayoutInput {
   totalLength: number;
 }
 
-function divideLength(length: number, partCount: number): number {
+export function divideLength(length: number, partCount: number): number {
   return Math.floor((length - PANEL_GAP * (partCount - 1)) / partCount);
 }
 
@@ -56,9 +56,7 @@ function getFullLayout(input: PanelLayoutInput): PanelLayout {
       PANEL_DETAIL_HEIGHT * fontScale -
       input.extraHeight,
   );
-  const fittingFontSize =
-    (tileWidth - 2 * TILE_PADDING) / (Math.max(2, totalLength) * DIGIT_WIDTH_EM);
-  const fontSize = Math.floor(Math.min(fittingFontSize, tileHeight * 0.72));
+  const fontSize = fitTotalFontSize(tileWidth, tileHeight, totalLength);
   const nameLayout = getNameLayout(tileWidth - RANK_MARK_WIDTH);
   return { isCompact: false, panelWidth, tileWidth, tileHeight, fontSize, ...nameLayout };
 }
@@ -98,4 +96,15 @@ export function getPanelLayout(input: PanelLayoutInput): PanelLayout {
     fullLayout.tileHeight >= MIN_TILE_HEIGHT &&
     fullLayout.fontSize >= 15;
   return fitsFullPanels ? fullLayout : getCompactLayout(input);
+}
+
+/** The largest font size at which a total of `totalLength` characters fits a tile. */
+export function fitTotalFontSize(width: number, height: number, totalLength: number): number {
+  const fittingSize = (width - 2 * TILE_PADDING) / (Math.max(2, totalLength) * DIGIT_WIDTH_EM);
+  return Math.floor(Math.min(fittingSize, height * 0.72));
+}
+
+/** The width of a tile that holds a total of `totalLength` characters at `fontSize`. */
+export function getTileWidth(fontSize: number, totalLength: number): number {
+  return Math.ceil(Math.max(2, totalLength) * DIGIT_WIDTH_EM * fontSize) + 2 * TILE_PADDING;
 }

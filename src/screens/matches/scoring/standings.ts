@@ -90,3 +90,8 @@ export function getPanelColor(
   if (!hasLeft) return profile.color;
   return isDark ? colors.surfaceMuted : colors.textMuted;
 }
+
+/** The character count of the longest total. */
+export function getTotalLength(standings: readonly Standing[]): number {
+  return Math.max(...standings.map(({ total }) => formatNumber(total).length));
+}

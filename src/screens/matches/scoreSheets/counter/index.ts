@@ -1,4 +1,5 @@
-import { roundsView } from '../rounds';
 import type { ScoreSheetView } from '../types';
+import { CounterDetail } from './CounterDetail';
+import { CounterLive } from './CounterLive';
 
-export const counterView: ScoreSheetView = roundsView;
+export const counterView: ScoreSheetView = { Live: CounterLive, Detail: CounterDetail };

@@ -1,4 +1,5 @@
-import { roundsView } from '../rounds';
 import type { ScoreSheetView } from '../types';
+import { TurnsDetail } from './TurnsDetail';
+import { TurnsLive } from './TurnsLive';
 
-export const turnsView: ScoreSheetView = roundsView;
+export const turnsView: ScoreSheetView = { Live: TurnsLive, Detail: TurnsDetail };

@@ -1,0 +1,163 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { AppText } from '../../../../components/AppText';
+import { AvatarStack } from '../../../../components/Avatar';
+import { Column, Fill, Row } from '../../../../components/layout';
+import { ProgressBar } from '../../../../components/ProgressBar';
+import { Touchable } from '../../../../components/Touchable';
+import { formatNumber, formatSignedNumber } from '../../../../formatters/format';
+import { translate } from '../../../../translations/translate';
+import { FittedTotal } from '../../scoring/FittedTotal';
+import {
+  MarkPill,
+  PANEL_TEXT_PROPS,
+  RankMark,
+  ScoreTile,
+  type PanelMark,
+} from '../../scoring/PanelMarks';
+import { describeStanding, getPanelColor, type Standing } from '../../scoring/standings';
+import type { CounterLayout } from './counterLayout';
+
+const MAX_SEGMENT_COUNT = 15;
+
+const Panel = styled.View<{ $color: string; $layout: CounterLayout }>`
+  width: ${({ $layout }) => $layout.panelWidth}px;
+  gap: 8px;
+  padding: ${({ $layout }) => $layout.padding}px;
+  border-radius: 16px;
+  background-color: ${({ $color }) => $color};
+`;
+
+const Corner = styled.View`
+  position: absolute;
+  top: 8px;
+  right: 10px;
+`;
+
+/** One segment per point up to a small target, as on a peg board. */
+function TargetBar({
+  fraction,
+  target,
+}: {
+  fraction: number;
+  target: number | null;
+}): ReactElement {
+  const { onColor, onColorBorder } = useTheme().colors;
+  if (target === null || target > MAX_SEGMENT_COUNT)
+    return <ProgressBar fraction={fraction} color={onColor} trackColor={onColorBorder} />;
+  return (
+    <Row $gap={3}>
+      {Array.from({ length: target }, (_, index) => {
+        const backgroundColor = index < Math.round(fraction * target) ? onColor : onColorBorder;
+        return (
+          <View key={index} style={{ flex: 1, height: 6, borderRadius: 3, backgroundColor }} />
+        );
+      })}
+    </Row>
+  );
+}
+
+interface CounterPanelProps {
+  standing: Standing;
+  shortName: string;
+  target: number | null;
+  mark: PanelMark | undefined;
+  /** The newest entry, if it is this participant's. */
+  latestPoints: number | undefined;
+  layout: CounterLayout;
+  /** What a tap on the total adds. */
+  tilePoints: number;
+  /** Absent while the participant cannot score. */
+  onPressTile: (() => void) | undefined;
+  /** The step buttons. */
+  children: ReactNode;
+}
+
+export function CounterPanel({
+  standing,
+  shortName,
+  target,
+  mark,
+  latestPoints,
+  layout,
+  tilePoints,
+  onPressTile,
+  children,
+}: CounterPanelProps): ReactElement {
+  const theme = useTheme();
+  const { profile, total, rank, hasLeft, progress } = standing;
+  const { isCompact, tileWidth, tileHeight, fontSize } = layout;
+  const latestText = latestPoints !== undefined && formatSignedNumber(latestPoints);
+  const statusText = hasLeft ? translate('matches.live.hasLeft') : progress?.label;
+  const bar = progress && <TargetBar fraction={progress.fraction} target={target} />;
+  const name = (
+    <Fill>
+      <AppText
+        {...PANEL_TEXT_PROPS}
+        variant={isCompact ? 'heading' : 'title'}
+        maxFontSizeMultiplier={1.2}
+      >
+        {shortName}
+      </AppText>
+    </Fill>
+  );
+  const tile = (
+    <ScoreTile style={{ width: tileWidth, height: tileHeight }}>
+      <FittedTotal total={total} size={fontSize} />
+      {!isCompact && (
+        <Corner>
+          <AppText variant="title" color="onScoreTile" isNumeric allowFontScaling={false}>
+            {latestText}
+          </AppText>
+        </Corner>
+      )}
+    </ScoreTile>
+  );
+
+  return (
+    <Panel $color={getPanelColor(standing, theme)} $layout={layout}>
+      <Touchable
+        aria-label={describeStanding(standing)}
+        accessibilityHint={
+          onPressTile && translate('matches.counter.tileHint', { points: formatNumber(tilePoints) })
+        }
+        onPress={() => onPressTile?.()}
+      >
+        {isCompact ? (
+          <Row>
+            <Fill>
+              <Column $gap={6}>
+                <Row $gap={4}>
+                  {name}
+                  {mark && <MarkPill icon={mark.icon} />}
+                  <AppText {...PANEL_TEXT_PROPS} variant="small" weight="bold" isNumeric>
+                    {hasLeft ? statusText : latestText}
+                  </AppText>
+                  <RankMark rank={rank} size={18} />
+                </Row>
+                {bar}
+              </Column>
+            </Fill>
+            {tile}
+          </Row>
+        ) : (
+          <Column>
+            <Row>
+              <AvatarStack members={profile.members} size={28} maxCount={2} />
+              {name}
+              {mark && <MarkPill icon={mark.icon} />}
+              <AppText {...PANEL_TEXT_PROPS} variant="small" weight="semibold" isNumeric>
+                {statusText}
+              </AppText>
+              <RankMark rank={rank} size={22} isBrief={!!statusText} />
+            </Row>
+            {tile}
+            {bar}
+          </Column>
+        )}
+      </Touchable>
+      {children}
+    </Panel>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { createEntryScore } from '../../../../domain/match/keypadEntry';
+import { getSavedEntries, type Entries } from '../../../../domain/match/roundDraft';
+import { saveClosingAdjustment } from '../../../../domain/scoreSheets/turnEdits';
+import { computeClosingPoints, findClosingRound } from '../../../../domain/scoreSheets/turns';
+import { translate } from '../../../../translations/translate';
+import { listEntryRows } from '../../entry/entryRows';
+import { EntrySheet } from '../../entry/EntrySheet';
+import type { ScoreActions } from '../../live/useScoreActions';
+import type { MatchView } from '../../MatchLoader';
+
+const LIMITS = { allowNegative: true, roundMin: 0, roundMax: null };
+
+interface ClosingEditorProps {
+  view: MatchView;
+  seat: number;
+  actions: ScoreActions;
+  onClose: () => void;
+}
+
+/** Takes the points that each participant was left with, such as Scrabble's tiles. */
+export function ClosingEditor({ view, seat, actions, onClose }: ClosingEditorProps): ReactElement {
+  const round = findClosingRound(view.match);
+  const title = translate('matches.live.kindTitles.closing');
+
+  function saveEntries(entries: Entries): void {
+    const leftovers = Object.entries(entries).map(([key, { text }]) => {
+      const { points, ...typed } = createEntryScore(text);
+      return [key, { ...typed, value: points }] as const;
+    });
+    onClose();
+    actions.saveScores(
+      (match, { now }) => saveClosingAdjustment(match, Object.fromEntries(leftovers), now),
+      (result) => translate('matches.live.rowSaved', { title, result }),
+    );
+  }
+
+  return (
+    <EntrySheet
+      title={title}
+      hint={translate('matches.turns.closingHint')}
+      rows={listEntryRows(view, round)}
+      initialKey={view.match.participants[seat]?.key}
+      savedEntries={round && getSavedEntries(round)}
+      limits={LIMITS}
+      computePoints={computeClosingPoints}
+      saveLabel={translate('matches.entry.saveRow')}
+      deleteAction={
+        round && {
+          label: translate('matches.entry.deleteRow'),
+          onPress: () => {
+            onClose();
+            actions.deleteRound(round.id, translate('matches.live.rowDeleted', { title }));
+          },
+        }
+      }
+      onSave={saveEntries}
+      onCancel={onClose}
+    />
+  );
+}
