@@ -1,14 +1,14 @@
-import { getGameIcon } from '../components/gameIcons';
-import { IconTile } from '../components/IconTile';
+import { GameCoverTile } from '../components/covers/GameCover';
 import type { PlayableGame } from '../domain/games/templates';
-import type { PickerOption } from '../modals/PickerSheet';
+import { getGameName } from '../formatters/gameText';
 import { describeRules } from '../formatters/ruleText';
+import type { PickerOption } from '../modals/PickerSheet';
 
 export function createGameOption(game: PlayableGame): PickerOption<string> {
   return {
     value: game.id,
-    label: game.name,
+    label: getGameName(game),
     description: describeRules(game),
-    leading: <IconTile name={getGameIcon(game)} />,
+    leading: <GameCoverTile game={game} />,
   };
 }

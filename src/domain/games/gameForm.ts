@@ -1,123 +1,204 @@
 import * as z from 'zod';
 import { parseOptionalInteger } from '../integers';
 import {
-  MAX_EXPECTED_SUM_COUNT,
   MAX_GAME_NAME_LENGTH,
+  MAX_PARTICIPANT_COUNT,
   MAX_ROUND_COUNT,
   MAX_ROUND_POINTS,
   MAX_TARGET_SCORE,
+  MIN_PARTICIPANT_COUNT,
 } from '../limits';
-import { findMissingLimit } from '../match/limitOverrides';
-import { cleanName } from '../names';
-import { gameSchema, type GameFields, type GameRules, type WinRule } from '../records/game';
-import { usesRoundLimit, usesTargetScore } from '../scoring';
-import { limitLength } from '../textLength';
+import { cleanName, getNameKey } from '../names';
+import { gameFieldsSchema, type GameFields, type GameKind, type WinRule } from '../records/game';
+import { isLowestWins, usesRoundLimit, usesTargetScore } from '../scoring';
+import { parseIntegerList } from './integerLists';
+import { findRuleErrors } from './ruleErrors';
+import {
+  createSheetForm,
+  findSheetErrors,
+  formatInteger,
+  omitUndefined,
+  parseLabel,
+  parseSheetForm,
+  type LabelForm,
+  type SheetForm,
+} from './sheetForm';
 
-const textFormSchema = z.object({
-  ...gameSchema.pick({
-    kind: true,
-    winRule: true,
-    teamsAllowed: true,
-    allowNegative: true,
-    requiresSingleWinner: true,
-    scoreSheet: true,
-  }).shape,
-  name: z
-    .string()
-    .overwrite(cleanName)
-    .min(1, 'validation.nameRequired')
-    .check(limitLength(MAX_GAME_NAME_LENGTH, 'games.validation.nameTooLong')),
-  targetScore: z.string(),
-  roundLimit: z.string(),
-  roundMin: z.string(),
-  roundMax: z.string(),
-  lossThreshold: z.string(),
-  expectedRoundSums: z.string(),
-});
+export const FIXED_END_RULES = [
+  'highest_at_target',
+  'lowest_at_end',
+  'highest_after_rounds',
+] as const;
+
+type NumberName = 'targetScore' | 'roundLimit' | 'roundMin' | 'roundMax' | 'lossThreshold';
 
 /** A game's fields with each number as typed text. */
-export type GameForm = z.input<typeof textFormSchema>;
-
-export function isOpenEnded(winRule: WinRule): boolean {
-  return !usesRoundLimit(winRule);
+export interface GameForm extends Record<NumberName, string> {
+  name: string;
+  kind: GameKind;
+  cover: NonNullable<GameFields['cover']> | null;
+  /** Kept while `isOpenEnded` is on, when it only says whether the lowest total wins. */
+  winRule: (typeof FIXED_END_RULES)[number];
+  isOpenEnded: boolean;
+  allowNegative: boolean;
+  requiresSingleWinner: boolean;
+  expectedRoundSums: string;
+  teamsAllowed: boolean;
+  startsInTeams: boolean;
+  minPlayerCount: string;
+  maxPlayerCount: string;
+  tieBreakHint: LabelForm;
+  sheet: SheetForm;
 }
 
 export function createGameForm(game: GameFields): GameForm {
-  const { name, kind, winRule, teamsAllowed, allowNegative, requiresSingleWinner } = game;
+  const { name, kind, teamsAllowed, allowNegative, requiresSingleWinner } = game;
+  const hint = game.tieBreakHint ?? { key: 'hint', text: '' };
   return {
     name,
     kind,
-    winRule,
-    teamsAllowed,
+    cover: game.cover ?? null,
+    winRule:
+      FIXED_END_RULES.find((rule) => rule === game.winRule) ??
+      (isLowestWins(game) ? 'lowest_at_end' : 'highest_at_target'),
+    isOpenEnded: !usesRoundLimit(game.winRule),
+    targetScore: formatInteger(game.targetScore),
+    roundLimit: formatInteger(game.roundLimit),
+    roundMin: formatInteger(game.roundMin),
+    roundMax: formatInteger(game.roundMax),
+    lossThreshold: formatInteger(game.lossThreshold),
     allowNegative,
     requiresSingleWinner,
-    scoreSheet: game.scoreSheet,
-    targetScore: String(game.targetScore ?? ''),
-    roundLimit: String(game.roundLimit ?? ''),
-    roundMin: String(game.roundMin ?? ''),
-    roundMax: String(game.roundMax ?? ''),
-    lossThreshold: String(game.lossThreshold ?? ''),
     expectedRoundSums: game.expectedRoundSums.join(', '),
+    teamsAllowed,
+    startsInTeams: game.defaultMode === 'teams',
+    minPlayerCount: formatInteger(game.playerCount?.minimum),
+    maxPlayerCount: formatInteger(game.playerCount?.maximum),
+    tieBreakHint: { key: hint.key, text: hint.text ?? null },
+    sheet: createSheetForm(game.scoreSheet),
   };
+}
+
+/** True if the last cell, hand or phase ends a match, so that a target would not apply. */
+export function isEndedBySheet({ kind, hands, phaseCount }: SheetForm): boolean {
+  return (
+    kind === 'categories' ||
+    (kind === 'bids' && hands.sequence !== 'fixed') ||
+    (kind === 'rounds' && phaseCount.trim() !== '')
+  );
+}
+
+/** True if the target, the losing score and the tie rule apply. */
+export function hasLimits({ isOpenEnded, sheet }: GameForm): boolean {
+  return !isOpenEnded && !isEndedBySheet(sheet);
+}
+
+/** True if users enter the points themselves, which the per-round limits then check. */
+export function takesPoints({ kind }: SheetForm): boolean {
+  return kind !== 'bids' && kind !== 'categories';
+}
+
+/** The rule that is saved. A sequence of hands can still be cut short by a round limit. */
+function getWinRule({ winRule, isOpenEnded, sheet, roundLimit }: GameForm): WinRule {
+  const isLowest = isLowestWins({ winRule });
+  const openEndedRule = isLowest ? 'lowest_open_ended' : 'highest_open_ended';
+  if (!isEndedBySheet(sheet)) return isOpenEnded ? openEndedRule : winRule;
+  if (sheet.kind !== 'bids' || roundLimit.trim() === '') return openEndedRule;
+  return isLowest ? 'lowest_at_end' : 'highest_after_rounds';
 }
 
 function parseSignedInteger(text: string, maxMagnitude: number): number | null {
   return parseOptionalInteger(text, -maxMagnitude, maxMagnitude);
 }
 
-/** Invalid text gives `NaN`. A field that `form.winRule` does not use gets its default. */
-function parseGameForm(form: GameForm): GameFields {
-  const hasEndRule = !isOpenEnded(form.winRule);
-  const sums = form.expectedRoundSums
-    .split(/[\s,]+/)
-    .flatMap((text) => parseSignedInteger(text, MAX_TARGET_SCORE) ?? []);
-  return {
-    ...form,
-    targetScore: usesTargetScore(form.winRule)
-      ? parseOptionalInteger(form.targetScore, 1, MAX_TARGET_SCORE)
-      : null,
-    roundLimit: hasEndRule ? parseOptionalInteger(form.roundLimit, 1, MAX_ROUND_COUNT) : null,
-    roundMin: parseSignedInteger(form.roundMin, MAX_ROUND_POINTS),
-    roundMax: parseSignedInteger(form.roundMax, MAX_ROUND_POINTS),
-    lossThreshold: hasEndRule ? parseSignedInteger(form.lossThreshold, MAX_TARGET_SCORE) : null,
-    requiresSingleWinner: hasEndRule && form.requiresSingleWinner,
-    expectedRoundSums: [...new Set(sums)],
-  };
+function parsePlayerCount(form: GameForm): GameFields['playerCount'] {
+  const [minimum = null, maximum = null] = [form.minPlayerCount, form.maxPlayerCount].map((text) =>
+    parseOptionalInteger(text, MIN_PARTICIPANT_COUNT, MAX_PARTICIPANT_COUNT),
+  );
+  if (minimum === null && maximum === null) return undefined;
+  return { minimum: minimum ?? MIN_PARTICIPANT_COUNT, maximum: maximum ?? MAX_PARTICIPANT_COUNT };
 }
 
-/** Returns each invalid field's error, as a key under `games.validation`. */
-function findRuleErrors(rules: GameRules): Partial<Record<keyof GameRules, string>> {
-  const errors: Partial<Record<keyof GameRules, string>> = findMissingLimit(rules);
-  const { targetScore, roundMin, roundMax, lossThreshold, expectedRoundSums } = rules;
+/** Invalid text gives `NaN`. A field that the winning rule or the sheet does not use gets its default. */
+export function parseGameForm(form: GameForm): GameFields {
+  const { kind, sheet, teamsAllowed, allowNegative } = form;
+  const winRule = getWinRule(form);
+  const tieBreakHint = parseLabel(form.tieBreakHint);
+  const sums = sheet.kind === 'rounds' ? parseIntegerList(form.expectedRoundSums) : [];
+  return omitUndefined<GameFields>({
+    name: cleanName(form.name),
+    kind,
+    cover: form.cover ?? undefined,
+    winRule,
+    targetScore:
+      hasLimits(form) && usesTargetScore(winRule)
+        ? parseOptionalInteger(form.targetScore, 1, MAX_TARGET_SCORE)
+        : null,
+    roundLimit: usesRoundLimit(winRule)
+      ? parseOptionalInteger(form.roundLimit, 1, MAX_ROUND_COUNT)
+      : null,
+    allowNegative,
+    roundMin: takesPoints(sheet) ? parseSignedInteger(form.roundMin, MAX_ROUND_POINTS) : null,
+    roundMax: takesPoints(sheet) ? parseSignedInteger(form.roundMax, MAX_ROUND_POINTS) : null,
+    lossThreshold: hasLimits(form)
+      ? parseSignedInteger(form.lossThreshold, MAX_TARGET_SCORE)
+      : null,
+    requiresSingleWinner: hasLimits(form) && form.requiresSingleWinner,
+    expectedRoundSums: sums.map((sum) => (Math.abs(sum) <= MAX_TARGET_SCORE ? sum : NaN)),
+    teamsAllowed,
+    defaultMode: teamsAllowed && form.startsInTeams ? 'teams' : undefined,
+    playerCount: parsePlayerCount(form),
+    tieBreakHint: tieBreakHint.text === '' ? undefined : tieBreakHint,
+    scoreSheet: parseSheetForm(sheet),
+  });
+}
 
-  if (roundMin !== null && roundMax !== null && roundMin > roundMax)
-    errors.roundMin = 'minimumAboveMaximum';
-  if (lossThreshold !== null && targetScore !== null && lossThreshold >= targetScore)
-    errors.lossThreshold = 'lossAboveTarget';
-  if (expectedRoundSums.length > MAX_EXPECTED_SUM_COUNT) errors.expectedRoundSums = 'tooManySums';
+export interface TakenName {
+  name: string;
+  archived?: boolean;
+}
 
-  for (const name of ['targetScore', 'roundLimit'] as const) {
-    if (Number.isNaN(rules[name])) errors[name] = `range.${name}`;
-  }
-  for (const name of ['roundMin', 'roundMax', 'lossThreshold', 'expectedRoundSums'] as const) {
-    const values = [rules[name] ?? []].flat();
-    if (values.some(Number.isNaN)) errors[name] = `range.${name}`;
-    else if (!rules.allowNegative && values.some((value) => value < 0)) errors[name] = 'negative';
-  }
+function findNameError(name: string, takenNames: readonly TakenName[]): string | undefined {
+  if (name === '') return 'nameRequired';
+  if ([...name].length > MAX_GAME_NAME_LENGTH) return 'nameTooLong';
+  const duplicate = takenNames.find((other) => getNameKey(other.name) === getNameKey(name));
+  return duplicate && (duplicate.archived ? 'nameArchived' : 'nameTaken');
+}
+
+/** Returns the error of each invalid field by its path, as a key under `games.validation`. */
+export function findFormErrors(
+  form: GameForm,
+  takenNames: readonly TakenName[] = [],
+): Record<string, string> {
+  const game = parseGameForm(form);
+  const { minimum = 0, maximum = 0 } = game.playerCount ?? {};
+  const errors: Record<string, string> = { ...findRuleErrors(game) };
+  const nameError = findNameError(game.name, takenNames);
+
+  if (nameError) errors.name = nameError;
+  if (minimum > maximum) errors.minPlayerCount = 'minimumAboveMaximum';
+  if (Number.isNaN(minimum)) errors.minPlayerCount = 'range.playerCount';
+  if (Number.isNaN(maximum)) errors.maxPlayerCount = 'range.playerCount';
+  if (!gameFieldsSchema.shape.tieBreakHint.safeParse(game.tieBreakHint).success)
+    errors['tieBreakHint.text'] = 'nameTooLong';
+  for (const [path, error] of Object.entries(findSheetErrors(game.scoreSheet)))
+    errors[`sheet.${path}`] = error;
   return errors;
 }
 
-/** Returns the rules for the preview sentence, or `null` while a field that ends a match is invalid. */
-export function getPreviewRules(form: GameForm): GameRules | null {
-  const rules = parseGameForm(form);
-  const errors = findRuleErrors(rules);
-  return (errors.targetScore ?? errors.roundLimit ?? errors.lossThreshold) ? null : rules;
+/** The messages are translation keys. */
+export function createGameFormSchema(
+  takenNames: readonly TakenName[],
+): z.ZodType<GameFields, GameForm> {
+  return z
+    .custom<GameForm>()
+    .superRefine((form, context) => {
+      for (const [path, error] of Object.entries(findFormErrors(form, takenNames)))
+        context.addIssue({
+          code: 'custom',
+          path: path.split('.'),
+          message: `games.validation.${error}`,
+        });
+    })
+    .transform(parseGameForm);
 }
-
-// The messages are translation keys.
-export const gameFormSchema = textFormSchema
-  .superRefine((form, context) => {
-    for (const [name, error] of Object.entries(findRuleErrors(parseGameForm(form))))
-      context.addIssue({ code: 'custom', path: [name], message: `games.validation.${error}` });
-  })
-  .transform(parseGameForm);

@@ -1,9 +1,9 @@
 import type { GameFields } from '../records/game';
+import { listIntegers } from './integerLists';
 import {
   createCategorySheet,
   createCounterSheet,
   createLabelledSheet,
-  listIntegers,
   YAHTZEE_SHEET,
 } from './templateSheets';
 

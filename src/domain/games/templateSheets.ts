@@ -1,14 +1,10 @@
 // Builders for the score sheets of templates. Each label's key names a message under `templates.labels`.
 import type { GameRules } from '../records/game';
+import { listIntegers } from './integerLists';
 
 export type ScoreSheet = GameRules['scoreSheet'];
 export type SheetOfKind<Kind extends ScoreSheet['kind']> = Extract<ScoreSheet, { kind: Kind }>;
 export type CategoryRow = SheetOfKind<'categories'>['rows'][number];
-
-/** From `first` to `last`, both included. */
-export function listIntegers(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, index) => first + index);
-}
 
 export function createCounterSheet(steps: number[], startingScore = 0): ScoreSheet {
   return { kind: 'counter', steps, startingScore };

@@ -28,12 +28,13 @@ export function getTemplate(key: TemplateKey): GameTemplate {
   };
 }
 
-/** The three general templates, then the presets. */
+/** The three general templates, then the particular games. */
 export const GAME_TEMPLATES = (Object.keys(TEMPLATE_FIELDS) as TemplateKey[]).map(getTemplate);
 
-/** False for a preset, which describes one particular game. */
-export function isGeneralTemplate({ key }: GameTemplate): boolean {
-  return key === 'card' || key === 'board' || key === 'dominoes';
+export type ListedGame = Game | GameTemplate;
+
+export function isTemplate(game: ListedGame): game is GameTemplate {
+  return 'key' in game;
 }
 
 const TEMPLATES_BY_ID = new Map(GAME_TEMPLATES.map((template) => [template.id, template]));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { GameEditorScreen } from '../../screens/games/GameEditorScreen';
+import { GameEditorScreen } from '../../screens/games/editor/GameEditorScreen';
 import { Stack } from '../Stack';
 
 export function renderGameScreens(): ReactElement {

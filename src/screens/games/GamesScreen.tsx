@@ -1,81 +1,71 @@
 import { useState, type ReactElement } from 'react';
-import { SearchField } from '../../components/SearchField';
-import { SectionedList } from '../../components/SectionedList';
-import { SwipeableRow } from '../../components/SwipeableRow';
-import { GAME_TEMPLATES, isGeneralTemplate, type GameTemplate } from '../../domain/games/templates';
-import { matchesSearch } from '../../domain/names';
-import type { Game } from '../../domain/records/game';
-import { GameRow } from './GameRow';
-import { MenuSheet, type MenuItem } from '../../modals/MenuSheet';
-import type { TabScreenProps } from '../../navigation/routes';
-import { selectListedRecords } from '../../store/roster/rosterSelectors';
-import { translate } from '../../translations/translate';
+import { Notice } from '../../components/Notice';
 import { CollectionScreen } from '../../containers/CollectionScreen';
-import { NoSearchResults } from '../../containers/NoSearchResults';
-import { useFocusedSelector } from '../../containers/useFocusedSelector';
-import { useReportActions } from '../../containers/useReportActions';
-import { useStatusActions } from '../../containers/useStatusActions';
+import { GameGrid } from '../../containers/GameGrid';
 import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
+import { findDuplicateGames } from '../../domain/games/gameMerges';
+import { isTemplate, type ListedGame } from '../../domain/games/templates';
+import type { Game } from '../../domain/records/game';
+import { formatNameList, joinDetails } from '../../formatters/format';
+import { getGameName } from '../../formatters/gameText';
+import { describeRules } from '../../formatters/ruleText';
+import { summarizeGame } from '../../formatters/scoringText';
+import { describeMatchCount } from '../../formatters/usageText';
+import { GameCard } from '../../list-items/GameCard';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectGameActivity } from '../../store/games/gameSelectors';
+import { selectRoster, selectSelectableGames } from '../../store/records/recordSelectors';
+import { translate } from '../../translations/translate';
+import { GameSheet } from './GameSheet';
+import { GameMergePicker, GameMergeSheet, type GamePair } from './GameMergeSheet';
 
-type ListedGame = Game | GameTemplate;
+/** A tie of more players says nothing about who leads. */
+const MAX_LEADER_COUNT = 2;
 
-function isTemplate(game: ListedGame): game is GameTemplate {
-  return 'key' in game;
-}
+type OpenSheet =
+  | { kind: 'game'; gameId: string }
+  | { kind: 'mergePicker'; game: Game }
+  | { kind: 'merge'; pair: GamePair };
 
 export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactElement {
-  const { games } = useFocusedSelector(selectListedRecords);
-  const getStatusActions = useStatusActions('games');
-  const { getHistoryAction } = useReportActions('games');
+  const games = useFocusedSelector(selectSelectableGames);
+  const activityByGameId = useFocusedSelector(selectGameActivity);
+  const { playersById } = useFocusedSelector(selectRoster);
   const refreshControl = useSyncRefreshControl();
-  const [searchText, setSearchText] = useState('');
-  const [menuGame, setMenuGame] = useState<ListedGame | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
-  const templates = GAME_TEMPLATES.filter(({ id }) => !games.some((game) => game.id === id));
-  const groups: [name: 'own' | 'templates' | 'presets', games: ListedGame[]][] = [
-    ['own', games.filter((game) => !game.archived)],
-    ['templates', templates.filter(isGeneralTemplate)],
-    ['presets', templates.filter((template) => !isGeneralTemplate(template))],
-  ];
-  const sections = groups.map(([name, groupGames]) => ({
-    heading: { title: translate(`games.sections.${name}`) },
-    items: groupGames.filter((game) => matchesSearch(game.name, searchText)),
-  }));
+  const ownGames = games.filter((game): game is Game => !isTemplate(game));
+  const duplicatePair = findDuplicateGames(ownGames);
+  const openGame = sheet?.kind === 'game' && games.find(({ id }) => id === sheet.gameId);
+  const closeSheet = (): void => setSheet(null);
+  const openMergeSheet = (pair: GamePair): void => setSheet({ kind: 'merge', pair });
 
-  const startMatch = ({ id }: ListedGame): void => navigation.navigate('NewMatch', { gameId: id });
-
-  const getDuplicateAction = ({ id }: ListedGame): MenuItem => ({
-    icon: 'content-copy',
-    label: translate('games.duplicate'),
-    onPress: () => navigation.navigate('GameEditor', { duplicateOfId: id }),
-  });
-
-  function getMenuItems(game: ListedGame): MenuItem[] {
-    return [
-      { icon: 'play-outline', label: translate('games.play'), onPress: () => startMatch(game) },
-      {
-        icon: 'pencil-outline',
-        label: translate('games.edit'),
-        onPress: () => navigation.navigate('GameEditor', { gameId: game.id }),
-      },
-      getDuplicateAction(game),
-      ...(isTemplate(game) ? [] : [getHistoryAction(game.id), ...getStatusActions(game)]),
-    ];
+  function describeActivity(game: ListedGame): string | undefined {
+    const activity = activityByGameId?.get(game.id);
+    if (!activity) return undefined;
+    const names = activity.leaderIds.flatMap((id) => playersById.get(id)?.name ?? []);
+    const hasLeader = names.length > 0 && names.length <= MAX_LEADER_COUNT;
+    return joinDetails(
+      describeMatchCount(activity.matchCount),
+      hasLeader &&
+        translate('games.leaders', { count: names.length, names: formatNameList(names) }),
+    );
   }
 
-  function renderRow(game: ListedGame): ReactElement {
-    const row = (
-      <GameRow game={game} onPress={() => setMenuGame(game)} onPlay={() => startMatch(game)} />
-    );
-    if (isTemplate(game)) return row;
+  function renderCard(game: ListedGame): ReactElement {
+    const activityText = describeActivity(game);
     return (
-      <SwipeableRow
-        itemId={game.id}
-        actions={[getDuplicateAction(game), ...getStatusActions(game)]}
-      >
-        {row}
-      </SwipeableRow>
+      <GameCard
+        game={game}
+        subtitle={activityText ?? summarizeGame(game)}
+        aria-label={[getGameName(game), activityText, describeRules(game)]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => setSheet({ kind: 'game', gameId: game.id })}
+        onPlay={() => navigation.navigate('NewMatch', { gameId: game.id })}
+      />
     );
   }
 
@@ -89,29 +79,44 @@ export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactEleme
       }}
     >
       <FirstSyncGate>
-        <SectionedList
-          sections={sections}
+        <GameGrid
+          games={games}
           refreshControl={refreshControl}
-          header={
-            <SearchField
-              label={translate('games.search')}
-              value={searchText}
-              onChange={setSearchText}
-            />
+          renderCard={renderCard}
+          onCreate={(name, kind) => navigation.navigate('GameEditor', { newGame: { name, kind } })}
+          notice={
+            duplicatePair && (
+              <Notice
+                tone="warning"
+                message={translate('games.merge.collision', {
+                  name: getGameName(duplicatePair[0]),
+                })}
+                action={{
+                  label: translate('games.merge.shortAction'),
+                  onPress: () => openMergeSheet(duplicatePair),
+                }}
+              />
+            )
           }
-          emptyState={
-            <NoSearchResults searchText={searchText} message={translate('games.searchHint')} />
-          }
-          renderRow={renderRow}
         />
       </FirstSyncGate>
-      {menuGame && (
-        <MenuSheet
-          title={menuGame.name}
-          items={getMenuItems(menuGame)}
-          onClose={() => setMenuGame(null)}
+      {openGame && (
+        <GameSheet
+          game={openGame}
+          activityText={describeActivity(openGame)}
+          onMerge={(game) => setSheet({ kind: 'mergePicker', game })}
+          onClose={closeSheet}
         />
       )}
+      {sheet?.kind === 'mergePicker' && (
+        <GameMergePicker
+          game={sheet.game}
+          games={games}
+          onSelect={openMergeSheet}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'merge' && <GameMergeSheet pair={sheet.pair} onClose={closeSheet} />}
     </CollectionScreen>
   );
 }

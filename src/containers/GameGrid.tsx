@@ -1,0 +1,149 @@
+import { FlashList } from '@shopify/flash-list';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { KindFilter } from '../components/KindFilter';
+import { SearchField } from '../components/SearchField';
+import { isTemplate, type ListedGame } from '../domain/games/templates';
+import { cleanName, matchesSearch } from '../domain/names';
+import type { GameKind } from '../domain/records/game';
+import { getGameName } from '../formatters/gameText';
+import { translate } from '../translations/translate';
+import { NoSearchResults } from './NoSearchResults';
+
+const MIN_COLUMN_WIDTH = 156;
+const MAX_COLUMN_COUNT = 4;
+/** About one row: a card costs more to render than a list row. */
+const DRAW_DISTANCE = 100;
+// A search or filter replaces the rows, and the list must not scroll to follow one of them.
+const FIXED_POSITION = { disabled: true };
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 16, paddingVertical: 12 },
+  header: { gap: 10 },
+  heading: { paddingTop: 12, paddingBottom: 8 },
+  row: { flexDirection: 'row', gap: 8, paddingBottom: 8 },
+  emptyCell: { flex: 1 },
+});
+
+/** A section's title, or the games of one row. */
+type GridEntry = string | ListedGame[];
+
+function createSection(title: string, games: ListedGame[], columnCount: number): GridEntry[] {
+  const rows = Array.from({ length: Math.ceil(games.length / columnCount) }, (_, rowIndex) =>
+    games.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+  return rows.length > 0 ? [title, ...rows] : [];
+}
+
+interface GameGridProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  games: readonly ListedGame[];
+  renderCard: (game: ListedGame) => ReactElement;
+  /** Called with the search text and the selected kind, from the offer under a search without a result. */
+  onCreate: (name: string, kind: GameKind | undefined) => void;
+  notice?: ReactNode;
+}
+
+/** A virtualized grid of the account's games and the unused templates, with a search and filters. */
+export function GameGrid({
+  games,
+  renderCard,
+  onCreate,
+  notice,
+  refreshControl,
+}: GameGridProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const [kind, setKind] = useState<GameKind | null>(null);
+  const { width, fontScale } = useWindowDimensions();
+  const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * Math.min(fontScale, 1.5)));
+  const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
+
+  const foundGames = games.filter((game) => matchesSearch(getGameName(game), searchText));
+  const visibleGames = foundGames.filter((game) => kind === null || game.kind === kind);
+  const ownGames = visibleGames.filter((game) => !isTemplate(game));
+  const entries = [
+    ...createSection(translate('games.sections.own'), ownGames, columnCount),
+    ...createSection(
+      translate('games.sections.presets'),
+      visibleGames.filter(isTemplate),
+      columnCount,
+    ),
+  ];
+
+  function renderEntry(entry: GridEntry): ReactElement {
+    if (typeof entry === 'string') {
+      return (
+        <AppText role="heading" variant="heading" style={styles.heading}>
+          {entry}
+        </AppText>
+      );
+    }
+    return (
+      <View style={styles.row}>
+        {Array.from({ length: columnCount }, (_, columnIndex) => {
+          const game = entry[columnIndex];
+          // Keyed by column, so that a recycled row reuses its cards' views.
+          return (
+            <Fragment key={columnIndex}>
+              {game ? renderCard(game) : <View style={styles.emptyCell} />}
+            </Fragment>
+          );
+        })}
+      </View>
+    );
+  }
+
+  function renderEmptyState(): ReactElement {
+    const name = cleanName(searchText);
+    if (foundGames.length > 0 || name === '') {
+      return (
+        <EmptyState icon="filter-off-outline" title={translate('games.noneOfKind')}>
+          <Button
+            variant="secondary"
+            label={translate('games.showAll')}
+            onPress={() => setKind(null)}
+          />
+        </EmptyState>
+      );
+    }
+    return (
+      <NoSearchResults searchText={searchText} message={translate('games.searchHint')}>
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={translate('games.create', { name })}
+          onPress={() => onCreate(name, kind ?? undefined)}
+        />
+      </NoSearchResults>
+    );
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => (typeof entry === 'string' ? entry : (entry[0]?.id ?? ''))}
+      getItemType={(entry) => typeof entry}
+      renderItem={({ item }) => renderEntry(item)}
+      drawDistance={DRAW_DISTANCE}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={FIXED_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {notice}
+          <SearchField
+            label={translate('games.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          <KindFilter value={kind} onChange={setKind} />
+        </View>
+      }
+      ListEmptyComponent={entries.length === 0 ? renderEmptyState() : null}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { groupByKey } from '../groupByKey';
+import { getNameKey } from '../names';
+import type { Game } from '../records/game';
+
+/** The id of each merged game, mapped to the id of the game that it counts for. */
+export type GameAliases = Readonly<Record<string, string>>;
+
+function findCanonicalId(gameId: string, gamesById: ReadonlyMap<string, Game>): string {
+  const chain: string[] = [];
+  let currentId = gameId;
+  while (!chain.includes(currentId)) {
+    chain.push(currentId);
+    const nextId = gamesById.get(currentId)?.mergedIntoId;
+    if (!nextId || !gamesById.has(nextId)) return currentId;
+    currentId = nextId;
+  }
+  // Two devices merged in opposite directions: the lowest id of the cycle is canonical.
+  return chain.slice(chain.indexOf(currentId)).reduce((lowest, id) => (id < lowest ? id : lowest));
+}
+
+export function getGameAliases(games: readonly Game[]): GameAliases {
+  const gamesById = new Map(games.map((game) => [game.id, game]));
+  return Object.fromEntries(
+    games
+      .map(({ id }) => [id, findCanonicalId(id, gamesById)] as const)
+      .filter(([id, canonicalId]) => id !== canonicalId),
+  );
+}
+
+/** Gives each record of a merged game the canonical `gameId`. Other records keep their identity. */
+export function resolveGameIds<T extends { gameId: string }>(
+  records: T[],
+  aliases: GameAliases,
+): T[] {
+  if (Object.keys(aliases).length === 0) return records;
+  return records.map((record) => {
+    const gameId = aliases[record.gameId];
+    return gameId === undefined ? record : { ...record, gameId };
+  });
+}
+
+/** Returns the first two games whose names collide, as they can after a sync. */
+export function findDuplicateGames(games: readonly Game[]): [Game, Game] | null {
+  const groups = groupByKey(games, ({ name }) => getNameKey(name)).values();
+  for (const [first, second] of groups) if (first && second) return [first, second];
+  return null;
+}
