@@ -1,18 +1,24 @@
-import { createGameForm, gameFormSchema, getPreviewRules } from './gameForm';
+import { createGameForm, findFormErrors, parseGameForm } from './gameForm';
+import { createRowForm } from './sheetForm';
 import { GAME_TEMPLATES, getTemplate } from './templates';
 
 // Highest total at 100, without negatives.
 const BASE_FORM = createGameForm(getTemplate('dominoes'));
 
-const parseForm = (changes) => gameFormSchema.parse({ ...BASE_FORM, ...changes });
-
-function findErrors(changes) {
-  const issues = gameFormSchema.safeParse({ ...BASE_FORM, ...changes }).error?.issues ?? [];
-  return issues.map(({ path, message }) => `${path}: ${message.replace(/^.*validation\./, '')}`);
-}
+const createForm = ({ sheet = {}, ...changes }) => ({
+  ...BASE_FORM,
+  ...changes,
+  sheet: { ...BASE_FORM.sheet, ...sheet },
+});
+const parseForm = (changes) => parseGameForm(createForm(changes));
+const listErrors = (changes, takenNames?) =>
+  Object.entries(findFormErrors(createForm(changes), takenNames)).map((entry) => entry.join(': '));
+const createRow = (changes) => ({ ...createRowForm({ key: 'row1', text: 'Coins' }), ...changes });
 
 test.each(GAME_TEMPLATES)('$name passes through the form unchanged', ({ id, key, ...fields }) => {
-  expect(gameFormSchema.parse(createGameForm(fields))).toEqual(fields);
+  const form = createGameForm(fields);
+
+  expect([parseGameForm(form), findFormErrors(form)]).toStrictEqual([fields, {}]);
 });
 
 test.each([
@@ -32,9 +38,44 @@ test.each([
   [{ lossThreshold: '-200' }, 'lossThreshold: negative'],
   [{ lossThreshold: '100' }, 'lossThreshold: lossAboveTarget'],
   [{ expectedRoundSums: '26, x' }, 'expectedRoundSums: range.expectedRoundSums'],
+  [{ expectedRoundSums: '1, 000' }, 'expectedRoundSums: range.expectedRoundSums'],
+  [{ expectedRoundSums: '200,000' }, 'expectedRoundSums: range.expectedRoundSums'],
   [{ expectedRoundSums: '1 2 3 4 5 6 7 8 9 10 11' }, 'expectedRoundSums: tooManySums'],
-])('%j is refused with "%s"', (changes, expectedError) => {
-  expect(findErrors(changes)).toEqual([expectedError]);
+  [{ minPlayerCount: '5', maxPlayerCount: '4' }, 'minPlayerCount: minimumAboveMaximum'],
+  [{ maxPlayerCount: '13' }, 'maxPlayerCount: range.playerCount'],
+  [{ sheet: { phaseCount: '0' } }, 'sheet.phaseCount: sheet.phaseCount'],
+  [{ sheet: { kind: 'counter', steps: '' } }, 'sheet.steps: sheet.steps'],
+  [{ sheet: { kind: 'counter', steps: '1, 0' } }, 'sheet.steps: sheet.steps'],
+  [{ sheet: { kind: 'counter', startingScore: '100' } }, 'targetScore: targetBelowStart'],
+  [
+    { sheet: { kind: 'bids', hands: { sequence: 'rising', maxHandSize: '', deckSize: '' } } },
+    'sheet.hands.maxHandSize: sheet.maxHandSize',
+  ],
+  [
+    { sheet: { kind: 'categories', rows: [createRow({ text: ' ' })] } },
+    'sheet.rows.0.text: sheet.text',
+  ],
+  [
+    { sheet: { kind: 'categories', rows: [createRow({ values: '30-5' })] } },
+    'sheet.rows.0.values: sheet.values',
+  ],
+  [
+    { sheet: { kind: 'categories', rows: [createRow({ isOptional: true })] } },
+    'sheet.rows.0.text: sheet.allOptional',
+  ],
+  [
+    {
+      sheet: {
+        kind: 'categories',
+        rows: [createRow({})],
+        hasBonus: true,
+        bonus: { rowCount: '2', threshold: '9', points: '5' },
+      },
+    },
+    'sheet.bonus.rowCount: sheet.rowCount',
+  ],
+])('%j is rejected with "%s"', (changes, expectedError) => {
+  expect(listErrors(changes)).toEqual([expectedError]);
 });
 
 test.each([
@@ -42,20 +83,30 @@ test.each([
   { roundMin: '5', roundMax: '5' },
   { allowNegative: true, roundMin: '-9999', roundMax: '9999' },
   { winRule: 'lowest_at_end', targetScore: '', roundLimit: '1' },
-  { winRule: 'lowest_open_ended', targetScore: '' },
+  { winRule: 'lowest_at_end', isOpenEnded: true, targetScore: '' },
 ])('%j is accepted', (changes) => {
-  expect(findErrors(changes)).toEqual([]);
+  expect(listErrors(changes)).toEqual([]);
 });
 
 test('reports the name and the rules at once', () => {
-  expect(findErrors({ name: '', targetScore: '' })).toHaveLength(2);
+  expect(listErrors({ name: '', targetScore: '' })).toHaveLength(2);
+});
+
+test('rejects a name that differs from a taken one only in case and spaces', () => {
+  expect(listErrors({ name: ' gin  RUMMY' }, [{ name: 'Gin Rummy' }])).toEqual(['name: nameTaken']);
+});
+
+test('says that the game with the same name is archived', () => {
+  expect(listErrors({ name: 'Uno' }, [{ name: 'Uno', archived: true }])).toEqual([
+    'name: nameArchived',
+  ]);
 });
 
 test('drops the fields that the winning rule does not use, even invalid ones', () => {
   const hiddenFields = { targetScore: 'x', roundLimit: '9', lossThreshold: '0' };
 
   expect(
-    parseForm({ ...hiddenFields, requiresSingleWinner: true, winRule: 'highest_open_ended' }),
+    parseForm({ ...hiddenFields, requiresSingleWinner: true, isOpenEnded: true }),
   ).toMatchObject({
     targetScore: null,
     roundLimit: null,
@@ -64,10 +115,30 @@ test('drops the fields that the winning rule does not use, even invalid ones', (
   });
 });
 
-test('reads round sums separated by commas or spaces, each once', () => {
-  expect(parseForm({ expectedRoundSums: '0,26 78, 26,' }).expectedRoundSums).toEqual([0, 26, 78]);
+test.each(['categories', 'bids'])('a target does not cut the %s sheet short', (kind) => {
+  expect(parseForm({ sheet: { kind } })).toMatchObject({
+    winRule: 'highest_open_ended',
+    targetScore: null,
+  });
 });
 
-test('has no preview while the target is missing', () => {
-  expect(getPreviewRules({ ...BASE_FORM, targetScore: '' })).toBeNull();
+test('reads a target with a thousands separator', () => {
+  expect(parseForm({ targetScore: '1,000' }).targetScore).toBe(1_000);
+});
+
+test.each([
+  ['0,26 78, 26,', [0, 26, 78]],
+  ['1,000', [1_000]],
+  ['1,000, 2,500', [1_000, 2_500]],
+  ['0, 5-8', [0, 5, 6, 7, 8]],
+])('reads the round sums "%s"', (expectedRoundSums, expected) => {
+  expect(parseForm({ expectedRoundSums }).expectedRoundSums).toEqual(expected);
+});
+
+test('a row stops depending on a row that was removed', () => {
+  const rows = [createRow({ perItem: { points: '100', requiredRowKey: 'removed' } })];
+
+  expect(parseForm({ sheet: { kind: 'categories', rows } }).scoreSheet).toMatchObject({
+    rows: [{ perItem: expect.not.objectContaining({ requiredRowKey: 'removed' }) }],
+  });
 });

@@ -9,7 +9,6 @@ import { AppScreen } from '../../../containers/AppScreen';
 import { DiscardGuard } from '../../../containers/DiscardGuard';
 import { useServices } from '../../../containers/ServicesContext';
 import { useConfirmSaved } from '../../../containers/useConfirmSaved';
-import { useStatusActions } from '../../../containers/useStatusActions';
 import { findTemplateRules } from '../../../domain/games/gameChanges';
 import {
   createGameForm,
@@ -20,8 +19,6 @@ import {
 } from '../../../domain/games/gameForm';
 import { getNameKey } from '../../../domain/names';
 import type { GameFields } from '../../../domain/records/game';
-import { getGameName } from '../../../formatters/gameText';
-import { ActionButtons } from '../../../modals/ActionButtons';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { addGame, saveGameEdit } from '../../../store/games/gameThunks';
@@ -33,6 +30,7 @@ import { IdentityFields } from './IdentityFields';
 import { MoreRulesFields } from './MoreRulesFields';
 import { RoundFields } from './RoundFields';
 import { SheetFields } from './SheetFields';
+import { StatusButtons } from './StatusButtons';
 import { WinRuleFields } from './WinRuleFields';
 
 /** True if a setting under "More rules" changes how the game is scored or ended. */
@@ -63,7 +61,6 @@ export function GameEditorScreen({
   const { createId } = useServices();
   const showToast = useShowToast();
   const confirmSaved = useConfirmSaved();
-  const getStatusActions = useStatusActions('games');
 
   const isNew = params?.gameId === undefined;
   const [gameId] = useState(() => params?.gameId ?? params?.newGame?.id ?? createId());
@@ -149,11 +146,7 @@ export function GameEditorScreen({
           />
         )}
         {record && (
-          <ActionButtons
-            actions={getStatusActions({ ...record, name: getGameName(record) })}
-            isDirty={isDirty}
-            onBeforeAction={() => setIsClosing(true)}
-          />
+          <StatusButtons game={record} isDirty={isDirty} onLeave={() => setIsClosing(true)} />
         )}
       </ScrollContent>
       <DiscardGuard isDirty={isDirty && !isClosing} />

@@ -1,0 +1,57 @@
+import { expect, test } from '@playwright/test';
+import { addFamilyYear } from '../../dev/sample/familyYear';
+import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+
+const getField = (page, label) => getControl(page, 'textbox', label);
+
+async function captureState(page, name, locator) {
+  await locator.scrollIntoViewIfNeeded();
+  await expect(locator).toBeVisible();
+  await saveScreenshot(page, name);
+}
+
+async function openEditor(page, gameName) {
+  await getField(page, 'Search games').fill(gameName);
+  await tapButton(page, new RegExp(`^${gameName}, `));
+  await tapButton(page, 'Edit rules');
+}
+
+test('the grid of games, its merge and the picker', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    addFamilyYear(builder);
+    builder.addGame({ name: 'Grandpa Bartholomew’s Sunday Rummy' });
+    builder.addGame({ name: 'Grandpa Bartholomew’s Sunday Rummy', targetScore: 250 });
+  });
+  await tapControl(page, 'tab', 'Games');
+  await tapButton(page, 'Merge');
+  await captureState(page, 'games-merge', getControl(page, 'heading', 'Merge games'));
+  await tapButton(page, /^Merge into /);
+  await tapControl(page, 'radio', 'Board games only');
+  await captureState(page, 'games-board', getControl(page, 'radio', 'Board games only'));
+  await getField(page, 'Search games').fill('Spades');
+  await captureState(page, 'games-no-kind', getControl(page, 'button', 'Show all games'));
+  await tapButton(page, 'Show all games');
+  await tapButton(page, /^Spades, /);
+  await captureState(page, 'games-sheet', getControl(page, 'heading', 'How it’s scored'));
+  await tapButton(page, 'Start a match');
+  await tapButton(page, /Change game$/);
+  await captureState(page, 'game-picker', getControl(page, 'radio', 'All games'));
+});
+
+test('the editor of each score sheet', async ({ page }) => {
+  await openPreview(page);
+  await tapControl(page, 'tab', 'Games');
+  await openEditor(page, 'Ticket to Ride');
+  await tapButton(page, 'Change cover');
+  await captureState(page, 'game-editor-cover', getControl(page, 'radio', 'Teal'));
+  await tapButton(page, 'Done');
+  await tapButton(page, 'Show options of row 4');
+  await captureState(page, 'game-editor-categories', getField(page, 'Allowed values'));
+  await captureState(page, 'game-editor-preview', getControl(page, 'button', 'Show more rules'));
+  await tapControl(page, 'radio', 'Bids');
+  await captureState(page, 'game-editor-bids', getControl(page, 'radio', 'Contract and bags'));
+  await tapControl(page, 'radio', 'Turns');
+  await captureState(page, 'game-editor-turns', getField(page, 'Minimum to open'));
+  await tapControl(page, 'radio', 'Counter');
+  await captureState(page, 'game-editor-counter', getControl(page, 'button', 'Show more rules'));
+});
