@@ -27,7 +27,7 @@ interface KindFilterProps {
 
 export function KindFilter({ value, onChange }: KindFilterProps): ReactElement {
   return (
-    <WrappingRow role="radiogroup" $gap={5}>
+    <WrappingRow role="tablist" $gap={5}>
       {[null, ...GAME_KINDS].map((kind) => {
         const label = translate(kind ? `games.editor.kinds.${kind}` : 'games.allKinds');
         const isSelected = kind === value;
@@ -35,9 +35,9 @@ export function KindFilter({ value, onChange }: KindFilterProps): ReactElement {
           <Pill
             key={label}
             $isSelected={isSelected}
-            role="radio"
-            aria-label={translate(`games.filters.${kind ?? 'all'}`)}
-            aria-checked={isSelected}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
             onPress={() => onChange(kind)}
           >
             <AppText

@@ -28,7 +28,7 @@ describe('the Games tab', () => {
   test('filters by kind', async () => {
     await openGamesTab();
 
-    await pressControl('radio', 'Dominoes only');
+    await pressControl('tab', 'Dominoes');
 
     expect(screen.getAllByRole('button', { name: /^Play / })).toHaveLength(4);
   });
@@ -70,7 +70,7 @@ describe('the game editor', () => {
     await pressButton('Create “Pishti”');
     await pressButton('Save game');
 
-    expect(await screen.findByRole('button', { name: /^Pishti.*Change game$/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /Pishti.*Change game$/ })).toBeOnTheScreen();
   });
 
   test('rejects the name of a ready-made game', async () => {

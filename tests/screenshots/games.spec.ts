@@ -26,8 +26,8 @@ test('the grid of games, its merge and the picker', async ({ page }) => {
   await tapButton(page, 'Merge');
   await captureState(page, 'games-merge', getControl(page, 'heading', 'Merge games'));
   await tapButton(page, /^Merge into /);
-  await tapControl(page, 'radio', 'Board games only');
-  await captureState(page, 'games-board', getControl(page, 'radio', 'Board games only'));
+  await tapControl(page, 'tab', 'Board');
+  await captureState(page, 'games-board', getControl(page, 'tab', 'Board'));
   await getField(page, 'Search games').fill('Spades');
   await captureState(page, 'games-no-kind', getControl(page, 'button', 'Show all games'));
   await tapButton(page, 'Show all games');
@@ -35,7 +35,7 @@ test('the grid of games, its merge and the picker', async ({ page }) => {
   await captureState(page, 'games-sheet', getControl(page, 'heading', 'How it’s scored'));
   await tapButton(page, 'Start a match');
   await tapButton(page, /Change game$/);
-  await captureState(page, 'game-picker', getControl(page, 'radio', 'All games'));
+  await captureState(page, 'game-picker', getControl(page, 'tab', 'All'));
 });
 
 test('the editor of each score sheet', async ({ page }) => {
