@@ -77,3 +77,7 @@ export const scoreSheetSchema = z.discriminatedUnion('kind', [
   bidsSheetSchema,
   categoriesSheetSchema,
 ]);
+
+export type BidsSettings = z.infer<typeof bidsSheetSchema>;
+export type BidFormula = BidsSettings['formula'];
+export type CategoriesSettings = z.infer<typeof categoriesSheetSchema>;

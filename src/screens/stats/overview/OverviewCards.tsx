@@ -8,6 +8,7 @@ import type { Stats } from '../useStats';
 import { FormCard } from './FormCard';
 import { GameFiguresCard } from './GameFiguresCard';
 import { HeadToHeadCard } from './HeadToHeadCard';
+import { InputStatisticsCard } from './InputStatisticsCard';
 import { MetricRow } from './MetricRow';
 import { ScoresCard } from './ScoresCard';
 import { StatsCard } from './StatsCard';
@@ -31,7 +32,14 @@ export function OverviewCards({
   const teamPlayCard = teamPlay.playedCount > 0 && (
     <TeamPlayCard stats={stats} onOpenOverview={onOpenOverview} />
   );
-  if (overview.playedCount === 0) return <>{teamPlayCard}</>;
+  const inputCard = !isAllGames && <InputStatisticsCard stats={stats} />;
+  if (overview.playedCount === 0)
+    return (
+      <Column $gap={12}>
+        {teamPlayCard}
+        {inputCard}
+      </Column>
+    );
 
   return (
     <Column $gap={12}>
@@ -47,6 +55,7 @@ export function OverviewCards({
       <WinsByGameCard stats={stats} />
       {isAllGames && <GameFiguresCard stats={stats} onSelectGame={onSelectGame} />}
       <SectionHeader title={translate('stats.beyond')} />
+      {inputCard}
       <FormCard stats={stats} />
       <HeadToHeadCard stats={stats} onOpenOverview={onOpenOverview} />
       {teamPlayCard}

@@ -1,0 +1,49 @@
+import { getDealerPosition } from '../match/progress';
+import type { Match, Participant } from '../records/match';
+import { countMembers, getMemberKey, listEnteredMemberKeys, type Hand } from './bidsHands';
+
+export interface HandPlayer {
+  memberKey: string;
+  participant: Participant;
+  memberIndex: number;
+  isDealer: boolean;
+}
+
+/** A complete hand keeps the players that it had, whoever has joined or left since. */
+function listMemberIndexes({ round, isComplete }: Hand, participant: Participant): number[] {
+  const { key, leftAt } = participant;
+  const enteredKeys = listEnteredMemberKeys(round, key).filter(
+    (memberKey) => leftAt === undefined || round?.tricks?.[memberKey],
+  );
+  const expectedCount = isComplete || leftAt !== undefined ? 0 : countMembers(participant);
+  const indexes = [
+    ...Array.from({ length: expectedCount }, (_, memberIndex) => memberIndex),
+    ...enteredKeys.map((memberKey) => Number(memberKey.slice(key.length + 1))),
+  ];
+  return [...new Set(indexes)];
+}
+
+/** In bidding order: from the dealer's left, with partners sitting apart. */
+export function listHandPlayers(match: Match, hand: Hand): HandPlayer[] {
+  // The deal also passes between the players of an unnamed side, who have no ids.
+  const participants = match.participants.map((participant) => ({
+    ...participant,
+    memberIds: new Array<string>(countMembers(participant)).fill(''),
+  }));
+  const dealer = getDealerPosition({ ...match, participants }, hand.index);
+  const players = match.participants
+    .flatMap((participant) =>
+      listMemberIndexes(hand, participant).map((memberIndex) => ({
+        memberKey: getMemberKey(participant.key, memberIndex),
+        participant,
+        memberIndex,
+        isDealer: dealer?.seat === participant.seat && dealer.memberIndex === memberIndex,
+      })),
+    )
+    .sort(
+      (first, second) =>
+        first.memberIndex - second.memberIndex || first.participant.seat - second.participant.seat,
+    );
+  const firstIndex = players.findIndex(({ isDealer }) => isDealer) + 1;
+  return [...players.slice(firstIndex), ...players.slice(0, firstIndex)];
+}

@@ -1,0 +1,137 @@
+import { getPlayedRounds, type Match, type Participant } from '../records/match';
+import { resolveId, type Roster } from '../roster/roster';
+import { isBidMade } from '../scoreSheets/bidsFormulas';
+import {
+  getBidEntry,
+  getMemberKey,
+  listBidEntries,
+  listEnteredMemberKeys,
+} from '../scoreSheets/bidsHands';
+import { findRowScore, type CategoryRow } from '../scoreSheets/categoriesRows';
+import { isLowestWins } from '../scoring';
+
+export interface BidTally {
+  bidCount: number;
+  madeCount: number;
+}
+
+export interface CategoryAverage {
+  row: CategoryRow;
+  /** In points, over the matches in which the cell was filled. */
+  average: number;
+}
+
+export interface TurnStatistics {
+  best: { points: number; match: Match };
+  /** A pass counts as a turn of 0 points. */
+  average: number;
+  turnCount: number;
+}
+
+export interface InputStatistics {
+  bids: BidTally;
+  /** The part of `bids` that was 0. */
+  zeroBids: BidTally;
+  /** In the row order of the newest match. */
+  categories: CategoryAverage[];
+  turns: TurnStatistics | null;
+}
+
+interface Appearance {
+  match: Match;
+  participant: Participant;
+  /** -1 if the competitor is the participant itself, and not one of its players. */
+  memberIndex: number;
+}
+
+function listAppearances(matches: readonly Match[], roster: Roster, id: string): Appearance[] {
+  const isSelected = (otherId: string | null): boolean =>
+    otherId !== null && resolveId(roster, otherId) === id;
+  return matches.flatMap((match) => {
+    const participant = match.participants.find(({ playerId, teamId, memberIds }) =>
+      [playerId, teamId, ...memberIds].some(isSelected),
+    );
+    if (!participant) return [];
+    return { match, participant, memberIndex: participant.memberIds.findIndex(isSelected) };
+  });
+}
+
+function tallyBids(appearances: Appearance[]): Pick<InputStatistics, 'bids' | 'zeroBids'> {
+  const bids = { bidCount: 0, madeCount: 0 };
+  const zeroBids = { ...bids };
+  for (const { match, participant, memberIndex } of appearances) {
+    const { scoreSheet } = match.ruleSnapshot;
+    if (scoreSheet.kind !== 'bids') continue;
+    const { key } = participant;
+    for (const round of getPlayedRounds(match)) {
+      const sideEntries = listBidEntries(round, key);
+      const memberKeys =
+        memberIndex === -1 ? listEnteredMemberKeys(round, key) : [getMemberKey(key, memberIndex)];
+      for (const entry of memberKeys.map((memberKey) => getBidEntry(round, memberKey))) {
+        if (!entry || !sideEntries) continue;
+        for (const tally of entry.bid === 0 ? [bids, zeroBids] : [bids]) {
+          tally.bidCount++;
+          if (isBidMade(scoreSheet.formula, entry, sideEntries)) tally.madeCount++;
+        }
+      }
+    }
+  }
+  return { bids, zeroBids };
+}
+
+function averageCategories(appearances: Appearance[]): CategoryAverage[] {
+  const sumsByRowKey = new Map<string, { row: CategoryRow; sum: number; count: number }>();
+  for (const { match, participant } of appearances) {
+    const { scoreSheet } = match.ruleSnapshot;
+    if (scoreSheet.kind !== 'categories') continue;
+    const scores = scoreSheet.rows.map((row) => findRowScore(match, row, participant.key));
+    if (!scores.some(Boolean)) continue;
+    scoreSheet.rows.forEach((row, index) => {
+      const sums = sumsByRowKey.get(row.key) ?? { row, sum: 0, count: 0 };
+      sums.sum += scores[index]?.points ?? 0;
+      // An optional row that stayed empty scored nothing.
+      if (scores[index] ?? row.isOptional) sums.count++;
+      sumsByRowKey.set(row.key, sums);
+    });
+  }
+  return [...sumsByRowKey.values()]
+    .filter(({ count }) => count > 0)
+    .map(({ row, sum, count }) => ({ row, average: sum / count }));
+}
+
+function summarizeTurns(appearances: Appearance[]): TurnStatistics | null {
+  let best: TurnStatistics['best'] | undefined;
+  let sum = 0;
+  let turnCount = 0;
+  for (const { match, participant } of appearances) {
+    if (match.ruleSnapshot.scoreSheet.kind !== 'turns') continue;
+    const direction = isLowestWins(match.ruleSnapshot) ? -1 : 1;
+    for (const { scores } of getPlayedRounds(match)) {
+      const points = scores[participant.key]?.points;
+      if (points === undefined) continue;
+      sum += points;
+      turnCount++;
+      // Of equal turns, the oldest holds the record.
+      if (!best || direction * (points - best.points) >= 0) best = { points, match };
+    }
+  }
+  return best ? { best, average: sum / turnCount, turnCount } : null;
+}
+
+/**
+ * `countedMatches` are those of one game, newest first. A player's bids include those made in a team
+ * or pair. Cells and turns belong to the whole side, so they count for the side alone.
+ */
+export function computeInputStatistics(
+  countedMatches: readonly Match[],
+  roster: Roster,
+  competitorId: string,
+): InputStatistics {
+  const appearances = listAppearances(countedMatches, roster, competitorId);
+  const ownAppearances = appearances.filter(({ memberIndex }) => memberIndex === -1);
+  return {
+    ...tallyBids(appearances),
+    categories: averageCategories(ownAppearances),
+    turns: summarizeTurns(ownAppearances),
+  };
+}

@@ -1,0 +1,228 @@
+import { useState } from 'react';
+import { announceMessage } from '../../../../components/feedback';
+import type { KeypadKey } from '../../../../components/Keypad';
+import {
+  applyFieldKey,
+  evaluateEntry,
+  type EntryField,
+} from '../../../../domain/match/keypadEntry';
+import {
+  EMPTY_DRAFT,
+  findHandError,
+  listChangedInputs,
+  listPlayerInputs,
+  type HandDraft,
+  type HandError,
+  type PlayerInputs,
+} from '../../../../domain/scoreSheets/bidsDraft';
+import { saveHandInputs } from '../../../../domain/scoreSheets/bidsEdits';
+import { isTrickSumExpected, sumBy } from '../../../../domain/scoreSheets/bidsFormulas';
+import { getHandId, type Hand } from '../../../../domain/scoreSheets/bidsHands';
+import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
+import { listHandPlayers } from '../../../../domain/scoreSheets/bidsPlayers';
+import { translate } from '../../../../translations/translate';
+import type { ScoreActions } from '../../live/useScoreActions';
+import type { MatchView } from '../../MatchLoader';
+import { describeBid, getHandTerm, getPlayerName, type Bid } from './bidText';
+
+export type HandStep = 'bids' | 'tricks' | 'bonus';
+
+/** Where the sheet opens. By default, at the first input that is missing. */
+export interface HandTarget {
+  handIndex: number;
+  step?: HandStep;
+  seat?: number;
+  memberKey?: string;
+}
+
+export interface HandEntryProps {
+  view: MatchView;
+  hand: Hand;
+  target: HandTarget;
+  actions: ScoreActions;
+  draft: HandDraft;
+  onChangeDraft: (draft: HandDraft) => void;
+  onClose: () => void;
+}
+
+export interface HandEntry {
+  /** In bidding order. */
+  players: PlayerInputs[];
+  /** Absent if everyone has left. */
+  selectedPlayer: PlayerInputs | undefined;
+  step: HandStep;
+  /** Shown once the user has tried to save. */
+  error: HandError | null;
+  /** The sum of the tricks, while the user is warned of it. */
+  unexpectedSum: number | null;
+  selectStep: (step: HandStep) => void;
+  selectPlayer: (memberKey: string) => void;
+  enterBid: (bid: Bid) => void;
+  enterTricks: (tricks: number) => void;
+  pressBonusKey: (key: KeypadKey) => void;
+  saveHand: () => void;
+  removeHand: () => void;
+  discardDraft: () => void;
+}
+
+interface Selection {
+  step: HandStep;
+  memberKey: string | undefined;
+  /** The bonus being typed. Absent until the first key, which replaces the stored bonus. */
+  bonusField?: EntryField;
+}
+
+const ERROR_STEPS: Record<HandError['kind'], HandStep> = {
+  missingBid: 'bids',
+  bidTooHigh: 'bids',
+  missingTricks: 'tricks',
+  tricksTooHigh: 'tricks',
+  bonusTooLarge: 'bonus',
+};
+
+/** A bonus is asked of those who made their bid. */
+function isPending({ bid, tricks, isSuggested }: PlayerInputs, step: HandStep): boolean {
+  if (step === 'bonus') return bid === tricks;
+  return step === 'bids' ? bid === undefined : tricks === undefined || isSuggested;
+}
+
+function selectFirstPending(players: PlayerInputs[], step: HandStep): Selection {
+  const player = players.find((other) => isPending(other, step)) ?? players[0];
+  return { step, memberKey: player?.memberKey };
+}
+
+function getInitialSelection(players: PlayerInputs[], target: HandTarget): Selection {
+  const { step = players.some(({ bid }) => bid === undefined) ? 'bids' : 'tricks' } = target;
+  const seatPlayers = players.filter(
+    ({ participant, memberKey }) =>
+      participant.seat === target.seat || memberKey === target.memberKey,
+  );
+  return selectFirstPending(seatPlayers.length > 0 ? seatPlayers : players, step);
+}
+
+/** The bids of the hand in play are saved one by one. Everything else is saved with the hand. */
+export function useHandEntry(props: HandEntryProps): HandEntry {
+  const { view, hand, target, actions, draft, onChangeDraft, onClose } = props;
+  const { match, profiles } = view;
+  const { formula } = getBidsSettings(match.ruleSnapshot);
+  const players = listPlayerInputs(hand, listHandPlayers(match, hand), draft);
+  const [selection, setSelection] = useState(() => getInitialSelection(players, target));
+  const [closesAfterBids] = useState(selection.step === 'bids');
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const [warnedSum, setWarnedSum] = useState<number | null>(null);
+
+  const { step } = selection;
+  const index = Math.max(
+    0,
+    players.findIndex(({ memberKey }) => memberKey === selection.memberKey),
+  );
+  const selectedPlayer = players[index];
+  const laterPlayers = [...players.slice(index + 1), ...players.slice(0, index)];
+  const nextPending = laterPlayers.find((player) => isPending(player, step));
+  const nextPlayer = nextPending ?? players[index + 1];
+  const error = findHandError(players, hand.size);
+  const trickSum = sumBy(players, ({ tricks = 0 }) => tricks);
+  const textValues = { number: hand.index + 1 };
+
+  function selectPlayer(memberKey: string | undefined): void {
+    setSelection({ step, memberKey: memberKey ?? selection.memberKey });
+  }
+
+  function discardDraft(): void {
+    onChangeDraft(EMPTY_DRAFT);
+    onClose();
+  }
+
+  function enterBid(bid: Bid): void {
+    if (!selectedPlayer) return;
+    const bids = { [selectedPlayer.memberKey]: bid };
+    if (hand.isComplete) {
+      onChangeDraft({ ...draft, bids: { ...draft.bids, ...bids } });
+    } else {
+      const message = translate(nextPending ? 'bids.nextBid' : 'bids.bidSaved', {
+        name: getPlayerName(profiles, selectedPlayer),
+        bid: describeBid(formula, bid),
+        nextName: nextPending ? getPlayerName(profiles, nextPending) : '',
+      });
+      const isSaved = actions.saveScores(
+        (current, { now }) => saveHandInputs(current, hand.index, { bids }, now),
+        () => message,
+      );
+      if (!isSaved || (closesAfterBids && !nextPending)) onClose();
+    }
+    selectPlayer(nextPlayer?.memberKey);
+  }
+
+  function enterTricks(tricks: number): void {
+    if (!selectedPlayer) return;
+    onChangeDraft({ ...draft, tricks: { ...draft.tricks, [selectedPlayer.memberKey]: tricks } });
+    selectPlayer(nextPlayer?.memberKey);
+    announceMessage(
+      translate(nextPlayer ? 'bids.nextTricks' : 'bids.lastTricks', {
+        name: getPlayerName(profiles, selectedPlayer),
+        tricks,
+        nextName: nextPlayer ? getPlayerName(profiles, nextPlayer) : '',
+      }),
+    );
+  }
+
+  function pressBonusKey(key: KeypadKey): void {
+    if (!selectedPlayer) return;
+    if (key === 'action') {
+      selectPlayer((nextPending ?? laterPlayers[0])?.memberKey);
+      return;
+    }
+    const { memberKey, bonus } = selectedPlayer;
+    const storedField: EntryField = { text: String(bonus), selection: 'all' };
+    const bonusField = applyFieldKey(selection.bonusField ?? storedField, key);
+    setSelection({ step, memberKey, bonusField });
+    const bonuses = { ...draft.bonuses, [memberKey]: evaluateEntry(bonusField.text) };
+    onChangeDraft({ ...draft, bonuses });
+  }
+
+  function saveHand(): void {
+    setHasTriedToSave(true);
+    if (error) {
+      setSelection({ step: ERROR_STEPS[error.kind], memberKey: error.player.memberKey });
+    } else if (!isTrickSumExpected(formula, trickSum, hand.size) && trickSum !== warnedSum) {
+      setWarnedSum(trickSum);
+    } else {
+      const inputs = listChangedInputs(players, draft);
+      const isSaved = actions.saveScores(
+        (current, { now }) => saveHandInputs(current, hand.index, inputs, now),
+        (result) => translate(`bids.${getHandTerm(match)}.saved`, { ...textValues, result }),
+      );
+      if (isSaved) discardDraft();
+      else onClose();
+    }
+  }
+
+  function removeHand(): void {
+    actions.deleteRound(
+      getHandId(hand.index),
+      translate(`bids.${getHandTerm(match)}.cleared`, textValues),
+    );
+    discardDraft();
+  }
+
+  return {
+    players,
+    selectedPlayer,
+    step,
+    error: hasTriedToSave ? error : null,
+    unexpectedSum: !error && trickSum === warnedSum ? trickSum : null,
+    selectStep(nextStep) {
+      // A correction stays with its player.
+      const isCorrection = hand.isComplete && nextStep !== 'bonus';
+      const { memberKey } = isCorrection ? selection : selectFirstPending(players, nextStep);
+      setSelection({ step: nextStep, memberKey });
+    },
+    selectPlayer,
+    enterBid,
+    enterTricks,
+    pressBonusKey,
+    saveHand,
+    removeHand,
+    discardDraft,
+  };
+}

@@ -1,0 +1,191 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Button } from '../../../../components/Button';
+import { IconButton } from '../../../../components/IconButton';
+import { Keypad, type KeypadKey } from '../../../../components/Keypad';
+import { Column, Row } from '../../../../components/layout';
+import { useIsShortWindow } from '../../../../components/useIsShortWindow';
+import {
+  applyFieldKey,
+  createEntryScore,
+  getScoreEntry,
+  type EntryField,
+} from '../../../../domain/match/keypadEntry';
+import type { Match, Participant } from '../../../../domain/records/match';
+import { computeCategoryTotal } from '../../../../domain/scoreSheets/categories';
+import type { CategoryCell, CategoryInput } from '../../../../domain/scoreSheets/categoriesEdits';
+import {
+  findDieFace,
+  findRowScore,
+  getCategoriesSettings,
+  isRowUnlocked,
+  listCategoryValues,
+  validateCategoryValue,
+} from '../../../../domain/scoreSheets/categoriesRows';
+import { formatNumber } from '../../../../formatters/format';
+import { getLabelText } from '../../../../formatters/gameText';
+import { Sheet } from '../../../../modals/Sheet';
+import { translate } from '../../../../translations/translate';
+import { EntryRow } from '../../entry/EntryRow';
+import type { MatchView } from '../../MatchLoader';
+import { KeySheetBody } from '../KeySheetBody';
+import { useKeyHeight, ValueKeys } from '../ValueKeys';
+
+function describeRow(match: Match, { row, key }: CategoryCell): string | undefined {
+  const settings = getCategoriesSettings(match.ruleSnapshot);
+  const requiredRow = settings.rows.find((other) => other.key === row.perItem?.requiredRowKey);
+  if (requiredRow && !isRowUnlocked(settings, row, listCategoryValues(match, key)))
+    return translate('categories.locked', { row: getLabelText(requiredRow) });
+  if (row.perItem)
+    return translate('categories.perItem', { points: formatNumber(row.perItem.points) });
+  return row.operation === 'subtract' ? translate('categories.subtracted') : undefined;
+}
+
+/** The participant's category total if the cell held `value`, with its effect on the bonus. */
+function computeTotalWith(match: Match, { row, key }: CategoryCell, value: number | null): number {
+  const rules = match.ruleSnapshot;
+  const rowIndex = getCategoriesSettings(rules).rows.indexOf(row);
+  const values = listCategoryValues(match, key).map((other, index) =>
+    index === rowIndex ? value : other,
+  );
+  return computeCategoryTotal(rules, values);
+}
+
+interface CellSheetProps {
+  view: MatchView;
+  cell: CategoryCell;
+  participant: Participant;
+  /** What was typed. Absent until the first key. */
+  draft: EntryField | undefined;
+  onChangeDraft: (draft: EntryField | undefined) => void;
+  /** `null` empties the cell. */
+  onSave: (input: CategoryInput | null) => void;
+  onSaveAndContinue: (input: CategoryInput | null) => void;
+  continuesAfterValueKey: boolean;
+  onClose: () => void;
+}
+
+/** Offers the row's legal values, or the keypad if it has no list of them. */
+export function CellSheet(props: CellSheetProps): ReactElement {
+  const { view, cell, participant, draft, onChangeDraft, onSave, onSaveAndContinue, onClose } =
+    props;
+  const { match, profiles } = view;
+  const { row } = cell;
+  const keyHeight = useKeyHeight();
+  const isShortWindow = useIsShortWindow();
+  const [rejectedEntry, setRejectedEntry] = useState<string | null>(null);
+
+  const score = findRowScore(match, row, cell.key);
+  const field = draft ?? { text: getScoreEntry(score), selection: 'all' };
+  const entry = field.text;
+  const { points: value, expression } = createEntryScore(entry);
+  const error = validateCategoryValue(row, value);
+  const emptyTotal = computeTotalWith(match, cell, null);
+  const storedPoints =
+    computeTotalWith(match, cell, score?.value ?? score?.points ?? null) - emptyTotal;
+  const profile = profiles[participant.seat];
+  const note = describeRow(match, cell);
+  const dieFace = findDieFace(row);
+
+  function submitEntry(save: CellSheetProps['onSave']): void {
+    setRejectedEntry(error ? entry : null);
+    if (!error) save({ value, expression });
+  }
+
+  function pressKey(key: KeypadKey): void {
+    if (key === 'action') submitEntry(onSaveAndContinue);
+    else onChangeDraft(applyFieldKey(field, key));
+  }
+
+  const keys = row.values?.length ? (
+    <ValueKeys
+      keys={[...new Set(row.values)].map((option) => ({
+        label: formatNumber(option),
+        caption: dieFace
+          ? translate('categories.diceCount', { count: option / dieFace })
+          : undefined,
+        isSelected: !!score && option === value,
+        onPress: () =>
+          (props.continuesAfterValueKey ? onSaveAndContinue : onSave)({ value: option }),
+      }))}
+    />
+  ) : (
+    <>
+      <Keypad
+        keyHeight={keyHeight}
+        actionLabel={translate('matches.entry.next')}
+        onPressKey={pressKey}
+      />
+      <Button
+        variant="action"
+        icon="check"
+        isCompact={isShortWindow}
+        label={translate('categories.save')}
+        onPress={() => submitEntry(onSave)}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={getLabelText(row)}
+      isScrollable={false}
+      onClose={onClose}
+      titleAction={
+        <Row>
+          {score && (
+            <IconButton
+              icon="trash-can-outline"
+              color="errorText"
+              accessibilityLabel={translate('categories.clear')}
+              onPress={() => onSave(null)}
+            />
+          )}
+          <Button
+            variant="link"
+            label={translate('common.cancel')}
+            onPress={() => {
+              onChangeDraft(undefined);
+              onClose();
+            }}
+          />
+        </Row>
+      }
+    >
+      <KeySheetBody keys={keys}>
+        <ScrollView>
+          <Column>
+            {profile && (
+              <EntryRow
+                participantKey={cell.key}
+                profile={profile}
+                title={profile.name}
+                baseTotal={(participant.finalTotal ?? 0) - storedPoints}
+                points={computeTotalWith(match, cell, value) - emptyTotal}
+                isSelected
+                entry={entry}
+                error={
+                  error && entry === rejectedEntry
+                    ? translate(`categories.errors.${error.kind}`, {
+                        limit: formatNumber('limit' in error ? error.limit : null),
+                      })
+                    : undefined
+                }
+              />
+            )}
+            {!!note && (
+              <AppText
+                variant="small"
+                color="textSecondary"
+                align="center"
+                maxFontSizeMultiplier={1.3}
+              >
+                {note}
+              </AppText>
+            )}
+          </Column>
+        </ScrollView>
+      </KeySheetBody>
+    </Sheet>
+  );
+}
