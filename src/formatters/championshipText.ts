@@ -1,14 +1,21 @@
 import type { FixtureConflict } from '../domain/championship/conflicts';
-import type { Fixture, FixtureStage } from '../domain/championship/fixtures';
+import {
+  isSoleWinner,
+  type Fixture,
+  type FixtureRound,
+  type FixtureStage,
+} from '../domain/championship/fixtures';
 import {
   getChampionIds,
   getNextFixture,
   type ChampionshipProgress,
+  type ChampionshipView,
 } from '../domain/championship/progress';
 import type { Championship, ChampionshipFormat } from '../domain/records/championship';
 import type { Match } from '../domain/records/match';
-import { getMatchProfiles, getProfile } from '../domain/roster/profiles';
+import { getMatchProfiles, getProfile, type Profile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
+import { joinMemberNames } from '../domain/roster/teamNames';
 import { formatNameList, formatNumber, joinDetails } from './format';
 import { translate } from '../translations/translate';
 
@@ -27,7 +34,8 @@ export function describeFormat(format: ChampionshipFormat): string {
 /** `isShort` abbreviates a bracket round: "QF" for "Quarter-finals". */
 export function describeStage(stage: FixtureStage, isShort = false): string {
   if (stage.kind === 'third_place') return translate('championships.stages.thirdPlace');
-  if (stage.kind === 'league')
+  if (stage.kind === 'catch_up') return translate('championships.stages.catchUp');
+  if (stage.kind !== 'bracket')
     return translate('championships.stages.round', { number: stage.roundNumber });
   const { slotCount } = stage;
   const key = STAGE_KEYS_BY_SLOT_COUNT[slotCount] ?? 'roundOf';
@@ -47,6 +55,33 @@ export function getEntrantName(roster: Roster, entrantId: string | null): string
     : getProfile(roster, entrantId).name;
 }
 
+/** How one side of a fixture is displayed: a player, a team, or two partners. */
+export function getSideProfile(
+  roster: Roster,
+  { lineups }: Fixture,
+  index: 0 | 1,
+): Pick<Profile, 'name' | 'members'> {
+  const profiles = lineups[index].map((id) => getProfile(roster, id));
+  const [first, partner] = profiles;
+  if (!first) return { name: translate('championships.undecided'), members: [] };
+  return partner
+    ? { name: joinMemberNames(profiles.map(({ name }) => name)), members: profiles }
+    : first;
+}
+
+/** Empty for a fixture without a table. */
+export function describeTable({ tableNumber }: Fixture): string {
+  return tableNumber === null
+    ? ''
+    : translate('championships.fixture.table', { number: formatNumber(tableNumber) });
+}
+
+/** The heading of a round's `byeIds`. */
+export function describeByes({ format }: Championship, { byeIds }: FixtureRound): string {
+  const kind = format.kind === 'swiss' || format.kind === 'rotation' ? format.kind : 'scheduled';
+  return translate(`championships.byes.${kind}`, { count: byeIds.length });
+}
+
 export function listEntrantNames(roster: Roster, entrantIds: readonly string[]): string {
   return formatNameList(entrantIds.map((id) => getEntrantName(roster, id)));
 }
@@ -57,10 +92,10 @@ export function getSubjectCount({ mode }: Championship, entrantCount = 1): numbe
 }
 
 /** For example "Ana v Ben". */
-export function describePairing(roster: Roster, { entrantIds }: Fixture): string {
+export function describePairing(roster: Roster, fixture: Fixture): string {
   return translate('championships.versus', {
-    first: getEntrantName(roster, entrantIds[0]),
-    second: getEntrantName(roster, entrantIds[1]),
+    first: getSideProfile(roster, fixture, 0).name,
+    second: getSideProfile(roster, fixture, 1).name,
   });
 }
 
@@ -77,17 +112,17 @@ export function formatScore(totals: readonly (number | null)[]): string {
 }
 
 /** What the scores and the winner's mark do not say. Empty for an ordinary result. */
-export function getFixtureNote({ status, matches, winnerIds }: Fixture): string {
+export function getFixtureNote({ status, isForfeit, winnerIds }: Fixture): string {
   if (status === 'active') return translate('championships.fixture.inPlay');
   if (status !== 'finished') return '';
-  if (matches[0]?.isForfeit) return translate('championships.fixture.forfeit');
   if (winnerIds.length === 0) return translate('championships.fixture.nobodyWon');
+  if (isForfeit) return translate('championships.fixture.forfeit');
   return winnerIds.length > 1 ? translate('championships.fixture.draw') : '';
 }
 
 /** The label for screen readers, such as "Ana v Ben, 104–77, Ana won". */
 export function describeFixture(roster: Roster, fixture: Fixture): string {
-  const name = listEntrantNames(roster, fixture.winnerIds);
+  const { name } = getSideProfile(roster, fixture, isSoleWinner(fixture, 0) ? 0 : 1);
   return [
     describePairing(roster, fixture),
     formatScore(fixture.totals),
@@ -98,12 +133,22 @@ export function describeFixture(roster: Roster, fixture: Fixture): string {
     .join(', ');
 }
 
-/** For example "4 of 6 played". */
+/** For example "4 of 6 played", or "Round 2 of 7". */
 export function describePlayedCount({
   series,
   finishedCount,
   fixtures,
+  rounds,
+  draw,
 }: ChampionshipProgress): string {
+  if (draw) {
+    return rounds.length === 0
+      ? translate('championships.status.roundCount', { count: draw.roundCount })
+      : translate('championships.status.round', {
+          number: rounds.length,
+          roundCount: draw.roundCount,
+        });
+  }
   return series
     ? translate('championships.status.matchCount', { count: finishedCount })
     : translate('championships.status.played', { finishedCount, fixtureCount: fixtures.length });
@@ -120,9 +165,11 @@ export function describeStatus(
     return translate('championships.status.won', { name: listEntrantNames(roster, championIds) });
   if (progress.qualifierStatus === 'due') return translate('championships.qualifiers.due');
 
-  const rows = progress.bracket ? [] : (progress.series ?? progress.league?.tables[0])?.rows;
+  const rows = progress.bracket
+    ? []
+    : (progress.rotationRows ?? (progress.series ?? progress.league?.tables[0])?.rows);
   const [leader, runnerUp] = rows ?? [];
-  if (leader && runnerUp?.rank === 2) {
+  if (leader && leader.playedCount > 0 && runnerUp?.rank === 2) {
     return translate('championships.status.leads', {
       name: getEntrantName(roster, leader.entrantId),
       count: getSubjectCount(championship),
@@ -147,4 +194,18 @@ export function describeConflict(roster: Roster, conflict: FixtureConflict): str
     stage: joinDetails(describeGroup(fixture.groupIndex), describeStage(fixture.stage)),
     played: kind === 'duplicate' ? '' : describeMatchPairing(roster, conflict.match),
   });
+}
+
+/** Empty unless the top of a group changed after the organiser confirmed who advances. */
+export function describeQualifierChange({ qualifierChangeCause }: ChampionshipProgress): string {
+  return qualifierChangeCause
+    ? translate(`championships.qualifiers.changed.${qualifierChangeCause}`)
+    : '';
+}
+
+/** Empty unless a series was ended while a match is in play. */
+export function describeSeriesEnding({ championship, progress }: ChampionshipView): string {
+  return championship.decisions.isSeriesEnded && progress.series?.activeMatches.length
+    ? translate('championships.series.endsAfterMatch')
+    : '';
 }

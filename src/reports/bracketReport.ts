@@ -1,8 +1,9 @@
 import type { Bracket, BracketNode } from '../domain/championship/bracket';
+import { isSoleWinner } from '../domain/championship/fixtures';
 import { html, type Html } from './html';
 import type { Roster } from '../domain/roster/roster';
 import { lightTheme } from '../theme/themes';
-import { describeStage, getEntrantName } from '../formatters/championshipText';
+import { describeStage, getEntrantName, getSideProfile } from '../formatters/championshipText';
 import { formatNumber } from '../formatters/format';
 import { translate } from '../translations/translate';
 
@@ -72,12 +73,12 @@ function renderSides(node: BracketNode, roster: Roster): Html[] {
     const names = [getEntrantName(roster, node.entrantId), translate('championships.bye')];
     return names.map((name) => renderSide(name, null, false));
   }
-  const { entrantIds, totals, winnerIds } = node.fixture;
-  return entrantIds.map((id, index) =>
+  const { fixture } = node;
+  return ([0, 1] as const).map((index) =>
     renderSide(
-      getEntrantName(roster, id),
-      totals[index] ?? null,
-      id !== null && winnerIds.includes(id),
+      getSideProfile(roster, fixture, index).name,
+      fixture.totals[index],
+      isSoleWinner(fixture, index),
     ),
   );
 }

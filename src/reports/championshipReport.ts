@@ -1,4 +1,4 @@
-import type { Fixture } from '../domain/championship/fixtures';
+import { isSoleWinner, type Fixture, type FixtureRound } from '../domain/championship/fixtures';
 import { getChampionIds, type ChampionshipView } from '../domain/championship/progress';
 import { getMatchRanks } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
@@ -6,26 +6,28 @@ import { html, type Html, type HtmlValue } from './html';
 import { getMatchProfiles, getProfile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
 import {
+  describeByes,
   describeChampionTitle,
+  describeConflict,
   describeFormat,
   describeGroup,
   describePlayedCount,
+  describeQualifierChange,
+  describeSeriesEnding,
   describeStage,
   formatScore,
   getEntrantName,
   getFixtureNote,
+  getSideProfile,
   listEntrantNames,
 } from '../formatters/championshipText';
 import { formatDate, formatNumber, formatOrdinal, joinDetails } from '../formatters/format';
 import {
-  describeSeriesPoints,
-  describeTies,
-  formatCell,
-  LEAGUE_COLUMNS,
-  SERIES_COLUMNS,
-  type StandingsColumn,
-  type TableRow,
-} from '../formatters/standingsText';
+  listStandingsSections,
+  type SectionRow,
+  type StandingsSection,
+} from '../formatters/standingsSections';
+import { formatCell } from '../formatters/standingsText';
 import { translate } from '../translations/translate';
 import { renderBracket } from './bracketReport';
 import { renderReportPage } from './reportPage';
@@ -46,42 +48,60 @@ function renderPodium({ championship, progress, roster }: ChampionshipView): Htm
   );
 }
 
+function renderNotices(view: ChampionshipView): HtmlValue {
+  const { progress, roster } = view;
+  const notices = [
+    describeQualifierChange(progress),
+    ...progress.conflicts.map((conflict) => describeConflict(roster, conflict)),
+    describeSeriesEnding(view),
+  ].filter(Boolean);
+  if (notices.length === 0) return null;
+  const title = translate('championships.status.needsDecision');
+  return renderSection(
+    title,
+    notices.map((notice) => html`<p>${notice}</p>`),
+  );
+}
+
 function renderStandings(
   { championship, roster }: ChampionshipView,
-  title: string,
-  columns: readonly StandingsColumn[],
-  rows: readonly TableRow[],
-  notes: readonly string[],
+  { title, columns, rows, notes }: StandingsSection,
 ): Html {
-  const table = renderTable<TableRow>(
+  const table = renderTable<SectionRow>(
     [
       {
         title: translate('championships.table.rank'),
         isNumeric: true,
-        renderCell: (row) => row.rank,
+        renderCell: (row) => row.rankText,
       },
       {
         title: translate(`championships.entrant.${championship.mode}`),
-        renderCell: (row) => renderName(getProfile(roster, row.entrantId)),
+        renderCell: ({ entrantId, statusText }) => {
+          const { name, color } = getProfile(roster, entrantId);
+          return renderName({ name: joinDetails(name, statusText), color });
+        },
       },
       ...columns.map((column) => ({
         title: translate(`championships.table.short.${column}`),
         isNumeric: true,
-        renderCell: (row: TableRow) => formatCell(row, column),
+        renderCell: (row: SectionRow) => formatCell(row, column),
       })),
     ],
     rows,
-    ({ rank, playedCount }) => rank === 1 && playedCount > 0,
+    (row) => row.isHighlighted,
   );
-  return renderSection(title, [table, notes.length > 0 && html`<p>${notes.join(' ')}</p>`]);
+  return renderSection(title || translate('championships.views.standings'), [
+    table,
+    notes.length > 0 && html`<p>${notes.join(' ')}</p>`,
+  ]);
 }
 
 function renderFixtures({ championship, progress, roster }: ChampionshipView): Html {
-  const entrantTitle = translate(`championships.entrant.${championship.mode}`);
-  const renderEntrant = ({ entrantIds, winnerIds }: Fixture, index: 0 | 1): HtmlValue => {
-    const name = getEntrantName(roster, entrantIds[index]);
-    const isWinner = winnerIds.length === 1 && winnerIds[0] === entrantIds[index];
-    return isWinner ? html`<b>${name}</b>` : name;
+  const mode = progress.rotationRows ? 'teams' : championship.mode;
+  const entrantTitle = translate(`championships.entrant.${mode}`);
+  const renderEntrant = (fixture: Fixture, index: 0 | 1): HtmlValue => {
+    const { name } = getSideProfile(roster, fixture, index);
+    return isSoleWinner(fixture, index) ? html`<b>${name}</b>` : name;
   };
   return renderTable<Fixture>(
     [
@@ -89,6 +109,11 @@ function renderFixtures({ championship, progress, roster }: ChampionshipView): H
         title: translate('championships.report.stage'),
         renderCell: ({ stage, groupIndex }) =>
           joinDetails(describeStage(stage), describeGroup(groupIndex)),
+      },
+      {
+        title: translate('championships.report.table'),
+        isNumeric: true,
+        renderCell: ({ tableNumber }) => formatNumber(tableNumber),
       },
       { title: entrantTitle, renderCell: (fixture) => renderEntrant(fixture, 0) },
       { title: entrantTitle, renderCell: (fixture) => renderEntrant(fixture, 1) },
@@ -100,6 +125,27 @@ function renderFixtures({ championship, progress, roster }: ChampionshipView): H
     ],
     progress.fixtures,
   );
+}
+
+/** A bracket shows its own byes, and a round robin's follow from its fixtures. */
+function renderByes({ championship, progress, roster }: ChampionshipView): HtmlValue {
+  const rounds = progress.draw ? progress.rounds.filter(({ byeIds }) => byeIds.length > 0) : [];
+  const [firstRound] = rounds;
+  if (!firstRound) return null;
+  const table = renderTable<FixtureRound>(
+    [
+      {
+        title: translate('championships.report.stage'),
+        renderCell: ({ stage }) => describeStage(stage),
+      },
+      {
+        title: translate(`championships.entrant.${championship.mode}`),
+        renderCell: ({ byeIds }) => listEntrantNames(roster, byeIds),
+      },
+    ],
+    rounds,
+  );
+  return renderSection(describeByes(championship, firstRound), table);
 }
 
 function describeFinishingOrder(match: Match, roster: Roster): string {
@@ -134,8 +180,7 @@ function renderSeriesMatches(matches: readonly Match[], roster: Roster): Html {
 /** The champion, the standings, the bracket and every result, as one printable document. */
 export function renderChampionshipReport(view: ChampionshipView, createdAt: number): string {
   const { championship, progress, roster, gameName } = view;
-  const { league, bracket, series } = progress;
-  const standingsTitle = translate('championships.views.standings');
+  const { bracket, series } = progress;
   return renderReportPage({
     title: championship.name,
     subtitle: joinDetails(
@@ -145,26 +190,16 @@ export function renderChampionshipReport(view: ChampionshipView, createdAt: numb
     ),
     createdAt,
     body: [
+      renderNotices(view),
       renderPodium(view),
-      league?.tables.map((table) =>
-        renderStandings(
-          view,
-          describeGroup(table.groupIndex) || standingsTitle,
-          LEAGUE_COLUMNS,
-          table.rows,
-          describeTies(championship, table, roster),
-        ),
-      ),
-      series &&
-        renderStandings(view, standingsTitle, SERIES_COLUMNS, series.rows, [
-          describeSeriesPoints(championship),
-        ]),
+      listStandingsSections(view).map((section) => renderStandings(view, section)),
       bracket &&
         renderSection(translate('championships.views.bracket'), renderBracket(bracket, roster)),
       renderSection(
         translate('championships.report.results'),
         series ? renderSeriesMatches(series.matches, roster) : renderFixtures(view),
       ),
+      renderByes(view),
     ],
   });
 }

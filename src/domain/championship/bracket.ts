@@ -51,6 +51,12 @@ function getLoserId(node: BracketNode | undefined): string | null {
   return node.fixture.entrantIds.find((id) => id !== winnerId) ?? null;
 }
 
+/** The entrants that can still come out of `node` as `decidedId`, its winner or its loser. */
+function listCandidateIds(node: BracketNode | undefined, decidedId: string | null): string[] {
+  if (decidedId !== null) return [decidedId];
+  return node?.kind === 'fixture' ? (node.fixture.candidateIds?.flat() ?? []) : [];
+}
+
 function resolveColumns(
   seedIds: Bracket['seedIds'],
   resolveFixture: FixtureResolver,
@@ -61,6 +67,8 @@ function resolveColumns(
 
   while (slotIds.length > 1) {
     const stage = { kind: 'bracket', slotCount: slotIds.length } as const;
+    const feeders = columns.at(-1)?.nodes ?? [];
+    let tableNumber = 0;
     const nodes = Array.from({ length: slotIds.length / 2 }, (_, index): BracketNode => {
       const [firstId = null, secondId = null] = slotIds.slice(2 * index);
       const isBye = columns.length === 0 && (seedOrder[2 * index + 1] ?? 0) >= seedIds.length;
@@ -69,7 +77,12 @@ function resolveColumns(
         id: `bracket-${stage.slotCount}-${index}`,
         stage,
         groupIndex: null,
+        tableNumber: ++tableNumber,
         entrantIds: [firstId, secondId],
+        candidateIds: [
+          listCandidateIds(feeders[2 * index], firstId),
+          listCandidateIds(feeders[2 * index + 1], secondId),
+        ],
       });
       return { kind: 'fixture', fixture };
     });
@@ -103,7 +116,8 @@ export function resolveBracket(
   const columns = resolveColumns(seedIds, resolveFixture);
   const rounds = columns.map(getRound);
   const final = columns.at(-1)?.nodes[0];
-  const [firstLoserId = null, secondLoserId = null] = columns.at(-2)?.nodes.map(getLoserId) ?? [];
+  const semiFinals = columns.at(-2)?.nodes ?? [];
+  const [firstLoserId = null, secondLoserId = null] = semiFinals.map(getLoserId);
 
   if (!hasThirdPlaceMatch || seedIds.length < MIN_THIRD_PLACE_ENTRANT_COUNT) {
     const podium = getPodium(final, [firstLoserId, secondLoserId]);
@@ -115,9 +129,20 @@ export function resolveBracket(
     id: 'third-place',
     stage,
     groupIndex: null,
+    // The final is at table 1.
+    tableNumber: 2,
     entrantIds: [firstLoserId, secondLoserId],
+    candidateIds: [
+      listCandidateIds(semiFinals[0], firstLoserId),
+      listCandidateIds(semiFinals[1], secondLoserId),
+    ],
   });
   rounds.splice(-1, 0, { stage, fixtures: [fixture], byeIds: [] });
   const podium = getPodium(final, [getWinnerId({ kind: 'fixture', fixture })]);
   return { seedIds, columns, rounds, thirdPlaceFixture: fixture, podium };
+}
+
+export function countBracketFixtures(entrantCount: number, hasThirdPlaceMatch: boolean): number {
+  const isThirdPlacePlayed = hasThirdPlaceMatch && entrantCount >= MIN_THIRD_PLACE_ENTRANT_COUNT;
+  return entrantCount - 1 + Number(isThirdPlacePlayed);
 }

@@ -1,12 +1,22 @@
 import type { MatchSetup } from '../match/create';
 import { getCompetitor } from '../match/seating';
 import type { Championship } from '../records/championship';
-import { getCompetitorId, getCountedRounds, type Match, type Participant } from '../records/match';
+import {
+  getCompetitorId,
+  getCountedRounds,
+  isCompetitor,
+  type Match,
+  type Participant,
+} from '../records/match';
 import { ENTRY_FIELDS } from '../records/round';
 import { resolveId, type Roster } from '../roster/roster';
 
 export type FixtureStage =
   | { kind: 'league'; roundNumber: number }
+  /** The fixtures of late entrants that fit in no round of a round robin. */
+  | { kind: 'catch_up' }
+  /** A round of Swiss or of rotating partners. */
+  | { kind: 'drawn'; roundNumber: number }
   /** `slotCount` is 2 for the final, 4 for the semi-finals, and so on. */
   | { kind: 'bracket'; slotCount: number }
   | { kind: 'third_place' };
@@ -15,21 +25,31 @@ interface ScheduledFixture {
   id: string;
   stage: FixtureStage;
   groupIndex: number | null;
+  tableNumber: number | null;
   /** An entrant is `null` until the results that decide it are in. */
   entrantIds: [string | null, string | null];
+  /** With rotating partners, the partner of each of `entrantIds`. */
+  partnerIds?: [string, string];
+  /** In a bracket, the entrants that can still reach each side. */
+  candidateIds?: [string[], string[]];
 }
 
 export interface Fixture extends ScheduledFixture {
   status: 'waiting' | 'ready' | 'active' | 'finished';
+  /** Who plays for each side, or who did: a replaced entrant stays on the fixtures it played. */
+  lineups: [string[], string[]];
   /** The matches between this fixture's entrants. Only the first counts. */
   matches: Match[];
-  /** Matches that carry this fixture's id, but whose participants are not its entrants. */
+  /** Matches that were played for this fixture, but whose participants are not its entrants. */
   staleMatches: Match[];
   /** In the order of `entrantIds`. */
   totals: [number | null, number | null];
   /** The seat of each entrant in the match that counts. */
   seats: [number, number];
+  /** Those of `entrantIds` that won. */
   winnerIds: string[];
+  /** True after a forfeited match, and for a fixture that a withdrawal decides without a match. */
+  isForfeit: boolean;
 }
 
 export interface FixtureRound {
@@ -38,8 +58,8 @@ export interface FixtureRound {
   byeIds: string[];
 }
 
-/** Attaches the matches that were played for a scheduled fixture. */
-export type FixtureResolver = (scheduled: ScheduledFixture) => Fixture;
+/** Attaches `matches` to a scheduled fixture. By default, they are those that carry its id. */
+export type FixtureResolver = (scheduled: ScheduledFixture, matches?: readonly Match[]) => Fixture;
 
 /** Active matches come last, so that a finished one always counts before them. */
 export function compareFirstFinished(first: Match, second: Match): number {
@@ -50,85 +70,38 @@ export function compareFirstFinished(first: Match, second: Match): number {
   );
 }
 
-export function isParticipantOf(
-  roster: Roster,
-  participant: Participant,
-  entrantId: string,
-): boolean {
-  return resolveId(roster, getCompetitorId(participant)) === resolveId(roster, entrantId);
-}
-
-/** Returns the participants in the order of `entrantIds`, or `null` if they are other entrants. */
-function alignParticipants(
-  roster: Roster,
-  { participants }: Match,
-  [firstId, secondId]: Fixture['entrantIds'],
-): [Participant, Participant] | null {
-  const [first, second] = participants;
-  if (!first || !second || participants.length > 2 || !firstId || !secondId) return null;
-  if (isParticipantOf(roster, first, firstId) && isParticipantOf(roster, second, secondId))
-    return [first, second];
-  if (isParticipantOf(roster, second, firstId) && isParticipantOf(roster, first, secondId))
-    return [second, first];
-  return null;
-}
-
-/** Copies the state of the match that counts. `participants` are in the order of `entrantIds`. */
-function applyMatch(
-  fixture: Fixture,
-  match: Match,
-  [first, second]: [Participant, Participant],
-): void {
-  const { winnerParticipantIds } = match;
-  fixture.status = match.status === 'active' ? 'active' : 'finished';
-  fixture.seats = [first.seat, second.seat];
-  if (!match.isForfeit) fixture.totals = [first.finalTotal, second.finalTotal];
-  fixture.winnerIds = getKnownEntrantIds(fixture).filter((_entrantId, index) =>
-    winnerParticipantIds.includes(index === 0 ? first.id : second.id),
-  );
-}
-
-/** `matches` are one championship's, without deleted or abandoned ones. */
-export function createFixtureResolver(matches: readonly Match[], roster: Roster): FixtureResolver {
-  const matchesByFixtureId = new Map<string | null, Match[]>();
-  for (const match of matches) {
-    const fixtureMatches = matchesByFixtureId.get(match.fixtureId);
-    if (fixtureMatches) fixtureMatches.push(match);
-    else matchesByFixtureId.set(match.fixtureId, [match]);
-  }
-
-  return ({ id, stage, groupIndex, entrantIds }) => {
-    const fixture: Fixture = {
-      id,
-      stage,
-      groupIndex,
-      entrantIds,
-      status: entrantIds.includes(null) ? 'waiting' : 'ready',
-      matches: [],
-      staleMatches: [],
-      totals: [null, null],
-      seats: [0, 1],
-      winnerIds: [],
-    };
-    for (const match of matchesByFixtureId.get(id)?.sort(compareFirstFinished) ?? []) {
-      const participants = alignParticipants(roster, match, entrantIds);
-      if (participants && fixture.matches.length === 0) applyMatch(fixture, match, participants);
-      (participants ? fixture.matches : fixture.staleMatches).push(match);
-    }
-    return fixture;
-  };
+/** Returns the id of a player or a team, or the ids of an ad hoc pair. */
+export function listLineupIds(participant: Participant): string[] {
+  return isCompetitor(participant) ? [getCompetitorId(participant)] : participant.memberIds;
 }
 
 export function isPlayable({ status }: Fixture): boolean {
   return status === 'ready' || status === 'active';
 }
 
+export function isRoundFinished({ fixtures }: FixtureRound): boolean {
+  return fixtures.every(({ status }) => status === 'finished');
+}
+
 export function isElimination({ stage }: Fixture): boolean {
-  return stage.kind !== 'league';
+  return stage.kind === 'bracket' || stage.kind === 'third_place';
 }
 
 export function getKnownEntrantIds({ entrantIds }: Fixture): string[] {
   return entrantIds.filter((id) => id !== null);
+}
+
+/** The entrants of one side, partner included. Empty while the side is undecided. */
+export function listSideIds({ entrantIds, partnerIds }: ScheduledFixture, index: 0 | 1): string[] {
+  return [entrantIds[index], partnerIds?.[index] ?? null].filter((id) => id !== null);
+}
+
+export function listSeatedIds(fixture: Fixture): string[] {
+  return [...listSideIds(fixture, 0), ...listSideIds(fixture, 1)];
+}
+
+export function isSoleWinner({ entrantIds, winnerIds }: Fixture, index: 0 | 1): boolean {
+  return winnerIds.length === 1 && winnerIds[0] === entrantIds[index];
 }
 
 /** `fixture` is absent for a series, whose matches have no schedule. */
@@ -145,7 +118,11 @@ export function createMatchSetup(
       fixture && isElimination(fixture)
         ? { ...ruleSnapshot, requiresSingleWinner: true }
         : ruleSnapshot,
-    competitors: entrantIds.map((entrantId) => getCompetitor(roster, entrantId)),
+    competitors: fixture?.partnerIds
+      ? fixture.lineups.map((ids) => ({
+          memberIds: ids.map((playerId) => resolveId(roster, playerId)),
+        }))
+      : entrantIds.map((entrantId) => getCompetitor(roster, entrantId)),
     championshipId: id,
     fixtureId: fixture?.id,
   };

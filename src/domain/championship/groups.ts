@@ -87,15 +87,25 @@ export function seedQualifiers(qualifierIdsByGroup: readonly (readonly string[])
   return seeds.map(({ entrantId }) => entrantId);
 }
 
-/** Returns the decisions that fill the bracket. `pickedIds` settles the ties of `getQualification`. */
+type Review = Pick<Championship['decisions'], 'reviewedRanks' | 'reviewedScoring'>;
+
+/** Returns the decisions that accept the groups as they stand. */
+export function acceptGroups(tables: readonly LeagueTable[], qualifiersPerGroup: number): Review {
+  return { reviewedRanks: getQualifyingRanks(tables, qualifiersPerGroup), reviewedScoring: null };
+}
+
+/**
+ * Returns the decisions that fill the bracket. `pickedIds` settles the ties of `getQualification`.
+ * Its order has no effect: tied entrants are seeded in the order of the draw.
+ */
 export function decideQualifiers(
   tables: readonly LeagueTable[],
   qualifiersPerGroup: number,
   pickedIds: readonly string[],
-): Pick<Championship['decisions'], 'qualifierIds' | 'reviewedRanks'> {
+): Review & { qualifierIds: string[] } {
   const qualifierIdsByGroup = tables.map((table) => {
     const { certainIds, tiedIds, openSlotCount } = getQualification(table, qualifiersPerGroup);
-    const pickedTiedIds = pickedIds.filter((id) => tiedIds.includes(id));
+    const pickedTiedIds = tiedIds.filter((id) => pickedIds.includes(id));
     if (pickedTiedIds.length !== openSlotCount) {
       throw new Error(`pickedIds must hold ${openSlotCount} of the tied ids ${tiedIds.join(', ')}`);
     }
@@ -103,6 +113,6 @@ export function decideQualifiers(
   });
   return {
     qualifierIds: seedQualifiers(qualifierIdsByGroup),
-    reviewedRanks: getQualifyingRanks(tables, qualifiersPerGroup),
+    ...acceptGroups(tables, qualifiersPerGroup),
   };
 }

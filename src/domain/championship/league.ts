@@ -1,10 +1,10 @@
-import type { Championship } from '../records/championship';
 import { isLowestWins } from '../scoring';
-import type { Fixture, FixtureResolver, FixtureRound } from './fixtures';
+import { isRoundFinished, type Fixture, type FixtureRound } from './fixtures';
+import type { FormatContext } from './formats/formatModule';
 import { scheduleRoundRobin } from './roundRobin';
 import { computeStandings, type FixtureResult, type StandingsRow } from './standings';
 
-/** The standings of a round robin, or of one group. */
+/** The standings of a round robin, of one group, or of a Swiss championship. */
 export interface LeagueTable {
   groupIndex: number | null;
   rows: StandingsRow[];
@@ -13,8 +13,6 @@ export interface LeagueTable {
 
 export interface League {
   tables: LeagueTable[];
-  /** Each round holds the fixtures of every group. */
-  rounds: FixtureRound[];
   isComplete: boolean;
 }
 
@@ -33,45 +31,66 @@ function getResults({ status, entrantIds, totals, winnerIds }: Fixture): Fixture
   ];
 }
 
-/** `groups` holds one list of entrant ids per table. */
-export function resolveLeague(
-  { format, scoring, ruleSnapshot }: Championship,
-  groups: readonly (readonly string[])[],
-  resolveFixture: FixtureResolver,
-): League {
-  const isDouble = format.kind === 'round_robin' && format.isDouble;
-  const rounds: FixtureRound[] = [];
+/** Each of `byeIds` is worth a win. */
+export function computeTable(
+  { championship, entrants }: FormatContext,
+  entrantIds: readonly string[],
+  fixtures: readonly Fixture[],
+  byeIds: readonly string[] = [],
+): LeagueTable {
+  const results = fixtures.flatMap(getResults);
+  const rows = computeStandings({
+    ...championship.scoring,
+    entrantIds,
+    results,
+    byeIds,
+    withdrawnIds: entrants.withdrawnIds,
+    isLowestWins: isLowestWins(championship.ruleSnapshot),
+  });
+  return { groupIndex: null, rows, results };
+}
 
-  const tables = groups.map((entrantIds, tableIndex): LeagueTable => {
-    const groupIndex = groups.length > 1 ? tableIndex : null;
-    const results = scheduleRoundRobin(entrantIds, isDouble).flatMap(
-      ({ pairs, byeId }, roundIndex) => {
-        const stage = { kind: 'league', roundNumber: roundIndex + 1 } as const;
-        const fixtures = pairs.map((pair, pairIndex) =>
+/** `groups` holds one list of entrant ids per table. Each round holds the fixtures of every group. */
+export function resolveLeagueRounds(
+  { resolveFixture }: FormatContext,
+  groups: readonly (readonly string[])[],
+  isDouble: boolean,
+): FixtureRound[] {
+  const rounds: FixtureRound[] = [];
+  for (const [tableIndex, entrantIds] of groups.entries()) {
+    for (const [roundIndex, { pairs, byeId }] of scheduleRoundRobin(
+      entrantIds,
+      isDouble,
+    ).entries()) {
+      const stage = { kind: 'league', roundNumber: roundIndex + 1 } as const;
+      const { fixtures, byeIds } = (rounds[roundIndex] ??= { stage, fixtures: [], byeIds: [] });
+      for (const [pairIndex, pair] of pairs.entries()) {
+        fixtures.push(
           resolveFixture({
             id: `league-${tableIndex}-${roundIndex}-${pairIndex}`,
             stage,
-            groupIndex,
+            groupIndex: groups.length > 1 ? tableIndex : null,
+            tableNumber: fixtures.length + 1,
             entrantIds: pair,
           }),
         );
-        const round = (rounds[roundIndex] ??= { stage, fixtures: [], byeIds: [] });
-        round.fixtures.push(...fixtures);
-        if (byeId !== null) round.byeIds.push(byeId);
-        return fixtures.flatMap(getResults);
-      },
-    );
-    const rows = computeStandings({
-      ...scoring,
-      entrantIds,
-      results,
-      isLowestWins: isLowestWins(ruleSnapshot),
-    });
-    return { groupIndex, rows, results };
-  });
+      }
+      if (byeId !== null) byeIds.push(byeId);
+    }
+  }
+  return rounds;
+}
 
-  const isComplete = rounds.every(({ fixtures }) =>
-    fixtures.every(({ status }) => status === 'finished'),
-  );
-  return { tables, rounds, isComplete };
+export function computeLeague(
+  context: FormatContext,
+  groups: readonly (readonly string[])[],
+  rounds: readonly FixtureRound[],
+): League {
+  const fixtures = rounds.flatMap((round) => round.fixtures);
+  const tables = groups.map((entrantIds, tableIndex): LeagueTable => {
+    const groupIndex = groups.length > 1 ? tableIndex : null;
+    const groupFixtures = fixtures.filter((fixture) => fixture.groupIndex === groupIndex);
+    return { ...computeTable(context, entrantIds, groupFixtures), groupIndex };
+  });
+  return { tables, isComplete: rounds.every(isRoundFinished) };
 }

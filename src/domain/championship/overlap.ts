@@ -1,6 +1,6 @@
 import type { Championship } from '../records/championship';
 import { resolveId, type Roster } from '../roster/roster';
-import { listAllEntrantIds } from './entrants';
+import { resolveEntrants } from './entrants';
 
 export interface ChampionshipOverlap {
   championship: Championship;
@@ -27,7 +27,7 @@ export function findChampionshipOverlap(
   const addedIds = resolveIds(memberIds).filter((id) => !listMemberIds(teamId).includes(id));
 
   for (const championship of championships) {
-    const entrantIds = resolveIds(listAllEntrantIds(championship));
+    const entrantIds = resolveIds(resolveEntrants(championship, roster).activeIds);
     if (championship.deleted || !entrantIds.includes(editedTeamId)) continue;
     for (const otherTeamId of entrantIds) {
       const playerId = addedIds.find((id) => listMemberIds(otherTeamId).includes(id));

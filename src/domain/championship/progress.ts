@@ -1,34 +1,23 @@
+import type { PlayableGame } from '../games/templates';
 import type { Championship } from '../records/championship';
 import type { Match } from '../records/match';
 import type { Roster } from '../roster/roster';
-import { resolveBracket, type Bracket, type RankedEntrant } from './bracket';
 import { findConflicts, type FixtureConflict } from './conflicts';
+import { resolveEntrants, type Entrants } from './entrants';
+import { createFixtureResolver } from './fixtureResolver';
 import {
-  createFixtureResolver,
-  getKnownEntrantIds,
   isPlayable,
+  isRoundFinished,
+  listSeatedIds,
   type Fixture,
   type FixtureRound,
 } from './fixtures';
-import { assignGroups, getQualifyingRanks } from './groups';
-import { resolveLeague, type League } from './league';
-import { resolveSeries, type Series } from './series';
-
-const PODIUM_RANK_COUNT = 3;
-
-interface Stages {
-  league?: League;
-  bracket?: Bracket;
-  series?: Series;
-  /** `changed` means that a group result was corrected after the organiser confirmed. */
-  qualifierStatus?: 'undecided' | 'due' | 'confirmed' | 'changed';
-  /** Ranks 1 to 3, empty until there is a champion. Several entrants can share rank 1. */
-  podium: RankedEntrant[];
-}
+import { getFormatModule } from './formats';
+import type { Stages } from './formats/formatModule';
 
 /** Everything that is derived from a championship's settings and its matches. */
 export interface ChampionshipProgress extends Stages {
-  rounds: FixtureRound[];
+  entrants: Entrants;
   fixtures: Fixture[];
   finishedCount: number;
   conflicts: FixtureConflict[];
@@ -39,62 +28,8 @@ export interface ChampionshipView {
   championship: Championship;
   progress: ChampionshipProgress;
   roster: Roster;
+  game?: PlayableGame;
   gameName: string;
-}
-
-function getTablePodium(rows: readonly RankedEntrant[]): RankedEntrant[] {
-  return rows
-    .filter(({ rank }) => rank <= PODIUM_RANK_COUNT)
-    .map(({ entrantId, rank }) => ({ entrantId, rank }));
-}
-
-function getQualifierStatus(
-  { qualifierIds, reviewedRanks }: Championship['decisions'],
-  league: League,
-  qualifiersPerGroup: number,
-): Stages['qualifierStatus'] {
-  if (!qualifierIds) return league.isComplete ? 'due' : 'undecided';
-  if (!league.isComplete) return 'confirmed';
-  const getKey = (ranks: readonly RankedEntrant[]): string =>
-    ranks.map(({ entrantId, rank }) => `${rank}:${entrantId}`).join();
-  const currentRanks = getQualifyingRanks(league.tables, qualifiersPerGroup);
-  return getKey(currentRanks) === getKey(reviewedRanks) ? 'confirmed' : 'changed';
-}
-
-function resolveStages(
-  championship: Championship,
-  matches: readonly Match[],
-  roster: Roster,
-): Stages {
-  const { format, entrantIds, decisions } = championship;
-  const resolveFixture = createFixtureResolver(matches, roster);
-  switch (format.kind) {
-    case 'round_robin': {
-      const league = resolveLeague(championship, [entrantIds], resolveFixture);
-      const finalRows = league.isComplete ? league.tables.flatMap(({ rows }) => rows) : [];
-      return { league, podium: getTablePodium(finalRows) };
-    }
-    case 'knockout': {
-      const bracket = resolveBracket(entrantIds, format.hasThirdPlaceMatch, resolveFixture);
-      return { bracket, podium: bracket.podium };
-    }
-    case 'groups_knockout': {
-      const { groupCount, qualifiersPerGroup, hasThirdPlaceMatch } = format;
-      const groups = assignGroups(entrantIds, groupCount);
-      const league = resolveLeague(championship, groups, resolveFixture);
-      const seedIds =
-        decisions.qualifierIds ?? new Array<null>(groupCount * qualifiersPerGroup).fill(null);
-      const bracket = resolveBracket(seedIds, hasThirdPlaceMatch, resolveFixture);
-      const qualifierStatus = getQualifierStatus(decisions, league, qualifiersPerGroup);
-      return { league, bracket, qualifierStatus, podium: bracket.podium };
-    }
-    case 'series': {
-      const series = resolveSeries(championship, matches, roster);
-      const isDecided = decisions.isSeriesEnded && series.activeMatches.length === 0;
-      const playedRows = series.rows.filter(({ playedCount }) => playedCount > 0);
-      return { series, podium: getTablePodium(isDecided ? playedRows : []) };
-    }
-  }
 }
 
 /** `allMatches` may include matches that do not count: deleted, abandoned or unrelated ones. */
@@ -107,16 +42,19 @@ export function computeProgress(
     ({ championshipId, deleted, status }) =>
       championshipId === championship.id && !deleted && status !== 'abandoned',
   );
-  const stages = resolveStages(championship, matches, roster);
-  const rounds = [...(stages.league?.rounds ?? []), ...(stages.bracket?.rounds ?? [])];
-  const fixtures = rounds.flatMap((round) => round.fixtures);
+  const { format } = championship;
+  const entrants = resolveEntrants(championship, roster);
+  const resolveFixture = createFixtureResolver(matches, entrants);
+  const context = { championship, entrants, matches, resolveFixture };
+  const stages = getFormatModule(format).resolveStages(format, context);
+  const fixtures = stages.rounds.flatMap((round) => round.fixtures);
   const matchesOrFixtures: { status: string }[] = stages.series?.matches ?? fixtures;
   return {
     ...stages,
-    rounds,
+    entrants,
     fixtures,
     finishedCount: matchesOrFixtures.filter(({ status }) => status === 'finished').length,
-    conflicts: findConflicts(fixtures, roster),
+    conflicts: findConflicts(fixtures, entrants),
   };
 }
 
@@ -125,7 +63,7 @@ export function getChampionIds({ podium }: ChampionshipProgress): string[] {
 }
 
 export function countResults(
-  { series, fixtures }: ChampionshipProgress,
+  { series, rotationRows, fixtures }: ChampionshipProgress,
   entrantId: string,
 ): { playedCount: number; winCount: number } {
   const playedFixtures = fixtures.filter(
@@ -135,7 +73,7 @@ export function countResults(
     ({ winnerIds }) => winnerIds.length === 1 && winnerIds.includes(entrantId),
   );
   return (
-    series?.rows.find((row) => row.entrantId === entrantId) ?? {
+    (series?.rows ?? rotationRows)?.find((row) => row.entrantId === entrantId) ?? {
       playedCount: playedFixtures.length,
       winCount: wonFixtures.length,
     }
@@ -145,10 +83,10 @@ export function countResults(
 /** Prefers a fixture that can start now: one whose entrants are not at another table. */
 export function getNextFixture({ fixtures }: ChampionshipProgress): Fixture | undefined {
   const activeFixtures = fixtures.filter(({ status }) => status === 'active');
-  const busyIds = activeFixtures.flatMap(getKnownEntrantIds);
+  const busyIds = activeFixtures.flatMap(listSeatedIds);
   const startableFixture = fixtures.find(
     (fixture) =>
-      fixture.status === 'ready' && !getKnownEntrantIds(fixture).some((id) => busyIds.includes(id)),
+      fixture.status === 'ready' && !listSeatedIds(fixture).some((id) => busyIds.includes(id)),
   );
   return startableFixture ?? activeFixtures[0];
 }
@@ -156,11 +94,28 @@ export function getNextFixture({ fixtures }: ChampionshipProgress): Fixture | un
 /** Rounds with a playable fixture come first, then later rounds, then played rounds, latest first. */
 export function sortRoundsNextFirst(rounds: readonly FixtureRound[]): FixtureRound[] {
   const playableRounds = rounds.filter(({ fixtures }) => fixtures.some(isPlayable));
-  const playedRounds = rounds.filter(({ fixtures }) =>
-    fixtures.every(({ status }) => status === 'finished'),
-  );
+  const playedRounds = rounds.filter(isRoundFinished);
   const laterRounds = rounds.filter(
     (round) => !playableRounds.includes(round) && !playedRounds.includes(round),
   );
   return [...playableRounds, ...laterRounds, ...playedRounds.reverse()];
+}
+
+/** The first round with a playable fixture, or else the last one that was played. */
+export function getCurrentRound({ rounds }: ChampionshipProgress): FixtureRound | undefined {
+  return (
+    rounds.find(({ fixtures }) => fixtures.some(isPlayable)) ??
+    rounds.filter(isRoundFinished).at(-1)
+  );
+}
+
+/** From 0 to 1. The rounds that are still to be drawn count too. */
+export function getFinishedFraction({
+  finishedCount,
+  fixtures,
+  rounds,
+  draw,
+}: ChampionshipProgress): number {
+  const drawnFraction = draw ? rounds.length / draw.roundCount : 1;
+  return (drawnFraction * finishedCount) / Math.max(1, fixtures.length);
 }

@@ -37,3 +37,7 @@ export function scheduleRoundRobin(
   }));
   return [...firstLeg, ...secondLeg];
 }
+
+export function countPairs(entrantCount: number): number {
+  return (entrantCount * (entrantCount - 1)) / 2;
+}

@@ -3,15 +3,10 @@ import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { idSchema } from '../records/base';
 import { championshipSchema } from '../records/championship';
 import { getSeedOrder } from './bracket';
+import { countFixtures, createFormat } from './formats';
 import { assignGroups, seedQualifiers } from './groups';
 import { scheduleRoundRobin } from './roundRobin';
-import {
-  countFixtures,
-  createFormat,
-  DEFAULT_FORMAT_OPTIONS,
-  getGroupCountRange,
-  getQualifierRange,
-} from './setup';
+import { DEFAULT_FORMAT_OPTIONS, getGroupCountRange, getQualifierRange } from './setup';
 
 // The input space is small, so each property is checked for every count instead of a sample.
 const listRange = ({ minimum, maximum }) =>

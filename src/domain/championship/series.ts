@@ -3,8 +3,8 @@ import { getMatchRanks } from '../match/results';
 import type { Championship } from '../records/championship';
 import { getCompetitorId, type Match } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
-import { listAllEntrantIds } from './entrants';
-import { compareFirstFinished } from './fixtures';
+import { getEntrantKey, resolveEntrants, type Entrants } from './entrants';
+import { rankRows } from './standings';
 
 export const MIN_SERIES_PARTICIPANT_COUNT = 3;
 
@@ -13,6 +13,7 @@ interface SeriesTally {
   playedCount: number;
   winCount: number;
   standingPoints: number;
+  isWithdrawn: boolean;
 }
 
 export interface SeriesRow extends SeriesTally {
@@ -21,7 +22,7 @@ export interface SeriesRow extends SeriesTally {
 
 export interface Series {
   rows: SeriesRow[];
-  /** Active matches first, then the latest finished. */
+  /** The latest start first. Reopening a match keeps its position. */
   matches: Match[];
   activeMatches: Match[];
 }
@@ -33,27 +34,41 @@ function getSeriesPoints(match: Match, pointsByRank: readonly number[]): number[
 }
 
 function compareTallies(first: SeriesTally, second: SeriesTally): number {
-  return second.standingPoints - first.standingPoints || second.winCount - first.winCount;
+  return (
+    Number(first.isWithdrawn) - Number(second.isWithdrawn) ||
+    second.standingPoints - first.standingPoints ||
+    second.winCount - first.winCount
+  );
+}
+
+/** Results typed in for one past day can share a start. They are ordered as they were created. */
+function compareLatestStarted(first: Match, second: Match): number {
+  return (
+    second.startedAt - first.startedAt ||
+    (second.baseUpdatedAt ?? 0) - (first.baseUpdatedAt ?? 0) ||
+    (first.id < second.id ? 1 : -1)
+  );
 }
 
 /** Orders by points, then by wins. Entrants that were merged into one share a row. */
 export function resolveSeries(
-  { entrantIds, scoring }: Championship,
+  { scoring }: Championship,
   matches: readonly Match[],
-  roster: Roster,
+  entrants: Entrants,
 ): Series {
   const talliesById = new Map(
-    entrantIds
-      .map((id) => resolveId(roster, id))
-      .map((entrantId) => [
+    entrants.slots.map(({ holderId, isWithdrawn }) => {
+      const entrantId = getEntrantKey(entrants, holderId);
+      return [
         entrantId,
-        { entrantId, playedCount: 0, winCount: 0, standingPoints: 0 },
-      ]),
+        { entrantId, playedCount: 0, winCount: 0, standingPoints: 0, isWithdrawn },
+      ];
+    }),
   );
   for (const match of matches.filter(({ status }) => status === 'finished')) {
     const points = getSeriesPoints(match, scoring.pointsByRank);
     for (const participant of match.participants) {
-      const tally = talliesById.get(resolveId(roster, getCompetitorId(participant)));
+      const tally = talliesById.get(getEntrantKey(entrants, getCompetitorId(participant)));
       if (!tally) continue;
       tally.playedCount++;
       tally.standingPoints += points[participant.seat] ?? 0;
@@ -61,13 +76,9 @@ export function resolveSeries(
     }
   }
 
-  const tallies = [...talliesById.values()].sort(compareTallies);
-  const sortedMatches = [...matches].sort(compareFirstFinished).reverse();
+  const sortedMatches = [...matches].sort(compareLatestStarted);
   return {
-    rows: tallies.map((tally) => ({
-      ...tally,
-      rank: 1 + tallies.findIndex((other) => compareTallies(other, tally) === 0),
-    })),
+    rows: rankRows([...talliesById.values()], compareTallies),
     matches: sortedMatches,
     activeMatches: sortedMatches.filter(({ status }) => status === 'active'),
   };
@@ -79,7 +90,9 @@ export function canJoinSeries(
   { gameId, competitors }: Pick<MatchSetup, 'gameId' | 'competitors'>,
   roster: Roster,
 ): boolean {
-  const entrantIds = listAllEntrantIds(championship).map((id) => resolveId(roster, id));
+  const entrantIds = resolveEntrants(championship, roster).activeIds.map((id) =>
+    resolveId(roster, id),
+  );
   return (
     championship.format.kind === 'series' &&
     !championship.decisions.isSeriesEnded &&

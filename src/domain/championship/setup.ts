@@ -2,13 +2,18 @@ import * as z from 'zod';
 import { cleanName } from '../names';
 import {
   MAX_CHAMPIONSHIP_NAME_LENGTH,
+  MAX_DRAWN_ROUND_COUNT,
+  MAX_ENTRANT_COUNT,
   MAX_GROUP_COUNT,
   MAX_QUALIFIERS_PER_GROUP,
+  MAX_STORED_ENTRANT_COUNT,
+  MIN_ENTRANT_COUNT,
+  TIE_BREAKS,
   type ChampionshipFormat,
+  type ChampionshipScoring,
+  type TieBreak,
 } from '../records/championship';
 import { limitLength } from '../textLength';
-import { MIN_THIRD_PLACE_ENTRANT_COUNT } from './bracket';
-import { assignGroups } from './groups';
 
 const MIN_GROUP_SIZE = 3;
 
@@ -29,6 +34,8 @@ export interface FormatOptions {
   /** `null` follows the entrant count. */
   groupCount: number | null;
   qualifiersPerGroup: number;
+  /** `null` follows the format and the entrant count. */
+  roundCount: number | null;
 }
 
 export const DEFAULT_FORMAT_OPTIONS: FormatOptions = {
@@ -37,6 +44,7 @@ export const DEFAULT_FORMAT_OPTIONS: FormatOptions = {
   hasThirdPlaceMatch: false,
   groupCount: null,
   qualifiersPerGroup: 2,
+  roundCount: null,
 };
 
 export interface IntegerRange {
@@ -44,7 +52,12 @@ export interface IntegerRange {
   maximum: number;
 }
 
-function clampToRange(value: number, { minimum, maximum }: IntegerRange): number {
+/** For the formats whose fixtures all follow from the draw, and for a series. */
+export const SCHEDULED_ENTRANT_RANGE = { minimum: MIN_ENTRANT_COUNT, maximum: MAX_ENTRANT_COUNT };
+/** For the formats that draw one round at a time. */
+export const DRAWN_ENTRANT_RANGE = { minimum: 4, maximum: MAX_STORED_ENTRANT_COUNT };
+
+export function clampToRange(value: number, { minimum, maximum }: IntegerRange): number {
   return Math.max(minimum, Math.min(maximum, value));
 }
 
@@ -61,47 +74,29 @@ export function getQualifierRange(entrantCount: number, groupCount: number): Int
   return { minimum, maximum: Math.max(minimum, maximum) };
 }
 
-/** Returns the nearest format to `options` that is valid for `entrantCount`. */
-export function createFormat(options: FormatOptions, entrantCount: number): ChampionshipFormat {
-  const { kind, isDouble, hasThirdPlaceMatch } = options;
-  switch (kind) {
-    case 'round_robin':
-      return { kind, isDouble };
-    case 'knockout':
-      return { kind, hasThirdPlaceMatch };
-    case 'series':
-      return { kind };
-    case 'groups_knockout': {
-      const groupCountRange = getGroupCountRange(entrantCount);
-      // A power of two fills the bracket without byes.
-      const defaultGroupCount = 2 ** Math.floor(Math.log2(groupCountRange.maximum));
-      const groupCount = clampToRange(options.groupCount ?? defaultGroupCount, groupCountRange);
-      const qualifiersPerGroup = clampToRange(
-        options.qualifiersPerGroup,
-        getQualifierRange(entrantCount, groupCount),
-      );
-      return { kind, groupCount, qualifiersPerGroup, hasThirdPlaceMatch };
-    }
-  }
+/** With as many rounds as entrants, some would have to meet again. */
+export function getRoundCountRange(entrantCount: number): IntegerRange {
+  return { minimum: 1, maximum: Math.max(1, Math.min(MAX_DRAWN_ROUND_COUNT, entrantCount - 1)) };
+}
+
+/** Buchholz is for Swiss alone: in a round robin, tied entrants have the same opponents. */
+export function listAvailableTieBreaks({ kind }: Pick<ChampionshipFormat, 'kind'>): TieBreak[] {
+  return TIE_BREAKS.filter((tieBreak) => kind === 'swiss' || tieBreak !== 'buchholz');
+}
+
+/** Returns `scoring` for a form whose format changes to `kind`. */
+export function adaptScoring(
+  scoring: ChampionshipScoring,
+  kind: ChampionshipFormat['kind'],
+): ChampionshipScoring {
+  const tieBreaks = scoring.tieBreaks.filter((tieBreak) => tieBreak !== 'buchholz');
+  return { ...scoring, tieBreaks: kind === 'swiss' ? ['buchholz', ...tieBreaks] : tieBreaks };
 }
 
 /** Returns the number of entrants in the bracket, or 0 for a format without one. */
 export function countBracketEntrants(format: ChampionshipFormat, entrantCount: number): number {
   if (format.kind === 'groups_knockout') return format.groupCount * format.qualifiersPerGroup;
   return format.kind === 'knockout' ? entrantCount : 0;
-}
-
-/** A series has no fixtures. */
-export function countFixtures(format: ChampionshipFormat, entrantIds: readonly string[]): number {
-  const countPairs = ({ length }: readonly string[]): number => (length * (length - 1)) / 2;
-  if (format.kind === 'series') return 0;
-  if (format.kind === 'round_robin') return countPairs(entrantIds) * (format.isDouble ? 2 : 1);
-
-  const groups = format.kind === 'knockout' ? [] : assignGroups(entrantIds, format.groupCount);
-  const bracketSize = countBracketEntrants(format, entrantIds.length);
-  const thirdPlaceCount =
-    format.hasThirdPlaceMatch && bracketSize >= MIN_THIRD_PLACE_ENTRANT_COUNT ? 1 : 0;
-  return groups.reduce((sum, group) => sum + countPairs(group), bracketSize - 1 + thirdPlaceCount);
 }
 
 /** Orders by descending weight. Equal weights keep their listed order. */

@@ -1,4 +1,7 @@
 import type { TieBreak } from '../records/championship';
+import type { RankedEntrant } from './bracket';
+
+const PODIUM_RANK_COUNT = 3;
 
 export interface FixtureResult {
   entrantIds: readonly [string, string];
@@ -11,6 +14,10 @@ interface StandingsInput {
   /** Entrants that share a rank are returned in this order. */
   entrantIds: readonly string[];
   results: readonly FixtureResult[];
+  /** One id per bye. A bye is worth a win. */
+  byeIds?: readonly string[];
+  /** These entrants are listed last. */
+  withdrawnIds?: readonly string[];
   pointsForWin: number;
   pointsForDraw: number;
   tieBreaks: readonly TieBreak[];
@@ -27,10 +34,13 @@ interface Tally {
   pointsAgainst: number;
   scoreDifference: number;
   standingPoints: number;
+  /** The sum of the opponents' standing points. */
+  buchholz: number;
 }
 
 export interface StandingsRow extends Tally {
   rank: number;
+  isWithdrawn: boolean;
   /** The tie-break that puts this row above the next one, if one was needed. */
   decidingTieBreak: TieBreak | null;
 }
@@ -50,6 +60,7 @@ const EMPTY_TALLY: Omit<Tally, 'entrantId'> = {
   pointsAgainst: 0,
   scoreDifference: 0,
   standingPoints: 0,
+  buchholz: 0,
 };
 
 /** Counts only the results in which both sides are among `entrantIds`. */
@@ -80,11 +91,38 @@ function computeTallies(entrantIds: readonly string[], input: StandingsInput): M
   return tallies;
 }
 
+function computeOverallTallies(input: StandingsInput): Tally[] {
+  const tallies = computeTallies(input.entrantIds, input);
+  for (const tally of (input.byeIds ?? []).flatMap((id) => tallies.get(id) ?? [])) {
+    tally.playedCount++;
+    tally.winCount++;
+    tally.standingPoints += input.pointsForWin;
+  }
+  for (const { entrantIds } of input.results) {
+    const [first, second] = [tallies.get(entrantIds[0]), tallies.get(entrantIds[1])];
+    if (!first || !second) continue;
+    first.buchholz += second.standingPoints;
+    second.buchholz += first.standingPoints;
+  }
+  return [...tallies.values()];
+}
+
 /** Partitions `tallies` by equal value, highest value first. */
 function partitionByValue(tallies: Tally[], getValue: (tally: Tally) => number): Tally[][] {
   return [...new Set(tallies.map(getValue))]
     .sort((first, second) => second - first)
     .map((value) => tallies.filter((tally) => getValue(tally) === value));
+}
+
+/** Like `partitionByValue`, but counts only the results among `tied`. */
+function partitionByMutualValue(
+  tied: Tally[],
+  input: StandingsInput,
+  getValue: (tally: Tally) => number,
+): Tally[][] {
+  const tiedIds = tied.map(({ entrantId }) => entrantId);
+  const mutualTallies = computeTallies(tiedIds, input);
+  return partitionByValue(tied, (tally) => getValue(mutualTallies.get(tally.entrantId) ?? tally));
 }
 
 function applyTieBreak(tied: Tally[], tieBreak: TieBreak, input: StandingsInput): Tally[][] {
@@ -94,14 +132,14 @@ function applyTieBreak(tied: Tally[], tieBreak: TieBreak, input: StandingsInput)
       return partitionByValue(tied, ({ scoreDifference }) => scoreDifference * direction);
     case 'points_scored':
       return partitionByValue(tied, ({ pointsFor }) => pointsFor * direction);
-    case 'head_to_head': {
-      const tiedIds = tied.map(({ entrantId }) => entrantId);
-      const mutualTallies = computeTallies(tiedIds, input);
-      return partitionByValue(
-        tied,
-        ({ entrantId }) => mutualTallies.get(entrantId)?.standingPoints ?? 0,
-      );
-    }
+    case 'most_wins':
+      return partitionByValue(tied, ({ winCount }) => winCount);
+    case 'buchholz':
+      return partitionByValue(tied, ({ buchholz }) => buchholz);
+    case 'head_to_head':
+      return partitionByMutualValue(tied, input, ({ standingPoints }) => standingPoints);
+    case 'tied_score_difference':
+      return partitionByMutualValue(tied, input, (tally) => tally.scoreDifference * direction);
   }
 }
 
@@ -122,18 +160,46 @@ function breakTie(tied: Tally[], tieBreaks: readonly TieBreak[], input: Standing
 
 /** Orders by standing points, then by `tieBreaks`. Entrants that remain tied share a rank: 1, 1, 3. */
 export function computeStandings(input: StandingsInput): StandingsRow[] {
-  const allTallies = [...computeTallies(input.entrantIds, input).values()];
-  const tiers = partitionByValue(allTallies, ({ standingPoints }) => standingPoints).flatMap(
-    (tied) => breakTie(tied, input.tieBreaks, input),
-  );
+  const isWithdrawn = ({ entrantId }: Tally): boolean => !!input.withdrawnIds?.includes(entrantId);
+  const tiers = partitionByValue(computeOverallTallies(input), (tally) =>
+    isWithdrawn(tally) ? 0 : 1,
+  )
+    .flatMap((tallies) => partitionByValue(tallies, ({ standingPoints }) => standingPoints))
+    .flatMap((tied) => breakTie(tied, input.tieBreaks, input));
 
   const rows: StandingsRow[] = [];
   for (const { tallies, decidingTieBreak } of tiers) {
     const rank = rows.length + 1;
     for (const tally of tallies) {
       const isLastOfTier = tally === tallies.at(-1);
-      rows.push({ ...tally, rank, decidingTieBreak: isLastOfTier ? decidingTieBreak : null });
+      rows.push({
+        ...tally,
+        rank,
+        isWithdrawn: isWithdrawn(tally),
+        decidingTieBreak: isLastOfTier ? decidingTieBreak : null,
+      });
     }
   }
   return rows;
+}
+
+/** Sorts by `compare`. Rows that compare equal share a rank: 1, 1, 3. */
+export function rankRows<Row>(
+  rows: readonly Row[],
+  compare: (first: Row, second: Row) => number,
+): (Row & { rank: number })[] {
+  const sortedRows = [...rows].sort(compare);
+  return sortedRows.map((row) => ({
+    ...row,
+    rank: 1 + sortedRows.findIndex((other) => compare(other, row) === 0),
+  }));
+}
+
+/** Ranks 1 to 3 of a final table, among those who played and did not withdraw. */
+export function getTablePodium(
+  rows: readonly Pick<StandingsRow, 'entrantId' | 'rank' | 'playedCount' | 'isWithdrawn'>[],
+): RankedEntrant[] {
+  return rows
+    .filter((row) => row.rank <= PODIUM_RANK_COUNT && row.playedCount > 0 && !row.isWithdrawn)
+    .map(({ entrantId, rank }) => ({ entrantId, rank }));
 }

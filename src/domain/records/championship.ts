@@ -19,8 +19,18 @@ export const MAX_CHAMPIONSHIP_NAME_LENGTH = MAX_GAME_NAME_LENGTH;
 export const MAX_GROUP_COUNT = 8;
 export const MAX_QUALIFIERS_PER_GROUP = 4;
 export const MAX_STANDING_POINTS = 99;
+export const MAX_DRAWN_ROUND_COUNT = 12;
 
-const TIE_BREAKS = ['head_to_head', 'score_difference', 'points_scored'] as const;
+export const TIE_BREAKS = [
+  'head_to_head',
+  'score_difference',
+  'points_scored',
+  'most_wins',
+  'tied_score_difference',
+  'buchholz',
+] as const;
+
+const roundCountSchema = z.int().min(1).max(MAX_DRAWN_ROUND_COUNT);
 
 const formatSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('round_robin'), isDouble: z.boolean() }),
@@ -32,6 +42,8 @@ const formatSchema = z.discriminatedUnion('kind', [
     hasThirdPlaceMatch: z.boolean(),
   }),
   z.object({ kind: z.literal('series') }),
+  z.object({ kind: z.literal('swiss'), roundCount: roundCountSchema }),
+  z.object({ kind: z.literal('rotation'), roundCount: roundCountSchema }),
 ]);
 
 const standingPointsSchema = z.int().min(0).max(MAX_STANDING_POINTS);
@@ -49,6 +61,8 @@ const decisionsSchema = z.object({
   qualifierIds: z.array(idSchema).min(2).max(MAX_ENTRANT_COUNT).nullable(),
   /** The qualifying group ranks that the organiser last accepted, to detect a later change. */
   reviewedRanks: z.array(z.object({ entrantId: idSchema, rank: z.int() })).max(MAX_ENTRANT_COUNT),
+  /** The scoring that gave `reviewedRanks`, if the scoring was edited since. */
+  reviewedScoring: scoringSchema.nullish(),
   /** A series has no last fixture, so the organiser ends it. */
   isSeriesEnded: z.boolean(),
 });
@@ -97,6 +111,7 @@ export const championshipSchema = baseRecordSchema
 export type Championship = z.infer<typeof championshipSchema>;
 export type ChampionshipFormat = Championship['format'];
 export type ChampionshipScoring = Championship['scoring'];
+export type Pairing = z.infer<typeof pairingSchema>;
 export type TieBreak = (typeof TIE_BREAKS)[number];
 export type ChampionshipFields = Pick<
   Championship,
@@ -106,7 +121,7 @@ export type ChampionshipFields = Pick<
 export const DEFAULT_SCORING: ChampionshipScoring = {
   pointsForWin: 2,
   pointsForDraw: 1,
-  tieBreaks: [...TIE_BREAKS],
+  tieBreaks: ['head_to_head', 'score_difference', 'points_scored'],
   pointsByRank: [10, 7, 5, 3, 2, 1],
 };
 

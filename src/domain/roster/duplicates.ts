@@ -1,3 +1,4 @@
+import { listAllEntrantIds } from '../championship/entrants';
 import { getNameKey } from '../names';
 import type { Championship } from '../records/championship';
 import type { Match } from '../records/match';
@@ -24,8 +25,8 @@ export function findNameCollision<T extends Player | Team>(records: readonly T[]
   const recordsByKey = new Map<string, T>();
   for (const record of records) {
     const key = getNameKey(record.name);
-    const namesake = recordsByKey.get(key);
-    if (namesake) return [namesake, record];
+    const duplicateName = recordsByKey.get(key);
+    if (duplicateName) return [duplicateName, record];
     recordsByKey.set(key, record);
   }
   return null;
@@ -56,10 +57,13 @@ export function findMergeConflict(
   if (match) return { kind: 'sharedMatch', match };
 
   const championship = championships.find(
-    ({ deleted, entrantIds }) =>
-      !deleted &&
+    (candidate) =>
+      !candidate.deleted &&
       includesBoth(
-        entrantIds.flatMap((id) => [id, ...(roster.teamsById.get(id)?.memberIds ?? [])]),
+        listAllEntrantIds(candidate).flatMap((id) => [
+          id,
+          ...(roster.teamsById.get(id)?.memberIds ?? []),
+        ]),
       ),
   );
   return championship ? { kind: 'sharedChampionship', championship } : null;

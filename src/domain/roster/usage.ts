@@ -1,3 +1,5 @@
+import { findDuplicateMatches } from '../championship/duplicateMatches';
+import { listAllEntrantIds } from '../championship/entrants';
 import type { Championship } from '../records/championship';
 import type { Game } from '../records/game';
 import { getCompetitorId, type Match } from '../records/match';
@@ -11,7 +13,7 @@ export type ArchivableRecord = Player | Team | Game;
 export interface RecordUsage {
   /** The kind of record that references this one, and so prevents its deletion. */
   referencedBy: 'match' | 'championship' | 'team';
-  /** Finished matches without forfeits. A player's count includes their team matches. */
+  /** Finished matches without forfeits and duplicates. A player's count includes their team matches. */
   playedCount: number;
   /** 0 if `playedCount` is 0. */
   lastPlayedAt: number;
@@ -35,8 +37,9 @@ function addUsage(usageById: Map<string, RecordUsage>, id: string, usage: Record
 /** Uses the ids as stored, so that the result stays valid when the roster is edited. */
 export function countMatchUsage(matches: readonly Match[]): UsageById {
   const usageById = new Map<string, RecordUsage>();
+  const duplicates = findDuplicateMatches(matches);
   for (const match of matches) {
-    const isPlayed = match.status === 'finished' && !match.isForfeit;
+    const isPlayed = match.status === 'finished' && !match.isForfeit && !duplicates.has(match);
     const usage: RecordUsage = {
       referencedBy: 'match',
       playedCount: isPlayed ? 1 : 0,
@@ -61,9 +64,9 @@ export function computeUsage(
   for (const matchUsage of matchUsages) {
     for (const [id, usage] of matchUsage) addUsage(usageById, resolveId(roster, id), usage);
   }
-  for (const { deleted, gameId, entrantIds } of championships) {
-    if (deleted) continue;
-    for (const id of [gameId, ...entrantIds])
+  for (const championship of championships) {
+    if (championship.deleted) continue;
+    for (const id of [championship.gameId, ...listAllEntrantIds(championship)])
       addUsage(usageById, resolveId(roster, id), { referencedBy: 'championship', ...UNPLAYED });
   }
   for (const team of listKeptRecords(roster.teamsById)) {

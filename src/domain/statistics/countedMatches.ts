@@ -1,3 +1,4 @@
+import { findDuplicateMatches } from '../championship/duplicateMatches';
 import type { TimeRange } from '../periods';
 import { getCompetitorId, type Match, type Participant, isCompetitor } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
@@ -16,11 +17,13 @@ export function filterCountedMatches(
   matches: readonly Match[],
   { gameId, championshipId, range } = NO_FILTER,
 ): Match[] {
+  const duplicates = findDuplicateMatches(matches);
   return matches.filter(
     (match) =>
       match.status === 'finished' &&
       !match.deleted &&
       !match.isForfeit &&
+      !duplicates.has(match) &&
       (gameId === null || match.gameId === gameId) &&
       (championshipId === null || match.championshipId === championshipId) &&
       (range === null || (match.startedAt >= range.start && match.startedAt < range.end)),

@@ -4,9 +4,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { GameCoverGround } from '../../components/covers/GameCover';
 import { EmptyState } from '../../components/EmptyState';
 import { playSuccessHaptic } from '../../components/feedback';
-import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
 import { HeaderIconButton } from '../../components/IconButton';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -33,12 +33,11 @@ import { useChampionshipExport } from './useChampionshipExport';
 
 const MAX_SHORT_NAME_LENGTH = 14;
 
-const Stage = styled.View<{ $isShort: boolean }>`
+const Stage = styled(GameCoverGround)<{ $isShort: boolean }>`
   flex-grow: 1;
   flex-direction: ${({ $isShort }) => ($isShort ? 'row' : 'column')};
   padding: 0 16px;
   overflow: hidden;
-  border: 1px solid ${({ theme }) => theme.colors.gradientBorder};
   border-radius: ${({ theme }) => theme.radii.sheet}px;
 `;
 
@@ -91,8 +90,7 @@ function ChampionStage({ view }: { view: ChampionshipView }): ReactElement {
   const isShort = useIsShortWindow();
   useFocusEffect(useServices().keepScreenAwake);
   return (
-    <Stage $isShort={isShort}>
-      <GradientFill name="action" />
+    <Stage game={view.game} $isShort={isShort}>
       <Confetti />
       <Announcement>
         <Trophy size={isShort ? 100 : 148} />

@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { AvatarStack } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
+import { GameCoverTile } from '../../components/covers/GameCover';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { Fill, PaddedCard, Row, WrappingRow } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
-import { getChampionIds, type ChampionshipView } from '../../domain/championship/progress';
+import {
+  getChampionIds,
+  getFinishedFraction,
+  type ChampionshipView,
+} from '../../domain/championship/progress';
 import { getProfile } from '../../domain/roster/profiles';
 import {
   describeFormat,
@@ -16,7 +20,6 @@ import {
 } from '../../formatters/championshipText';
 import { formatDate, joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
-import { FORMAT_ICONS } from './formatIcons';
 
 interface ChampionshipCardProps {
   view: ChampionshipView;
@@ -24,8 +27,9 @@ interface ChampionshipCardProps {
 }
 
 export function ChampionshipCard({ view, onPress }: ChampionshipCardProps): ReactElement {
-  const { championship, progress, roster, gameName } = view;
-  const { name, format, mode, entrantIds, createdAt } = championship;
+  const { championship, progress, roster, game, gameName } = view;
+  const { name, format, mode, createdAt } = championship;
+  const entrantIds = progress.entrants.activeIds;
   const championIds = getChampionIds(progress);
   const hasChampion = championIds.length > 0;
   const subtitle = joinDetails(gameName, describeFormat(format));
@@ -48,7 +52,7 @@ export function ChampionshipCard({ view, onPress }: ChampionshipCardProps): Reac
     >
       <PaddedCard>
         <Row $gap={12}>
-          <IconTile name={hasChampion ? 'trophy-outline' : FORMAT_ICONS[format.kind]} />
+          <GameCoverTile game={game} />
           <Fill>
             <AppText variant="heading" weight="semibold" numberOfLines={2}>
               {name}
@@ -60,9 +64,10 @@ export function ChampionshipCard({ view, onPress }: ChampionshipCardProps): Reac
           <Icon name="chevron-right" color="textMuted" />
         </Row>
         {!hasChampion && !progress.series && (
-          <ProgressBar fraction={progress.finishedCount / progress.fixtures.length} />
+          <ProgressBar fraction={getFinishedFraction(progress)} />
         )}
         <Row>
+          {hasChampion && <Icon name="trophy-outline" color="accent" />}
           <Fill>
             {!!statusText && (
               <AppText variant="label" numberOfLines={2}>

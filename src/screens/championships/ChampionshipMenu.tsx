@@ -63,6 +63,18 @@ export function ChampionshipMenu({
         ...(hasSeriesItem ? [seriesItem] : []),
         ...(hasQualifiersItem ? [qualifiersItem] : []),
         {
+          icon: 'account-multiple-outline',
+          label: translate('championships.menu.entrants'),
+          description: translate('championships.menu.entrantsDescription'),
+          onPress: () => navigation.navigate('Entrants', { championshipId }),
+        },
+        {
+          icon: 'television',
+          label: translate('championships.board.open'),
+          description: translate('championships.board.openDescription'),
+          onPress: () => navigation.navigate('BigScreen', { championshipId }),
+        },
+        {
           icon: 'export-variant',
           label: translate('championships.menu.export'),
           onPress: onExport,

@@ -3,11 +3,11 @@ import styled from 'styled-components/native';
 import { HeaderIconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useShowToast } from '../../components/Toast';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { FixtureConflict } from '../../domain/championship/conflicts';
 import { getKnownEntrantIds, isPlayable, type Fixture } from '../../domain/championship/fixtures';
 import type { ChampionshipView } from '../../domain/championship/progress';
-import type { ChampionshipFormat } from '../../domain/records/championship';
 import { useAppNavigation, type StackScreenProps } from '../../navigation/routes';
 import { ensureFixtureMatch } from '../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -15,12 +15,14 @@ import { describeFormat, describePlayedCount } from '../../formatters/championsh
 import { joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { AppScreen } from '../../containers/AppScreen';
+import { useFrequentSync } from '../../containers/sync/useFrequentSync';
 import { BracketPanel } from './bracket/BracketPanel';
 import { ChampionshipLoader } from './ChampionshipLoader';
 import { ChampionshipMenu } from './ChampionshipMenu';
 import { ConflictSheet } from './fixtures/ConflictSheet';
 import { FixtureMenu, ResultSheet } from './fixtures/FixtureSheets';
 import { FixturesPanel } from './fixtures/FixturesPanel';
+import { FORMAT_VIEWS, type PanelName } from './formatViews';
 import { NextAction } from './NextAction';
 import type { PanelProps } from './panelProps';
 import { SeriesMatchesPanel } from './series/SeriesMatchesPanel';
@@ -31,14 +33,7 @@ import { StandingsPanel } from './standings/StandingsPanel';
 import { hasStatus, StatusHeader } from './StatusHeader';
 import { useChampionshipExport } from './useChampionshipExport';
 
-type PanelName = 'standings' | 'groups' | 'bracket' | 'fixtures' | 'matches';
-
-const PANEL_NAMES: Record<ChampionshipFormat['kind'], [PanelName, ...PanelName[]]> = {
-  round_robin: ['standings', 'fixtures'],
-  knockout: ['bracket', 'fixtures'],
-  groups_knockout: ['groups', 'bracket', 'fixtures'],
-  series: ['standings', 'matches'],
-};
+const SYNC_INTERVAL_MS = 15_000;
 
 type OpenSheet =
   | { kind: 'menu' | 'edit' | 'qualifiers' | 'seriesMatch' }
@@ -65,7 +60,8 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
   const dispatch = useAppDispatch();
   const { isExporting, exportPdf } = useChampionshipExport(view);
   const isShort = useIsShortWindow();
-  const panelNames = PANEL_NAMES[format.kind];
+  const showToast = useShowToast();
+  const { panelNames } = FORMAT_VIEWS[format.kind];
   const [panelName, setPanelName] = useState(
     championship.decisions.qualifierIds ? 'bracket' : panelNames[0],
   );
@@ -91,6 +87,8 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
     const [match] = fixture.matches;
     if (isPlayable(fixture)) setSheet({ kind: 'fixture', fixtureId: fixture.id });
     else if (match) navigation.navigate('MatchDetail', { matchId: match.id });
+    else if (fixture.isForfeit)
+      showToast({ message: translate('championships.fixture.withdrawn') });
   }
 
   const nextAction = (
@@ -98,6 +96,7 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
       view={view}
       onPlayFixture={playFixture}
       onReviewQualifiers={reviewQualifiers}
+      onDraw={() => setPanelName('fixtures')}
       onAddSeriesMatch={() => setSheet({ kind: 'seriesMatch' })}
       onResumeMatch={(matchId) => navigation.navigate('LiveMatch', { matchId })}
       onShowChampion={showChampion}
@@ -155,9 +154,7 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
           onClose={closeSheet}
         />
       )}
-      {sheet?.kind === 'edit' && (
-        <EditChampionshipSheet championship={championship} onClose={closeSheet} />
-      )}
+      {sheet?.kind === 'edit' && <EditChampionshipSheet view={view} onClose={closeSheet} />}
       {menuFixture && (
         <FixtureMenu
           view={view}
@@ -205,6 +202,7 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
 
 export function ChampionshipScreen({ route }: StackScreenProps<'Championship'>): ReactElement {
   const { championshipId } = route.params;
+  useFrequentSync(SYNC_INTERVAL_MS);
   return (
     <ChampionshipLoader key={championshipId} championshipId={championshipId}>
       {(view) => <LoadedChampionship view={view} />}

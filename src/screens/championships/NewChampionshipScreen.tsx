@@ -7,24 +7,28 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { FieldError, TextField } from '../../components/TextField';
+import { createFormat, getFormatModule } from '../../domain/championship/formats';
 import {
+  adaptScoring,
   championshipNameSchema,
-  createFormat,
   DEFAULT_FORMAT_OPTIONS,
   type FormatOptions,
+  type IntegerRange,
   type Seeding,
 } from '../../domain/championship/setup';
 import { getTemplate, type PlayableGame } from '../../domain/games/templates';
-import { truncateText } from '../../domain/names';
+import { createUniqueName, getNameKey } from '../../domain/names';
 import {
   DEFAULT_SCORING,
   MAX_CHAMPIONSHIP_NAME_LENGTH,
   MIN_ENTRANT_COUNT,
+  type Championship,
   type ChampionshipScoring,
 } from '../../domain/records/championship';
 import type { MatchMode } from '../../domain/records/match';
 import { useSingleCall } from '../../modals/useSingleCall';
 import type { StackScreenProps } from '../../navigation/routes';
+import { selectChampionships } from '../../store/championships/championshipSelectors';
 import { addChampionship } from '../../store/championships/championshipThunks';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectIsHistoryLoaded, selectSelectableGames } from '../../store/records/recordSelectors';
@@ -33,6 +37,7 @@ import { AppScreen } from '../../containers/AppScreen';
 import { DiscardGuard } from '../../containers/DiscardGuard';
 import { GameField } from '../../containers/GameField';
 import { useNow } from '../../containers/useNow';
+import { FORMAT_VIEWS } from './formatViews';
 import { EntrantFields } from './setup/EntrantFields';
 import { FormatFields } from './setup/FormatFields';
 import { ScoringFields } from './setup/ScoringFields';
@@ -67,9 +72,21 @@ function createInitialForm(game: PlayableGame = getTemplate('card')): SetupForm 
   };
 }
 
-function suggestName({ name: gameName }: PlayableGame, now: number): string {
+function suggestName(
+  { name: gameName }: PlayableGame,
+  now: number,
+  championships: readonly Championship[],
+): string {
   const name = translate('championships.form.suggestedName', { gameName, year: dayjs(now).year() });
-  return truncateText(name, MAX_CHAMPIONSHIP_NAME_LENGTH);
+  const takenKeys = new Set(championships.map((other) => getNameKey(other.name)));
+  return createUniqueName(name, takenKeys, MAX_CHAMPIONSHIP_NAME_LENGTH);
+}
+
+function getEntrantError(count: number, mode: MatchMode, range: IntegerRange): string | undefined {
+  if (count > range.maximum) return translate('championships.form.tooMany', { ...range });
+  if (count >= range.minimum) return undefined;
+  const key = range.minimum > MIN_ENTRANT_COUNT ? 'tooFewForFormat' : 'tooFew';
+  return translate(`championships.form.${key}.${mode}`, { ...range });
 }
 
 export function NewChampionshipScreen({
@@ -86,20 +103,24 @@ export function NewChampionshipScreen({
   const updateForm = (changes: Partial<SetupForm>): void =>
     setForm((current) => ({ ...current, ...changes }));
 
-  const { game, entrantIdsByMode, formatOptions, scoring } = form;
+  const { game, entrantIdsByMode, scoring } = form;
   const mode = game.teamsAllowed ? form.preferredMode : 'individual';
   const entrantIds = entrantIdsByMode[mode];
+  const allowsRotation = game.teamsAllowed && mode === 'individual';
+  const formatOptions: FormatOptions =
+    form.formatOptions.kind === 'rotation' && !allowsRotation
+      ? { ...form.formatOptions, kind: DEFAULT_FORMAT_OPTIONS.kind }
+      : form.formatOptions;
   const format = createFormat(formatOptions, entrantIds.length);
-  const seeding = format.kind === 'series' ? 'listed' : form.seeding;
+  const { entrantRange } = getFormatModule(format);
+  const { isSeeded } = FORMAT_VIEWS[format.kind];
+  const seeding = isSeeded ? form.seeding : 'listed';
   const fields = { gameId: game.id, ruleSnapshot: game, mode, entrantIds, format, scoring };
 
-  const suggestedName = suggestName(game, useNow());
+  const suggestedName = suggestName(game, useNow(), useAppSelector(selectChampionships));
   const parsedName = championshipNameSchema.safeParse(form.name.trim() || suggestedName);
   const nameError = translateFormError(parsedName.error?.issues[0]);
-  const entrantError =
-    entrantIds.length < MIN_ENTRANT_COUNT
-      ? translate(`championships.form.tooFew.${mode}`)
-      : undefined;
+  const entrantError = getEntrantError(entrantIds.length, mode, entrantRange);
 
   const saveChampionship = useSingleCall((name: string) => {
     const { id } = dispatch(addChampionship({ ...fields, name }, seeding));
@@ -145,14 +166,26 @@ export function NewChampionshipScreen({
           allowsTeams={game.teamsAllowed}
           entrantIds={entrantIds}
           onChangeMode={(preferredMode) => updateForm({ preferredMode })}
-          onChange={(ids) => updateForm({ entrantIdsByMode: { ...entrantIdsByMode, [mode]: ids } })}
+          range={entrantRange}
+          onChange={(ids, preferredMode) =>
+            updateForm({
+              preferredMode,
+              entrantIdsByMode: { ...entrantIdsByMode, [preferredMode]: ids },
+            })
+          }
         />
         <FormatFields
           options={formatOptions}
           entrantIds={entrantIds}
-          onChange={(options) => updateForm({ formatOptions: options })}
+          allowsRotation={allowsRotation}
+          onChange={(options) =>
+            updateForm({
+              formatOptions: options,
+              scoring: options.kind === format.kind ? scoring : adaptScoring(scoring, options.kind),
+            })
+          }
         />
-        {format.kind !== 'series' && (
+        {isSeeded && (
           <Section title={translate('championships.form.seeding')}>
             <SegmentedControl
               options={listSeedingOptions()}

@@ -7,12 +7,15 @@ import type { Fixture } from '../../domain/championship/fixtures';
 import { getNextFixture, type ChampionshipView } from '../../domain/championship/progress';
 import { describePairing, describeStage } from '../../formatters/championshipText';
 import { joinDetails } from '../../formatters/format';
-import { translate, type TranslationKey } from '../../translations/translate';
+import { translate } from '../../translations/translate';
+import { useDrawRound } from './useDrawRound';
 
 interface NextActionProps {
   view: ChampionshipView;
   onPlayFixture: (fixture: Fixture) => void;
   onReviewQualifiers: () => void;
+  /** Called when a draw starts. */
+  onDraw: () => void;
   onAddSeriesMatch: () => void;
   onResumeMatch: (matchId: string) => void;
   onShowChampion: () => void;
@@ -20,50 +23,69 @@ interface NextActionProps {
 
 interface Suggestion {
   icon: IconName;
-  labelKey: TranslationKey;
+  label: string;
   caption?: string;
   onPress: () => void;
 }
 
-function suggestAction({ view, ...handlers }: NextActionProps): Suggestion | null {
+function suggestAction(
+  { view, ...handlers }: NextActionProps,
+  startDraw: (roundNumber: number) => void,
+): Suggestion | null {
   const { championship, progress, roster } = view;
   const fixture = getNextFixture(progress);
   if (fixture) {
     return {
       icon: 'play',
-      labelKey: `championships.fixture.${fixture.status === 'active' ? 'resumeNext' : 'playNext'}`,
+      label: translate(
+        `championships.fixture.${fixture.status === 'active' ? 'resumeNext' : 'playNext'}`,
+      ),
       caption: joinDetails(describeStage(fixture.stage), describePairing(roster, fixture)),
       onPress: () => handlers.onPlayFixture(fixture),
+    };
+  }
+  const number = progress.draw?.dueRoundNumber;
+  if (number) {
+    return {
+      icon: 'shuffle-variant',
+      label: translate('championships.draw.action', { number }),
+      caption:
+        number > 1 ? translate('championships.draw.caption', { number: number - 1 }) : undefined,
+      onPress() {
+        handlers.onDraw();
+        startDraw(number);
+      },
     };
   }
   if (progress.qualifierStatus === 'due') {
     return {
       icon: 'tournament',
-      labelKey: 'championships.qualifiers.review',
+      label: translate('championships.qualifiers.review'),
       caption: translate('championships.qualifiers.due'),
       onPress: handlers.onReviewQualifiers,
     };
   }
   if (progress.podium.length > 0) {
     const onPress = handlers.onShowChampion;
-    return { icon: 'trophy-outline', labelKey: 'championships.champion.show', onPress };
+    return { icon: 'trophy-outline', label: translate('championships.champion.show'), onPress };
   }
   if (!progress.series) return null;
   const [activeMatch] = progress.series.activeMatches;
   if (activeMatch && championship.decisions.isSeriesEnded) {
     const onPress = (): void => handlers.onResumeMatch(activeMatch.id);
-    return { icon: 'play', labelKey: 'championships.fixture.resumeNext', onPress };
+    return { icon: 'play', label: translate('championships.fixture.resumeNext'), onPress };
   }
   const onPress = handlers.onAddSeriesMatch;
-  return { icon: 'plus', labelKey: 'championships.series.newMatch', onPress };
+  return { icon: 'plus', label: translate('championships.series.newMatch'), onPress };
 }
 
 /** The suggested next step, styled for the header in a short window and otherwise for the footer. */
 export function NextAction(props: NextActionProps): ReactElement | null {
   const isShort = useIsShortWindow();
-  const suggestion = suggestAction(props);
+  const { isDrawing, startDraw } = useDrawRound(props.view.championship.id);
+  const suggestion = suggestAction(props, startDraw);
   if (!suggestion) return null;
-  const { icon, labelKey, caption, onPress } = suggestion;
+  const { icon, label, caption, onPress } = suggestion;
   return (
     <>
       {!!caption && !isShort && (
@@ -80,7 +102,8 @@ export function NextAction(props: NextActionProps): ReactElement | null {
       <Button
         variant={isShort ? 'header' : 'action'}
         icon={icon}
-        label={translate(labelKey)}
+        label={label}
+        isBusy={isDrawing}
         onPress={onPress}
       />
     </>

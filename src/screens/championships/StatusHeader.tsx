@@ -9,15 +9,13 @@ import { getChampionIds, type ChampionshipView } from '../../domain/championship
 import {
   describeChampionTitle,
   describeConflict,
+  describeQualifierChange,
+  describeSeriesEnding,
   listEntrantNames,
 } from '../../formatters/championshipText';
 import { translate } from '../../translations/translate';
 
 const MAX_CONFLICT_COUNT = 3;
-
-function isSeriesEnding({ progress, championship }: ChampionshipView): boolean {
-  return championship.decisions.isSeriesEnded && !!progress.series?.activeMatches.length;
-}
 
 export function hasStatus(view: ChampionshipView): boolean {
   const { progress } = view;
@@ -25,7 +23,7 @@ export function hasStatus(view: ChampionshipView): boolean {
     progress.podium.length > 0 ||
     progress.conflicts.length > 0 ||
     progress.qualifierStatus === 'changed' ||
-    isSeriesEnding(view)
+    describeSeriesEnding(view) !== ''
   );
 }
 
@@ -46,6 +44,7 @@ export function StatusHeader({
   const { championship, progress, roster } = view;
   const label = translate('championships.conflicts.review');
   const hiddenConflictCount = progress.conflicts.length - MAX_CONFLICT_COUNT;
+  const seriesEnding = describeSeriesEnding(view);
   const championIds = getChampionIds(progress);
   const championNames = listEntrantNames(roster, championIds);
   const championTitle = describeChampionTitle(championship, championIds.length);
@@ -55,7 +54,7 @@ export function StatusHeader({
       {progress.qualifierStatus === 'changed' && (
         <Notice
           tone="warning"
-          message={translate('championships.qualifiers.changed')}
+          message={describeQualifierChange(progress)}
           action={{ label, onPress: onReviewQualifiers }}
         />
       )}
@@ -77,9 +76,7 @@ export function StatusHeader({
           <HeroCard title={championNames} subtitle={championTitle} />
         </Touchable>
       )}
-      {isSeriesEnding(view) && (
-        <Notice tone="info" message={translate('championships.series.endsAfterMatch')} />
-      )}
+      {!!seriesEnding && <Notice tone="info" message={seriesEnding} />}
     </Column>
   );
 }

@@ -18,6 +18,7 @@ export function useChampionshipViews(championships: readonly Championship[]): Ch
         championship,
         roster,
         progress: computeProgress(championship, matchesById.get(championship.id) ?? [], roster),
+        game: gamesById.get(championship.gameId),
         gameName: gamesById.get(championship.gameId)?.name ?? translate('matches.unknownGame'),
       })),
     [championships, gamesById, matchesById, roster],

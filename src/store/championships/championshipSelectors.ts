@@ -30,6 +30,12 @@ export function selectChampionship(
   return state.records.tables.championships[championshipId]?.record;
 }
 
+export function requireChampionship(state: RootState, championshipId: string): Championship {
+  const championship = selectChampionship(state, championshipId);
+  if (!championship) throw new Error(`No championship has championshipId "${championshipId}"`);
+  return championship;
+}
+
 /** Includes deleted and abandoned matches. */
 export const selectMatchesByChampionshipId = createSelector(
   [

@@ -1,11 +1,14 @@
+import isEqual from 'fast-deep-equal';
 import {
   createMatchSetup,
   getKnownEntrantIds,
+  isUnscored,
   type Fixture,
 } from '../../domain/championship/fixtures';
+import { getFormatModule } from '../../domain/championship/formats';
 import { sortByWeight, type Seeding } from '../../domain/championship/setup';
 import type { RecordedResult } from '../../domain/match/create';
-import { finishMatch } from '../../domain/match/edits';
+import { abandonMatch, editMatch, finishMatch } from '../../domain/match/edits';
 import {
   createChampionship,
   type Championship,
@@ -20,13 +23,14 @@ import { selectRoster } from '../records/recordSelectors';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext, ensureGameRecord } from '../records/recordThunks';
 import type { AppThunk, RootState } from '../types';
-import { selectChampionship, selectProgress } from './championshipSelectors';
+import { runInSlices } from '../transfer/runInSlices';
+import { requireChampionship, selectProgress } from './championshipSelectors';
 
-function requireChampionship(state: RootState, championshipId: string): Championship {
-  const championship = selectChampionship(state, championshipId);
-  if (!championship) throw new Error(`No championship has championshipId "${championshipId}"`);
-  return championship;
-}
+/** What settling a conflict can change in a match. */
+const RESTORED_FIELDS = [
+  ...(['championshipId', 'fixtureId', 'status', 'durationMs', 'reopenedAt'] as const),
+  ...(['winnerParticipantIds', 'isWinnerManual', 'isForfeit', 'manualRanks'] as const),
+];
 
 /** Uses the ratings in the championship's game, then those in all games for equal ratings. */
 function sortByRating(state: RootState, { entrantIds, gameId }: ChampionshipFields): string[] {
@@ -63,12 +67,42 @@ export function addChampionship(
 
 export function updateChampionship(
   championshipId: string,
-  changes: Partial<Pick<Championship, 'name' | 'scoring' | 'decisions' | 'deleted'>>,
+  changes: Partial<Omit<Championship, 'entrantIds'>>,
 ): AppThunk {
   return (dispatch, getState) => {
     const championship = requireChampionship(getState(), championshipId);
     const { now } = dispatch(createEditContext());
     dispatch(recordsEdited({ championships: [editRecord(championship, changes, now)] }));
+  };
+}
+
+export type ChampionshipSettings = Partial<Pick<Championship, 'name' | 'scoring' | 'format'>>;
+
+/** Keeps the scoring under which the qualifiers were confirmed, so that a change can name its cause. */
+export function updateSettings(championshipId: string, changes: ChampionshipSettings): AppThunk {
+  return (dispatch, getState) => {
+    const { scoring, decisions } = requireChampionship(getState(), championshipId);
+    const isScoringChanged = !!changes.scoring && !isEqual(changes.scoring, scoring);
+    if (isScoringChanged && decisions.qualifierIds && !decisions.reviewedScoring)
+      dispatch(updateDecisions(championshipId, { reviewedScoring: scoring }));
+    dispatch(updateChampionship(championshipId, changes));
+  };
+}
+
+/** Draws and stores `roundNumber`. Does nothing unless that round is due, so a double tap draws once. */
+export function drawRound(championshipId: string, roundNumber: number): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const championship = requireChampionship(getState(), championshipId);
+    const progress = selectProgress(getState(), championship);
+    if (progress.draw?.dueRoundNumber !== roundNumber) return;
+    const task = getFormatModule(championship.format).drawRound?.(progress, progress.entrants);
+    if (!task) throw new Error(`The format "${championship.format.kind}" draws no rounds`);
+    const pairing = await runInSlices(task, {});
+    // A pairing that a sync brought during the search has been announced already, and stays.
+    const { pairings } = requireChampionship(getState(), championshipId);
+    dispatch(
+      updateChampionship(championshipId, { pairings: { [roundNumber]: pairing, ...pairings } }),
+    );
   };
 }
 
@@ -124,26 +158,46 @@ export function forfeitFixture(
   };
 }
 
+/** Deletes the matches of `fixture` that were started and never scored. */
+export function cancelFixtureMatches({ matches }: Pick<Fixture, 'matches'>): AppThunk {
+  return (dispatch) => {
+    for (const { id } of matches) {
+      dispatch(
+        updateMatch(id, (match, { now }) =>
+          isUnscored(match) ? editMatch(match, { deleted: true }, now) : match,
+        ),
+      );
+    }
+  };
+}
+
 /** The match stays in History and in statistics as an ordinary match. */
 export function detachMatch(matchId: string): AppThunk<Match> {
   return updateMatchFields(matchId, { championshipId: null, fixtureId: null });
 }
 
-/** Links each match to its fixture again, as a new edit. */
-export function reattachMatches(matches: readonly Match[]): AppThunk {
+/** Gives each match the link and the result that it has in `matches`, as a new edit. */
+export function restoreFixtureMatches(matches: readonly Match[]): AppThunk {
   return (dispatch) => {
-    for (const { id, championshipId, fixtureId } of matches)
-      dispatch(updateMatchFields(id, { championshipId, fixtureId }));
+    for (const previous of matches) {
+      const changes = Object.fromEntries(RESTORED_FIELDS.map((field) => [field, previous[field]]));
+      dispatch(updateMatch(previous.id, (match, { now }) => editMatch(match, changes, now)));
+    }
   };
 }
 
-/** Edits the kept match too, so that the later choice wins when two devices choose differently. */
+/**
+ * Abandons the fixture's other matches, which then stay in History and count nowhere. Edits the
+ * kept match too, so that the later choice wins when two devices choose differently.
+ */
 export function keepFixtureMatch(fixture: Fixture, keptMatch: Match): AppThunk {
   return (dispatch) => {
-    dispatch(reattachMatches([keptMatch]));
-    dispatch(
-      updateMatch(keptMatch.id, (match, { now }) => touchRecord(match, 'championshipLink', now)),
-    );
-    for (const { id } of fixture.matches) if (id !== keptMatch.id) dispatch(detachMatch(id));
+    for (const { id } of fixture.matches) {
+      dispatch(
+        updateMatch(id, (match, { now }) =>
+          id === keptMatch.id ? touchRecord(match, 'result', now) : abandonMatch(match, now),
+        ),
+      );
+    }
   };
 }

@@ -1,16 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { unlinkUncountedMatches } from '../../domain/championship/uncountedMatches';
 import type { PlayableGame } from '../../domain/games/templates';
 import type { Championship } from '../../domain/records/championship';
 import type { Match } from '../../domain/records/match';
 import type { Roster } from '../../domain/roster/roster';
 import { filterCountedMatches } from '../../domain/statistics/countedMatches';
+import { selectChampionships } from '../championships/championshipSelectors';
 import { selectHistoryMatches } from '../records/matchSelectors';
-import {
-  selectAllChampionships,
-  selectGamesById,
-  selectIsHistoryLoaded,
-  selectRoster,
-} from '../records/recordSelectors';
+import { selectGamesById, selectIsHistoryLoaded, selectRoster } from '../records/recordSelectors';
 import type { RootState } from '../types';
 
 /** Every stored input of the statistics. */
@@ -23,19 +20,19 @@ export interface StatisticsSource {
   championships: Championship[];
 }
 
-const selectCountedMatches = createSelector([selectHistoryMatches], (matches) =>
-  filterCountedMatches(matches),
+const selectCountedMatches = createSelector(
+  [selectHistoryMatches, selectChampionships, selectRoster],
+  (matches, championships, roster) =>
+    filterCountedMatches(unlinkUncountedMatches(matches, championships, roster)),
 );
 
 const selectLoadedSource = createSelector(
-  [selectCountedMatches, selectRoster, selectGamesById, selectAllChampionships],
+  [selectCountedMatches, selectRoster, selectGamesById, selectChampionships],
   (matches, roster, gamesById, championships): StatisticsSource => ({
     matches,
     roster,
     gamesById,
-    championships: championships
-      .filter(({ deleted }) => !deleted)
-      .sort((first, second) => second.createdAt - first.createdAt),
+    championships,
   }),
 );
 

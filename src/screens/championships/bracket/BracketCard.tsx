@@ -11,10 +11,11 @@ import { getProfile } from '../../../domain/roster/profiles';
 import {
   describeFixture,
   describeStage,
+  describeTable,
   getEntrantName,
   getFixtureNote,
 } from '../../../formatters/championshipText';
-import { formatNumber } from '../../../formatters/format';
+import { formatNumber, joinDetails } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 
 /** The tree has fixed geometry, which scales with the font up to this factor. */
@@ -55,11 +56,20 @@ const Note = styled.View`
 interface EntrantLineProps {
   view: ChampionshipView;
   entrantId: string | null;
+  /** Who played, if the entrant has replaced them since. */
+  playedId?: string;
   total?: number | null;
   outcome?: 'won' | 'lost';
 }
 
-function EntrantLine({ view, entrantId, total = null, outcome }: EntrantLineProps): ReactElement {
+function EntrantLine({
+  view,
+  entrantId,
+  playedId,
+  total = null,
+  outcome,
+}: EntrantLineProps): ReactElement {
+  const shownId = playedId ?? entrantId;
   const { roster, progress } = view;
   const seedIndex = entrantId === null ? -1 : (progress.bracket?.seedIds.indexOf(entrantId) ?? -1);
   const isMuted = entrantId === null || outcome === 'lost';
@@ -73,10 +83,10 @@ function EntrantLine({ view, entrantId, total = null, outcome }: EntrantLineProp
       <Seed {...TEXT_PROPS} size={12} color="textMuted" align="right" isNumeric>
         {seedIndex >= 0 ? seedIndex + 1 : ''}
       </Seed>
-      {entrantId !== null && <ColorDot $color={getProfile(roster, entrantId).color} />}
+      {shownId !== null && <ColorDot $color={getProfile(roster, shownId).color} />}
       <Fill>
         <AppText {...textProps} numberOfLines={2}>
-          {getEntrantName(roster, entrantId)}
+          {getEntrantName(roster, shownId)}
         </AppText>
       </Fill>
       {total !== null && (
@@ -115,7 +125,7 @@ export function BracketCard({ view, node, onPress }: BracketCardProps): ReactEle
   }
 
   const { fixture } = node;
-  const note = getFixtureNote(fixture);
+  const note = joinDetails(isPlayable(fixture) && describeTable(fixture), getFixtureNote(fixture));
   const renderLine = (index: 0 | 1): ReactElement => {
     const entrantId = fixture.entrantIds[index];
     const outcome = fixture.winnerIds.some((id) => id === entrantId) ? 'won' : 'lost';
@@ -123,6 +133,7 @@ export function BracketCard({ view, node, onPress }: BracketCardProps): ReactEle
       <EntrantLine
         view={view}
         entrantId={entrantId}
+        playedId={fixture.lineups[index][0]}
         total={fixture.totals[index]}
         outcome={fixture.winnerIds.length === 1 ? outcome : undefined}
       />

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Fill, PaddedCard, Row } from '../../../components/layout';
+import { Button } from '../../../components/Button';
+import { Column, Fill, PaddedCard, Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
+import { isUnscored } from '../../../domain/championship/fixtures';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import type { Match } from '../../../domain/records/match';
 import { getMatchProfiles } from '../../../domain/roster/profiles';
 import { RankedParticipants } from '../../../list-items/RankedParticipants';
 import { useAppNavigation } from '../../../navigation/routes';
+import { cancelFixtureMatches } from '../../../store/championships/championshipThunks';
+import { useAppDispatch } from '../../../store/hooks';
 import { formatRelativeDay, joinDetails } from '../../../formatters/format';
 import { describeMatch } from '../../../formatters/matchText';
 import { translate } from '../../../translations/translate';
@@ -23,6 +27,7 @@ export function SeriesMatchCard({
   match,
 }: SeriesMatchCardProps): ReactElement {
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const now = useNow();
   const matches = progress.series?.matches ?? [];
   const profiles = getMatchProfiles(roster, match);
@@ -34,7 +39,7 @@ export function SeriesMatchCard({
     describeMatch(match, profiles),
     formatRelativeDay(match.startedAt, now),
   );
-  return (
+  const card = (
     <Touchable
       aria-label={`${title}, ${subtitle}`}
       onPress={() =>
@@ -56,5 +61,16 @@ export function SeriesMatchCard({
         <RankedParticipants match={match} profiles={profiles} />
       </PaddedCard>
     </Touchable>
+  );
+  if (!isUnscored(match)) return card;
+  return (
+    <Column $gap={0}>
+      {card}
+      <Button
+        variant="link"
+        label={translate('championships.fixture.cancel')}
+        onPress={() => dispatch(cancelFixtureMatches({ matches: [match] }))}
+      />
+    </Column>
   );
 }

@@ -5,19 +5,20 @@ import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { FieldError } from '../../../components/TextField';
+import { getEntrantKey } from '../../../domain/championship/entrants';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import { MIN_SERIES_PARTICIPANT_COUNT } from '../../../domain/championship/series';
 import { MAX_PARTICIPANT_COUNT } from '../../../domain/limits';
 import { getCompetitorId } from '../../../domain/records/match';
 import { getProfile } from '../../../domain/roster/profiles';
-import { resolveId } from '../../../domain/roster/roster';
 import { Sheet } from '../../../modals/Sheet';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import { useAppNavigation } from '../../../navigation/routes';
 import { addChampionshipMatch } from '../../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { translate } from '../../../translations/translate';
-import { CheckboxIcon, toggleId } from '../selection';
+import { CheckboxIcon } from '../CheckboxIcon';
+import { toggleId } from '../toggleId';
 
 interface SeriesMatchSheetProps {
   view: ChampionshipView;
@@ -33,13 +34,13 @@ export function SeriesMatchSheet({
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const resolveUniqueIds = (ids: readonly string[]): string[] => [
-    ...new Set(ids.map((id) => resolveId(roster, id))),
+    ...new Set(ids.map((id) => getEntrantKey(progress.entrants, id))),
   ];
-  const entrantIds = resolveUniqueIds(championship.entrantIds);
+  const entrantIds = resolveUniqueIds(progress.entrants.activeIds);
   // The same people usually play several matches in an evening.
   const [seatedIds, setSeatedIds] = useState(() => {
     const lastSeating = progress.series?.matches[0]?.participants.map(getCompetitorId);
-    if (lastSeating) return resolveUniqueIds(lastSeating);
+    if (lastSeating) return resolveUniqueIds(lastSeating).filter((id) => entrantIds.includes(id));
     return entrantIds.length <= MAX_PARTICIPANT_COUNT ? entrantIds : [];
   });
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import type { IntegerRange } from '../../../domain/championship/setup';
 import { hasCommonPlayer } from '../../../domain/match/seating';
-import { MAX_ENTRANT_COUNT, MIN_ENTRANT_COUNT } from '../../../domain/records/championship';
+import { MAX_STORED_ENTRANT_COUNT } from '../../../domain/records/championship';
 import type { MatchMode } from '../../../domain/records/match';
 import { useAppSelector } from '../../../store/hooks';
 import {
@@ -14,19 +16,23 @@ import {
 import { translate } from '../../../translations/translate';
 import { CompetitorPicker } from '../../../containers/CompetitorPicker';
 import { listModeOptions } from '../../../containers/modeOptions';
+import { NameListSheet } from '../entrants/NameListSheet';
 
 interface EntrantFieldsProps {
   mode: MatchMode;
   allowsTeams: boolean;
   entrantIds: readonly string[];
+  /** The limits of the chosen format. The list itself takes as many as any format does. */
+  range: IntegerRange;
   onChangeMode: (mode: MatchMode) => void;
-  onChange: (entrantIds: string[]) => void;
+  onChange: (entrantIds: string[], mode: MatchMode) => void;
 }
 
 export function EntrantFields({
   mode,
   allowsTeams,
   entrantIds,
+  range,
   onChangeMode,
   onChange,
 }: EntrantFieldsProps): ReactElement {
@@ -34,15 +40,16 @@ export function EntrantFields({
   const candidates = useAppSelector((state) =>
     mode === 'teams' ? selectSelectableTeams(state) : selectSelectablePlayers(state),
   );
+  const [isTyping, setIsTyping] = useState(false);
   const canAddEveryone =
-    candidates.length > entrantIds.length && candidates.length <= MAX_ENTRANT_COUNT;
+    candidates.length > entrantIds.length && candidates.length <= MAX_STORED_ENTRANT_COUNT;
 
   function addEveryone(): void {
     const allIds = [...entrantIds];
     for (const { id } of candidates) {
       if (!allIds.some((otherId) => hasCommonPlayer(roster, otherId, id))) allIds.push(id);
     }
-    onChange(allIds);
+    onChange(allIds, mode);
   }
 
   return (
@@ -57,17 +64,36 @@ export function EntrantFields({
       {allowsTeams && (
         <SegmentedControl options={listModeOptions()} value={mode} onChange={onChangeMode} />
       )}
-      {entrantIds.length < MIN_ENTRANT_COUNT && (
+      {entrantIds.length < range.minimum && (
         <AppText variant="small" color="textSecondary">
-          {translate(`championships.form.entrantHint.${mode}`)}
+          {translate(`championships.form.entrantHint.${mode}`, { ...range })}
         </AppText>
+      )}
+      {entrantIds.length < MAX_STORED_ENTRANT_COUNT && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="playlist-edit"
+          label={translate('championships.names.open')}
+          onPress={() => setIsTyping(true)}
+        />
       )}
       <CompetitorPicker
         mode={mode}
         selectedIds={entrantIds}
-        maxCount={MAX_ENTRANT_COUNT}
-        onChange={onChange}
+        maxCount={MAX_STORED_ENTRANT_COUNT}
+        onChange={(ids) => onChange(ids, mode)}
       />
+      {isTyping && (
+        <NameListSheet
+          mode={mode}
+          canSwitchToTeams={allowsTeams && entrantIds.length === 0}
+          enteredIds={entrantIds}
+          maxCount={MAX_STORED_ENTRANT_COUNT - entrantIds.length}
+          onAdd={(ids, listMode) => onChange([...entrantIds, ...ids], listMode)}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
     </Section>
   );
 }

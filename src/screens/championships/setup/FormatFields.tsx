@@ -9,27 +9,35 @@ import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
 import {
   countBracketEntrants,
-  countFixtures,
-  createFormat,
   getGroupCountRange,
   getQualifierRange,
+  getRoundCountRange,
   type FormatOptions,
 } from '../../../domain/championship/setup';
 import { MIN_THIRD_PLACE_ENTRANT_COUNT } from '../../../domain/championship/bracket';
-import { MIN_ENTRANT_COUNT } from '../../../domain/records/championship';
+import {
+  countFixtures,
+  createFormat,
+  FORMAT_KINDS,
+  getFormatModule,
+} from '../../../domain/championship/formats';
 import { translate } from '../../../translations/translate';
-import { FORMAT_ICONS } from '../formatIcons';
+import { FORMAT_VIEWS } from '../formatViews';
 import { StepperRow } from './StepperRow';
-
-const FORMAT_KINDS = ['round_robin', 'knockout', 'groups_knockout', 'series'] as const;
 
 interface FormatFieldsProps {
   options: FormatOptions;
   entrantIds: readonly string[];
+  allowsRotation: boolean;
   onChange: (options: FormatOptions) => void;
 }
 
-export function FormatFields({ options, entrantIds, onChange }: FormatFieldsProps): ReactElement {
+export function FormatFields({
+  options,
+  entrantIds,
+  allowsRotation,
+  onChange,
+}: FormatFieldsProps): ReactElement {
   const entrantCount = entrantIds.length;
   const format = createFormat(options, entrantCount);
   const updateOptions = (changes: Partial<FormatOptions>): void =>
@@ -43,6 +51,7 @@ export function FormatFields({ options, entrantIds, onChange }: FormatFieldsProp
         <ListCard>
           {FORMAT_KINDS.map((kind) => {
             const isSelected = kind === format.kind;
+            const isUnavailable = kind === 'rotation' && !allowsRotation;
             const title = translate(`championships.formats.${kind}`);
             return (
               <ListRow
@@ -50,16 +59,21 @@ export function FormatFields({ options, entrantIds, onChange }: FormatFieldsProp
                 role="radio"
                 aria-checked={isSelected}
                 title={title}
-                subtitle={translate(`championships.form.formatHints.${kind}`)}
+                subtitle={translate(
+                  isUnavailable
+                    ? 'championships.form.rotationUnavailable'
+                    : `championships.form.formatHints.${kind}`,
+                )}
+                disabled={isUnavailable}
                 accessibilityLabel={title}
-                leading={<IconTile name={FORMAT_ICONS[kind]} />}
+                leading={<IconTile name={FORMAT_VIEWS[kind].icon} />}
                 trailing={
                   <Icon
                     name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
                     color={isSelected ? 'accent' : 'textMuted'}
                   />
                 }
-                onPress={() => updateOptions({ kind })}
+                onPress={() => updateOptions({ kind, roundCount: null })}
               />
             );
           })}
@@ -90,6 +104,16 @@ export function FormatFields({ options, entrantIds, onChange }: FormatFieldsProp
           />
         </ListCard>
       )}
+      {'roundCount' in format && (
+        <ListCard>
+          <StepperRow
+            label={translate('championships.form.roundCount')}
+            value={format.roundCount}
+            range={getRoundCountRange(entrantCount)}
+            onChange={(roundCount) => updateOptions({ roundCount })}
+          />
+        </ListCard>
+      )}
       {offersThirdPlace && (
         <ListCard>
           <SwitchRow
@@ -99,7 +123,7 @@ export function FormatFields({ options, entrantIds, onChange }: FormatFieldsProp
           />
         </ListCard>
       )}
-      {format.kind !== 'series' && entrantCount >= MIN_ENTRANT_COUNT && (
+      {format.kind !== 'series' && entrantCount >= getFormatModule(format).entrantRange.minimum && (
         <AppText variant="small" color="textSecondary">
           {translate('championships.form.fixtureCount', {
             count: countFixtures(format, entrantIds),

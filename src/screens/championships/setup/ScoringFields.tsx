@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
+import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { Fill } from '../../../components/layout';
+import { Fill, Row, WrappingRow } from '../../../components/layout';
 import { ListCard } from '../../../components/ListCard';
 import { Section } from '../../../components/Section';
+import { listAvailableTieBreaks } from '../../../domain/championship/setup';
 import { MAX_PARTICIPANT_COUNT } from '../../../domain/limits';
 import {
   MAX_STANDING_POINTS,
@@ -12,9 +15,10 @@ import {
   type ChampionshipScoring,
   type TieBreak,
 } from '../../../domain/records/championship';
-import { isLowestWins } from '../../../domain/scoring';
 import { formatOrdinal } from '../../../formatters/format';
+import { describeTieBreak } from '../../../formatters/standingsText';
 import { translate } from '../../../translations/translate';
+import { FORMAT_VIEWS } from '../formatViews';
 import { ControlRow, StepperRow } from './StepperRow';
 
 interface ScoringFieldsProps {
@@ -55,13 +59,18 @@ function RankPointsFields({ fields, onChange }: ScoringFieldsProps): ReactElemen
 }
 
 function LeaguePointsFields({ fields, onChange }: ScoringFieldsProps): ReactElement {
-  const { scoring, ruleSnapshot } = fields;
-  const direction = isLowestWins(ruleSnapshot) ? 'lowest' : 'highest';
+  const { scoring, format } = fields;
+  const unusedTieBreaks = listAvailableTieBreaks(format).filter(
+    (tieBreak) => !scoring.tieBreaks.includes(tieBreak),
+  );
+  const changeTieBreaks = (tieBreaks: TieBreak[]): void => onChange({ ...scoring, tieBreaks });
+  const listOthers = (tieBreak: TieBreak): TieBreak[] =>
+    scoring.tieBreaks.filter((other) => other !== tieBreak);
 
   function moveTieBreakUp(tieBreak: TieBreak, index: number): void {
-    const tieBreaks = scoring.tieBreaks.filter((other) => other !== tieBreak);
+    const tieBreaks = listOthers(tieBreak);
     tieBreaks.splice(index - 1, 0, tieBreak);
-    onChange({ ...scoring, tieBreaks });
+    changeTieBreaks(tieBreaks);
   }
 
   return (
@@ -85,7 +94,7 @@ function LeaguePointsFields({ fields, onChange }: ScoringFieldsProps): ReactElem
       <Section title={translate('championships.scoring.tieBreaks')}>
         <ListCard>
           {scoring.tieBreaks.map((tieBreak, index) => {
-            const name = translate(`championships.scoring.${direction}.${tieBreak}`);
+            const name = describeTieBreak(fields, tieBreak);
             return (
               <ControlRow key={tieBreak} $gap={12}>
                 <AppText variant="small" color="textSecondary" isNumeric>
@@ -94,17 +103,40 @@ function LeaguePointsFields({ fields, onChange }: ScoringFieldsProps): ReactElem
                 <Fill>
                   <AppText variant="label">{name}</AppText>
                 </Fill>
-                {index > 0 && (
-                  <IconButton
-                    icon="arrow-up"
-                    accessibilityLabel={translate('championships.scoring.moveUp', { name })}
-                    onPress={() => moveTieBreakUp(tieBreak, index)}
-                  />
-                )}
+                <Row $gap={0}>
+                  {index > 0 && (
+                    <IconButton
+                      icon="arrow-up"
+                      accessibilityLabel={translate('championships.scoring.moveUp', { name })}
+                      onPress={() => moveTieBreakUp(tieBreak, index)}
+                    />
+                  )}
+                  {scoring.tieBreaks.length > 1 && (
+                    <IconButton
+                      icon="close"
+                      accessibilityLabel={translate('championships.scoring.remove', { name })}
+                      onPress={() => changeTieBreaks(listOthers(tieBreak))}
+                    />
+                  )}
+                </Row>
               </ControlRow>
             );
           })}
         </ListCard>
+        <WrappingRow>
+          {unusedTieBreaks.map((tieBreak) => {
+            const name = describeTieBreak(fields, tieBreak);
+            return (
+              <Chip
+                key={tieBreak}
+                label={name}
+                accessibilityLabel={translate('championships.scoring.add', { name })}
+                leading={<Icon name="plus" color="accent" />}
+                onPress={() => changeTieBreaks([...scoring.tieBreaks, tieBreak])}
+              />
+            );
+          })}
+        </WrappingRow>
         <AppText variant="small" color="textSecondary">
           {translate('championships.scoring.tieBreakHint')}
         </AppText>
@@ -113,9 +145,8 @@ function LeaguePointsFields({ fields, onChange }: ScoringFieldsProps): ReactElem
   );
 }
 
-/** A knockout has no table, and so no fields. */
 export function ScoringFields(props: ScoringFieldsProps): ReactElement | null {
-  const { kind } = props.fields.format;
-  if (kind === 'knockout') return null;
-  return kind === 'series' ? <RankPointsFields {...props} /> : <LeaguePointsFields {...props} />;
+  const { scoring } = FORMAT_VIEWS[props.fields.format.kind];
+  if (scoring === null) return null;
+  return scoring === 'byRank' ? <RankPointsFields {...props} /> : <LeaguePointsFields {...props} />;
 }

@@ -9,9 +9,9 @@ import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { FieldError } from '../../../components/TextField';
 import {
+  acceptGroups,
   decideQualifiers,
   getQualification,
-  getQualifyingRanks,
   type Qualification,
 } from '../../../domain/championship/groups';
 import type { LeagueTable } from '../../../domain/championship/league';
@@ -25,7 +25,8 @@ import { useAppDispatch } from '../../../store/hooks';
 import { describeGroup, listEntrantNames } from '../../../formatters/championshipText';
 import { formatOrdinal, joinDetails } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
-import { CheckboxIcon, toggleId } from '../selection';
+import { CheckboxIcon } from '../CheckboxIcon';
+import { toggleId } from '../toggleId';
 
 function describeTie(roster: Roster, { tiedIds, openSlotCount }: Qualification): string {
   const names = listEntrantNames(roster, tiedIds);
@@ -37,6 +38,8 @@ interface GroupSectionProps {
   qualification: Qualification;
   roster: Roster;
   pickedIds: readonly string[];
+  /** Empty while a tie is open. */
+  seedIds: readonly string[];
   onToggle: (entrantId: string) => void;
 }
 
@@ -45,6 +48,7 @@ function GroupSection({
   qualification,
   roster,
   pickedIds,
+  seedIds,
   onToggle,
 }: GroupSectionProps): ReactElement {
   const { certainIds, tiedIds } = qualification;
@@ -59,6 +63,10 @@ function GroupSection({
             subtitle: joinDetails(
               formatOrdinal(rank),
               translate('championships.table.points', { count: standingPoints }),
+              seedIds.includes(entrantId) &&
+                translate('championships.qualifiers.seed', {
+                  number: seedIds.indexOf(entrantId) + 1,
+                }),
             ),
             leading: <AvatarStack members={members} size={28} maxCount={2} />,
           };
@@ -102,10 +110,11 @@ export function QualifiersSheet({
   onClose,
 }: QualifiersSheetProps): ReactElement {
   const dispatch = useAppDispatch();
-  const { qualifierIds } = championship.decisions;
-  const [pickedIds, setPickedIds] = useState(qualifierIds ?? []);
+  const [pickedIds, setPickedIds] = useState(
+    () => progress.bracket?.seedIds.filter((id) => id !== null) ?? [],
+  );
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
-  const isCorrection = qualifierIds !== null;
+  const isCorrection = championship.decisions.qualifierIds !== null;
   const tables = progress.league?.tables ?? [];
   const groups = tables.map((table) => ({
     table,
@@ -115,6 +124,7 @@ export function QualifiersSheet({
     ({ qualification: { tiedIds, openSlotCount } }) =>
       tiedIds.filter((id) => pickedIds.includes(id)).length !== openSlotCount,
   )?.qualification;
+  const decisions = openTie ? null : decideQualifiers(tables, qualifiersPerGroup, pickedIds);
 
   function saveDecisions(changes: Partial<Championship['decisions']>): void {
     onClose();
@@ -124,7 +134,7 @@ export function QualifiersSheet({
 
   function confirmQualifiers(): void {
     setHasTriedToConfirm(true);
-    if (!openTie) saveDecisions(decideQualifiers(tables, qualifiersPerGroup, pickedIds));
+    if (decisions) saveDecisions(decisions);
   }
 
   return (
@@ -144,9 +154,7 @@ export function QualifiersSheet({
             <Button
               variant="secondary"
               label={translate('championships.qualifiers.keep')}
-              onPress={() =>
-                saveDecisions({ reviewedRanks: getQualifyingRanks(tables, qualifiersPerGroup) })
-              }
+              onPress={() => saveDecisions(acceptGroups(tables, qualifiersPerGroup))}
             />
           )}
         </>
@@ -155,12 +163,16 @@ export function QualifiersSheet({
       {isCorrection && (
         <AppText color="textSecondary">{translate('championships.qualifiers.changedHint')}</AppText>
       )}
+      <AppText variant="small" color="textSecondary">
+        {translate('championships.qualifiers.seedingHint')}
+      </AppText>
       {groups.map((group) => (
         <GroupSection
           key={group.table.groupIndex}
           {...group}
           roster={roster}
           pickedIds={pickedIds}
+          seedIds={decisions?.qualifierIds ?? []}
           onToggle={(entrantId) => setPickedIds(toggleId(pickedIds, entrantId))}
         />
       ))}

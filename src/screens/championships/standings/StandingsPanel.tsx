@@ -7,14 +7,9 @@ import { Section, SectionHeader } from '../../../components/Section';
 import { isPlayable } from '../../../domain/championship/fixtures';
 import { updateDecisions } from '../../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../../store/hooks';
-import { describeGroup, describeStage } from '../../../formatters/championshipText';
+import { describeStage } from '../../../formatters/championshipText';
 import { joinDetails } from '../../../formatters/format';
-import {
-  describeSeriesPoints,
-  describeTies,
-  LEAGUE_COLUMNS,
-  SERIES_COLUMNS,
-} from '../../../formatters/standingsText';
+import { listStandingsSections } from '../../../formatters/standingsSections';
 import { translate } from '../../../translations/translate';
 import { useSyncRefreshControl } from '../../../containers/sync/useSyncRefreshControl';
 import { FixtureCard } from '../fixtures/FixtureCard';
@@ -35,15 +30,21 @@ export function StandingsPanel({ view, header, actions }: PanelProps): ReactElem
   return (
     <ScrollContent refreshControl={refreshControl}>
       {header}
-      {progress.series && (
-        <StandingsTable
-          view={view}
-          columns={SERIES_COLUMNS}
-          rows={progress.series.rows}
-          highlightedRank={1}
-          notes={[describeSeriesPoints(championship)]}
-        />
-      )}
+      {listStandingsSections(view).map((section) => (
+        <Column key={section.title} $gap={0}>
+          {qualifierCount !== null && (
+            <Row>
+              <Fill>
+                <SectionHeader title={section.title} />
+              </Fill>
+              <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
+                {translate('championships.table.qualifying', { count: qualifierCount })}
+              </AppText>
+            </Row>
+          )}
+          <StandingsTable view={view} section={section} />
+        </Column>
+      ))}
       {progress.series?.activeMatches.map((match) => (
         <SeriesMatchCard key={match.id} view={view} match={match} />
       ))}
@@ -55,29 +56,6 @@ export function StandingsPanel({ view, header, actions }: PanelProps): ReactElem
           onPress={() => dispatch(updateDecisions(championship.id, { isSeriesEnded: true }))}
         />
       )}
-      {progress.league?.tables.map((table) => (
-        <Column key={table.groupIndex} $gap={0}>
-          {qualifierCount !== null && (
-            <Row>
-              <Fill>
-                <SectionHeader
-                  title={describeGroup(table.groupIndex) || translate('championships.onlyGroup')}
-                />
-              </Fill>
-              <AppText variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
-                {translate('championships.table.qualifying', { count: qualifierCount })}
-              </AppText>
-            </Row>
-          )}
-          <StandingsTable
-            view={view}
-            columns={LEAGUE_COLUMNS}
-            rows={table.rows}
-            highlightedRank={qualifierCount ?? 1}
-            notes={describeTies(championship, table, roster)}
-          />
-        </Column>
-      ))}
       {nextRound && (
         <Section
           title={joinDetails(

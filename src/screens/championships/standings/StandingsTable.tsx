@@ -9,16 +9,11 @@ import { Card, Column, Fill, Row } from '../../../components/layout';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import { getProfile } from '../../../domain/roster/profiles';
 import { formatScore } from '../../../formatters/championshipText';
-import { formatNumber, formatOrdinal } from '../../../formatters/format';
-import {
-  formatCell,
-  SERIES_COLUMNS,
-  type StandingsColumn,
-  type TableRow,
-} from '../../../formatters/standingsText';
+import { formatOrdinal } from '../../../formatters/format';
+import type { StandingsSection } from '../../../formatters/standingsSections';
+import { formatCell, type TableRow } from '../../../formatters/standingsText';
 import { translate } from '../../../translations/translate';
 
-const COMPACT_LEAGUE_COLUMNS = ['playedCount', 'scoreDifference', 'standingPoints'] as const;
 const MIN_WIDTH_FOR_ALL_COLUMNS = 640;
 const MIN_WIDTH_FOR_AVATARS = 350;
 const MAX_FONT_SCALE = 1.4;
@@ -81,7 +76,7 @@ function TableNotes({ notes }: { notes: readonly string[] }): ReactElement {
   );
 }
 
-/** The figures that a narrow table shows under the name: "2W 0D 1L" and "210–139". */
+/** The metrics that a narrow table shows under the name: "2W 0D 1L" and "210–139". */
 function RecordLine({ row }: { row: TableRow }): ReactElement {
   const { winCount = 0, drawCount = 0, lossCount = 0, pointsFor = 0, pointsAgainst = 0 } = row;
   const texts = [
@@ -106,25 +101,18 @@ function RecordLine({ row }: { row: TableRow }): ReactElement {
 
 interface StandingsTableProps {
   view: ChampionshipView;
-  columns: readonly StandingsColumn[];
-  rows: readonly TableRow[];
-  /** Rows up to this rank are highlighted once they have played. */
-  highlightedRank: number;
-  notes: readonly string[];
+  section: StandingsSection;
 }
 
 export function StandingsTable({
   view: { championship, roster },
-  columns,
-  rows,
-  highlightedRank,
-  notes,
+  section: { columns, compactColumns, rows, notes },
 }: StandingsTableProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const textScale = Math.min(fontScale, MAX_FONT_SCALE);
-  const isCompact = columns !== SERIES_COLUMNS && width / textScale < MIN_WIDTH_FOR_ALL_COLUMNS;
+  const isCompact =
+    compactColumns.length < columns.length && width / textScale < MIN_WIDTH_FOR_ALL_COLUMNS;
   const hasAvatars = width / textScale >= MIN_WIDTH_FOR_AVATARS;
-  const hasResults = rows.some(({ playedCount }) => playedCount > 0);
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE };
   const headerProps = {
     ...textProps,
@@ -134,7 +122,7 @@ export function StandingsTable({
   } as const;
   const rankStyle = { width: 2.1 * DIGIT_WIDTH * textScale };
 
-  const cells = (isCompact ? COMPACT_LEAGUE_COLUMNS : columns).map((column) => {
+  const cells = (isCompact ? compactColumns : columns).map((column) => {
     const title = translate(`championships.table.short.${column}`);
     const texts = [title, ...rows.map((row) => formatCell(row, column))];
     const length = Math.max(isCompact ? 1 : 3, ...texts.map((text) => text.length));
@@ -160,18 +148,25 @@ export function StandingsTable({
       </HeaderLine>
       {rows.map((row) => {
         const { name, members } = getProfile(roster, row.entrantId);
-        const figures = columns.map((column) =>
+        const metrics = columns.map((column) =>
           translate(`championships.table.long.${column}`, { value: formatCell(row, column) }),
         );
         return (
           <Line
             key={row.entrantId}
-            $isHighlighted={row.rank <= highlightedRank && row.playedCount > 0}
+            $isHighlighted={row.isHighlighted}
             accessible
-            aria-label={[formatOrdinal(row.rank), name, ...figures].join(', ')}
+            aria-label={[
+              !row.isWithdrawn && formatOrdinal(row.rank),
+              name,
+              ...metrics,
+              row.statusText,
+            ]
+              .filter(Boolean)
+              .join(', ')}
           >
             <AppText {...textProps} weight="bold" align="center" isNumeric style={rankStyle}>
-              {formatNumber(hasResults ? row.rank : null)}
+              {row.rankText}
             </AppText>
             {hasAvatars && <AvatarStack members={members} size={26} maxCount={2} />}
             <Fill>
@@ -179,12 +174,22 @@ export function StandingsTable({
                 {name}
               </AppText>
               {isCompact && row.playedCount > 0 && <RecordLine row={row} />}
+              {!!row.statusText && (
+                <AppText
+                  {...textProps}
+                  variant="caption"
+                  weight="semibold"
+                  color={row.isHighlighted ? 'accent' : 'textMuted'}
+                >
+                  {row.statusText}
+                </AppText>
+              )}
             </Fill>
             {cells.map(({ column, style }) => (
               <AppText
                 key={column}
                 {...textProps}
-                weight={column === 'standingPoints' ? 'bold' : 'regular'}
+                weight={column === columns.at(-1) ? 'bold' : 'regular'}
                 align="right"
                 isNumeric
                 style={style}

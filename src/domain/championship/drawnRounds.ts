@@ -1,0 +1,140 @@
+// The rounds of Swiss and of rotating partners: each is a stored pairing, adjusted to what was played.
+import type { Pairing } from '../records/championship';
+import type { Match } from '../records/match';
+import { getHolderId, type Entrants } from './entrants';
+import {
+  compareFirstFinished,
+  isRoundFinished,
+  listLineupIds,
+  type Fixture,
+  type FixtureRound,
+} from './fixtures';
+import type { DrawState, FormatContext } from './formats/formatModule';
+
+interface Table {
+  /** The first side, then the second. Empty once the table is dissolved. */
+  ids: string[];
+  matches: Match[];
+}
+
+interface Seating {
+  tables: Table[];
+  byeIds: string[];
+}
+
+function getFixtureIdPrefix(roundNumber: number): string {
+  return `round-${roundNumber}-`;
+}
+
+/** Puts `id` on a seat of `table`. Whoever had that seat moves to the one that `id` leaves. */
+function swapIntoSeat(seating: Seating, table: Table, seat: number, id: string): void {
+  const lists = [...seating.tables.map(({ ids }) => ids), seating.byeIds];
+  const sourceIds = lists.find((ids) => ids.includes(id)) ?? seating.byeIds;
+  const sourceIndex = sourceIds.includes(id) ? sourceIds.indexOf(id) : sourceIds.length;
+  sourceIds.splice(sourceIndex, 1, ...table.ids.slice(seat, seat + 1));
+  table.ids[seat] = id;
+}
+
+/**
+ * A match keeps counting when it was played under another device's draw of the same round: its
+ * entrants move to one table, and those they displace take their seats.
+ */
+function seatMatch(seating: Seating, match: Match, ids: string[], seatCount: number): void {
+  const countCommon = (table: Table): number => table.ids.filter((id) => ids.includes(id)).length;
+  const commonTables = seating.tables
+    .filter((table) => countCommon(table) > 0)
+    .sort((first, second) => countCommon(second) - countCommon(first));
+  const playedTable = commonTables.find(({ matches }) => matches.length > 0);
+  const table = playedTable ?? commonTables[0] ?? { ids: [], matches: [] };
+  table.matches.push(match);
+  if (playedTable || new Set(ids).size !== seatCount) return;
+
+  if (!seating.tables.includes(table)) seating.tables.push(table);
+  for (const [seat, id] of ids.entries()) swapIntoSeat(seating, table, seat, id);
+}
+
+/** A player who sits out takes a withdrawn player's seat. Without one, the whole table sits out. */
+function reseatWithdrawn(seating: Seating, { withdrawnIds }: Entrants): void {
+  const isPresent = (id: string): boolean => !withdrawnIds.includes(id);
+  seating.byeIds = seating.byeIds.filter(isPresent);
+  for (const table of seating.tables.filter(({ matches }) => matches.length === 0)) {
+    const presentIds = table.ids.filter(isPresent);
+    if (presentIds.length + seating.byeIds.length >= table.ids.length) {
+      table.ids = table.ids.flatMap((id) => (isPresent(id) ? id : seating.byeIds.splice(0, 1)));
+    } else {
+      seating.byeIds.push(...presentIds);
+      table.ids = [];
+    }
+  }
+}
+
+function resolveRound(
+  { entrants, matches, resolveFixture }: FormatContext,
+  roundNumber: number,
+  pairing: Pairing,
+  seatCount: number,
+): FixtureRound {
+  const listHolderIds = (ids: readonly string[]): string[] =>
+    ids.map((id) => getHolderId(entrants, id));
+  const seating: Seating = {
+    tables: pairing.tables.map(({ firstIds, secondIds }) => ({
+      ids: listHolderIds([...firstIds, ...secondIds]),
+      matches: [],
+    })),
+    byeIds: listHolderIds(pairing.byeIds),
+  };
+  const idPrefix = getFixtureIdPrefix(roundNumber);
+  const roundMatches = matches.filter(({ fixtureId }) => fixtureId?.startsWith(idPrefix));
+  for (const match of roundMatches.sort(compareFirstFinished))
+    seatMatch(seating, match, listHolderIds(match.participants.flatMap(listLineupIds)), seatCount);
+
+  const hasPartners = seatCount > 2;
+  if (hasPartners) reseatWithdrawn(seating, entrants);
+  while (seating.byeIds.length >= seatCount)
+    seating.tables.push({ ids: seating.byeIds.splice(0, seatCount), matches: [] });
+
+  const stage = { kind: 'drawn', roundNumber } as const;
+  const fixtures = seating.tables.flatMap(({ ids, matches: tableMatches }, index): Fixture[] => {
+    const [firstId, firstPartnerId] = ids.slice(0, seatCount / 2);
+    const [secondId, secondPartnerId] = ids.slice(seatCount / 2);
+    if (!firstId || !secondId) return [];
+    const fixture = resolveFixture(
+      {
+        // The same entrants get the same id on every device, whichever table each one gave them.
+        id: idPrefix + ids.reduce((lowestId, id) => (id < lowestId ? id : lowestId)),
+        stage,
+        groupIndex: null,
+        tableNumber: index + 1,
+        entrantIds: [firstId, secondId],
+        ...(firstPartnerId && secondPartnerId && { partnerIds: [firstPartnerId, secondPartnerId] }),
+      },
+      tableMatches,
+    );
+    return [fixture];
+  });
+  return { stage, fixtures, byeIds: seating.byeIds };
+}
+
+/** `seatCount` is the number of entrants at one table. */
+export function resolveDrawnRounds(context: FormatContext, seatCount: number): FixtureRound[] {
+  // Integer keys are listed in ascending order.
+  return Object.entries(context.championship.pairings).map(([roundNumber, pairing]) =>
+    resolveRound(context, Number(roundNumber), pairing, seatCount),
+  );
+}
+
+/** The championship ends early if too few entrants remain for one table. */
+export function getDrawState(
+  rounds: readonly FixtureRound[],
+  roundCount: number,
+  { activeIds }: Entrants,
+  seatCount: number,
+): DrawState {
+  const isIdle = rounds.every(isRoundFinished);
+  const hasNextRound = rounds.length < roundCount && activeIds.length >= seatCount;
+  return {
+    roundCount: Math.max(roundCount, rounds.length),
+    dueRoundNumber: isIdle && hasNextRound ? rounds.length + 1 : null,
+    isComplete: isIdle && !hasNextRound,
+  };
+}

@@ -1,0 +1,101 @@
+import { MAX_NAME_LENGTH, MAX_TEAM_SIZE } from '../limits';
+import { cleanName, getNameKey } from '../names';
+import type { MatchMode } from '../records/match';
+import type { Player } from '../records/player';
+import type { Team } from '../records/team';
+import { listKeptRecords, resolveId, type Roster } from '../roster/roster';
+import { findTeamByMembers } from '../roster/teamLineup';
+
+const LIST_MARKER_PATTERN = /^\s*(?:\d+[.)]|[-–•*])\s+/;
+
+export type LineProblem = 'nameTooLong' | 'needsPair' | 'needsPlayer' | 'teamTooLarge' | 'repeated';
+
+export interface EntrantLine {
+  text: string;
+  /** One for a player. `id` is absent for a player who is new. */
+  members: { name: string; id?: string }[];
+  /** The known player or team. */
+  id?: string;
+  /** True if `id` is in the championship already, so that the line adds nothing. */
+  isEntered: boolean;
+  problem?: LineProblem;
+}
+
+/** Prefers a record in use to an archived one of the same name. */
+function indexByName<T extends Player | Team>(recordsById: ReadonlyMap<string, T>): Map<string, T> {
+  const records = listKeptRecords(recordsById)
+    .filter(({ deleted }) => !deleted)
+    .sort((first, second) => Number(second.archived) - Number(first.archived));
+  return new Map(records.map((record) => [getNameKey(record.name), record]));
+}
+
+function splitLines(text: string): string[] {
+  return text
+    .split(/[\r\n]+/)
+    .map((line) => cleanName(line.replace(LIST_MARKER_PATTERN, '').replace(/\s+/g, ' ')))
+    .filter(Boolean);
+}
+
+/** True if a line of `text` is a pair or a known team, and not the name of a player. */
+export function hasTeamLine(text: string, roster: Roster): boolean {
+  const [players, teams] = [indexByName(roster.playersById), indexByName(roster.teamsById)];
+  return splitLines(text)
+    .map(getNameKey)
+    .some((key) => !players.has(key) && (key.includes('&') || teams.has(key)));
+}
+
+function findProblem(members: EntrantLine['members'], mode: MatchMode): LineProblem | undefined {
+  if (mode === 'individual' && members.length !== 1) return 'needsPlayer';
+  if (mode === 'teams' && members.length < 2) return 'needsPair';
+  if (members.length > MAX_TEAM_SIZE) return 'teamTooLarge';
+  const isTooLong = members.some(({ name }) => Array.from(name).length > MAX_NAME_LENGTH);
+  return isTooLong ? 'nameTooLong' : undefined;
+}
+
+/**
+ * Reads one entrant per line: a name, or names joined by "&" for a team. `enteredIds` are the
+ * entrants so far. No line may share a player with those of them in `playingIds`.
+ */
+export function parseEntrantLines(
+  text: string,
+  mode: MatchMode,
+  roster: Roster,
+  enteredIds: readonly string[],
+  playingIds = enteredIds,
+): EntrantLine[] {
+  const [players, teams] = [indexByName(roster.playersById), indexByName(roster.teamsById)];
+  const enteredKeys = enteredIds.map((id) => resolveId(roster, id));
+  const usedKeys = new Set(
+    playingIds
+      .flatMap((id) => roster.teamsById.get(id)?.memberIds ?? id)
+      .map((id) => resolveId(roster, id)),
+  );
+
+  function readLine(line: string): Pick<EntrantLine, 'members' | 'id'> {
+    const key = getNameKey(line);
+    const namedTeam = mode === 'teams' ? teams.get(key) : undefined;
+    if (namedTeam) {
+      const members = namedTeam.memberIds.flatMap((id) => roster.playersById.get(id) ?? []);
+      return { members, id: namedTeam.id };
+    }
+    const names = players.has(key) ? [line] : line.split('&').map(cleanName).filter(Boolean);
+    const members = names.map(
+      (name): EntrantLine['members'][0] => players.get(getNameKey(name)) ?? { name },
+    );
+    if (mode === 'individual')
+      return { members, id: members.length === 1 ? members[0]?.id : undefined };
+    const memberIds = members.flatMap(({ id }) => id ?? []);
+    const isKnown = memberIds.length === members.length;
+    return { members, id: isKnown ? findTeamByMembers(roster, memberIds)?.id : undefined };
+  }
+
+  return splitLines(text).map((line): EntrantLine => {
+    const { members, id } = readLine(line);
+    if (id && enteredKeys.includes(id)) return { text: line, members, id, isEntered: true };
+    const keys = members.map((member) => member.id ?? getNameKey(member.name));
+    const isRepeated = keys.some((key, index) => usedKeys.has(key) || keys.indexOf(key) < index);
+    const problem = findProblem(members, mode) ?? (isRepeated ? 'repeated' : undefined);
+    if (!problem) for (const key of keys) usedKeys.add(key);
+    return { text: line, members, id, isEntered: false, problem };
+  });
+}

@@ -1,0 +1,113 @@
+// Matchings in a general graph. `mates[vertex]` is the vertex's partner, or UNMATCHED.
+
+export const UNMATCHED = -1;
+
+type EdgeFunction<Result> = (first: number, second: number) => Result;
+
+function getAt(values: readonly number[], index: number): number {
+  return values[index] ?? UNMATCHED;
+}
+
+/** Edmonds' blossom search: matches `root` along an augmenting path, if there is one. */
+function augmentFrom(root: number, mates: number[], hasEdge: EdgeFunction<boolean>): void {
+  const parents = mates.map(() => UNMATCHED);
+  let bases = [...mates.keys()];
+  // A Set visits the items that are added while it is iterated, so it is the queue too.
+  const outerVertices = new Set([root]);
+
+  function listBasesToRoot(vertex: number): number[] {
+    const base = getAt(bases, vertex);
+    return base === root ? [root] : [base, ...listBasesToRoot(getAt(parents, getAt(mates, base)))];
+  }
+
+  /** Links the path from `start` to `base` backwards, and returns the bases on it. */
+  function linkBlossomPath(start: number, neighbor: number, base: number): number[] {
+    const pathBases: number[] = [];
+    for (let vertex = start, parent = neighbor; bases[vertex] !== base;) {
+      parents[vertex] = parent;
+      parent = getAt(mates, vertex);
+      pathBases.push(getAt(bases, vertex), getAt(bases, parent));
+      vertex = getAt(parents, parent);
+    }
+    return pathBases;
+  }
+
+  function contractBlossom(first: number, second: number): void {
+    const firstBases = listBasesToRoot(first);
+    const base = listBasesToRoot(second).find((other) => firstBases.includes(other)) ?? root;
+    const blossomBases = [
+      ...linkBlossomPath(first, second, base),
+      ...linkBlossomPath(second, first, base),
+    ];
+    bases = bases.map((other) => (blossomBases.includes(other) ? base : other));
+    for (const vertex of mates.keys()) if (bases[vertex] === base) outerVertices.add(vertex);
+  }
+
+  function flipPath(end: number): void {
+    for (let vertex = end; vertex !== UNMATCHED;) {
+      const parent = getAt(parents, vertex);
+      const nextVertex = getAt(mates, parent);
+      mates[vertex] = parent;
+      mates[parent] = vertex;
+      vertex = nextVertex;
+    }
+  }
+
+  for (const vertex of outerVertices) {
+    for (const [neighbor, neighborMate] of mates.entries()) {
+      if (bases[vertex] === bases[neighbor] || neighborMate === vertex) continue;
+      if (!hasEdge(vertex, neighbor)) continue;
+      if (outerVertices.has(neighbor)) {
+        contractBlossom(vertex, neighbor);
+      } else if (parents[neighbor] === UNMATCHED) {
+        parents[neighbor] = vertex;
+        if (neighborMate === UNMATCHED) return flipPath(neighbor);
+        outerVertices.add(neighborMate);
+      }
+    }
+  }
+}
+
+/** Extends `mates` to a matching of maximum size. */
+export function maximizeMatching(mates: number[], hasEdge: EdgeFunction<boolean>): void {
+  for (const vertex of mates.keys())
+    if (mates[vertex] === UNMATCHED) augmentFrom(vertex, mates, hasEdge);
+}
+
+/** Returns the new pairs of an exchange of partners that splits `start`'s pair and costs less. */
+function findCheaperPairs(
+  start: number,
+  mates: readonly number[],
+  getCost: EdgeFunction<number>,
+): [number, number][] | null {
+  const bestGains = mates.map(() => 0);
+  const usedVertices = new Set([start, getAt(mates, start)]);
+
+  // `vertex` has lost its partner, and `gain` is the cost saved so far.
+  function extendPath(vertex: number, gain: number): [number, number][] | null {
+    if (gain > getCost(vertex, start)) return [[vertex, start]];
+    for (const [other, otherMate] of mates.entries()) {
+      const remainingGain = gain - getCost(vertex, other);
+      if (usedVertices.has(other) || remainingGain <= getAt(bestGains, other)) continue;
+      bestGains[other] = remainingGain;
+      usedVertices.add(other).add(otherMate);
+      const pairs = extendPath(otherMate, remainingGain + getCost(other, otherMate));
+      if (pairs) return [[vertex, other], ...pairs];
+      usedVertices.delete(other);
+      usedVertices.delete(otherMate);
+    }
+    return null;
+  }
+
+  return extendPath(getAt(mates, start), getCost(start, getAt(mates, start)));
+}
+
+/** Lowers the total cost of the perfect matching `mates` until no exchange is found. */
+export function reduceMatchingCost(mates: number[], getCost: EdgeFunction<number>): void {
+  for (let start = 0; start < mates.length; start++) {
+    const pairs = findCheaperPairs(start, mates, getCost);
+    if (!pairs) continue;
+    for (const [first, second] of pairs) [mates[first], mates[second]] = [second, first];
+    start = -1;
+  }
+}

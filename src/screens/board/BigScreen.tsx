@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useFrequentSync } from '../../containers/sync/useFrequentSync';
+import { getPlayedRounds } from '../../domain/records/match';
+import { joinDetails } from '../../formatters/format';
+import type { StackScreenProps } from '../../navigation/routes';
+import { selectMatchChampionship } from '../../store/championships/championshipSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectGamesById } from '../../store/records/recordSelectors';
+import { translate } from '../../translations/translate';
+import { ChampionshipLoader } from '../championships/ChampionshipLoader';
+import { MatchLoader, type MatchView } from '../matches/MatchLoader';
+import { BoardFrame } from './BoardFrame';
+import { ChampionshipBoard } from './ChampionshipBoard';
+import { ScoresPanel } from './ScoresPanel';
+
+const SYNC_INTERVAL_MS = 5_000;
+
+function MatchBoard({ view: { match, gameName, profiles } }: { view: MatchView }): ReactElement {
+  const game = useAppSelector((state) => selectGamesById(state).get(match.gameId));
+  const championship = useAppSelector((state) => selectMatchChampionship(state, match));
+  const statusText =
+    match.status === 'active'
+      ? translate('championships.board.roundCount', { count: getPlayedRounds(match).length })
+      : translate(`championships.board.${match.status}`);
+  return (
+    <BoardFrame game={game} title={gameName} subtitle={joinDetails(championship?.name, statusText)}>
+      <ScoresPanel match={match} profiles={profiles} />
+    </BoardFrame>
+  );
+}
+
+/** Shows a championship or a match to the room, while other devices of the account keep score. */
+export function BigScreen({ route: { params } }: StackScreenProps<'BigScreen'>): ReactElement {
+  useFrequentSync(SYNC_INTERVAL_MS);
+  return 'matchId' in params ? (
+    <MatchLoader matchId={params.matchId}>{(view) => <MatchBoard view={view} />}</MatchLoader>
+  ) : (
+    <ChampionshipLoader championshipId={params.championshipId}>
+      {(view) => <ChampionshipBoard view={view} />}
+    </ChampionshipLoader>
+  );
+}

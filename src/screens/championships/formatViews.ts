@@ -1,0 +1,51 @@
+import type { IconName } from '../../components/Icon';
+import type { ChampionshipFormat } from '../../domain/records/championship';
+
+export type PanelName = 'standings' | 'groups' | 'bracket' | 'fixtures' | 'matches';
+
+interface FormatView {
+  icon: IconName;
+  panelNames: [PanelName, ...PanelName[]];
+  isSeeded: boolean;
+  /** What the form asks about standing points. */
+  scoring: 'byResult' | 'byRank' | null;
+}
+
+export const FORMAT_VIEWS: Record<ChampionshipFormat['kind'], FormatView> = {
+  round_robin: {
+    icon: 'format-list-numbered',
+    panelNames: ['standings', 'fixtures'],
+    isSeeded: true,
+    scoring: 'byResult',
+  },
+  knockout: {
+    icon: 'tournament',
+    panelNames: ['bracket', 'fixtures'],
+    isSeeded: true,
+    scoring: null,
+  },
+  groups_knockout: {
+    icon: 'view-grid-outline',
+    panelNames: ['groups', 'bracket', 'fixtures'],
+    isSeeded: true,
+    scoring: 'byResult',
+  },
+  swiss: {
+    icon: 'swap-vertical',
+    panelNames: ['fixtures', 'standings'],
+    isSeeded: true,
+    scoring: 'byResult',
+  },
+  rotation: {
+    icon: 'account-switch-outline',
+    panelNames: ['fixtures', 'standings'],
+    isSeeded: false,
+    scoring: null,
+  },
+  series: {
+    icon: 'podium',
+    panelNames: ['standings', 'matches'],
+    isSeeded: false,
+    scoring: 'byRank',
+  },
+};
