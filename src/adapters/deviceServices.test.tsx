@@ -5,12 +5,14 @@ import appConfig from '../../app.json';
 import { createDeviceServices } from './deviceServices';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
 jest.mock('expo-keep-awake');
 
 test.each([

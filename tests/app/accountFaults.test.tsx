@@ -90,6 +90,17 @@ describe('an open match', () => {
     expect(screen.getByRole('button', { name: /^Ana, total 17/ })).toBeOnTheScreen();
   });
 
+  test('shows when the sync is failing', async () => {
+    const subscribeToForeground = jest.fn(() => () => {});
+    const { remoteDatabase } = await renderSyncedApp({ subscribeToForeground });
+    await pressButton(/^Dominoes/);
+    remoteDatabase.getHead = () => Promise.reject(new RemoteError('server'));
+
+    await act(async () => subscribeToForeground.mock.calls[0][0]());
+
+    expect(await screen.findByText('Sync failed, will retry')).toBeOnTheScreen();
+  });
+
   test('shows when the device is offline', async () => {
     const { network } = await renderSyncedApp();
     await pressButton(/^Dominoes/);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { AccountError } from '../../src/services/accountFunctions';
 import {
@@ -174,6 +174,20 @@ describe('account', () => {
     await submitDeletion('incorrect');
 
     expect(await screen.findByText('That password is incorrect.')).toBeOnTheScreen();
+    expect(call).not.toHaveBeenCalled();
+  });
+
+  test('deletion calls no function if it is closed during the password check', async () => {
+    const device = createEmulatorDevice();
+    const call = jest.spyOn(device.accountFunctions, 'deleteAccount');
+    const { password } = await signUp(device);
+    let acceptPassword;
+    device.auth.reauthenticate = () => new Promise((resolve) => (acceptPassword = resolve));
+    await submitDeletion(password);
+
+    await pressButton('Close');
+    await act(async () => acceptPassword());
+
     expect(call).not.toHaveBeenCalled();
   });
 

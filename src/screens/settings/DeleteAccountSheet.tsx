@@ -14,6 +14,7 @@ import { AuthError } from '../../services/auth';
 import { deleteAccount } from '../../store/account/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { translate, translateFormError } from '../../translations/translate';
+import { useUnmountSignal } from './useUnmountSignal';
 
 const formSchema = z.object({ password: currentPasswordSchema });
 
@@ -25,6 +26,7 @@ interface DeleteAccountSheetProps {
 export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const { auth, logger } = useServices();
+  const getUnmountSignal = useUnmountSignal();
   // A retry skips the password: a failed attempt may have deleted the login already.
   const [isVerified, setIsVerified] = useState(false);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
@@ -51,6 +53,7 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
   async function confirmDeletion({ password }: z.infer<typeof formSchema>): Promise<void> {
     try {
       if (!isVerified) await auth.reauthenticate(password);
+      if (getUnmountSignal().aborted) return;
       setIsVerified(true);
       await dispatch(deleteAccount());
     } catch (error) {
@@ -62,7 +65,7 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
   return (
     <Sheet
       title={translate('settings.deletion.title')}
-      // The request cannot be cancelled, and completes without the sheet.
+      // Once the function is called, it completes without the sheet.
       titleAction={
         isSubmitting ? (
           <Button variant="link" label={translate('common.close')} onPress={onClose} />
