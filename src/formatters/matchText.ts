@@ -3,12 +3,13 @@ import type { EveningTally } from '../domain/match/eveningTally';
 import { UNNAMED_SIDE_KEYS } from '../domain/match/seating';
 import { getFinalTotals, getMatchRanks, getWinnerSeats } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
-import { getMatchProfiles, type Profile } from '../domain/roster/profiles';
+import type { Profile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
 import { getMatchLeaderSeats, getScoreSheetModule } from '../domain/scoreSheets';
 import { isLowestWins } from '../domain/scoring';
 import { formatDate, formatNameList, formatNumber, joinDetails } from './format';
 import { getLabelText } from './gameText';
+import { getTranslatedProfiles } from './profileText';
 import { translate } from '../translations/translate';
 
 /** The profiles that `competitors` will have in a match. */
@@ -19,15 +20,7 @@ export function getCompetitorProfiles(
   const participants = competitors.map((competitor, seat) =>
     createParticipant(competitor.label?.key ?? String(competitor.memberIds), competitor, seat),
   );
-  return getMatchProfiles(roster, { participants }, getLabelText);
-}
-
-/** Names the players of a side whose own name does not. Otherwise empty. */
-export function describeMembers({ name, members }: Profile): string {
-  const memberNames = members.map((member) => member.name);
-  const nameParts = name.split(' & ');
-  const isNamedAfterMembers = memberNames.every((memberName) => nameParts.includes(memberName));
-  return members.length < 2 || isNamedAfterMembers ? '' : formatNameList(memberNames);
+  return getTranslatedProfiles(roster, { participants });
 }
 
 /** A team takes the plural, and so do "Us" and "Them". */

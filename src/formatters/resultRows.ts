@@ -3,7 +3,7 @@ import type { Match } from '../domain/records/match';
 import type { Profile } from '../domain/roster/profiles';
 import { translate } from '../translations/translate';
 import { formatNumber, formatOrdinal, joinDetails } from './format';
-import { describeMembers } from './matchText';
+import { describeMembers } from './profileText';
 
 export interface ResultRow {
   key: string;

@@ -5,6 +5,7 @@ import { AvatarStack } from '../components/Avatar';
 import { Chip } from '../components/Chip';
 import { Icon } from '../components/Icon';
 import { Column, Fill, Row, WrappingRow } from '../components/layout';
+import { RadioMark } from '../components/RadioMark';
 import { FieldError } from '../components/TextField';
 import { Touchable } from '../components/Touchable';
 import {
@@ -96,7 +97,7 @@ export function ResultEditor({
   const kinds = (['rule', 'shared', 'order', 'none'] as const).filter(
     (kind) =>
       ({
-        rule: result.winnerSeats.length > 0,
+        rule: !!renderTotal || result.winnerSeats.length > 0,
         shared: !requiresSingleWinner,
         order: !isDuel || choice.kind === 'order',
         none: !requiresSingleWinner && !requiresOrder,
@@ -106,6 +107,24 @@ export function ResultEditor({
 
   return (
     <Column>
+      <WrappingRow>
+        {kinds.map((kind) => {
+          const isChecked = kind === choice.kind;
+          // A second tap leaves the mode, which is the way back to one winner without scores.
+          const nextKind = isChecked ? 'rule' : kind;
+          return (
+            <Chip
+              key={kind}
+              role="checkbox"
+              aria-checked={isChecked}
+              isHighlighted={isChecked}
+              leading={<RadioMark isChecked={isChecked} />}
+              label={translate(`matches.choice.${kind === 'shared' && isDuel ? 'draw' : kind}`)}
+              onPress={() => onChange(changeChoiceKind(choice, nextKind, result))}
+            />
+          );
+        })}
+      </WrappingRow>
       <AppText variant="small" color="textSecondary">
         {translate(`matches.choice.${choice.kind === 'order' ? 'pickOrder' : winnerHint}`)}
       </AppText>
@@ -136,24 +155,6 @@ export function ResultEditor({
           </Column>
         );
       })}
-      <WrappingRow>
-        {kinds.map((kind) => {
-          const isChecked = kind === choice.kind;
-          // A second tap leaves the mode, which is the way back to one winner without scores.
-          const nextKind = isChecked ? 'rule' : kind;
-          return (
-            <Chip
-              key={kind}
-              role="checkbox"
-              aria-checked={isChecked}
-              isHighlighted={isChecked}
-              label={translate(`matches.choice.${kind === 'shared' && isDuel ? 'draw' : kind}`)}
-              trailingIcon={isChecked ? 'check' : undefined}
-              onPress={() => onChange(changeChoiceKind(choice, nextKind, result))}
-            />
-          );
-        })}
-      </WrappingRow>
     </Column>
   );
 }

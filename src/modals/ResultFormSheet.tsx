@@ -127,14 +127,15 @@ export function ResultFormSheet({
       onClose={onClose}
       footer={
         <>
+          {choice.kind === 'rule' && <TieBreakHint rules={rules} result={result} />}
           {hasTriedToSave && error && invalidKeys.length === 0 ? (
             <FieldError message={translate(`matches.record.${error}`)} />
           ) : (
             <AppText
               role="heading"
-              variant="title"
+              variant="heading"
               align="center"
-              numberOfLines={2}
+              numberOfLines={3}
               maxFontSizeMultiplier={1.2}
             >
               {outcome ?? translate('matches.record.pending')}
@@ -156,7 +157,6 @@ export function ResultFormSheet({
         renderTotal={hasTotalFields ? renderTotalField : undefined}
         onChange={setPickedChoice}
       />
-      <TieBreakHint rules={rules} result={result} />
     </FormSheet>
   );
 }

@@ -87,6 +87,28 @@ describe('Edit match', () => {
   });
 });
 
+test.each(['wizard', 'yahtzee', 'scrabble', 'catan'])(
+  'the score sheet of %s takes a new line-up',
+  async (templateKey) => {
+    const builder = new RecordBuilder({ now: NOW });
+    const competitors = builder.addPlayers('Ana', 'Ben', 'Carla', 'Eva').slice(0, 3);
+    const game = builder.addGame(templateKey);
+    builder.addMatch({ game, competitors, status: 'active' });
+    await renderOfflineApp(builder.records, { getNow: () => NOW });
+    await pressButton(new RegExp(`^${game.name},`));
+    await pickMenuItem('Edit match');
+    for (const label of ['Add a player', 'Add Eva', /^Eva,/, 'Starting total'])
+      await pressButton(label);
+    await fillField('Another total', '7');
+    for (const label of ['Use this total', /^Ana,/, 'Mark as left', 'Save changes'])
+      await pressButton(label);
+
+    await pickMenuItem('Finish match');
+
+    expect(getFrontLayer().getByRole('heading', { name: 'Eva wins' })).toBeOnTheScreen();
+  },
+);
+
 describe('a finished match', () => {
   test('takes a finishing order, and keeps its date and duration', async () => {
     await openMatch('finished');

@@ -5,8 +5,10 @@ import {
   getFrontLayer,
   pressButton,
   pressControl,
+  renderApp,
   renderOfflineApp,
 } from '../support/app';
+import { createEmulatorDevice } from '../support/emulatorDevice';
 import { pickGame, pickMenuItem, typePlayerNames } from '../support/matchActions';
 
 const NOW = new Date(2026, 5, 10, 20).getTime();
@@ -23,6 +25,24 @@ function listSeatedNames() {
 }
 
 describe('a first match', () => {
+  test('a first launch leads to a saved score in 8 taps and no typing', async () => {
+    await renderApp(createEmulatorDevice());
+
+    const labels = [
+      'Start scoring',
+      'New match',
+      'Us and Them',
+      'Start match',
+      /^Them, total/,
+      '2',
+      '6',
+      'Save round',
+    ];
+    for (const label of labels) await pressButton(label);
+
+    expect(screen.getByRole('button', { name: 'Edit round 1: Us 0, Them 26' })).toBeOnTheScreen();
+  });
+
   test('typed names become sides in a game of partners, who sit opposite', async () => {
     await renderWithRecords();
     await pressButton('New match');

@@ -19,13 +19,17 @@ export type LineupEdit =
   | { kind: 'reorder'; keys: string[] }
   | { kind: 'dealer'; key: string; memberIndex: number };
 
-/** Turns and counters have no hand that someone deals. */
-function hasDealer({ status, ruleSnapshot: { scoreSheet } }: Match): boolean {
-  return status === 'active' && (scoreSheet.kind === 'rounds' || scoreSheet.kind === 'bids');
+/** Turns and categories have no hand that someone deals. Between teams, a counter's entry is one. */
+function hasDealer({ status, mode, ruleSnapshot: { scoreSheet } }: Match): boolean {
+  const { kind } = scoreSheet;
+  const hasHands = kind === 'rounds' || kind === 'bids' || (kind === 'counter' && mode === 'teams');
+  return status === 'active' && hasHands;
 }
 
 function getCurrentRoundIndex(match: Match): number {
-  return getScoreSheetModule(match).countCompletedRounds(match);
+  return match.ruleSnapshot.scoreSheet.kind === 'counter'
+    ? getPlayedRounds(match).length
+    : getScoreSheetModule(match).countCompletedRounds(match);
 }
 
 export function getCurrentDealer(match: Match): DealerPosition | undefined {

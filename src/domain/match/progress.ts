@@ -1,12 +1,4 @@
-import { getPlayedRounds, type Match } from '../records/match';
-import { getEndLimits } from '../scoring';
-
-/** Returns the seat's progress toward the target or the round limit, or `null` without either. */
-export function getProgressFraction(match: Match, seat: number): number | null {
-  const { targetScore, roundLimit } = getEndLimits(match.ruleSnapshot);
-  if (targetScore !== null) return (match.participants[seat]?.finalTotal ?? 0) / targetScore;
-  return roundLimit === null ? null : Math.min(1, getPlayedRounds(match).length / roundLimit);
-}
+import type { Match } from '../records/match';
 
 export interface DealerPosition {
   seat: number;

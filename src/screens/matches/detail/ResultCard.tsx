@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { AvatarStack } from '../../../components/Avatar';
@@ -16,6 +17,11 @@ import { summarizeRules } from '../../../formatters/ruleText';
 
 const GROUND_STYLE = { padding: 16, gap: 14, borderRadius: 18, overflow: 'hidden' } as const;
 const MAX_LARGE_HEADLINE_LENGTH = 20;
+const MAX_HEADLINE_LENGTH = 40;
+// Above these, a word of the name would break in a narrow window.
+const MAX_LARGE_WORD_LENGTH = 10;
+const MAX_LARGE_TOTAL_LENGTH = 5;
+const MIN_DENSE_AVATAR_WIDTH = 360;
 
 const TopRow = styled.View`
   flex-direction: row;
@@ -27,10 +33,20 @@ const Corner = styled(Fill)`
   gap: 4px;
 `;
 
-const RowContainer = styled(Row)<{ $isWinner: boolean }>`
+const RowContainer = styled(Row)`
   min-height: 52px;
   padding: 6px 14px 6px 10px;
   border-radius: ${({ theme }) => theme.radii.card}px;
+  overflow: hidden;
+`;
+
+const RowFill = styled.View<{ $isWinner: boolean }>`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  opacity: ${({ $isWinner }) => ($isWinner ? 1 : 0.5)};
   background-color: ${({ theme, $isWinner }) => theme.colors[$isWinner ? 'lightFill' : 'backdrop']};
 `;
 
@@ -38,17 +54,20 @@ const Rank = styled(AppText)`
   min-width: 18px;
 `;
 
-function RankedRow({ row }: { row: ResultRow }): ReactElement {
+function RankedRow({ row, isDense }: { row: ResultRow; isDense: boolean }): ReactElement {
   const { profile, isWinner, details } = row;
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = !isDense || width / fontScale >= MIN_DENSE_AVATAR_WIDTH;
   const color = isWinner ? 'onLightFill' : 'onColor';
   return (
-    <RowContainer $isWinner={isWinner} accessible aria-label={row.accessibilityLabel}>
+    <RowContainer accessible aria-label={row.accessibilityLabel}>
+      <RowFill $isWinner={isWinner} />
       <Rank variant="label" color={color} align="center" isNumeric maxFontSizeMultiplier={1.3}>
         {formatNumber(row.rank)}
       </Rank>
-      <AvatarStack members={profile.members} size={28} maxCount={2} isOnColor />
+      {hasAvatar && <AvatarStack members={profile.members} size={28} maxCount={2} isOnColor />}
       <Fill>
-        <AppText variant="heading" color={color} maxFontSizeMultiplier={1.4}>
+        <AppText variant={isDense ? 'label' : 'heading'} color={color} maxFontSizeMultiplier={1.3}>
           {profile.name}
         </AppText>
         {!!details && (
@@ -58,7 +77,7 @@ function RankedRow({ row }: { row: ResultRow }): ReactElement {
         )}
       </Fill>
       <AppText
-        variant={row.totalText.length > 4 ? 'title' : 'display'}
+        variant={isDense ? 'label' : 'display'}
         color={color}
         isNumeric
         maxFontSizeMultiplier={1.2}
@@ -83,6 +102,12 @@ export function ResultCard({ game, match, profiles, remark }: ResultCardProps): 
   const hasWinner = match.winnerParticipantIds.length > 0;
   const headline = describeWinners(match, profiles);
   const details = joinDetails(describeWinningScore(match), remark);
+  const rows = listResultRows(match, profiles);
+  const isDense = rows.some(
+    ({ profile, totalText }) =>
+      totalText.length > MAX_LARGE_TOTAL_LENGTH ||
+      profile.name.split(' ').some((word) => word.length > MAX_LARGE_WORD_LENGTH),
+  );
   return (
     <GameCoverGround game={game} style={GROUND_STYLE}>
       <Column $gap={2}>
@@ -101,7 +126,7 @@ export function ResultCard({ game, match, profiles, remark }: ResultCardProps): 
         </TopRow>
         <AppText
           role="heading"
-          variant="display"
+          variant={headline.length > MAX_HEADLINE_LENGTH ? 'title' : 'display'}
           size={headline.length > MAX_LARGE_HEADLINE_LENGTH ? undefined : 34}
           color="onColor"
           maxFontSizeMultiplier={1.2}
@@ -115,8 +140,8 @@ export function ResultCard({ game, match, profiles, remark }: ResultCardProps): 
         )}
       </Column>
       <Column $gap={6}>
-        {listResultRows(match, profiles).map((row) => (
-          <RankedRow key={row.key} row={row} />
+        {rows.map((row) => (
+          <RankedRow key={row.key} row={row} isDense={isDense} />
         ))}
       </Column>
     </GameCoverGround>

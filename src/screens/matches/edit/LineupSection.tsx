@@ -14,9 +14,8 @@ import {
 import { getParticipantCompetitor, isUnnamed, moveItem } from '../../../domain/match/seating';
 import { getInitialTotal } from '../../../domain/match/startingTotals';
 import { getPlayedRounds, type Match } from '../../../domain/records/match';
-import { getMatchProfiles } from '../../../domain/roster/profiles';
-import { getLabelText } from '../../../formatters/gameText';
 import { getCompetitorProfiles } from '../../../formatters/matchText';
+import { getTranslatedProfiles } from '../../../formatters/profileText';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectRoster } from '../../../store/records/recordSelectors';
 import { createEditContext } from '../../../store/records/recordThunks';
@@ -45,7 +44,7 @@ export function LineupSection({ match, onEdit }: LineupSectionProps): ReactEleme
 
   const { participants, mode } = match;
   const keys = participants.map(({ key }) => key);
-  const profiles = getMatchProfiles(roster, match, getLabelText);
+  const profiles = getTranslatedProfiles(roster, match);
   const dealer = getCurrentDealer(match);
   const selected = participants.find(({ key }) => sheet && 'key' in sheet && key === sheet.key);
   const selectedProfile = selected && profiles[selected.seat];

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { AvatarStack } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
-import { Fill, WrappingRow } from '../../../components/layout';
+import { WrappingRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { getLastRoundNumber } from '../../../domain/match/lineupEdits';
 import type { DealerPosition } from '../../../domain/match/progress';
@@ -13,8 +13,18 @@ import { getInitialTotal, getStartingTotal } from '../../../domain/match/startin
 import type { Match, Participant } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
 import { formatNumber, joinDetails } from '../../../formatters/format';
-import { countNamedRounds, describeMembers } from '../../../formatters/matchText';
+import { countNamedRounds } from '../../../formatters/matchText';
+import { describeMembers } from '../../../formatters/profileText';
 import { translate } from '../../../translations/translate';
+
+const Summary = styled(WrappingRow)`
+  flex: 1;
+  justify-content: space-between;
+`;
+
+const Texts = styled.View`
+  flex-shrink: 1;
+`;
 
 const Container = styled(Touchable)`
   flex: 1;
@@ -78,19 +88,17 @@ export function ParticipantRow({
       <View style={{ opacity: hasLeft ? 0.5 : 1 }}>
         <AvatarStack members={members} size={30} maxCount={2} />
       </View>
-      <Fill>
-        <WrappingRow $gap={4} style={{ justifyContent: 'space-between' }}>
-          <View style={{ flexShrink: 1 }}>
-            <AppText variant="label" color={hasLeft ? 'textMuted' : 'textPrimary'}>
-              {name}
-            </AppText>
-            <AppText variant="small" color={hasLeft ? 'textMuted' : 'textSecondary'}>
-              {details}
-            </AppText>
-          </View>
-          {!!dealerLabel && <Badge label={dealerLabel} />}
-        </WrappingRow>
-      </Fill>
+      <Summary $gap={4}>
+        <Texts>
+          <AppText variant="label" color={hasLeft ? 'textMuted' : 'textPrimary'}>
+            {name}
+          </AppText>
+          <AppText variant="small" color={hasLeft ? 'textMuted' : 'textSecondary'}>
+            {details}
+          </AppText>
+        </Texts>
+        {!!dealerLabel && <Badge label={dealerLabel} />}
+      </Summary>
       <Icon name="dots-vertical" />
     </Container>
   );

@@ -46,7 +46,10 @@ export function FinishSheet({
   const options = getFinishOptions(choice, result);
   const preview = finishMatch(match, options, match.startedAt);
   const winnerCount = preview.winnerParticipantIds.length;
-  const headline = describeWinners(preview, profiles);
+  const isPending = winnerCount === 0 && (choice.kind === 'order' || choice.kind === 'shared');
+  const headline = isPending
+    ? translate('matches.record.pending')
+    : describeWinners(preview, profiles);
   const { ruleSnapshot: rules } = match;
   const isSingleWinnerMissing = requiresSingleWinner(match) && winnerCount !== 1;
   const hasTieToBreak = result.winnerSeats.length > 1 && !!rules.tieBreakHint;
@@ -58,7 +61,7 @@ export function FinishSheet({
     <Button
       variant="action"
       label={translate('matches.live.finish')}
-      isDisabled={isSingleWinnerMissing}
+      isDisabled={isSingleWinnerMissing || isPending}
       onPress={() => finishOnce(options)}
     />
   );

@@ -34,7 +34,8 @@ import { selectHistoryMatches, selectMatch } from '../../../store/records/matchS
 import { selectRoster } from '../../../store/records/recordSelectors';
 import { ensureTeam } from '../../../store/roster/rosterThunks';
 import { translate } from '../../../translations/translate';
-import { RuleOptions } from './RuleOptions';
+import { MatchLimits } from './MatchLimits';
+import { ScoringSection } from './ScoringSection';
 import { SeatingSection } from './SeatingSection';
 import { useMatchSetup } from './useMatchSetup';
 import { usePlayerName } from './usePlayerName';
@@ -149,7 +150,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
             </>
           )}
           {!joinedSeries && (
-            <RuleOptions
+            <MatchLimits
               form={form}
               errors={overridden.errors}
               rematchOf={rematchOf}
@@ -172,6 +173,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
           label={translate('matches.new.recordResult')}
           onPress={() => runIfValid(() => setIsRecording(true))}
         />
+        {!joinedSeries && <ScoringSection form={form} onChange={updateForm} />}
       </ScrollContent>
       {isRecording && (
         <RecordResultSheet

@@ -96,6 +96,8 @@ export function SeatingSection({
           {translate(`matches.new.seatHint.${mode}`)}
         </AppText>
       )}
+      {/* Above the list, so that each added name does not push it under the keyboard. */}
+      {!isFull && <PlayerNameField name={typedName} onAdd={addPlayer} />}
       <SeatList
         items={seated}
         profiles={profiles}
@@ -109,7 +111,6 @@ export function SeatingSection({
         </AppText>
       ) : (
         <>
-          <PlayerNameField name={typedName} onAdd={addPlayer} />
           <CompetitorChips
             mode={mode}
             isCandidate={(id) => !seated.some((side) => side.id === id)}

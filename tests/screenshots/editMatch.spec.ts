@@ -1,0 +1,114 @@
+import { expect, test } from '@playwright/test';
+import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+
+const RUMMY_ROUNDS = [
+  [130, 25, 85, 55],
+  [0, 35, 95, 60],
+  [55, 80, 125, 40],
+  [90, 45, 0, 105],
+  [65, -20, 110, null],
+];
+
+async function pickMenuItem(page, label) {
+  await tapButton(page, 'More actions');
+  await tapButton(page, label);
+}
+
+async function saveWithText(page, name, text) {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await saveScreenshot(page, name);
+}
+
+async function dragSeat(page, fromSeat, toSeat) {
+  const handles = page.getByTestId('dragHandle');
+  await handles.nth(fromSeat).hover();
+  const { x, y, width, height } = await handles.nth(toSeat).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 6 });
+  await page.mouse.up();
+}
+
+test('edit a match, finish it and correct its result', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    const players = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego', 'Eva', 'Femi');
+    const setup = { game: builder.addGame('rummy500'), competitors: players.slice(0, 4) };
+    builder.addMatch({ ...setup, rounds: RUMMY_ROUNDS, status: 'active' });
+  });
+  await tapButton(page, /^Rummy 500,/);
+  await pickMenuItem(page, 'Edit match');
+  await tapButton(page, /^Diego, 260/);
+  await saveWithText(page, 'edit-menu', 'Mark as left');
+  await tapButton(page, 'Mark as left');
+  await tapButton(page, 'Add a player');
+  await saveWithText(page, 'edit-add', 'Femi');
+  await tapButton(page, 'Add Eva');
+  await saveWithText(page, 'edit-starting-total', 'Eva starts with');
+  await tapButton(page, /^165, /);
+  await page.getByLabel('Target score').fill('600');
+  await saveWithText(page, 'edit', 'Joins with 165');
+  await dragSeat(page, 0, 1);
+  await expect(page.getByTestId('seats').getByRole('button').first()).toHaveAccessibleName(/^Ben/);
+  await tapButton(page, 'Save changes');
+  await saveWithText(page, 'edit-saved', 'Match updated');
+
+  await pickMenuItem(page, 'Finish match');
+  await tapButton(page, 'Change winner');
+  await tapControl(page, 'checkbox', 'Ana won');
+  await saveWithText(page, 'result-winner', 'Ana wins');
+  await tapButton(page, 'Finish match');
+  await saveWithText(page, 'result-detail', 'Left early');
+  await pickMenuItem(page, 'Change result');
+  await tapControl(page, 'checkbox', 'Finishing order');
+  await tapButton(page, 'Place Carla next');
+  await tapButton(page, 'Place Eva next');
+  await saveWithText(page, 'result-order', 'Carla wins');
+});
+
+test('a first match of partners, and a rematch', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    const [ana, ben, carla, diego] = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
+    const competitors = [builder.addTeam([ana, ben], 'The Aces'), builder.addTeam([carla, diego])];
+    const game = { ...builder.addGame('euchre'), targetScore: 5 };
+    for (const points of [
+      [5, 3],
+      [2, 6],
+      [7, 4],
+    ])
+      builder.addMatch({ game, competitors, rounds: [points], startedAt: builder.context.now });
+  });
+  await tapButton(page, /^Euchre, The Aces won with 7/);
+  await saveWithText(page, 'result-teams', /2–1/);
+  await tapButton(page, 'Rematch');
+  await saveWithText(page, 'new-match-rematch', /^Same as last time/);
+  await tapButton(page, 'Remove The Aces');
+  await tapButton(page, 'Us and Them');
+  await page.getByLabel('Player name').fill('Eva');
+  await saveWithText(page, 'new-match-unnamed', 'You can name this side later');
+  await tapButton(page, 'Start match');
+  await saveWithText(page, 'new-match-partner-missing', 'Eva needs a partner.');
+});
+
+test('a tied result of twelve with long names', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    const competitors = builder.addPlayers(
+      'Maximiliana Oyelaran-Whitfield',
+      'Maximiliano Oyelaran-Whitfield',
+      ...'Carla Diego Eva Femi Gus Hana Ines José Kai Lena'.split(' '),
+    );
+    builder.addMatch({ game: builder.addGame('wingspan'), competitors, status: 'abandoned' });
+  });
+  await tapButton(page, 'New match');
+  await saveWithText(page, 'new-match-12', /usually played by 2 to 5/);
+  await tapButton(page, 'Record a past result');
+  for (const index of [0, 1])
+    await page
+      .getByLabel(/^Score of Maximilian/)
+      .nth(index)
+      .fill('125,400');
+  await saveWithText(page, 'result-tie', /^Tie-break/);
+  await tapButton(page, 'Save result');
+  await expect(getControl(page, 'button', 'Rematch')).toBeVisible();
+  await saveScreenshot(page, 'result-12');
+  await pickMenuItem(page, 'Edit match');
+  await saveWithText(page, 'edit-12', 'Who played');
+});
