@@ -1,13 +1,18 @@
 import dayjs from 'dayjs';
 import type { TemplateKey } from '../../src/domain/games/templates';
 import type { Game } from '../../src/domain/records/game';
+import type { Player } from '../../src/domain/records/player';
+import type { Team } from '../../src/domain/records/team';
 import { getMatchOutcome } from '../../src/domain/scoring';
 import { playFixtures } from './championships';
 import type { SeededRandom } from './random';
 import type { ChampionshipOptions, MatchOptions, RecordBuilder } from './recordBuilder';
+import { addSheetMatch } from './sheetMatches';
 
 const WEEK_COUNT = 52;
 const OPEN_ENDED_ROUND_COUNT = 11;
+const SHEET_GAME_KEYS = ['spades', 'yahtzee', 'wizard', 'truco', 'wingspan', 'farkle'] as const;
+const SHEET_MATCH_COUNT = 3;
 const NOTES = [
   'Power cut halfway through. Finished by candlelight.',
   'Birthday evening.',
@@ -73,6 +78,26 @@ function addDominoesCup(
   }));
 }
 
+/** Adds a few matches of a game on each score sheet that takes more than rounds, one a month. */
+function addSheetGames(
+  builder: RecordBuilder,
+  players: readonly Player[],
+  teams: readonly Team[],
+): void {
+  const { random, context } = builder;
+  for (const [gameIndex, key] of SHEET_GAME_KEYS.entries()) {
+    const game = builder.addGame(key);
+    for (let monthIndex = 0; monthIndex < SHEET_MATCH_COUNT; monthIndex++) {
+      const day = dayjs(context.now).subtract(monthIndex * 28 + gameIndex * 2 + 4, 'day');
+      const competitors =
+        game.defaultMode === 'teams'
+          ? random.pickItems(teams, 2)
+          : random.pickItems(players.slice(0, 6), 4);
+      addSheetMatch(builder, { game, competitors, startedAt: day.hour(11).minute(0).valueOf() });
+    }
+  }
+}
+
 /**
  * Adds a family's year of weekly game nights, a finished championship, one that is under way, and
  * one match that is still in play.
@@ -131,4 +156,5 @@ export function addFamilyYear(builder: RecordBuilder): void {
       status: 'active',
     });
   }
+  addSheetGames(builder, players, teams);
 }

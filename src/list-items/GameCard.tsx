@@ -9,13 +9,13 @@ import type { PlayableGame } from '../domain/games/templates';
 import { getGameName } from '../formatters/gameText';
 import { translate } from '../translations/translate';
 
-const ARTWORK_SIZE = 76;
+const ARTWORK_SIZE = 84;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  ground: { flexGrow: 1, padding: 12, paddingTop: 5, borderRadius: 16 },
-  artwork: { flexGrow: 1, alignItems: 'flex-end', marginRight: -4, marginBottom: -2 },
+  ground: { flexGrow: 1, padding: 12, paddingTop: 3, borderRadius: 16 },
+  artwork: { flexGrow: 1, alignItems: 'flex-end', marginRight: -5, marginBottom: -6 },
   corner: { position: 'absolute', top: 3, left: 3, padding: 7 },
   badge: { padding: 5, borderRadius: 15 },
 });
@@ -45,7 +45,7 @@ export function GameCard({
           <View style={styles.artwork}>
             <GameArtwork game={game} size={ARTWORK_SIZE} />
           </View>
-          <AppText variant="heading" color="onColor" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <AppText variant="heading" color="onColor" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {name}
           </AppText>
           <AppText variant="caption" color="onColor" numberOfLines={2} maxFontSizeMultiplier={1.5}>

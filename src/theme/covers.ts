@@ -19,5 +19,6 @@ export const ARTWORK_COLORS = {
   face: '#FFFFFF',
   backFace: '#F1F1F4',
   tileFace: '#FEF3C7',
+  redSuit: '#C4163F',
   shadow: 'rgba(0, 0, 0, 0.2)',
 } as const;

@@ -26,8 +26,10 @@ test('the grid of games, its merge and the picker', async ({ page }) => {
   await tapButton(page, 'Merge');
   await captureState(page, 'games-merge', getControl(page, 'heading', 'Merge games'));
   await tapButton(page, /^Merge into /);
+  await captureState(page, 'games', getControl(page, 'button', /^Dominoes, \d+ matches/));
+  await getField(page, 'Search games').fill('Pishti');
+  await captureState(page, 'games-no-results', getControl(page, 'button', 'Create “Pishti”'));
   await tapControl(page, 'tab', 'Board');
-  await captureState(page, 'games-board', getControl(page, 'tab', 'Board'));
   await getField(page, 'Search games').fill('Spades');
   await captureState(page, 'games-no-kind', getControl(page, 'button', 'Show all games'));
   await tapButton(page, 'Show all games');
@@ -41,6 +43,17 @@ test('the grid of games, its merge and the picker', async ({ page }) => {
 test('the editor of each score sheet', async ({ page }) => {
   await openPreview(page);
   await tapControl(page, 'tab', 'Games');
+  await captureState(page, 'games-first', getControl(page, 'heading', 'Ready to play'));
+  await tapButton(page, 'New game');
+  await captureState(page, 'game-editor-new', getField(page, 'Name'));
+  await getField(page, 'Name').fill('Uno');
+  await getField(page, 'Target score').fill('0');
+  await tapButton(page, 'Save game');
+  await captureState(page, 'game-editor-invalid', page.getByText(/already a game/));
+  await tapButton(page, 'Show more rules');
+  await captureState(page, 'game-editor-more-rules', getField(page, 'Most players'));
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Discard');
   await openEditor(page, 'Ticket to Ride');
   await tapButton(page, 'Change cover');
   await captureState(page, 'game-editor-cover', getControl(page, 'radio', 'Teal'));

@@ -18,8 +18,7 @@ export const CoverArtwork = memo(function CoverArtwork({
 }: Cover & { size: number }): ReactElement {
   const { fonts } = useTheme();
   const artwork: Artwork = ARTWORKS[artworkName];
-  // Red suits need a brighter ink than the other drawings.
-  const ink = COVER_GRADIENTS[gradient][gradient === 'rose' ? 'textSafe' : 'dark'];
+  const { dark } = COVER_GRADIENTS[gradient];
   return (
     <View
       aria-hidden
@@ -33,7 +32,7 @@ export const CoverArtwork = memo(function CoverArtwork({
         />
       ) : (
         <Svg width={size} height={size} viewBox="0 0 100 100">
-          {artwork.map(({ transform, outline, fill, marks, label }) => (
+          {artwork.map(({ transform, outline, fill, ink = dark, marks, label }) => (
             <Fragment key={transform}>
               <Path
                 d={outline}

@@ -7,7 +7,9 @@ export interface Piece {
   transform: string;
   outline: string;
   fill: string;
-  /** Path data, drawn in the cover's dark color. */
+  /** The color of `marks` and `label`. Defaults to the cover's dark color. */
+  ink?: string;
+  /** Path data. */
   marks?: string;
   label?: { text: string; x: number; y: number; size: number };
 }
@@ -15,7 +17,7 @@ export interface Piece {
 /** Pieces from back to front, or a large icon. */
 export type Artwork = readonly Piece[] | IconName;
 
-const { face, backFace, tileFace } = ARTWORK_COLORS;
+const { face, backFace, tileFace, redSuit } = ARTWORK_COLORS;
 const CARD = drawRoundedRectangle(52, 72, 6.5);
 const DOMINO = drawRoundedRectangle(37, 72, 7);
 const DIE = drawRoundedRectangle(48, 48, 10);
@@ -26,18 +28,21 @@ const position = (x: number, y: number, angle: number): string =>
 
 /** Without `symbol`, the front card shows its rank large. */
 function drawCards(backRank: string, frontRank: string, symbol?: keyof typeof SYMBOLS): Piece[] {
+  const ink = symbol === 'heart' || symbol === 'diamond' ? redSuit : undefined;
   const corner = { x: -16, y: -21, size: 13 };
   return [
     {
       transform: position(35, 52, -14),
       outline: CARD,
       fill: backFace,
+      ink,
       label: { ...corner, text: backRank },
     },
     {
       transform: position(65, 49, 9),
       outline: CARD,
       fill: face,
+      ink,
       marks: symbol && SYMBOLS[symbol],
       label: { ...(symbol ? corner : { x: 0, y: 12, size: 34 }), text: frontRank },
     },

@@ -8,7 +8,7 @@ import {
   MAX_TARGET_SCORE,
   MIN_PARTICIPANT_COUNT,
 } from '../limits';
-import { cleanName, getNameKey } from '../names';
+import { collapseWhitespace, getDuplicateKey } from '../names';
 import { gameFieldsSchema, type GameFields, type GameKind, type WinRule } from '../records/game';
 import { isLowestWins, usesRoundLimit, usesTargetScore } from '../scoring';
 import { parseIntegerList } from './integerLists';
@@ -126,7 +126,7 @@ export function parseGameForm(form: GameForm): GameFields {
   const tieBreakHint = parseLabel(form.tieBreakHint);
   const sums = sheet.kind === 'rounds' ? parseIntegerList(form.expectedRoundSums) : [];
   return omitUndefined<GameFields>({
-    name: cleanName(form.name),
+    name: collapseWhitespace(form.name),
     kind,
     cover: form.cover ?? undefined,
     winRule,
@@ -161,7 +161,9 @@ export interface TakenName {
 function findNameError(name: string, takenNames: readonly TakenName[]): string | undefined {
   if (name === '') return 'nameRequired';
   if ([...name].length > MAX_GAME_NAME_LENGTH) return 'nameTooLong';
-  const duplicate = takenNames.find((other) => getNameKey(other.name) === getNameKey(name));
+  const duplicate = takenNames.find(
+    (other) => getDuplicateKey(other.name) === getDuplicateKey(name),
+  );
   return duplicate && (duplicate.archived ? 'nameArchived' : 'nameTaken');
 }
 

@@ -1,5 +1,5 @@
 import { groupByKey } from '../groupByKey';
-import { getNameKey } from '../names';
+import { getDuplicateKey } from '../names';
 import type { Game } from '../records/game';
 
 /** The id of each merged game, mapped to the id of the game that it counts for. */
@@ -11,7 +11,8 @@ function findCanonicalId(gameId: string, gamesById: ReadonlyMap<string, Game>): 
   while (!chain.includes(currentId)) {
     chain.push(currentId);
     const nextId = gamesById.get(currentId)?.mergedIntoId;
-    if (!nextId || !gamesById.has(nextId)) return currentId;
+    // A merge into a game that was deleted no longer holds, or it would hide a template for good.
+    if (!nextId || gamesById.get(nextId)?.deleted !== false) return currentId;
     currentId = nextId;
   }
   // Two devices merged in opposite directions: the lowest id of the cycle is canonical.
@@ -41,7 +42,7 @@ export function resolveGameIds<T extends { gameId: string }>(
 
 /** Returns the first two games whose names collide, as they can after a sync. */
 export function findDuplicateGames(games: readonly Game[]): [Game, Game] | null {
-  const groups = groupByKey(games, ({ name }) => getNameKey(name)).values();
+  const groups = groupByKey(games, ({ name }) => getDuplicateKey(name)).values();
   for (const [first, second] of groups) if (first && second) return [first, second];
   return null;
 }

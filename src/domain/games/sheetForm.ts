@@ -2,11 +2,10 @@
 // A field has the same path as in `scoreSheetSchema`, whose issues are therefore its errors.
 import { cleanName } from '../names';
 import type { Label } from '../records/label';
-import { scoreSheetSchema } from '../records/scoreSheet';
+import { scoreSheetSchema, type BidsSettings } from '../records/scoreSheet';
+import type { CategoryRow } from '../scoreSheets/categoriesRows';
 import { formatIntegerList, parseInteger, parseIntegerList } from './integerLists';
-import type { CategoryRow, ScoreSheet, SheetOfKind } from './templateSheets';
-
-type BidsSheet = SheetOfKind<'bids'>;
+import type { ScoreSheet, SheetOfKind } from './templateSheets';
 
 /** `text` is `null` while the label is the message that `key` names. */
 export interface LabelForm {
@@ -34,8 +33,8 @@ export interface SheetForm {
   hasClosingAdjustment: boolean;
   steps: string;
   startingScore: string;
-  formula: { kind: BidsSheet['formula']['kind']; nilValue: string; bagPenalty: string };
-  hands: { sequence: BidsSheet['hands']['sequence']; maxHandSize: string; deckSize: string };
+  formula: { kind: BidsSettings['formula']['kind']; nilValue: string; bagPenalty: string };
+  hands: { sequence: BidsSettings['hands']['sequence']; maxHandSize: string; deckSize: string };
   rows: RowForm[];
   hasBonus: boolean;
   bonus: { rowCount: string; threshold: string; points: string };
@@ -137,7 +136,7 @@ function parseRow(row: RowForm, rows: readonly RowForm[]): CategoryRow {
   });
 }
 
-function parseBidsSheet({ formula, hands }: SheetForm): BidsSheet {
+function parseBidsSheet({ formula, hands }: SheetForm): BidsSettings {
   const { kind, nilValue, bagPenalty } = formula;
   return {
     kind: 'bids',

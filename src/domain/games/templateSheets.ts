@@ -1,10 +1,10 @@
 // Builders for the score sheets of templates. Each label's key names a message under `templates.labels`.
 import type { GameRules } from '../records/game';
+import type { CategoryRow } from '../scoreSheets/categoriesRows';
 import { listIntegers } from './integerLists';
 
 export type ScoreSheet = GameRules['scoreSheet'];
 export type SheetOfKind<Kind extends ScoreSheet['kind']> = Extract<ScoreSheet, { kind: Kind }>;
-export type CategoryRow = SheetOfKind<'categories'>['rows'][number];
 
 export function createCounterSheet(steps: number[], startingScore = 0): ScoreSheet {
   return { kind: 'counter', steps, startingScore };

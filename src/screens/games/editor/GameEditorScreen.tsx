@@ -17,7 +17,7 @@ import {
   parseGameForm,
   type GameForm,
 } from '../../../domain/games/gameForm';
-import { getNameKey } from '../../../domain/names';
+import { getDuplicateKey } from '../../../domain/names';
 import type { GameFields } from '../../../domain/records/game';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -32,6 +32,9 @@ import { RoundFields } from './RoundFields';
 import { SheetFields } from './SheetFields';
 import { StatusButtons } from './StatusButtons';
 import { WinRuleFields } from './WinRuleFields';
+
+// Choosing a sheet shows or hides fields above it, which must not move it out of view.
+const FIRST_VISIBLE_SECTION = { minIndexForVisible: 0 };
 
 /** True if a setting under "More rules" changes how the game is scored or ended. */
 function hasMoreRules({ sheet, ...form }: GameForm): boolean {
@@ -71,9 +74,9 @@ export function GameEditorScreen({
 
   const validateForm: Resolver<GameForm, unknown, GameFields> = (...args) => {
     // A game keeps its own name, even if a sync has brought another game of that name.
-    const ownKey = isNew ? null : getNameKey(initialForm.name);
+    const ownKey = isNew ? null : getDuplicateKey(initialForm.name);
     const takenNames = selectTakenNames(store.getState()).filter(
-      ({ name }) => getNameKey(name) !== ownKey,
+      ({ name }) => getDuplicateKey(name) !== ownKey,
     );
     return zodResolver(createGameFormSchema(takenNames))(...args);
   };
@@ -122,7 +125,7 @@ export function GameEditorScreen({
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent maintainVisibleContentPosition={FIRST_VISIBLE_SECTION}>
         {isInUse && <Notice tone="neutral" message={translate('games.editor.futureMatchesOnly')} />}
         <IdentityFields control={control} game={game} />
         <WinRuleFields control={control} form={form} />

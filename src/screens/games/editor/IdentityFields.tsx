@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { GameCoverTile } from '../../../components/covers/GameCover';
-import type { CoveredGame } from '../../../components/covers/getCover';
-import { Icon, type IconName } from '../../../components/Icon';
+import type { Cover, CoveredGame } from '../../../components/covers/getCover';
+import { Icon } from '../../../components/Icon';
 import { Column, Fill, Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { GAME_KINDS, type GameKind } from '../../../domain/records/game';
@@ -13,11 +13,11 @@ import { CoverSheet } from './CoverSheet';
 import { ControlledField, type GameFormControl } from './formFields';
 import { TileField } from './TileField';
 
-const KIND_ICONS: Record<GameKind, IconName> = {
-  card: 'cards-playing-outline',
-  board: 'chess-pawn',
-  dominoes: 'dice-multiple-outline',
-  custom: 'puzzle-outline',
+const KIND_COVERS: Record<GameKind, Cover> = {
+  card: { artwork: 'spades', gradient: 'indigo' },
+  board: { artwork: 'pawn', gradient: 'amber' },
+  dominoes: { artwork: 'dominoes', gradient: 'teal' },
+  custom: { artwork: 'puzzle', gradient: 'purple' },
 };
 
 const NameRow = styled(Row)`
@@ -74,7 +74,7 @@ export function IdentityFields({
           options={GAME_KINDS.map((kind) => ({
             value: kind,
             label: translate(`games.editor.kinds.${kind}`),
-            icon: KIND_ICONS[kind],
+            icon: <GameCoverTile game={{ ...game, cover: KIND_COVERS[kind] }} size={32} />,
           }))}
         />
       </Column>

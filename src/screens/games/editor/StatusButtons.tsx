@@ -30,7 +30,7 @@ export function StatusButtons({ game, isDirty, onLeave }: StatusButtonsProps): R
 
   return (
     <>
-      <ActionButtons actions={actions} onBeforeAction={() => undefined} />
+      <ActionButtons actions={actions} />
       {pendingAction && (
         <DiscardSheet
           onConfirm={() => runAction(pendingAction)}

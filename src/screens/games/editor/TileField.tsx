@@ -22,7 +22,7 @@ const Tile = styled(Touchable)<{ $isSelected: boolean }>`
 interface TileFieldProps {
   control: GameFormControl;
   name: 'kind' | 'sheet.kind';
-  options: { value: string; label: string; icon: IconName }[];
+  options: { value: string; label: string; icon: IconName | ReactElement }[];
 }
 
 /** Picks one of a few options, each with an icon. */
@@ -42,7 +42,7 @@ export function TileField({ control, name, options }: TileFieldProps): ReactElem
             aria-checked={isSelected}
             onPress={() => field.onChange(value)}
           >
-            <Icon name={icon} color={color} />
+            {typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon}
             <AppText variant="caption" weight="semibold" color={color}>
               {label}
             </AppText>
