@@ -3,7 +3,7 @@ import { getFrontLayer, fillField, openTab, pressButton, renderApp } from '../su
 import { createEmulatorDevice, submitSignIn, waitForSyncStatus } from '../support/emulatorDevice';
 import { createGuestStorage, listGuestKeys } from '../support/guestDevice';
 import { createLogin, registerLogin } from '../support/logins';
-import { addRound, startMatch } from '../support/matchActions';
+import { addRound, startMatch, typeEntries } from '../support/matchActions';
 
 const RUNNING_MATCH = /Ana leads by 18/;
 
@@ -38,18 +38,37 @@ test('a guest’s Settings says where the data is, and offers no sync or backup'
   ).toBeNull();
 });
 
-test('signing up keeps the running match', async () => {
-  const { displayName, email, password } = createLogin();
-  await renderGuestSettings();
-
+async function submitSignUp({ displayName, email, password }) {
   await pressButton('Sign up');
   await fillField('Name', displayName);
   await fillField('E-mail', email);
   await fillField('Password', password);
   await pressButton('Create account');
-
   await waitForSyncStatus('Synced');
+}
+
+test('signing up keeps the running match', async () => {
+  await renderGuestSettings();
+
+  await submitSignUp(createLogin());
+
   expect(await screen.findByRole('button', { name: RUNNING_MATCH })).toBeOnTheScreen();
+});
+
+test('signing up keeps the scores that were typed and not saved', async () => {
+  const services = await renderApp(createEmulatorDevice({ storage: await createGuestStorage() }));
+  await pressButton(RUNNING_MATCH);
+  await pressButton(/^Add round/);
+  await typeEntries([7, 8]);
+  await renderApp(services);
+  await openTab('Settings');
+
+  await submitSignUp(createLogin());
+
+  await pressButton(RUNNING_MATCH);
+  await pressButton(/round 2/);
+  await pressButton('Save round');
+  expect(screen.getByRole('button', { name: /^Ana, total 37/ })).toBeOnTheScreen();
 });
 
 test('matches that were declined at sign-in can be added from Settings', async () => {

@@ -1,10 +1,12 @@
 import { GUEST_OWNER_ID } from '../../domain/account';
 import { adoptGuestRecords, countRecords } from '../../domain/guest/guestRecords';
+import type { Match } from '../../domain/records/match';
 import {
   readTransferDecision,
   writeTransferDecision,
   type TransferDecision,
 } from '../../storage/storedTransferDecision';
+import { loadRoundDrafts, storeRoundDrafts } from '../matches/draftThunks';
 import { selectAllRecords } from '../records/recordSelectors';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext } from '../records/recordThunks';
@@ -18,11 +20,23 @@ function reportTransfer(accountId: string, transfer: GuestTransferState): AppThu
   };
 }
 
+/** Keeps the scores that are typed into a running match and not saved yet. */
+function copyRoundDrafts(matches: readonly Match[], accountId: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    for (const match of matches.filter(({ status, deleted }) => status === 'active' && !deleted)) {
+      const drafts = await dispatch(loadRoundDrafts(match));
+      if (Object.keys(drafts).length > 0)
+        dispatch(storeRoundDrafts({ id: match.id, ownerId: accountId }, drafts));
+    }
+  };
+}
+
 /** Every prefix of these writes can be repeated: the guest's copy goes once the account's is stored. */
 function moveGuestRecords(accountId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services, persistence }) => {
     const isAccountOpen = (): boolean => selectOpenAccountId(getState()) === accountId;
     const { records, hasUnloadedShard } = await persistence.readRecords(GUEST_OWNER_ID);
+    await dispatch(copyRoundDrafts(records.matches, accountId));
     await persistence.waitUntilHistoryLoaded();
     if (!isAccountOpen()) return;
 
