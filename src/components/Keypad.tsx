@@ -33,6 +33,7 @@ const Key = styled(Touchable)<{ $isFunction: boolean; $height: number }>`
   height: ${({ $height }) => $height}px;
   align-items: center;
   justify-content: center;
+  border: 1px solid ${({ theme }) => (theme.isDark ? 'transparent' : theme.colors.border)};
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ theme, $isFunction }) => theme.colors[$isFunction ? 'accentTint' : 'surfaceMuted']};
 `;

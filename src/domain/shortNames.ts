@@ -1,5 +1,6 @@
 // A longer shared start is not worth the space: "Grandpa" and "Grandma" read alike at a glance.
 const MAX_DISTINGUISHING_LENGTH = 4;
+const MIN_TAIL_LENGTH = 3;
 
 /** For "Mary Ann Lee": "Mary Ann Lee", "Ann Lee" and "Lee". */
 function listWordSuffixes(name: string): string[] {
@@ -29,8 +30,8 @@ function shortenName(name: string, otherNames: string[], maxLength: number): str
   const commonCount = Math.max(
     ...otherNames.map((otherName) => countCommonCharacters(characters, Array.from(otherName))),
   );
-  if (commonCount < maxLength - 1) return name;
-  const tailIndex = Math.min(commonCount - 1, characters.length - (maxLength - 2));
+  if (commonCount < maxLength - 2) return name;
+  const tailIndex = Math.min(commonCount - 1, characters.length - MIN_TAIL_LENGTH);
   return `${characters[0] ?? ''}…${characters.slice(tailIndex).join('')}`;
 }
 

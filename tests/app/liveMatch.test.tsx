@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Dimensions } from 'react-native';
+import { addFixtureMatch, getProgress } from '../../dev/sample/championships';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import {
   getFrontLayer,
@@ -8,30 +9,8 @@ import {
   renderApp,
   renderOfflineApp,
 } from '../support/app';
-import { addRound, pressKeys, typeEntries } from '../support/matchActions';
-
-async function openLiveMatch(
-  gameSource,
-  { names = ['Ana', 'Ben'], rounds = [], services = {} } = {},
-) {
-  const builder = new RecordBuilder();
-  const game = builder.addGame(gameSource);
-  builder.addMatch({ game, competitors: builder.addPlayers(...names), rounds, status: 'active' });
-  const appServices = await renderOfflineApp(builder.records, services);
-  await pressButton(new RegExp(`^${game.name},`));
-  return appServices;
-}
-
-function getRoundLabels() {
-  return screen
-    .queryAllByRole('button', { name: /^Edit round/ })
-    .map((row) => row.props.accessibilityLabel)
-    .sort();
-}
-
-function dismissSheet() {
-  fireEvent(screen.getByTestId('sheet'), 'accessibilityEscape');
-}
+import { dismissSheet, getRoundLabels, openLiveMatch } from '../support/liveMatchActions';
+import { addRound, pickMenuItem, pressKeys, typeEntries } from '../support/matchActions';
 
 describe('entering a round', () => {
   test('a saved round is there after a restart', async () => {
@@ -91,7 +70,7 @@ describe('entering a round', () => {
   test('an unexpected sum gets a warning and can still be saved', async () => {
     await openLiveMatch('hearts', { names: ['Ana', 'Ben', 'Carla', 'Diego'] });
     await addRound(13, 5, '', 0);
-    expect(screen.getByText('This round adds up to 18, not 26 or 78.')).toBeOnTheScreen();
+    expect(screen.getByText('This round adds up to 18, not 26, 78 or −26.')).toBeOnTheScreen();
 
     await pressButton('Save anyway');
 
@@ -148,8 +127,10 @@ describe('entering a round', () => {
 
   test('a failed write is shown', async () => {
     const { storage } = await openLiveMatch('dominoes');
+    await pressButton('Add round 1');
+    await pressKeys('5');
     jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
-    await addRound(5);
+    await pressButton('Save round');
     expect(await screen.findByText(/^Couldn’t save to this device/)).toBeOnTheScreen();
 
     await addRound(5);
@@ -204,8 +185,13 @@ describe('undo', () => {
 });
 
 describe('ending a match', () => {
-  test('Spades ends for the side that drops to the loss threshold', async () => {
-    await openLiveMatch('spades');
+  test('a match ends for the side that drops to the loss threshold', async () => {
+    await openLiveMatch({
+      name: 'Slide',
+      targetScore: 500,
+      lossThreshold: -200,
+      allowNegative: true,
+    });
     await addRound(180, '-210');
 
     expect(getFrontLayer().getByRole('heading', { name: 'Ana wins' })).toBeOnTheScreen();
@@ -235,7 +221,7 @@ describe('ending a match', () => {
     expect(screen.getByText('Ana and Ben win')).toBeOnTheScreen();
 
     await pressButton('Change winner');
-    await pressControl('checkbox', 'Ana');
+    await pressControl('checkbox', 'Ben won');
     await pressButton('Finish match');
 
     const labels = screen.getAllByLabelText(/^\d(st|nd|rd),/).map((row) => row.props['aria-label']);
@@ -250,6 +236,60 @@ describe('ending a match', () => {
 
     expect(screen.getByRole('button', { name: 'Rematch' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'No winner' })).toBeOnTheScreen();
+  });
+
+  test('finishing removes an earlier toast and its Undo', async () => {
+    await openLiveMatch('dominoes', {
+      rounds: [
+        [10, 5],
+        [0, 50],
+      ],
+    });
+    await pressButton(/^Edit round 2/);
+    await pressButton('Delete round');
+    expect(screen.getByText('Round 2 deleted')).toBeOnTheScreen();
+
+    await pickMenuItem('Finish match');
+    await pressButton('Finish match');
+
+    expect(screen.getByRole('heading', { name: 'Ana wins' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('a win is celebrated', async () => {
+    await openLiveMatch('dominoes');
+    await addRound(100);
+
+    await pressButton('Finish match');
+
+    expect(screen.getByTestId('confetti', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('cancelling an unscored fixture makes it ready to play again', async () => {
+    const builder = new RecordBuilder();
+    const entrants = builder.addPlayers('Ana', 'Ben', 'Carla');
+    const championship = builder.addChampionship({ game: builder.addGame('dominoes'), entrants });
+    const [fixture] = getProgress(builder, championship).fixtures;
+    addFixtureMatch(builder, championship, fixture, { status: 'active' });
+    await renderOfflineApp(builder.records);
+    await pressButton(/^Dominoes,/);
+    expect(screen.getByRole('button', { name: /Family Cup/ })).toBeOnTheScreen();
+
+    await pickMenuItem('Cancel match');
+    await pressControl('radio', 'Championships');
+    await pressButton(/^Family Cup/);
+
+    expect(screen.queryByText('In play')).toBeNull();
+    expect(screen.getByRole('button', { name: /^Play next fixture/ })).toBeOnTheScreen();
+  });
+
+  test('a scored match cannot be cancelled', async () => {
+    await openLiveMatch('dominoes');
+    await addRound(5);
+
+    await pressButton('More actions');
+
+    expect(screen.queryByRole('button', { name: 'Cancel match' })).toBeNull();
   });
 
   test('abandoning can be undone', async () => {

@@ -50,13 +50,18 @@ for (const participantCount of [2, 6, 12]) {
       );
       const rounds = [names.map((_, seat) => (seat === 0 ? -1250 : 9))];
       builder.addMatch({
-        game: builder.addGame('scrabble'),
+        game: builder.addGame({
+          name: 'Marathon',
+          winRule: 'highest_open_ended',
+          targetScore: null,
+          allowNegative: true,
+        }),
         competitors: builder.addPlayers(...names),
         rounds,
         status: 'active',
       });
     });
-    await tapButton(page, /^Scrabble/);
+    await tapButton(page, /^Marathon/);
 
     const total = getControl(page, 'button', /total −1,250/)
       .getByText('−1,250')
@@ -73,13 +78,39 @@ test('the round numbers stay in view while the table scrolls sideways', async ({
   await openPreview(page, (builder) => {
     const competitors = builder.addPlayers(...'ABCDEFGHIJKL');
     const rounds = [competitors.map((_, seat) => 100 + seat)];
-    builder.addMatch({ game: builder.addGame('scrabble'), competitors, rounds, status: 'active' });
+    builder.addMatch({
+      game: builder.addGame({
+        name: 'Marathon',
+        winRule: 'highest_open_ended',
+        targetScore: null,
+        allowNegative: true,
+      }),
+      competitors,
+      rounds,
+      status: 'active',
+    });
   });
-  await tapButton(page, /^Scrabble/);
+  await tapButton(page, /^Marathon/);
   const row = getControl(page, 'button', /^Edit round 1/);
 
   await row.getByText('111').scrollIntoViewIfNeeded();
 
   await expect(row.getByText('101')).not.toBeInViewport();
   await expect(row.getByText('1', { exact: true })).toBeInViewport();
+});
+
+test('the sum warning leaves the selected row in view at 320 by 568', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page, (builder) => {
+    const competitors = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
+    builder.addMatch({ game: builder.addGame('hearts'), competitors, status: 'active' });
+  });
+  await tapButton(page, /^Hearts/);
+  await tapButton(page, 'Add round 1');
+  await tapKeys(page, '13/5//4');
+
+  await tapButton(page, 'Save round');
+
+  await expect(page.getByText(/^This round adds up to 22/)).toBeInViewport({ ratio: 1 });
+  await expect(getControl(page, 'radio', 'Points for Diego: 4')).toBeInViewport({ ratio: 0.95 });
 });

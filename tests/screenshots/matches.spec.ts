@@ -123,10 +123,20 @@ test('live match of twelve with long names and totals', async ({ page }) => {
     const rounds = Array.from({ length: 25 }, () =>
       competitors.map((_, seat) => [-50, 5000][seat] ?? builder.random.getInteger(0, 90)),
     );
-    builder.addMatch({ game: builder.addGame('scrabble'), competitors, rounds, status: 'active' });
+    builder.addMatch({
+      game: builder.addGame({
+        name: 'Marathon',
+        winRule: 'highest_open_ended',
+        targetScore: null,
+        allowNegative: true,
+      }),
+      competitors,
+      rounds,
+      status: 'active',
+    });
   });
   await saveScreenshot(page, 'matches-12');
-  await tapButton(page, /^Scrabble/);
+  await tapButton(page, /^Marathon/);
   await saveScreenshot(page, 'live-12');
   await tapButton(page, /^Kai, total/);
   await saveScreenshot(page, 'live-12-entry');

@@ -4,7 +4,6 @@ import {
   type DataPoint,
   type LineChartLayout,
 } from '../../domain/charts/lineChart';
-import { getInitial } from '../../domain/names';
 import type { Profile } from '../../domain/roster/profiles';
 import type { AppTheme } from '../../theme/themes';
 import { formatNumber } from '../../formatters/format';
@@ -24,9 +23,9 @@ import {
 const MIN_HEIGHT = 200;
 const BADGE_OFFSET = 14;
 
-/** A badge holds the participant's initial, at the end of its line. */
+/** A badge holds the participant's initials, at the end of its line. */
 function getBadgeRadius(fontSize: number): number {
-  return Math.round(fontSize * 0.8);
+  return Math.round(fontSize);
 }
 
 function getBadgeSpacing(fontSize: number): number {
@@ -88,8 +87,8 @@ export function drawRunningTotals(
       { data: createCirclesPath([badge], radius), fill: color, opacity },
     ];
   });
-  const initials = profiles.map(({ name }, seat): TextShape => ({
-    text: getInitial(name),
+  const initials = profiles.map((profile, seat): TextShape => ({
+    text: profile.initials,
     x: badgeX,
     y: badgeYs[seat] ?? 0,
     anchor: 'middle',

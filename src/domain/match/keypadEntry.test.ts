@@ -1,7 +1,7 @@
-import { applyEntryKey, evaluateEntry } from './keypadEntry';
+import { applyEntryKey, applyFieldKey, createEntryScore, evaluateEntry } from './keypadEntry';
 
 function evaluateKeys(keys) {
-  return evaluateEntry(keys.reduce(applyEntryKey, ''));
+  return evaluateEntry(keys.reduce((entry, key) => applyEntryKey(entry, key), ''));
 }
 
 test.each([
@@ -16,7 +16,32 @@ test.each([
   ['a second operator replaces the first', ['9', '+', '-', '2'], 7],
   ['a trailing operator is ignored', ['9', '+'], 9],
   ['backspace removes the last key', ['1', '2', 'backspace'], 1],
+  ['a product comes before a sum', ['2', '+', '3', '*', '4', '-', '1'], 13],
+  ['the sign key negates a whole product', ['9', '+', '2', '*', '3', 'sign'], 3],
+  ['a trailing times key is ignored', ['9', '*'], 9],
+  ['the times key needs a number before it', ['*', '4'], 4],
   ['negative zero is zero', ['0', 'sign'], 0],
 ])('%s', (_title, keys, expected) => {
   expect(evaluateKeys(keys)).toBe(expected);
+});
+
+test.each([
+  ['a digit replaces it', '30', ['5'], '5'],
+  ['a digit replaces its sign too', '-30', ['5'], '5'],
+  ['the sign key negates it', '30', ['sign'], '-30'],
+  ['the sign key and a digit replace it with a negative', '30', ['sign', '5'], '-5'],
+  ['the sign key negates the result of a calculation', '12+18', ['sign'], '-30'],
+  ['an operator continues it', '30', ['+', '5'], '30+5'],
+])('with a saved value selected, %s', (_title, text, keys, expected) => {
+  const field = keys.reduce((current, key) => applyFieldKey(current, key), {
+    text,
+    selection: 'all',
+  });
+
+  expect(field.text).toBe(expected);
+});
+
+test('a score keeps its calculation, and a plain number none', () => {
+  expect(createEntryScore('12*3+')).toEqual({ points: 36, expression: '12*3' });
+  expect(createEntryScore('-12+')).toEqual({ points: -12 });
 });

@@ -21,11 +21,9 @@ test('accepts a value on its limits', () => {
 });
 
 test('accepts any of the expected sums', () => {
-  expect(
-    findUnexpectedSum({ ...DEFAULT_RULES, expectedRoundSums: [26, 78] }, [26, 26, 26, 0]),
-  ).toBeNull();
+  expect(findUnexpectedSum([26, 78], [26, 26, 26, 0])).toBeNull();
 });
 
 test('reports an unexpected sum of 0', () => {
-  expect(findUnexpectedSum({ ...DEFAULT_RULES, expectedRoundSums: [26] }, [0, 0])).toBe(0);
+  expect(findUnexpectedSum([26], [0, 0])).toBe(0);
 });

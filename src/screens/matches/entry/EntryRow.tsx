@@ -12,6 +12,7 @@ import { translate } from '../../../translations/translate';
 import { formatExpression } from './entryText';
 
 const MAX_EXPRESSION_TAIL_LENGTH = 20;
+const MAX_ENTRY_LENGTH_BESIDE_TOTAL = 5;
 // A long product would otherwise push the name out of the row.
 const MAX_SHOWN_POINTS = 99_999_999;
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
@@ -86,7 +87,7 @@ export const EntryRow = memo(function EntryRow({
           <Row>
             <Fill>
               <AppText {...TEXT_PROPS} variant="small" color="textSecondary">
-                {totalText}
+                {!(hasOperator(entry) && entry.length > MAX_ENTRY_LENGTH_BESIDE_TOTAL) && totalText}
               </AppText>
             </Fill>
             {hasOperator(entry) && (

@@ -16,14 +16,13 @@ import {
   type PointsLimits,
 } from '../../../domain/match/roundValidation';
 import type { Profile } from '../../../domain/roster/profiles';
-import { formatNumber } from '../../../formatters/format';
 import { Sheet } from '../../../modals/Sheet';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import { translate } from '../../../translations/translate';
 import { fitNames } from '../scoring/fitNames';
 import { EntryList } from './EntryList';
 import { EntryRow } from './EntryRow';
-import { describePointsError } from './entryText';
+import { describePointsError, describeUnexpectedSum } from './entryText';
 import { PhaseToggle } from './PhaseToggle';
 import { SumShortcuts } from './SumShortcuts';
 import { useEntries } from './useEntries';
@@ -185,15 +184,7 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
           )}
           <EntryList keys={keys} selectedKey={selectedKey} renderRow={renderRow} />
           {isWarningShown ? (
-            <Notice
-              tone="warning"
-              message={translate('matches.entry.unexpectedSum', {
-                sum: formatNumber(unexpectedSum),
-                expected: expectedSums
-                  .map(formatNumber)
-                  .join(translate('matches.entry.sumSeparator')),
-              })}
-            />
+            <Notice tone="warning" message={describeUnexpectedSum(unexpectedSum, expectedSums)} />
           ) : (
             <SumShortcuts
               rows={rows}

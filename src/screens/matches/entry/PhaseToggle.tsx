@@ -8,7 +8,7 @@ import { translate } from '../../../translations/translate';
 
 const Container = styled(Touchable)<{ $isChecked: boolean }>`
   width: 68px;
-  min-height: 48px;
+  min-height: ${({ theme }) => theme.minTargetSize}px;
   align-items: center;
   justify-content: center;
   border-radius: ${({ theme }) => theme.radii.card}px;

@@ -18,3 +18,14 @@ export function formatExpression(entry: string): string {
     .replaceAll('*', '×');
   return `${expression.trim()} =`;
 }
+
+export function describeUnexpectedSum(sum: number, expectedSums: readonly number[]): string {
+  const texts = expectedSums.map(formatNumber);
+  const values = { sum: formatNumber(sum), last: texts.at(-1) ?? '' };
+  return texts.length === 1
+    ? translate('matches.entry.unexpectedSum', values)
+    : translate('matches.entry.unexpectedSumOfSeveral', {
+        ...values,
+        others: texts.slice(0, -1).join(', '),
+      });
+}

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
@@ -29,6 +29,10 @@ const LinkArea = styled.View`
   padding: 8px ${({ theme }) => theme.gutter}px 0;
 `;
 
+const HeaderLink = styled.View`
+  max-width: 220px;
+`;
+
 interface LiveFrameProps {
   view: MatchView;
   actions: ScoreActions;
@@ -55,6 +59,8 @@ export function LiveFrame({
 }: LiveFrameProps): ReactElement {
   const { match, gameName, profiles } = view;
   const dispatch = useAppDispatch();
+  // A bottom sheet would also cover a screen above this one, such as the big screen.
+  const isFocused = useIsFocused();
   const isShort = useIsShortWindow();
   const [sheet, setSheet] = useState<'menu' | 'finish' | null>(null);
   const [dismissedRounds, setDismissedRounds] = useState(match.rounds);
@@ -65,10 +71,11 @@ export function LiveFrame({
   const isEndRuleMet = getScoreSheetModule(match).isEndRuleMet(match);
   const isPromptDue =
     isEndRuleMet && !isEntering && !onBeforeFinish && !isEqual(match.rounds, dismissedRounds);
-  const isFinishOpen = match.status === 'active' && (sheet ? sheet === 'finish' : isPromptDue);
+  const isFinishOpen =
+    isFocused && match.status === 'active' && (sheet ? sheet === 'finish' : isPromptDue);
   const requestFinish = onBeforeFinish ?? (() => setSheet('finish'));
 
-  function confirmFinish(options: FinishOptions = {}): void {
+  function confirmFinish(options: FinishOptions): void {
     playSuccessHaptic();
     dispatch(updateMatch(match.id, (current, { now }) => finishMatch(current, options, now)));
   }
@@ -85,7 +92,11 @@ export function LiveFrame({
       subtitle={subtitle}
       actions={
         <>
-          {isShort && <ChampionshipLink match={match} />}
+          {isShort && (
+            <HeaderLink>
+              <ChampionshipLink match={match} />
+            </HeaderLink>
+          )}
           <HeaderIconButton
             icon="undo-variant"
             accessibilityLabel={translate('matches.live.undo')}

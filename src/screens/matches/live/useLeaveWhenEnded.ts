@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useShowToast } from '../../../components/Toast';
 import type { Match } from '../../../domain/records/match';
@@ -5,12 +6,13 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAllChampionships } from '../../../store/records/recordSelectors';
 
-/** Leaves Live Match once the match has ended, here or on another device, but never mid-entry. */
+/** Leaves Live Match once the match has ended, here or on another device, but never mid-entry or from under another screen. */
 export function useLeaveWhenEnded(
   { id, status, championshipId }: Match,
   isEnteringRound: boolean,
 ): void {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const showToast = useShowToast();
   const hasChampionship = useAppSelector((state) =>
     selectAllChampionships(state).some(
@@ -19,11 +21,20 @@ export function useLeaveWhenEnded(
   );
 
   useEffect(() => {
-    if (status === 'active' || isEnteringRound) return;
+    if (status === 'active' || isEnteringRound || !isFocused) return;
     // An earlier toast offers to undo a score that the confirmed result includes.
     if (status === 'finished') showToast(null);
     if (hasChampionship && championshipId) navigation.popTo('Championship', { championshipId });
     else if (status === 'abandoned') navigation.goBack();
     else navigation.replace('MatchDetail', { matchId: id });
-  }, [championshipId, hasChampionship, id, isEnteringRound, navigation, showToast, status]);
+  }, [
+    championshipId,
+    hasChampionship,
+    id,
+    isEnteringRound,
+    isFocused,
+    navigation,
+    showToast,
+    status,
+  ]);
 }

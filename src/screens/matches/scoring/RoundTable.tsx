@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -21,7 +21,9 @@ import {
 } from './RoundTableRow';
 import { createTableRow, listNumberedRounds, type TableWording } from './tableRows';
 
-const MIN_COLUMN_WIDTH = 68;
+const MIN_COLUMN_WIDTH = 56;
+/** Columns that scroll anyway may as well leave room for the names. */
+const MIN_SCROLLING_COLUMN_WIDTH = 68;
 /** The colour dot and the padding. */
 const HEADER_NAME_INSET = 18;
 const DETAIL_ROW_COUNT = 12;
@@ -42,9 +44,9 @@ function getContentWidth(
   minColumnWidth: number,
 ): number {
   const availableWidth = viewportWidth - NUMBER_COLUMN_WIDTH;
-  const fittingCount = Math.max(1, availableWidth / minColumnWidth);
-  const visibleCount =
-    fittingCount >= columnCount ? columnCount : Math.max(1, Math.floor(fittingCount - 0.5) + 0.5);
+  if (columnCount * minColumnWidth <= availableWidth) return viewportWidth;
+  const fittingCount = availableWidth / Math.max(minColumnWidth, MIN_SCROLLING_COLUMN_WIDTH);
+  const visibleCount = Math.max(1, Math.floor(fittingCount - 0.5) + 0.5);
   return NUMBER_COLUMN_WIDTH + (columnCount * availableWidth) / visibleCount;
 }
 
@@ -72,6 +74,8 @@ interface RoundTableProps extends TableWording {
   minColumnWidth?: number;
   /** The table takes free space beyond this many rows, and scrolls when it has more. */
   minRowCount?: number;
+  /** The table scrolls sideways to this column. */
+  focusedSeat?: number;
   /** Also called for a round with a `kind`. Keep its identity, or every row renders again. */
   onPressRound?: (roundId: string, seat: number) => void;
 }
@@ -83,6 +87,7 @@ export function RoundTable({
   title = translate('matches.live.roundColumn'),
   minColumnWidth = MIN_COLUMN_WIDTH,
   minRowCount = DETAIL_ROW_COUNT,
+  focusedSeat = 0,
   onPressRound,
   ...wording
 }: RoundTableProps): ReactElement {
@@ -99,6 +104,12 @@ export function RoundTable({
   const columnWidth = (contentWidth - NUMBER_COLUMN_WIDTH) / profiles.length;
   const shortNames = fitNames(profiles, columnWidth - HEADER_NAME_INSET, 13 * textScale);
 
+  const scrollView = useRef<Animated.ScrollView>(null);
+  const focusedOffset = Math.max(0, (focusedSeat - 1) * columnWidth);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: focusedOffset, animated: false });
+  }, [focusedOffset]);
+
   return (
     <Frame
       testID="roundTable"
@@ -107,6 +118,7 @@ export function RoundTable({
     >
       <Viewport onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
         <Animated.ScrollView
+          ref={scrollView}
           horizontal
           bounces={false}
           onScroll={handleScroll}

@@ -47,7 +47,7 @@ const Cell = styled.View`
   min-width: 0;
   align-items: center;
   justify-content: center;
-  padding: 0 3px;
+  padding: 0 2px;
 `;
 
 const HeaderName = styled(Row)`

@@ -1,7 +1,11 @@
 import { getDealerPosition } from '../../../domain/match/progress';
+import { shortenNames } from '../../../domain/shortNames';
 import { translate } from '../../../translations/translate';
 import type { MatchView } from '../MatchLoader';
 import type { PanelMark } from './PanelMarks';
+
+/** What the header has room for at 320 dp. */
+const MAX_NAME_LENGTH = 11;
 
 export interface DealerMark {
   seat: number;
@@ -19,7 +23,9 @@ export function getDealerMark(
   const members = (position && profiles[position.seat]?.members) ?? [];
   const dealer = position && members[position.memberIndex];
   if (!position || !dealer) return undefined;
-  const sentence = translate('matches.live.playerDeals', { name: dealer.name });
+  const names = profiles.flatMap((profile) => profile.members.map(({ name }) => name));
+  const name = shortenNames(names, MAX_NAME_LENGTH)[names.indexOf(dealer.name)] ?? dealer.name;
+  const sentence = translate('matches.live.playerDeals', { name });
   const label = members.length > 1 ? sentence : translate('matches.live.deals');
-  return { seat: position.seat, sentence, mark: { icon: 'cards-playing-outline', label } };
+  return { seat: position.seat, sentence, mark: { icon: 'cards', label } };
 }

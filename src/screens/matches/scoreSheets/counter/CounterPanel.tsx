@@ -9,6 +9,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { formatNumber, formatSignedNumber } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
 import { FittedTotal } from '../../scoring/FittedTotal';
+import { getTileWidth } from '../../scoring/panelLayout';
 import {
   MarkPill,
   PANEL_TEXT_PROPS,
@@ -20,6 +21,7 @@ import { describeStanding, getPanelColor, type Standing } from '../../scoring/st
 import type { CounterLayout } from './counterLayout';
 
 const MAX_SEGMENT_COUNT = 15;
+const MIN_SPARE_WIDTH_FOR_LATEST = 44;
 
 const Panel = styled.View<{ $color: string; $layout: CounterLayout }>`
   width: ${({ $layout }) => $layout.panelWidth}px;
@@ -31,8 +33,8 @@ const Panel = styled.View<{ $color: string; $layout: CounterLayout }>`
 
 const Corner = styled.View`
   position: absolute;
-  top: 8px;
-  right: 10px;
+  top: 5px;
+  right: 8px;
 `;
 
 /** One segment per point up to a small target, as on a peg board. */
@@ -89,6 +91,8 @@ export function CounterPanel({
   const { profile, total, rank, hasLeft, progress } = standing;
   const { isCompact, tileWidth, tileHeight, fontSize } = layout;
   const latestText = latestPoints !== undefined && formatSignedNumber(latestPoints);
+  const spareWidth = tileWidth - getTileWidth(fontSize, formatNumber(total).length);
+  const hasRoomForLatest = !isCompact || spareWidth >= MIN_SPARE_WIDTH_FOR_LATEST;
   const statusText = hasLeft ? translate('matches.live.hasLeft') : progress?.label;
   const bar = progress && <TargetBar fraction={progress.fraction} target={target} />;
   const name = (
@@ -105,9 +109,15 @@ export function CounterPanel({
   const tile = (
     <ScoreTile style={{ width: tileWidth, height: tileHeight }}>
       <FittedTotal total={total} size={fontSize} />
-      {!isCompact && (
+      {hasRoomForLatest && (
         <Corner>
-          <AppText variant="title" color="onScoreTile" isNumeric allowFontScaling={false}>
+          <AppText
+            variant={isCompact ? 'small' : 'title'}
+            weight="bold"
+            isNumeric
+            allowFontScaling={false}
+            style={{ color: theme.isDark ? theme.colors.onScoreTile : profile.color }}
+          >
             {latestText}
           </AppText>
         </Corner>
@@ -132,7 +142,7 @@ export function CounterPanel({
                   {name}
                   {mark && <MarkPill icon={mark.icon} />}
                   <AppText {...PANEL_TEXT_PROPS} variant="small" weight="bold" isNumeric>
-                    {hasLeft ? statusText : latestText}
+                    {hasLeft && statusText}
                   </AppText>
                   <RankMark rank={rank} size={18} />
                 </Row>

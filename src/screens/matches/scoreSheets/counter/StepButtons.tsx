@@ -15,8 +15,9 @@ const Step = styled(Touchable)<{ $width: number; $height: number; $isPrimary: bo
   align-items: center;
   justify-content: center;
   border-radius: ${({ theme }) => theme.radii.card}px;
-  border: 1px solid ${({ theme }) => theme.colors.onColorBorder};
-  background-color: ${({ theme, $isPrimary }) => ($isPrimary ? theme.colors.scoreTile : 'transparent')};
+  border: 1px solid
+    ${({ theme, $isPrimary }) => theme.colors[$isPrimary ? 'onColorBorder' : 'onColorFill']};
+  background-color: ${({ theme, $isPrimary }) => ($isPrimary ? theme.colors.onColorFill : 'transparent')};
 `;
 
 interface StepButtonsProps {
@@ -57,13 +58,7 @@ export function StepButtons({
           })}
           onPress={() => onPressStep(points)}
         >
-          <AppText
-            size={fontSize}
-            weight="bold"
-            color={points > 0 ? 'onScoreTile' : 'onColor'}
-            isNumeric
-            allowFontScaling={false}
-          >
+          <AppText size={fontSize} weight="bold" color="onColor" isNumeric allowFontScaling={false}>
             {labels[index]}
           </AppText>
         </Step>

@@ -46,6 +46,7 @@ const TableArea = styled.View<{ $bottomPadding: number }>`
 const KEYPAD_COLUMN_STYLE = {
   flexGrow: 1,
   justifyContent: 'flex-end',
+  paddingLeft: 8,
   paddingRight: 16,
   paddingBottom: 12,
 } as const;

@@ -37,6 +37,7 @@ export function TurnsTable({
       {...props}
       match={{ ...match, rounds }}
       profiles={profiles}
+      focusedSeat={match.participants.find(({ key }) => key === nextTurn?.key)?.seat}
       title={translate('matches.turns.column')}
       describeCell={(round, { key }) =>
         round === nextRow && key === nextTurn?.key
