@@ -2,10 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
 import { AvatarStack } from '../components/Avatar';
-import { Chip } from '../components/Chip';
 import { Icon } from '../components/Icon';
-import { Column, Fill, Row, WrappingRow } from '../components/layout';
-import { RadioMark } from '../components/RadioMark';
+import { Column, Fill, Row } from '../components/layout';
+import { SegmentedControl } from '../components/SegmentedControl';
 import { FieldError } from '../components/TextField';
 import { Touchable } from '../components/Touchable';
 import {
@@ -97,7 +96,7 @@ export function ResultEditor({
   const kinds = (['rule', 'shared', 'order', 'none'] as const).filter(
     (kind) =>
       ({
-        rule: !!renderTotal || result.winnerSeats.length > 0,
+        rule: true,
         shared: !requiresSingleWinner,
         order: !isDuel || choice.kind === 'order',
         none: !requiresSingleWinner && !requiresOrder,
@@ -107,24 +106,16 @@ export function ResultEditor({
 
   return (
     <Column>
-      <WrappingRow>
-        {kinds.map((kind) => {
-          const isChecked = kind === choice.kind;
-          // A second tap leaves the mode, which is the way back to one winner without scores.
-          const nextKind = isChecked ? 'rule' : kind;
-          return (
-            <Chip
-              key={kind}
-              role="checkbox"
-              aria-checked={isChecked}
-              isHighlighted={isChecked}
-              leading={<RadioMark isChecked={isChecked} />}
-              label={translate(`matches.choice.${kind === 'shared' && isDuel ? 'draw' : kind}`)}
-              onPress={() => onChange(changeChoiceKind(choice, nextKind, result))}
-            />
-          );
-        })}
-      </WrappingRow>
+      {kinds.length > 1 && (
+        <SegmentedControl
+          options={kinds.map((kind) => ({
+            value: kind,
+            label: translate(`matches.choice.${kind === 'shared' && isDuel ? 'draw' : kind}`),
+          }))}
+          value={choice.kind === 'single' ? 'rule' : choice.kind}
+          onChange={(kind) => onChange(changeChoiceKind(choice, kind, result))}
+        />
+      )}
       <AppText variant="small" color="textSecondary">
         {translate(`matches.choice.${choice.kind === 'order' ? 'pickOrder' : winnerHint}`)}
       </AppText>
@@ -136,12 +127,12 @@ export function ResultEditor({
             <Row>
               <AvatarStack members={members} size={28} maxCount={2} />
               <Fill>
-                <AppText variant="label" numberOfLines={3}>
+                <AppText variant="label" numberOfLines={3} maxFontSizeMultiplier={1.3}>
                   {name}
                 </AppText>
               </Fill>
               {renderTotal?.(key, seat) ?? (
-                <AppText variant="heading" isNumeric>
+                <AppText variant="heading" isNumeric maxFontSizeMultiplier={1.3}>
                   {formatNumber(result.totals[seat] ?? null)}
                 </AppText>
               )}

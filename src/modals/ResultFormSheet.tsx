@@ -113,6 +113,7 @@ export function ResultFormSheet({
           keyboardType={rules.allowNegative ? SIGNED_NUMBER_KEYBOARD : 'number-pad'}
           returnKeyType="done"
           selectTextOnFocus
+          maxFontSizeMultiplier={1.1}
           value={texts.get(key) ?? String(result.totals[seat] ?? '')}
           onChangeText={(text) => setTexts(new Map(texts).set(key, text))}
         />

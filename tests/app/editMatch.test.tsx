@@ -113,7 +113,7 @@ describe('a finished match', () => {
   test('takes a finishing order, and keeps its date and duration', async () => {
     await openMatch('finished');
     await pickMenuItem('Change result');
-    await pressControl('checkbox', 'Finishing order');
+    await pressControl('radio', 'Order');
     await pressButton('Place Carla next');
     await pressButton('Place Ben next');
     expect(getFrontLayer().getByRole('heading', { name: 'Carla wins' })).toBeOnTheScreen();

@@ -58,7 +58,7 @@ test('edit a match, finish it and correct its result', async ({ page }) => {
   await tapButton(page, 'Finish match');
   await saveWithText(page, 'result-detail', 'Left early');
   await pickMenuItem(page, 'Change result');
-  await tapControl(page, 'checkbox', 'Finishing order');
+  await tapControl(page, 'radio', 'Order');
   await tapButton(page, 'Place Carla next');
   await tapButton(page, 'Place Eva next');
   await saveWithText(page, 'result-order', 'Carla wins');

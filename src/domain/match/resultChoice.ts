@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { Match } from '../records/match';
 import { finishMatch, type FinishOptions } from './edits';
 import { getFinalTotals, getMatchRanks, getWinnerSeats } from './results';
@@ -64,6 +65,7 @@ export function changeChoiceKind(
   kind: ResultChoice['kind'],
   result: RuleResult,
 ): ResultChoice {
+  if (kind === choice.kind) return choice;
   if (kind !== 'shared') return { kind, keys: [] };
   const winnerSeats = getChosenWinnerSeats(choice, result);
   const isDraw = result.keys.length === 2;
@@ -93,8 +95,11 @@ function getChosenRanks(choice: ResultChoice, result: RuleResult): number[] {
   return sortKeys.map((sortKey) => 1 + sortKeys.filter((other) => other < sortKey).length);
 }
 
+/** Picking the one whom the scores name leaves the result to them, so it follows a correction. */
 export function getFinishOptions(choice: ResultChoice, result: RuleResult): FinishOptions {
-  if (choice.kind === 'rule') return {};
+  const confirmsRule =
+    choice.kind === 'single' && isEqual(listSeats(result, choice.keys), result.winnerSeats);
+  if (choice.kind === 'rule' || confirmsRule) return {};
   if (choice.kind === 'order' && choice.keys.length > 0)
     return { ranks: getChosenRanks(choice, result) };
   return { winnerSeats: listSeats(result, choice.keys) };

@@ -61,7 +61,10 @@ export function CompetitorSheet({
   function pickCompetitor(id: string): void {
     // Read again, because `id` may have been created after this render.
     const competitor = getCompetitor(selectRoster(store.getState()), id);
-    if (!isFree(competitor)) return setHasConflict(true);
+    if (!isFree(competitor)) {
+      setHasConflict(true);
+      return;
+    }
     onClose();
     onPick(competitor);
   }

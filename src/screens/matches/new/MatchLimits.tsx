@@ -2,9 +2,8 @@ import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
-import { Chip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { Column, Divider, Row } from '../../../components/layout';
+import { Button } from '../../../components/Button';
+import { Column, Divider } from '../../../components/layout';
 import { getLimitTexts, type LimitErrors } from '../../../domain/match/limitOverrides';
 import type { Match } from '../../../domain/records/match';
 import { usesRoundLimit } from '../../../domain/scoring';
@@ -50,15 +49,14 @@ export function MatchLimits({
           onChange={(texts) => onChange({ limitTexts: { ...limitTexts, ...texts } })}
         />
         {offersPreviousLimits ? (
-          <Row>
-            <Chip
-              label={translate('matches.new.previousLimits', {
-                rules: summarizeRules(previousRules),
-              })}
-              leading={<Icon name="history" size={20} />}
-              onPress={() => onChange({ limitTexts: getLimitTexts(previousRules) })}
-            />
-          </Row>
+          <Button
+            variant="link"
+            icon="history"
+            label={translate('matches.new.previousLimits', {
+              rules: summarizeRules(previousRules),
+            })}
+            onPress={() => onChange({ limitTexts: getLimitTexts(previousRules) })}
+          />
         ) : (
           <AppText variant="small" color="textSecondary">
             {translate('matches.new.limitsHint')}
