@@ -26,6 +26,12 @@ function expectButton(name) {
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 }
 
+async function expectWinner(name, total) {
+  expect(
+    await screen.findByLabelText(new RegExp(`^1st, ${name}, \\D*${total}\\b`)),
+  ).toBeOnTheScreen();
+}
+
 describe('bids', () => {
   test('Spades is played to its winner, with a correction that moves the bag penalty', async () => {
     const hands = ['nil/0 4/9 | 2/2 2/2', 'nil/0 4/9 | 2/2 2/2', 'nil/0 9/9 | 2/2 2/2'];
@@ -46,7 +52,7 @@ describe('bids', () => {
     await pressButtons('Enter bids', '2', 'Blind nil', '2', '9');
     await pressButtons('Enter tricks', '2', '0', '2', 'Save hand', 'Finish match');
 
-    expect(await screen.findByText('Ana & Ben won with 780')).toBeOnTheScreen();
+    await expectWinner('Ana & Ben', 780);
   });
 
   test('a bid survives a restart in the middle of a hand', async () => {
@@ -100,6 +106,15 @@ describe('bids', () => {
     expect(screen.getByRole('radio', { name: 'Tricks of Ben: 7' })).toBeOnTheScreen();
   });
 
+  test('a cleared hand comes back with undo', async () => {
+    await openMatch(buildSheetMatch('wizard', 2, { hands: ['1/1 | 0/0', '2/2 | 0/0'] }));
+    await pressButtons(/^Edit round 1/, 'Clear round');
+    expect(screen.getByText('Round 1 of 20 · 1 card')).toBeOnTheScreen();
+    await pressButton('Undo');
+
+    expectButton(/^Ana, total 70/);
+  });
+
   test('Oh Hell warns if the bids add up to the hand', async () => {
     await openMatch(buildSheetMatch('ohHell', 3));
     await pressButtons('Enter bids', '4', '4', '2');
@@ -124,7 +139,7 @@ describe('bids', () => {
     await openMatch({ builder });
     await pressButtons('Enter bids', '3', 'Nil', '4', '2');
 
-    expectButton(/^Us, total 0, 0 bags, Us 1: Bid 2, Us 1 deals, Us 2: Nil/);
+    expectButton(/^Us, total 0, 0 bags, Us 1: Bid 2, Us 2: Nil, Us 1 deals/);
   });
 });
 
@@ -142,7 +157,7 @@ describe('categories', () => {
     expect(screen.getByLabelText('Bonus at 63, Ana: +35')).toBeOnTheScreen();
     await pressButtons('Chance, Ben: empty', '30', 'Finish match');
 
-    expect(await screen.findByText('Ana won with 385')).toBeOnTheScreen();
+    await expectWinner('Ana', 385);
   });
 
   test('Twos offers only its legal values', async () => {
@@ -183,19 +198,18 @@ describe('categories', () => {
 describe('a finished match', () => {
   test('correcting a hand changes its winner', async () => {
     await openMatch(buildSheetMatch('wizard', 2, { hands: ['1/1 | 1/0'], isFinished: true }));
-    await pressButton(/^Edit round 1/);
-    await pressButtons('0');
+    await pressButtons('Correct scores', /^Edit round 1/, '0');
     await pressControl('radio', 'Tricks of Ben: 0');
     await pressButtons('1', 'Save round');
 
-    expect(await screen.findByText('Ben won with 30')).toBeOnTheScreen();
+    await expectWinner('Ben', 30);
   });
 
   test('correcting a cell changes its winner', async () => {
     await openMatch(buildSheetMatch('yahtzee', 2, { columns: [[3], [2]], isFinished: true }));
-    await pressButtons('Ones, Ben: 2', '5');
+    await pressButtons('Correct scores', 'Ones, Ben: 2', '5');
 
-    expect(await screen.findByText('Ben won with 5')).toBeOnTheScreen();
+    await expectWinner('Ben', 5);
   });
 
   test('its bids are in the statistics of its game', async () => {

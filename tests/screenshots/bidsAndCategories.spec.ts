@@ -43,6 +43,12 @@ async function saveState(page, name, role, label) {
   await saveScreenshot(page, name);
 }
 
+async function openGameStats(page, gameName) {
+  await tapControl(page, 'tab', 'Stats');
+  await tapButton(page, /^Game:/);
+  await tapControl(page, 'radio', gameName);
+}
+
 test('Spades for two pairs', async ({ page }) => {
   await openMatch(page, 'spades', addPairs, { hands: SPADES_HANDS });
   await tapButton(page, /^Spades/);
@@ -54,6 +60,17 @@ test('Spades for two pairs', async ({ page }) => {
   for (const tricks of ['3', '0', '5', '6']) await tapButton(page, tricks);
   await tapButton(page, 'Save hand');
   await saveState(page, 'bids-2-warning', 'button', 'Save anyway');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'More actions');
+  await tapButton(page, 'Finish match');
+  await expect(getControl(page, 'heading', 'Finish?')).toBeVisible();
+  await tapButton(page, 'Finish match');
+  await page.getByLabel(/^Hand 1: /).scrollIntoViewIfNeeded();
+  await saveState(page, 'bids-2-detail', 'button', 'Correct scores');
+  await tapButton(page, 'Back');
+  await openGameStats(page, 'Spades');
+  await page.getByLabel(/^Bids made/).scrollIntoViewIfNeeded();
+  await saveState(page, 'stats-bids', 'heading', 'Bids');
 });
 
 test('Wizard for four', async ({ page }) => {
@@ -90,12 +107,12 @@ test('Ticket to Ride for two, to its statistics', async ({ page }) => {
   for (const key of ['4', 'Plus', '5']) await tapButton(page, key);
   await saveState(page, 'categories-2-keypad', 'radio', 'Points for Ana: 9');
   await tapButton(page, 'Save');
-  await tapButton(page, /^Finish match|^Confirm/);
+  await tapButton(page, 'Finish match');
+  await tapButton(page, 'Correct scores');
   await getControl(page, 'button', 'Failed tickets, Ana: −9').scrollIntoViewIfNeeded();
   await saveState(page, 'categories-2-detail', 'button', 'Failed tickets, Ana: −9');
   await tapButton(page, 'Back');
-  await tapControl(page, 'tab', 'Stats');
-  await tapButton(page, /^Ticket to Ride, Played/);
+  await openGameStats(page, 'Ticket to Ride');
   await page.getByLabel('Longest path: 10').scrollIntoViewIfNeeded();
   await saveState(page, 'stats-categories', 'heading', 'Average per category');
 });

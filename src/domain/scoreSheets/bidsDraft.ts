@@ -2,7 +2,7 @@
 import { MAX_ROUND_POINTS } from '../limits';
 import type { Round } from '../records/round';
 import type { HandInputs } from './bidsEdits';
-import { sumBy } from './bidsFormulas';
+import { sumBy } from '../sumBy';
 import type { Hand } from './bidsHands';
 import type { HandPlayer } from './bidsPlayers';
 

@@ -1,4 +1,5 @@
 import type { BidFormula } from '../records/scoreSheet';
+import { sumBy } from '../sumBy';
 
 export const BAG_LIMIT = 10;
 
@@ -39,10 +40,6 @@ const PLAYER_FORMULAS: Record<Exclude<BidFormula['kind'], 'contract'>, PlayerFor
     return bonus + (bid === 0 ? POINTS_PER_TRICK * handSize : POINTS_PER_EXACT_TRICK * tricks);
   },
 };
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 /** Negative if the contract failed. A nil bidder's tricks never count toward it. */
 function countOvertricks(entries: readonly BidEntry[]): number {

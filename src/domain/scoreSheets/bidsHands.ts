@@ -2,7 +2,8 @@
 // enter the same hand, and clearing one moves no other.
 import { getPlayedRounds, type Match, type Participant } from '../records/match';
 import type { Round } from '../records/round';
-import { scoreHand, sumBy, type BidEntry, type HandScore } from './bidsFormulas';
+import { sumBy } from '../sumBy';
+import { scoreHand, type BidEntry, type HandScore } from './bidsFormulas';
 import { getBidsSettings, getHandCount, getHandSize, type PlayerCounts } from './bidsHandSizes';
 import { getPresentParticipants } from './shared';
 

@@ -2,7 +2,7 @@ import { getNextTimestamp } from '../records/base';
 import type { GameRules } from '../records/game';
 import { getPlayedRounds, type Match } from '../records/match';
 import type { Round } from '../records/round';
-import { sumBy } from './bidsFormulas';
+import { sumBy } from '../sumBy';
 import {
   computeBonus,
   computeRowPoints,

@@ -4,7 +4,7 @@ import type { GameRules } from '../records/game';
 import type { Match } from '../records/match';
 import type { Score } from '../records/round';
 import type { CategoriesSettings } from '../records/scoreSheet';
-import { sumBy } from './bidsFormulas';
+import { sumBy } from '../sumBy';
 
 export type CategoryRow = CategoriesSettings['rows'][number];
 /** What one participant entered, in row order. `null` is an empty cell. */
@@ -79,8 +79,9 @@ export function computeBonus(
 }
 
 export function validateCategoryValue(row: CategoryRow, value: number): CategoryError | null {
-  if (row.values?.length) return row.values.includes(value) ? null : { kind: 'notAllowed' };
-  if (value < 0 && !row.allowsNegative) return { kind: 'negative' };
+  const isListed = row.values?.includes(value);
+  if (row.values?.length && !isListed) return { kind: 'notAllowed' };
+  if (value < 0 && !row.allowsNegative && !isListed) return { kind: 'negative' };
   const maxItemCount = Math.floor(MAX_RECORDED_TOTAL / (row.perItem?.points ?? 1));
   const limit = Math.min(MAX_ROUND_POINTS, maxItemCount);
   return Math.abs(value) > limit ? { kind: 'tooLarge', limit } : null;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../../components/Notice';
-import { forbidsExactBidSum, sumBy } from '../../../../domain/scoreSheets/bidsFormulas';
+import { forbidsExactBidSum } from '../../../../domain/scoreSheets/bidsFormulas';
 import type { Hand } from '../../../../domain/scoreSheets/bidsHands';
 import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import type { HandPlayer } from '../../../../domain/scoreSheets/bidsPlayers';
+import { sumBy } from '../../../../domain/sumBy';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
 import { getPlayerName } from './bidText';

@@ -1,12 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import type { Match } from '../../../../domain/records/match';
 import type { BidFormula } from '../../../../domain/records/scoreSheet';
-import {
-  listChangedInputs,
-  type HandDraft,
-  type PlayerInputs,
-} from '../../../../domain/scoreSheets/bidsDraft';
+import { listChangedInputs, type PlayerInputs } from '../../../../domain/scoreSheets/bidsDraft';
 import { saveHandInputs } from '../../../../domain/scoreSheets/bidsEdits';
 import { isBidMade } from '../../../../domain/scoreSheets/bidsFormulas';
 import { getHandId, listBidEntries, type Hand } from '../../../../domain/scoreSheets/bidsHands';
@@ -14,12 +10,18 @@ import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import { formatNumber, joinDetails } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
+import { fitNames } from '../../scoring/fitNames';
 import { describeBid, describeHandError, formatBid, getPlayerName } from './bidText';
 import { HandPlayerRow, type HandOutcome } from './HandPlayerRow';
 import type { HandEntry, HandStep } from './useHandEntry';
 
 // Keeps part of the previous row in view.
 const SCROLL_MARGIN = 28;
+const LANDSCAPE_PANE_WIDTH = 330;
+/** The gutters, the avatar, the points and the value. */
+const ROW_DECORATION_WIDTH = 200;
+const MIN_WIDTH_FOR_TOTALS = 130;
+const NAME_FONT_SIZE = 15;
 
 function findOutcome(preview: Match, handIndex: number, key: string): HandOutcome | undefined {
   const { formula } = getBidsSettings(preview.ruleSnapshot);
@@ -55,14 +57,18 @@ function describePlayer(formula: BidFormula, player: PlayerInputs, step: HandSte
 interface HandPlayerListProps {
   view: MatchView;
   hand: Hand;
-  draft: HandDraft;
   entry: HandEntry;
 }
 
 /** Each player's input for the current step, with the points that saving would give. */
-export function HandPlayerList({ view, hand, draft, entry }: HandPlayerListProps): ReactElement {
+export function HandPlayerList({ view, hand, entry }: HandPlayerListProps): ReactElement {
   const { match, profiles } = view;
-  const { players, selectedPlayer, step, error } = entry;
+  const { draft, players, selectedPlayer, step, error } = entry;
+  const { width, height, fontScale } = useWindowDimensions();
+  const textWidth = (width > height ? LANDSCAPE_PANE_WIDTH : width) - ROW_DECORATION_WIDTH;
+  const showsTotals = textWidth >= MIN_WIDTH_FOR_TOTALS * fontScale;
+  const names = players.map((player) => ({ name: getPlayerName(profiles, player) }));
+  const shortNames = fitNames(names, textWidth, NAME_FONT_SIZE * fontScale);
   const { formula } = getBidsSettings(match.ruleSnapshot);
   const preview = saveHandInputs(match, hand.index, listChangedInputs(players, draft), 0);
 
@@ -78,7 +84,7 @@ export function HandPlayerList({ view, hand, draft, entry }: HandPlayerListProps
 
   return (
     <ScrollView ref={scrollView} role="radiogroup">
-      {players.map((player) => {
+      {players.map((player, index) => {
         const { memberKey, memberIndex, participant } = player;
         const { key, seat } = participant;
         const name = getPlayerName(profiles, player);
@@ -97,9 +103,13 @@ export function HandPlayerList({ view, hand, draft, entry }: HandPlayerListProps
             key={memberKey}
             step={step}
             name={name}
+            shortName={shortNames[index] ?? name}
             // Partners share their panel's color.
             avatar={member && { ...member, color: profile?.color ?? member.color }}
-            detail={joinDetails(describePlayer(formula, player, step), totalText)}
+            detail={joinDetails(
+              describePlayer(formula, player, step),
+              (showsTotals || !outcome) && totalText,
+            )}
             value={formatValue(formula, player, step)}
             isSuggested={step === 'tricks' && player.isSuggested}
             outcome={outcome}

@@ -56,6 +56,8 @@ function OutcomePill({ points, isMade }: HandOutcome): ReactElement {
 interface HandPlayerRowProps {
   step: HandStep;
   name: string;
+  /** The name as it fits the row. */
+  shortName: string;
   avatar: PlayerProfile | undefined;
   detail: string;
   /** Absent until it is entered. */
@@ -71,6 +73,7 @@ interface HandPlayerRowProps {
 export function HandPlayerRow({
   step,
   name,
+  shortName,
   avatar,
   detail,
   value,
@@ -105,7 +108,7 @@ export function HandPlayerRow({
         {avatar && <AvatarStack members={[avatar]} />}
         <Fill>
           <AppText {...TEXT_PROPS} variant="label">
-            {name}
+            {shortName}
           </AppText>
           <AppText {...TEXT_PROPS} variant="small" color="textSecondary">
             {detail}

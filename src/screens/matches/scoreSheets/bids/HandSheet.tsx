@@ -5,6 +5,7 @@ import { Row } from '../../../../components/layout';
 import { Notice } from '../../../../components/Notice';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { useIsShortWindow } from '../../../../components/useIsShortWindow';
+import { EMPTY_DRAFT } from '../../../../domain/scoreSheets/bidsDraft';
 import { hasTypedBonus } from '../../../../domain/scoreSheets/bidsFormulas';
 import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import { Sheet } from '../../../../modals/Sheet';
@@ -17,12 +18,12 @@ import { useHandEntry, type HandEntryProps, type HandStep } from './useHandEntry
 
 /** Enters or corrects the bids and tricks of one hand. */
 export function HandSheet(props: HandEntryProps): ReactElement {
-  const { view, hand, draft, onClose } = props;
+  const { view, hand, onClose } = props;
   const entry = useHandEntry(props);
   const isShortWindow = useIsShortWindow();
   const { formula } = getBidsSettings(view.match.ruleSnapshot);
   const term = getHandTerm(view.match);
-  const { step, unexpectedSum } = entry;
+  const { draft, step, unexpectedSum } = entry;
   const steps: HandStep[] = hasTypedBonus(formula)
     ? ['bids', 'tricks', 'bonus']
     : ['bids', 'tricks'];
@@ -33,7 +34,7 @@ export function HandSheet(props: HandEntryProps): ReactElement {
     <Sheet
       title={translate(`bids.${term}.title`, { number: hand.index + 1 })}
       isScrollable={false}
-      onClose={onClose}
+      onClose={() => onClose(draft)}
       titleAction={
         <Row>
           {hand.round && (
@@ -47,7 +48,7 @@ export function HandSheet(props: HandEntryProps): ReactElement {
           <Button
             variant="link"
             label={translate(isBidding ? 'bids.done' : 'common.cancel')}
-            onPress={isBidding ? onClose : entry.discardDraft}
+            onPress={() => onClose(isBidding ? draft : EMPTY_DRAFT)}
           />
         </Row>
       }
@@ -75,7 +76,7 @@ export function HandSheet(props: HandEntryProps): ReactElement {
           value={step}
           onChange={entry.selectStep}
         />
-        <HandPlayerList view={view} hand={hand} draft={draft} entry={entry} />
+        <HandPlayerList view={view} hand={hand} entry={entry} />
         {unexpectedSum !== null && (
           <Notice
             tone="warning"

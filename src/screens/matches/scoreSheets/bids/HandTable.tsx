@@ -19,7 +19,7 @@ import { describeEntries, getHandTerm } from './bidText';
 /** The gutters and the first column. */
 const RESERVED_WIDTH = 96;
 const LANDSCAPE_WIDTH_SHARE = 0.42;
-const MIN_COLUMN_WIDTHS = { short: 60, long: 108 };
+const MIN_COLUMN_WIDTHS = { fitted: 54, scrolling: 80, longCaption: 108 };
 
 /** Leaves out the hand in play. A cleared hand keeps an empty row, so that the numbers stay right. */
 export function listTableRounds(match: Match, { hands, getHand }: HandHistory): Round[] {
@@ -47,7 +47,9 @@ export function HandTable({
   const { formula } = getBidsSettings(match.ruleSnapshot);
   const term = getHandTerm(match);
   const tableWidth = width > height ? width * LANDSCAPE_WIDTH_SHARE : width;
-  const isShort = (tableWidth - RESERVED_WIDTH) / profiles.length < MIN_COLUMN_WIDTHS.long;
+  const columnWidth = (tableWidth - RESERVED_WIDTH) / profiles.length;
+  const isShort = columnWidth < MIN_COLUMN_WIDTHS.longCaption;
+  const shortFit = columnWidth < MIN_COLUMN_WIDTHS.fitted ? 'scrolling' : 'fitted';
   const handsByRound = new Map(history.hands.map((hand) => [hand.round, hand]));
 
   function describeCell(round: Round, { key }: Participant): Partial<TableCell> {
@@ -72,7 +74,7 @@ export function HandTable({
       match={{ ...match, rounds: listTableRounds(match, history) }}
       profiles={profiles}
       title={translate(`bids.${term}.column`)}
-      minColumnWidth={MIN_COLUMN_WIDTHS[isShort ? 'short' : 'long']}
+      minColumnWidth={MIN_COLUMN_WIDTHS[isShort ? shortFit : 'longCaption']}
       describeCell={describeCell}
       getRoundCaption={(number) =>
         term === 'round'

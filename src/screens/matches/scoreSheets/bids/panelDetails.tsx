@@ -18,7 +18,10 @@ const DEALER_ICON = 'cards-playing-outline';
 const BAG_ROW_HEIGHT = 18;
 const MEMBER_ROW_HEIGHT = 32;
 const ROW_GAP = 6;
+/** Taken from the tiles of sides, whose tall panels would otherwise push the table out of view. */
+const TABLE_RESERVE_HEIGHT = 56;
 const MIN_WIDTH_FOR_DEALER_LABEL = 160;
+const MAX_LARGE_PANEL_COUNT = 4;
 const MIN_WIDTH_FOR_BAG_DOTS = 130;
 
 const MemberRow = styled(Row)`
@@ -77,7 +80,8 @@ function hasBags({ ruleSnapshot }: Match): boolean {
 
 export function getPanelExtraHeight(match: Match): number {
   const memberCount = Math.max(...match.participants.map(countMembers));
-  const membersHeight = memberCount > 1 ? memberCount * (MEMBER_ROW_HEIGHT + ROW_GAP) : 0;
+  const membersHeight =
+    memberCount > 1 ? memberCount * (MEMBER_ROW_HEIGHT + ROW_GAP) + TABLE_RESERVE_HEIGHT : 0;
   return membersHeight + (hasBags(match) ? BAG_ROW_HEIGHT + ROW_GAP : 0);
 }
 
@@ -102,18 +106,22 @@ export function getPanelDetails(
   const isSide = countMembers(participant) > 1;
   const [members, [player]] = isSide ? [players, []] : [[], players];
   const bagCount = hasBags(match) ? (bagCounts.get(participant.key) ?? 0) : null;
+  const dealer = players.find(({ isDealer }) => isDealer);
+  // A small panel has room for the mark or the bid, and the bid matters more.
+  const hasMark = player?.isDealer && (!player.bid || profiles.length <= MAX_LARGE_PANEL_COUNT);
   const dealerLabel = translate('matches.live.deals');
 
   const extraLabels = [
     bagCount !== null && translate('bids.bagCount', { count: bagCount }),
-    ...members.flatMap(({ name, bid, isDealer }) => [
-      bid && translate('bids.playerBid', { name, bid: describeBid(formula, bid) }),
-      isDealer && translate('bids.playerDeals', { name }),
-    ]),
+    ...members.map(
+      ({ name, bid }) =>
+        bid && translate('bids.playerBid', { name, bid: describeBid(formula, bid) }),
+    ),
+    dealer && translate('matches.live.playerDeals', { name: dealer.name }),
   ];
   return {
     caption: player?.bid && describeBid(formula, player.bid),
-    mark: player?.isDealer ? { icon: DEALER_ICON, label: dealerLabel } : undefined,
+    mark: hasMark ? { icon: DEALER_ICON, label: dealerLabel } : undefined,
     extraLabel: extraLabels.filter(Boolean).join(', '),
     renderExtra: ({ panelWidth }) =>
       (bagCount !== null || members.length > 0) && (

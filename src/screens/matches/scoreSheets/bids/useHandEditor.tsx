@@ -1,4 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import { useCallback, useState, type ReactElement } from 'react';
+import type { Round } from '../../../../domain/records/round';
 import { EMPTY_DRAFT, type HandDraft } from '../../../../domain/scoreSheets/bidsDraft';
 import { parseHandIndex, type HandHistory } from '../../../../domain/scoreSheets/bidsHands';
 import { useOpenRound } from '../../entry/useOpenRound';
@@ -16,6 +18,12 @@ interface HandEditor {
   sheet: ReactElement | null;
 }
 
+interface KeptDraft {
+  draft: HandDraft;
+  /** The hand's tricks when its sheet closed. The draft is stale once they differ. */
+  savedTricks: Round['tricks'];
+}
+
 /** Keeps the draft of each hand, so that a sheet that was dismissed by accident loses nothing. */
 export function useHandEditor(
   view: MatchView,
@@ -23,7 +31,7 @@ export function useHandEditor(
   actions: ScoreActions,
 ): HandEditor {
   const [target, setTarget] = useState<HandTarget | null>(null);
-  const [drafts, setDrafts] = useState<Record<number, HandDraft>>({});
+  const [drafts, setDrafts] = useState<Record<number, KeptDraft>>({});
   const { target: pointsTarget, openRound: openPoints, closeRound } = useOpenRound();
 
   const openRound = useCallback(
@@ -35,15 +43,20 @@ export function useHandEditor(
     [openPoints],
   );
 
-  const handSheet = target && (
+  const hand = target && history.getHand(target.handIndex);
+  const savedTricks = hand?.round?.tricks ?? {};
+  const kept = hand && drafts[hand.index];
+  const handSheet = hand && (
     <HandSheet
       view={view}
-      hand={history.getHand(target.handIndex)}
+      hand={hand}
       target={target}
       actions={actions}
-      draft={drafts[target.handIndex] ?? EMPTY_DRAFT}
-      onChangeDraft={(draft) => setDrafts({ ...drafts, [target.handIndex]: draft })}
-      onClose={() => setTarget(null)}
+      initialDraft={kept && isEqual(kept.savedTricks, savedTricks) ? kept.draft : EMPTY_DRAFT}
+      onClose={(draft) => {
+        setDrafts({ ...drafts, [hand.index]: { draft, savedTricks } });
+        setTarget(null);
+      }}
     />
   );
   const pointsSheet = pointsTarget && (

@@ -16,10 +16,11 @@ import {
   type PlayerInputs,
 } from '../../../../domain/scoreSheets/bidsDraft';
 import { saveHandInputs } from '../../../../domain/scoreSheets/bidsEdits';
-import { isTrickSumExpected, sumBy } from '../../../../domain/scoreSheets/bidsFormulas';
+import { isTrickSumExpected } from '../../../../domain/scoreSheets/bidsFormulas';
 import { getHandId, type Hand } from '../../../../domain/scoreSheets/bidsHands';
 import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import { listHandPlayers } from '../../../../domain/scoreSheets/bidsPlayers';
+import { sumBy } from '../../../../domain/sumBy';
 import { translate } from '../../../../translations/translate';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
@@ -40,12 +41,13 @@ export interface HandEntryProps {
   hand: Hand;
   target: HandTarget;
   actions: ScoreActions;
-  draft: HandDraft;
-  onChangeDraft: (draft: HandDraft) => void;
-  onClose: () => void;
+  initialDraft: HandDraft;
+  /** Receives what was entered and not saved. */
+  onClose: (draft: HandDraft) => void;
 }
 
 export interface HandEntry {
+  draft: HandDraft;
   /** In bidding order. */
   players: PlayerInputs[];
   /** Absent if everyone has left. */
@@ -62,7 +64,6 @@ export interface HandEntry {
   pressBonusKey: (key: KeypadKey) => void;
   saveHand: () => void;
   removeHand: () => void;
-  discardDraft: () => void;
 }
 
 interface Selection {
@@ -102,7 +103,8 @@ function getInitialSelection(players: PlayerInputs[], target: HandTarget): Selec
 
 /** The bids of the hand in play are saved one by one. Everything else is saved with the hand. */
 export function useHandEntry(props: HandEntryProps): HandEntry {
-  const { view, hand, target, actions, draft, onChangeDraft, onClose } = props;
+  const { view, hand, target, actions, initialDraft, onClose } = props;
+  const [draft, setDraft] = useState(initialDraft);
   const { match, profiles } = view;
   const { formula } = getBidsSettings(match.ruleSnapshot);
   const players = listPlayerInputs(hand, listHandPlayers(match, hand), draft);
@@ -128,16 +130,11 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
     setSelection({ step, memberKey: memberKey ?? selection.memberKey });
   }
 
-  function discardDraft(): void {
-    onChangeDraft(EMPTY_DRAFT);
-    onClose();
-  }
-
   function enterBid(bid: Bid): void {
     if (!selectedPlayer) return;
     const bids = { [selectedPlayer.memberKey]: bid };
     if (hand.isComplete) {
-      onChangeDraft({ ...draft, bids: { ...draft.bids, ...bids } });
+      setDraft({ ...draft, bids: { ...draft.bids, ...bids } });
     } else {
       const message = translate(nextPending ? 'bids.nextBid' : 'bids.bidSaved', {
         name: getPlayerName(profiles, selectedPlayer),
@@ -148,14 +145,14 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
         (current, { now }) => saveHandInputs(current, hand.index, { bids }, now),
         () => message,
       );
-      if (!isSaved || (closesAfterBids && !nextPending)) onClose();
+      if (!isSaved || (closesAfterBids && !nextPending)) onClose(draft);
     }
     selectPlayer(nextPlayer?.memberKey);
   }
 
   function enterTricks(tricks: number): void {
     if (!selectedPlayer) return;
-    onChangeDraft({ ...draft, tricks: { ...draft.tricks, [selectedPlayer.memberKey]: tricks } });
+    setDraft({ ...draft, tricks: { ...draft.tricks, [selectedPlayer.memberKey]: tricks } });
     selectPlayer(nextPlayer?.memberKey);
     announceMessage(
       translate(nextPlayer ? 'bids.nextTricks' : 'bids.lastTricks', {
@@ -177,7 +174,7 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
     const bonusField = applyFieldKey(selection.bonusField ?? storedField, key);
     setSelection({ step, memberKey, bonusField });
     const bonuses = { ...draft.bonuses, [memberKey]: evaluateEntry(bonusField.text) };
-    onChangeDraft({ ...draft, bonuses });
+    setDraft({ ...draft, bonuses });
   }
 
   function saveHand(): void {
@@ -192,8 +189,7 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
         (current, { now }) => saveHandInputs(current, hand.index, inputs, now),
         (result) => translate(`bids.${getHandTerm(match)}.saved`, { ...textValues, result }),
       );
-      if (isSaved) discardDraft();
-      else onClose();
+      onClose(isSaved ? EMPTY_DRAFT : draft);
     }
   }
 
@@ -202,10 +198,11 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
       getHandId(hand.index),
       translate(`bids.${getHandTerm(match)}.cleared`, textValues),
     );
-    discardDraft();
+    onClose(EMPTY_DRAFT);
   }
 
   return {
+    draft,
     players,
     selectedPlayer,
     step,
@@ -223,6 +220,5 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
     pressBonusKey,
     saveHand,
     removeHand,
-    discardDraft,
   };
 }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../../../components/Button';
-import { sumBy } from '../../../../domain/scoreSheets/bidsFormulas';
 import { getCategoryProgress } from '../../../../domain/scoreSheets/categories';
 import {
   findNextEmptyCell,
   findNextTurn,
   isPlayedInTurns,
 } from '../../../../domain/scoreSheets/categoriesEdits';
+import { sumBy } from '../../../../domain/sumBy';
 import { joinDetails } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
 import { LiveFrame } from '../../live/LiveFrame';

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -16,7 +16,7 @@ import { listGridRows } from './gridRows';
 
 const ROW_HEIGHT = 45;
 const BORDER_WIDTH = 1;
-const LABEL_WIDTHS = { minimum: 100, maximum: 200 };
+const LABEL_WIDTHS = { minimum: 100, preferred: 116, maximum: 200 };
 const COLUMN_WIDTHS = { minimum: 46, scrolling: 62, preferred: 72 };
 
 const Container = styled(Column)`
@@ -41,10 +41,11 @@ function getGridWidths(
   columnCount: number,
   textScale: number,
 ): { labelWidth: number; columnWidth: number } {
-  const spareWidth = width - columnCount * COLUMN_WIDTHS.preferred;
+  const getSpareWidth = (columnWidth: number): number => width - columnCount * columnWidth;
   const labelWidth = Math.max(
     LABEL_WIDTHS.minimum * textScale,
-    Math.min(LABEL_WIDTHS.maximum, spareWidth),
+    Math.min(LABEL_WIDTHS.preferred, getSpareWidth(COLUMN_WIDTHS.minimum)),
+    Math.min(LABEL_WIDTHS.maximum, getSpareWidth(COLUMN_WIDTHS.preferred)),
   );
   const cellsWidth = width - labelWidth;
   const visibleCount =
@@ -64,7 +65,7 @@ interface CategoryGridProps {
 }
 
 /** A row for each category and a column for each participant. The row labels stay in view. */
-export function CategoryGrid({
+export const CategoryGrid = memo(function CategoryGrid({
   view,
   isLive = false,
   activeSeat,
@@ -93,7 +94,7 @@ export function CategoryGrid({
 
   useEffect(() => {
     if (activeSeat !== undefined)
-      cellScroller.current?.scrollTo({ x: Math.max(0, activeSeat - 0.5) * columnWidth });
+      cellScroller.current?.scrollTo({ x: Math.max(0, activeSeat - 1) * columnWidth });
   }, [activeSeat, cellScroller, columnWidth]);
 
   const body = (
@@ -126,7 +127,7 @@ export function CategoryGrid({
         <GridCorner
           gameId={view.match.gameId}
           width={labelWidth}
-          hint={onPressCell && translate(isLive ? 'categories.hint' : 'categories.correctionHint')}
+          hint={isLive ? translate('categories.hint') : undefined}
         />
         <ClippedFill>
           <Animated.View style={[{ width: contentWidth }, headerStyle]}>
@@ -137,4 +138,4 @@ export function CategoryGrid({
       <Table>{isLive ? <ScrollView>{body}</ScrollView> : body}</Table>
     </Container>
   );
-}
+});

@@ -98,9 +98,10 @@ export function CellSheet(props: CellSheetProps): ReactElement {
     else onChangeDraft(applyFieldKey(field, key));
   }
 
+  const options = [...new Set(row.values)].filter((option) => !validateCategoryValue(row, option));
   const keys = row.values?.length ? (
     <ValueKeys
-      keys={[...new Set(row.values)].map((option) => ({
+      keys={options.map((option) => ({
         label: formatNumber(option),
         caption: dieFace
           ? translate('categories.diceCount', { count: option / dieFace })

@@ -5,27 +5,38 @@ import { GameCoverTile } from '../../../../components/covers/GameCover';
 import { Icon } from '../../../../components/Icon';
 import { Row } from '../../../../components/layout';
 import { useIsShortWindow } from '../../../../components/useIsShortWindow';
-import { formatNumber } from '../../../../formatters/format';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectGamesById } from '../../../../store/records/recordSelectors';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
 import { fitNames } from '../../scoring/fitNames';
 import { FittedTotal } from '../../scoring/FittedTotal';
-import { describeStanding, getPanelColor, getStandings } from '../../scoring/standings';
+import { fitTotalFontSize } from '../../scoring/panelLayout';
+import { ScoreTile } from '../../scoring/PanelMarks';
+import {
+  describeStanding,
+  getPanelColor,
+  getStandings,
+  getTotalLength,
+} from '../../scoring/standings';
 
 const PANEL_MARGIN = 2;
 const PANEL_PADDING = 4;
 const NAME_FONT_SIZE = 13;
+/** A small tile needs less padding than `fitTotalFontSize` leaves. */
+const SPARED_TILE_PADDING = 8;
 const CROWN_SIZE = 13;
-// The advance of a bold tabular digit in Inter, in em.
-const DIGIT_WIDTH_EM = 0.68;
-const MIN_WIDTH_FOR_COVER_AND_HINT = 130;
+const MAX_COVER_SIZE = 52;
+const HINT_WIDTH = 60;
+const CORNER_GAP = 6;
 const MIN_WIDTH_FOR_CROWN_BESIDE_NAME = 64;
 
 const Corner = styled(Row)<{ $width: number }>`
   width: ${({ $width }) => $width}px;
-  padding-right: 4px;
+`;
+
+const Hint = styled(AppText)`
+  max-width: ${HINT_WIDTH}px;
 `;
 
 const Panel = styled.View<{ $color: string; $width: number }>`
@@ -41,14 +52,6 @@ const NameRow = styled(Row)`
   justify-content: center;
 `;
 
-const Tile = styled.View<{ $height: number }>`
-  height: ${({ $height }) => $height}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: 8px;
-  background-color: ${({ theme }) => theme.colors.scoreTile};
-`;
-
 interface GridCornerProps {
   gameId: string;
   width: number;
@@ -57,16 +60,14 @@ interface GridCornerProps {
 
 export function GridCorner({ gameId, width, hint }: GridCornerProps): ReactElement {
   const game = useAppSelector((state) => selectGamesById(state).get(gameId));
-  const coverSize = useIsShortWindow() ? 44 : 52;
+  const coverSize = Math.min(MAX_COVER_SIZE, width - (hint ? HINT_WIDTH + CORNER_GAP : 0));
   return (
-    <Corner $width={width}>
-      {(!hint || width >= MIN_WIDTH_FOR_COVER_AND_HINT) && (
-        <GameCoverTile game={game} size={coverSize} />
-      )}
+    <Corner $width={width} $gap={CORNER_GAP}>
+      <GameCoverTile game={game} size={coverSize} />
       {!!hint && (
-        <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1}>
+        <Hint variant="caption" color="textSecondary" allowFontScaling={false} numberOfLines={3}>
           {hint}
-        </AppText>
+        </Hint>
       )}
     </Corner>
   );
@@ -84,9 +85,10 @@ export function TotalPanels({ view, columnWidth, activeSeat }: TotalPanelsProps)
   const tileHeight = useIsShortWindow() ? 28 : 36;
   const standings = getStandings(view);
   const tileWidth = columnWidth - 2 * (PANEL_MARGIN + PANEL_PADDING);
-  const totalLength = Math.max(2, ...standings.map(({ total }) => formatNumber(total).length));
-  const fontSize = Math.floor(
-    Math.min(tileHeight * 0.7, tileWidth / (totalLength * DIGIT_WIDTH_EM)),
+  const fontSize = fitTotalFontSize(
+    tileWidth + SPARED_TILE_PADDING,
+    tileHeight,
+    getTotalLength(standings),
   );
   const hasCrown = columnWidth >= MIN_WIDTH_FOR_CROWN_BESIDE_NAME;
   const names = fitNames(view.profiles, tileWidth - (hasCrown ? CROWN_SIZE : 0), NAME_FONT_SIZE);
@@ -118,9 +120,9 @@ export function TotalPanels({ view, columnWidth, activeSeat }: TotalPanelsProps)
               <Icon name="crown" size={CROWN_SIZE} color="trophy" />
             )}
           </NameRow>
-          <Tile $height={tileHeight}>
+          <ScoreTile style={{ height: tileHeight }}>
             <FittedTotal total={standing.total} size={fontSize} />
-          </Tile>
+          </ScoreTile>
         </Panel>
       ))}
     </Row>
