@@ -38,13 +38,14 @@ function sortBySeat({ participants, seatOrder = [] }: Match): Participant[] {
   );
 }
 
-function computeTotal(rounds: readonly Round[], { key }: Participant): number | null {
-  let total: number | null = null;
-  for (const { scores } of rounds) {
-    const score = scores[key];
-    if (score) total = (total ?? 0) + score.points;
+/** By participant key. A participant without a score has no total. */
+function computeTotals(rounds: readonly Round[]): Partial<Record<string, number>> {
+  const totals: Partial<Record<string, number>> = {};
+  for (const { deleted, scores } of rounds) {
+    if (deleted) continue;
+    for (const key in scores) totals[key] = (totals[key] ?? 0) + (scores[key]?.points ?? 0);
   }
-  return total;
+  return totals;
 }
 
 function recomputeSeats(storedMatch: Match): Match {
@@ -61,10 +62,10 @@ function recomputeSeats(storedMatch: Match): Match {
 
 function recomputeTotals(match: Match): Match {
   const rounds = getScoreSheetModule(match).deriveRounds?.(match) ?? match.rounds;
-  const countedRounds = getCountedRounds({ rounds });
+  const totals = computeTotals(rounds);
   const participants = match.participants.map((participant) => ({
     ...participant,
-    finalTotal: computeTotal(countedRounds, participant),
+    finalTotal: totals[participant.key] ?? null,
   }));
   return { ...match, rounds, participants };
 }

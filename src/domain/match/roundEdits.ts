@@ -14,17 +14,8 @@ export type RoundChanges = Pick<Round, 'deleted'> & {
   [Field in EntryField]?: Partial<NonNullable<Round[Field]>>;
 };
 
-// Rounds are immutable, so an edit serializes only the one that it changed.
-const byteCountsByRound = new WeakMap<Round, number>();
-
 function getRoundsBytes({ rounds }: Match): number {
-  let sum = 0;
-  for (const round of rounds) {
-    let byteCount = byteCountsByRound.get(round);
-    if (byteCount === undefined) byteCountsByRound.set(round, (byteCount = getJsonBytes(round)));
-    sum += byteCount + 1;
-  }
-  return sum;
+  return rounds.reduce((sum, round) => sum + getJsonBytes(round) + 1, 0);
 }
 
 /** Limits the deleted rounds and typed calculations that the round count alone does not. */

@@ -22,7 +22,9 @@ function countCompletedRounds(match: Match): number {
 
 export const counterModule: ScoreSheetModule = {
   countCompletedRounds,
-  isEndRuleMet: (match) => isGameRuleMet(match, countCompletedRounds(match)),
+  // Counting reads the whole log, on every tap, so it is skipped where no limit needs it.
+  isEndRuleMet: (match) =>
+    isGameRuleMet(match, match.ruleSnapshot.roundLimit === null ? 0 : countCompletedRounds(match)),
 };
 
 export interface LogEntry {

@@ -40,7 +40,10 @@ function getProgress(match: Match, total: number, roundCount: number): Standing[
 /** `startingScore` stands in for the total of a participant without a score. */
 export function getStandings({ match, profiles }: MatchView, startingScore = 0): Standing[] {
   const newestRounds = getPlayedRounds(match).reverse();
-  const roundCount = getScoreSheetModule(match).countCompletedRounds(match);
+  const roundCount =
+    match.ruleSnapshot.roundLimit === null
+      ? 0
+      : getScoreSheetModule(match).countCompletedRounds(match);
   const hasScores = match.participants.some(({ finalTotal }) => finalTotal !== null);
   const present = match.participants
     .filter(({ leftAt }) => leftAt === undefined)
