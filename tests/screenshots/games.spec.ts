@@ -16,16 +16,20 @@ async function openEditor(page, gameName) {
   await tapButton(page, 'Edit rules');
 }
 
-test('the grid of games, its merge and the picker', async ({ page }) => {
+test('two games of one name', async ({ page }) => {
   await openPreview(page, (builder) => {
-    addFamilyYear(builder);
-    builder.addGame({ name: 'Grandpa Bartholomew’s Sunday Rummy' });
-    builder.addGame({ name: 'Grandpa Bartholomew’s Sunday Rummy', targetScore: 250 });
+    for (const targetScore of [100, 250])
+      builder.addGame({ name: 'Grandpa Bartholomew’s Sunday Rummy', targetScore });
   });
   await tapControl(page, 'tab', 'Games');
+  await captureState(page, 'games-duplicates', page.getByText(/^Two games are called/));
   await tapButton(page, 'Merge');
   await captureState(page, 'games-merge', getControl(page, 'heading', 'Merge games'));
-  await tapButton(page, /^Merge into /);
+});
+
+test('the grid of games and the picker', async ({ page }) => {
+  await openPreview(page, addFamilyYear);
+  await tapControl(page, 'tab', 'Games');
   await captureState(page, 'games', getControl(page, 'button', /^Dominoes, \d+ matches/));
   await getField(page, 'Search games').fill('Pishti');
   await captureState(page, 'games-no-results', getControl(page, 'button', 'Create “Pishti”'));

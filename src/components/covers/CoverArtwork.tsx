@@ -1,6 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Fragment, memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { ARTWORK_COLORS, COVER_GRADIENTS } from '../../theme/covers';
@@ -19,45 +18,45 @@ export const CoverArtwork = memo(function CoverArtwork({
   const { fonts } = useTheme();
   const artwork: Artwork = ARTWORKS[artworkName];
   const { dark } = COVER_GRADIENTS[gradient];
+  if (typeof artwork === 'string') {
+    return (
+      <MaterialCommunityIcons
+        aria-hidden
+        name={artwork}
+        size={size * ICON_SCALE}
+        color={ARTWORK_COLORS.face}
+        style={{ width: size, height: size, lineHeight: size, textAlign: 'center' }}
+      />
+    );
+  }
   return (
-    <View
-      aria-hidden
-      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
-    >
-      {typeof artwork === 'string' ? (
-        <MaterialCommunityIcons
-          name={artwork}
-          size={size * ICON_SCALE}
-          color={ARTWORK_COLORS.face}
-        />
-      ) : (
-        <Svg width={size} height={size} viewBox="0 0 100 100">
-          {artwork.map(({ transform, outline, fill, ink = dark, marks, label }) => (
-            <Fragment key={transform}>
-              <Path
-                d={outline}
-                transform={`translate(-1 2.5) ${transform}`}
-                fill={ARTWORK_COLORS.shadow}
-              />
-              <Path d={outline} transform={transform} fill={fill} />
-              {marks && <Path d={marks} transform={transform} fill={ink} />}
-              {label && (label.size * size) / 100 >= MIN_LABEL_SIZE && (
-                <Text
-                  x={label.x}
-                  y={label.y}
-                  transform={transform}
-                  fontFamily={fonts.bold}
-                  fontSize={label.size}
-                  textAnchor="middle"
-                  fill={ink}
-                >
-                  {label.text}
-                </Text>
-              )}
-            </Fragment>
-          ))}
-        </Svg>
-      )}
-    </View>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
+      {artwork.map(({ transform, outline, fill, ink = dark, marks, label }, index) => (
+        <Fragment key={transform}>
+          {index > 0 && (
+            <Path
+              d={outline}
+              transform={`translate(-1.5 2) ${transform}`}
+              fill={ARTWORK_COLORS.shadow}
+            />
+          )}
+          <Path d={outline} transform={transform} fill={fill} />
+          {marks && <Path d={marks} transform={transform} fill={ink} />}
+          {label && (label.size * size) / 100 >= MIN_LABEL_SIZE && (
+            <Text
+              x={label.x}
+              y={label.y}
+              transform={transform}
+              fontFamily={fonts.bold}
+              fontSize={label.size}
+              textAnchor="middle"
+              fill={ink}
+            >
+              {label.text}
+            </Text>
+          )}
+        </Fragment>
+      ))}
+    </Svg>
   );
 });

@@ -7,45 +7,51 @@ export interface GameActivity {
   leaderIds: string[];
 }
 
-interface GameTally {
+/** By player id as stored. */
+type WinCounts = Record<string, number>;
+
+interface GameTally extends Record<Match['mode'], WinCounts> {
   matchCount: number;
-  winCounts: Record<Match['mode'], Map<string, number>>;
 }
 
-function findLeaderIds(winCounts: ReadonlyMap<string, number>): string[] {
+/** By game id. Independent of the roster, so that editing a player does not read the history again. */
+export type GameTallies = Readonly<Record<string, GameTally>>;
+
+export function tallyGames(countedMatches: readonly Match[]): GameTallies {
+  const tallies: Record<string, GameTally> = {};
+  for (const match of countedMatches) {
+    const tally = (tallies[match.gameId] ??= { matchCount: 0, individual: {}, teams: {} });
+    const winCounts = tally[match.mode];
+    tally.matchCount++;
+    for (const participant of match.participants) {
+      if (!match.winnerParticipantIds.includes(participant.id)) continue;
+      const { playerId, memberIds } = participant;
+      if (playerId !== null) winCounts[playerId] = (winCounts[playerId] ?? 0) + 1;
+      else for (const id of memberIds) winCounts[id] = (winCounts[id] ?? 0) + 1;
+    }
+  }
+  return tallies;
+}
+
+function findLeaderIds(storedCounts: WinCounts, roster: Roster): string[] {
+  const winCounts = new Map<string, number>();
+  for (const [storedId, winCount] of Object.entries(storedCounts)) {
+    const id = resolveId(roster, storedId);
+    winCounts.set(id, (winCounts.get(id) ?? 0) + winCount);
+  }
   const maxWinCount = Math.max(...winCounts.values());
   return [...winCounts.keys()].filter((id) => winCounts.get(id) === maxWinCount);
 }
 
-/** Has an entry for each game of `countedMatches`. */
+/** Has an entry for each game of `tallies`. */
 export function computeGameActivity(
-  countedMatches: readonly Match[],
+  tallies: GameTallies,
   roster: Roster,
 ): ReadonlyMap<string, GameActivity> {
-  const tallies = new Map<string, GameTally>();
-  for (const { gameId, mode, participants, winnerParticipantIds } of countedMatches) {
-    const tally = tallies.get(gameId) ?? {
-      matchCount: 0,
-      winCounts: { individual: new Map<string, number>(), teams: new Map<string, number>() },
-    };
-    tallies.set(gameId, tally);
-    tally.matchCount++;
-    const winCounts = tally.winCounts[mode];
-    for (const { id, playerId, memberIds } of participants) {
-      if (!winnerParticipantIds.includes(id)) continue;
-      for (const storedId of playerId === null ? memberIds : [playerId]) {
-        const winnerId = resolveId(roster, storedId);
-        winCounts.set(winnerId, (winCounts.get(winnerId) ?? 0) + 1);
-      }
-    }
-  }
   return new Map(
-    Array.from(tallies, ([gameId, { matchCount, winCounts }]) => {
-      const { individual, teams } = winCounts;
-      return [
-        gameId,
-        { matchCount, leaderIds: findLeaderIds(individual.size > 0 ? individual : teams) },
-      ];
+    Object.entries(tallies).map(([gameId, { matchCount, individual, teams }]) => {
+      const winCounts = Object.keys(individual).length > 0 ? individual : teams;
+      return [gameId, { matchCount, leaderIds: findLeaderIds(winCounts, roster) }];
     }),
   );
 }

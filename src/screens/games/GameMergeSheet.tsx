@@ -73,7 +73,7 @@ export function GameMergeSheet({
     dispatch(mergeGames(duplicate.id, canonical.id));
     confirmSaved(() =>
       showToast({
-        message: translate('games.merge.done', { duplicate: getGameName(duplicate), name }),
+        message: translate('games.merge.done', { name }),
         action: {
           label: translate('common.undo'),
           onPress: () => dispatch(updateRecord('games', duplicate.id, { mergedIntoId: null })),

@@ -1,14 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { computeGameActivity, type GameActivity } from '../../domain/games/gameActivity';
+import {
+  computeGameActivity,
+  tallyGames,
+  type GameActivity,
+} from '../../domain/games/gameActivity';
 import { filterCountedMatches } from '../../domain/statistics/countedMatches';
 import { selectHistoryMatches } from '../records/matchSelectors';
 import { selectIsHistoryLoaded, selectRoster } from '../records/recordSelectors';
 import type { RootState } from '../types';
 
-const selectLoadedActivity = createSelector(
-  [selectHistoryMatches, selectRoster],
-  (matches, roster) => computeGameActivity(filterCountedMatches(matches), roster),
+const selectGameTallies = createSelector([selectHistoryMatches], (matches) =>
+  tallyGames(filterCountedMatches(matches)),
 );
+const selectLoadedActivity = createSelector([selectGameTallies, selectRoster], computeGameActivity);
 
 /** By game id. `null` until the whole history has loaded. */
 export function selectGameActivity(state: RootState): ReadonlyMap<string, GameActivity> | null {

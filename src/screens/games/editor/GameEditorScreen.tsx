@@ -69,6 +69,8 @@ export function GameEditorScreen({
   const [gameId] = useState(() => params?.gameId ?? params?.newGame?.id ?? createId());
   const [initialForm] = useState(() => selectInitialForm(store.getState(), params));
   const [showsMoreRules, setShowsMoreRules] = useState(hasMoreRules(initialForm));
+  // The default cover depends on the name, and would flicker with each typed letter.
+  const [coverName, setCoverName] = useState(initialForm.name);
   const record = useAppSelector(selectListedRecords).games.find(({ id }) => id === params?.gameId);
   const isInUse = useAppSelector((state) => !!selectUsage(state)?.has(gameId));
 
@@ -91,6 +93,11 @@ export function GameEditorScreen({
     if (isSubmitted) void trigger();
   }, [form, isSubmitted, trigger]);
 
+  // A field that was collapsed on Save can take the focus only once it is shown.
+  useEffect(() => {
+    if (isSubmitted && showsMoreRules) void trigger(undefined, { shouldFocus: true });
+  }, [isSubmitted, showsMoreRules, trigger]);
+
   // The screen closes a render later, once the guard has let go.
   const [isClosing, setIsClosing] = useState(false);
   useEffect(() => {
@@ -111,7 +118,7 @@ export function GameEditorScreen({
     if (hasMoreRulesError(errors)) setShowsMoreRules(true);
   }
 
-  const game = { ...parseGameForm(form), id: gameId };
+  const game = { ...parseGameForm(form), id: gameId, name: coverName };
   // Offered for a stored copy, not as soon as an edit of the ready-made rules begins.
   const templateRules = record && findTemplateRules(record) && findTemplateRules(game);
 
@@ -127,7 +134,7 @@ export function GameEditorScreen({
     >
       <ScrollContent maintainVisibleContentPosition={FIRST_VISIBLE_SECTION}>
         {isInUse && <Notice tone="neutral" message={translate('games.editor.futureMatchesOnly')} />}
-        <IdentityFields control={control} game={game} />
+        <IdentityFields control={control} game={game} onNameBlur={() => setCoverName(form.name)} />
         <WinRuleFields control={control} form={form} />
         <RoundFields control={control} form={form} />
         <SheetFields control={control} form={form} game={game} />
@@ -144,7 +151,9 @@ export function GameEditorScreen({
             label={translate('games.reset.action')}
             isCompact
             onPress={() =>
-              reset(createGameForm({ ...game, ...templateRules }), { keepDefaultValues: true })
+              reset(createGameForm({ ...parseGameForm(form), ...templateRules }), {
+                keepDefaultValues: true,
+              })
             }
           />
         )}

@@ -34,14 +34,14 @@ const EditBadge = styled.View`
   background-color: ${({ theme }) => theme.colors.primary};
 `;
 
-/** The name, the cover and the kind. */
-export function IdentityFields({
-  control,
-  game,
-}: {
+interface IdentityFieldsProps {
   control: GameFormControl;
   game: CoveredGame;
-}): ReactElement {
+  onNameBlur: () => void;
+}
+
+/** The name, the cover and the kind. */
+export function IdentityFields({ control, game, onNameBlur }: IdentityFieldsProps): ReactElement {
   const { onChange: setCover } = useController({ control, name: 'cover' }).field;
   const [isChoosingCover, setIsChoosingCover] = useState(false);
   return (
@@ -54,6 +54,7 @@ export function IdentityFields({
             label={translate('roster.name')}
             placeholder={translate('games.editor.namePlaceholder')}
             autoCapitalize="words"
+            onBlur={onNameBlur}
           />
         </Fill>
         <Touchable
