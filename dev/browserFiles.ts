@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { decodeText } from '../src/domain/import/decodeText';
 import type { FileService } from '../src/services/files';
 
 function downloadFile(content: string, fileName: string, type: string): Promise<void> {
@@ -12,7 +13,9 @@ function downloadFile(content: string, fileName: string, type: string): Promise<
 export const browserFiles: FileService = {
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
+    if (!file) return null;
+    const readText = async (): Promise<string> => decodeText(await file.arrayBuffer());
+    return { name: file.name, sizeBytes: file.size, readText };
   },
   // A page cannot write a PDF, so the preview downloads the HTML that a phone prints.
   sharePdf: ({ html, fileName }) => downloadFile(html, `${fileName}.html`, 'text/html'),

@@ -2,28 +2,34 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
+import { decodeText } from '../domain/import/decodeText';
 import type { FileService } from '../services/files';
 
 // A4 in points. iOS ignores CSS page margins and Android ignores this option, so both are set.
 const PDF_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
+// On Android the picker and the printer write to the host app's cache. In Expo Go that is outside
+// the directories that expo-file-system may read, so neither of their files is opened by its path.
 export const expoFiles: FileService = {
   async pickFile() {
     // No MIME filter: providers label CSV files inconsistently, and would disable valid ones.
-    const asset = (await getDocumentAsync()).assets?.[0];
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'android' });
+    const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
     return {
       name: asset.name,
       sizeBytes: file.size,
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      readText: async () => decodeText(await file.bytes()),
     };
   },
   async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({ html, ...PDF_PAGE });
+    const { base64 } = await printToFileAsync({ html, base64: true, ...PDF_PAGE });
+    if (!base64) throw new Error('printToFileAsync returned no base64 content');
     const file = new File(Paths.cache, fileName);
-    await new File(uri).move(file, { overwrite: true });
+    file.create({ overwrite: true });
+    file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
   async shareCsv({ text, fileName }) {

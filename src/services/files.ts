@@ -1,7 +1,7 @@
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  /** Decodes the file as UTF-8. Invalid bytes become U+FFFD. */
+  /** Rejects with an `ImportError` if the file is not UTF-8. */
   readText: () => Promise<string>;
 }
 

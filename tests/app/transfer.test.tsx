@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { MemoryDatabase } from '../../dev/memory/memoryDatabase';
 import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { parseImportFile } from '../../src/domain/import';
-import { openTab, pressButton, pressControl, renderOfflineApp } from '../support/app';
+import { openTab, pressButton, pressControl, renderApp, renderOfflineApp } from '../support/app';
 import { BG_STATS_JSON, listResults, MATCH_ROWS_CSV } from '../support/importFiles';
-import { buildActiveMatch } from '../support/syncDevice';
+import { buildActiveMatch, createOnlineServices, listWrites, OWNER_ID } from '../support/syncDevice';
 
 async function openSettings(fileOverrides, records = {}) {
   const files = { ...createOfflineServices().files, ...fileOverrides };
@@ -48,11 +49,20 @@ describe('import', () => {
   test('the preview follows the answers', async () => {
     await chooseFile('Date,Mia,Noé,Omar\n04/03/2025,31,12,5\n');
     await pressControl('radio', /^3 Apr 2025/);
-    await pressControl('checkbox', 'Omar');
+    await pressButton(/^Omar, Player/);
+    await pressControl('radio', 'Ignored');
     await pressButton(/^Pick a game/);
     await pressControl('radio', 'Hearts');
     expect(await screen.findByText('Hearts · 3 Apr 2025')).toBeOnTheScreen();
     expect(screen.getByText('Mia 31, Noé 12 (won)')).toBeOnTheScreen();
+  });
+
+  test('a doubtful column holds the import back until it is confirmed', async () => {
+    await chooseFile('Date,Game,Mia,Noé,Mia so far\n2025-03-04,Uno,31,12,31\n');
+    expect(await screen.findByRole('button', { name: 'Import 1 match' })).toBeDisabled();
+    await pressButton('That’s right');
+    await pressButton('Import 1 match');
+    expect(await screen.findByLabelText('2 New players')).toBeOnTheScreen();
   });
 
   test('Undo empties the history again', async () => {
@@ -75,7 +85,7 @@ describe('import', () => {
     expect(await screen.findByText('4 matches imported')).toBeOnTheScreen();
   });
 
-  test('refuses a file over the size limit without reading it', async () => {
+  test('rejects a file over the size limit without reading it', async () => {
     const readText = jest.fn();
     await chooseFile('', { sizeBytes: 30_000_001, readText });
     expect(await screen.findByText(/^The limit is 30\sMB\./)).toBeOnTheScreen();
@@ -92,6 +102,25 @@ describe('export', () => {
     const { text, fileName } = shareCsv.mock.calls[0][0];
     expect(fileName).toMatch(/^Tallycup history - [\d-]{10}\.csv$/);
     expect(listResults(parseImportFile(text))).toEqual(['Ana 10, Ben 5']);
+  });
+
+  test('includes a match that only another device had', async () => {
+    const database = new MemoryDatabase();
+    const files = { ...createOfflineServices().files, shareCsv: jest.fn() };
+    await renderApp(createOnlineServices(database.connect(OWNER_ID), { files }));
+    await openTab('Settings');
+    await screen.findAllByText(/synced/i);
+    database.writeRecords(OWNER_ID, listWrites(buildActiveMatch().records));
+    await pressButton('Export');
+    await waitFor(() => expect(files.shareCsv).toHaveBeenCalledTimes(1));
+    expect(listResults(parseImportFile(files.shareCsv.mock.lastCall[0].text))).toEqual(['Ana 10, Ben 5']);
+    expect(screen.queryByText(/^Couldn’t sync before exporting/)).toBeNull();
+  });
+
+  test('says what may be missing if it cannot sync first', async () => {
+    await openSettings({}, buildActiveMatch().records);
+    await pressButton('Export');
+    expect(await screen.findByText(/may lack recent matches from your other devices/)).toBeOnTheScreen();
   });
 
   test('says so if there is nothing to export', async () => {

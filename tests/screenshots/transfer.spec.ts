@@ -10,7 +10,7 @@ const AMBIGUOUS_CSV = `Date;Mia;Noé;Omar;Table;Notes
 11/03/2025;940;1.115;705;1;Rematch
 `;
 
-const UNTIDY_CSV = `Date,Game,Mia,Maximiliana Featherstonehaugh-Smythe,Omar
+const IRREGULAR_CSV = `Date,Game,Mia,Maximiliana Featherstonehaugh-Smythe,Omar
 2025-03-04,Nines,12.5,40,
 2025-03-05,Five Crowns,88,123456,10+4
 soon,Nines,1,2,
@@ -18,6 +18,12 @@ soon,Nines,1,2,
 2025-03-08,Nines,7,,
 ,Nines,7,3,
 2025-03-09,Nines,1,250,3,4
+`;
+
+const FORMULA_CSV = `Date,Game,Mia,Noé,Ahead,Venue
+4-Jan,Canasta,5200,4150,1050,Grandma’s kitchen
+11-Jan,Canasta,3900,5015,-1115,Home
+18-Jan,Canasta,5400,2210,3190,Home
 `;
 
 async function openImport(page, addRecords) {
@@ -78,10 +84,34 @@ test('spreadsheet questions and skipped rows', async ({ page }) => {
   await saveWhenVisible(page, 'Canasta · 11 Mar 2025', 'import-questions-answered');
 
   await reopenImport(page);
-  await chooseFile(page, 'Scores.csv', UNTIDY_CSV);
+  await chooseFile(page, 'Scores.csv', IRREGULAR_CSV);
   await saveWhenVisible(page, /^2 matches found/, 'import-questions-rules');
   await tapButton(page, 'Skipped, See all 5');
   await saveScreenshot(page, 'import-skipped-rows');
+});
+
+test('questions about columns, players and dates', async ({ page }) => {
+  await openImport(page, (builder) => builder.addPlayers('Mia', 'Pia'));
+  await chooseFile(page, 'Rummy.csv', FORMULA_CSV);
+  await saveWhenVisible(page, 'What is in this column?', 'import-questions-columns');
+  await tapButton(page, 'That’s right');
+  await tapButton(page, /^Pick a year/);
+  await tapControl(page, 'radio', '2025');
+  await expect(getControl(page, 'button', 'Import 3 matches')).toBeEnabled();
+  await saveWhenVisible(page, 'Venue', 'import-columns');
+  await tapButton(page, /^Venue, Ignored/);
+  await saveWhenVisible(page, 'What is in “Venue”?', 'import-column-roles');
+  await tapControl(page, 'radio', 'Notes');
+
+  await reopenImport(page);
+  await chooseFile(page, 'Poker.csv', 'Session,Player,Buy-ins,Stack\n1,Mia,1,340\n1,Noé,2,0\n');
+  await tapControl(page, 'radio', /^Stack/);
+  await saveWhenVisible(page, 'When did you play?', 'import-questions-score');
+
+  await reopenImport(page);
+  await chooseFile(page, 'Winners.csv', 'Date,Game,Winner\n2025-03-04,Uno,Mia\n2025-03-11,Hearts,Omar\n');
+  await tapControl(page, 'checkbox', 'Mia');
+  await saveWhenVisible(page, 'Who played?', 'import-questions-players');
 });
 
 test('unreadable files', async ({ page }) => {

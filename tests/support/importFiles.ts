@@ -107,6 +107,12 @@ export function listResults({ matches }) {
   );
 }
 
+export function listOpenQuestions({ questions }) {
+  return Object.keys(questions)
+    .filter((name) => [questions[name]].flat().some((question) => question?.answer === null))
+    .sort();
+}
+
 export function getErrorCode(text) {
   try {
     parseImportFile(text);

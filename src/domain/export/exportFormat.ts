@@ -18,7 +18,7 @@ export const EXPORT_HEADERS = {
   participantId: 'Participant ID',
   playerId: 'Player ID',
   teamId: 'Team ID',
-  // The middle dot is not ASCII, so this header is only intact in a file that is still UTF-8.
+  // The middle dot is not ASCII, so the file no longer decodes once it is saved in another encoding.
   details: 'Tallycup · details',
 } as const;
 
@@ -34,6 +34,29 @@ export const FORMULA_PATTERN = /^['\s]*[=+\-@]/;
 
 export function unescapeFormula(cell: string): string {
   return cell.startsWith("'") && FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
+}
+
+// A spreadsheet cuts a cell off at 32,767 characters.
+const MAX_PART_LENGTH = 30_000;
+const MAX_PART_COUNT = 50;
+const PART_PATTERN = /^part (\d+) of (\d+):/;
+
+/** Returns the cells for a match's details: one, or numbered parts if they are too long for one. */
+export function splitDetails(text: string): string[] {
+  if (text.length <= MAX_PART_LENGTH) return [text];
+  const parts = text.match(RegExp(`[^]{1,${MAX_PART_LENGTH}}`, 'gu')) ?? [];
+  return parts.map((part, index) => `part ${index + 1} of ${parts.length}:${part}`);
+}
+
+/** Takes the details cells of a match's rows in any order. Returns `null` if a part is missing. */
+export function joinDetailParts(cells: readonly string[]): string | null {
+  const firstCell = cells.find((cell) => cell.trim() !== '') ?? '';
+  const partCount = Number(PART_PATTERN.exec(firstCell)?.[2]);
+  if (!(partCount <= MAX_PART_COUNT)) return firstCell;
+  const parts = Array.from({ length: partCount }, (_, index) =>
+    cells.find((cell) => cell.startsWith(`part ${index + 1} of `))?.replace(PART_PATTERN, ''),
+  );
+  return parts.includes(undefined) ? null : parts.join('');
 }
 
 const fieldsSchema = z.record(z.string(), z.unknown());

@@ -71,7 +71,9 @@ test('leaves out deleted matches', () => {
   expect(runTask(exportHistory(records))).toEqual([]);
 });
 
-test.each([{ maxMatchCount: 2 }, { maxBytes: 2_500 }])('splits the history at %j', (limits) => {
+const TWO_MATCH_BYTES = Buffer.byteLength(exportText(buildHistory({ matchCount: 2 })));
+
+test.each([{ maxMatchCount: 2 }, { maxBytes: TWO_MATCH_BYTES + 100 }])('splits the history at %j', (limits) => {
   const texts = runTask(exportHistory(buildHistory({ matchCount: 3 }), limits));
   expect(texts.map((text) => parseImportFile(text).matches.length)).toEqual([2, 1]);
 });
@@ -139,6 +141,31 @@ describe('an export and its import keep', () => {
     expectRoundTrip((addMatch, players, { now }) =>
       finishMatch(addMatch(players), { ranks: [3, 1, 2] }, now),
     ));
+});
+
+describe('a match of 2,000 entries', () => {
+  const records = buildHistory();
+  const [match] = records.matches;
+  match.rounds = Array.from({ length: 2_000 }, (_, index) => ({
+    id: crypto.randomUUID(),
+    createdAt: match.startedAt + index,
+    scores: { [index % 2 ? 'b' : 'a']: { points: -36, expression: '0-12×3' } },
+  }));
+  for (const participant of match.participants) participant.finalTotal = -36_000;
+  const rows = parseRows(exportText(records));
+
+  test('survives a spreadsheet that sorts the rows and cuts cells at 32,767 characters', () => {
+    const savedRows = [...rows]
+      .reverse()
+      .map((row) => Object.values(row).map((cell) => cell.slice(0, 32_767)));
+    const { matches } = importIntoEmptyAccount(Papa.unparse([Object.keys(rows[0]), ...savedRows]));
+    expect(matches[0].rounds).toEqual(match.rounds);
+  });
+
+  test('is skipped if a row of its details is missing', () => {
+    const { skippedRows } = parseImportFile(Papa.unparse(rows.slice(0, -1)));
+    expect(skippedRows).toMatchObject([{ reason: 'missingRows' }]);
+  });
 });
 
 describe('an export that a spreadsheet has saved again', () => {

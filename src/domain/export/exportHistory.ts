@@ -13,6 +13,7 @@ import {
   EXPORT_HEADERS,
   FORMULA_PATTERN,
   ROUND_SEPARATOR,
+  splitDetails,
   type ExportColumn,
 } from './exportFormat';
 import { createMatchDetails } from './matchDetails';
@@ -21,7 +22,7 @@ import { createMatchDetails } from './matchDetails';
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_ENDING = '\r\n';
 
-type ExportRow = Record<ExportColumn, string | number | null>;
+type ExportRow = Partial<Record<ExportColumn, string | number | null>>;
 
 interface ExportOptions {
   delimiter?: ',' | ';';
@@ -51,19 +52,22 @@ function createRows(match: Match, game: Game | undefined, roster: Roster): Expor
         winner: match.winnerParticipantIds.includes(participant.id) ? 'yes' : 'no',
         status: match.status,
         rounds: points.length > 1 ? points.join(` ${ROUND_SEPARATOR} `) : finalTotal,
-        notes: null,
         seat: seat + 1,
         color: player?.color ?? null,
         matchId: match.id,
         participantId: participant.id,
         playerId: player?.id ?? null,
         teamId: teamId && resolveId(roster, teamId),
-        details: null,
       };
     });
   });
-  const details = JSON.stringify(createMatchDetails(match, game, roster, rows.length));
-  return rows.map((row, index) => (index === 0 ? { ...row, notes: match.notes, details } : row));
+  const [details, ...laterParts] = splitDetails(
+    JSON.stringify(createMatchDetails(match, game, roster, rows.length)),
+  );
+  return [
+    ...rows.map((row, index) => (index === 0 ? { ...row, notes: match.notes, details } : row)),
+    ...laterParts.map((part) => ({ date, matchId: match.id, details: part })),
+  ];
 }
 
 /**

@@ -8,10 +8,15 @@ import {
 } from '../limits';
 import type { GameRules } from '../records/game';
 import { isLowestWins } from '../scoring';
-import { forEachInSteps, scaleProgress, type Task } from '../task';
+import { forEachInSteps, type Task } from '../task';
 import { parseDate } from './dates';
 import { createOccurrenceCounter, deriveId, readUuid } from './ids';
-import { checkEncoding, checkMatchCount, ImportError } from './importError';
+import {
+  checkMatchCount,
+  ImportError,
+  MAX_JSON_LIST_LENGTH,
+  MAX_JSON_VALUE_COUNT,
+} from './importError';
 import { ImportReport, RowError } from './importReport';
 import {
   completeDraft,
@@ -33,6 +38,8 @@ import {
 } from './types';
 
 const MAX_DURATION_MINUTES = 366 * 24 * 60;
+// Bounds the cost of validating one play.
+const MAX_SCORE_COUNT = 500;
 
 const textSchema = z
   .union([z.string(), z.number()])
@@ -45,6 +52,7 @@ const entitySchema = z.object({
   name: textSchema,
   highestWins: flagSchema,
 });
+const listSchema = z.custom<unknown[]>(Array.isArray);
 const playSchema = z.object({
   uuid: textSchema,
   gameRefId: textSchema,
@@ -53,20 +61,22 @@ const playSchema = z.object({
   ignored: flagSchema,
   usesTeams: flagSchema,
   comments: textSchema,
-  playerScores: z
-    .array(
-      z.object({
-        playerRefId: textSchema,
-        score: textSchema,
-        winner: flagSchema,
-        team: textSchema,
-        anonymousName: textSchema,
-        seatOrder: z.number().catch(0),
-      }),
+  playerScores: listSchema
+    .refine(({ length }) => length <= MAX_SCORE_COUNT)
+    .pipe(
+      z.array(
+        z.object({
+          playerRefId: textSchema,
+          score: textSchema,
+          winner: flagSchema,
+          team: textSchema,
+          anonymousName: textSchema,
+          seatOrder: z.number().catch(0),
+        }),
+      ),
     )
     .default([]),
 });
-const listSchema = z.custom<unknown[]>(Array.isArray);
 const exportSchema = z.object({ players: listSchema, games: listSchema, plays: listSchema });
 
 type Play = z.infer<typeof playSchema>;
@@ -74,7 +84,21 @@ type Play = z.infer<typeof playSchema>;
 /** A player or a game. `key` is its identity in `NameRegistry`. */
 type Entity = z.infer<typeof entitySchema> & { key: string };
 
+/** `JSON.parse` needs up to 50 times the text's size, so the values are counted before it runs. */
+function checkValueCount(text: string): void {
+  let valueCount = 0;
+  for (const character of '[{,') {
+    for (
+      let index = text.indexOf(character);
+      index >= 0;
+      index = text.indexOf(character, index + 1)
+    )
+      if (++valueCount > MAX_JSON_VALUE_COUNT) throw new ImportError('tooManyValues');
+  }
+}
+
 function parseExport(text: string): z.infer<typeof exportSchema> {
+  checkValueCount(text);
   let json: unknown;
   try {
     json = JSON.parse(text);
@@ -83,6 +107,8 @@ function parseExport(text: string): z.infer<typeof exportSchema> {
   }
   const { data } = exportSchema.safeParse(json);
   if (!data) throw new ImportError('notBgStats');
+  if (Math.max(data.players.length, data.games.length) > MAX_JSON_LIST_LENGTH)
+    throw new ImportError('tooManyValues');
   return data;
 }
 
@@ -100,7 +126,7 @@ function* indexEntities(kind: 'player' | 'game', values: unknown[]): Task<Map<st
   return entitiesById;
 }
 
-/** Registers the entities in the file's order, so that the first of two namesakes keeps the name. */
+/** Registers the entities in the file's order, so that the first of two with one name keeps it. */
 function* registerEntities(
   entitiesById: Map<string, Entity>,
   usedIds: Set<string>,
@@ -109,7 +135,6 @@ function* registerEntities(
   const entities = [...entitiesById.values()].filter(({ id }) => usedIds.has(id));
   for (const { name } of entities) registry.reserveName(name);
   yield* forEachInSteps(entities, ({ key, name }) => {
-    checkEncoding(name);
     registry.registerName(key, name);
   });
 }
@@ -127,13 +152,13 @@ export function* readBgStats(text: string, { knownGames }: ImportOptions): Task<
   const file = parseExport(text);
   checkMatchCount(file.plays.length);
   const report = new ImportReport();
-  const playersById = yield* scaleProgress(indexEntities('player', file.players), 0, 0.02);
-  const gamesById = yield* scaleProgress(indexEntities('game', file.games), 0.02, 0.05);
+  const playersById = yield* indexEntities('player', file.players);
+  const gamesById = yield* indexEntities('game', file.games);
 
   const usedPlayerIds = new Set<string>();
   const usedGameIds = new Set<string>();
   const rows: { rowNumber: number; label?: string; play: Play | undefined }[] = [];
-  const validatePlays = forEachInSteps(file.plays, (value, index) => {
+  yield* forEachInSteps(file.plays, (value, index) => {
     const { data: play } = playSchema.safeParse(value);
     const labelParts = play
       ? [gamesById.get(play.gameRefId)?.name, play.playDate.slice(0, 10)]
@@ -143,12 +168,11 @@ export function* readBgStats(text: string, { knownGames }: ImportOptions): Task<
     usedGameIds.add(play.gameRefId);
     for (const { playerRefId } of play.playerScores) usedPlayerIds.add(playerRefId);
   });
-  yield* scaleProgress(validatePlays, 0.05, 0.45);
 
   const playerNames = new NameRegistry(MAX_NAME_LENGTH, report);
   const gameNames = new NameRegistry(MAX_GAME_NAME_LENGTH, report);
-  yield* scaleProgress(registerEntities(playersById, usedPlayerIds, playerNames), 0.45, 0.48);
-  yield* scaleProgress(registerEntities(gamesById, usedGameIds, gameNames), 0.48, 0.5);
+  yield* registerEntities(playersById, usedPlayerIds, playerNames);
+  yield* registerEntities(gamesById, usedGameIds, gameNames);
   const findKnownGame = createGameFinder(knownGames);
 
   function readGame(play: Play): { game: ImportedGame; rules: GameRules } {
@@ -197,7 +221,7 @@ export function* readBgStats(text: string, { knownGames }: ImportOptions): Task<
     return id;
   }
 
-  const readPlays = report.readRows(rows, ({ play }): ImportedMatch => {
+  const matches = yield* report.readRows(rows, ({ play }): ImportedMatch => {
     if (!play) throw new RowError('invalidData');
     const date = /^\d{4}/.test(play.playDate) && parseDate(play.playDate, 'yearFirst');
     if (!date) throw new RowError(play.playDate ? 'invalidDate' : 'missingDate', play.playDate);
@@ -217,7 +241,13 @@ export function* readBgStats(text: string, { knownGames }: ImportOptions): Task<
       rules,
     );
   });
-  const matches = yield* scaleProgress(readPlays, 0.5, 1);
   const { skippedRows, adjustments } = report;
-  return { format: 'bgStats', matches, skippedRows, adjustments, questions: NO_QUESTIONS };
+  return {
+    format: 'bgStats',
+    matches,
+    skippedRows,
+    adjustments,
+    columns: [],
+    questions: NO_QUESTIONS,
+  };
 }

@@ -2,11 +2,15 @@ import { forEachInSteps, type Task } from '../task';
 import type { ReadingQuestion } from './readingQuestion';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
-const MIN_YEAR = 1970;
+export const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
-const MAX_DATE_LENGTH = 64;
+const MAX_DATE_LENGTH = 120;
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
+
+/** Stands in for a missing year until the user gives it. A leap year, so that 29 February is valid. */
+export const PROVISIONAL_YEAR = 2000;
+
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 
 // English, Portuguese, Spanish, French, German, Italian and Dutch, without accents.
@@ -26,7 +30,7 @@ const MONTH_PATTERNS = [
 ];
 
 const TIME_PATTERN =
-  /(?:t|,? (?:at )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?$/;
+  /(?:t|,? (?:at )?)(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt|(?:utc|gmt)?[+-]\d\d(?::?\d\d)?)?(?: \(.*\))?$/;
 const NUMERIC_DATE_PATTERN = /^(?:[a-z]+\.?,? )?(\d{1,4}) ?([-/. ]) ?(\d{1,2}) ?\2 ?(\d{1,4})\.?$/;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -74,6 +78,13 @@ function parseCalendarDay(text: string, order: DateOrder): CalendarDay | null {
     : [parseYear(secondNumber), month, Number(firstNumber)];
 }
 
+/** Reads "4-Jan", "January 4th" and "4/1". */
+function parseDayOfYear(text: string, order: DateOrder, year: number): CalendarDay | null {
+  const [, first, second] = /^(\d\d?)[-/.](\d\d?)\.?$/.exec(text) ?? [];
+  if (!first) return /^\D*\d\d?\D*$/.test(text) ? parseCalendarDay(`${text} ${year}`, order) : null;
+  return order === 'yearFirst' ? null : parseCalendarDay(`${first}/${second}/${year}`, order);
+}
+
 function isValidDay([year, month, day]: CalendarDay): boolean {
   const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
   const isYearValid = year >= MIN_YEAR && year <= MAX_YEAR;
@@ -88,8 +99,9 @@ function parseOffsetMinutes(zone: string): number {
 /**
  * Reads a date in the device's time zone, unless it names an offset. `order` applies to dates
  * such as 01/02/2026. A date without a time becomes noon, which stays on its day abroad.
+ * A date without a year is unreadable unless `defaultYear` is given.
  */
-export function parseDate(cell: string, order: DateOrder): ParsedDate | null {
+export function parseDate(cell: string, order: DateOrder, defaultYear?: number): ParsedDate | null {
   if (cell.length > MAX_DATE_LENGTH) return null;
   const text = cell
     .normalize('NFKD')
@@ -98,7 +110,10 @@ export function parseDate(cell: string, order: DateOrder): ParsedDate | null {
     .toLowerCase();
   const [timeText = '', hours = '0', minutes = '0', seconds = '0', meridiem, zone] =
     TIME_PATTERN.exec(text) ?? [];
-  const calendarDay = parseCalendarDay(text.slice(0, text.length - timeText.length), order);
+  const dayText = text.slice(0, text.length - timeText.length);
+  const writtenDay = parseCalendarDay(dayText, order);
+  const calendarDay =
+    writtenDay ?? (defaultYear ? parseDayOfYear(dayText, order, defaultYear) : null);
   if (!calendarDay || !isValidDay(calendarDay)) return null;
 
   const [year, month, day] = calendarDay;
@@ -106,7 +121,7 @@ export function parseDate(cell: string, order: DateOrder): ParsedDate | null {
   const [minute, second] = [Number(minutes), Number(seconds)];
   if (hour > 23 || minute > 59 || second > 59) return null;
 
-  const dayKey = calendarDay.join('-');
+  const dayKey = (writtenDay ?? [month, day]).join('-');
   // Spreadsheets write a date without a time as midnight.
   if (hour + minute + second === 0)
     return { time: new Date(year, month - 1, day, 12).getTime(), dayKey, timeKey: '' };
@@ -122,17 +137,31 @@ export function isWrittenDate(text: string): boolean {
   return !/^\d+([.,]\d+)?$/.test(text) && DATE_ORDERS.some((order) => parseDate(text, order));
 }
 
+export function lacksYear(text: string): boolean {
+  return (
+    !/\d{4}/.test(text) &&
+    DATE_ORDERS.every((order) => !parseDate(text, order)) &&
+    DATE_ORDERS.some((order) => parseDate(text, order, PROVISIONAL_YEAR))
+  );
+}
+
+/** True for "4-Jan", which is a date whatever its header says. "4-1" and "Set 1" may not be. */
+export function isDayAndMonth(text: string): boolean {
+  return /^\d\d?[- ][a-z]/i.test(text) && lacksYear(text);
+}
+
 /** Finds the one order that fits all of a file's dates, or the question that decides it. */
 export function* detectDateOrder(
   texts: readonly string[],
   answer: DateOrder | undefined,
+  defaultYear: number,
 ): Task<{ dateOrder: DateOrder; question: ReadingQuestion<DateOrder> | null }> {
   type Readings = Omit<ReadingQuestion<DateOrder>, 'answer'>;
   const readings: Readings[] = [];
   yield* forEachInSteps(texts, (text) => {
     if (/^\d{4}/.test(text)) return;
     const choices = DATE_ORDERS.flatMap((order) => {
-      const date = parseDate(text, order);
+      const date = parseDate(text, order, defaultYear);
       return date ? [{ answer: order, value: date.time }] : [];
     });
     if (choices.length > 0) readings.push({ example: text, choices });

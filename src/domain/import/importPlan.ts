@@ -3,7 +3,7 @@ import type { EditContext } from '../records/base';
 import type { RecordSet } from '../records/collections';
 import type { GameRules } from '../records/game';
 import type { Player } from '../records/player';
-import { forEachInSteps, scaleProgress, type Task } from '../task';
+import { forEachInSteps, type Task } from '../task';
 import { ReferenceResolver } from './referenceResolver';
 import { isDeletedByUser } from './importTime';
 import type { ImportedMatch, ImportFile } from './types';
@@ -30,7 +30,8 @@ export interface ImportPlan {
   matches: PlannedMatch[];
   players: PlannedPlayer[];
   gameCount: number;
-  /** Includes deleted matches if they are restored. */
+  /** In the file's order. Includes deleted matches if they are restored. */
+  addedMatches: ImportedMatch[];
   addedCount: number;
   existingCount: number;
   deletedCount: number;
@@ -52,21 +53,22 @@ export function* planImport(
   const addedMatches: ImportedMatch[] = [];
   let existingCount = 0;
   let deletedCount = 0;
-  const classifyMatches = forEachInSteps(file.matches, (match) => {
+  yield* forEachInSteps(file.matches, (match) => {
     for (const { players } of match.participants)
       for (const { id } of players) filePlayerIds.add(id);
     const storedMatch = storedMatchesById.get(match.id);
     const isDeleted = storedMatch !== undefined && isDeletedByUser(storedMatch);
     if (isDeleted) deletedCount++;
-    if (storedMatch && !storedMatch.deleted) existingCount++;
+    const formerMatch = storedMatchesById.get(match.formerId ?? '');
+    if (storedMatch?.deleted === false || (!storedMatch && formerMatch?.deleted === false))
+      existingCount++;
     else if (!isDeleted || restoresDeleted) addedMatches.push(match);
   });
-  yield* scaleProgress(classifyMatches, 0, 0.3);
 
   const resolver = new ReferenceResolver(records, filePlayerIds, context);
   const playersByNameInFile = new Map<string, Player>();
   const matches: PlannedMatch[] = [];
-  const resolveMatches = forEachInSteps(addedMatches, (source) => {
+  yield* forEachInSteps(addedMatches, (source) => {
     const { game, rules, participants } = source;
     const competitors = participants.map((participant) => resolver.resolveCompetitor(participant));
     for (const { players } of participants)
@@ -75,7 +77,6 @@ export function* planImport(
     if (game && rules)
       matches.push({ source, gameId: resolver.resolveGame(game).id, rules, competitors });
   });
-  yield* scaleProgress(resolveMatches, 0.3, 1);
 
   const newPlayers = new Set(resolver.players.newRecords);
   return {
@@ -92,6 +93,7 @@ export function* planImport(
       isNew: newPlayers.has(player),
     })),
     gameCount: new Set(matches.map(({ gameId }) => gameId)).size,
+    addedMatches,
     addedCount: addedMatches.length,
     existingCount,
     deletedCount,

@@ -6,6 +6,9 @@ const MAX_VALUE_LENGTH = 60;
 type SkipReason =
   | 'tooFewParticipants'
   | 'tooManyParticipants'
+  | 'tooManyRounds'
+  | 'summaryRow'
+  | 'missingWinner'
   | 'missingDate'
   | 'invalidDate'
   | 'invalidScore'
@@ -30,7 +33,6 @@ type AdjustmentKind =
   | 'notesShortened'
   | 'nameShortened'
   | 'nameNumbered'
-  | 'roundsNotSummed'
   | 'rowsGrouped';
 
 /** Where a match is in the file: a spreadsheet's row number, or a play's position from 1. */

@@ -1,31 +1,56 @@
+import isEqual from 'fast-deep-equal';
 import { createMatch, getParticipantReferences } from '../match/create';
 import { editMatch } from '../match/edits';
 import { recomputeMatch } from '../match/recompute';
 import { replaceMatch } from '../match/replaceMatch';
+import { getMatchRanks } from '../match/results';
 import { createScores } from '../match/roundEdits';
-import type { Match } from '../records/match';
+import { getInitialKey, type Match } from '../records/match';
+import type { Round } from '../records/round';
 import { deriveChildId } from './ids';
 import type { ImportSettings, PlannedMatch } from './importPlan';
 import { IMPORT_TIME, isDeletedByUser, demoteImportEdit } from './importTime';
+import type { ImportedMatch } from './types';
 
-function createTotalsMatch(plannedMatch: PlannedMatch, ownerId: string): Match {
+/** A file without rounds gives one round of kind `total`. */
+function createRounds(match: Match, { id, startedAt, participants }: ImportedMatch): Round[] {
+  const roundCount = participants[0]?.roundPoints?.length ?? 0;
+  const createRound = (index: number, pointsBySeat: (number | null)[]): Round => ({
+    id: deriveChildId(id, 'round', index),
+    createdAt: startedAt + index,
+    scores: createScores(match, pointsBySeat),
+  });
+  if (roundCount > 0) {
+    return Array.from({ length: roundCount }, (_, index) =>
+      createRound(
+        index,
+        participants.map(({ roundPoints }) => roundPoints?.[index] ?? null),
+      ),
+    );
+  }
+  const totals = participants.map(({ total }) => total);
+  return totals.some((total) => total !== null)
+    ? [{ ...createRound(0, totals), kind: 'total' }]
+    : [];
+}
+
+function createScoredMatch(plannedMatch: PlannedMatch, ownerId: string): Match {
   const { source, gameId, rules, competitors } = plannedMatch;
-  const { id, startedAt, endedAt, status, notes, participants } = source;
-  const ids = [id, ...participants.map((participant) => participant.id)];
+  const { id, startedAt, endedAt, status, notes } = source;
   const match = createMatch(
     { gameId, rules, competitors, startedAt },
-    { ownerId, now: IMPORT_TIME, createId: () => ids.shift() ?? '' },
+    { ownerId, now: IMPORT_TIME, createId: () => id },
   );
-  const totals = participants.map(({ total }) => total);
-  const scores = createScores(match, totals);
-  const roundId = deriveChildId(id, 'round', 0);
-  const hasScore = totals.some((total) => total !== null);
   return {
     ...match,
     notes,
     status,
     durationMs: endedAt === null ? null : endedAt - startedAt,
-    rounds: hasScore ? [{ id: roundId, createdAt: startedAt, kind: 'total', scores }] : [],
+    participants: match.participants.map((participant) => ({
+      ...participant,
+      id: deriveChildId(id, 'participant', participant.seat),
+    })),
+    rounds: createRounds(match, source),
   };
 }
 
@@ -38,12 +63,7 @@ function adoptRecord(record: Match, { gameId, competitors }: PlannedMatch, owner
   return { ...record, ownerId, gameId, participants };
 }
 
-/** Returns the record of a match that the account has never had. None of its parts has a timestamp. */
-export function createMatchRecord(plannedMatch: PlannedMatch, ownerId: string): Match {
-  const { record, participants } = plannedMatch.source;
-  const match = recomputeMatch(
-    record ? adoptRecord(record, plannedMatch, ownerId) : createTotalsMatch(plannedMatch, ownerId),
-  );
+function applyStatedWinners(match: Match, { participants }: ImportedMatch): Match {
   const hasStatedWinners = participants.every(
     ({ id, isWinner }) => isWinner === match.winnerParticipantIds.includes(id),
   );
@@ -52,6 +72,30 @@ export function createMatchRecord(plannedMatch: PlannedMatch, ownerId: string): 
   const { manualRanks, ...fields } = match;
   const winnerParticipantIds = participants.filter(({ isWinner }) => isWinner).map(({ id }) => id);
   return { ...fields, winnerParticipantIds, isWinnerManual: true };
+}
+
+/** Keeps a finishing order that agrees with the winners, if the scores do not already give it. */
+function applyStatedRanks(match: Match, { participants }: ImportedMatch): Match {
+  if (participants.every(({ rank }) => rank === undefined)) return match;
+  const positions = participants.map(({ rank = Infinity }) => rank);
+  const ranks = positions.map(
+    (position) => 1 + positions.filter((other) => other < position).length,
+  );
+  const agreesWithWinners = participants.every(
+    ({ isWinner }, seat) => isWinner === (ranks[seat] === 1),
+  );
+  if (!agreesWithWinners || isEqual(ranks, getMatchRanks(match))) return match;
+  const manualRanks = Object.fromEntries(ranks.map((rank, seat) => [getInitialKey(seat), rank]));
+  return { ...match, manualRanks, isWinnerManual: true };
+}
+
+/** Returns the record of a match that the account has never had. None of its parts has a timestamp. */
+export function createMatchRecord(plannedMatch: PlannedMatch, ownerId: string): Match {
+  const { source } = plannedMatch;
+  const match = source.record
+    ? adoptRecord(source.record, plannedMatch, ownerId)
+    : createScoredMatch(plannedMatch, ownerId);
+  return applyStatedRanks(applyStatedWinners(recomputeMatch(match), source), source);
 }
 
 /**

@@ -5,13 +5,7 @@ import { readCsv } from './csv/readCsv';
 import { checkFileSize, ImportError } from './importError';
 import type { ImportFile, ImportOptions } from './types';
 
-// The signatures of ZIP (.xlsx, .ods, .numbers) and of .xls, as they decode to text.
-const WORKBOOK_SIGNATURES = ['PK\u0003\u0004', '\uFFFD\uFFFD\u0011'];
 const JSON_START_PATTERN = /^(\{|\[\s*[[\]{"])/;
-
-function isUtf16(text: string): boolean {
-  return text.startsWith('\uFFFD\uFFFD') || text.slice(0, 2).includes('\0');
-}
 
 /** Like `parseImportFile`, in steps that can be suspended. */
 export function* readImportFile(
@@ -20,14 +14,11 @@ export function* readImportFile(
 ): Task<ImportFile> {
   // A file has at least one byte per UTF-16 code unit.
   checkFileSize(text.length);
-  if (WORKBOOK_SIGNATURES.some((signature) => text.startsWith(signature)))
-    throw new ImportError('workbook');
-  if (isUtf16(text)) throw new ImportError('notUtf8');
   // `trimStart` also removes a byte order mark.
   const content = text.trimStart();
   if (content === '') throw new ImportError('empty');
 
-  const fullOptions = { knownGames: GAME_TEMPLATES, ...options };
+  const fullOptions = { knownGames: GAME_TEMPLATES, knownPlayerNames: [], ...options };
   return yield* JSON_START_PATTERN.test(content)
     ? readBgStats(content, fullOptions)
     : readCsv(text.replace(/^\uFEFF/, ''), fullOptions);

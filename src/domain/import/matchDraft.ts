@@ -18,13 +18,14 @@ import { roundScore } from './scores';
 import type {
   ImportedGame,
   ImportedMatch,
+  ImportedParticipant,
   ImportedPlayer,
   ImportedTeam,
   WinDirection,
 } from './types';
 
 /** One player's result as a file states it. */
-export interface PlayerResult {
+export interface PlayerResult extends Pick<ImportedParticipant, 'roundPoints' | 'rank'> {
   player: ImportedPlayer;
   score: number | null;
   isWinner: boolean;
@@ -33,7 +34,7 @@ export interface PlayerResult {
   teamName?: string;
 }
 
-interface DraftParticipant {
+interface DraftParticipant extends Pick<ImportedParticipant, 'roundPoints' | 'rank'> {
   players: ImportedPlayer[];
   team: ImportedTeam | null;
   /** Not yet rounded, so that rounding creates no tie. */
@@ -41,10 +42,10 @@ interface DraftParticipant {
   isWinner: boolean;
 }
 
-/** A match of totals whose game may still be unknown. */
+/** A match whose game may still be unknown. */
 export interface MatchDraft extends Pick<
   ImportedMatch,
-  'id' | 'startedAt' | 'endedAt' | 'status' | 'notes'
+  'id' | 'formerId' | 'startedAt' | 'endedAt' | 'status' | 'notes'
 > {
   participants: DraftParticipant[];
   /** If false, the game's rule decides the winners. */
@@ -77,20 +78,35 @@ export function groupItems<Item>(items: readonly Item[], getKey: (item: Item) =>
   return [...groupByKey(items, getKey).values()];
 }
 
+/** Files repeat a team's score for each member. Scores that differ are the members' shares. */
 function createTeamParticipant(members: PlayerResult[], report: ImportReport): DraftParticipant {
   const scores = members.map(({ score }) => score).filter((score) => score !== null);
-  // Files repeat a team's score for each member. Scores that differ are the members' shares.
-  let score = scores[0] ?? null;
-  if (new Set(scores).size > 1) {
-    score = scores.reduce((sum, share) => sum + share);
-    report.addRowAdjustment('teamScoresAdded', scores.join(' + '), String(roundScore(score)));
-  }
+  const hasShares = new Set(scores).size > 1;
+  const combineScores = (values: (number | null | undefined)[]): number | null => {
+    const numbers = values.filter((value) => typeof value === 'number');
+    return numbers.length > 0 ? numbers.reduce((sum, share) => sum + share) : null;
+  };
+  const scorers = hasShares ? members : members.filter(({ score }) => score !== null).slice(0, 1);
+  const score = combineScores(scorers.map((member) => member.score));
+  if (hasShares)
+    report.addRowAdjustment('teamScoresAdded', scores.join(' + '), String(roundScore(score ?? 0)));
   return {
     players: members.map(({ player }) => player),
     team: { name: members[0]?.teamName },
     score,
+    roundPoints: members[0]?.roundPoints?.map((_, round) =>
+      combineScores(scorers.map(({ roundPoints }) => roundPoints?.[round])),
+    ),
+    rank: members.find(({ rank }) => rank !== undefined)?.rank,
     isWinner: members.some(({ isWinner }) => isWinner),
   };
+}
+
+function checkScore(score: number | null, report: ImportReport): void {
+  if (score === null) return;
+  if (!(Math.abs(score) <= MAX_RECORDED_TOTAL)) throw new RowError('scoreTooLarge', String(score));
+  if (!Number.isInteger(score))
+    report.addRowAdjustment('scoreRounded', String(+score.toFixed(6)), String(roundScore(score)));
 }
 
 /** Forms teams if there are at least two and each has a valid size; otherwise individuals. */
@@ -107,20 +123,17 @@ export function createParticipants(
   const participants =
     teams.length > 1 && hasValidTeams
       ? teams.map((members) => createTeamParticipant(members, report))
-      : results.map(({ player, score, isWinner }) => ({
+      : results.map(({ player, score, roundPoints, rank, isWinner }) => ({
           players: [player],
           team: null,
           score,
+          roundPoints,
+          rank,
           isWinner,
         }));
   checkParticipantCount(participants.length);
-  for (const { score } of participants) {
-    if (score === null) continue;
-    if (!(Math.abs(score) <= MAX_RECORDED_TOTAL))
-      throw new RowError('scoreTooLarge', String(score));
-    if (!Number.isInteger(score))
-      report.addRowAdjustment('scoreRounded', String(+score.toFixed(6)), String(roundScore(score)));
-  }
+  for (const { score, roundPoints } of participants)
+    for (const points of roundPoints ?? [score]) checkScore(points, report);
   return participants;
 }
 
@@ -144,14 +157,21 @@ export function completeDraft(
 ): ImportedMatch {
   const { statesWinners, ...fields } = draft;
   const leaderSeats = rules && !statesWinners ? getLeadingSeats(draft, rules) : [];
-  const participants = draft.participants.map(({ players, team, score, isWinner }, seat) => ({
-    id: deriveChildId(draft.id, 'participant', seat),
-    players,
-    playerNames: players.map(({ name }) => name),
-    team,
-    total: score === null ? null : roundScore(score),
-    isWinner: draft.status === 'finished' && (isWinner || leaderSeats.includes(seat)),
-  }));
+  const participants = draft.participants.map((participant, seat): ImportedParticipant => {
+    const { players, team, score, rank, isWinner } = participant;
+    const roundPoints = participant.roundPoints?.map((points) => points && roundScore(points));
+    const total = roundPoints?.reduce<number>((sum, points) => sum + (points ?? 0), 0) ?? score;
+    return {
+      id: deriveChildId(draft.id, 'participant', seat),
+      players,
+      playerNames: players.map(({ name }) => name),
+      team,
+      total: score === null ? null : roundScore(total ?? 0),
+      roundPoints,
+      rank,
+      isWinner: draft.status === 'finished' && (isWinner || leaderSeats.includes(seat)),
+    };
+  });
   return {
     ...fields,
     game,

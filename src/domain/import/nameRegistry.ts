@@ -21,12 +21,12 @@ export class NameRegistry {
     this.report = report;
   }
 
-  /** Keeps a namesake of "Ana" from being numbered "Ana 2" if the file has a real "Ana 2". */
+  /** Keeps a second "Ana" from being numbered "Ana 2" if the file has a real "Ana 2". */
   reserveName(name: string): void {
     this.reservedKeys.add(getNameKey(name));
   }
 
-  /** `key` tells namesakes apart, and must be the same in a later export of the same history. */
+  /** `key` tells duplicate names apart, and must be the same in a later export of the same history. */
   registerName(key: string, originalName: string, id?: string): NamedEntry {
     const existingEntry = this.entriesByKey.get(key);
     if (existingEntry) return existingEntry;

@@ -76,7 +76,7 @@ export class ReferenceResolver {
   private readonly teamsByFileKey = new Map<string, Team>();
   private readonly gamesByFileId = new Map<string, Game>();
 
-  /** `filePlayerIds` lists every player of the file, whose records no namesake may take. */
+  /** `filePlayerIds` lists every player of the file, whose records no duplicate name may take. */
   constructor(records: RecordSet, filePlayerIds: Iterable<string>, context: EditContext) {
     const gamesById = new Map(records.games.map((game) => [game.id, game]));
     this.roster = createRoster(records.players, records.teams);
@@ -94,7 +94,7 @@ export class ReferenceResolver {
     const player =
       this.playersByFileId.get(source.id) ??
       this.players.findById(source.id) ??
-      this.joinNamesake(source) ??
+      this.joinByName(source) ??
       this.addPlayer(source);
     this.playersByFileId.set(source.id, player);
     return player;
@@ -125,16 +125,18 @@ export class ReferenceResolver {
     return { id: team.id, memberIds };
   }
 
-  private joinNamesake({ name }: ImportedPlayer): Player | undefined {
-    const namesake = this.players.findByName(name);
-    if (!namesake || this.joinedPlayerIds.has(namesake.id)) return undefined;
-    this.joinedPlayerIds.add(namesake.id);
-    return namesake;
+  private joinByName({ name }: ImportedPlayer): Player | undefined {
+    const duplicateName = this.players.findByName(name);
+    if (!duplicateName || this.joinedPlayerIds.has(duplicateName.id)) return undefined;
+    this.joinedPlayerIds.add(duplicateName.id);
+    return duplicateName;
   }
 
   private findSimilarGame(source: ImportedGame): Game | undefined {
-    const namesake = this.games.findByName(source.name);
-    return namesake && isLowestWins(namesake) === isLowestWins(source) ? namesake : undefined;
+    const duplicateName = this.games.findByName(source.name);
+    return duplicateName && isLowestWins(duplicateName) === isLowestWins(source)
+      ? duplicateName
+      : undefined;
   }
 
   private addPlayer(source: ImportedPlayer): Player {

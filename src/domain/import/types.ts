@@ -31,6 +31,10 @@ export interface ImportedParticipant {
   playerNames: string[];
   team: ImportedTeam | null;
   total: number | null;
+  /** By round index, if the file has rounds. */
+  roundPoints?: (number | null)[];
+  /** The finishing position, if the file states one. */
+  rank?: number;
   isWinner: boolean;
 }
 
@@ -38,24 +42,66 @@ export interface ImportedMatch extends Pick<
   Match,
   'id' | 'startedAt' | 'endedAt' | 'status' | 'notes'
 > {
+  /** The id that version 1 gave the same row, where that differs. */
+  formerId?: string;
   /** `game` and `rules` are `null` while a question about the game is open. */
   game: ImportedGame | null;
   rules: GameRules | null;
   participants: ImportedParticipant[];
-  /** The whole match of a Tallycup export, with the file's ids. Other files have only totals. */
+  /** The whole match of a Tallycup export, with the file's ids. */
   record: Match | null;
 }
 
 export type WinDirection = 'highest' | 'lowest';
 
+export const COLUMN_ROLES = [
+  'playerScores',
+  'seatName',
+  'seatScore',
+  'seatWin',
+  'winner',
+  'rank',
+  'team',
+  'date',
+  'time',
+  'game',
+  'match',
+  'round',
+  'notes',
+  'ignored',
+] as const;
+
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+export interface SheetColumn {
+  index: number;
+  header: string;
+  samples: string[];
+  role: ColumnRole;
+}
+
+/** What the numbers in a sheet's score cells are. */
+export type ScoreMeaning = 'points' | 'ranks' | 'runningTotals';
+
 /** A question is open while its `answer` is `null`. A question that does not arise is `null`. */
 export interface ImportQuestions {
+  /** Which of these columns is the score, or what they hold. Answered once each has a chosen role. */
+  columns: { kind: 'score' | 'roles'; indexes: number[]; answer: true | null } | null;
+  /** Who played, in a sheet that only names the winners. */
+  players: { choices: string[]; answer: string[] | null } | null;
+  scoreMeaning: {
+    alternative: Exclude<ScoreMeaning, 'points'>;
+    answer: ScoreMeaning | null;
+  } | null;
+  /** A time on the day of a sheet without dates. */
+  date: { answer: number | null } | null;
+  /** The year of `example`, the first date that has none. */
+  year: { example: string; answer: number | null } | null;
   dateOrder: ReadingQuestion<DateOrder> | null;
   decimalSeparator: ReadingQuestion<DecimalSeparator> | null;
   /** The game of the matches that name none. */
   game: { answer: PlayableGame | null } | null;
   winDirections: { gameId: string; gameName: string; answer: WinDirection | null }[];
-  playerColumns: { index: number; header: string; isPlayer: boolean }[];
 }
 
 export interface ImportAnswers {
@@ -63,20 +109,27 @@ export interface ImportAnswers {
   decimalSeparator?: DecimalSeparator;
   gameId?: string;
   winDirectionByGameId?: Record<string, WinDirection>;
-  playerColumnIndexes?: number[];
+  roleByColumnIndex?: Record<number, ColumnRole>;
+  playerNames?: string[];
+  scoreMeaning?: ScoreMeaning;
+  date?: number;
+  year?: number;
 }
 
 export interface ImportOptions extends ImportAnswers {
   /** The games that a name in the file can refer to. */
   knownGames: readonly PlayableGame[];
+  knownPlayerNames: readonly string[];
 }
 
 /** While a question is open, `matches` is provisional and must not be stored. */
 export interface ImportFile {
-  format: 'bgStats' | 'matchRows' | 'participantRows' | 'tallycup';
+  format: 'bgStats' | 'spreadsheet' | 'tallycup';
   matches: ImportedMatch[];
   skippedRows: SkippedRow[];
   adjustments: Adjustment[];
+  /** A spreadsheet's columns that have content. */
+  columns: SheetColumn[];
   questions: ImportQuestions;
 }
 
@@ -85,12 +138,15 @@ export const NO_QUESTIONS: ImportQuestions = {
   decimalSeparator: null,
   game: null,
   winDirections: [],
-  playerColumns: [],
+  columns: null,
+  players: null,
+  scoreMeaning: null,
+  date: null,
+  year: null,
 };
 
-export function countOpenQuestions(questions: ImportQuestions): number {
-  const { dateOrder, decimalSeparator, game, winDirections } = questions;
-  return [dateOrder, decimalSeparator, game, ...winDirections].filter(
+export function countOpenQuestions({ winDirections, ...questions }: ImportQuestions): number {
+  return [...Object.values(questions), ...winDirections].filter(
     (question) => question?.answer === null,
   ).length;
 }

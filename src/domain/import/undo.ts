@@ -2,24 +2,34 @@ import { editMatch } from '../match/edits';
 import type { BaseRecord } from '../records/base';
 import type { RecordSet } from '../records/collections';
 import type { Match } from '../records/match';
-import { replaceRecord, getPartTimestamp } from '../records/parts';
+import { replaceRecord } from '../records/parts';
 import { createRoster } from '../roster/roster';
 import { computeUsage, countMatchUsage, type UsageById } from '../roster/usage';
 import { IMPORT_TIME, demoteImportEdit } from './importTime';
 
 /** The records that an import stored, as it stored them. */
-export type ImportReceipt = Omit<RecordSet, 'championships'>;
+export interface ImportedRecords extends Omit<RecordSet, 'championships'> {
+  /** The deleted matches that it brought back, as they were before. */
+  revivedMatches: Match[];
+}
 
-export const EMPTY_RECEIPT: ImportReceipt = { players: [], teams: [], games: [], matches: [] };
+export const NO_IMPORTED_RECORDS: ImportedRecords = {
+  players: [],
+  teams: [],
+  games: [],
+  matches: [],
+  revivedMatches: [],
+};
 
 /** Returns the deletion of an imported match, or `null` if it was edited or deleted since. */
 export function removeImportedMatch(
   importedMatch: Match,
   storedMatch: Match | undefined,
+  revivedMatch: Match | undefined,
 ): Match | null {
   if (storedMatch?.updatedAt !== importedMatch.updatedAt || storedMatch.deleted) return null;
-  // A match that the import brought back returns to being deleted by the user.
-  const deletedBy = getPartTimestamp(storedMatch, 'deleted') > 0 ? undefined : 'importUndo';
+  // A match that the import brought back returns to being deleted by whoever deleted it.
+  const deletedBy = revivedMatch ? revivedMatch.deletedBy : 'importUndo';
   return demoteImportEdit(
     storedMatch,
     editMatch(storedMatch, { deleted: true, deletedBy }, IMPORT_TIME),
@@ -28,18 +38,18 @@ export function removeImportedMatch(
 
 /** Returns the deletions of the imported players, teams and games that are unedited and unused. */
 export function removeUnusedRecords(
-  receipt: ImportReceipt,
+  importedRecords: ImportedRecords,
   { players, teams, games, championships, matches }: RecordSet,
-): Omit<ImportReceipt, 'matches'> {
+): Pick<RecordSet, 'players' | 'teams' | 'games'> {
   const matchUsages = [countMatchUsage(matches.filter((match) => !match.deleted))];
   const mergeTargetIds = new Set([...players, ...teams].map(({ mergedIntoId }) => mergedIntoId));
 
   function removeUnused<T extends BaseRecord>(
-    importedRecords: readonly T[],
+    addedRecords: readonly T[],
     storedRecords: readonly T[],
     usageById: UsageById,
   ): T[] {
-    const timestampsById = new Map(importedRecords.map(({ id, updatedAt }) => [id, updatedAt]));
+    const timestampsById = new Map(addedRecords.map(({ id, updatedAt }) => [id, updatedAt]));
     return storedRecords
       .filter(({ id, updatedAt }) => timestampsById.get(id) === updatedAt && !usageById.has(id))
       .filter(({ id, deleted }) => !deleted && !mergeTargetIds.has(id))
@@ -49,14 +59,14 @@ export function removeUnusedRecords(
   }
 
   const usageById = computeUsage(createRoster(players, teams), matchUsages, championships);
-  const removedTeams = removeUnused(receipt.teams, teams, usageById);
+  const removedTeams = removeUnused(importedRecords.teams, teams, usageById);
   // A removed team no longer holds its members. The later of two records with one id counts.
   const remainingRoster = createRoster(players, [...teams, ...removedTeams]);
   return {
     teams: removedTeams,
-    games: removeUnused(receipt.games, games, usageById),
+    games: removeUnused(importedRecords.games, games, usageById),
     players: removeUnused(
-      receipt.players,
+      importedRecords.players,
       players,
       computeUsage(remainingRoster, matchUsages, championships),
     ),

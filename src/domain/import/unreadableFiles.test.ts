@@ -13,11 +13,10 @@ import { exportHistory } from '../export/exportHistory';
 import { getTemplate } from '../games/templates';
 import { RECORD_SCHEMAS } from '../records/collections';
 import { runTask } from '../task';
+import { decodeText } from './decodeText';
 import { createMatchRecord } from './importedRecord';
 import { ImportError } from './importError';
 import { planImport } from './importPlan';
-
-const decodeText = (text, encoding) => new TextDecoder().decode(Buffer.from(text, encoding));
 
 function createExportText() {
   const builder = new RecordBuilder({ now: Date.UTC(2026, 0, 1) });
@@ -53,26 +52,42 @@ test.each([
     'multipleTables',
   ],
   [
-    'two Player columns',
-    'Date,Player,Score,Player,Score\n2025-03-04,Mia,1,Noé,2\n',
+    'scores of seats without names',
+    'Date,Home score,Away score\n2025-03-04,1,2\n',
     'noPlayerColumns',
   ],
-  ['an Opponent column', 'Date,Player,Score,Opponent\n2025-03-04,Mia,1,Noé\n', 'noPlayerColumns'],
   [
-    'scores by seat',
-    'Date,Home,Away,Home score,Away score\n2025-03-04,Mia,Noé,1,2\n',
-    'noPlayerColumns',
+    'a million columns',
+    `Date${',Mia'.repeat(1e6)}\n2025-03-04${',1'.repeat(1e6)}\n`,
+    'tooManyColumns',
   ],
-  ['a workbook', 'PK\u0003\u0004\u0014\u0000', 'workbook'],
-  ['Latin-1', decodeText(MATCH_ROWS_CSV, 'latin1'), 'notUtf8'],
-  ['UTF-16', decodeText(`\uFEFF${MATCH_ROWS_CSV}`, 'utf16le'), 'notUtf8'],
-  ['an export saved as Latin-1', decodeText(EXPORT_CSV.slice(1), 'latin1'), 'notUtf8'],
+  ['a giant cell', `${MATCH_ROWS_CSV}2025-06-01,1,2,,${'x'.repeat(200_000)}\n`, 'rowTooLong'],
+  [
+    'a giant quoted cell',
+    `${MATCH_ROWS_CSV}2025-06-01,1,2,,"${'x\n'.repeat(100_000)}"\n`,
+    'rowTooLong',
+  ],
+  [
+    'a stray quotation mark in a long file',
+    `Date,Mia,Noé\n"${'2025-03-04,1,2\n'.repeat(10_000)}`,
+    'invalidQuotes',
+  ],
+  ['deeply nested JSON', '['.repeat(3e6), 'tooManyValues'],
+  ['millions of empty plays', `{"plays":[${'{},'.repeat(2e6)}{}]}`, 'tooManyValues'],
   ['an export without a column', EXPORT_CSV.replace('Seat', 'Chair'), 'missingExportColumn'],
   ['more than 30 MB', 'x'.repeat(30_000_001), 'tooLarge'],
   ['20,001 rows', `Date,Mia,Noé\n${'2025-03-04,1,2\n'.repeat(20_001)}`, 'tooManyMatches'],
   ['20,001 plays', createBgStatsText(Array(20_001).fill({})), 'tooManyMatches'],
-])('refuses %s', (_name, text, expectedCode) => {
+])('rejects %s', (_name, text, expectedCode) => {
   expect(getErrorCode(text)).toBe(expectedCode);
+});
+
+test.each([
+  ['Latin-1', Buffer.from(MATCH_ROWS_CSV, 'latin1')],
+  ['UTF-16', Buffer.from(`\uFEFF${MATCH_ROWS_CSV}`, 'utf16le')],
+  ['an export saved as Latin-1', Buffer.from(EXPORT_CSV.slice(1), 'latin1')],
+])('does not decode %s', (_name, bytes) => {
+  expect(() => decodeText(bytes)).toThrow('save it as CSV UTF-8');
 });
 
 const FRAGMENTS = [
@@ -104,6 +119,8 @@ test.each([
   ['BG Stats export', BG_STATS_JSON],
   ['sheet with one row per match', MATCH_ROWS_CSV],
   ['sheet with one row per participant', PARTICIPANT_ROWS_CSV],
+  ['sheet of rounds', 'Date,Round,Mia,Noé\n4 Mar 2025,1,25,0\n,2,5,20\n,3,0,8\n,1,0,9\n,2,7,1\n'],
+  ['sheet of seats', 'Date,1st,2nd,3rd\n2025-03-04,Mia,Noé,Omar\n2025-03-11,Omar,Mia,\n'],
   ['Tallycup export', EXPORT_CSV],
 ])('a mutated %s gives valid records or an ImportError', (_name, originalText) => {
   let readableCount = 0;

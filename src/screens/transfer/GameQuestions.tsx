@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { getGameIcon } from '../../components/gameIcons';
+import { GameCoverTile } from '../../components/covers/GameCover';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column } from '../../components/layout';
@@ -49,7 +49,7 @@ export function GameQuestion({ gameId, onChange }: GameQuestionProps): ReactElem
           title={game?.name ?? translate('transfer.questions.pickGame')}
           titleColor={game ? 'textPrimary' : 'accent'}
           subtitle={game ? describeRules(game) : translate('transfer.questions.gameHint')}
-          leading={<IconTile name={game ? getGameIcon(game) : 'help'} />}
+          leading={game ? <GameCoverTile game={game} /> : <IconTile name="help" />}
           trailing={<Icon name="chevron-down" />}
           onPress={() => setIsPicking(true)}
         />

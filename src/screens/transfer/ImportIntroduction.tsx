@@ -74,6 +74,9 @@ export function ImportIntroduction(): ReactElement {
       </Section>
       <ExampleTable layout="matchRows" />
       <ExampleTable layout="participantRows" />
+      <AppText variant="small" color="textSecondary">
+        {translate('transfer.start.otherLayouts')}
+      </AppText>
       <Notice tone="info" message={describeLimits()} />
     </ScrollContent>
   );

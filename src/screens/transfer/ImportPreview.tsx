@@ -3,18 +3,21 @@ import { AppText } from '../../components/AppText';
 import { AvatarStack } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { GameCoverTile } from '../../components/covers/GameCover';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { PlannedPlayer } from '../../domain/import/importPlan';
-import { countOpenQuestions, type ImportFile } from '../../domain/import/types';
+import { countOpenQuestions, type ImportAnswers, type ImportFile } from '../../domain/import/types';
 import { sortByName } from '../../domain/names';
 import { joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
+import { ColumnList } from './ColumnList';
 import { ImportCounts } from './ImportCounts';
 import { SOURCE_ICONS } from './ImportIntroduction';
 import { ImportQuestionList } from './ImportQuestionList';
@@ -28,8 +31,7 @@ import { TruncatedList } from './TruncatedList';
 import type { Preview, PreviewChanges } from './useImportFlow';
 
 function SummaryCard({ preview: { file, plan } }: { preview: Preview }): ReactElement {
-  const { format, matches, skippedRows } = file;
-  const source = format === 'bgStats' || format === 'tallycup' ? format : 'spreadsheet';
+  const { format: source, matches, skippedRows } = file;
   const isGameKnown = plan.matches.length === plan.addedCount;
   return (
     <ListCard>
@@ -104,6 +106,12 @@ interface ImportPreviewProps {
 export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactElement {
   const { file, plan, answers, restoresDeleted } = preview;
   const addsMatches = plan.addedCount > 0;
+  const { questions, columns } = file;
+  const isDateKnown = [questions.date, questions.year, questions.dateOrder].every(
+    (question) => question?.answer !== null,
+  );
+  const updateAnswers = (changes: ImportAnswers): void =>
+    onChange({ answers: { ...answers, ...changes } });
   const joinedPlayersFirst = sortByName(plan.players).sort(
     (first, second) => Number(first.isNew) - Number(second.isNew),
   );
@@ -130,13 +138,34 @@ export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactE
         </ListCard>
       )}
       <ImportQuestionList
-        // The game only matters for matches that will be added.
+        // These only matter for matches that will be added.
         questions={
-          addsMatches ? file.questions : { ...file.questions, game: null, winDirections: [] }
+          addsMatches ? questions : { ...questions, game: null, winDirections: [], date: null }
         }
+        columns={columns}
         answers={answers}
-        onChange={(changedAnswers) => onChange({ answers: changedAnswers })}
+        onChange={updateAnswers}
       />
+      <TruncatedList
+        title={translate('transfer.preview.matches')}
+        items={plan.addedMatches}
+        visibleCount={3}
+        renderItem={(match) => (
+          <ListRow
+            {...describeImportedMatch(match, isDateKnown)}
+            leading={match.game ? <GameCoverTile game={match.game} /> : <IconTile name="help" />}
+          />
+        )}
+      />
+      {columns.length > 0 && (
+        <Section title={translate('transfer.columns.title')}>
+          <ColumnList
+            columns={columns}
+            chosenRoles={answers.roleByColumnIndex ?? {}}
+            onChange={(roleByColumnIndex) => updateAnswers({ roleByColumnIndex })}
+          />
+        </Section>
+      )}
       <SkippedRowList file={file} />
       <TruncatedList
         title={translate('transfer.preview.adjusted')}
@@ -150,11 +179,6 @@ export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactE
         items={joinedPlayersFirst}
         visibleCount={6}
         renderItem={renderPlayer}
-      />
-      <TruncatedList
-        title={translate('transfer.preview.matches')}
-        items={countOpenQuestions(file.questions) === 0 ? plan.matches : []}
-        renderItem={({ source }) => <ListRow {...describeImportedMatch(source)} />}
       />
     </ScrollContent>
   );

@@ -1,100 +1,67 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { WrappingRow } from '../../components/layout';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { RadioMark } from '../../components/RadioMark';
-import { Section } from '../../components/Section';
 import { roundScore } from '../../domain/import/scores';
-import type { ImportAnswers, ImportQuestions } from '../../domain/import/types';
-import { truncateText } from '../../domain/names';
-import { formatDate } from '../../formatters/format';
+import type { ImportAnswers, ImportQuestions, SheetColumn } from '../../domain/import/types';
+import { formatDate, formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
+import { ChoiceQuestion } from './ChoiceQuestion';
+import { ColumnQuestion } from './ColumnList';
+import { DateQuestion, YearQuestion } from './DateQuestions';
 import { GameQuestion, WinDirectionQuestions } from './GameQuestions';
-
-const MAX_HEADER_LENGTH = 40;
-
-interface ChoiceQuestionProps<Answer> {
-  title: string;
-  choices: { answer: Answer; title: string; subtitle: string }[];
-  answer: Answer | undefined;
-  onChange: (answer: Answer) => void;
-}
-
-function ChoiceQuestion<Answer extends string>({
-  title,
-  choices,
-  answer,
-  onChange,
-}: ChoiceQuestionProps<Answer>): ReactElement {
-  return (
-    <Section title={title}>
-      <View role="radiogroup" aria-label={title}>
-        <ListCard>
-          {choices.map((choice) => (
-            <ListRow
-              key={choice.answer}
-              role="radio"
-              aria-checked={choice.answer === answer}
-              title={choice.title}
-              subtitle={choice.subtitle}
-              leading={<RadioMark isChecked={choice.answer === answer} />}
-              onPress={() => onChange(choice.answer)}
-            />
-          ))}
-        </ListCard>
-      </View>
-    </Section>
-  );
-}
-
-interface ColumnQuestionProps {
-  columns: ImportQuestions['playerColumns'];
-  selectedIndexes: number[];
-  onChange: (selectedIndexes: number[]) => void;
-}
-
-function ColumnQuestion({ columns, selectedIndexes, onChange }: ColumnQuestionProps): ReactElement {
-  return (
-    <Section title={translate('transfer.questions.playerColumns')}>
-      <WrappingRow>
-        {columns.map(({ index, header }) => {
-          const isSelected = selectedIndexes.includes(index);
-          const otherIndexes = selectedIndexes.filter((other) => other !== index);
-          return (
-            <Chip
-              key={index}
-              role="checkbox"
-              aria-checked={isSelected}
-              label={truncateText(header, MAX_HEADER_LENGTH)}
-              trailingIcon={isSelected ? 'check' : 'plus'}
-              isHighlighted={isSelected}
-              onPress={() => onChange(isSelected ? otherIndexes : [...otherIndexes, index])}
-            />
-          );
-        })}
-      </WrappingRow>
-    </Section>
-  );
-}
+import { PlayersQuestion } from './PlayersQuestion';
 
 interface ImportQuestionListProps {
   questions: ImportQuestions;
+  columns: SheetColumn[];
   answers: ImportAnswers;
-  onChange: (answers: ImportAnswers) => void;
+  onChange: (changes: ImportAnswers) => void;
 }
 
 export function ImportQuestionList({
-  questions: { dateOrder, decimalSeparator, game, winDirections, playerColumns },
+  questions,
+  columns,
   answers,
   onChange,
 }: ImportQuestionListProps): ReactElement {
-  const updateAnswers = (changes: ImportAnswers): void => onChange({ ...answers, ...changes });
+  const { players, scoreMeaning, game, date, year, dateOrder, decimalSeparator } = questions;
   return (
     <>
-      {game && (
-        <GameQuestion gameId={answers.gameId} onChange={(gameId) => updateAnswers({ gameId })} />
+      {questions.columns && (
+        <ColumnQuestion
+          question={questions.columns}
+          columns={columns}
+          chosenRoles={answers.roleByColumnIndex ?? {}}
+          onChange={(roleByColumnIndex) => onChange({ roleByColumnIndex })}
+        />
+      )}
+      {players && (
+        <PlayersQuestion
+          winnerNames={players.choices}
+          selectedNames={answers.playerNames ?? []}
+          onChange={(playerNames) => onChange({ playerNames })}
+        />
+      )}
+      {scoreMeaning && (
+        <ChoiceQuestion
+          title={translate('transfer.questions.scoreMeaning')}
+          choices={(['points', scoreMeaning.alternative] as const).map((answer) => ({
+            answer,
+            title: translate(`transfer.questions.meanings.${answer}.title`),
+            subtitle: translate(`transfer.questions.meanings.${answer}.hint`),
+          }))}
+          answer={answers.scoreMeaning ?? scoreMeaning.answer}
+          onChange={(answer) => onChange({ scoreMeaning: answer })}
+        />
+      )}
+      {game && <GameQuestion gameId={answers.gameId} onChange={(gameId) => onChange({ gameId })} />}
+      {date && (
+        <DateQuestion answer={answers.date} onChange={(answer) => onChange({ date: answer })} />
+      )}
+      {year && (
+        <YearQuestion
+          example={year.example}
+          answer={answers.year}
+          onChange={(answer) => onChange({ year: answer })}
+        />
       )}
       {dateOrder && (
         <ChoiceQuestion
@@ -104,8 +71,8 @@ export function ImportQuestionList({
             title: formatDate(value),
             subtitle: translate(`transfer.questions.${answer}`),
           }))}
-          answer={answers.dateOrder}
-          onChange={(answer) => updateAnswers({ dateOrder: answer })}
+          answer={answers.dateOrder ?? dateOrder.answer}
+          onChange={(answer) => onChange({ dateOrder: answer })}
         />
       )}
       {decimalSeparator && (
@@ -116,28 +83,20 @@ export function ImportQuestionList({
             return {
               answer,
               title: translate(`transfer.questions.${kind}`),
-              subtitle: translate('transfer.questions.countsAs', { score: roundScore(value) }),
+              subtitle: translate('transfer.questions.countsAs', {
+                score: formatNumber(roundScore(value)),
+              }),
             };
           })}
-          answer={answers.decimalSeparator}
-          onChange={(answer) => updateAnswers({ decimalSeparator: answer })}
+          answer={answers.decimalSeparator ?? decimalSeparator.answer}
+          onChange={(answer) => onChange({ decimalSeparator: answer })}
         />
       )}
       <WinDirectionQuestions
-        questions={winDirections}
+        questions={questions.winDirections}
         directionByGameId={answers.winDirectionByGameId ?? {}}
-        onChange={(winDirectionByGameId) => updateAnswers({ winDirectionByGameId })}
+        onChange={(winDirectionByGameId) => onChange({ winDirectionByGameId })}
       />
-      {playerColumns.length > 0 && (
-        <ColumnQuestion
-          columns={playerColumns}
-          selectedIndexes={
-            answers.playerColumnIndexes ??
-            playerColumns.filter(({ isPlayer }) => isPlayer).map(({ index }) => index)
-          }
-          onChange={(playerColumnIndexes) => updateAnswers({ playerColumnIndexes })}
-        />
-      )}
     </>
   );
 }

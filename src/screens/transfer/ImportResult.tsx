@@ -19,9 +19,9 @@ interface ImportResultProps {
 }
 
 export function ImportResult({ preview, outcome, hasUndoFailed }: ImportResultProps): ReactElement {
-  const { receipt, isComplete } = outcome;
+  const { importedRecords, isComplete } = outcome;
   const title = isComplete
-    ? translateCount('transfer.result.title', receipt.matches.length)
+    ? translateCount('transfer.result.title', importedRecords.matches.length)
     : translate('transfer.result.stoppedTitle');
   useAnnouncement(title);
   return (
@@ -30,7 +30,7 @@ export function ImportResult({ preview, outcome, hasUndoFailed }: ImportResultPr
         icon={isComplete ? 'check-circle-outline' : 'alert-circle-outline'}
         title={title}
         subtitle={translate(`transfer.result.${isComplete ? 'subtitle' : 'stoppedSubtitle'}`, {
-          importedCount: formatNumber(receipt.matches.length),
+          importedCount: formatNumber(importedRecords.matches.length),
           totalCount: formatNumber(preview.plan.addedCount),
         })}
       />
@@ -38,8 +38,11 @@ export function ImportResult({ preview, outcome, hasUndoFailed }: ImportResultPr
       <Card>
         <ImportCounts
           counts={(['players', 'teams', 'games'] as const).map((collection) => ({
-            label: translateCount(`transfer.counts.new.${collection}`, receipt[collection].length),
-            count: receipt[collection].length,
+            label: translateCount(
+              `transfer.counts.new.${collection}`,
+              importedRecords[collection].length,
+            ),
+            count: importedRecords[collection].length,
           }))}
         />
       </Card>

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../components/feedback';
 import type { IconName } from '../../components/Icon';
 import { Column } from '../../components/layout';
@@ -20,8 +20,6 @@ import { describeError, translateCount } from './importText';
 import { useImportFlow, type ImportActivity } from './useImportFlow';
 
 const ACTIVITY_ICONS: Record<ImportActivity, IconName> = {
-  reading: 'file-search-outline',
-  comparing: 'file-search-outline',
   importing: 'tray-arrow-down',
   undoing: 'undo-variant',
 };
@@ -65,8 +63,9 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
   const { state, fileName, chooseFile, updatePreview, startImport, startUndo } = useImportFlow();
 
   // Leaving would lose the result, and with it Undo.
-  const isWriting = state.step === 'working' && ['importing', 'undoing'].includes(state.activity);
-  usePreventRemove(isWriting, () => showToast({ message: translate('transfer.progress.wait') }));
+  usePreventRemove(state.step === 'working', () =>
+    showToast({ message: translate('transfer.progress.wait') }),
+  );
 
   const renderScreen = (content: ReactNode, footer?: ReactNode): ReactElement => (
     <AppScreen title={translate('transfer.import.title')} subtitle={fileName} footer={footer}>
@@ -85,6 +84,8 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
         <ImportStatus icon="file-alert-outline" {...describeError(state.error)} />,
         <Button label={translate('transfer.chooseAnother')} onPress={chooseFile} />,
       );
+    case 'reading':
+      return renderScreen(<LoadingState message={translate('transfer.progress.reading')} />);
     case 'working':
       return renderScreen(<ImportProgress activity={state.activity} fraction={state.fraction} />);
     case 'preview':
@@ -113,7 +114,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
           ) : (
             <Button
               label={translate('transfer.result.resume')}
-              onPress={() => startImport(preview, outcome.receipt)}
+              onPress={() => startImport(preview, outcome.importedRecords)}
             />
           )}
           <Button

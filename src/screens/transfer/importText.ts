@@ -2,11 +2,21 @@ import {
   ImportError,
   MAX_IMPORT_MATCH_COUNT,
   MAX_IMPORT_MEGABYTES,
+  MAX_COLUMN_COUNT,
+  MAX_JSON_LIST_LENGTH,
+  MAX_JSON_VALUE_COUNT,
+  MAX_ROW_LENGTH,
 } from '../../domain/import/importError';
 import type { Adjustment, RowLocation, SkippedRow } from '../../domain/import/importReport';
-import type { ImportedMatch } from '../../domain/import/types';
-import { MAX_NOTES_LENGTH, MAX_PARTICIPANT_COUNT, MAX_RECORDED_TOTAL } from '../../domain/limits';
-import { formatDate, formatNumber, joinDetails } from '../../formatters/format';
+import type { ImportedMatch, SheetColumn } from '../../domain/import/types';
+import {
+  MAX_NOTES_LENGTH,
+  MAX_PARTICIPANT_COUNT,
+  MAX_RECORDED_TOTAL,
+  MAX_ROUND_COUNT,
+} from '../../domain/limits';
+import { truncateText } from '../../domain/names';
+import { formatDate, formatNumber, formatOrdinal, joinDetails } from '../../formatters/format';
 import { translate, type TranslationKey } from '../../translations/translate';
 
 interface RowText {
@@ -14,13 +24,27 @@ interface RowText {
   subtitle?: string;
 }
 
-const LIMIT_TEXTS = {
+const MAX_HEADER_LENGTH = 40;
+const MAX_SAMPLE_LENGTH = 24;
+
+const LIMITS = {
   maxMegabytes: MAX_IMPORT_MEGABYTES,
-  maxMatchCount: formatNumber(MAX_IMPORT_MATCH_COUNT),
+  maxMatchCount: MAX_IMPORT_MATCH_COUNT,
+  maxColumnCount: MAX_COLUMN_COUNT,
+  maxRowLength: MAX_ROW_LENGTH,
+  maxValueCount: MAX_JSON_VALUE_COUNT,
+  maxListLength: MAX_JSON_LIST_LENGTH,
   maxParticipantCount: MAX_PARTICIPANT_COUNT,
-  maxTotal: formatNumber(MAX_RECORDED_TOTAL),
-  maxNotesLength: formatNumber(MAX_NOTES_LENGTH),
+  maxRoundCount: MAX_ROUND_COUNT,
+  maxTotal: MAX_RECORDED_TOTAL,
+  maxNotesLength: MAX_NOTES_LENGTH,
 };
+
+function formatLimits(): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(LIMITS).map(([name, limit]) => [name, formatNumber(limit)]),
+  );
+}
 
 /** `count` selects the plural form, and `formattedCount` has thousands separators. */
 export function translateCount(key: TranslationKey, count: number): string {
@@ -28,7 +52,7 @@ export function translateCount(key: TranslationKey, count: number): string {
 }
 
 export function describeLimits(): string {
-  return translate('transfer.start.limits', LIMIT_TEXTS);
+  return translate('transfer.start.limits', formatLimits());
 }
 
 export function describeError(error: unknown): { title: string; message: string } {
@@ -36,7 +60,7 @@ export function describeError(error: unknown): { title: string; message: string 
     error instanceof ImportError ? error : ({ code: 'unreadable', value: '' } as const);
   return {
     title: translate(`transfer.errors.${code}.title`),
-    message: translate(`transfer.errors.${code}.message`, { ...LIMIT_TEXTS, value }),
+    message: translate(`transfer.errors.${code}.message`, { ...formatLimits(), value }),
   };
 }
 
@@ -48,31 +72,46 @@ function describeLocation({ rowNumber, label }: RowLocation): string {
 export function describeSkippedRow(row: SkippedRow): RowText {
   return {
     title: describeLocation(row),
-    subtitle: translate(`transfer.skipReasons.${row.reason}`, { ...LIMIT_TEXTS, value: row.value }),
+    subtitle: translate(`transfer.skipReasons.${row.reason}`, {
+      ...formatLimits(),
+      value: row.value,
+    }),
   };
 }
 
 export function describeAdjustment({ kind, location, original, result }: Adjustment): RowText {
   return {
     title: location ? describeLocation(location) : result || translate('transfer.preview.allRows'),
-    subtitle: translate(`transfer.adjustments.${kind}`, { ...LIMIT_TEXTS, original, result }),
+    subtitle: translate(`transfer.adjustments.${kind}`, { ...formatLimits(), original, result }),
   };
 }
 
+export function shortenHeader({ header }: SheetColumn): string {
+  return truncateText(header, MAX_HEADER_LENGTH);
+}
+
+export function describeSamples({ samples }: SheetColumn): string {
+  const shortenSample = (sample: string): string =>
+    sample.length > MAX_SAMPLE_LENGTH ? `${truncateText(sample, MAX_SAMPLE_LENGTH)}…` : sample;
+  return joinDetails(...samples.map(shortenSample));
+}
+
 /** For example "Hearts · 8 Oct 2026" and "Ana 36 (won), Ben 109". */
-export function describeImportedMatch(match: ImportedMatch): RowText {
-  const results = match.participants.map(({ playerNames, total, isWinner }) => {
-    const result = [playerNames.join(' & '), total === null ? [] : formatNumber(total)].flat();
-    return isWinner
-      ? translate('transfer.preview.winner', { result: result.join(' ') })
-      : result.join(' ');
+export function describeImportedMatch(match: ImportedMatch, isDateKnown: boolean): RowText {
+  const results = match.participants.map(({ playerNames, total, rank, isWinner }) => {
+    const outcome = total === null ? rank && formatOrdinal(rank) : formatNumber(total);
+    const result = [playerNames.join(' & '), outcome].filter(Boolean).join(' ');
+    return isWinner ? translate('transfer.preview.winner', { result }) : result;
   });
+  const roundCount = match.participants[0]?.roundPoints?.length;
   return {
-    title: joinDetails(
-      match.game?.name,
-      formatDate(match.startedAt),
-      match.status === 'abandoned' && translate('matches.result.abandoned'),
-    ),
+    title:
+      joinDetails(
+        match.game?.name,
+        isDateKnown && formatDate(match.startedAt),
+        roundCount !== undefined && translateCount('transfer.preview.rounds', roundCount),
+        match.status === 'abandoned' && translate('transfer.preview.abandoned'),
+      ) || translate('transfer.preview.match'),
     subtitle: results.join(', '),
   };
 }

@@ -4,9 +4,8 @@ import { useServices } from '../../containers/ServicesContext';
 import { checkFileSize } from '../../domain/import/importError';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import type { ImportAnswers, ImportFile } from '../../domain/import/types';
-import type { ImportReceipt } from '../../domain/import/undo';
+import type { ImportedRecords } from '../../domain/import/undo';
 import { useAppDispatch } from '../../store/hooks';
-import { syncNow } from '../../store/sync/syncThunks';
 import {
   importFile,
   previewImport,
@@ -14,9 +13,9 @@ import {
   undoImport,
   type ImportOutcome,
 } from '../../store/transfer/importThunks';
-import { observeStage } from '../../store/transfer/runInSlices';
+import { syncFirst } from '../../store/transfer/syncFirst';
 
-export type ImportActivity = 'reading' | 'comparing' | 'importing' | 'undoing';
+export type ImportActivity = 'importing' | 'undoing';
 
 export interface Preview {
   text: string;
@@ -31,6 +30,7 @@ export type PreviewChanges = Partial<Pick<Preview, 'answers' | 'restoresDeleted'
 type ImportState =
   | { step: 'start' }
   | { step: 'failed'; error: unknown }
+  | { step: 'reading' }
   | { step: 'working'; activity: ImportActivity; fraction: number }
   /** While `isStale`, `file` and `plan` do not reflect the latest answer yet. */
   | { step: 'preview'; preview: Preview; isStale: boolean }
@@ -42,7 +42,7 @@ interface ImportFlow {
   fileName: string | undefined;
   chooseFile: () => void;
   updatePreview: (preview: Preview, changes: PreviewChanges) => void;
-  startImport: (preview: Preview, receipt?: ImportReceipt) => void;
+  startImport: (preview: Preview, importedRecords?: ImportedRecords) => void;
   startUndo: (preview: Preview, outcome: ImportOutcome) => void;
 }
 
@@ -75,7 +75,7 @@ export function useImportFlow(): ImportFlow {
     );
   }
 
-  /** Ignores a second tap, whose import would add nothing and replace the receipt. */
+  /** Ignores a second tap, whose import would add nothing and replace the records to undo. */
   function startWrite(writeRecords: () => Promise<ImportState>): void {
     if (isWriting.current) return;
     isWriting.current = true;
@@ -94,17 +94,11 @@ export function useImportFlow(): ImportFlow {
       if (!pickedFile) return null;
       setFileName(pickedFile.name);
       checkFileSize(pickedFile.sizeBytes);
-      showProgress('reading');
+      setState({ step: 'reading' });
 
       // Lets the preview count the players and matches that only another device has so far.
-      const sync = dispatch(syncNow());
-      const text = await pickedFile.readText();
-      const onProgress = (fraction: number): void => showProgress('reading', fraction);
-      const file = await dispatch(
-        readImportText(text, {}, observeStage({ signal, onProgress }, 0, 0.9)),
-      );
-      showProgress('comparing', 0.9);
-      await sync;
+      const [text] = await Promise.all([pickedFile.readText(), dispatch(syncFirst())]);
+      const file = await dispatch(readImportText(text, {}, { signal }));
       const plan = await dispatch(previewImport(file, false, { signal }));
       return { text, answers: {}, restoresDeleted: false, file, plan };
     });
@@ -118,13 +112,13 @@ export function useImportFlow(): ImportFlow {
       return { ...preview, file, plan };
     });
 
-  const startImport: ImportFlow['startImport'] = (preview, receipt) =>
+  const startImport: ImportFlow['startImport'] = (preview, importedRecords) =>
     startWrite(async () => {
       showProgress('importing');
       const outcome = await dispatch(
         importFile(preview.file, {
           restoresDeleted: preview.restoresDeleted,
-          receipt,
+          importedRecords,
           onProgress: (fraction) => showProgress('importing', fraction),
         }),
       );
@@ -137,7 +131,7 @@ export function useImportFlow(): ImportFlow {
       showProgress('undoing');
       try {
         const onProgress = (fraction: number): void => showProgress('undoing', fraction);
-        const keptCount = await dispatch(undoImport(outcome.receipt, { onProgress }));
+        const keptCount = await dispatch(undoImport(outcome.importedRecords, { onProgress }));
         return { step: 'undone', preview, keptCount };
       } catch (error) {
         logger.error('undoImport failed', error);

@@ -38,8 +38,8 @@ async function previewText({ dispatch }, text) {
 
 async function openDeviceWithImport(text = BG_STATS_JSON, options = {}) {
   const device = await openOfflineDevice();
-  const { receipt } = await importText(device, text, options);
-  return { device, receipt, match: receipt.matches[0] };
+  const { importedRecords } = await importText(device, text, options);
+  return { device, importedRecords, match: importedRecords.matches[0] };
 }
 
 function listLive(device, collectionName) {
@@ -70,8 +70,10 @@ describe('import', () => {
   });
 
   test('stores a large total as one value', async () => {
-    const { receipt } = await openDeviceWithImport();
-    expect(receipt.matches[1].rounds.map(({ scores }) => scores.b.points)).toEqual([21_300]);
+    const { importedRecords } = await openDeviceWithImport();
+    expect(importedRecords.matches[1].rounds.map(({ scores }) => scores.b.points)).toEqual([
+      21_300,
+    ]);
   });
 
   test('joins an existing player whose name differs in case', async () => {
@@ -83,12 +85,12 @@ describe('import', () => {
 
   test('does not overwrite a match that arrives between two batches', async () => {
     const text = `Date,Game,Mia,Noé\n${'2025-03-04,Uno,1,0\n'.repeat(60)}`;
-    const { receipt } = await openDeviceWithImport(text);
-    const arrivingMatch = { ...receipt.matches.at(-1), notes: 'From another device' };
+    const { importedRecords } = await openDeviceWithImport(text);
+    const arrivingMatch = { ...importedRecords.matches.at(-1), notes: 'From another device' };
     const device = await openOfflineDevice();
     const pullMatch = () => device.dispatch(recordsPulled({ matches: [arrivingMatch] }));
     await importText(device, text, {
-      onProgress: (fraction) => fraction > 0.1 && fraction < 1 && pullMatch(),
+      onProgress: (fraction) => fraction < 1 && pullMatch(),
     });
     expect(getMatch(device, arrivingMatch)).toBe(arrivingMatch);
   });
@@ -99,7 +101,7 @@ describe('import', () => {
     expect(device.getPendingCount()).toBe(0);
   });
 
-  test('refuses a file with an open question', async () => {
+  test('rejects a file with an open question', async () => {
     await expect(importText(await openOfflineDevice(), MATCH_ROWS_CSV)).rejects.toThrow('question');
   });
 });
@@ -115,13 +117,21 @@ describe('a second import', () => {
 
   test('adds only the new plays of a later export', async () => {
     const { device } = await openDeviceWithImport(createBgStatsText(BG_STATS_PLAYS.slice(0, 3)));
-    const { receipt } = await importText(device, BG_STATS_JSON);
-    expect(receipt).toMatchObject({ matches: [{ status: 'abandoned' }], players: [], games: [] });
+    const { importedRecords } = await importText(device, BG_STATS_JSON);
+    expect(importedRecords).toMatchObject({
+      matches: [{ status: 'abandoned' }],
+      players: [],
+      games: [],
+    });
   });
 
   test('finds a player who was renamed since', async () => {
-    const { device, receipt } = await openDeviceWithImport(createBgStatsText([BG_STATS_PLAYS[0]]));
-    device.editRecords({ players: [editRecord(receipt.players[0], { name: 'Mum' }, Date.now())] });
+    const { device, importedRecords } = await openDeviceWithImport(
+      createBgStatsText([BG_STATS_PLAYS[0]]),
+    );
+    device.editRecords({
+      players: [editRecord(importedRecords.players[0], { name: 'Mum' }, Date.now())],
+    });
     await importText(device, BG_STATS_JSON);
     expect(listNames(device, 'players')).toEqual(['MIA 2', 'Mum', 'Noé', 'Omar']);
   });
@@ -143,7 +153,7 @@ describe('a second import', () => {
     const device = await openOfflineDevice({ storage });
     const failWrites = () => jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Full'));
     const outcome = await importText(device, text, {
-      onProgress: (fraction) => fraction > 0.1 && failWrites(),
+      onProgress: failWrites,
     });
     const restartedDevice = await openOfflineDevice({
       storage: createMemoryStorage(storage.values),
@@ -152,62 +162,64 @@ describe('a second import', () => {
     jest.restoreAllMocks();
     await device.dispatch(flushStorage());
 
-    const { receipt } = await importText(restartedDevice, text);
+    const { importedRecords } = await importText(restartedDevice, text);
     expect(outcome.isComplete).toBe(false);
-    expect(receipt.matches).toHaveLength(70);
+    expect(importedRecords.matches).toHaveLength(70);
     expect(listLive(restartedDevice, 'matches')).toHaveLength(120);
   });
 });
 
 describe('undo', () => {
   test('removes everything that the import created', async () => {
-    const { device, receipt } = await openDeviceWithImport();
-    await device.dispatch(undoImport(receipt));
-    expect(Object.keys(receipt).flatMap((name) => listLive(device, name))).toEqual([]);
+    const { device, importedRecords } = await openDeviceWithImport();
+    await device.dispatch(undoImport(importedRecords));
+    expect(
+      ['players', 'teams', 'games', 'matches'].flatMap((name) => listLive(device, name)),
+    ).toEqual([]);
   });
 
   test('keeps what an earlier import created', async () => {
     const { device } = await openDeviceWithImport(PARTICIPANT_ROWS_CSV);
-    const { receipt } = await importText(device, BG_STATS_JSON);
-    await device.dispatch(undoImport(receipt));
+    const { importedRecords } = await importText(device, BG_STATS_JSON);
+    await device.dispatch(undoImport(importedRecords));
     expect(listLive(device, 'matches')).toHaveLength(2);
     expect(listNames(device, 'players')).toEqual(['Mia', 'Noé', 'Omar']);
   });
 
   test('keeps the players and the game that another match uses', async () => {
-    const { device, receipt } = await openDeviceWithImport();
-    const [game] = receipt.games;
-    const competitors = receipt.players.slice(0, 2);
+    const { device, importedRecords } = await openDeviceWithImport();
+    const [game] = importedRecords.games;
+    const competitors = importedRecords.players.slice(0, 2);
     device.dispatch(addMatch({ gameId: game.id, rules: game, competitors }));
-    await device.dispatch(undoImport(receipt));
+    await device.dispatch(undoImport(importedRecords));
     expect(listNames(device, 'players')).toEqual(['Mia', 'Noé']);
     expect(listNames(device, 'games')).toEqual([game.name]);
   });
 
   test('keeps a match whose round was edited since', async () => {
-    const { device, receipt, match } = await openDeviceWithImport();
+    const { device, importedRecords, match } = await openDeviceWithImport();
     device.dispatch(
       updateRound(match.id, match.rounds[0].id, { scores: { a: { points: 1 }, b: { points: 2 } } }),
     );
-    expect(await device.dispatch(undoImport(receipt))).toBe(1);
+    expect(await device.dispatch(undoImport(importedRecords))).toBe(1);
     expect(getMatch(device, match).deleted).toBe(false);
   });
 
   test('deletes a restored match again, and the next preview offers it again', async () => {
     const { device, match } = await openDeviceWithImport();
     device.dispatch(updateMatchFields(match.id, { deleted: true }));
-    const { receipt } = await importText(device, BG_STATS_JSON, { restoresDeleted: true });
-    await device.dispatch(undoImport(receipt));
+    const { importedRecords } = await importText(device, BG_STATS_JSON, { restoresDeleted: true });
+    await device.dispatch(undoImport(importedRecords));
     expect(await previewText(device, BG_STATS_JSON)).toMatchObject({ deletedCount: 1 });
   });
 
   test('lets the file be imported again with another answer', async () => {
     const chooseGame = (key) => ({ answers: { gameId: getTemplate(key).id } });
-    const { device, receipt, match } = await openDeviceWithImport(
+    const { device, importedRecords, match } = await openDeviceWithImport(
       MATCH_ROWS_CSV,
       chooseGame('uno'),
     );
-    await device.dispatch(undoImport(receipt));
+    await device.dispatch(undoImport(importedRecords));
     await importText(device, MATCH_ROWS_CSV, chooseGame('hearts'));
     expect(getWinnerSeats(getMatch(device, match))).toEqual([1]);
     expect(listNames(device, 'players')).toEqual(['Mia', 'Noé', 'Omar']);
@@ -236,7 +248,7 @@ describe('two devices', () => {
 
   test('a later import overwrites no edit or deletion of the other', async () => {
     const { first, second, syncBoth } = await openDevices();
-    const [edited, deleted] = (await importText(first, BG_STATS_JSON)).receipt.matches;
+    const [edited, deleted] = (await importText(first, BG_STATS_JSON)).importedRecords.matches;
     first.dispatch(
       updateRound(edited.id, edited.rounds[0].id, {
         scores: { a: { points: 1 }, b: { points: 2 } },
@@ -252,7 +264,7 @@ describe('two devices', () => {
   test('an import after an undo outranks the undo', async () => {
     const { first, second, syncBoth } = await openDevices();
     for (const device of [first, second])
-      await device.dispatch(undoImport((await importText(device, BG_STATS_JSON)).receipt));
+      await device.dispatch(undoImport((await importText(device, BG_STATS_JSON)).importedRecords));
     await importText(second, BG_STATS_JSON);
     await syncBoth();
     expect(listLive(first, 'matches')).toHaveLength(4);
@@ -262,8 +274,8 @@ describe('two devices', () => {
     const { first, second, syncBoth } = await openDevices();
     const { records, match } = buildActiveMatch();
     first.editRecords(records);
-    const { receipt } = await importText(second, runTask(exportHistory(records))[0]);
-    await second.dispatch(undoImport(receipt));
+    const { importedRecords } = await importText(second, runTask(exportHistory(records))[0]);
+    await second.dispatch(undoImport(importedRecords));
     await syncBoth();
     expect(getMatch(second, match)).toEqual(match);
   });

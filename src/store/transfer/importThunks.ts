@@ -1,25 +1,26 @@
-import { readImportFile } from '../../domain/import';
+import { readWithEarlierAnswers } from '../../domain/import/earlierAnswers';
 import { createImportedRecord } from '../../domain/import/importedRecord';
 import { planImport, type ImportPlan } from '../../domain/import/importPlan';
 import { countOpenQuestions, type ImportAnswers, type ImportFile } from '../../domain/import/types';
 import {
-  EMPTY_RECEIPT,
+  NO_IMPORTED_RECORDS,
   removeImportedMatch,
   removeUnusedRecords,
-  type ImportReceipt,
+  type ImportedRecords,
 } from '../../domain/import/undo';
 import type { Match } from '../../domain/records/match';
 import {
   selectAllGames,
   selectAllRecords,
   selectSelectableGames,
+  selectSelectablePlayers,
 } from '../records/recordSelectors';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext, flushStorage, waitUntilHistoryLoaded } from '../records/recordThunks';
 import { yieldToEventLoop } from '../scheduling';
 import type { AppThunk } from '../types';
 import { createMatchIndexSelector } from './matchIndex';
-import { observeStage, runInSlices, type TaskObserver } from './runInSlices';
+import { runInSlices, type TaskObserver } from './runInSlices';
 
 const BATCH_SIZE = 50;
 
@@ -28,11 +29,11 @@ type StoredMatches = ReadonlyMap<string, Match>;
 
 interface ImportRequest extends Pick<TaskObserver, 'onProgress'> {
   restoresDeleted?: boolean;
-  receipt?: ImportReceipt;
+  importedRecords?: ImportedRecords;
 }
 
 export interface ImportOutcome {
-  receipt: ImportReceipt;
+  importedRecords: ImportedRecords;
   /** False if a write failed. Importing the file again adds the rest. */
   isComplete: boolean;
 }
@@ -43,12 +44,16 @@ export function readImportText(
   answers: ImportAnswers = {},
   observer: TaskObserver = {},
 ): AppThunk<Promise<ImportFile>> {
-  return (_dispatch, getState) => {
+  return async (dispatch, getState) => {
+    await dispatch(waitUntilHistoryLoaded());
     const archivedGames = selectAllGames(getState()).filter(
       (game) => game.archived && !game.deleted,
     );
     const knownGames = [...selectSelectableGames(getState()), ...archivedGames];
-    return runInSlices(readImportFile(text, { ...answers, knownGames }), observer);
+    const knownPlayerNames = selectSelectablePlayers(getState()).map(({ name }) => name);
+    const options = { ...answers, knownGames, knownPlayerNames };
+    const { matches } = selectAllRecords(getState());
+    return runInSlices(readWithEarlierAnswers(text, options, matches), observer);
   };
 }
 
@@ -85,35 +90,42 @@ function writeInBatches<Item>(
   };
 }
 
-/** Adds what the account lacks. `receipt` is that of an earlier attempt, and is carried on. */
+/** Adds what the account lacks. `importedRecords` are those of an earlier attempt. */
 export function importFile(
   file: ImportFile,
-  { restoresDeleted = false, receipt = EMPTY_RECEIPT, ...observer }: ImportRequest = {},
+  {
+    restoresDeleted = false,
+    importedRecords = NO_IMPORTED_RECORDS,
+    ...observer
+  }: ImportRequest = {},
 ): AppThunk<Promise<ImportOutcome>> {
   return async (dispatch, getState, { services }) => {
     if (countOpenQuestions(file.questions) > 0)
       throw new Error('Cannot import: file.questions has an open question');
     const context = dispatch(createEditContext());
     // Planned again, because a sync may have brought records since the preview.
-    const plan = await dispatch(
-      previewImport(file, restoresDeleted, observeStage(observer, 0, 0.1)),
-    );
-    if (getState().storage.ownerId !== context.ownerId) return { receipt, isComplete: false };
+    const plan = await dispatch(previewImport(file, restoresDeleted));
+    if (getState().storage.ownerId !== context.ownerId)
+      return { importedRecords, isComplete: false };
 
     // Referenced records come first, so that an interruption leaves no dangling id.
     dispatch(recordsEdited(plan.newRecords));
-    const matches = [...receipt.matches];
+    const matches = [...importedRecords.matches];
+    const revivedMatches = [...importedRecords.revivedMatches];
     const storeBatch = (batch: ImportPlan['matches'], storedMatches: StoredMatches): void => {
       const records = batch.flatMap((plannedMatch) => {
         const storedMatch = storedMatches.get(plannedMatch.source.id);
-        return createImportedRecord(plannedMatch, storedMatch, { restoresDeleted, context }) ?? [];
+        const record = createImportedRecord(plannedMatch, storedMatch, {
+          restoresDeleted,
+          context,
+        });
+        if (record && storedMatch) revivedMatches.push(storedMatch);
+        return record ?? [];
       });
       dispatch(recordsEdited({ matches: records }));
       matches.push(...records);
     };
-    const isComplete = await dispatch(
-      writeInBatches(plan.matches, storeBatch, observeStage(observer, 0.1, 1)),
-    )
+    const isComplete = await dispatch(writeInBatches(plan.matches, storeBatch, observer))
       .then(() => dispatch(flushStorage()))
       .then(
         () => true,
@@ -126,11 +138,12 @@ export function importFile(
     const { players, teams, games } = plan.newRecords;
     return {
       isComplete,
-      receipt: {
-        players: [...receipt.players, ...players],
-        teams: [...receipt.teams, ...teams],
-        games: [...receipt.games, ...games],
+      importedRecords: {
+        players: [...importedRecords.players, ...players],
+        teams: [...importedRecords.teams, ...teams],
+        games: [...importedRecords.games, ...games],
         matches,
+        revivedMatches,
       },
     };
   };
@@ -138,22 +151,27 @@ export function importFile(
 
 /** Resolves to the number of imported matches that stay, because they were edited since. */
 export function undoImport(
-  receipt: ImportReceipt,
+  importedRecords: ImportedRecords,
   observer: TaskObserver = {},
 ): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
+    const revivedById = new Map(importedRecords.revivedMatches.map((match) => [match.id, match]));
     let keptCount = 0;
     const removeBatch = (batch: Match[], storedMatches: StoredMatches): void => {
       const matches = batch.flatMap((importedMatch) => {
         const storedMatch = storedMatches.get(importedMatch.id);
-        const removedMatch = removeImportedMatch(importedMatch, storedMatch);
+        const removedMatch = removeImportedMatch(
+          importedMatch,
+          storedMatch,
+          revivedById.get(importedMatch.id),
+        );
         if (!removedMatch && storedMatch?.deleted === false) keptCount++;
         return removedMatch ?? [];
       });
       dispatch(recordsEdited({ matches }));
     };
-    await dispatch(writeInBatches(receipt.matches, removeBatch, observer));
-    dispatch(recordsEdited(removeUnusedRecords(receipt, selectAllRecords(getState()))));
+    await dispatch(writeInBatches(importedRecords.matches, removeBatch, observer));
+    dispatch(recordsEdited(removeUnusedRecords(importedRecords, selectAllRecords(getState()))));
     await dispatch(flushStorage());
     return keptCount;
   };

@@ -25,10 +25,3 @@ export async function runInSlices<Result>(
     onProgress?.(step.value);
   }
 }
-
-/** Maps the progress of one stage to the range from `start` to `end` of the whole. */
-export function observeStage(observer: TaskObserver, start: number, end: number): TaskObserver {
-  const onProgress = (fraction: number): void =>
-    observer.onProgress?.(start + fraction * (end - start));
-  return { ...observer, onProgress };
-}

@@ -1,6 +1,7 @@
 import { MAX_GAME_NAME_LENGTH } from '../../limits';
 import { getNameKey } from '../../names';
-import { forEachInSteps, scaleProgress, type Task } from '../../task';
+import { copyRules, DEFAULT_RULES } from '../../records/game';
+import { forEachInSteps, type Task } from '../../task';
 import type { ImportReport } from '../importReport';
 import {
   completeDraft,
@@ -72,20 +73,20 @@ export function* assignGames(
     );
   }
 
-  const gamesByDraft = new Map<MatchDraft, ImportedGame | null>();
+  const gamesByDraft = new Map<MatchDraft, Pick<ImportedMatch, 'game' | 'rules'>>();
   const groups = groupItems(drafts, ({ gameName }) => getNameKey(gameName));
-  const resolveGames = forEachInSteps(groups, (group) => {
+  yield* forEachInSteps(groups, (group) => {
     const gameDrafts = group.map(({ draft }) => draft);
     const game = resolveGame(group[0]?.gameName ?? '', gameDrafts);
-    for (const draft of gameDrafts) gamesByDraft.set(draft, game);
+    // A sheet has points, and none of the bids or categories that the game's own score sheet needs.
+    const rules = game && copyRules({ ...game, scoreSheet: DEFAULT_RULES.scoreSheet });
+    for (const draft of gameDrafts) gamesByDraft.set(draft, { game, rules });
   });
-  yield* scaleProgress(resolveGames, 0, 0.1);
 
   const matches: ImportedMatch[] = [];
-  const completeDrafts = forEachInSteps(drafts, ({ draft }) => {
-    const game = gamesByDraft.get(draft) ?? null;
-    matches.push(completeDraft(draft, game, game));
+  yield* forEachInSteps(drafts, ({ draft }) => {
+    const { game = null, rules = null } = gamesByDraft.get(draft) ?? {};
+    matches.push(completeDraft(draft, game, rules));
   });
-  yield* scaleProgress(completeDrafts, 0.1, 1);
   return { matches, questions };
 }

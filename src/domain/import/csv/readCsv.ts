@@ -1,174 +1,137 @@
-import { MAX_NAME_LENGTH, MAX_PARTICIPANT_COUNT, MAX_TEAM_SIZE } from '../../limits';
-import { getNameKey } from '../../names';
-import { forEachInSteps, scaleProgress, type Task } from '../../task';
-import { detectDateOrder, isWrittenDate, parseDate, type DateOrder } from '../dates';
-import { createOccurrenceCounter, deriveId } from '../ids';
+// The pipeline for a spreadsheet: a table, a role for each column, scores, matches.
+import { MAX_NAME_LENGTH } from '../../limits';
+import { forEachInSteps, type Task } from '../../task';
+import { checkMatchCount, ImportError } from '../importError';
+import { ImportReport } from '../importReport';
+import { NameRegistry } from '../nameRegistry';
+import { detectDecimalSeparator } from '../scores';
+import type { ImportFile, ImportOptions, ImportQuestions, SheetColumn } from '../types';
 import {
-  checkEncoding,
-  checkMatchCount,
-  ImportError,
-  MAX_IMPORT_MATCH_COUNT,
-} from '../importError';
-import { ImportReport, RowError } from '../importReport';
-import { createParticipants, limitNotes, type PlayerResult } from '../matchDraft';
-import { createNameKey, NameRegistry } from '../nameRegistry';
-import {
-  detectDecimalSeparator,
-  isBlankScore,
-  parseScore,
-  roundScore,
-  type DecimalSeparator,
-} from '../scores';
-import type { ImportFile, ImportOptions } from '../types';
-import { assignGames, type CsvDraft } from './games';
+  describeColumns,
+  getColumnLetters,
+  type Column,
+  type RoleGuess,
+  type Roles,
+} from './columns';
+import { readSheetMatch, type DraftContext } from './drafts';
+import { assignGames } from './games';
+import { guessRoles } from './guessRoles';
 import { findHeader } from './header';
-import type { MatchCells } from './layout';
-import { readMatchRows } from './matchRows';
-import { hasParticipantColumns, hasParticipantRows, readParticipantRows } from './participantRows';
-import { checkRowWidth, readTable, type CsvTable } from './table';
+import { createLayout, type Layout } from './layout';
+import { askWhoPlayed, createEntriesFromAnswer, readEntries, type MatchCells } from './matchCells';
+import { readMatchDates } from './matchDates';
+import { identifyMatches } from './matchIds';
+import { groupRows } from './rowGroups';
+import { askScoreMeaning } from './scoreMeaning';
+import { readTable, type CsvTable } from './table';
 import { isTallycupExport, readTallycupExport } from './tallycupExport';
 
-const MAX_PARTICIPANT_ROW_COUNT = MAX_IMPORT_MATCH_COUNT * MAX_PARTICIPANT_COUNT;
+const SHOWN_SAMPLE_COUNT = 3;
 
-interface DraftContext {
-  table: CsvTable;
-  report: ImportReport;
-  playerNames: NameRegistry;
-  dateOrder: DateOrder;
-  decimalSeparator: DecimalSeparator;
-  countOccurrence: (key: string) => number;
+interface ResolvedRoles {
+  roles: Roles;
+  sheetColumns: SheetColumn[];
+  question: ImportQuestions['columns'];
 }
 
-function readScore(text: string, { decimalSeparator, report }: DraftContext): number | null {
-  if (isBlankScore(text)) return null;
-  const score = parseScore(text, decimalSeparator);
-  // A spreadsheet turns 12-5 into a date, which must not be evaluated as a sum.
-  if (!score || (score.isExpression && /\d{4}/.test(text) && isWrittenDate(text)))
-    throw new RowError('invalidScore', text);
-  if (score.isExpression)
-    report.addRowAdjustment('scoreEvaluated', text, String(roundScore(score.value)));
-  return score.value;
-}
-
-function readDraft(cells: MatchCells, context: DraftContext): CsvDraft {
-  const { table, report, playerNames, countOccurrence } = context;
-  for (const row of cells.rows) checkRowWidth(row, table);
-  if (cells.hasConflictingRows) throw new RowError('conflictingRows');
-  const date = parseDate(cells.date, context.dateOrder);
-  if (!date) throw new RowError(cells.date ? 'invalidDate' : 'missingDate', cells.date);
-  if (cells.players.length > MAX_PARTICIPANT_COUNT * MAX_TEAM_SIZE)
-    throw new RowError('tooManyParticipants', String(cells.players.length));
-
-  const scoresByPlayerKey = new Map<string, number | null>();
-  const winners = cells.readWinners();
-  const results = cells.players.map((player, index): PlayerResult => {
-    const key = createNameKey('player', player.name, player.occurrence);
-    if (player.name === '') throw new RowError('missingPlayer');
-    if (scoresByPlayerKey.has(key)) throw new RowError('repeatedPlayer', player.name);
-    const score = readScore(player.score, context);
-    scoresByPlayerKey.set(key, score);
-    return {
-      player: playerNames.registerName(key, player.name),
-      score,
-      isWinner: winners?.[index] ?? false,
-      teamKey: getNameKey(player.team),
-      // "A" or "2" labels a side in one match and is no team's name.
-      teamName: /^(team ?)?(.?|\d+)$/i.test(player.team) ? undefined : player.team,
-    };
-  });
-  const participants = createParticipants(results, report);
-
-  // Notes, winners and the order of columns are left out: editing them does not make a new match.
-  const scores = [...scoresByPlayerKey].map((entry) => entry.join()).sort();
-  const content = [date.dayKey, date.timeKey, getNameKey(cells.game), ...scores].join('\n');
-  // Matches of the same time are a millisecond apart, which keeps them in the file's order.
-  const startedAt = date.time + countOccurrence(String(date.time));
-  return {
-    gameName: cells.game,
-    draft: {
-      id: deriveId(content, countOccurrence(content)),
-      startedAt,
-      endedAt: startedAt,
-      status: 'finished',
-      notes: limitNotes(cells.notes.replaceAll('\r\n', '\n'), report),
-      participants,
-      statesWinners: winners !== null,
-    },
-  };
-}
-
-/** Lists the different texts of the file, which decide how its dates and numbers are read. */
-function* collectTexts(
-  matches: readonly MatchCells[],
-): Task<Record<'dates' | 'scores' | 'names', Set<string>>> {
-  const texts = { dates: new Set<string>(), scores: new Set<string>(), names: new Set<string>() };
-  yield* forEachInSteps(matches, ({ date, players }) => {
-    texts.dates.add(date);
-    for (const { name, score } of players) {
-      texts.names.add(name);
-      texts.scores.add(score);
-    }
-  });
-  return texts;
-}
-
-export function* readCsv(text: string, options: ImportOptions): Task<ImportFile> {
-  const header = findHeader(text);
-  if (isTallycupExport(header)) {
-    const table = yield* scaleProgress(readTable(text, header, MAX_PARTICIPANT_ROW_COUNT), 0, 0.2);
-    return yield* scaleProgress(readTallycupExport(table), 0.2, 1);
-  }
-  checkEncoding(text);
-
-  const maxRowCount = hasParticipantColumns(header)
-    ? MAX_PARTICIPANT_ROW_COUNT
-    : MAX_IMPORT_MATCH_COUNT;
-  const table = yield* scaleProgress(readTable(text, header, maxRowCount), 0, 0.1);
-  if (table.rows.length === 0) throw new ImportError('noMatches');
-
-  const format = hasParticipantRows(table) ? 'participantRows' : 'matchRows';
-  const report = new ImportReport();
-  const { round, match } = header.columns;
-  // Participant rows with a match number need no adjustment: they are skipped as `repeatedPlayer`.
-  if (round !== undefined && (format === 'matchRows' || match === undefined))
-    report.addFileAdjustment('roundsNotSummed');
-  const readLayout =
-    format === 'matchRows'
-      ? readMatchRows(table, options.playerColumnIndexes)
-      : readParticipantRows(table, report);
-  const { matches: matchCells, playerColumns } = yield* scaleProgress(readLayout, 0.1, 0.25);
-  checkMatchCount(matchCells.length);
-
-  const texts = yield* scaleProgress(collectTexts(matchCells), 0.25, 0.3);
-  const dates = yield* scaleProgress(
-    detectDateOrder([...texts.dates], options.dateOrder),
-    0.3,
-    0.4,
+/** Lays the user's choices over the guess. */
+function resolveRoles(columns: Column[], guess: RoleGuess, options: ImportOptions): ResolvedRoles {
+  const { roleByColumnIndex = {} } = options;
+  const roles: Roles = new Map(
+    columns.map((column) => [
+      column,
+      roleByColumnIndex[column.index] ?? guess.roles.get(column) ?? 'ignored',
+    ]),
   );
-  const numbers = detectDecimalSeparator(texts.scores, options.decimalSeparator);
+  const sheetColumns = [...roles].map(([{ index, header, samples }, role]) => ({
+    index,
+    header: header || getColumnLetters(index),
+    samples: samples.slice(0, SHOWN_SAMPLE_COUNT),
+    role,
+  }));
+  const indexes = guess.uncertainColumns.map(({ index }) => index);
+  if (indexes.length === 0) return { roles, sheetColumns, question: null };
+  const kind = guess.isScoreUnknown ? 'score' : 'roles';
+  const answer = indexes.every((index) => index in roleByColumnIndex) || null;
+  return { roles, sheetColumns, question: { kind, indexes, answer } };
+}
+
+function* collectCells(
+  table: CsvTable,
+  layout: Layout,
+  options: ImportOptions,
+): Task<{ matchCells: MatchCells[]; playersQuestion: ImportQuestions['players'] }> {
+  const groups = yield* groupRows(table.rows, layout);
+  checkMatchCount(groups.length);
+  const playersQuestion = askWhoPlayed(groups, layout, options.playerNames);
+  const matchCells: MatchCells[] = [];
+  yield* forEachInSteps(groups, (group) => {
+    const entries = playersQuestion
+      ? createEntriesFromAnswer(group, layout, playersQuestion)
+      : readEntries(group, layout);
+    matchCells.push({ ...group, entries });
+  });
+  return { matchCells, playersQuestion };
+}
+
+function* readSheet(table: CsvTable, options: ImportOptions): Task<ImportFile> {
+  const columns = yield* describeColumns(table);
+  const guess = guessRoles(columns, table.header.dateIndex, options.knownPlayerNames);
+  const namesPlayers = [...guess.roles.values()].some((role) =>
+    ['playerScores', 'seatName', 'winner'].includes(role),
+  );
+  if (!namesPlayers) throw new ImportError('noPlayerColumns');
+  const { roles, sheetColumns, question } = resolveRoles(columns, guess, options);
+  const layout = createLayout(roles);
+  const { matchCells, playersQuestion } = yield* collectCells(table, layout, options);
+
+  const report = new ImportReport();
+  if (layout.isRowPerPlayer && layout.match === undefined) report.addFileAdjustment('rowsGrouped');
+  const playerNames = new NameRegistry(MAX_NAME_LENGTH, report);
+  const entries = matchCells.flatMap((cells) => cells.entries);
+  for (const name of new Set(entries.map((entry) => entry.name))) playerNames.reserveName(name);
+  const dates = yield* readMatchDates(matchCells, layout.date !== undefined, options);
+  const numbers = detectDecimalSeparator(
+    new Set(entries.map(({ score }) => score)),
+    options.decimalSeparator,
+  );
+  const scoreMeaning = askScoreMeaning(matchCells, options.scoreMeaning);
   const context: DraftContext = {
     table,
+    layout,
     report,
-    playerNames: new NameRegistry(MAX_NAME_LENGTH, report),
-    dateOrder: dates.dateOrder,
+    playerNames,
+    readDate: dates.readDate,
     decimalSeparator: numbers.decimalSeparator,
-    countOccurrence: createOccurrenceCounter(),
+    scoreMeaning: scoreMeaning?.answer ?? 'points',
   };
-  for (const name of texts.names) context.playerNames.reserveName(name);
 
-  const readDrafts = report.readRows(matchCells, (cells) => readDraft(cells, context));
-  const drafts = yield* scaleProgress(readDrafts, 0.4, 0.9);
-  const { matches, questions } = yield* scaleProgress(assignGames(drafts, options, report), 0.9, 1);
+  const sheetMatches = yield* report.readRows(matchCells, (cells) =>
+    readSheetMatch(cells, context),
+  );
+  const drafts = yield* identifyMatches(sheetMatches, columns);
+  const { matches, questions } = yield* assignGames(drafts, options, report);
   return {
-    format,
+    format: 'spreadsheet',
     matches,
     skippedRows: report.skippedRows,
     adjustments: report.adjustments,
+    columns: sheetColumns,
     questions: {
       ...questions,
-      dateOrder: dates.question,
+      ...dates.questions,
+      columns: question,
+      players: playersQuestion,
       decimalSeparator: numbers.question,
-      playerColumns,
+      scoreMeaning,
     },
   };
+}
+
+export function* readCsv(text: string, options: ImportOptions): Task<ImportFile> {
+  const table = yield* readTable(text, findHeader(text));
+  if (table.rows.length === 0) throw new ImportError('noMatches');
+  return yield* isTallycupExport(table.header)
+    ? readTallycupExport(table)
+    : readSheet(table, options);
 }

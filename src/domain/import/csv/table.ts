@@ -1,11 +1,17 @@
 import Papa from 'papaparse';
+import { MAX_PARTICIPANT_COUNT } from '../../limits';
 import type { Task } from '../../task';
-import { ImportError } from '../importError';
+import {
+  ImportError,
+  MAX_COLUMN_COUNT,
+  MAX_IMPORT_MATCH_COUNT,
+  MAX_ROW_LENGTH,
+  type ImportErrorCode,
+} from '../importError';
 import { RowError } from '../importReport';
-import type { CsvHeader } from './header';
+import { isNumberCell, type CsvHeader } from './header';
 
-// One step of the task. No row of a readable file is this long.
-const CHUNK_LENGTH = 100_000;
+const MAX_ROW_COUNT = MAX_IMPORT_MATCH_COUNT * MAX_PARTICIPANT_COUNT;
 
 export interface CsvRow {
   /** As a spreadsheet shows it: from 1, with title and empty rows counted. */
@@ -45,12 +51,12 @@ function getCellKey(cell = ''): string {
   return cell.trim().toLowerCase();
 }
 
-/** True for a row that has the date column's header in that column, and no number. */
+/** True for a row without numbers that repeats the date's header, or without dates the first one. */
 function isHeaderRow(cells: readonly string[], header: CsvHeader): boolean {
-  const { date } = header.columns;
+  const index = header.dateIndex ?? header.cells.findIndex(Boolean);
   return (
-    getCellKey(cells[date]) === getCellKey(header.cells[date]) &&
-    !cells.some((cell) => /^\s*-?\d/.test(cell)) &&
+    getCellKey(cells[index]) === getCellKey(header.cells[index]) &&
+    !cells.some(isNumberCell) &&
     cells.filter((cell) => cell.trim() !== '').length > 1
   );
 }
@@ -58,7 +64,7 @@ function isHeaderRow(cells: readonly string[], header: CsvHeader): boolean {
 /** Read as one table, a second one beside or below the first gives its scores to other players. */
 function checkSingleTable(header: CsvHeader, laterHeaderRows: readonly CsvRow[]): void {
   const keys = header.cells.map(getCellKey);
-  const dateKey = keys[header.columns.date];
+  const dateKey = keys[header.dateIndex ?? -1];
   if (dateKey && keys.filter((key) => key === dateKey).length > 1)
     throw new ImportError('multipleTables', header.rowNumber);
   const otherHeaderRow = laterHeaderRows.find(({ cells }) =>
@@ -76,8 +82,23 @@ function parseChunk(
   return results;
 }
 
-/** Throws `tooManyMatches` as soon as the file has more than `maxRowCount` rows. */
-export function* readTable(source: string, header: CsvHeader, maxRowCount: number): Task<CsvTable> {
+/** Names the cause for a row that does not end within `MAX_ROW_LENGTH`. `text` starts with it. */
+function getLongRowCause(text: string, header: CsvHeader): ImportErrorCode {
+  const [firstRow] = parseChunk(text.slice(0, MAX_ROW_LENGTH), header);
+  if ((firstRow?.data.length ?? 0) > MAX_COLUMN_COUNT) return 'tooManyColumns';
+  if (firstRow?.errors.some(({ code }) => code === 'InvalidQuotes')) return 'invalidQuotes';
+  const isQuoteOpen = firstRow?.errors.length !== 0 && !text.includes('"', MAX_ROW_LENGTH);
+  return isQuoteOpen ? 'invalidQuotes' : 'rowTooLong';
+}
+
+/** A spreadsheet can save thousands of empty cells after each row. */
+function dropEmptyColumns(cells: string[]): string[] {
+  if (cells.length <= MAX_COLUMN_COUNT) return cells;
+  if (cells.slice(MAX_COLUMN_COUNT).some(Boolean)) throw new ImportError('tooManyColumns');
+  return cells.slice(0, MAX_COLUMN_COUNT);
+}
+
+export function* readTable(source: string, header: CsvHeader): Task<CsvTable> {
   const { delimiter } = header;
   // A quotation mark only opens a cell directly after the delimiter.
   const text = header.hasPaddedCells
@@ -88,16 +109,18 @@ export function* readTable(source: string, header: CsvHeader, maxRowCount: numbe
   let rowNumber = 0;
   for (let offset = 0; offset < text.length;) {
     yield offset / text.length;
-    const results = parseChunk(text.slice(offset, offset + CHUNK_LENGTH), header);
-    const isLastChunk = offset + CHUNK_LENGTH >= text.length;
+    const results = parseChunk(text.slice(offset, offset + MAX_ROW_LENGTH), header);
+    const isLastChunk = offset + MAX_ROW_LENGTH >= text.length;
     // The chunk may end inside its last row, so the next chunk starts with that row.
     if (!isLastChunk) results.pop();
     const lastResult = results.at(-1);
-    if (!lastResult) throw new ImportError('invalidQuotes', rowNumber + 1);
+    if (!lastResult)
+      throw new ImportError(getLongRowCause(text.slice(offset), header), rowNumber + 1);
     offset = isLastChunk ? text.length : offset + lastResult.meta.cursor;
 
-    for (const { data: cells, errors } of results) {
+    for (const { data, errors } of results) {
       rowNumber++;
+      const cells = dropEmptyColumns(data);
       if (errors.length > 0) {
         const isCutOff = errors[0]?.code === 'MissingQuotes' && !/[\r\n]$/.test(text);
         throw new ImportError(isCutOff ? 'truncated' : 'invalidQuotes', rowNumber);
@@ -106,7 +129,7 @@ export function* readTable(source: string, header: CsvHeader, maxRowCount: numbe
       if (isHeaderRow(cells, header)) laterHeaderRows.push({ rowNumber, cells });
       else rows.push({ rowNumber, cells });
     }
-    if (rows.length > maxRowCount) throw new ImportError('tooManyMatches');
+    if (rows.length > MAX_ROW_COUNT) throw new ImportError('tooManyMatches');
   }
 
   checkSingleTable(header, laterHeaderRows);

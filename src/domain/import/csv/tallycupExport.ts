@@ -1,6 +1,7 @@
 import {
   EXPORT_COLUMNS,
   EXPORT_HEADERS,
+  joinDetailParts,
   matchDetailsSchema,
   ROUND_SEPARATOR,
   unescapeFormula,
@@ -15,15 +16,15 @@ import {
   MIN_PARTICIPANT_COUNT,
 } from '../../limits';
 import { playerSchema } from '../../records/player';
-import { forEachInSteps, scaleProgress, type Task } from '../../task';
+import { forEachInSteps, type Task } from '../../task';
 import { readUuid } from '../ids';
-import { checkEncoding, checkMatchCount, ImportError } from '../importError';
+import { checkMatchCount, ImportError } from '../importError';
 import { ImportReport, RowError } from '../importReport';
 import { groupItems, isValidTeamSize, limitNotes } from '../matchDraft';
 import { NameRegistry } from '../nameRegistry';
 import { parseScore } from '../scores';
 import { NO_QUESTIONS, type ImportedMatch, type ImportedPlayer, type ImportFile } from '../types';
-import { getHeaderKey } from './columnRoles';
+import { getHeaderKey } from './headerWords';
 import { createExportedGame, createExportedMatch, type ExportedSeat } from './exportedRecord';
 import type { CsvHeader } from './header';
 import { checkRowWidth, type CsvRow, type CsvTable } from './table';
@@ -49,7 +50,6 @@ export function isTallycupExport({ cells }: CsvHeader): boolean {
 }
 
 function createTextGetter({ cells }: CsvHeader): ExportContext['getText'] {
-  checkEncoding(cells.join());
   const keys = cells.map(getHeaderKey);
   const indexes = new Map<ExportColumn, number>();
   for (const column of EXPORT_COLUMNS) {
@@ -139,13 +139,15 @@ function readParticipant(
   return { participant, points };
 }
 
-function readMatch(rows: CsvRow[], context: ExportContext): ImportedMatch {
+function readMatch(allRows: CsvRow[], context: ExportContext): ImportedMatch {
   const { table, report, gameNames, getText } = context;
-  for (const row of rows) checkRowWidth(row, table);
-  // Sorting in a spreadsheet can move the row that holds the details.
+  for (const row of allRows) checkRowWidth(row, table);
+  // The other rows only continue the details. Sorting in a spreadsheet can move any of them.
+  const rows = allRows.filter((row) => getText(row, 'participantId').trim() !== '');
   const mainRow = rows.find((row) => getText(row, 'details').trim() !== '');
-  if (!mainRow) throw new RowError('missingRows');
-  const details = parseDetails(getText(mainRow, 'details'));
+  const detailsText = joinDetailParts(allRows.map((row) => getText(row, 'details')));
+  if (!mainRow || detailsText === null) throw new RowError('missingRows');
+  const details = parseDetails(detailsText);
   if (rows.length !== details.rowCount)
     throw new RowError(rows.length < details.rowCount ? 'missingRows' : 'repeatedId');
 
@@ -186,19 +188,24 @@ export function* readTallycupExport(table: CsvTable): Task<ImportFile> {
   };
 
   const groupsByMatchId = new Map<string, { rowNumber: number; rows: CsvRow[] }>();
-  const groupRows = forEachInSteps(table.rows, (row) => {
+  yield* forEachInSteps(table.rows, (row) => {
     const matchId = context.getText(row, 'matchId').trim().toLowerCase();
     const group = groupsByMatchId.get(matchId) ?? { rowNumber: row.rowNumber, rows: [] };
     group.rows.push(row);
     groupsByMatchId.set(matchId, group);
     context.playerNames.reserveName(context.getText(row, 'player'));
   });
-  yield* scaleProgress(groupRows, 0, 0.1);
   checkMatchCount(groupsByMatchId.size);
 
   const groups = [...groupsByMatchId.values()];
-  const readMatches = report.readRows(groups, ({ rows }) => readMatch(rows, context));
-  const matches = yield* scaleProgress(readMatches, 0.1, 1);
+  const matches = yield* report.readRows(groups, ({ rows }) => readMatch(rows, context));
   const { skippedRows, adjustments } = report;
-  return { format: 'tallycup', matches, skippedRows, adjustments, questions: NO_QUESTIONS };
+  return {
+    format: 'tallycup',
+    matches,
+    skippedRows,
+    adjustments,
+    columns: [],
+    questions: NO_QUESTIONS,
+  };
 }

@@ -8,17 +8,40 @@ const LOSS_PATTERN =
 const TIE_PATTERN = /^(tie|tied|draw|empate)$/;
 const NO_WINNER_PATTERN = /^(none|nobody|no one)$/;
 
+/** Splits "Ana & Ben". A tie names nobody. */
+export function listWinnerNames(cell: string): string[] {
+  const key = getNameKey(cell);
+  if (key === '-' || TIE_PATTERN.test(key) || NO_WINNER_PATTERN.test(key)) return [];
+  return cell
+    .split(/[,;&/+]| and /i)
+    .map((name) => name.trim())
+    .filter(Boolean);
+}
+
+/** Finds `name`, or else the only one that begins with it, as with an initial. Returns -1 if none. */
+export function findNameIndex(name: string, names: readonly string[]): number {
+  const key = getNameKey(name);
+  const keys = names.map(getNameKey);
+  if (keys.includes(key)) return keys.indexOf(key);
+  const isAbbreviated = (other: string): boolean =>
+    other.startsWith(key.length === 1 ? key : `${key} `);
+  return keys.filter(isAbbreviated).length === 1 ? keys.findIndex(isAbbreviated) : -1;
+}
+
 /** Reads a cell that names the winners. Returns one flag per name, or `null` if the rule decides. */
 export function readWinnerNames(cell: string, names: readonly string[]): boolean[] | null {
   const cellKey = getNameKey(cell);
   const nameKeys = names.map(getNameKey);
   if (nameKeys.includes(cellKey)) return nameKeys.map((key) => key === cellKey);
-  if (cellKey === '' || cellKey === '-' || TIE_PATTERN.test(cellKey)) return null;
   if (NO_WINNER_PATTERN.test(cellKey)) return names.map(() => false);
 
-  const winnerKeys = cellKey.split(/[,;&/+]| and /).map(getNameKey);
-  if (!winnerKeys.every((key) => nameKeys.includes(key))) throw new RowError('invalidWinner', cell);
-  return nameKeys.map((key) => winnerKeys.includes(key));
+  const indexes = listWinnerNames(cell).map((name) => findNameIndex(name, names));
+  if (indexes.includes(-1)) throw new RowError('invalidWinner', cell);
+  return indexes.length > 0 ? names.map((_, index) => indexes.includes(index)) : null;
+}
+
+export function isWinFlag(cell: string): boolean {
+  return TIE_PATTERN.test(getNameKey(cell)) || readWinnerFlag(cell) !== null;
 }
 
 /** Reads a yes or no. Returns `null` for any other text. */
@@ -42,9 +65,4 @@ export function readWinnerCells(
   return names.map(
     (_, index) => flags[index] === true || winnerLists.some((winners) => winners?.[index]),
   );
-}
-
-export function readRankCells(cells: readonly string[]): boolean[] | null {
-  const ranks = cells.map((cell) => parseInt(cell, 10));
-  return ranks.includes(1) ? ranks.map((rank) => rank === 1) : null;
 }

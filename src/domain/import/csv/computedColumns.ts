@@ -1,0 +1,100 @@
+// Recognises a column that a spreadsheet's formula computes from other columns.
+import { parseScore } from '../scores';
+import type { Column } from './columns';
+
+// The formulas to try grow with the cube of the column count.
+const MAX_OPERAND_COUNT = 12;
+const MAX_ROW_COUNT = 12;
+
+/** By row; `NaN` for a cell without a number. */
+type Series = number[];
+type Formula = (rowIndex: number) => number;
+
+const addUp = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
+
+const PAIR_FORMULAS: ((first: number, second: number) => number)[] = [
+  (first, second) => first + second,
+  (first, second) => first - second,
+  (first, second) => Math.abs(first - second),
+  (first, second) => first / second,
+  (first, second) => first / (first + second),
+  (first, second) => (100 * first) / (first + second),
+  (first, second) => Number(first > second),
+];
+
+const RANGE_FORMULAS: ((values: number[]) => number)[] = [
+  addUp,
+  (values) => addUp(values) / values.length,
+  (values) => Math.max(...values),
+  (values) => Math.min(...values),
+  (values) => Math.max(...values) - Math.min(...values),
+];
+
+export function readSeries({ cells }: Column): Series {
+  return cells.slice(0, MAX_ROW_COUNT).map((cell) => parseScore(cell, '.')?.value ?? NaN);
+}
+
+function listFormulas(operands: Series[]): Formula[] {
+  return operands.flatMap((first, firstIndex) =>
+    operands.flatMap((second, secondIndex): Formula[] => {
+      if (first === second) return [];
+      const range = operands.slice(firstIndex, secondIndex + 1);
+      const getRangeValues = (row: number): number[] =>
+        range.map((series) => series[row] ?? NaN).filter(Number.isFinite);
+      return [
+        ...PAIR_FORMULAS.map(
+          (compute) => (row: number) => compute(first[row] ?? NaN, second[row] ?? NaN),
+        ),
+        ...(range.length > 1 ? RANGE_FORMULAS : []).map(
+          (compute) => (row: number) => compute(getRangeValues(row)),
+        ),
+      ];
+    }),
+  );
+}
+
+/** True if `shown` is `exact`, rounded to the decimals that it shows. */
+function isShownAs(exact: number, shown: number): boolean {
+  const decimalCount = String(shown).split('.')[1]?.length ?? 0;
+  // Small whole numbers would match a rounded ratio by chance.
+  const tolerance = decimalCount === 0 && Math.abs(shown) < 10 ? 0.01 : 0.51 / 10 ** decimalCount;
+  return Math.abs(exact - shown) <= tolerance;
+}
+
+function matchesFormula(target: Series, formula: Formula): boolean {
+  return target.every((value, row) => Number.isNaN(value) || isShownAs(formula(row), value));
+}
+
+function matchesRunningFormula(target: Series, formula: Formula): boolean {
+  return [false, true].some((isMean) => {
+    let sum = 0;
+    return matchesFormula(
+      target.map((value) => value || 0),
+      (row) => {
+        sum += formula(row) || 0;
+        return isMean ? sum / (row + 1) : sum;
+      },
+    );
+  });
+}
+
+/** True for a sum, difference, ratio, extreme, mean or running total of `otherColumns`. */
+export function isComputedColumn(column: Column, otherColumns: readonly Column[]): boolean {
+  const target = readSeries(column);
+  const values = [...new Set(target.filter(Number.isFinite))];
+  // A few small scores fit some formula by chance.
+  const minValueCount = values.every((value) => Math.abs(value) >= 10) ? 2 : 3;
+  if (values.length < minValueCount || otherColumns.length > MAX_OPERAND_COUNT) return false;
+
+  const operands = otherColumns.map(readSeries);
+  const formulas = listFormulas(operands);
+  const accumulatedFormulas = [
+    ...formulas,
+    ...operands.map((series) => (row: number) => series[row] ?? NaN),
+    () => 1,
+  ];
+  return (
+    formulas.some((formula) => matchesFormula(target, formula)) ||
+    accumulatedFormulas.some((formula) => matchesRunningFormula(target, formula))
+  );
+}

@@ -1,0 +1,143 @@
+// Reads the cells of one match into its players' scores, ranks and wins.
+import { MAX_PARTICIPANT_COUNT, MAX_ROUND_COUNT, MAX_TEAM_SIZE } from '../../limits';
+import { getNameKey } from '../../names';
+import { isWrittenDate, type ParsedDate } from '../dates';
+import { RowError, type ImportReport } from '../importReport';
+import {
+  createParticipants,
+  groupItems,
+  limitNotes,
+  type MatchDraft,
+  type PlayerResult,
+} from '../matchDraft';
+import type { NameRegistry } from '../nameRegistry';
+import { isBlankScore, parseScore, roundScore, type DecimalSeparator } from '../scores';
+import type { ScoreMeaning } from '../types';
+import { getStem, splitWords } from './headerWords';
+import type { Layout } from './layout';
+import type { Entry, MatchCells } from './matchCells';
+import { checkRowWidth, getCell, getNameCell, type CsvTable } from './table';
+import { readWinnerCells, readWinnerNames } from './winners';
+
+export interface DraftContext {
+  table: CsvTable;
+  layout: Layout;
+  report: ImportReport;
+  playerNames: NameRegistry;
+  readDate: (cells: MatchCells) => ParsedDate | null;
+  decimalSeparator: DecimalSeparator;
+  scoreMeaning: ScoreMeaning;
+}
+
+/** A match of a sheet before it has an id. */
+export interface SheetMatch extends Pick<MatchDraft, 'notes' | 'participants' | 'statesWinners'> {
+  cells: MatchCells;
+  date: ParsedDate;
+  /** Each player's key and the number in the file, in no particular order. */
+  resultKeys: string[];
+}
+
+function readScore(text: string, { decimalSeparator, report }: DraftContext): number | null {
+  if (isBlankScore(text)) return null;
+  const score = parseScore(text, decimalSeparator);
+  // A spreadsheet turns 12-5 into a date, which must not be evaluated as a sum.
+  if (!score || (score.isExpression && /\d{4}/.test(text) && isWrittenDate(text)))
+    throw new RowError('invalidScore', text);
+  if (score.isExpression)
+    report.addRowAdjustment('scoreEvaluated', text, String(roundScore(score.value)));
+  return score.value;
+}
+
+/** Returns a player's number in each of `rounds`. */
+function readNumbers(entries: Entry[], rounds: number[], context: DraftContext): (number | null)[] {
+  return rounds.map((round) => {
+    const [entry, repeatedEntry] = entries.filter((other) => other.round === round);
+    if (repeatedEntry) throw new RowError('repeatedPlayer', repeatedEntry.name);
+    if (!entry) return null;
+    return context.scoreMeaning === 'ranks'
+      ? parseInt(entry.score, 10) || null
+      : readScore(entry.score, context);
+  });
+}
+
+function subtractEarlierTotals(totals: (number | null)[]): (number | null)[] {
+  let earlierTotal = 0;
+  return totals.map((total) => {
+    const points = total === null ? null : total - earlierTotal;
+    earlierTotal = total ?? earlierTotal;
+    return points;
+  });
+}
+
+function addUp(numbers: (number | null)[]): number | null {
+  return numbers.reduce((sum, value) => (value === null ? sum : (sum ?? 0) + value), null);
+}
+
+/** Returns one flag per player, or `null` if the sheet states no winner. */
+function readWinners({ rows }: MatchCells, players: Entry[], layout: Layout): boolean[] | null {
+  if (layout.winner === undefined && players.every(({ win }) => win === '')) return null;
+  const names = players.map(({ name }) => name);
+  const flags = readWinnerCells(
+    players.map(({ win }) => win),
+    names,
+  );
+  if (flags || layout.isRowPerPlayer) return flags;
+
+  const cell =
+    rows
+      .map((row) => getNameCell(row, layout.winner))
+      .filter(Boolean)
+      .at(-1) ?? '';
+  if (layout.seats.length === 0 && cell === '') throw new RowError('missingWinner');
+  const winningSeat = players.find(({ stem }) => stem !== '' && stem === getStem(splitWords(cell)));
+  return readWinnerNames(names.includes(cell) ? cell : (winningSeat?.name ?? cell), names);
+}
+
+export function readSheetMatch(cells: MatchCells, context: DraftContext): SheetMatch {
+  const { table, layout, report, playerNames, scoreMeaning } = context;
+  if (cells.fault) throw new RowError(cells.fault);
+  for (const row of cells.rows) checkRowWidth(row, table);
+  const date = context.readDate(cells);
+  if (!date) throw new RowError(cells.date ? 'invalidDate' : 'missingDate', cells.date);
+  const entriesByPlayer = groupItems(cells.entries, ({ playerKey }) => playerKey);
+  if (entriesByPlayer.length > MAX_PARTICIPANT_COUNT * MAX_TEAM_SIZE)
+    throw new RowError('tooManyParticipants', String(entriesByPlayer.length));
+  const rounds = [...new Set(cells.entries.map(({ round }) => round))].sort(
+    (first, second) => first - second,
+  );
+  if (rounds.length > MAX_ROUND_COUNT) throw new RowError('tooManyRounds', String(rounds.length));
+
+  // A player's last row has the result, if the sheet states one.
+  const players = entriesByPlayer.flatMap((entries) => entries.slice(-1));
+  const winners = readWinners(cells, players, layout);
+  const resultKeys: string[] = [];
+  const results = players.map(({ playerKey, name, rank: rankCell, team }, index): PlayerResult => {
+    if (name === '') throw new RowError('missingPlayer');
+    const numbers = readNumbers(entriesByPlayer[index] ?? [], rounds, context);
+    const sum = addUp(numbers);
+    const isWinner = winners?.[index] ?? false;
+    // Who else played is the user's answer, which must not change the match's id.
+    if (layout.seats.length > 0 || isWinner) resultKeys.push(`${playerKey},${sum ?? ''}`);
+    const points = scoreMeaning === 'runningTotals' ? subtractEarlierTotals(numbers) : numbers;
+    const rank = scoreMeaning === 'ranks' ? sum : parseInt(rankCell, 10);
+    return {
+      player: playerNames.registerName(playerKey, name),
+      score: scoreMeaning === 'ranks' ? null : addUp(points),
+      roundPoints: rounds.length > 1 ? points : undefined,
+      rank: rank !== null && rank >= 1 ? rank : undefined,
+      isWinner: winners ? isWinner : rank === 1,
+      teamKey: team && getNameKey(team),
+      // "A" or "2" labels a side in one match and is no team's name.
+      teamName: /^(team ?)?(.?|\d+)$/i.test(team) ? undefined : team,
+    };
+  });
+  const notes = new Set(cells.rows.map((row) => getCell(row, layout.notes)).filter(Boolean));
+  return {
+    cells,
+    date,
+    resultKeys,
+    participants: createParticipants(results, report),
+    notes: limitNotes([...notes].join('\n').replaceAll('\r\n', '\n'), report),
+    statesWinners: winners !== null || results.some(({ isWinner }) => isWinner),
+  };
+}

@@ -1,0 +1,99 @@
+// Collects the cells of each player of a match, whichever rows and columns they are in.
+import { MAX_PARTICIPANT_COUNT, MIN_PARTICIPANT_COUNT } from '../../limits';
+import { getNameKey } from '../../names';
+import { createNameKey } from '../nameRegistry';
+import { isBlankScore } from '../scores';
+import type { ImportQuestions } from '../types';
+import { SCORE_PAIR_PATTERN, type Layout, type Seat } from './layout';
+import { getRoundNumber, type RowGroup } from './rowGroups';
+import { getCell, getNameCell, type CsvRow } from './table';
+import { listWinnerNames } from './winners';
+
+const MAX_CHOICE_COUNT = 40;
+
+/** One player's cells in one row. They are still text. */
+export interface Entry {
+  playerKey: string;
+  name: string;
+  stem: string;
+  /** 0 in a sheet without rounds. */
+  round: number;
+  score: string;
+  win: string;
+  rank: string;
+  team: string;
+}
+
+export interface MatchCells extends RowGroup {
+  entries: Entry[];
+}
+
+function readScoreCell(row: CsvRow, seat: Seat, layout: Layout): string {
+  const cell = getCell(row, seat.score);
+  if (!layout.hasScorePairs) return cell;
+  return SCORE_PAIR_PATTERN.exec(cell)?.[layout.seats.indexOf(seat) + 1] ?? cell;
+}
+
+export function readEntries({ rows }: RowGroup, layout: Layout): Entry[] {
+  const entries: Entry[] = [];
+  for (const row of rows) {
+    const round = getRoundNumber(row, layout) || 0;
+    for (const seat of layout.seats) {
+      const { player, stem, headerRank, side } = seat;
+      const score = readScoreCell(row, seat, layout);
+      const hasNameCell = typeof player === 'number';
+      const name = hasNameCell ? getNameCell(row, player) : player.name;
+      const isVacant =
+        (score === '' || isBlankScore(score)) && (!hasNameCell || isBlankScore(name));
+      if (isVacant && !layout.isRowPerPlayer) continue;
+      entries.push({
+        playerKey: hasNameCell ? createNameKey('player', name) : player.key,
+        name,
+        stem,
+        round,
+        score,
+        win: getCell(row, seat.win ?? (layout.isRowPerPlayer ? layout.winner : undefined)),
+        rank: getCell(row, seat.rank) || String(headerRank ?? ''),
+        team: side ?? (seat.team === undefined ? '' : getNameCell(row, seat.team)),
+      });
+    }
+  }
+  return entries;
+}
+
+function listDistinctNames(names: readonly string[]): string[] {
+  const namesByKey = new Map([...names].reverse().map((name) => [getNameKey(name), name]));
+  return [...new Set(names.map((name) => namesByKey.get(getNameKey(name)) ?? name))];
+}
+
+function readWinnerNames({ rows }: RowGroup, { winner }: Layout): string[] {
+  return rows.flatMap((row) => listWinnerNames(getNameCell(row, winner)));
+}
+
+/** A sheet that only names winners does not say whom they beat. */
+export function askWhoPlayed(
+  groups: readonly RowGroup[],
+  layout: Layout,
+  answer: string[] | undefined,
+): ImportQuestions['players'] {
+  if (layout.seats.length > 0 || layout.winner === undefined) return null;
+  const names = listDistinctNames(groups.flatMap((group) => readWinnerNames(group, layout)));
+  return {
+    choices: names.slice(0, MAX_CHOICE_COUNT),
+    answer: answer && answer.length >= MIN_PARTICIPANT_COUNT ? answer : null,
+  };
+}
+
+/** Seats those who played, and the match's stated winners in any case. */
+export function createEntriesFromAnswer(
+  group: RowGroup,
+  layout: Layout,
+  { choices, answer }: NonNullable<ImportQuestions['players']>,
+): Entry[] {
+  const names = answer ?? choices.slice(0, MAX_PARTICIPANT_COUNT);
+  return listDistinctNames([...names, ...readWinnerNames(group, layout)]).map((name) => ({
+    playerKey: createNameKey('player', name),
+    name,
+    ...{ stem: '', round: 0, score: '', win: '', rank: '', team: '' },
+  }));
+}

@@ -1,0 +1,73 @@
+import type { Task } from '../../task';
+import {
+  detectDateOrder,
+  lacksYear,
+  parseDate,
+  PROVISIONAL_YEAR,
+  type DateOrder,
+  type ParsedDate,
+} from '../dates';
+import type { ImportAnswers, ImportQuestions } from '../types';
+import type { RowGroup } from './rowGroups';
+
+const MAX_FORWARD_MONTH_COUNT = 8;
+const MIN_YEAR_END_JUMP = 6;
+
+interface MatchDates {
+  /** Returns `null` for an unreadable date. */
+  readDate: (group: RowGroup) => ParsedDate | null;
+  questions: Pick<ImportQuestions, 'dateOrder' | 'year' | 'date'>;
+}
+
+/** Counts on from `firstYear`, so that January after December is in the next year. */
+function assignYears(
+  groups: RowGroup[],
+  order: DateOrder,
+  firstYear: number,
+): Map<RowGroup, number> {
+  const months = groups.map(({ date }) =>
+    new Date(parseDate(date, order, PROVISIONAL_YEAR)?.time ?? NaN).getMonth(),
+  );
+  const steps = months.map((month, index) => month - (months[index - 1] ?? month) || 0);
+  const changes = steps.filter(Boolean);
+  const forwardCount = changes.filter((step) => (step + 12) % 12 <= MAX_FORWARD_MONTH_COUNT).length;
+  const direction = forwardCount >= changes.length / 2 ? 1 : -1;
+  let year = firstYear;
+  return new Map(
+    groups.map((group, index) => {
+      if ((steps[index] ?? 0) * direction <= -MIN_YEAR_END_JUMP) year += direction;
+      return [group, year];
+    }),
+  );
+}
+
+/** The keys hold only what the file says, so that another answer makes no new match. */
+export function* readMatchDates(
+  groups: readonly RowGroup[],
+  hasDateColumn: boolean,
+  answers: ImportAnswers,
+): Task<MatchDates> {
+  if (!hasDateColumn) {
+    const day = new Date(answers.date ?? Date.UTC(PROVISIONAL_YEAR, 0, 2));
+    const date = { time: day.setHours(12, 0, 0, 0), dayKey: '', timeKey: '' };
+    const questions = { dateOrder: null, year: null, date: { answer: answers.date ?? null } };
+    return { readDate: () => date, questions };
+  }
+
+  const firstYear = answers.year ?? PROVISIONAL_YEAR;
+  const texts = [...new Set(groups.map(({ date }) => date))];
+  const { dateOrder, question } = yield* detectDateOrder(texts, answers.dateOrder, firstYear);
+  const yearlessTexts = new Set(texts.filter(lacksYear));
+  const yearlessGroups = groups.filter(({ date }) => yearlessTexts.has(date));
+  const yearsByGroup = assignYears(yearlessGroups, dateOrder, firstYear);
+  const example = yearlessGroups[0]?.day;
+  return {
+    readDate: (group) => parseDate(group.date, dateOrder, yearsByGroup.get(group)),
+    questions: {
+      // Its choices are whole dates, so it waits for the year.
+      dateOrder: example !== undefined && answers.year === undefined ? null : question,
+      year: example === undefined ? null : { example, answer: answers.year ?? null },
+      date: null,
+    },
+  };
+}

@@ -1,0 +1,163 @@
+// Decides which rows form a match: one row, the rows of its players, or the rows of its rounds.
+import { getNameKey } from '../../names';
+import { forEachInSteps, type Task } from '../../task';
+import { parseScore } from '../scores';
+import { getHeaderKey, isHeaderOf } from './headerWords';
+import type { Layout } from './layout';
+import { getCell, getNameCell, type CsvRow } from './table';
+
+/** What identifies the match that a row belongs to. */
+interface MatchIdentity {
+  matchNumber: string;
+  day: string;
+  /** `day` with the time, if that has a column of its own. */
+  date: string;
+  game: string;
+}
+
+export interface RowGroup extends MatchIdentity {
+  rowNumber: number;
+  rows: CsvRow[];
+  /** Why the rows are no match. */
+  fault?: 'conflictingRows' | 'summaryRow';
+}
+
+/** A cell that is written once, as a merged cell is, holds for the rows below it. */
+function readIdentity(row: CsvRow, layout: Layout, previous?: MatchIdentity): MatchIdentity {
+  const matchNumber = getCell(row, layout.match).normalize('NFKC').toLowerCase();
+  const dayCell = getCell(row, layout.date);
+  const time = getCell(row, layout.time);
+  const game = getNameCell(row, layout.game);
+  const day = dayCell || (previous?.day ?? '');
+  const addsTime = day !== '' && !day.includes(':') && /^([01]?\d|2[0-3]):\d\d/.test(time);
+  const date = addsTime ? `${day} ${time}` : day;
+  const continuesMatch =
+    previous &&
+    (layout.isRowPerPlayer || layout.round !== undefined) &&
+    (matchNumber === '' || matchNumber === previous.matchNumber) &&
+    (date === previous.date || (dayCell === '' && !addsTime)) &&
+    (game === '' || game === previous.game);
+  if (continuesMatch) return previous;
+  return { matchNumber, day, date, game: game || (dayCell === '' ? (previous?.game ?? '') : '') };
+}
+
+/** True for a row that says "Total", or that holds the sums of `earlierRows` without saying so. */
+function isSummaryRow(row: CsvRow, layout: Layout, earlierRows: readonly CsvRow[]): boolean {
+  const { seats, date, game, match, round } = layout;
+  const player = seats[0]?.player;
+  const labelIndexes = [
+    0,
+    date,
+    game,
+    match,
+    round,
+    typeof player === 'number' ? player : undefined,
+  ];
+  const isLabel = (cell: string): boolean =>
+    /^\D{3,12}$/.test(cell) && isHeaderOf('summary', getHeaderKey(cell));
+  if (labelIndexes.some((index) => isLabel(getCell(row, index)))) return true;
+
+  if (earlierRows.length < 2 || layout.isRowPerPlayer || seats.length === 0) return false;
+  const getScore = (source: CsvRow, index?: number): number =>
+    parseScore(getCell(source, index), '.')?.value ?? 0;
+  return (
+    getCell(row, round ?? date) === '' &&
+    seats.some(({ score }) => getScore(row, score) !== 0) &&
+    seats.every(
+      ({ score }) =>
+        getScore(row, score) ===
+        earlierRows.reduce((sum, other) => sum + getScore(other, score), 0),
+    )
+  );
+}
+
+/** Returns `NaN` for a row without a round number. */
+export function getRoundNumber(row: CsvRow, { round }: Layout): number {
+  return round === undefined ? NaN : Number(/\d+/.exec(getCell(row, round))?.[0]);
+}
+
+function createGroup(row: CsvRow, identity: MatchIdentity, fault?: RowGroup['fault']): RowGroup {
+  const { matchNumber, day, date, game } = identity;
+  return { matchNumber, day, date, game, rowNumber: row.rowNumber, rows: [row], fault };
+}
+
+function* groupSingleRows(rows: readonly CsvRow[], layout: Layout): Task<RowGroup[]> {
+  const groups: RowGroup[] = [];
+  let previous: MatchIdentity | undefined;
+  yield* forEachInSteps(rows, (row, index) => {
+    const isSummary = isSummaryRow(row, layout, index === rows.length - 1 ? rows.slice(0, -1) : []);
+    const identity = readIdentity(row, layout, previous);
+    groups.push(createGroup(row, identity, isSummary ? 'summaryRow' : undefined));
+    if (!isSummary) previous = identity;
+  });
+  return groups;
+}
+
+function getLineupKey(row: CsvRow, { seats }: Layout): string {
+  const names = seats.map(({ player }) =>
+    typeof player === 'number' ? getNameCell(row, player) : '',
+  );
+  return getNameKey(names.join('\n'));
+}
+
+/** A typo in one row's date or game splits its match, whose other rows must not be read alone. */
+function joinConflictingGroups(groups: readonly RowGroup[], layout: Layout): RowGroup[] {
+  const joinedGroups: RowGroup[] = [];
+  const listPlayerKeys = ({ rows }: RowGroup): string[] =>
+    rows.map((row) => getLineupKey(row, layout));
+  for (const group of groups) {
+    const previous = joinedGroups.at(-1);
+    const isSplitMatch =
+      group.matchNumber !== '' &&
+      previous?.matchNumber === group.matchNumber &&
+      ![previous.fault, group.fault].includes('summaryRow') &&
+      (previous.rows.length === 1 || group.rows.length === 1) &&
+      new Set([...listPlayerKeys(previous), ...listPlayerKeys(group)]).size ===
+        previous.rows.length + group.rows.length;
+    if (isSplitMatch) previous.fault = 'conflictingRows';
+    else joinedGroups.push(group);
+  }
+  return joinedGroups;
+}
+
+/**
+ * Rows with the same number, date and game form a match wherever they are; numbers may restart each
+ * day. Without numbers, only adjacent rows do, until a player repeats without a later round.
+ */
+export function* groupRows(rows: readonly CsvRow[], layout: Layout): Task<RowGroup[]> {
+  if (!layout.isRowPerPlayer && layout.round === undefined)
+    return yield* groupSingleRows(rows, layout);
+
+  const groups: RowGroup[] = [];
+  const groupsByKey = new Map<string, RowGroup>();
+  const lastRoundByLineup = new Map<string, number>();
+  let previous: RowGroup | undefined;
+  yield* forEachInSteps(rows, (row) => {
+    const identity = readIdentity(row, layout, previous);
+    if (isSummaryRow(row, layout, previous?.rows ?? [])) {
+      // Below a match's rounds, a total is expected and not worth a report.
+      if (layout.round === undefined) groups.push(createGroup(row, identity, 'summaryRow'));
+      return;
+    }
+    const { matchNumber, date, game } = identity;
+    const lineupKey = getLineupKey(row, layout);
+    const key = [matchNumber, date, getNameKey(game), layout.isRowPerPlayer ? '' : lineupKey].join(
+      '\0',
+    );
+    const round = getRoundNumber(row, layout);
+    const lastRound = lastRoundByLineup.get(lineupKey);
+    const group = groupsByKey.get(key);
+    const continuesGroup = group === previous && (lastRound === undefined || round > lastRound);
+    if (group && (matchNumber !== '' || continuesGroup)) {
+      group.rows.push(row);
+      previous = group;
+    } else {
+      previous = createGroup(row, identity);
+      groups.push(previous);
+      groupsByKey.set(key, previous);
+      lastRoundByLineup.clear();
+    }
+    lastRoundByLineup.set(lineupKey, round);
+  });
+  return layout.isRowPerPlayer ? joinConflictingGroups(groups, layout) : groups;
+}

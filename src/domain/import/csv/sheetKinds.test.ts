@@ -1,0 +1,248 @@
+import Papa from 'papaparse';
+import { parseImportFile } from '..';
+import { RecordBuilder } from '../../../../dev/sample/recordBuilder';
+import { listOpenQuestions, listResults } from '../../../../tests/support/importFiles';
+import { getTemplate } from '../../games/templates';
+import { getFinalTotals, getMatchRanks } from '../../match/results';
+import { getPlayedRounds } from '../../records/match';
+import { runTask } from '../../task';
+import { createMatchRecord } from '../importedRecord';
+import { planImport } from '../importPlan';
+
+const DOMINOES = { gameId: getTemplate('dominoes').id };
+
+/** Rows are separated by " / ". */
+const createText = (rows) => `${rows.split(/ \/\s+/).join('\n')}\n`;
+const parseSheet = (rows, answers) =>
+  parseImportFile(createText(rows), { ...DOMINOES, ...answers });
+const listDays = ({ matches }) =>
+  matches.map(({ startedAt }) => new Date(startedAt).toDateString());
+
+function createRecords(file) {
+  const { records, context } = new RecordBuilder();
+  const plan = runTask(planImport(file, records, { context }));
+  return plan.matches.map((match) => createMatchRecord(match, context.ownerId));
+}
+
+function saveFromSpreadsheet(text) {
+  const rows = Papa.parse(text.trim()).data.map((cells) => [...cells, '', '']);
+  const blankRow = rows[0].map(() => '');
+  const titleRow = ['Our scores', ...blankRow.slice(1)];
+  return `\uFEFF${Papa.unparse([titleRow, blankRow, ...rows, blankRow], { delimiter: ';' })}\r\n`;
+}
+
+const TWO_DUELS = ['Mia 30*, Noé 20', 'Omar 5, Mia 45*'];
+const DUEL_ROWS = '2025-03-04,Mia,30,Noé,20 / 2025-03-11,Omar,5,Mia,45';
+const THREE_EVENINGS = ['Mia 52, Noé 64*', 'Mia 90*, Noé 15', 'Mia 47*, Noé 36'];
+const createFormulaSheet = (headers) =>
+  `Date,Mia,Noé,${headers} / 2025-03-04,52,64,12,-12,12 / 2025-03-11,90,15,75,63,43.5 / 2025-03-18,47,36,11,74,32.7`;
+
+// Each kind: its rows, its matches, and the questions that stay open.
+const KINDS = {
+  'seats by colour': [
+    `Date,Green player,Green points,Gold player,Gold points / ${DUEL_ROWS}`,
+    TWO_DUELS,
+  ],
+  'seats in Spanish': [`Fecha,Jugador 1,Puntos 1,Jugador 2,Puntos 2 / ${DUEL_ROWS}`, TWO_DUELS],
+  'seats by wind': [`Date,East,East score,West,West score / ${DUEL_ROWS}`, TWO_DUELS],
+  'seats without numbers': [`Date,Player,Score,Player,Score / ${DUEL_ROWS}`, TWO_DUELS],
+  'seats in camel case': [`date,p1Name,p1Score,p2Name,p2Score / ${DUEL_ROWS}`, TWO_DUELS],
+  'an opponent': [`Date,Player,Score,Opponent,Opponent score / ${DUEL_ROWS}`, TWO_DUELS],
+  'names before scores': [
+    'Date,Home,Away,Away goals,Home goals / 2025-03-04,Mia,Noé,20,30 / 2025-03-11,Omar,Mia,45,5',
+    TWO_DUELS,
+  ],
+  'both scores in one cell': [
+    'Date,Player 1,Player 2,Score / 2025-03-04,Mia,Noé,30-20 / 2025-03-11,Omar,Mia,5:45',
+    TWO_DUELS,
+  ],
+  'seats under unknown headers': [
+    `Date,Left,Pips,Right,Pegs / ${DUEL_ROWS}`,
+    TWO_DUELS,
+    ['columns'],
+  ],
+  'a winner and a loser': [
+    'Date,Winner,Loser,Winning score,Losing score / 2025-03-04,Mia,Noé,3,9',
+    ['Mia 3*, Noé 9'],
+  ],
+  'a winner called by seat': [
+    'Date,White,Black,Winner / 2025-03-04,Mia,Noé,Black / 2025-03-04,Noé,Mia,Noé',
+    ['Mia null, Noé null*', 'Noé null*, Mia null'],
+  ],
+  'partners who share a score': [
+    'Date,Team 1 player 1,Team 1 player 2,Team 1 score,Team 2 player 1,Team 2 player 2,Team 2 score / 2025-03-04,Mia,Noé,90,Omar,Pia,100',
+    ['Mia+Noé 90, Omar+Pia 100*'],
+  ],
+  'a BoardGameGeek export': [
+    `play ID,game ID,game name,date,length,${[1, 2, 3].map((seat) => ['username', 'name', 'startposition', 'color', 'score', 'new', 'rating', 'win'].map((field) => `player ${seat} ${field}`))} /
+     501,13,Orchards,2025-03-04,40,mia7,Mia,1,red,30,1,8,0,,Noé,2,blue,20,0,7,1,,,,,,,, /
+     502,13,Orchards,2025-03-11,0,,Omar,,red,,,,0,mia7,Mia,,blue,,,,0,,Pia,,,,1,,1`,
+    ['Mia 30, Noé 20*', 'Omar null, Mia null, Pia null*'],
+  ],
+  'formula columns': [createFormulaSheet('Abs. Diff,Mia Net Score,Avg Margin'), THREE_EVENINGS],
+  'formula columns under unknown headers': [
+    createFormulaSheet('Abstand,Bilanz,Schnitt'),
+    THREE_EVENINGS,
+    ['columns'],
+  ],
+  'an unknown score column': [
+    'Date,Session,Player,Buy-ins,Stack / 2025-03-04,1,Mia,1,90 / 2025-03-04,1,Noé,2,10',
+    ['Mia null, Noé null'],
+    ['columns'],
+  ],
+  'winners alone': [
+    'Date,Won by,Weight,Fun / 2025-03-04,Mia,3,9 / 2025-03-11,Noé,2,8',
+    ['Mia null*, Noé null', 'Mia null, Noé null*'],
+    ['columns', 'players'],
+  ],
+  'rounds with match numbers': [
+    'Date,Game,Hand,Mia,Noé / 2025-03-04,1,1,25,0 / 2025-03-04,1,2,5,20 / 2025-03-04,2,1,0,9',
+    ['Mia 30*, Noé 20', 'Mia 0, Noé 9*'],
+  ],
+  'rounds that restart, with totals': [
+    'Datum,Runde,Mia,Noé / 2025-03-04,1,25,0 / ,2,5,20 / ,Summe,30,20 / ,1,0,9 / ,2,1,3 / ,,1,12',
+    ['Mia 30*, Noé 20', 'Mia 1, Noé 12*'],
+  ],
+  'rounds in a row per player': [
+    'Date,Round,Player,Score / 2025-03-04,1,Mia,25 / 2025-03-04,1,Noé,0 / 2025-03-04,2,Mia,5 / 2025-03-04,2,Noé,20',
+    ['Mia 30*, Noé 20'],
+  ],
+  'a game number before the game': [
+    'Game #,Date,Game,Mia,Noé / 1,2025-03-04,Hearts,30,20 / 2,2025-03-04,Dominoes,30,20',
+    ['Mia 30, Noé 20*', 'Mia 30*, Noé 20'],
+  ],
+  'a date once per evening': [
+    'Date,Game,Mia,Noé,Hands played / 2025-03-04,Hearts,30,20,9 / ,,5,45,8',
+    ['Mia 30, Noé 20*', 'Mia 5*, Noé 45'],
+  ],
+  'no dates': ['Mia,Noé / 30,20 / 5,45', ['Mia 30*, Noé 20', 'Mia 5, Noé 45*'], ['date']],
+  'no years': ['Date,Mia,Noé / Mar 4,30,20', ['Mia 30*, Noé 20'], ['year']],
+  'scores under a word for them': [
+    'Data,Pontos de Mia,Noé pontos / 2025-03-04,30,20',
+    ['Mia 30*, Noé 20'],
+  ],
+  'a replacement character': ['Date,Mia,No\uFFFD / 2025-03-04,30,20', ['Mia 30*, No\uFFFD 20']],
+};
+
+describe.each([
+  ['as typed', (text) => text],
+  ['as a spreadsheet saves it', saveFromSpreadsheet],
+])('%s', (_form, formatText) => {
+  test.each(Object.entries(KINDS))('reads %s', (_kind, [rows, expected, openQuestions = []]) => {
+    const file = parseImportFile(formatText(createText(rows)), DOMINOES);
+    expect([listResults(file), listOpenQuestions(file), file.skippedRows]).toEqual([
+      expected,
+      openQuestions,
+      [],
+    ]);
+  });
+});
+
+test.each(['Who won?', 'Won by', 'Winner name', 'Result', '¿Quién ganó?'])(
+  'takes the winner from %j',
+  (header) => {
+    expect(listResults(parseSheet(`Date,Mia,Noé,${header} / 2025-03-04,30,20,Noé`))).toEqual([
+      'Mia 30, Noé 20*',
+    ]);
+  },
+);
+
+test('takes a dealer for neither a winner nor a seat', () => {
+  const file = parseSheet('Date,Dealer,Mia,Noé / 2025-03-04,Noé,30,20');
+  expect([listResults(file), listOpenQuestions(file)]).toEqual([['Mia 30*, Noé 20'], []]);
+});
+
+test('skips an unlabelled row of totals', () => {
+  const { skippedRows } = parseSheet('Date,Mia,Noé / 2025-03-04,30,20 / ,5,45 / ,35,65');
+  expect(skippedRows).toMatchObject([{ reason: 'summaryRow', rowNumber: 4 }]);
+});
+
+describe('answers', () => {
+  test('the chosen score column gives the scores', () => {
+    const file = parseSheet(KINDS['an unknown score column'][0], {
+      roleByColumnIndex: { 3: 'ignored', 4: 'seatScore' },
+    });
+    expect([listResults(file), listOpenQuestions(file)]).toEqual([['Mia 90*, Noé 10'], []]);
+  });
+
+  test('those who played join the stated winner', () => {
+    const file = parseSheet('Date,Winner / 2025-03-04,Mia', { playerNames: ['Noé', 'Omar'] });
+    expect(listResults(file)).toEqual(['Noé null, Omar null, Mia null*']);
+  });
+
+  test('a sheet without dates takes the chosen day', () => {
+    const file = parseSheet(KINDS['no dates'][0], { date: new Date(2025, 2, 4).getTime() });
+    expect(listDays(file)).toEqual(['Tue Mar 04 2025', 'Tue Mar 04 2025']);
+  });
+
+  test.each([
+    ['28-Dec', '4-Jan', ['Sat Dec 28 2024', 'Sat Jan 04 2025']],
+    ['4-Jan', '28-Dec', ['Thu Jan 04 2024', 'Thu Dec 28 2023']],
+    ['14.1.', '20.8.', ['Sun Jan 14 2024', 'Tue Aug 20 2024']],
+  ])('the year of %s settles that of %s', (first, second, expected) => {
+    expect(
+      listDays(parseSheet(`Date,Mia,Noé / ${first},1,2 / ${second},3,4`, { year: 2024 })),
+    ).toEqual(expected);
+  });
+
+  test.each([
+    ['no dates', { date: 1e12 }],
+    ['no years', { year: 2024 }],
+    ['winners alone', { playerNames: ['Mia', 'Noé', 'Omar'] }],
+  ])('do not change the ids of a sheet with %s', (kind, answers) => {
+    const listIds = ({ matches }) => matches.map(({ id }) => id);
+    expect(listIds(parseSheet(KINDS[kind][0], answers))).toEqual(
+      listIds(parseSheet(KINDS[kind][0])),
+    );
+  });
+});
+
+describe('rounds', () => {
+  const RISING_ROUNDS = 'Date,Round,Mia,Noé / 2025-03-04,1,25,0 / ,2,30,20 / ,3,30,65';
+  const listPoints = (match) => getPlayedRounds(match).map(({ scores }) => scores.b.points);
+
+  test('are stored as played rounds', () => {
+    const [match] = createRecords(parseSheet(KINDS['rounds with match numbers'][0]));
+    expect(listPoints(match)).toEqual([0, 20]);
+  });
+
+  test('that only rise may be running totals', () => {
+    expect(listOpenQuestions(parseSheet(RISING_ROUNDS))).toEqual(['scoreMeaning']);
+  });
+
+  test('are the differences of running totals', () => {
+    const [match] = createRecords(parseSheet(RISING_ROUNDS, { scoreMeaning: 'runningTotals' }));
+    expect([listPoints(match), getFinalTotals(match)]).toEqual([
+      [0, 20, 45],
+      [30, 65],
+    ]);
+  });
+
+  test('are on the plain score sheet in a game of bids', () => {
+    const [match] = createRecords(parseSheet(RISING_ROUNDS, { gameId: getTemplate('spades').id }));
+    expect(match.ruleSnapshot.scoreSheet).toEqual({ kind: 'rounds' });
+  });
+});
+
+test.each([
+  [
+    'a Rank column',
+    'Date,Player,Rank / 2025-03-04,Mia,2 / ,Noé,1 / ,Omar,4 / ,Pia,3',
+    [2, 1, 4, 3],
+  ],
+  ['a column for each place', 'Date,1st,2nd,3rd place / 2025-03-04,Mia,Noé,Omar', [1, 2, 3]],
+  ['a winner and runners-up', 'Date,Winner,Second,Third / 2025-03-04,Mia,Noé,Omar', [1, 2, 3]],
+  ['ordinals under names', 'Date,Mia,Noé,Omar / 2025-03-04,3rd,1st,2nd', [3, 1, 2]],
+  [
+    'a shared place',
+    'Date,Player,Place / 2025-03-04,Mia,1 / ,Noé,2 / ,Omar,2 / ,Pia,3',
+    [1, 2, 2, 4],
+  ],
+])('stores the finishing order of %s', (_name, rows, expected) => {
+  expect(getMatchRanks(createRecords(parseSheet(rows))[0])).toEqual(expected);
+});
+
+test('asks if the numbers under the names are places', () => {
+  const file = parseSheet('Date,Mia,Noé,Omar / 2025-03-04,3,1,2 / 2025-03-11,1,2,3');
+  expect(file.questions.scoreMeaning).toEqual({ alternative: 'ranks', answer: null });
+});

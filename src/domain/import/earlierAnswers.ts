@@ -1,0 +1,44 @@
+import { readImportFile } from '.';
+import type { Match } from '../records/match';
+import type { Task } from '../task';
+import { isDeletedByUser } from './importTime';
+import type { ImportAnswers, ImportFile, ImportOptions } from './types';
+
+/** Lists the ways to answer the open questions that change the ids of the file's matches. */
+function listReadings({ questions: { dateOrder, decimalSeparator } }: ImportFile): ImportAnswers[] {
+  const orders = dateOrder?.answer === null ? dateOrder.choices : [];
+  const separators = decimalSeparator?.answer === null ? decimalSeparator.choices : [];
+  const orderAnswers = orders.map(({ answer }) => ({ dateOrder: answer }));
+  const separatorAnswers = separators.map(({ answer }) => ({ decimalSeparator: answer }));
+  if (orders.length === 0 || separators.length === 0) return [...orderAnswers, ...separatorAnswers];
+  return orderAnswers.flatMap((order) =>
+    separatorAnswers.map((separator) => ({ ...order, ...separator })),
+  );
+}
+
+/**
+ * Reads the file as the user had it read before: if one reading of its ambiguous dates and numbers
+ * gives more of `storedMatches` than any other, that reading answers the questions.
+ */
+export function* readWithEarlierAnswers(
+  text: string,
+  options: ImportOptions,
+  storedMatches: readonly Match[],
+): Task<ImportFile> {
+  const file = yield* readImportFile(text, options);
+  const readings = listReadings(file);
+  if (readings.length === 0 || storedMatches.length === 0) return file;
+
+  // An import that was undone may have had the wrong answer.
+  const storedIds = new Set(
+    storedMatches.filter((match) => !match.deleted || isDeletedByUser(match)).map(({ id }) => id),
+  );
+  let best = { file, storedCount: 0 };
+  for (const answers of readings) {
+    const candidate = yield* readImportFile(text, { ...options, ...answers });
+    const storedCount = candidate.matches.filter(({ id }) => storedIds.has(id)).length;
+    if (storedCount >= best.storedCount)
+      best = { file: storedCount > best.storedCount ? candidate : file, storedCount };
+  }
+  return best.file;
+}
