@@ -5,7 +5,12 @@ import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { parseImportFile } from '../../src/domain/import';
 import { openTab, pressButton, pressControl, renderApp, renderOfflineApp } from '../support/app';
 import { BG_STATS_JSON, listResults, MATCH_ROWS_CSV } from '../support/importFiles';
-import { buildActiveMatch, createOnlineServices, listWrites, OWNER_ID } from '../support/syncDevice';
+import {
+  buildActiveMatch,
+  createOnlineServices,
+  listWrites,
+  OWNER_ID,
+} from '../support/syncDevice';
 
 async function openSettings(fileOverrides, records = {}) {
   const files = { ...createOfflineServices().files, ...fileOverrides };
@@ -113,14 +118,18 @@ describe('export', () => {
     database.writeRecords(OWNER_ID, listWrites(buildActiveMatch().records));
     await pressButton('Export');
     await waitFor(() => expect(files.shareCsv).toHaveBeenCalledTimes(1));
-    expect(listResults(parseImportFile(files.shareCsv.mock.lastCall[0].text))).toEqual(['Ana 10, Ben 5']);
+    expect(listResults(parseImportFile(files.shareCsv.mock.lastCall[0].text))).toEqual([
+      'Ana 10, Ben 5',
+    ]);
     expect(screen.queryByText(/^Couldn’t sync before exporting/)).toBeNull();
   });
 
   test('says what may be missing if it cannot sync first', async () => {
     await openSettings({}, buildActiveMatch().records);
     await pressButton('Export');
-    expect(await screen.findByText(/may lack recent matches from your other devices/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/may lack recent matches from your other devices/),
+    ).toBeOnTheScreen();
   });
 
   test('says so if there is nothing to export', async () => {

@@ -93,7 +93,7 @@ test('spreadsheet questions and skipped rows', async ({ page }) => {
 test('questions about columns, players and dates', async ({ page }) => {
   await openImport(page, (builder) => builder.addPlayers('Mia', 'Pia'));
   await chooseFile(page, 'Rummy.csv', FORMULA_CSV);
-  await saveWhenVisible(page, 'What is in this column?', 'import-questions-columns');
+  await saveWhenVisible(page, 'What is in these columns?', 'import-questions-columns');
   await tapButton(page, 'That’s right');
   await tapButton(page, /^Pick a year/);
   await tapControl(page, 'radio', '2025');
@@ -109,7 +109,11 @@ test('questions about columns, players and dates', async ({ page }) => {
   await saveWhenVisible(page, 'When did you play?', 'import-questions-score');
 
   await reopenImport(page);
-  await chooseFile(page, 'Winners.csv', 'Date,Game,Winner\n2025-03-04,Uno,Mia\n2025-03-11,Hearts,Omar\n');
+  await chooseFile(
+    page,
+    'Winners.csv',
+    'Date,Game,Winner\n2025-03-04,Uno,Mia\n2025-03-11,Hearts,Omar\n',
+  );
   await tapControl(page, 'checkbox', 'Mia');
   await saveWhenVisible(page, 'Who played?', 'import-questions-players');
 });

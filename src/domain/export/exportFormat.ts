@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { timestampSchema, idSchema } from '../records/base';
+import { clampTimestamp, timestampSchema, idSchema } from '../records/base';
 
 /** The headers of an export, in column order. Changing one makes older exports unreadable. */
 export const EXPORT_HEADERS = {
@@ -59,7 +59,29 @@ export function joinDetailParts(cells: readonly string[]): string | null {
   return parts.includes(undefined) ? null : parts.join('');
 }
 
-const fieldsSchema = z.record(z.string(), z.unknown());
+const fieldsSchema = z.custom<Record<string, unknown>>(
+  (value) => typeof value === 'object' && value !== null,
+);
+
+/** A round's `id`, `createdAt` and inputs. Other ids would double the rounds in a merge. */
+const roundDetailsSchema = z.tuple([
+  idSchema,
+  timestampSchema,
+  z.looseObject({ scores: z.record(z.string(), fieldsSchema).optional() }).optional(),
+]);
+
+// A history has hundreds of thousands of rounds, and without a JIT the schema takes seconds for them.
+function isRoundDetails(value: unknown): boolean {
+  const [id, createdAt, inputs] = Array.isArray(value) ? (value as unknown[]) : [];
+  const isPlain =
+    inputs === undefined &&
+    typeof id === 'string' &&
+    /^[\da-f][\da-f-]{35}$/.test(id) &&
+    typeof createdAt === 'number' &&
+    Number.isInteger(createdAt) &&
+    clampTimestamp(createdAt) === createdAt;
+  return isPlain || roundDetailsSchema.safeParse(value).success;
+}
 
 /**
  * The JSON in a match's first row: what a spreadsheet would reformat, or has no column for. Its
@@ -80,13 +102,8 @@ export const matchDetailsSchema = z.object({
   /** The match's remaining fields, and each participant's by id. Version 1 has neither. */
   match: fieldsSchema.optional(),
   participants: z.record(z.string(), fieldsSchema).optional(),
-  /** Each round's `id`, `createdAt` and inputs. Other ids would double the rounds in a merge. */
-  rounds: z.array(
-    z.tuple([
-      idSchema,
-      timestampSchema,
-      z.looseObject({ scores: z.record(z.string(), fieldsSchema).optional() }).optional(),
-    ]),
+  rounds: z.custom<z.infer<typeof roundDetailsSchema>[]>(
+    (value) => Array.isArray(value) && value.every(isRoundDetails),
   ),
 });
 

@@ -73,10 +73,13 @@ test('leaves out deleted matches', () => {
 
 const TWO_MATCH_BYTES = Buffer.byteLength(exportText(buildHistory({ matchCount: 2 })));
 
-test.each([{ maxMatchCount: 2 }, { maxBytes: TWO_MATCH_BYTES + 100 }])('splits the history at %j', (limits) => {
-  const texts = runTask(exportHistory(buildHistory({ matchCount: 3 }), limits));
-  expect(texts.map((text) => parseImportFile(text).matches.length)).toEqual([2, 1]);
-});
+test.each([{ maxMatchCount: 2 }, { maxBytes: TWO_MATCH_BYTES + 100 }])(
+  'splits the history at %j',
+  (limits) => {
+    const texts = runTask(exportHistory(buildHistory({ matchCount: 3 }), limits));
+    expect(texts.map((text) => parseImportFile(text).matches.length)).toEqual([2, 1]);
+  },
+);
 
 test('keeps two players of one name apart', () => {
   const { players } = importIntoEmptyAccount(exportText(buildHistory({ names: ['Mia', 'Mia'] })));

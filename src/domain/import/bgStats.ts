@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import {
   MAX_GAME_NAME_LENGTH,
   MAX_NAME_LENGTH,
@@ -9,14 +8,16 @@ import {
 import type { GameRules } from '../records/game';
 import { isLowestWins } from '../scoring';
 import { forEachInSteps, type Task } from '../task';
+import {
+  entitySchema,
+  parseExport,
+  playSchema,
+  type BgStatsEntity,
+  type Play,
+} from './bgStatsFormat';
 import { parseDate } from './dates';
 import { createOccurrenceCounter, deriveId, readUuid } from './ids';
-import {
-  checkMatchCount,
-  ImportError,
-  MAX_JSON_LIST_LENGTH,
-  MAX_JSON_VALUE_COUNT,
-} from './importError';
+import { checkMatchCount } from './importError';
 import { ImportReport, RowError } from './importReport';
 import {
   completeDraft,
@@ -37,80 +38,8 @@ import {
   type ImportOptions,
 } from './types';
 
-const MAX_DURATION_MINUTES = 366 * 24 * 60;
-// Bounds the cost of validating one play.
-const MAX_SCORE_COUNT = 500;
-
-const textSchema = z
-  .union([z.string(), z.number()])
-  .nullish()
-  .transform((value) => String(value ?? '').trim());
-const flagSchema = z.literal([true, false, 0, 1]).nullish();
-const entitySchema = z.object({
-  id: textSchema,
-  uuid: textSchema,
-  name: textSchema,
-  highestWins: flagSchema,
-});
-const listSchema = z.custom<unknown[]>(Array.isArray);
-const playSchema = z.object({
-  uuid: textSchema,
-  gameRefId: textSchema,
-  playDate: textSchema,
-  durationMin: z.coerce.number().min(0).max(MAX_DURATION_MINUTES).catch(0),
-  ignored: flagSchema,
-  usesTeams: flagSchema,
-  comments: textSchema,
-  playerScores: listSchema
-    .refine(({ length }) => length <= MAX_SCORE_COUNT)
-    .pipe(
-      z.array(
-        z.object({
-          playerRefId: textSchema,
-          score: textSchema,
-          winner: flagSchema,
-          team: textSchema,
-          anonymousName: textSchema,
-          seatOrder: z.number().catch(0),
-        }),
-      ),
-    )
-    .default([]),
-});
-const exportSchema = z.object({ players: listSchema, games: listSchema, plays: listSchema });
-
-type Play = z.infer<typeof playSchema>;
-
 /** A player or a game. `key` is its identity in `NameRegistry`. */
-type Entity = z.infer<typeof entitySchema> & { key: string };
-
-/** `JSON.parse` needs up to 50 times the text's size, so the values are counted before it runs. */
-function checkValueCount(text: string): void {
-  let valueCount = 0;
-  for (const character of '[{,') {
-    for (
-      let index = text.indexOf(character);
-      index >= 0;
-      index = text.indexOf(character, index + 1)
-    )
-      if (++valueCount > MAX_JSON_VALUE_COUNT) throw new ImportError('tooManyValues');
-  }
-}
-
-function parseExport(text: string): z.infer<typeof exportSchema> {
-  checkValueCount(text);
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch {
-    throw new ImportError('invalidJson');
-  }
-  const { data } = exportSchema.safeParse(json);
-  if (!data) throw new ImportError('notBgStats');
-  if (Math.max(data.players.length, data.games.length) > MAX_JSON_LIST_LENGTH)
-    throw new ImportError('tooManyValues');
-  return data;
-}
+type Entity = BgStatsEntity & { key: string };
 
 /** Leaves out unreadable entities, so that only the plays that refer to them are skipped. */
 function* indexEntities(kind: 'player' | 'game', values: unknown[]): Task<Map<string, Entity>> {

@@ -73,7 +73,8 @@ export function* planImport(
     const competitors = participants.map((participant) => resolver.resolveCompetitor(participant));
     for (const { players } of participants)
       for (const player of players)
-        playersByNameInFile.set(player.name, resolver.resolvePlayer(player));
+        if (!playersByNameInFile.has(player.name))
+          playersByNameInFile.set(player.name, resolver.resolvePlayer(player));
     if (game && rules)
       matches.push({ source, gameId: resolver.resolveGame(game).id, rules, competitors });
   });

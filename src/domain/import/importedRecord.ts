@@ -1,10 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { createMatch, getParticipantReferences } from '../match/create';
-import { editMatch } from '../match/edits';
+import { createParticipant, getParticipantReferences } from '../match/create';
+import { ACTIVE_RESULT, editMatch } from '../match/edits';
 import { recomputeMatch } from '../match/recompute';
 import { replaceMatch } from '../match/replaceMatch';
 import { getMatchRanks } from '../match/results';
 import { createScores } from '../match/roundEdits';
+import { createBaseRecord } from '../records/base';
 import { getInitialKey, type Match } from '../records/match';
 import type { Round } from '../records/round';
 import { deriveChildId } from './ids';
@@ -13,7 +14,10 @@ import { IMPORT_TIME, isDeletedByUser, demoteImportEdit } from './importTime';
 import type { ImportedMatch } from './types';
 
 /** A file without rounds gives one round of kind `total`. */
-function createRounds(match: Match, { id, startedAt, participants }: ImportedMatch): Round[] {
+function createRounds(
+  match: Pick<Match, 'participants'>,
+  { id, startedAt, participants }: ImportedMatch,
+): Round[] {
   const roundCount = participants[0]?.roundPoints?.length ?? 0;
   const createRound = (index: number, pointsBySeat: (number | null)[]): Round => ({
     id: deriveChildId(id, 'round', index),
@@ -37,20 +41,24 @@ function createRounds(match: Match, { id, startedAt, participants }: ImportedMat
 function createScoredMatch(plannedMatch: PlannedMatch, ownerId: string): Match {
   const { source, gameId, rules, competitors } = plannedMatch;
   const { id, startedAt, endedAt, status, notes } = source;
-  const match = createMatch(
-    { gameId, rules, competitors, startedAt },
-    { ownerId, now: IMPORT_TIME, createId: () => id },
+  const participants = competitors.map((competitor, seat) =>
+    createParticipant(deriveChildId(id, 'participant', seat), competitor, seat),
   );
   return {
-    ...match,
-    notes,
-    status,
+    ...createBaseRecord({ ownerId, now: IMPORT_TIME, createId: () => id }),
+    ...ACTIVE_RESULT,
+    gameId,
+    ruleSnapshot: rules,
+    mode: competitors.some(({ memberIds }) => memberIds) ? 'teams' : 'individual',
+    startedAt,
+    endedAt,
     durationMs: endedAt === null ? null : endedAt - startedAt,
-    participants: match.participants.map((participant) => ({
-      ...participant,
-      id: deriveChildId(id, 'participant', participant.seat),
-    })),
-    rounds: createRounds(match, source),
+    status,
+    notes,
+    championshipId: null,
+    fixtureId: null,
+    participants,
+    rounds: createRounds({ participants }, source),
   };
 }
 

@@ -55,6 +55,7 @@ function listFormulas(operands: Series[]): Formula[] {
 
 /** True if `shown` is `exact`, rounded to the decimals that it shows. */
 function isShownAs(exact: number, shown: number): boolean {
+  if (!(Math.abs(exact - shown) < 1)) return false;
   const decimalCount = String(shown).split('.')[1]?.length ?? 0;
   // Small whole numbers would match a rounded ratio by chance.
   const tolerance = decimalCount === 0 && Math.abs(shown) < 10 ? 0.01 : 0.51 / 10 ** decimalCount;
@@ -68,13 +69,10 @@ function matchesFormula(target: Series, formula: Formula): boolean {
 function matchesRunningFormula(target: Series, formula: Formula): boolean {
   return [false, true].some((isMean) => {
     let sum = 0;
-    return matchesFormula(
-      target.map((value) => value || 0),
-      (row) => {
-        sum += formula(row) || 0;
-        return isMean ? sum / (row + 1) : sum;
-      },
-    );
+    return target.every((value, row) => {
+      sum += formula(row) || 0;
+      return Number.isNaN(value) || isShownAs(isMean ? sum / (row + 1) : sum, value);
+    });
   });
 }
 

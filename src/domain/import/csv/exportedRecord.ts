@@ -1,9 +1,15 @@
 // Puts the columns and the details of a Tallycup export together again, as records.
 import type { MatchDetails } from '../../export/exportFormat';
-import type { RecordByCollection } from '../../records/collections';
-import { gameFieldsSchema, type GameFields } from '../../records/game';
-import { type Match, getInitialKey } from '../../records/match';
-import { parseRecord } from '../../records/migrations';
+import {
+  copyRules,
+  DEFAULT_RULES,
+  gameFieldsSchema,
+  type GameFields,
+  type GameRules,
+} from '../../records/game';
+import { type Match, getInitialKey, matchSchema } from '../../records/match';
+import { migrateRecord, parseRecord } from '../../records/migrations';
+import { roundSchema } from '../../records/round';
 import { RowError } from '../importReport';
 import { IMPORT_TIME } from '../importTime';
 import type { ImportedParticipant } from '../types';
@@ -16,21 +22,25 @@ export interface ExportedSeat {
   points: (number | null)[];
 }
 
-function parseExportedRecord<Name extends 'matches' | 'games'>(
-  collectionName: Name,
-  { schemaVersion }: MatchDetails,
-  fields: Fields,
-): RecordByCollection[Name] {
-  const baseFields = { ownerId: 'export', schemaVersion, updatedAt: IMPORT_TIME, deleted: false };
-  const result = parseRecord(collectionName, { ...fields, ...baseFields });
-  if ('record' in result) return result.record;
-  throw new RowError('invalidData');
+/** The game as it is now, and the rules that the match was played with. */
+export interface ExportedGame {
+  fields: GameFields;
+  rules: GameRules;
 }
 
-export function createExportedGame(details: MatchDetails, name: string): GameFields {
-  const { rules = details.rules, ...fields } = details.game;
-  const game = { ...fields, ...rules, name, archived: false, mergedIntoId: null };
-  return gameFieldsSchema.parse(parseExportedRecord('games', details, game));
+function createBaseFields({ schemaVersion }: MatchDetails): Fields {
+  return { ownerId: 'export', schemaVersion, updatedAt: IMPORT_TIME, deleted: false };
+}
+
+export function createExportedGame(details: MatchDetails, name: string): ExportedGame {
+  const { rules: gameRules = details.rules, ...fields } = details.game;
+  const parseGame = (rules: Fields): GameFields => {
+    const game = { ...fields, ...rules, name, archived: false, mergedIntoId: null };
+    const result = parseRecord('games', { ...game, ...createBaseFields(details) });
+    if ('record' in result) return gameFieldsSchema.parse(result.record);
+    throw new RowError('invalidData');
+  };
+  return { fields: parseGame(gameRules), rules: copyRules(parseGame(details.rules)) };
 }
 
 function getParticipantKey({ participants }: MatchDetails, id: string, seat: number): string {
@@ -39,30 +49,47 @@ function getParticipantKey({ participants }: MatchDetails, id: string, seat: num
 }
 
 function createRounds(details: MatchDetails, seats: readonly ExportedSeat[]): Fields[] {
+  const keys = seats.map(({ participant }, seat) =>
+    getParticipantKey(details, participant.id, seat),
+  );
   return details.rounds.map(([id, createdAt, inputs], index) => {
-    const pointsBySeat = seats.map(({ points }) => points[index] ?? null);
-    if (details.schemaVersion === 1)
-      return { id, createdAt, updatedAt: IMPORT_TIME, deleted: false, points: pointsBySeat };
-
-    const scores = seats.flatMap(({ participant }, seat): [string, Fields][] => {
-      const key = getParticipantKey(details, participant.id, seat);
-      const points = pointsBySeat[seat] ?? null;
-      return points === null ? [] : [[key, { ...inputs?.scores?.[key], points }]];
+    if (details.schemaVersion === 1) {
+      const points = seats.map((seat) => seat.points[index] ?? null);
+      return { id, createdAt, updatedAt: IMPORT_TIME, deleted: false, points };
+    }
+    const scores: Fields = {};
+    keys.forEach((key, seat) => {
+      const points = seats[seat]?.points[index] ?? null;
+      if (points !== null) scores[key] = inputs ? { ...inputs.scores?.[key], points } : { points };
     });
-    return { ...inputs, id, createdAt, scores: Object.fromEntries(scores) };
+    return inputs ? { ...inputs, id, createdAt, scores } : { id, createdAt, scores };
   });
+}
+
+/** Leaves out what is validated already: the rules, and the rounds that are only points. */
+function validateMatch(match: Match, details: MatchDetails, ruleSnapshot: GameRules): Match {
+  const { data } = matchSchema.safeParse({ ...match, ruleSnapshot: DEFAULT_RULES, rounds: [] });
+  if (!data) throw new RowError('invalidData');
+  const rounds = match.rounds.map((round, index) => {
+    const hasInputs = round.kind !== undefined || details.rounds[index]?.[2] !== undefined;
+    const validRound = hasInputs ? roundSchema.safeParse(round).data : round;
+    if (!validRound) throw new RowError('invalidData');
+    return validRound;
+  });
+  return { ...data, ruleSnapshot, rounds };
 }
 
 /** The participants' references are left for the import plan, which knows the account's ids. */
 export function createExportedMatch(
   details: MatchDetails,
+  rules: GameRules,
   seats: readonly ExportedSeat[],
   columns: { id: string; status: string; notes: string },
 ): Match {
   const { startedAt, endedAt, isWinnerManual, isForfeit } = details;
   const participants = seats.map(({ participant }) => participant);
   const winners = participants.filter(({ isWinner }) => isWinner && columns.status === 'finished');
-  return parseExportedRecord('matches', details, {
+  const match = migrateRecord('matches', {
     mode: participants.some(({ team }) => team) ? 'teams' : 'individual',
     resultUpdatedAt: IMPORT_TIME,
     ...details.match,
@@ -77,5 +104,7 @@ export function createExportedMatch(
       ...{ id, seat, finalTotal: total, playerId: null, teamId: null, memberIds: [] },
     })),
     rounds: createRounds(details, seats),
+    ...createBaseFields(details),
   });
+  return validateMatch(match, details, rules);
 }

@@ -29,18 +29,16 @@ const EXTRA_COLUMNS = {
   Host: (_scores, index) => PLAYER_NAMES[index % 2],
 };
 
-const scoreRows = fc
-  .integer({ min: 2, max: 4 })
-  .chain((playerCount) =>
-    fc
-      .uniqueArray(fc.noBias(fc.integer({ min: 20, max: 300 })), {
-        minLength: 5 * playerCount,
-        maxLength: 5 * playerCount,
-      })
-      .map((scores) =>
-        [0, 1, 2, 3, 4].map((row) => scores.slice(row * playerCount, (row + 1) * playerCount)),
-      ),
-  );
+const scoreRows = fc.integer({ min: 2, max: 4 }).chain((playerCount) =>
+  fc
+    .uniqueArray(fc.noBias(fc.integer({ min: 20, max: 300 })), {
+      minLength: 5 * playerCount,
+      maxLength: 5 * playerCount,
+    })
+    .map((scores) =>
+      [0, 1, 2, 3, 4].map((row) => scores.slice(row * playerCount, (row + 1) * playerCount)),
+    ),
+);
 
 function parseSheet(rows, extraHeaders, position) {
   const insertCells = (cells, extraCells) => [

@@ -8,6 +8,7 @@ import { findNameIndex, listWinnerNames } from './winners';
 
 const MIN_EVIDENCE_ROW_COUNT = 3;
 const OUTLIER_FACTOR = 4;
+const WIN_OR_LOSS_PATTERN = /^(w|l|won|lost|win|loss|tie|draw)$/i;
 
 function getName({ header }: Column): string {
   return getPlayerName(header);
@@ -21,8 +22,11 @@ export function canBePlayer(column: Column): boolean {
   const isReserved = (['date', 'day', 'time', 'match', 'game', 'result'] as const).some((kind) =>
     isHeaderOf(kind, key),
   );
-  const isQuantity = hasWord('metric', words) || /^(|no|position)$/.test(key);
-  return isNumeric && stem !== '' && !isSeatScore && !isReserved && !isQuantity;
+  const isQuantity =
+    hasWord('metric', words) ||
+    hasWord('win', words) ||
+    /^(|no|position|finish|player|team)$/.test(key);
+  return isNumeric && !isSeatScore && !isReserved && !isQuantity;
 }
 
 /** True if most of the column's cells are names in the headers of `players`. */
@@ -60,6 +64,7 @@ function hasUnlikelyHeader(column: Column, otherColumns: readonly Column[]): boo
   return (
     /^[a-z]+[A-Z]|[%$€£#=?([]/.test(name) ||
     words.length > 3 ||
+    (hasWord('noun', words) && !otherColumns.every((other) => hasWord('noun', other.words))) ||
     (words.length > 1 &&
       otherColumns.some((other) => other.stem !== column.stem && words.includes(other.stem))) ||
     (!hasScoreWord(column) && scoreColumnCount >= MIN_PARTICIPANT_COUNT) ||
@@ -67,10 +72,29 @@ function hasUnlikelyHeader(column: Column, otherColumns: readonly Column[]): boo
   );
 }
 
+/** True if the other players' columns are side by side, and this one is not next to them. */
+function isApart({ index }: Column, otherColumns: readonly Column[]): boolean {
+  const indexes = otherColumns.map((other) => other.index);
+  const [firstIndex, lastIndex] = [Math.min(...indexes), Math.max(...indexes)];
+  return (
+    lastIndex - firstIndex < indexes.length && (index < firstIndex - 1 || index > lastIndex + 1)
+  );
+}
+
+/** True for "Tom Price" among other full names, although its last word names a quantity. */
+function hasFullName({ header, words }: Column, players: readonly Column[]): boolean {
+  const firstWords = words.slice(0, 1);
+  return (
+    /^[A-Z][a-z]+ [A-Z][a-z]+$/.test(header) &&
+    !hasWord('metric', firstWords) &&
+    players.every((player) => getName(player).includes(' ') && player.words[0] !== firstWords[0])
+  );
+}
+
 /** Returns the candidates that the evidence speaks against. It leaves at least two. */
 function listUnlikelyPlayers(candidates: Column[], confirmedColumns: Set<Column>): Column[] {
   let players = candidates;
-  for (const isUnlikely of [hasUnlikelyHeader, isComputedColumn, hasUnlikelyScores]) {
+  for (const isUnlikely of [hasUnlikelyHeader, isComputedColumn, hasUnlikelyScores, isApart]) {
     // From the right, where formulas usually are: a sum also makes its terms look computed.
     for (const column of [...players].reverse()) {
       const otherColumns = players.filter((other) => other !== column);
@@ -89,6 +113,14 @@ export function isWinnerHeader({ key, words }: Column): boolean {
 export function guessPlayerColumns(columns: Column[], knownNames: readonly string[]): RoleGuess {
   const roles: Roles = new Map();
   const numericColumns = columns.filter(({ isNumeric }) => isNumeric);
+  const winOrLossColumns = columns.filter(({ samples }) =>
+    samples.every((cell) => WIN_OR_LOSS_PATTERN.test(cell)),
+  );
+  if (winOrLossColumns.length >= MIN_PARTICIPANT_COUNT && !columns.some(canBePlayer)) {
+    assignRole(roles, 'playerScores', ...winOrLossColumns);
+    return { roles, uncertainColumns: [] };
+  }
+
   const textColumns = columns.filter(({ isNumeric, isFlag }) => !isNumeric && !isFlag);
   const nameColumns = columns.filter((column) => namesPlayers(column, numericColumns));
   const winner =
@@ -118,5 +150,24 @@ export function guessPlayerColumns(columns: Column[], knownNames: readonly strin
   if (players.length === 1) return { roles, uncertainColumns: numericColumns };
 
   const possibleWinners = winner ? [] : nameColumns.filter(({ words }) => !hasWord('duty', words));
-  return { roles, uncertainColumns: [...unlikelyColumns, ...possibleWinners] };
+  const possiblePlayers = numericColumns.filter(
+    (column) => !candidates.includes(column) && hasFullName(column, players),
+  );
+  // If a column is the difference of two others, one of those is also a sum, and may be the formula.
+  const possibleFormulas =
+    unlikelyColumns.length === 0
+      ? []
+      : players.filter((column) =>
+          isComputedColumn(
+            column,
+            candidates.filter((other) => other !== column),
+          ),
+        );
+  const uncertainColumns = [
+    ...unlikelyColumns,
+    ...possibleWinners,
+    ...possiblePlayers,
+    ...possibleFormulas,
+  ];
+  return { roles, uncertainColumns: players.length > 0 ? uncertainColumns : [] };
 }

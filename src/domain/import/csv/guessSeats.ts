@@ -136,11 +136,11 @@ export function guessSeatColumns(columns: Column[], matchRoles: Roles): RoleGues
   const [date] = listColumns(matchRoles, 'date');
   const seat = findFilled('player') ?? findFilled('name');
   const seats = findSeats(columns, nameColumns);
+  // Beside a row for each player, "Opponent" or "Colour" and "Colour score" are no second seat.
   const hasRowsOfPlayers =
-    seat &&
-    match &&
-    groupsRows(match) &&
-    !seats.some((other) => other !== seat && other.stem === '');
+    seat !== undefined &&
+    seats.every((other) => other === seat || !hasWord('seat', other.words)) &&
+    (match ? groupsRows(match) : !seats.some(({ key }) => isHeaderOf('opponent', key)));
   if (seats.length > 1 && !hasRowsOfPlayers) return guessRowPerMatch(columns, seats);
 
   const groupingColumn = match ?? date;

@@ -41,7 +41,9 @@ const WORD_PATTERNS = {
   duty: RegExp(`^(deal(er|t)|host(ed)?|first|start(er|ed|ing)?|scorer|last|lost|by|${LOSER})$`),
   /** Something that is counted or computed. It spares a question, and the user can overrule it. */
   metric:
-    /^(id|nr|number|count|index|row|year|month|week|season|table|totals?|sum|soma|suma|summe|average|avg|mean|media|diff|difference|diferenca|diferencia|differenz|delta|gap|lead|margin|spread|net|abs|ratio|rate|percent|pct|running|cumulative|streak|duration|length|time|minutes|mins|hours|amount|balance|saldo|debit|credit|price|cost|quantity|rating|elo|wins?|losses|games|rounds?|hands?|turns|players|played|stake|pot|rank|place|bids?|tricks|bonus)$/,
+    /^(id|nr|number|count|index|row|year|month|week|season|table|totals?|sum|soma|suma|summe|average|avg|mean|media|diff|difference|diferenca|diferencia|differenz|delta|gap|lead|margin|spread|net|abs|ratio|rate|percent|pct|combined|running|cumulative|streak|duration|length|time|minutes|mins|hours|amount|balance|saldo|debit|credit|price|cost|quantity|rating|elo|wins?|losses|games|rounds?|hands?|turns|players|played|stake|pot|rank|place|bids?|tricks|bonus)$/,
+  /** A common noun or a plural, which is rarely a name. */
+  noun: /^(.{3,}(ture|tion|ity|ness|ment|dance|[bdgkmprt]s)|age|temp|weight|fun|mood|level)$/,
 };
 
 const RANK_WORDS = [

@@ -8,6 +8,8 @@ import { getHeaderRank, getPlayerLabel, getPlayerName } from './headerWords';
 /** The scores of two seats in one cell, such as 21-15. */
 export const SCORE_PAIR_PATTERN = /^(\d+) ?[-–:x] ?(\d+)$/;
 
+export const NAME_SEPARATOR_PATTERN = / ?[,;/&] ?| and /;
+
 /** The numbers are column indexes. */
 export interface Seat {
   /** The player whom a header names, or else the column of names. */
@@ -31,6 +33,8 @@ export interface Layout extends Partial<
   isRowPerPlayer: boolean;
   /** True if the first seat's score column holds both scores. */
   hasScorePairs: boolean;
+  /** True if the one column of names lists all the players of a match in each cell. */
+  hasNameLists: boolean;
 }
 
 /** "Team 1 score" belongs to "Team 1", and to "Team 1 player 2". */
@@ -80,7 +84,8 @@ function createPlayerSeats(roles: Roles): Seat[] {
     return {
       player: { key, name: getPlayerName(header) || header },
       stem: '',
-      score: column.index,
+      // Its cells can say "W" and "L" instead.
+      [column.isFlag && !column.isNumeric ? 'win' : 'score']: column.index,
     };
   });
 }
@@ -94,6 +99,13 @@ export function createLayout(roles: Roles): Layout {
     seats.length === 2 &&
     otherScores.length === 0 &&
     score?.samples.some((cell) => SCORE_PAIR_PATTERN.test(cell)) === true;
+  const hasOneNameColumn = seats.length === 1 && namedSeats.length === 1;
+  const hasNameLists =
+    hasOneNameColumn &&
+    !(['seatScore', 'seatWin', 'rank'] as const).some((role) => findIndex(role) !== undefined) &&
+    listColumns(roles, 'seatName').some(({ samples }) =>
+      samples.some((cell) => NAME_SEPARATOR_PATTERN.test(cell)),
+    );
   return {
     date: findIndex('date'),
     time: findIndex('time'),
@@ -103,7 +115,8 @@ export function createLayout(roles: Roles): Layout {
     winner: findIndex('winner'),
     notes: findIndex('notes'),
     seats: hasScorePairs ? seats.map((seat) => ({ ...seat, score: score.index })) : seats,
-    isRowPerPlayer: seats.length === 1 && namedSeats.length === 1,
+    isRowPerPlayer: hasOneNameColumn && !hasNameLists,
+    hasNameLists,
     hasScorePairs,
   };
 }

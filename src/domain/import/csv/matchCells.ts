@@ -4,7 +4,7 @@ import { getNameKey } from '../../names';
 import { createNameKey } from '../nameRegistry';
 import { isBlankScore } from '../scores';
 import type { ImportQuestions } from '../types';
-import { SCORE_PAIR_PATTERN, type Layout, type Seat } from './layout';
+import { NAME_SEPARATOR_PATTERN, SCORE_PAIR_PATTERN, type Layout, type Seat } from './layout';
 import { getRoundNumber, type RowGroup } from './rowGroups';
 import { getCell, getNameCell, type CsvRow } from './table';
 import { listWinnerNames } from './winners';
@@ -34,31 +34,39 @@ function readScoreCell(row: CsvRow, seat: Seat, layout: Layout): string {
   return SCORE_PAIR_PATTERN.exec(cell)?.[layout.seats.indexOf(seat) + 1] ?? cell;
 }
 
+function readEntry(row: CsvRow, seat: Seat, layout: Layout): Entry | null {
+  const { player, stem, headerRank, side } = seat;
+  const hasNameCell = typeof player === 'number';
+  const name = hasNameCell ? getNameCell(row, player) : player.name;
+  const score = readScoreCell(row, seat, layout);
+  const win = getCell(row, seat.win ?? (layout.isRowPerPlayer ? layout.winner : undefined));
+  const isVacant = isBlankScore(score) && isBlankScore(hasNameCell ? name : win);
+  if (isVacant && !layout.isRowPerPlayer) return null;
+  return {
+    playerKey: hasNameCell ? createNameKey('player', name) : player.key,
+    name,
+    stem,
+    round: getRoundNumber(row, layout) || 0,
+    score,
+    win,
+    rank: getCell(row, seat.rank) || String(headerRank ?? ''),
+    team: side ?? (seat.team === undefined ? '' : getNameCell(row, seat.team)),
+  };
+}
+
+function createScorelessEntry(name: string): Entry {
+  const playerKey = createNameKey('player', name);
+  return { playerKey, name, stem: '', round: 0, score: '', win: '', rank: '', team: '' };
+}
+
 export function readEntries({ rows }: RowGroup, layout: Layout): Entry[] {
-  const entries: Entry[] = [];
-  for (const row of rows) {
-    const round = getRoundNumber(row, layout) || 0;
-    for (const seat of layout.seats) {
-      const { player, stem, headerRank, side } = seat;
-      const score = readScoreCell(row, seat, layout);
-      const hasNameCell = typeof player === 'number';
-      const name = hasNameCell ? getNameCell(row, player) : player.name;
-      const isVacant =
-        (score === '' || isBlankScore(score)) && (!hasNameCell || isBlankScore(name));
-      if (isVacant && !layout.isRowPerPlayer) continue;
-      entries.push({
-        playerKey: hasNameCell ? createNameKey('player', name) : player.key,
-        name,
-        stem,
-        round,
-        score,
-        win: getCell(row, seat.win ?? (layout.isRowPerPlayer ? layout.winner : undefined)),
-        rank: getCell(row, seat.rank) || String(headerRank ?? ''),
-        team: side ?? (seat.team === undefined ? '' : getNameCell(row, seat.team)),
-      });
-    }
-  }
-  return entries;
+  const entries = rows.flatMap((row) =>
+    layout.seats.map((seat) => readEntry(row, seat, layout)).filter((entry) => entry !== null),
+  );
+  if (!layout.hasNameLists) return entries;
+  return entries.flatMap(({ name }) =>
+    name.split(NAME_SEPARATOR_PATTERN).filter(Boolean).map(createScorelessEntry),
+  );
 }
 
 function listDistinctNames(names: readonly string[]): string[] {
@@ -91,9 +99,5 @@ export function createEntriesFromAnswer(
   { choices, answer }: NonNullable<ImportQuestions['players']>,
 ): Entry[] {
   const names = answer ?? choices.slice(0, MAX_PARTICIPANT_COUNT);
-  return listDistinctNames([...names, ...readWinnerNames(group, layout)]).map((name) => ({
-    playerKey: createNameKey('player', name),
-    name,
-    ...{ stem: '', round: 0, score: '', win: '', rank: '', team: '' },
-  }));
+  return listDistinctNames([...names, ...readWinnerNames(group, layout)]).map(createScorelessEntry);
 }

@@ -1,4 +1,4 @@
-import type { Task } from '../../task';
+import { forEachInSteps, type Task } from '../../task';
 import {
   detectDateOrder,
   lacksYear,
@@ -57,12 +57,15 @@ export function* readMatchDates(
   const firstYear = answers.year ?? PROVISIONAL_YEAR;
   const texts = [...new Set(groups.map(({ date }) => date))];
   const { dateOrder, question } = yield* detectDateOrder(texts, answers.dateOrder, firstYear);
-  const yearlessTexts = new Set(texts.filter(lacksYear));
+  const datesByText = new Map<string, ParsedDate | null>();
+  yield* forEachInSteps(texts, (text) => datesByText.set(text, parseDate(text, dateOrder)));
+  const yearlessTexts = new Set(texts.filter((text) => !datesByText.get(text) && lacksYear(text)));
   const yearlessGroups = groups.filter(({ date }) => yearlessTexts.has(date));
   const yearsByGroup = assignYears(yearlessGroups, dateOrder, firstYear);
   const example = yearlessGroups[0]?.day;
   return {
-    readDate: (group) => parseDate(group.date, dateOrder, yearsByGroup.get(group)),
+    readDate: (group) =>
+      datesByText.get(group.date) ?? parseDate(group.date, dateOrder, yearsByGroup.get(group)),
     questions: {
       // Its choices are whole dates, so it waits for the year.
       dateOrder: example !== undefined && answers.year === undefined ? null : question,

@@ -73,6 +73,33 @@ const KINDS = {
     'Date,Team 1 player 1,Team 1 player 2,Team 1 score,Team 2 player 1,Team 2 player 2,Team 2 score / 2025-03-04,Mia,Noé,90,Omar,Pia,100',
     ['Mia+Noé 90, Omar+Pia 100*'],
   ],
+  'all the names in one cell': [
+    'Date,Players,Winner / 2025-03-04,"Mia, Noé and Omar",Noé',
+    ['Mia null, Noé null*, Omar null'],
+  ],
+  'wins and losses under the names': [
+    'Date,Mia,Noé,Omar / 2025-03-04,L,,W',
+    ['Mia null, Omar null*'],
+  ],
+  'a row per player with a second kind of score': [
+    'Date,Player,Score,Faction,Faction points / 2025-03-04,Mia,30,Elves,4 / 2025-03-04,Noé,20,Orcs,9',
+    ['Mia 30*, Noé 20'],
+  ],
+  'a count of drinks': [
+    'Date,Mia,Noé,Beers / 2025-03-04,30,20,12',
+    ['Mia 30*, Noé 20'],
+    ['columns'],
+  ],
+  'a number apart from the scores': [
+    'Date,Mia,Noé,Venue,Celsius / 2025-03-04,30,20,Pub,21',
+    ['Mia 30*, Noé 20'],
+    ['columns'],
+  ],
+  'a surname that is also a quantity': [
+    'Date,Mia Rose,Noé Blanc,Tom Price / 2025-03-04,30,20,12',
+    ['Mia Rose 30*, Noé Blanc 20'],
+    ['columns'],
+  ],
   'a BoardGameGeek export': [
     `play ID,game ID,game name,date,length,${[1, 2, 3].map((seat) => ['username', 'name', 'startposition', 'color', 'score', 'new', 'rating', 'win'].map((field) => `player ${seat} ${field}`))} /
      501,13,Orchards,2025-03-04,40,mia7,Mia,1,red,30,1,8,0,,Noé,2,blue,20,0,7,1,,,,,,,, /

@@ -8,7 +8,6 @@ import {
   type ExportColumn,
   type MatchDetails,
 } from '../../export/exportFormat';
-import { parseOptionalInteger } from '../../integers';
 import {
   MAX_GAME_NAME_LENGTH,
   MAX_NAME_LENGTH,
@@ -25,7 +24,12 @@ import { NameRegistry } from '../nameRegistry';
 import { parseScore } from '../scores';
 import { NO_QUESTIONS, type ImportedMatch, type ImportedPlayer, type ImportFile } from '../types';
 import { getHeaderKey } from './headerWords';
-import { createExportedGame, createExportedMatch, type ExportedSeat } from './exportedRecord';
+import {
+  createExportedGame,
+  createExportedMatch,
+  type ExportedGame,
+  type ExportedSeat,
+} from './exportedRecord';
 import type { CsvHeader } from './header';
 import { checkRowWidth, type CsvRow, type CsvTable } from './table';
 import { readWinnerFlag } from './winners';
@@ -35,6 +39,9 @@ interface ExportContext {
   report: ImportReport;
   playerNames: NameRegistry;
   gameNames: NameRegistry;
+  /** Every match repeats its players and its game, which are read once. */
+  playersById: Map<string, ImportedPlayer>;
+  gamesByText: Map<string, ExportedGame>;
   /** Returns the cell untrimmed, as notes are stored. */
   getText: (row: CsvRow, column: ExportColumn) => string;
 }
@@ -74,25 +81,45 @@ function parseDetails(text: string): MatchDetails {
 }
 
 function readPlayer(row: CsvRow, details: MatchDetails, context: ExportContext): ImportedPlayer {
-  const { getText, playerNames } = context;
+  const { getText, playerNames, playersById } = context;
+  const knownPlayer = playersById.get(getText(row, 'playerId'));
+  if (knownPlayer) return knownPlayer;
   const id = requireValue(readUuid(getText(row, 'playerId')));
   const name = getText(row, 'player').trim();
   if (name === '') throw new RowError('missingPlayer');
-  return {
+  const player = {
     ...playerNames.registerName(id, name, id),
     color: playerSchema.shape.color.safeParse(getText(row, 'color').trim()).data,
     icon: details.iconsByPlayerId?.[id],
     archived: details.archivedIds.includes(id),
   };
+  playersById.set(id, player);
+  return player;
+}
+
+function readGame(row: CsvRow, details: MatchDetails, context: ExportContext): ExportedGame {
+  const { getText, gameNames, gamesByText } = context;
+  const gameName = getText(row, 'game').trim();
+  if (gameName === '') throw new RowError('missingGame');
+  const { name } = gameNames.registerName(details.game.id, gameName, details.game.id);
+  const text = JSON.stringify([details.schemaVersion, details.game, details.rules]);
+  const game = gamesByText.get(text) ?? createExportedGame(details, name);
+  gamesByText.set(text, game);
+  return game;
+}
+
+function isValidPoints(points: number | null): boolean {
+  return points === null || (Number.isInteger(points) && Math.abs(points) <= MAX_RECORDED_TOTAL);
 }
 
 function readPoints(row: CsvRow, roundCount: number, context: ExportContext): (number | null)[] {
   const text = context.getText(row, 'rounds');
+  // Adding 0 turns -0 into 0.
   const points = text
     .split(ROUND_SEPARATOR)
-    .map((cell) => parseOptionalInteger(cell, -MAX_RECORDED_TOTAL, MAX_RECORDED_TOTAL));
+    .map((cell) => (cell.trim() === '' ? null : Number(cell) + 0));
   if (roundCount === 0 && text.trim() === '') return [];
-  if (points.length !== roundCount || points.some(Number.isNaN))
+  if (points.length !== roundCount || !points.every(isValidPoints))
     throw new RowError('invalidScore', text);
   return points;
 }
@@ -109,8 +136,10 @@ function readParticipant(
   const total = scores.length > 0 ? scores.reduce((sum, value) => sum + value) : null;
   // A total has no fraction, so a spreadsheet's separator can only mark thousands.
   const scoreText = getText(row, 'score').trim();
-  const score = parseScore(scoreText.replace(/[.,](?=\d{3})/g, ''), '.')?.value ?? null;
-  if (score !== total) throw new RowError('totalMismatch', scoreText);
+  const readTotal = (): number | null =>
+    parseScore(scoreText.replace(/[.,](?=\d{3})/g, ''), '.')?.value ?? null;
+  if (scoreText !== String(total) && readTotal() !== total)
+    throw new RowError('totalMismatch', scoreText);
 
   const isWinner = readWinnerFlag(getText(row, 'winner'));
   if (isWinner === null) throw new RowError('invalidWinner', getText(row, 'winner'));
@@ -140,7 +169,7 @@ function readParticipant(
 }
 
 function readMatch(allRows: CsvRow[], context: ExportContext): ImportedMatch {
-  const { table, report, gameNames, getText } = context;
+  const { table, report, getText } = context;
   for (const row of allRows) checkRowWidth(row, table);
   // The other rows only continue the details. Sorting in a spreadsheet can move any of them.
   const rows = allRows.filter((row) => getText(row, 'participantId').trim() !== '');
@@ -162,18 +191,15 @@ function readMatch(allRows: CsvRow[], context: ExportContext): ImportedMatch {
   if (new Set(participants.map(({ players }) => players.length === 1)).size > 1)
     throw new RowError('invalidData');
 
-  const gameName = getText(mainRow, 'game').trim();
-  if (gameName === '') throw new RowError('missingGame');
-  const gameId = details.game.id;
-  const { name } = gameNames.registerName(gameId, gameName, gameId);
-  const record = createExportedMatch(details, seats, {
+  const { fields, rules } = readGame(mainRow, details, context);
+  const record = createExportedMatch(details, rules, seats, {
     id: requireValue(readUuid(getText(mainRow, 'matchId'))),
     status: getText(mainRow, 'status').trim().toLowerCase(),
     notes: limitNotes(getText(mainRow, 'notes'), report),
   });
-  const { id, ruleSnapshot: rules, startedAt, endedAt, status, notes } = record;
+  const { id, gameId, startedAt, endedAt, status, notes } = record;
   const archived = details.archivedIds.includes(gameId);
-  const game = { ...createExportedGame(details, name), id: gameId, archived };
+  const game = { ...fields, id: gameId, archived };
   return { id, game, rules, startedAt, endedAt, status, notes, participants, record };
 }
 
@@ -184,17 +210,21 @@ export function* readTallycupExport(table: CsvTable): Task<ImportFile> {
     report,
     playerNames: new NameRegistry(MAX_NAME_LENGTH, report),
     gameNames: new NameRegistry(MAX_GAME_NAME_LENGTH, report),
+    playersById: new Map(),
+    gamesByText: new Map(),
     getText: createTextGetter(table.header),
   };
 
+  const names = new Set<string>();
   const groupsByMatchId = new Map<string, { rowNumber: number; rows: CsvRow[] }>();
   yield* forEachInSteps(table.rows, (row) => {
     const matchId = context.getText(row, 'matchId').trim().toLowerCase();
     const group = groupsByMatchId.get(matchId) ?? { rowNumber: row.rowNumber, rows: [] };
     group.rows.push(row);
     groupsByMatchId.set(matchId, group);
-    context.playerNames.reserveName(context.getText(row, 'player'));
+    names.add(context.getText(row, 'player'));
   });
+  for (const name of names) context.playerNames.reserveName(name);
   checkMatchCount(groupsByMatchId.size);
 
   const groups = [...groupsByMatchId.values()];
