@@ -147,7 +147,11 @@ export function guessPlayerColumns(columns: Column[], knownNames: readonly strin
   );
   const players = candidates.filter((column) => !unlikelyColumns.includes(column));
   assignRole(roles, 'playerScores', ...players);
-  if (players.length === 1) return { roles, uncertainColumns: numericColumns };
+  // "Blue points" beside "Blue player" is a seat, even though no second seat has names.
+  const hasSeatNames = textColumns.some(
+    ({ words, stem }) => hasWord('seat', words) && players.some((player) => player.stem === stem),
+  );
+  if (players.length === 1 || hasSeatNames) return { roles, uncertainColumns: numericColumns };
 
   const possibleWinners = winner ? [] : nameColumns.filter(({ words }) => !hasWord('duty', words));
   const possiblePlayers = numericColumns.filter(

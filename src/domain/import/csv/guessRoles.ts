@@ -16,7 +16,10 @@ function guessMatchRoles(columns: Column[], dateIndex: number | undefined): Role
     columns.find(({ key }) => isHeaderOf(kind, key));
   const gameColumns = columns.filter(({ key }) => isHeaderOf('game', key));
   const gameNumber = gameColumns.find(
-    (column) => isNumbering(column) || column.header.includes('#') || column.samples[0] === '1',
+    (column) =>
+      isNumbering(column) ||
+      column.header.includes('#') ||
+      column.samples.every((cell) => /^\d\d?([.,]0+)?$/.test(cell)),
   );
   const time = findColumn('time');
   assignRole(

@@ -126,6 +126,10 @@ const KINDS = {
     'Date,Game,Hand,Mia,Noé / 2025-03-04,1,1,25,0 / 2025-03-04,1,2,5,20 / 2025-03-04,2,1,0,9',
     ['Mia 30*, Noé 20', 'Mia 0, Noé 9*'],
   ],
+  'match numbers with decimals': [
+    'Date,Game,Round,Mia,Noé / 2025-03-04,1.0,1.0,25,0 / 2025-03-04,1.0,2.0,5,20',
+    ['Mia 30*, Noé 20'],
+  ],
   'rounds that restart, with totals': [
     'Datum,Runde,Mia,Noé / 2025-03-04,1,25,0 / ,2,5,20 / ,Summe,30,20 / ,1,0,9 / ,2,1,3 / ,,1,12',
     ['Mia 30*, Noé 20', 'Mia 1, Noé 12*'],
