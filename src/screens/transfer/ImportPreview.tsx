@@ -140,7 +140,9 @@ export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactE
       <ImportQuestionList
         // These only matter for matches that will be added.
         questions={
-          addsMatches ? questions : { ...questions, game: null, winDirections: [], date: null }
+          addsMatches
+            ? questions
+            : { ...questions, game: null, winDirections: [], date: null, year: null }
         }
         columns={columns}
         answers={answers}

@@ -63,7 +63,8 @@ export function ImportQuestionList({
           onChange={(answer) => onChange({ year: answer })}
         />
       )}
-      {dateOrder && (
+      {/* Its choices are whole dates, so it waits for the year. */}
+      {dateOrder && year?.answer !== null && (
         <ChoiceQuestion
           title={translate('transfer.questions.dateOrder', { example: dateOrder.example })}
           choices={dateOrder.choices.map(({ answer, value }) => ({

@@ -67,8 +67,7 @@ export function* readMatchDates(
     readDate: (group) =>
       datesByText.get(group.date) ?? parseDate(group.date, dateOrder, yearsByGroup.get(group)),
     questions: {
-      // Its choices are whole dates, so it waits for the year.
-      dateOrder: example !== undefined && answers.year === undefined ? null : question,
+      dateOrder: question,
       year: example === undefined ? null : { example, answer: answers.year ?? null },
       date: null,
     },

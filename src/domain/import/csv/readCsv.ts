@@ -46,7 +46,7 @@ function resolveRoles(columns: Column[], guess: RoleGuess, options: ImportOption
   const sheetColumns = [...roles].map(([{ index, header, samples }, role]) => ({
     index,
     header: header || getColumnLetters(index),
-    samples: samples.slice(0, SHOWN_SAMPLE_COUNT),
+    samples: [...new Set(samples)].slice(0, SHOWN_SAMPLE_COUNT),
     role,
   }));
   const indexes = guess.uncertainColumns.map(({ index }) => index);
