@@ -1,8 +1,7 @@
 import type { Match } from '../../src/domain/records/match';
 import { addCounterEntry } from '../../src/domain/scoreSheets/counterEdits';
-import { saveTurns } from '../../src/domain/scoreSheets/turnEdits';
+import { saveTurn } from '../../src/domain/scoreSheets/turnEdits';
 import { getNextTurn } from '../../src/domain/scoreSheets/turns';
-import { getPlayedRounds } from '../../src/domain/records/match';
 import type { RecordBuilder } from './recordBuilder';
 
 function replaceMatch({ records }: RecordBuilder, match: Match): Match {
@@ -19,9 +18,8 @@ export function playTurns(
   const playedMatch = turns.reduce((current, points) => {
     const turn = getNextTurn(current);
     if (!turn) throw new Error(`Match "${match.id}" has no participant left to play`);
-    const rowId = getPlayedRounds(current)[turn.rowIndex]?.id ?? null;
     const score = points === null ? { points: 0, isPass: true } : { points };
-    return saveTurns(current, rowId, { [turn.key]: score }, builder.context.now);
+    return saveTurn(current, turn, score, builder.context.now);
   }, match);
   return replaceMatch(builder, playedMatch);
 }

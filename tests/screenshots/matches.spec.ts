@@ -40,6 +40,7 @@ test('matches tab and new match', async ({ page }) => {
   await saveScreenshot(page, 'new-match');
   await tapButton(page, /Change game$/);
   await saveScreenshot(page, 'new-match-games');
+  await page.getByLabel('Search games').fill('Hearts');
   await tapControl(page, 'radio', 'Hearts');
   await tapButton(page, 'Record a past result');
   await page

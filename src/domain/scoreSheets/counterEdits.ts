@@ -7,7 +7,7 @@ import { getCounterSettings } from './counter';
 
 type Context = Pick<EditContext, 'now' | 'createId'>;
 
-export const TAP_JOIN_INTERVAL_MS = 2_000;
+const TAP_JOIN_INTERVAL_MS = 2_000;
 
 /** A tap on this device, and the log entry that took it. */
 export interface CounterTap {

@@ -1,5 +1,7 @@
 import { editRound, hasEntries, upsertRound, type RoundChanges } from '../match/roundEdits';
 import { getPlayedRounds, type Match } from '../records/match';
+import type { Score } from '../records/round';
+import type { TurnPosition } from './turns';
 
 /** Every device derives the same id for the next row. A row that an undo emptied is used again. */
 function getNextRowId(match: Match): string {
@@ -23,6 +25,12 @@ export function saveTurns(
   const editedMatch = upsertRound(match, { id }, { scores }, now);
   const isRowEmpty = getPlayedRounds(editedMatch).some((row) => row.id === id && !hasEntries(row));
   return isRowEmpty ? editRound(editedMatch, id, { deleted: true }, now) : editedMatch;
+}
+
+/** Saving one turn twice, as a double tap does, writes the same cell again. */
+export function saveTurn(match: Match, turn: TurnPosition, score: Score, now: number): Match {
+  const rowId = getPlayedRounds(match)[turn.rowIndex]?.id ?? null;
+  return saveTurns(match, rowId, { [turn.key]: score }, now);
 }
 
 /** `leftovers` holds, by participant key, the points that each was left with. */

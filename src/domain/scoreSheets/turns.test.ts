@@ -5,7 +5,7 @@ import { getFinalTotals } from '../match/results';
 import { listRoundEdits, undoRoundEdits } from '../match/roundUndo';
 import { mergeRecords } from '../merge';
 import { getPlayedRounds, getRoundPoints, matchSchema } from '../records/match';
-import { saveClosingAdjustment, saveTurns } from './turnEdits';
+import { saveClosingAdjustment, saveTurn, saveTurns } from './turnEdits';
 import { getNextTurn, turnsModule } from './turns';
 
 const builder = new RecordBuilder();
@@ -32,6 +32,14 @@ describe('turn order', () => {
     expect(listRows(playMatch('scrabble', [12, 8, null, 30]))).toEqual([
       [12, 8, 0],
       [30, null, null],
+    ]);
+  });
+
+  test('saving the first turn of a row twice fills one cell', () => {
+    const saveFirstTurn = (match) => saveTurn(match, { rowIndex: 0, key: 'a' }, { points: 9 }, now);
+
+    expect(listRows(saveFirstTurn(saveFirstTurn(playMatch('scrabble', []))))).toEqual([
+      [9, null, null],
     ]);
   });
 

@@ -1,7 +1,7 @@
 import { divideLength, fitTotalFontSize, getTileWidth, PANEL_GAP } from '../../scoring/panelLayout';
 
 export const STEP_GAP = 4;
-export const MIN_STEP_SIZE = 44;
+const MIN_STEP_SIZE = 44;
 
 const MIN_PANEL_WIDTH = 300;
 const NARROW_WIDTH = 360;

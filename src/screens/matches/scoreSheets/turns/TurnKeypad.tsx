@@ -8,7 +8,7 @@ import { validatePoints } from '../../../../domain/match/roundValidation';
 import { getPlayedRounds } from '../../../../domain/records/match';
 import type { Score } from '../../../../domain/records/round';
 import { getPresentParticipants } from '../../../../domain/scoreSheets/shared';
-import { saveTurns } from '../../../../domain/scoreSheets/turnEdits';
+import { saveTurn } from '../../../../domain/scoreSheets/turnEdits';
 import { getOpeningRequirement, type TurnPosition } from '../../../../domain/scoreSheets/turns';
 import { formatNumber } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
@@ -53,9 +53,9 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
   const error = validatePoints(match.ruleSnapshot, score.points);
   const isBelowOpening = score.points > 0 && score.points < getOpeningRequirement(match, turn.key);
 
-  function saveTurn(turnScore: Score): void {
+  function submitTurn(turnScore: Score): void {
     actions.saveScores(
-      (current, { now }) => saveTurns(current, row?.id ?? null, { [turn.key]: turnScore }, now),
+      (current, { now }) => saveTurn(current, turn, turnScore, now),
       (result) =>
         turnScore.isPass
           ? translate('matches.turns.passed', { name, result })
@@ -88,7 +88,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
       accessibilityLabel={translate('matches.turns.saveLabel', {
         name: profiles[following.seat]?.name ?? '',
       })}
-      onPress={() => (error ? setDraft({ ...draft, hasTriedToSave: true }) : saveTurn(score))}
+      onPress={() => (error ? setDraft({ ...draft, hasTriedToSave: true }) : submitTurn(score))}
     />
   );
 
@@ -104,7 +104,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
         actionAccessibilityLabel={translate('matches.turns.passLabel', { name })}
         onPressKey={(key) =>
           key === 'action'
-            ? saveTurn(PASS)
+            ? submitTurn(PASS)
             : setDraft((current) => ({ ...current, text: applyEntryKey(current.text, key) }))
         }
       />

@@ -34,6 +34,7 @@ const LANDSCAPE_BOARD_SHARE = 0.55;
 const Columns = styled.View`
   flex: 1;
   flex-direction: row;
+  overflow: hidden;
   padding-top: 7px;
 `;
 
