@@ -38,6 +38,8 @@ interface SectionedListProps<Item> extends Pick<ScrollViewProps, 'refreshControl
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
+  /** How far beyond the viewport rows are rendered, in points. Simple rows need less than the default. */
+  drawDistance?: number;
 }
 
 function isHeading(entry: Heading | { id: string }): entry is Heading {
@@ -52,6 +54,7 @@ export function SectionedList<Item extends { id: string }>({
   footer,
   emptyState,
   refreshControl,
+  drawDistance,
 }: SectionedListProps<Item>): ReactElement {
   const entries = useMemo(
     () =>
@@ -70,6 +73,7 @@ export function SectionedList<Item extends { id: string }>({
     <SwipeableGroup>
       <FlashList
         data={entries}
+        drawDistance={drawDistance}
         keyExtractor={(entry) => (isHeading(entry) ? entry.title : entry.id)}
         getItemType={(entry) => (isHeading(entry) ? 'heading' : 'row')}
         contentContainerStyle={CONTENT_PADDING}

@@ -23,6 +23,9 @@ import { useStatusActions } from '../../containers/useStatusActions';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { MergeSheet, type MergePair } from './MergeSheet';
 
+// With the list's doubling in the direction of a scroll, this is about two rows.
+const DRAW_DISTANCE = 64;
+
 interface CompetitorListProps {
   collection: 'players' | 'teams';
   records: readonly (Player | Team)[];
@@ -54,6 +57,7 @@ export function CompetitorList({ collection, records }: CompetitorListProps): Re
     <>
       <SectionedList
         sections={[{ items: foundRecords }]}
+        drawDistance={DRAW_DISTANCE}
         refreshControl={refreshControl}
         header={
           <>
