@@ -22,7 +22,7 @@ const Thumb = styled.View<{ $isSelected: boolean }>`
   border-radius: ${({ theme }) => theme.radii.tile}px;
   border: 1px solid
     ${({ theme, $isSelected }) => ($isSelected ? theme.colors.border : 'transparent')};
-  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.surface : 'transparent')};
+  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.surfaceRaised : 'transparent')};
 `;
 
 export interface SegmentOption<Value extends string> {

@@ -36,6 +36,7 @@ const COLOR_PAIRS = [
   ['onLightFill', 'lightFill'],
   ['onLightFill', 'trophy'],
   ['onColor', 'winFill'],
+  ['textPrimary', 'surfaceRaised'],
 ];
 
 describe.each([

@@ -43,6 +43,15 @@ test('empty lists', async ({ page }) => {
   await saveScreenshot(page, 'teams-empty');
   await tapButton(page, 'Archived teams');
   await saveScreenshot(page, 'archive-empty');
+  await tapButton(page, 'Back');
+  await tapControl(page, 'radio', 'Players');
+  await tapButton(page, 'Add player');
+  await fillField(page, 'Name', 'Ana');
+  await tapButton(page, 'Save player');
+  await tapButton(page, /^Ana, /);
+  await tapButton(page, 'Match history');
+  await expect(page.getByText('No past matches yet')).toBeVisible();
+  await saveScreenshot(page, 'history-empty');
 });
 
 test('players and teams', async ({ page }) => {
@@ -58,6 +67,7 @@ test('players and teams', async ({ page }) => {
   await saveScreenshot(page, 'players-swipe');
   await tapLastSwipeAction(page, /^Bea, /);
   await expect(page.getByText('Bea deleted')).toBeVisible();
+  await saveScreenshot(page, 'players-deleted');
   await tapButton(page, 'Merge');
   await saveScreenshot(page, 'players-merge');
   await tapButton(page, 'Merge and keep Ana');

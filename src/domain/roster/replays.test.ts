@@ -36,6 +36,13 @@ test('repeats ad hoc pairs and unnamed sides', () => {
   expect(listLineups()).toEqual([competitors]);
 });
 
+test('repeats unnamed individuals without making them teams', () => {
+  const competitors = [{ label: { key: 'us' } }, { label: { key: 'them' } }];
+  addMatch({ competitors });
+
+  expect(listLineups()).toEqual([competitors]);
+});
+
 test('omits a participant who left', () => {
   addMatch({ competitors: [ana, ben, carla] }).participants[1].leftAt = 1;
 

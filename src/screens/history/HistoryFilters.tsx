@@ -8,6 +8,7 @@ import type { Player } from '../../domain/records/player';
 import type { Team } from '../../domain/records/team';
 import { getProfile } from '../../domain/roster/profiles';
 import type { ArchivableRecord } from '../../domain/roster/usage';
+import { getGameName } from '../../formatters/gameText';
 import type { PickerOption } from '../../modals/PickerSheet';
 import { selectAllChampionships, selectRoster } from '../../store/records/recordSelectors';
 import { selectListedRecords } from '../../store/roster/rosterSelectors';
@@ -61,7 +62,7 @@ export const HistoryFilters = memo(function HistoryFilters({
         'gameId',
         games.filter(isOffered).map((game) => ({
           value: game.id,
-          label: game.name,
+          label: getGameName(game),
           leading: <GameCoverTile game={game} />,
         })),
       )}

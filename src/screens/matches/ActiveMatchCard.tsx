@@ -75,7 +75,7 @@ function ParticipantRow({
       <AvatarStack members={members} size={28} maxCount={3} isOnColor />
       <Fill>
         <Column $gap={4}>
-          <AppText variant="label" color="onColor" numberOfLines={2}>
+          <AppText variant="label" color="onColor" maxFontSizeMultiplier={1.5}>
             {hasLeft ? translate('matches.tab.hasLeft', { name }) : name}
           </AppText>
           {targetScore !== null && !hasLeft && (

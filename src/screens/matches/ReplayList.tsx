@@ -5,11 +5,10 @@ import { AvatarStack } from '../../components/Avatar';
 import { GameCoverTile } from '../../components/covers/GameCover';
 import { Column } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
-import { createParticipant } from '../../domain/match/create';
 import type { Replay } from '../../domain/roster/replays';
 import type { Roster } from '../../domain/roster/roster';
 import { formatNameList } from '../../formatters/format';
-import { getTranslatedProfiles } from '../../formatters/profileText';
+import { getCompetitorProfiles } from '../../formatters/matchText';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { addMatch } from '../../store/matches/matchThunks';
@@ -61,10 +60,7 @@ export function ReplayList({ replays, roster }: ReplayListProps): ReactElement {
     >
       {replays.map((replay) => {
         const { game, competitors } = replay;
-        const participants = competitors.map((competitor, seat) =>
-          createParticipant(String(seat), competitor, seat),
-        );
-        const profiles = getTranslatedProfiles(roster, { participants });
+        const profiles = getCompetitorProfiles(roster, competitors);
         const names = formatNameList(profiles.map(({ name }) => name));
         return (
           <ReplayCard

@@ -16,6 +16,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { selectRoster } from '../../store/records/recordSelectors';
 import { selectListedRecords, selectUsage } from '../../store/roster/rosterSelectors';
 import { translate } from '../../translations/translate';
+import { getGameName } from '../../formatters/gameText';
 import { describeUsage } from '../../formatters/usageText';
 import { AppScreen } from '../../containers/AppScreen';
 import { NoSearchResults } from '../../containers/NoSearchResults';
@@ -34,7 +35,9 @@ export function ArchiveScreen({ navigation, route }: StackScreenProps<'Archive'>
   const now = useNow();
   const [searchText, setSearchText] = useState('');
   const [menuRecord, setMenuRecord] = useState<ArchivableRecord | null>(null);
-  const records = listedRecords.filter((record) => record.archived);
+  const records = listedRecords
+    .filter((record) => record.archived)
+    .map((record) => ('winRule' in record ? { ...record, name: getGameName(record) } : record));
 
   function getMenuItems(record: ArchivableRecord): MenuItem[] {
     const hasStats = collection !== 'games' && !!usageById?.get(record.id)?.playedCount;

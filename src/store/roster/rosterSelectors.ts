@@ -9,6 +9,7 @@ import {
   type UsageById,
 } from '../../domain/roster/usage';
 import { computeRatingHistories } from '../../domain/statistics/ratingHistory';
+import { selectGameAliases } from '../games/gameAliases';
 import { selectActiveMatches, selectHistoryMatches } from '../records/matchSelectors';
 import {
   selectAllChampionships,
@@ -54,11 +55,13 @@ function sortUndeleted<T extends ArchivableRecord>(records: T[]): T[] {
 
 /** The records of the lists and the archive, by name: all but deleted and merged ones. */
 export const selectListedRecords = createSelector(
-  [selectResolvedRoster, selectAllGames, selectUsage],
-  (roster, games, usageById) => ({
+  [selectResolvedRoster, selectAllGames, selectGameAliases, selectUsage],
+  (roster, games, gameAliases, usageById) => ({
     players: sortUndeleted(listKeptRecords(roster.playersById)),
     teams: sortUndeleted(listKeptRecords(roster.teamsById)),
-    games: sortUndeleted(resolveDeletions(games, usageById)),
+    games: sortUndeleted(resolveDeletions(games, usageById)).filter(
+      ({ id }) => (gameAliases[id] ?? id) === id,
+    ),
   }),
 );
 

@@ -1,5 +1,4 @@
 import type { RecordByCollection } from '../../domain/records/collections';
-import { createGame, type Game, type GameFields } from '../../domain/records/game';
 import { editRecord } from '../../domain/records/parts';
 import { createPlayer, type Player, type PlayerFields } from '../../domain/records/player';
 import { createTeam, type Team, type TeamFields } from '../../domain/records/team';
@@ -41,14 +40,6 @@ export function ensureTeam(memberIds: string[]): AppThunk<string> {
     if (team.archived)
       dispatch(updateRecord('teams', team.id, { archived: false, deleted: false }));
     return team.id;
-  };
-}
-
-export function addGame(fields: GameFields): AppThunk<Game> {
-  return (dispatch) => {
-    const game = createGame(fields, dispatch(createEditContext()));
-    dispatch(recordsEdited({ games: [game] }));
-    return game;
   };
 }
 

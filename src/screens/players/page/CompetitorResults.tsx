@@ -9,12 +9,7 @@ import type { Profile } from '../../../domain/roster/profiles';
 import { computeCompetitorSummary } from '../../../domain/statistics/competitorSummary';
 import type { RatingPoint } from '../../../domain/statistics/ratingHistory';
 import type { WinTally } from '../../../domain/statistics/tallies';
-import {
-  formatNumber,
-  formatOrdinal,
-  formatRelativeDay,
-  joinDetails,
-} from '../../../formatters/format';
+import { formatNumber, formatOrdinal, formatRelativeDay } from '../../../formatters/format';
 import { describeWinRate } from '../../../formatters/usageText';
 import { useAppNavigation } from '../../../navigation/routes';
 import { getRatingHistories, selectUsage } from '../../../store/roster/rosterSelectors';
@@ -95,12 +90,12 @@ export function CompetitorResults({
     <>
       <CompetitorHero
         profile={profile}
-        subtitle={joinDetails(
+        details={[
           isArchived && translate('players.page.archived'),
           describeStanding(),
           !!lastPlayedAt &&
             translate('roster.usage.lastPlayed', { day: formatRelativeDay(lastPlayedAt, now) }),
-        )}
+        ]}
         metrics={overview?.playedCount ? listMetrics(overview, ratingPoints.at(-1)) : []}
       />
       <Content>
