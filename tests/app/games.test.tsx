@@ -104,6 +104,46 @@ describe('the game editor', () => {
     ).toBeOnTheScreen();
   });
 
+  test('moves and removes the rows of a ready-made sheet', async () => {
+    builder.addGame('ticketToRide');
+    await openGamesTab();
+    await openCard('Ticket to Ride');
+    await pressButton('Edit rules');
+    await pressButton('Show options of row 4');
+    await pressButton('Move up');
+    await pressButton('Hide options of row 3');
+    await pressButton('Show options of row 1');
+    await pressButton('Remove');
+
+    await pressButton('Save game');
+
+    await openCard('Ticket to Ride');
+    expect(
+      screen.getByText(/^Fill in Completed tickets, Longest path and Failed tickets\./),
+    ).toBeOnTheScreen();
+  });
+
+  test('takes the ready-made rules into the form of an older copy', async () => {
+    Object.assign(builder.addGame('truco'), { scoreSheet: { kind: 'rounds' } });
+    await openGamesTab();
+    await openCard('Truco');
+    await pressButton('Edit rules');
+
+    await pressButton('Use the ready-made rules');
+
+    expect(screen.getByLabelText('Steps')).toHaveDisplayValue('1, 3, 6, 9');
+  });
+
+  test('an untouched form closes without a question', async () => {
+    await openGamesTab();
+    await openCard('Yahtzee');
+    await pressButton('Edit rules');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'New game' })).toBeOnTheScreen();
+  });
+
   test('turning "No fixed end" on and off keeps the winning rule', async () => {
     await openGamesTab();
     await pressButton('New game');

@@ -44,9 +44,7 @@ export const CoverArtwork = memo(function CoverArtwork({
           {marks && <Path d={marks} transform={transform} fill={ink} />}
           {label && (label.size * size) / 100 >= MIN_LABEL_SIZE && (
             <Text
-              x={label.x}
-              y={label.y}
-              transform={transform}
+              transform={`${transform} translate(${label.x} ${label.y})`}
               fontFamily={fonts.bold}
               fontSize={label.size}
               textAnchor="middle"

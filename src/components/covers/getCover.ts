@@ -42,7 +42,10 @@ const ARTWORKS_BY_KIND: Record<GameKind, ArtworkName[]> = {
 };
 
 function hashText(text: string): number {
-  return [...text].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) % 65_521, 0);
+  return Array.from(text).reduce(
+    (hash, character) => (hash * 31 + character.charCodeAt(0)) % 65_521,
+    0,
+  );
 }
 
 function getDefaultCover({ id, name, kind }: CoveredGame): Cover {

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { parseOptionalInteger } from '../integers';
 import {
-  MAX_GAME_NAME_LENGTH,
   MAX_PARTICIPANT_COUNT,
   MAX_ROUND_COUNT,
   MAX_ROUND_POINTS,
@@ -160,7 +159,7 @@ export interface TakenName {
 
 function findNameError(name: string, takenNames: readonly TakenName[]): string | undefined {
   if (name === '') return 'nameRequired';
-  if ([...name].length > MAX_GAME_NAME_LENGTH) return 'nameTooLong';
+  if (!gameFieldsSchema.shape.name.safeParse(name).success) return 'nameTooLong';
   const duplicate = takenNames.find(
     (other) => getDuplicateKey(other.name) === getDuplicateKey(name),
   );
