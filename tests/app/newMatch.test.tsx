@@ -91,6 +91,17 @@ describe('a first match', () => {
     expect(screen.getByLabelText('1st, The Aces, 100, Ana and Ben')).toBeOnTheScreen();
   });
 
+  test('individuals who bid need names', async () => {
+    await renderWithRecords();
+    await pressButton('New match');
+    await pressButton('Us and Them');
+    expect(listSeatedNames()).toEqual(['Us', 'Them']);
+
+    await pickGame('Wizard');
+
+    expect(listSeatedNames()).toEqual([]);
+  });
+
   test('a game with its own sheet can be scored on the plain one', async () => {
     await renderWithRecords();
     await pressButton('New match');

@@ -64,7 +64,7 @@ test('edit a match, finish it and correct its result', async ({ page }) => {
   await saveWithText(page, 'result-order', 'Carla wins');
 });
 
-test('a first match of partners, and a rematch', async ({ page }) => {
+test('a rematch of partners, with an unnamed side', async ({ page }) => {
   await openPreview(page, (builder) => {
     const [ana, ben, carla, diego] = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
     const competitors = [builder.addTeam([ana, ben], 'The Aces'), builder.addTeam([carla, diego])];

@@ -62,7 +62,11 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
   const [joinsSeries, setJoinsSeries] = useState(true);
 
   const { game } = form;
-  const seated = form.seating[mode].map((side) => resolveTeam(roster, side));
+  // A bids sheet takes an unnamed side for two partners, who each bid.
+  const allowsUnnamed = mode === 'teams' || form.isPlainSheet || game.scoreSheet.kind !== 'bids';
+  const seated = form.seating[mode]
+    .filter((side) => allowsUnnamed || !isUnnamed(side))
+    .map((side) => resolveTeam(roster, side));
   const profiles = getCompetitorProfiles(roster, seated);
   const typedName = usePlayerName(seated.flatMap(listPlayerIds));
   const series = useAppSelector(
@@ -163,6 +167,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
           mode={mode}
           seated={seated}
           profiles={profiles}
+          allowsUnnamed={allowsUnnamed}
           typedName={typedName}
           onChangeMode={changeMode}
           onChange={changeSeating}

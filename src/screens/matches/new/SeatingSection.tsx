@@ -49,6 +49,7 @@ interface SeatingSectionProps {
   mode: MatchMode;
   seated: readonly Competitor[];
   profiles: readonly Profile[];
+  allowsUnnamed: boolean;
   typedName: PlayerName;
   onChangeMode: (mode: MatchMode) => void;
   onChange: (seated: Competitor[]) => void;
@@ -59,6 +60,7 @@ export function SeatingSection({
   mode,
   seated,
   profiles,
+  allowsUnnamed,
   typedName,
   onChangeMode,
   onChange,
@@ -117,7 +119,7 @@ export function SeatingSection({
             canAddAnother={seated.length + 1 < MAX_PARTICIPANT_COUNT}
             onPick={addCompetitor}
           >
-            {isIncomplete && (
+            {isIncomplete && allowsUnnamed && (
               <Chip
                 isHighlighted
                 label={translate('matches.new.unnamedSides')}
