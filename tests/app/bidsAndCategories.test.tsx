@@ -106,6 +106,32 @@ describe('bids', () => {
     expect(screen.getByRole('radio', { name: 'Tricks of Ben: 7' })).toBeOnTheScreen();
   });
 
+  test('a dismissed correction is dropped once the tricks have changed', async () => {
+    await openMatch(buildSheetMatch('spades', 2, { hands: ['4 | 4'] }));
+    await pressButtons('Enter tricks', '7', 'Save hand', /^Edit hand 1/, '2');
+    fireEvent(screen.getByTestId('sheet'), 'accessibilityEscape');
+    await pressButtons('Undo last change', 'Enter tricks');
+
+    expect(screen.getByRole('radio', { name: 'Tricks of Ana: not entered' })).toBeOnTheScreen();
+  });
+
+  test('a full match takes no further bid', async () => {
+    const { builder, match } = buildSheetMatch('spades', 2, { hands: ['4/6 | 4/7'] });
+    const scores = { a: { points: 1, expression: '1'.padEnd(119, '+0') } };
+    const deletedRounds = Array.from({ length: 2_500 }, (_, index) => ({
+      id: `deleted-${index}`,
+      createdAt: index,
+      deleted: true,
+      scores,
+    }));
+    builder.records.matches = [{ ...match, rounds: [...deletedRounds, ...match.rounds] }];
+    await openMatch({ builder });
+    await pressButton(/^Ana, total/);
+
+    expect(screen.getByText(/^This match is full/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('sheet')).toBeNull();
+  });
+
   test('a cleared hand comes back with undo', async () => {
     await openMatch(buildSheetMatch('wizard', 2, { hands: ['1/1 | 0/0', '2/2 | 0/0'] }));
     await pressButtons(/^Edit round 1/, 'Clear round');

@@ -34,7 +34,7 @@ export function fillCell(match, rowKey, seat, value, now = match.updatedAt + 1) 
 }
 
 /** `columns[seat]` lists the values in row order, with `null` for an empty cell. */
-export function fillColumns(match, columns) {
+function fillColumns(match, columns) {
   const { rows } = match.ruleSnapshot.scoreSheet;
   let filledMatch = match;
   columns.forEach((values, seat) =>

@@ -230,6 +230,18 @@ describe('changing the participants', () => {
     expect(getFinalTotals(left)).toEqual([50, 60, 10]);
   });
 
+  test('a replacement takes over the points and the bid of the seat', () => {
+    const replaced = editParticipant(
+      playHand(match, 2, '1'),
+      'a',
+      { playerId: 'other' },
+      Date.now(),
+    );
+
+    expect(getFinalTotals(replaced)).toEqual([50, 60, 10]);
+    expect(getHandHistory(replaced).currentHand.round.bids).toEqual({ 'a-0': { bid: 1 } });
+  });
+
   test('reordered players keep their points', () => {
     const reordered = editMatch(match, { seatOrder: ['c', 'a', 'b'] }, Date.now());
 

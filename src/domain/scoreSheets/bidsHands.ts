@@ -66,7 +66,10 @@ export function listEnteredMemberKeys(round: Round | undefined, participantKey: 
 
 export function getBidEntry(round: Round | undefined, memberKey: string): BidEntry | undefined {
   const [bid, tricks] = [round?.bids?.[memberKey], round?.tricks?.[memberKey]];
-  return bid && tricks && { ...bid, ...tricks };
+  return (
+    bid &&
+    tricks && { bid: bid.bid, isBlind: bid.isBlind, tricks: tricks.tricks, bonus: tricks.bonus }
+  );
 }
 
 /** Empty if the participant has no input in `round`, and `null` if one of its inputs is missing. */

@@ -1,13 +1,8 @@
 import { getPlayedRounds, type Match, type Participant } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
 import { isBidMade } from '../scoreSheets/bidsFormulas';
-import {
-  getBidEntry,
-  getMemberKey,
-  listBidEntries,
-  listEnteredMemberKeys,
-} from '../scoreSheets/bidsHands';
-import { findRowScore, type CategoryRow } from '../scoreSheets/categoriesRows';
+import { getBidEntry, getMemberKey, countMembers } from '../scoreSheets/bidsHands';
+import { getRowId, type CategoryRow } from '../scoreSheets/categoriesRows';
 import { isLowestWins } from '../scoring';
 
 export interface BidTally {
@@ -56,23 +51,28 @@ function listAppearances(matches: readonly Match[], roster: Roster, id: string):
   });
 }
 
+function countBid(tally: BidTally, isMade: boolean): void {
+  tally.bidCount++;
+  if (isMade) tally.madeCount++;
+}
+
 function tallyBids(appearances: Appearance[]): Pick<InputStatistics, 'bids' | 'zeroBids'> {
   const bids = { bidCount: 0, madeCount: 0 };
   const zeroBids = { ...bids };
   for (const { match, participant, memberIndex } of appearances) {
     const { scoreSheet } = match.ruleSnapshot;
     if (scoreSheet.kind !== 'bids') continue;
-    const { key } = participant;
+    const memberKeys = Array.from({ length: countMembers(participant) }, (_, index) =>
+      getMemberKey(participant.key, index),
+    );
     for (const round of getPlayedRounds(match)) {
-      const sideEntries = listBidEntries(round, key);
-      const memberKeys =
-        memberIndex === -1 ? listEnteredMemberKeys(round, key) : [getMemberKey(key, memberIndex)];
-      for (const entry of memberKeys.map((memberKey) => getBidEntry(round, memberKey))) {
-        if (!entry || !sideEntries) continue;
-        for (const tally of entry.bid === 0 ? [bids, zeroBids] : [bids]) {
-          tally.bidCount++;
-          if (isBidMade(scoreSheet.formula, entry, sideEntries)) tally.madeCount++;
-        }
+      const entries = memberKeys.map((memberKey) => getBidEntry(round, memberKey));
+      const sideEntries = entries.filter((entry) => entry !== undefined);
+      for (const entry of memberIndex === -1 ? entries : [entries[memberIndex]]) {
+        if (!entry) continue;
+        const isMade = isBidMade(scoreSheet.formula, entry, sideEntries);
+        countBid(bids, isMade);
+        if (entry.bid === 0) countBid(zeroBids, isMade);
       }
     }
   }
@@ -84,7 +84,10 @@ function averageCategories(appearances: Appearance[]): CategoryAverage[] {
   for (const { match, participant } of appearances) {
     const { scoreSheet } = match.ruleSnapshot;
     if (scoreSheet.kind !== 'categories') continue;
-    const scores = scoreSheet.rows.map((row) => findRowScore(match, row, participant.key));
+    const roundsById = new Map(getPlayedRounds(match).map((round) => [round.id, round]));
+    const scores = scoreSheet.rows.map(
+      (row) => roundsById.get(getRowId(row))?.scores[participant.key],
+    );
     if (!scores.some(Boolean)) continue;
     scoreSheet.rows.forEach((row, index) => {
       const sums = sumsByRowKey.get(row.key) ?? { row, sum: 0, count: 0 };

@@ -52,10 +52,10 @@ export function OverviewCards({
         )}
       </StatsCard>
       <ScoresCard stats={stats} />
+      {inputCard}
       <WinsByGameCard stats={stats} />
       {isAllGames && <GameFiguresCard stats={stats} onSelectGame={onSelectGame} />}
       <SectionHeader title={translate('stats.beyond')} />
-      {inputCard}
       <FormCard stats={stats} />
       <HeadToHeadCard stats={stats} onOpenOverview={onOpenOverview} />
       {teamPlayCard}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Match, Participant } from '../../../../domain/records/match';
 import type { Round } from '../../../../domain/records/round';
-import { isBidMade } from '../../../../domain/scoreSheets/bidsFormulas';
+import { BAG_LIMIT, isBidMade } from '../../../../domain/scoreSheets/bidsFormulas';
 import {
   getHandId,
   listBidEntries,
@@ -13,6 +13,7 @@ import { formatSignedNumber } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
 import { RoundTable } from '../../scoring/RoundTable';
+import { MAX_TABLE_FONT_SCALE } from '../../scoring/RoundTableRow';
 import type { TableCell } from '../../scoring/tableRows';
 import { describeEntries, getHandTerm } from './bidText';
 
@@ -43,11 +44,12 @@ export function HandTable({
   history,
   ...tableProps
 }: HandTableProps): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { formula } = getBidsSettings(match.ruleSnapshot);
   const term = getHandTerm(match);
   const tableWidth = width > height ? width * LANDSCAPE_WIDTH_SHARE : width;
-  const columnWidth = (tableWidth - RESERVED_WIDTH) / profiles.length;
+  const columnWidth =
+    (tableWidth - RESERVED_WIDTH) / profiles.length / Math.min(fontScale, MAX_TABLE_FONT_SCALE);
   const isShort = columnWidth < MIN_COLUMN_WIDTHS.longCaption;
   const shortFit = columnWidth < MIN_COLUMN_WIDTHS.fitted ? 'scrolling' : 'fitted';
   const handsByRound = new Map(history.hands.map((hand) => [hand.round, hand]));
@@ -60,12 +62,15 @@ export function HandTable({
     const madeTone = entries.every((entry) => isBidMade(formula, entry, entries))
       ? 'best'
       : undefined;
-    return {
-      text:
-        score.bagPenalty > 0 && !isShort ? translate('bids.cell.withPenalty', { points }) : points,
+    const cell: TableCell = {
+      text: points,
       caption: describeEntries(formula, entries, isShort),
       tone: score.points < 0 ? 'loss' : madeTone,
     };
+    if (score.bagPenalty === 0) return cell;
+    return isShort
+      ? { ...cell, caption: translate('bids.bagCount', { count: BAG_LIMIT }) }
+      : { ...cell, text: translate('bids.cell.withPenalty', { points }) };
   }
 
   return (

@@ -58,7 +58,10 @@ export function describeEntries(
   if (nils.length === 0)
     return translate(`bids.cell.${isShort ? 'short' : 'long'}`, { bid, tricks });
   const parts = bid > 0 ? [...nils, formatNumber(bid)] : nils;
-  return translate(`bids.cell.${isShort ? 'short' : 'nils'}`, { bid: parts.join(' + '), tricks });
+  return translate(`bids.cell.${isShort ? 'shortNils' : 'nils'}`, {
+    bid: parts.join(' + '),
+    tricks,
+  });
 }
 
 export function describeHandProgress(
