@@ -29,7 +29,7 @@ const CROWN_SIZE = 13;
 const MAX_COVER_SIZE = 52;
 const HINT_WIDTH = 60;
 const CORNER_GAP = 6;
-const MIN_WIDTH_FOR_CROWN_BESIDE_NAME = 64;
+const MIN_WIDTH_FOR_CROWN_BESIDE_NAME = 58;
 
 const Corner = styled(Row)<{ $width: number }>`
   width: ${({ $width }) => $width}px;
