@@ -93,6 +93,14 @@ test('writes a merged player as the one that was kept', () => {
   expect(parseRows(exportText(records))[0].Player).toBe('Mia R.');
 });
 
+test('writes a merged game as the one that it counts for', () => {
+  const records = buildHistory();
+  const canonicalGame = { ...records.games[0], id: crypto.randomUUID(), name: 'House Spades' };
+  records.games = [{ ...records.games[0], mergedIntoId: canonicalGame.id }, canonicalGame];
+  const { games } = importIntoEmptyAccount(exportText(records));
+  expect(games).toMatchObject([{ id: canonicalGame.id, name: 'House Spades' }]);
+});
+
 describe('an export and its import keep', () => {
   function expectRoundTrip(editHistory) {
     const builder = new RecordBuilder();

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
+import { getGameAliases } from '../games/gameMerges';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_MATCH_COUNT } from '../import/importError';
 import { compareNewestFirst } from '../match/results';
 import type { RecordSet } from '../records/collections';
@@ -84,6 +85,7 @@ export function* exportHistory(
 ): Task<string[]> {
   const roster = createRoster(records.players, records.teams);
   const gamesById = new Map(records.games.map((game) => [game.id, game]));
+  const gameAliases = getGameAliases(records.games);
   const matches = records.matches.filter((match) => !match.deleted).sort(compareNewestFirst);
 
   const formatRows = (rows: ExportRow[]): string =>
@@ -102,7 +104,8 @@ export function* exportHistory(
 
   const files: { matchTexts: string[]; sizeBytes: number }[] = [];
   yield* forEachInSteps(matches, (match) => {
-    const text = formatRows(createRows(match, gamesById.get(match.gameId), roster));
+    const game = gamesById.get(gameAliases[match.gameId] ?? match.gameId);
+    const text = formatRows(createRows(match, game, roster));
     const sizeBytes = textEncoder.encode(text).length;
     const file = files.at(-1);
     if (file && file.matchTexts.length < maxMatchCount && file.sizeBytes + sizeBytes <= maxBytes) {

@@ -30,7 +30,15 @@ function describeGame(match: Match, game: Game | undefined): MatchDetails['game'
   const { kind = 'custom', teamsAllowed = true, cover, defaultMode, playerCount } = game ?? {};
   const gameRules = copyRules(game ?? match.ruleSnapshot);
   const rules = isEqual(gameRules, match.ruleSnapshot) ? undefined : gameRules;
-  return { id: match.gameId, kind, teamsAllowed, cover, defaultMode, playerCount, rules };
+  return {
+    id: game?.id ?? match.gameId,
+    kind,
+    teamsAllowed,
+    cover,
+    defaultMode,
+    playerCount,
+    rules,
+  };
 }
 
 /** Fields that are `undefined` are left out of the JSON. */

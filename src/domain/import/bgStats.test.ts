@@ -21,7 +21,7 @@ function listAdjustmentKinds({ adjustments }) {
   return adjustments.map(({ kind }) => kind);
 }
 
-test('reads expressions, stated winners, teams and namesakes', () => {
+test('reads expressions, stated winners, teams and duplicate names', () => {
   expect(listResults(parseImportFile(BG_STATS_JSON))).toEqual([
     'Mia 47, Noé 47*',
     'Mia 8*, Omar 21300',
@@ -100,7 +100,7 @@ test('numbers the seats of one anonymous player', () => {
   expect(listResults(file)).toEqual(['Guest 1, Guest 2 2, Pia 3']);
 });
 
-test('does not give a namesake the name of another player', () => {
+test('does not give a duplicate the name of another player', () => {
   const players = ['Mia', 'Mia', 'Mia 2'].map((name, index) => ({ id: index + 1, name }));
   const scores = players.map(({ id }) => [id, '0']);
   expect(listResults(parsePlay(scores, {}, { players }))).toEqual(['Mia 0, Mia 3 0, Mia 2 0']);

@@ -34,7 +34,7 @@ function parseNumber(text: string, decimalSeparator: DecimalSeparator): number |
 }
 
 export function isBlankScore(text: string): boolean {
-  return NO_SCORE_PATTERN.test(text);
+  return text === '' || NO_SCORE_PATTERN.test(text);
 }
 
 /** `decimalSeparator` only decides text that is valid with either one, such as `1,250`. */

@@ -51,8 +51,9 @@ function readScore(text: string, { decimalSeparator, report }: DraftContext): nu
 /** Returns a player's number in each of `rounds`. */
 function readNumbers(entries: Entry[], rounds: number[], context: DraftContext): (number | null)[] {
   return rounds.map((round) => {
-    const [entry, repeatedEntry] = entries.filter((other) => other.round === round);
-    if (repeatedEntry) throw new RowError('repeatedPlayer', repeatedEntry.name);
+    const roundEntries = entries.filter((other) => other.round === round);
+    const entry = roundEntries[0];
+    if (roundEntries.length > 1) throw new RowError('repeatedPlayer', entry?.name);
     if (!entry) return null;
     return context.scoreMeaning === 'ranks'
       ? parseInt(entry.score, 10) || null

@@ -42,11 +42,13 @@ function hasUnlikelyScores(column: Column, otherColumns: readonly Column[]): boo
   const otherSeries = otherColumns.map(readSeries);
   const rows = readSeries(column).flatMap((value, row) => {
     const others = otherSeries.map((series) => Math.abs(series[row] ?? NaN)).filter(Boolean);
-    return Number.isNaN(value) || others.length < 2 ? [] : [{ value: Math.abs(value), others }];
+    return Number.isNaN(value) ? [] : [{ value: Math.abs(value), others }];
   });
   const outliers = rows.filter(
     ({ value, others }) =>
-      value * OUTLIER_FACTOR < Math.min(...others) || value > Math.max(...others) * OUTLIER_FACTOR,
+      others.length >= MIN_PARTICIPANT_COUNT &&
+      (value * OUTLIER_FACTOR < Math.min(...others) ||
+        value > Math.max(...others) * OUTLIER_FACTOR),
   );
   const isConstant = rows.every(({ value }) => value === rows[0]?.value);
   return (

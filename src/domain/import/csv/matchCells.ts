@@ -37,9 +37,9 @@ function readScoreCell(row: CsvRow, seat: Seat, layout: Layout): string {
 function readEntry(row: CsvRow, seat: Seat, layout: Layout): Entry | null {
   const { player, stem, headerRank, side } = seat;
   const hasNameCell = typeof player === 'number';
-  const name = hasNameCell ? getNameCell(row, player) : player.name;
   const score = readScoreCell(row, seat, layout);
   const win = getCell(row, seat.win ?? (layout.isRowPerPlayer ? layout.winner : undefined));
+  const name = hasNameCell ? getNameCell(row, player) : player.name;
   const isVacant = isBlankScore(score) && isBlankScore(hasNameCell ? name : win);
   if (isVacant && !layout.isRowPerPlayer) return null;
   return {

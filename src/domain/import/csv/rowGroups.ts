@@ -2,7 +2,7 @@
 import { getNameKey } from '../../names';
 import { forEachInSteps, type Task } from '../../task';
 import { parseScore } from '../scores';
-import { getHeaderKey, isHeaderOf } from './headerWords';
+import { isHeaderOf } from './headerWords';
 import type { Layout } from './layout';
 import { getCell, getNameCell, type CsvRow } from './table';
 
@@ -54,7 +54,7 @@ function isSummaryRow(row: CsvRow, layout: Layout, earlierRows: readonly CsvRow[
     typeof player === 'number' ? player : undefined,
   ];
   const isLabel = (cell: string): boolean =>
-    /^\D{3,12}$/.test(cell) && isHeaderOf('summary', getHeaderKey(cell));
+    cell !== '' && isHeaderOf('summary', cell.toLowerCase().replace(/[:.]$/, ''));
   if (labelIndexes.some((index) => isLabel(getCell(row, index)))) return true;
 
   if (earlierRows.length < 2 || layout.isRowPerPlayer || seats.length === 0) return false;
