@@ -60,7 +60,7 @@ interface BackupOptions {
   /** A backup that eviction must skip. */
   protectedId?: string;
   /** Runs in the publishing transaction, before its writes. It may read first and then write. */
-  extendTransaction?: (transaction: Transaction) => Promise<void>;
+  extendTransaction: (transaction: Transaction) => Promise<void>;
   extraFields?: Record<string, string | number>;
 }
 
@@ -83,9 +83,7 @@ export async function writeBackup(
     await writeChunks(backup, payload);
     await account.firestore.runTransaction(async (transaction) => {
       const { docs } = await transaction.get(backup.parent.orderBy('createdAt'));
-      // Refuses an account that is being deleted, where the backup would be left behind.
-      await readRevision(transaction, account);
-      await extendTransaction?.(transaction);
+      await extendTransaction(transaction);
       evictedIds = docs
         .map(({ id }) => id)
         .filter((id) => id !== protectedId)
@@ -123,6 +121,11 @@ export async function readBackup(account: DocumentReference, id: string): Promis
 }
 
 export async function backUpAccount(account: DocumentReference, now: number): Promise<string> {
-  const { records } = await readAccountState(account);
-  return writeBackup(account, { records, kind: 'manual', now });
+  const { records, revision } = await readAccountState(account);
+  // A backup that is published during or after the deletion of its account would be left behind.
+  async function requireAccount(transaction: Transaction): Promise<void> {
+    if ((await readRevision(transaction, account)) === 0 && revision > 0)
+      throw createRefusal('sessionExpired', `${account.path} was deleted during the backup`);
+  }
+  return writeBackup(account, { records, kind: 'manual', now, extendTransaction: requireAccount });
 }

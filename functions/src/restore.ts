@@ -79,9 +79,10 @@ async function findReusableBackupId(
 async function attemptRestore(
   account: DocumentReference,
   { backupId, requestId }: RestoreRequest,
-  backupRecords: RecordSet,
   now: number,
 ): Promise<void> {
+  // Read in every attempt: the deletion of the account is a conflict too, and removes the backup.
+  const backupRecords = await readBackup(account, backupId);
   const state = await readAccountState(account);
   const batches = splitIntoBatches(computeRestoreChanges(backupRecords, state.records, now));
   let { revision } = state;
@@ -117,10 +118,9 @@ export async function restoreAccount(
   request: RestoreRequest,
   getNow: () => number,
 ): Promise<void> {
-  const backupRecords = await readBackup(account, request.backupId);
   for (let attemptCount = 1; ; attemptCount++) {
     try {
-      await attemptRestore(account, request, backupRecords, getNow());
+      await attemptRestore(account, request, getNow());
       return;
     } catch (error) {
       if (!(error instanceof RevisionConflictError) || attemptCount === MAX_ATTEMPT_COUNT) {

@@ -84,6 +84,27 @@ function failTransaction(targetIndex) {
   interceptTransaction(targetIndex, () => Promise.reject(new Error('Connection lost')));
 }
 
+describe('a call that is overtaken by the deletion of its account', () => {
+  test('leaves no backup behind', async () => {
+    interceptTransaction(0, () => firestore.recursiveDelete(account));
+
+    await expect(createBackup()).rejects.toMatchObject({ details: { reason: 'sessionExpired' } });
+
+    expect(await listDescendantPaths(account)).toEqual([]);
+  });
+
+  test('restores no record', async () => {
+    const backupId = await createBackup();
+    interceptTransaction(0, () => firestore.recursiveDelete(account));
+
+    await expect(restoreBackup(backupId)).rejects.toMatchObject({
+      details: { reason: 'backupNotFound' },
+    });
+
+    expect(await listDescendantPaths(account)).toEqual([]);
+  });
+});
+
 describe('backUpAccount', () => {
   test('counts the records that are not deleted', async () => {
     await pushRecords(account, { players: [{ ...builder.addPlayer('Ben'), deleted: true }] });
