@@ -4,17 +4,16 @@ import { REQUEST_TIMEOUT_MS, sendRequest } from './requests';
 import type { SyncContext } from './syncContext';
 
 /**
- * Saves a name that is still pending, and with `checksLogin` reloads the account. Rejects only if
+ * Saves a name that is still pending, and with `isFullCheck` reloads the account. Rejects only if
  * Auth rejects the login: the ID token works while Auth is down, so the sync can go on.
  */
 export async function checkAccount(
-  { services, signal }: SyncContext,
+  { services, signal, isFullCheck }: SyncContext,
   { hasPendingName, displayName }: Account,
-  checksLogin: boolean,
 ): Promise<void> {
   const { auth, logger } = services;
   try {
-    if (checksLogin) await sendRequest(auth.reloadAccount, REQUEST_TIMEOUT_MS, signal);
+    if (isFullCheck) await sendRequest(auth.reloadAccount, REQUEST_TIMEOUT_MS, signal);
     if (hasPendingName)
       await sendRequest(() => auth.updateDisplayName(displayName), REQUEST_TIMEOUT_MS, signal);
   } catch (error) {

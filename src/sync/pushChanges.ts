@@ -10,20 +10,24 @@ const MAX_BATCH_RECORD_COUNT = 200;
 const MAX_BATCH_BYTES = 2_000_000;
 /** Bounds the requests of one sync while the server refuses everything. */
 const MAX_REJECTION_COUNT = 10;
+const REJECTION_RETRY_DELAY_MS = 5 * 60_000;
 const WRITER_ID_LENGTH = 13;
 
-/** Sent last in later syncs, so that they never use up `MAX_REJECTION_COUNT` before the others. */
-const previouslyRejectedRecords = new WeakSet<SyncedRecord>();
+/** These records are sent last, so that they never use up `MAX_REJECTION_COUNT` before the others. */
+const rejectionTimes = new WeakMap<SyncedRecord, number>();
 
 export class RejectedRecordsError extends Error {
   readonly writes: readonly RecordWrite[];
+  /** False if the push stopped at `MAX_REJECTION_COUNT`. */
+  readonly areOthersPushed: boolean;
 
-  constructor(writes: readonly RecordWrite[]) {
+  constructor(writes: readonly RecordWrite[], areOthersPushed: boolean) {
     const paths = writes.map(({ collectionName, record }) =>
       getDocumentPath(collectionName, record.id),
     );
     super(`Pending records failed validation or were rejected: ${paths.join(', ')}`);
     this.writes = writes;
+    this.areOthersPushed = areOthersPushed;
   }
 }
 
@@ -43,11 +47,17 @@ function listUploads({ replica }: SyncContext, rejectedWrites: RejectedWrites): 
     const skipped = skippedByPath.get(getDocumentPath(collectionName, record.id));
     return skipped?.reason !== 'newerSchema' && !rejectedWrites.has(record);
   });
-  const wasRejected = ({ record }: RecordWrite): boolean => previouslyRejectedRecords.has(record);
+  const wasRejected = ({ record }: RecordWrite): boolean => rejectionTimes.has(record);
   return [...writes.filter((write) => !wasRejected(write)), ...writes.filter(wasRejected)];
 }
 
-/** Enters the records that fail their schema in `rejectedWrites`. */
+// Polling would otherwise upload a rejected record every few seconds.
+function isAwaitingRetry({ services, isFullCheck }: SyncContext, record: SyncedRecord): boolean {
+  const elapsedMs = Math.abs(services.getNow() - (rejectionTimes.get(record) ?? -Infinity));
+  return !isFullCheck && elapsedMs < REJECTION_RETRY_DELAY_MS;
+}
+
+/** Enters the records that fail their schema or await a retry in `rejectedWrites`. */
 async function createBatch(
   context: SyncContext,
   maxRecordCount: number,
@@ -59,7 +69,7 @@ async function createBatch(
     await yieldPeriodically(context, index);
     const { collectionName } = write;
     const record = RECORD_SCHEMAS[collectionName].safeParse(write.record).data;
-    if (!record) {
+    if (!record || isAwaitingRetry(context, write.record)) {
       rejectedWrites.set(write.record, write);
       continue;
     }
@@ -127,11 +137,15 @@ export async function pushChanges(context: SyncContext): Promise<'complete' | 'c
       maxRecordCount = Math.floor(batch.pendingWrites.length / 2);
     } else {
       rejectedWrites.set(firstWrite.record, firstWrite);
-      previouslyRejectedRecords.add(firstWrite.record);
+      rejectionTimes.set(firstWrite.record, context.services.getNow());
       rejectionCount++;
     }
   }
 
-  if (rejectedWrites.size > 0) throw new RejectedRecordsError([...rejectedWrites.values()]);
+  if (rejectedWrites.size > 0)
+    throw new RejectedRecordsError(
+      [...rejectedWrites.values()],
+      rejectionCount < MAX_REJECTION_COUNT,
+    );
   return 'complete';
 }

@@ -26,6 +26,8 @@ export interface SyncContext {
   >;
   /** Aborted when the account is closed or switched. */
   signal: AbortSignal;
+  /** See `SyncRequest`. */
+  isFullCheck: boolean;
   yieldToEventLoop: () => Promise<void>;
 }
 

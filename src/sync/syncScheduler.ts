@@ -1,4 +1,6 @@
 export type SyncOutcome = 'synced' | 'offline' | 'failed' | 'signedOut';
+/** `partial`: only rejected records are left. Callers get `failed`, but no backoff delays the rest. */
+export type RunOutcome = SyncOutcome | 'partial';
 
 const EDIT_DELAY_MS = 3_000;
 const SYNC_INTERVAL_MS = 5 * 60_000;
@@ -7,12 +9,12 @@ const MAX_RETRY_DELAY_MS = 10 * 60_000;
 
 export interface SyncRequest {
   signal: AbortSignal;
-  /** Also reads the connection's state and checks the login, before the records are synced. */
+  /** Also reads the connection's state, checks the login and sends rejected records again. */
   isFullCheck: boolean;
 }
 
 /** Must not reject, and must end promptly once `signal` is aborted. */
-type SyncRunner = (request: SyncRequest) => Promise<SyncOutcome>;
+type SyncRunner = (request: SyncRequest) => Promise<RunOutcome>;
 
 /** Runs one sync at a time. Between `start` and `stop`, it also decides when the next one is due. */
 export class SyncScheduler {
@@ -83,10 +85,10 @@ export class SyncScheduler {
     const outcome = await this.runSync({ signal, isFullCheck });
     this.isRunning = false;
     if (!signal.aborted && this.isStarted) this.scheduleNextRun(outcome);
-    return outcome;
+    return outcome === 'partial' ? 'failed' : outcome;
   }
 
-  private scheduleNextRun(outcome: SyncOutcome): void {
+  private scheduleNextRun(outcome: RunOutcome): void {
     let delayMs = SYNC_INTERVAL_MS;
     if (outcome === 'failed') {
       delayMs = FIRST_RETRY_DELAYS_MS[this.failureCount] ?? MAX_RETRY_DELAY_MS;

@@ -242,3 +242,66 @@ describe('failures', () => {
     expect(device.getState().sync.lastError).toBeNull();
   });
 });
+
+describe('after the server has rejected a record', () => {
+  async function startDeviceWithRejections(rejectedCount = 1) {
+    const device = await startDevice();
+    const { remoteDatabase } = device.services;
+    const { commitRecords } = remoteDatabase;
+    const rejectCommit = jest.fn(async () => 'rejected');
+    remoteDatabase.commitRecords = (ownerId, commit) =>
+      commit.writes.some(({ record }) => record.name === 'Rejected')
+        ? rejectCommit()
+        : commitRecords(ownerId, commit);
+    const players = device.server.builder.addPlayers(...Array(rejectedCount).fill('Rejected'));
+    device.editRecords({ players });
+    await advanceTime(3 * SECOND_MS);
+    rejectCommit.mockClear();
+    device.syncTimes.length = 0;
+    return { ...device, rejectCommit };
+  }
+
+  test('a new round is uploaded after the usual 3 seconds', async () => {
+    const device = await startDeviceWithRejections();
+
+    device.saveRound();
+    await advanceTime(3 * SECOND_MS);
+
+    expect((await device.server.readRecords()).matches[0].rounds).toHaveLength(2);
+  });
+
+  test('polling goes on and reports the record, without sending it', async () => {
+    const device = await startDeviceWithRejections();
+
+    device.dispatch(startPolling(15 * SECOND_MS));
+    await advanceTime(MINUTE_MS);
+
+    expect(device.syncTimes).toHaveLength(4);
+    expect(device.getState().sync.rejectedRecords).toHaveLength(1);
+    expect(device.rejectCommit).not.toHaveBeenCalled();
+  });
+
+  test('it is sent again after 5 minutes', async () => {
+    const device = await startDeviceWithRejections();
+
+    await advanceTime(5 * MINUTE_MS);
+
+    expect(device.rejectCommit).toHaveBeenCalledTimes(1);
+  });
+
+  test('it is sent again when the user asks for a sync', async () => {
+    const device = await startDeviceWithRejections();
+
+    expect(await device.syncNow()).toBe('failed');
+    expect(device.rejectCommit).toHaveBeenCalledTimes(1);
+  });
+
+  test('a server that rejects record after record gets a backoff', async () => {
+    const device = await startDeviceWithRejections(20);
+
+    device.dispatch(startPolling(5 * SECOND_MS));
+    await advanceTime(29 * SECOND_MS);
+
+    expect(device.syncTimes).toEqual([]);
+  });
+});

@@ -1,8 +1,9 @@
 import { isLoginRejection } from '../../services/auth';
 import { checkAccount } from '../../sync/accountCheck';
 import { RejectedRecordsError } from '../../sync/pushChanges';
+import { throwIfAborted } from '../../sync/requests';
 import { getSyncErrorCode, synchronize } from '../../sync/synchronize';
-import type { SyncOutcome, SyncRequest } from '../../sync/syncScheduler';
+import type { RunOutcome, SyncOutcome, SyncRequest } from '../../sync/syncScheduler';
 import { resumeGuestTransfer } from '../guest/guestTransferThunks';
 import { selectPendingCount } from '../records/recordSelectors';
 import { yieldToEventLoop } from '../scheduling';
@@ -27,25 +28,28 @@ export function syncNow(): AppThunk<Promise<SyncOutcome>> {
   return (_dispatch, _getState, { syncScheduler }) => syncScheduler.syncNow({ isFullCheck: true });
 }
 
-function failSync(error: unknown): AppThunk<Promise<SyncOutcome>> {
+function failSync(error: unknown): AppThunk<Promise<RunOutcome>> {
   return async (dispatch, getState, { services }) => {
     services.logger.error('The sync failed', error);
     if (isLoginRejection(error)) {
       await dispatch(expireSession());
       return 'signedOut';
     }
-    const rejectedRecords = (error instanceof RejectedRecordsError ? error.writes : []).map(
-      ({ collectionName, record }) => ({ collectionName, id: record.id }),
-    );
+    const rejection = error instanceof RejectedRecordsError ? error : undefined;
+    const rejectedRecords = (rejection?.writes ?? []).map(({ collectionName, record }) => ({
+      collectionName,
+      id: record.id,
+    }));
     // Losing the connection during a sync is not a failure.
     const { isOnline } = getState().sync;
     dispatch(syncEnded({ error: isOnline ? getSyncErrorCode(error) : null, rejectedRecords }));
-    return isOnline ? 'failed' : 'offline';
+    if (!isOnline) return 'offline';
+    return rejection?.areOthersPushed ? 'partial' : 'failed';
   };
 }
 
 /** One sync of the open account. Only the scheduler dispatches this; others use `syncNow`. */
-export function runSync({ signal, isFullCheck }: SyncRequest): AppThunk<Promise<SyncOutcome>> {
+export function runSync({ signal, isFullCheck }: SyncRequest): AppThunk<Promise<RunOutcome>> {
   return async (dispatch, getState, { services, persistence }) => {
     const isAborted = (): boolean => signal.aborted;
     // A pulled record must meet its local version, which may be in any shard.
@@ -63,18 +67,20 @@ export function runSync({ signal, isFullCheck }: SyncRequest): AppThunk<Promise<
 
     dispatch(syncStarted());
     const replica = createStoreReplica({ dispatch, getState }, signal);
-    const context = { ownerId, replica, services, signal, yieldToEventLoop };
+    const context = { ownerId, replica, services, signal, isFullCheck, yieldToEventLoop };
+    let outcome: RunOutcome = 'synced';
     try {
-      await checkAccount(context, account, isFullCheck);
+      await checkAccount(context, account);
       await synchronize(context);
+      throwIfAborted(signal);
+      dispatch(syncEnded({ error: null, rejectedRecords: [] }));
     } catch (error) {
-      return isAborted() ? 'signedOut' : dispatch(failSync(error));
+      outcome = isAborted() ? 'signedOut' : await dispatch(failSync(error));
     }
-    if (isAborted()) return 'signedOut';
-    dispatch(syncEnded({ error: null, rejectedRecords: [] }));
-    if (getState().guestTransfer.status === 'accepted')
-      void dispatch(resumeGuestTransfer({ isPulled: true }));
-    return 'synced';
+    const isPulled = outcome === 'synced' || outcome === 'partial';
+    if (isPulled && getState().guestTransfer.status === 'accepted')
+      void dispatch(resumeGuestTransfer({ isPulled }));
+    return outcome;
   };
 }
 
