@@ -13,10 +13,11 @@ test('a round is announced as saved only once it is on the device', async () => 
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
   const { setItem } = storage;
   let completeWrite;
-  jest.spyOn(storage, 'setItem').mockImplementationOnce(async (key, value) => {
-    await new Promise((resolve) => (completeWrite = resolve));
+  storage.setItem = async (key, value) => {
+    if (key.includes('/shards/') && !completeWrite)
+      await new Promise((resolve) => (completeWrite = resolve));
     await setItem(key, value);
-  });
+  };
   const savedMessage = expect.stringMatching(/^Round 2 saved/);
 
   await addRound(1, 2);

@@ -3,6 +3,7 @@ import { assertFails, initializeTestEnvironment } from '@firebase/rules-unit-tes
 import { setLogLevel } from 'firebase/firestore';
 import { getPorts } from '../../dev/ports';
 import { EMULATOR_PROJECT_ID } from '../../dev/project';
+import { GAME_TEMPLATES } from '../../src/domain/games/templates';
 import * as limits from '../../src/domain/limits';
 import {
   createChampionship,
@@ -214,6 +215,40 @@ describe('limits', () => {
 
     await expect(writeRecord(collectionName, record)).resolves.toBeUndefined();
   });
+});
+
+test.each([
+  ['players', { icon: 'not an id' }],
+  ['players', { baseUpdatedAt: -1 }],
+  ['games', { mergedIntoId: '' }],
+  ['games', { defaultMode: 'pairs' }],
+  ['games', { scoreSheet: { kind: 'darts' } }],
+  ['games', { scoreSheet: {} }],
+  ['championships', { pairings: [] }],
+  ['championships', { entrantChanges: null }],
+  ['matches', { durationMs: -1 }],
+  ['matches', { durationMs: 0.5 }],
+  ['matches', { reopenedAt: null }],
+  ['matches', { notice: 'other' }],
+  ['matches', { deletedBy: 'user' }],
+  ['matches', { resultUpdatedAt: 1 }],
+  ['matches', { ruleSnapshot: { ...FULL_RULES, scoreSheet: { kind: 'darts' } } }],
+  ['matches', { ruleSnapshot: { ...FULL_RULES, tieBreakHint: 'text' } }],
+  ['matches', { ruleSnapshot: { ...FULL_RULES, plan: 'premium' } }],
+])('the rules refuse %s with %j', async (collectionName, changes) => {
+  await assertFails(writeRecord(collectionName, changes));
+});
+
+test.each(GAME_TEMPLATES)('the rules accept the records of $name', async (template) => {
+  const ruleSnapshot = copyRules(template);
+  const changesByCollection = {
+    games: { ...builder.addGame(template.key), id: game.id },
+    championships: { ruleSnapshot },
+    matches: { ...OPTIONAL_FIELDS.matches, ruleSnapshot },
+  };
+
+  for (const [collectionName, changes] of Object.entries(changesByCollection))
+    await expect(writeRecord(collectionName, changes)).resolves.toBeUndefined();
 });
 
 describe('the account document', () => {

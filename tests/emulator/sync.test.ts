@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { seedTestLogin } from '../../dev/seedTestLogin';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { MAX_EXPRESSION_LENGTH, MAX_NOTES_LENGTH } from '../../src/domain/limits';
+import { editMatch } from '../../src/domain/match/edits';
+import { isMatchFull, upsertRound } from '../../src/domain/match/roundEdits';
 import { saveRound } from '../../src/store/matches/matchThunks';
 import { openSession } from '../../src/store/session/sessionThunks';
 import { setLoginDisabled, signInToEmulators } from '../support/emulatorAccount';
@@ -47,6 +50,35 @@ test('a full commit of the largest matches fits in one request', async () => {
 
   expect(await device.syncNow()).toBe('synced');
   expect((await device.services.remoteDatabase.getHead(login.ownerId)).revision).toBe(1);
+});
+
+// Firestore counts 8 bytes for any number, so a document can be larger than its JSON.
+test.each([
+  ['dominoes', { scores: { points: 1 } }],
+  ['scrabble', { scores: { points: 1, expression: '×'.repeat(MAX_EXPRESSION_LENGTH) } }],
+  ['spades', { scores: { points: 1 }, bids: { bid: 1 }, tricks: { tricks: 1 } }],
+])('the server accepts a full match of %s', async (templateKey, entryByField) => {
+  const login = await registerLogin();
+  const device = await openEmulatorDevice(login);
+  const builder = new RecordBuilder({ ownerId: login.ownerId });
+  const { now, createId } = builder.context;
+  const emptyMatch = builder.addMatch({
+    game: builder.addGame(templateKey),
+    competitors: builder.addPlayers(...'ABCDEFGHIJKL'),
+    notes: '🎲'.repeat(MAX_NOTES_LENGTH),
+  });
+  const changes = {};
+  for (const [field, entry] of Object.entries(entryByField)) {
+    const keys = emptyMatch.participants.map(({ key }) => (field === 'scores' ? key : `${key}-0`));
+    changes[field] = Object.fromEntries(keys.map((key) => [key, entry]));
+  }
+  const [round] = upsertRound(emptyMatch, { id: createId() }, changes, now).rounds;
+  const rounds = [];
+  while (!isMatchFull({ rounds })) rounds.push({ ...round, id: createId() });
+
+  device.editRecords({ matches: [editMatch(emptyMatch, { rounds }, now)] });
+
+  expect(await device.syncNow()).toBe('synced');
 });
 
 test('a login that has ended leads to sign-in, and its queue is uploaded afterwards', async () => {

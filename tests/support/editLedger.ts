@@ -1,3 +1,9 @@
+import {
+  getFieldPartName,
+  LIST_FIELDS,
+  MAP_FIELDS,
+  UNVERSIONED_FIELDS,
+} from '../../src/domain/records/partNames';
 import { ENTRY_FIELDS } from '../../src/domain/records/round';
 import { listWrites } from './syncDevice';
 
@@ -8,6 +14,21 @@ function listNodes(records) {
       (record[field] ?? []).map((node) => [`${record.id}/${node.id}`, node]),
     ),
   ]);
+}
+
+// A merge sets these itself.
+const MERGED_FIELDS = new Set(['deleted', 'deletedBy', 'notice', 'winnerParticipantIds']);
+
+/** Every edited field that is neither a list nor a map, as `{ version, value }`. */
+function listEditedFields(records) {
+  const skippedSets = [LIST_FIELDS, MAP_FIELDS, UNVERSIONED_FIELDS, MERGED_FIELDS];
+  return listNodes(records).flatMap(([path, node]) =>
+    Object.entries(node).flatMap(([field, value]) => {
+      const timestamp = node.editedAt?.[getFieldPartName(field)];
+      if (!timestamp || skippedSets.some((fields) => fields.has(field))) return [];
+      return [{ version: `${path}/${field}@${timestamp}`, value }];
+    }),
+  );
 }
 
 /** Every score and bid of `records`. `version` tells it from other values of the same entry. */
@@ -29,13 +50,20 @@ function listEntries({ matches = [] }) {
   );
 }
 
+function listDeletedResultVersions({ matches = [] }) {
+  return matches
+    .filter(({ deleted, status }) => deleted && status === 'finished')
+    .map(({ id, editedAt }) => `${id}/result@${editedAt?.result}`);
+}
+
 /** Records what users and restores have written, to check the final records against it. */
 export class EditLedger {
   /** By node path, then by part name. */
   latestTimestamps = {};
   /** By version. Two devices can write one entry with the same timestamp. */
   writtenValues = {};
-  /** The entries that a device held while it deleted their round or match. */
+  writtenFieldValues = {};
+  /** The entries and results that a device held while it deleted their round or match. */
   deletedVersions = new Set();
 
   trackWrites(records) {
@@ -46,11 +74,14 @@ export class EditLedger {
     }
     for (const { version, value } of listEntries(records))
       (this.writtenValues[version] ??= []).push(value);
+    for (const { version, value } of listEditedFields(records))
+      (this.writtenFieldValues[version] ??= []).push(value);
   }
 
   trackDeletions(records) {
     for (const { version, isDeleted } of listEntries(records))
       if (isDeleted) this.deletedVersions.add(version);
+    for (const version of listDeletedResultVersions(records)) this.deletedVersions.add(version);
   }
 
   expectNothingLost(records) {
@@ -62,6 +93,8 @@ export class EditLedger {
     );
     expect([...nodesByPath.keys()].sort()).toEqual(Object.keys(this.latestTimestamps).sort());
     expect(outdatedParts).toEqual([]);
+    for (const { version, value } of listEditedFields(records))
+      expect(this.writtenFieldValues[version]).toContainEqual(value);
 
     // An entry is gone only if a later edit, which a restore makes, has removed it.
     const entries = listEntries(records);
@@ -79,5 +112,7 @@ export class EditLedger {
       isDeleted ? !this.deletedVersions.has(version) : !isSeated,
     );
     expect(hiddenEntries).toEqual([]);
+    for (const version of listDeletedResultVersions(records))
+      expect(this.deletedVersions).toContain(version);
   }
 }

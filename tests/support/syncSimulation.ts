@@ -29,6 +29,8 @@ const COMMAND_WEIGHTS = {
   crash: 3,
   createBackup: 1,
   restoreBackup: 2,
+  snapshotServer: 1,
+  rollBackServer: 2,
 };
 
 export const commandSequences = fc.array(
@@ -61,9 +63,10 @@ class Simulation {
   time = Date.UTC(2026, 11, 1);
   ledger = new EditLedger();
 
-  constructor(remoteDatabase, ownerId) {
+  constructor(remoteDatabase, ownerId, createRollback) {
     const { createId } = new RecordBuilder().context;
     Object.assign(this, { remoteDatabase, ownerId, createId, backup: readInitialRecords(ownerId) });
+    this.createRollback = createRollback;
     this.devices = CLOCK_OFFSETS_MS.map(
       (offset) =>
         new SimulatedDevice({
@@ -168,6 +171,19 @@ class Simulation {
     });
     this.ledger.trackWrites(changes);
     this.ledger.trackDeletions(changes);
+    // A rollback of a restore that no device has pulled would rightly lose it.
+    this.snapshotServer();
+  }
+
+  snapshotServer() {
+    this.rollBack = this.createRollback?.();
+  }
+
+  /** A device cannot notice the loss of a commit that its cursor does not record yet. */
+  async rollBackServer() {
+    if (!this.rollBack) return;
+    for (const device of this.devices) await device.completeInterruptedSync();
+    this.rollBack();
   }
 
   readServerRecords() {
@@ -175,9 +191,12 @@ class Simulation {
   }
 }
 
-/** Runs `commands`, lets every device sync, and checks that nothing differs and nothing is lost. */
-export async function expectConvergence(commands, remoteDatabase, ownerId) {
-  const simulation = new Simulation(remoteDatabase, ownerId);
+/**
+ * Runs `commands`, lets every device sync, and checks that nothing differs and nothing is lost.
+ * Without `createRollback`, the server is never rolled back.
+ */
+export async function expectConvergence(commands, remoteDatabase, ownerId, createRollback) {
+  const simulation = new Simulation(remoteDatabase, ownerId, createRollback);
   const { devices } = simulation;
   try {
     await simulation.start();

@@ -5,9 +5,11 @@ import { commandSequences, expectConvergence } from '../../../tests/support/sync
 
 test('three devices and the server end equal, and no saved round or edit is lost', async () => {
   await fc.assert(
-    fc.asyncProperty(commandSequences, (commands) =>
-      expectConvergence(commands, new MemoryDatabase().connect(OWNER_ID), OWNER_ID),
-    ),
+    fc.asyncProperty(commandSequences, (commands) => {
+      const database = new MemoryDatabase();
+      const createRollback = () => database.createRollback(OWNER_ID);
+      return expectConvergence(commands, database.connect(OWNER_ID), OWNER_ID, createRollback);
+    }),
     { seed: 1, numRuns: 250 },
   );
 });
