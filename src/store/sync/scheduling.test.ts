@@ -1,8 +1,10 @@
 import { createMemoryNetwork } from '../../../dev/memory/memoryNetwork';
+import { createGuestStorage } from '../../../tests/support/guestDevice';
 import { createServer, delayNextResponse, openDevice } from '../../../tests/support/syncDevice';
 import { AuthError } from '../../services/auth';
 import { RemoteError } from '../../services/remoteDatabase';
 import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from '../../sync/requests';
+import { decideGuestTransfer } from '../guest/guestTransferThunks';
 import { saveRound } from '../matches/matchThunks';
 import { selectSyncStatus } from './syncSelectors';
 import { startPolling, startSync } from './syncThunks';
@@ -244,8 +246,8 @@ describe('failures', () => {
 });
 
 describe('after the server has rejected a record', () => {
-  async function startDeviceWithRejections(rejectedCount = 1) {
-    const device = await startDevice();
+  async function startDeviceWithRejections(rejectedCount = 1, overrides = {}) {
+    const device = await startDevice(overrides);
     const { remoteDatabase } = device.services;
     const { commitRecords } = remoteDatabase;
     const rejectCommit = jest.fn(async () => 'rejected');
@@ -294,6 +296,15 @@ describe('after the server has rejected a record', () => {
 
     expect(await device.syncNow()).toBe('failed');
     expect(device.rejectCommit).toHaveBeenCalledTimes(1);
+  });
+
+  test("a guest's records still move to the account", async () => {
+    const device = await startDeviceWithRejections(1, { storage: await createGuestStorage() });
+
+    await device.dispatch(decideGuestTransfer('accepted'));
+    await advanceTime(10 * SECOND_MS);
+
+    expect((await device.server.readRecords()).matches).toHaveLength(3);
   });
 
   test('a server that rejects record after record gets a backoff', async () => {
