@@ -4,6 +4,9 @@ import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid';
 const IMPORT_NAMESPACE = parseUuid('b3a1f0de-52c7-4e19-8f6b-0d94c27a61e5');
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
+// The library would encode a string itself, in a loop that is slow without a JIT.
+const textEncoder = new TextEncoder();
+
 /** Returns the UUID in lower case, or `null` for any other text. */
 export function readUuid(text: string): string | null {
   const uuid = text.trim().toLowerCase();
@@ -12,7 +15,7 @@ export function readUuid(text: string): string | null {
 
 /** Returns the same id for the same `parts` on every device. */
 export function deriveId(...parts: unknown[]): string {
-  return createNameBasedUuid(JSON.stringify(parts), IMPORT_NAMESPACE);
+  return createNameBasedUuid(textEncoder.encode(JSON.stringify(parts)), IMPORT_NAMESPACE);
 }
 
 /** Derives an id that is unique within one match, without the cost of another hash. */

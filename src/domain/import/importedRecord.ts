@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { createParticipant, getParticipantReferences } from '../match/create';
-import { ACTIVE_RESULT, editMatch } from '../match/edits';
+import { editMatch } from '../match/edits';
 import { recomputeMatch } from '../match/recompute';
 import { replaceMatch } from '../match/replaceMatch';
 import { getMatchRanks } from '../match/results';
@@ -46,7 +46,9 @@ function createScoredMatch(plannedMatch: PlannedMatch, ownerId: string): Match {
   );
   return {
     ...createBaseRecord({ ownerId, now: IMPORT_TIME, createId: () => id }),
-    ...ACTIVE_RESULT,
+    winnerParticipantIds: [],
+    isWinnerManual: false,
+    isForfeit: false,
     gameId,
     ruleSnapshot: rules,
     mode: competitors.some(({ memberIds }) => memberIds) ? 'teams' : 'individual',

@@ -155,25 +155,30 @@ export function completeDraft(
   game: ImportedGame | null,
   rules: GameRules | null,
 ): ImportedMatch {
-  const { statesWinners, ...fields } = draft;
+  const { id, formerId, startedAt, endedAt, status, notes, statesWinners } = draft;
   const leaderSeats = rules && !statesWinners ? getLeadingSeats(draft, rules) : [];
   const participants = draft.participants.map((participant, seat): ImportedParticipant => {
     const { players, team, score, rank, isWinner } = participant;
     const roundPoints = participant.roundPoints?.map((points) => points && roundScore(points));
     const total = roundPoints?.reduce<number>((sum, points) => sum + (points ?? 0), 0) ?? score;
     return {
-      id: deriveChildId(draft.id, 'participant', seat),
+      id: deriveChildId(id, 'participant', seat),
       players,
       playerNames: players.map(({ name }) => name),
       team,
       total: score === null ? null : roundScore(total ?? 0),
       roundPoints,
       rank,
-      isWinner: draft.status === 'finished' && (isWinner || leaderSeats.includes(seat)),
+      isWinner: status === 'finished' && (isWinner || leaderSeats.includes(seat)),
     };
   });
   return {
-    ...fields,
+    id,
+    formerId,
+    startedAt,
+    endedAt,
+    status,
+    notes,
     game,
     rules,
     participants,

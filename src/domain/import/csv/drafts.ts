@@ -33,7 +33,7 @@ export interface DraftContext {
 export interface SheetMatch extends Pick<MatchDraft, 'notes' | 'participants' | 'statesWinners'> {
   cells: MatchCells;
   date: ParsedDate;
-  /** Each player's key and the number in the file, in no particular order. */
+  /** Each player's key and the number in the file, sorted. */
   resultKeys: string[];
 }
 
@@ -136,7 +136,7 @@ export function readSheetMatch(cells: MatchCells, context: DraftContext): SheetM
   return {
     cells,
     date,
-    resultKeys,
+    resultKeys: resultKeys.sort(),
     participants: createParticipants(results, report),
     notes: limitNotes([...notes].join('\n').replaceAll('\r\n', '\n'), report),
     statesWinners: winners !== null || results.some(({ isWinner }) => isWinner),

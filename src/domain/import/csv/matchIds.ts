@@ -11,7 +11,7 @@ import { isHeaderOf } from './headerWords';
 
 /** Notes, winners and the order of columns are left out: editing them does not make a new match. */
 function describeContent({ date, resultKeys }: SheetMatch, gameName: string): string {
-  return [date.dayKey, date.timeKey, getNameKey(gameName), ...[...resultKeys].sort()].join('\n');
+  return [date.dayKey, date.timeKey, getNameKey(gameName), ...resultKeys].join('\n');
 }
 
 /** Version 1 read no game from a sheet whose "Game #" column comes before its "Game" column. */
