@@ -46,7 +46,7 @@ const StyledText = styled.Text<{
 `;
 
 /** Android limits the font size to `maxFontScale`, but scales the line height without limit. */
-function getLineHeight(fontSize: number, maxFontScale: number | null): number {
+export function getLineHeight(fontSize: number, maxFontScale: number | null): number {
   const lineHeight = Math.round(fontSize * (fontSize > 20 ? 1.22 : 1.35));
   if (Platform.OS !== 'android' || !maxFontScale) return lineHeight;
   return lineHeight * Math.min(1, maxFontScale / PixelRatio.getFontScale());

@@ -2,22 +2,32 @@ import {
   createContext,
   useContext,
   useEffect,
-  useRef,
+  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { animateValue, useAnimatedNumber } from './motion';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
 
 const ACTION_WIDTH = 80;
+const DRAG_THRESHOLD = 12;
+const SLIDE_DURATION_MS = 180;
+
+const Actions = styled.View<{ $width: number }>`
+  position: absolute;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  flex-direction: row;
+  width: ${({ $width }) => $width}px;
+`;
 
 const Action = styled(Touchable)<{ $tone: Tone }>`
   flex: 1;
@@ -35,16 +45,15 @@ interface SwipeAction {
   onPress: () => void;
 }
 
-const OnRowTouchContext = createContext<(row: SwipeableMethods | null) => void>(() => undefined);
+type OpenRowState = [openItemId: string | null, setOpenItemId: (itemId: string | null) => void];
 
-/** Closes an open `SwipeableRow` among its descendants when another one is touched. */
+const OpenRowContext = createContext<OpenRowState>([null, () => undefined]);
+
+/** At most one `SwipeableRow` among its descendants is open. */
 export function SwipeableGroup({ children }: { children: ReactNode }): ReactElement {
-  const lastRow = useRef<SwipeableMethods | null>(null);
-  function closeLastRow(touchedRow: SwipeableMethods | null): void {
-    if (lastRow.current !== touchedRow) lastRow.current?.close();
-    lastRow.current = touchedRow;
-  }
-  return <OnRowTouchContext value={closeLastRow}>{children}</OnRowTouchContext>;
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const state = useMemo((): OpenRowState => [openItemId, setOpenItemId], [openItemId]);
+  return <OpenRowContext value={state}>{children}</OpenRowContext>;
 }
 
 interface SwipeableRowProps {
@@ -57,11 +66,34 @@ interface SwipeableRowProps {
 
 export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): ReactElement {
   const { colors } = useTheme();
-  const row = useRef<SwipeableMethods>(null);
-  const onRowTouch = useContext(OnRowTouchContext);
-  // Most rows are never swiped, and their buttons would double what a list renders.
-  const [hasBeenDragged, setHasBeenDragged] = useState(false);
-  useEffect(() => row.current?.reset(), [itemId]);
+  const [openItemId, setOpenItemId] = useContext(OpenRowContext);
+  const isOpen = openItemId === itemId;
+  const width = ACTION_WIDTH * actions.length;
+  const offset = useAnimatedNumber(0);
+  const [dragStart, setDragStart] = useState<number | null>(null);
+
+  useEffect(() => {
+    if (!isOpen) offset.setValue(0);
+  }, [isOpen, offset]);
+
+  const closeRow = (): void =>
+    animateValue(offset, { to: 0, duration: SLIDE_DURATION_MS }, () => setOpenItemId(null));
+  const getOffset = (translationX: number): number =>
+    Math.max(-width, Math.min(0, (dragStart ?? 0) + translationX));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onStart(() => {
+      setDragStart(isOpen ? -width : 0);
+      setOpenItemId(itemId);
+    })
+    .onUpdate(({ translationX }) => offset.setValue(getOffset(translationX)))
+    .onEnd(({ translationX }) => {
+      if (getOffset(translationX) > -width / 2) closeRow();
+      else animateValue(offset, { to: -width, duration: SLIDE_DURATION_MS });
+      setDragStart(null);
+    });
 
   function renderAction({ icon, label, isDestructive, onPress }: SwipeAction): ReactElement {
     const tone = isDestructive ? 'error' : 'info';
@@ -72,7 +104,7 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): 
         aria-label={label}
         focusable={false}
         onPress={() => {
-          row.current?.close();
+          setOpenItemId(null);
           onPress();
         }}
       >
@@ -91,18 +123,28 @@ export function SwipeableRow({ itemId, actions, children }: SwipeableRowProps): 
   }
 
   return (
-    <ReanimatedSwipeable
-      ref={row}
-      overshootRight={false}
-      childrenContainerStyle={{ backgroundColor: colors.surface }}
-      onSwipeableOpenStartDrag={() => setHasBeenDragged(true)}
-      renderRightActions={() => (
-        <View aria-hidden style={{ flexDirection: 'row', width: ACTION_WIDTH * actions.length }}>
-          {hasBeenDragged && actions.map(renderAction)}
-        </View>
+    <View>
+      {/* Most rows are never swiped, and their buttons would double what a list renders. */}
+      {isOpen && (
+        <Actions aria-hidden $width={width}>
+          {actions.map(renderAction)}
+        </Actions>
       )}
-    >
-      <View onTouchStart={() => onRowTouch(row.current)}>{children}</View>
-    </ReanimatedSwipeable>
+      <GestureDetector gesture={dragGesture}>
+        <Animated.View
+          style={{ backgroundColor: colors.surface, transform: [{ translateX: offset }] }}
+        >
+          {children}
+          {isOpen && (
+            <Pressable
+              aria-hidden
+              accessible={false}
+              style={StyleSheet.absoluteFill}
+              onPress={closeRow}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }

@@ -1,17 +1,12 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView } from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, ScrollView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Column, Fill, Row } from '../components/layout';
+import { animateValue, useAnimatedNumber } from '../components/motion';
 import { useGuardedPress } from '../components/useGuardedPress';
 import { translate } from '../translations/translate';
 import { Overlay } from './Overlay';
@@ -19,7 +14,7 @@ import { Overlay } from './Overlay';
 const INITIAL_OFFSET = 320;
 const CLOSE_DRAG_DISTANCE = 90;
 const MIN_BOTTOM_PADDING = 12;
-const TIMING = { duration: 200 };
+const SLIDE_TO_REST = { to: 0, duration: 200 };
 const CONTAINER_STYLE = { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' } as const;
 const SLIDER_STYLE = { flexShrink: 1, width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
@@ -88,19 +83,16 @@ export function Sheet({
   const bottomPadding = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
   const pressBackdrop = useGuardedPress('backdrop', () => onClose());
   // Mounted at its resting position, so that a dropped animation cannot leave it half hidden.
-  const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-
-  useLayoutEffect(() => {
-    offset.set(withSequence(withTiming(INITIAL_OFFSET, { duration: 0 }), withTiming(0, TIMING)));
-  }, [offset]);
+  const offset = useAnimatedNumber(0);
+  const slideStyle = { transform: [{ translateY: offset }] };
+  useLayoutEffect(() => animateValue(offset, { ...SLIDE_TO_REST, from: INITIAL_OFFSET }), [offset]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(10)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => offset.setValue(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      offset.set(withTiming(0, TIMING));
+      animateValue(offset, SLIDE_TO_REST);
       if (translationY > CLOSE_DRAG_DISTANCE) onClose();
     });
 

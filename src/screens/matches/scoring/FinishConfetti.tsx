@@ -1,13 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { Animated, Easing, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { animateValue, useAnimatedNumber, useReducedMotion } from '../../../components/motion';
 import { useServices } from '../../../containers/ServicesContext';
 import type { Match } from '../../../domain/records/match';
 import { getPartTimestamp } from '../../../domain/records/parts';
@@ -15,7 +8,7 @@ import { PLAYER_COLORS } from '../../../domain/roster/colors';
 
 const MAX_RESULT_AGE_MS = 2_000;
 const PIECE_COUNT = 28;
-const TIMING = { duration: 1_600, easing: Easing.in(Easing.quad) };
+const FALL = { to: 1, duration: 1_600, easing: Easing.in(Easing.quad) };
 // The R2 low-discrepancy sequence scatters the pieces evenly.
 const [X_STEP, SPEED_STEP] = [0.754878, 0.56984];
 const LAYER_STYLE = { pointerEvents: 'none', overflow: 'hidden' } as const;
@@ -27,30 +20,25 @@ const PIECE_STYLE = {
   borderRadius: 2,
 } as const;
 
-function Piece({
-  index,
-  progress,
-}: {
-  index: number;
-  progress: SharedValue<number>;
-}): ReactElement {
+function Piece({ index, progress }: { index: number; progress: Animated.Value }): ReactElement {
   const { width, height } = useWindowDimensions();
   const speed = 0.4 + 0.6 * ((index * SPEED_STEP) % 1);
-  const fallStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, 4 * (1 - progress.get())),
+  const angles = [index * 67, index * 67 + speed * 900].map((angle) => `${angle}deg`);
+  const fallStyle = {
+    opacity: progress.interpolate({ inputRange: [0, 0.75, 1], outputRange: [1, 1, 0] }),
     transform: [
-      { translateY: progress.get() * speed * height },
-      { rotate: `${index * 67 + progress.get() * speed * 900}deg` },
+      { translateY: Animated.multiply(progress, speed * height) },
+      { rotate: progress.interpolate({ inputRange: [0, 1], outputRange: angles }) },
     ],
-  }));
+  };
   const left = ((index * X_STEP) % 1) * width;
   const backgroundColor = PLAYER_COLORS[index % PLAYER_COLORS.length];
   return <Animated.View style={[PIECE_STYLE, { left, backgroundColor }, fallStyle]} />;
 }
 
 function Confetti(): ReactElement {
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, TIMING)), [progress]);
+  const progress = useAnimatedNumber(0);
+  useEffect(() => animateValue(progress, FALL), [progress]);
   return (
     <View aria-hidden testID="confetti" style={[StyleSheet.absoluteFill, LAYER_STYLE]}>
       {Array.from({ length: PIECE_COUNT }, (_, index) => (

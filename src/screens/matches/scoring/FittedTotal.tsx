@@ -1,17 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, Easing } from 'react-native';
 import styled from 'styled-components/native';
-import { AppText } from '../../../components/AppText';
+import { AppText, getLineHeight } from '../../../components/AppText';
+import { animateValue, useAnimatedNumber, useReducedMotion } from '../../../components/motion';
 import { formatNumber } from '../../../formatters/format';
 
 const MAX_STEP_COUNT = 5;
-const TIMING = { duration: 450, easing: Easing.out(Easing.cubic) };
+const ROLL = { to: 0, duration: 450, easing: Easing.out(Easing.cubic) };
 const TEXT_PROPS = {
   weight: 'bold',
   color: 'onScoreTile',
@@ -52,13 +47,10 @@ function RollingTotal({
   size,
   steps,
 }: FittedTotalProps & { steps: number[] }): ReactElement {
-  const lineOffset = useSharedValue(steps.length);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ translateY: `${lineOffset.get() * 100}%` as const }],
-  }));
-  useEffect(() => lineOffset.set(withTiming(0, TIMING)), [lineOffset]);
+  const offset = useAnimatedNumber(steps.length * getLineHeight(size, null));
+  useEffect(() => animateValue(offset, ROLL), [offset]);
   return (
-    <Animated.View style={style}>
+    <Animated.View style={{ transform: [{ translateY: offset }] }}>
       <EarlierValues aria-hidden>
         <AppText {...TEXT_PROPS} size={size}>
           {steps.map(formatNumber).join('\n')}

@@ -1,15 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row } from '../../../components/layout';
+import { animateValue, useAnimatedNumber } from '../../../components/motion';
 import { formatOrdinal } from '../../../formatters/format';
 
 export const PANEL_TEXT_PROPS = {
@@ -63,14 +58,17 @@ export function MarkPill({ icon, label }: { icon: IconName; label?: string }): R
 }
 
 function Crown({ size, isCelebrated }: { size: number; isCelebrated: boolean }): ReactElement {
-  const lift = useSharedValue(0);
-  const style = useAnimatedStyle(() => ({
-    transform: [{ scale: 1 + lift.get() }, { rotate: `${lift.get() * -18}deg` }],
-  }));
-  // Reanimated skips both steps under reduced motion.
+  const progress = useAnimatedNumber(0);
+  const inputRange = [0, 0.3, 1];
+  const style = {
+    transform: [
+      { scale: progress.interpolate({ inputRange, outputRange: [1, 2, 1] }) },
+      { rotate: progress.interpolate({ inputRange, outputRange: ['0deg', '-18deg', '0deg'] }) },
+    ],
+  };
   useEffect(() => {
-    if (isCelebrated) lift.set(withSequence(withTiming(1, { duration: 180 }), withSpring(0)));
-  }, [isCelebrated, lift]);
+    if (isCelebrated) animateValue(progress, { from: 0, to: 1, duration: 600 });
+  }, [isCelebrated, progress]);
   return (
     <Animated.View style={style}>
       <Icon name="crown" size={size} color="trophy" />

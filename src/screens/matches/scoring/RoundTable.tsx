@@ -1,12 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { Animated, type ScrollView, useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
+import { useScrollOffset } from '../../../components/motion';
 import type { Match } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
 import { Card } from '../../../components/layout';
@@ -93,9 +89,7 @@ export function RoundTable({
 }: RoundTableProps): ReactElement {
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [viewportWidth, setViewportWidth] = useState(windowWidth - HORIZONTAL_MARGIN);
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
-  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
+  const { offsetX, onScroll } = useScrollOffset();
 
   const rounds = listNumberedRounds(match);
   const names = profiles.map(({ name }) => name);
@@ -104,7 +98,7 @@ export function RoundTable({
   const columnWidth = (contentWidth - NUMBER_COLUMN_WIDTH) / profiles.length;
   const shortNames = fitNames(profiles, columnWidth - HEADER_NAME_INSET, 13 * textScale);
 
-  const scrollView = useRef<Animated.ScrollView>(null);
+  const scrollView = useRef<ScrollView>(null);
   const focusedOffset = Math.max(0, (focusedSeat - 1) * columnWidth);
   useEffect(() => {
     scrollView.current?.scrollTo({ x: focusedOffset, animated: false });
@@ -121,14 +115,14 @@ export function RoundTable({
           ref={scrollView}
           horizontal
           bounces={false}
-          onScroll={handleScroll}
+          onScroll={onScroll}
           scrollEventThrottle={16}
         >
           <View style={{ width: contentWidth }}>
             <RoundTableHeader
               title={title}
               columns={profiles.map(({ color }, seat) => ({ color, name: shortNames[seat] ?? '' }))}
-              pinnedStyle={pinnedStyle}
+              scrollOffset={offsetX}
             />
             <FlashList
               data={rounds}
@@ -139,7 +133,7 @@ export function RoundTable({
               renderItem={({ item }) => (
                 <RoundTableRow
                   row={createTableRow(match, names, item, wording, !!onPressRound)}
-                  pinnedStyle={pinnedStyle}
+                  scrollOffset={offsetX}
                   onPress={onPressRound}
                 />
               )}

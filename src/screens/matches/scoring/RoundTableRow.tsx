@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
-import Animated, { type AnimatedStyle } from 'react-native-reanimated';
+import { Animated, type ViewStyle } from 'react-native';
 import styled, { css, useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { ColorDot, Row } from '../../../components/layout';
@@ -64,11 +63,11 @@ const NextBox = styled.View`
 
 interface PinnedProps {
   /** Offsets the first cell by the horizontal scroll position, which keeps it in view. */
-  pinnedStyle: AnimatedStyle<ViewStyle>;
+  scrollOffset: Animated.Value;
 }
 
 function PinnedCell({
-  pinnedStyle,
+  scrollOffset,
   fill,
   children,
 }: PinnedProps & { fill: ColorName; children: ReactNode }): ReactElement {
@@ -80,7 +79,11 @@ function PinnedCell({
     justifyContent: 'center',
     backgroundColor: colors[fill],
   } as const;
-  return <Animated.View style={[style, pinnedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[style, { transform: [{ translateX: scrollOffset }] }]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 interface RoundTableHeaderProps extends PinnedProps {
@@ -91,12 +94,12 @@ interface RoundTableHeaderProps extends PinnedProps {
 export const RoundTableHeader = memo(function RoundTableHeader({
   title,
   columns,
-  pinnedStyle,
+  scrollOffset,
 }: RoundTableHeaderProps): ReactElement {
   const textProps = { ...CAPTION_PROPS, variant: 'small', weight: 'semibold' } as const;
   return (
     <HeaderRow aria-hidden>
-      <PinnedCell pinnedStyle={pinnedStyle} fill="surfaceMuted">
+      <PinnedCell scrollOffset={scrollOffset} fill="surfaceMuted">
         <AppText {...textProps}>{title}</AppText>
       </PinnedCell>
       {columns.map(({ name, color }, seat) => (
@@ -136,13 +139,13 @@ interface RoundTableRowProps extends PinnedProps {
 
 export const RoundTableRow = memo(function RoundTableRow({
   row: { roundId, heading, caption, cells, accessibilityLabel },
-  pinnedStyle,
+  scrollOffset,
   onPress,
 }: RoundTableRowProps): ReactElement {
   const touchedSeat = useRef(0);
   const content = (
     <>
-      <PinnedCell pinnedStyle={pinnedStyle} fill="surface">
+      <PinnedCell scrollOffset={scrollOffset} fill="surface">
         <AppText {...CAPTIONED_TEXT_PROPS} variant="small" color="textMuted" isNumeric>
           {heading}
         </AppText>

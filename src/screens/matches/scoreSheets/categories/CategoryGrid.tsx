@@ -1,13 +1,8 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedRef,
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Card, Column, Fill, Row } from '../../../../components/layout';
+import { useScrollOffset } from '../../../../components/motion';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
 import { GridRowCells, GridRowLabel, MAX_GRID_FONT_SCALE } from './GridCells';
@@ -74,12 +69,9 @@ export const CategoryGrid = memo(function CategoryGrid({
   const { gutter } = useTheme();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * gutter);
-  const cellScroller = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.x));
-  const headerStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: -scrollOffset.get() }],
-  }));
+  const cellScroller = useRef<ScrollView>(null);
+  const { offsetX, onScroll } = useScrollOffset();
+  const headerStyle = { transform: [{ translateX: Animated.multiply(offsetX, -1) }] };
 
   const rows = listGridRows(view, activeSeat);
   const textScale = Math.max(1, Math.min(fontScale, MAX_GRID_FONT_SCALE));
@@ -109,7 +101,7 @@ export const CategoryGrid = memo(function CategoryGrid({
           ref={cellScroller}
           horizontal
           bounces={false}
-          onScroll={handleScroll}
+          onScroll={onScroll}
           scrollEventThrottle={16}
         >
           <View style={{ width: contentWidth }}>

@@ -1,9 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../../../components/AppText';
 import { Fill, Row } from '../../../../components/layout';
+import { useReducedMotion } from '../../../../components/motion';
 import { ProgressBar } from '../../../../components/ProgressBar';
 import { Touchable } from '../../../../components/Touchable';
 import { formatSignedNumber } from '../../../../formatters/format';
