@@ -3,10 +3,12 @@ import {
   getKnownEntrantIds,
   type Fixture,
 } from '../../src/domain/championship/fixtures';
+import { getFormatModule } from '../../src/domain/championship/formats';
 import { computeProgress, type ChampionshipProgress } from '../../src/domain/championship/progress';
 import type { Championship } from '../../src/domain/records/championship';
 import type { Match } from '../../src/domain/records/match';
 import { createRoster } from '../../src/domain/roster/roster';
+import { runTask } from '../../src/domain/task';
 import type { MatchOptions, RecordBuilder } from './recordBuilder';
 
 type FixtureOptions = Omit<MatchOptions, 'game' | 'competitors'>;
@@ -64,4 +66,26 @@ export function playFixtures(
       matches.push(addFixtureMatch(builder, championship, fixture, options));
     }
   }
+}
+
+/** Stores the pairing of the round that is due. */
+export function drawNextRound(builder: RecordBuilder, championship: Championship): void {
+  const progress = getProgress(builder, championship);
+  const roundNumber = progress.draw?.dueRoundNumber;
+  const task = getFormatModule(championship.format).drawRound?.(progress, progress.entrants);
+  if (!roundNumber || !task) throw new Error(`No round is due in "${championship.name}"`);
+  championship.pairings[roundNumber] = runTask(task);
+}
+
+/** Draws and plays `roundCount` rounds of Swiss or of rotating partners. */
+export function playDrawnRounds(
+  builder: RecordBuilder,
+  championship: Championship,
+  roundCount: number,
+  getOptions?: (fixture: Fixture, index: number) => FixtureOptions,
+): Match[] {
+  return Array.from({ length: roundCount }).flatMap(() => {
+    drawNextRound(builder, championship);
+    return playFixtures(builder, championship, Infinity, getOptions);
+  });
 }
