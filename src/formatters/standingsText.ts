@@ -37,8 +37,8 @@ export function formatCell(row: TableRow, column: StandingsColumn): string {
 /** Always has one decimal, so that a column of averages lines up: "9.0" under "9.5". */
 function formatAverage(value: number): string {
   const text = formatNumber(value);
-  const zeroFraction = formatNumber(0.5).slice(1, 2) + formatNumber(0);
-  return text.at(-2) === zeroFraction[0] ? text : text + zeroFraction;
+  const decimalSeparator = formatNumber(0.5).charAt(1);
+  return text.at(-2) === decimalSeparator ? text : `${text}${decimalSeparator}0`;
 }
 
 export function describeTieBreak(

@@ -10,10 +10,12 @@ import {
 } from '../../src/store/championships/championshipSelectors';
 import {
   addChampionship,
+  drawRound,
   ensureFixtureMatch,
   keepFixtureMatch,
   updateDecisions,
 } from '../../src/store/championships/championshipThunks';
+import { withdrawFromChampionship } from '../../src/store/championships/entrantThunks';
 import { saveRound, updateMatch } from '../../src/store/matches/matchThunks';
 import { addPlayer, addTeam } from '../../src/store/roster/rosterThunks';
 import { connectivityChanged } from '../../src/store/sync/syncSlice';
@@ -108,6 +110,23 @@ test('two devices run a cup from the draw to the champion, one of them offline',
   }
 });
 
+test('the rules accept a pairing and a withdrawal from their owner, and both reach the other device', async () => {
+  const { first, second, seedIds } = await createCup({ kind: 'swiss', roundCount: 3 });
+  const { id } = getChampionship(first);
+
+  await first.dispatch(drawRound(id, 1));
+  second.dispatch(withdrawFromChampionship(id, seedIds[0]));
+  await syncDevices(first, second);
+
+  for (const device of [first, second])
+    expect(getProgress(device).fixtures.map(({ isForfeit }) => isForfeit)).toEqual([
+      true,
+      false,
+      false,
+      false,
+    ]);
+});
+
 describe('a quarter-final that an offline device finished first, with the other winner', () => {
   /** The online device has played the cup to its end, and seed 1 is its champion. */
   async function createConflict() {
@@ -128,8 +147,8 @@ describe('a quarter-final that an offline device finished first, with the other 
       expect(getProgress(device).conflicts).toMatchObject([
         { kind: 'duplicate', fixture: { winnerIds: [seedIds[7]] } },
         { kind: 'wrong_entrants', fixture: { stage: { slotCount: 4 } } },
+        { kind: 'wrong_entrants', fixture: { stage: { slotCount: 2 } } },
         { kind: 'on_hold', fixture: { stage: { kind: 'third_place' } } },
-        { kind: 'on_hold', fixture: { stage: { slotCount: 2 } } },
       ]);
     }
   });

@@ -3,7 +3,7 @@ import { drawNextRound, playDrawnRounds, playFixtures } from '../../dev/sample/c
 import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
 
 const NAMES = 'Ana Ben Carla Diego Eva Femi Gus Hana Ines José Kai Lena Malik Noor'.split(' ');
-const ICONS = ['cat', 'dog', undefined, 'rocket'];
+const ICONS = ['cat', 'dog', undefined, 'rocket-launch'];
 const TELEVISION_VIEWPORT = { width: 1180, height: 664 };
 
 function getHeading(page, name) {
@@ -109,7 +109,10 @@ test('rotating partners with entrant changes', async ({ page }) => {
 
 test('Swiss of 64 with long names', async ({ page }) => {
   await openChampionship(page, (builder) => {
-    const names = Array.from({ length: 64 }, (_, index) => `Maximiliana Oyelaran-White ${index + 1}`);
+    const names = Array.from(
+      { length: 64 },
+      (_, index) => `Maximiliana Oyelaran-White ${index + 1}`,
+    );
     const championship = builder.addChampionship({
       name: 'Friday Open at the Riverside Community Hall',
       game: builder.addGame('dominoes'),
@@ -128,7 +131,10 @@ test('Swiss of 64 with long names', async ({ page }) => {
 
 test('big screen of a series, during a match and after its end', async ({ page }) => {
   await openChampionship(page, (builder) => {
-    const [game, competitors] = [builder.addGame('dominoes'), builder.addPlayers(...NAMES.slice(0, 4))];
+    const [game, competitors] = [
+      builder.addGame('dominoes'),
+      builder.addPlayers(...NAMES.slice(0, 4)),
+    ];
     const { id } = builder.addChampionship({
       name: 'Friday Series',
       game,

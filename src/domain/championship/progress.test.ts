@@ -204,6 +204,21 @@ describe('knockout', () => {
     expect(cup.getProgress().conflicts).toMatchObject([{ kind: 'on_hold', match: final }]);
   });
 
+  test('a final on hold no longer counts once its sides are to meet earlier', () => {
+    const cup = createCup(6, GROUPS);
+    const [ana, ben, carla, diego] = cup.players.map(({ id }) => id);
+    cup.play();
+    cup.championship.decisions.qualifierIds = [ana, ben, carla, diego];
+    const final = cup.play().at(-1);
+
+    cup.championship.decisions.qualifierIds = [ana, diego, carla, ben];
+
+    expect(cup.getProgress().conflicts.at(-1)).toMatchObject({
+      kind: 'wrong_entrants',
+      match: final,
+    });
+  });
+
   test('the final counts again when the correction is taken back', () => {
     const cup = createCup(4, KNOCKOUT);
     const [semiFinal] = cup.play();
@@ -271,13 +286,26 @@ describe('groups, then knockout', () => {
     expect(listSemiFinals(cup).flat()).toEqual(expect.arrayContaining(['Eva', 'Diego']));
   });
 
+  test('seeds the picked entrants alike in whichever order they were picked', () => {
+    const cup = createCupWithTiedGroup();
+    const pickedIds = [cup.players[4].id, cup.players[3].id];
+    const { tables } = cup.getProgress().league;
+
+    expect(decideQualifiers(tables, 2, pickedIds)).toEqual(
+      decideQualifiers(tables, 2, pickedIds.reverse()),
+    );
+  });
+
   test('reports a corrected group result, and keeps the bracket until asked', () => {
     const cup = createCup(6, GROUPS);
     const [diegoAgainstEva] = cup.play();
     confirmQualifiers(cup);
     cup.editMatch(diegoAgainstEva, swapScores);
 
-    expect(cup.getProgress().qualifierStatus).toBe('changed');
+    expect(cup.getProgress()).toMatchObject({
+      qualifierStatus: 'changed',
+      qualifierChangeCause: 'result',
+    });
     expect(listSemiFinals(cup).flat()).toContain('Diego');
   });
 });
@@ -324,6 +352,25 @@ describe('series', () => {
     cup.players[3].mergedIntoId = cup.players[0].id;
 
     expect(listRows(cup)).toEqual(['1 Ana 20', '2 Ben 12', '2 Carla 12']);
+  });
+
+  test('keeps a match in its position when it is reopened and finished a week later', () => {
+    const cup = createCup(4, { kind: 'series' });
+    const options = {
+      game: cup.game,
+      competitors: cup.players,
+      championshipId: cup.championship.id,
+      rounds: [[100, 80, 60, 40]],
+    };
+    const matches = [1e6, 2e6, 3e6].map((startedAt) =>
+      cup.builder.addMatch({ ...options, startedAt }),
+    );
+    cup.editMatch(matches[0], reopenMatch);
+    expect(cup.getProgress().series.matches.at(-1)).toBe(matches[0]);
+
+    cup.editMatch(matches[0], (match, now) => finishMatch({ ...match, durationMs: null }, {}, now));
+
+    expect(cup.getProgress().series.matches.at(-1)).toBe(matches[0]);
   });
 
   test('has a champion only once the organiser ends it', () => {

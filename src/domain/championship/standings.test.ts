@@ -179,3 +179,48 @@ test('does not depend on the order of the results', () => {
     { seed: 6 },
   );
 });
+
+test('most wins puts one win above two draws', () => {
+  const results = [
+    createResult('a', 50, 'c', 50),
+    createResult('a', 50, 'd', 50),
+    createResult('b', 60, 'c', 50),
+  ];
+
+  expect(listRanks(computeRows('abcd', results, { tieBreaks: ['most_wins'] }))).toBe('1b 2a 3c 3d');
+});
+
+test('score difference among the tied ignores their other matches', () => {
+  const results = [
+    ...CIRCULAR_RESULTS,
+    ...[...'abc'].map((id) => createResult(id, id === 'c' ? 900 : 100, 'd', 0)),
+  ];
+
+  expect(listRanks(computeRows('abcd', results, { tieBreaks: ['tied_score_difference'] }))).toBe(
+    '1b 2a 3c 4d',
+  );
+});
+
+test('Buchholz prefers the entrant whose opponents have more points', () => {
+  const results = [createResult('a', 1, 'd', 0), createResult('b', 1, 'c', 0)];
+
+  const rows = computeRows('abcd', results, {
+    tieBreaks: ['buchholz'],
+    byeIds: ['c'],
+    pointsForWin: 3,
+  });
+
+  expect(rows.slice(0, 3).map(({ entrantId, buchholz }) => entrantId + buchholz)).toEqual([
+    'b3',
+    'c3',
+    'a0',
+  ]);
+});
+
+test('a bye is worth a win', () => {
+  expect(computeRows('ab', [], { byeIds: ['b'] })[0]).toMatchObject({
+    entrantId: 'b',
+    winCount: 1,
+    standingPoints: 2,
+  });
+});

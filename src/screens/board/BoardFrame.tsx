@@ -16,6 +16,15 @@ import { darkTheme } from '../../theme/themes';
 import { translate } from '../../translations/translate';
 import { BoardText, useBoardScale } from './boardParts';
 
+// Larger than the display, so that the gradient's brightest corner lies outside it.
+const GROUND_STYLE = {
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  right: '-16%',
+  bottom: '-16%',
+} as const;
+
 interface BoardFrameProps {
   game: PlayableGame | undefined;
   title: string;
@@ -42,10 +51,10 @@ export function BoardFrame({ game, title, subtitle, children }: BoardFrameProps)
   return (
     <ThemeProvider theme={darkTheme}>
       <StatusBar hidden />
-      <GradientFill name="action" />
       <View
         style={{
           flex: 1,
+          overflow: 'hidden',
           gap: 16 * scale,
           paddingTop: Math.max(insets.top, 24 * scale),
           paddingBottom: Math.max(insets.bottom, 24 * scale),
@@ -53,6 +62,9 @@ export function BoardFrame({ game, title, subtitle, children }: BoardFrameProps)
           paddingRight: Math.max(insets.right, margin),
         }}
       >
+        <View style={GROUND_STYLE}>
+          <GradientFill name="action" />
+        </View>
         <Row $gap={16 * scale}>
           <GameCoverTile game={game} size={58 * scale} />
           <Fill>

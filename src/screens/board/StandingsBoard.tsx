@@ -61,9 +61,17 @@ export function StandingsBoard({ sections, roster }: StandingsBoardProps): React
               </BoardText>
               <AvatarStack members={members} size={Math.round(32 * scale)} maxCount={2} />
               <Fill>
-                <BoardText size={name.length > 16 ? 18 : 24} numberOfLines={2}>
+                <BoardText
+                  size={name.length > 16 ? 18 : 24}
+                  numberOfLines={row.isWithdrawn ? 1 : 2}
+                >
                   {name}
                 </BoardText>
+                {row.isWithdrawn && (
+                  <BoardText {...labelProps}>
+                    {translate('championships.entrants.withdrawn')}
+                  </BoardText>
+                )}
               </Fill>
               <BoardText size={24} weight="regular" color="onColorSecondary" isNumeric>
                 {formatCell(row, 'playedCount')}

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 
@@ -34,8 +34,21 @@ export function BoardText({
   );
 }
 
-export const BoardPanel = styled.View`
+const PanelFrame = styled.View`
   border-radius: ${({ theme }) => theme.radii.card + 4}px;
-  background-color: ${({ theme }) => theme.colors.onColorFill};
   overflow: hidden;
 `;
+
+const PanelFill = styled.View`
+  background-color: ${({ theme }) => theme.colors.onColorFill};
+  opacity: 0.55;
+`;
+
+export function BoardPanel({ children, ...viewProps }: ViewProps): ReactElement {
+  return (
+    <PanelFrame {...viewProps}>
+      <PanelFill style={StyleSheet.absoluteFill} />
+      {children}
+    </PanelFrame>
+  );
+}

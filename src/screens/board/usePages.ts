@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { translate } from '../../translations/translate';
 
 const PAGE_DURATION_MS = 8_000;

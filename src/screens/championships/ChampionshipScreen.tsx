@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { GameCoverTile } from '../../components/covers/GameCover';
 import { HeaderIconButton } from '../../components/IconButton';
+import { Fill, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useShowToast } from '../../components/Toast';
@@ -34,6 +37,7 @@ import { hasStatus, StatusHeader } from './StatusHeader';
 import { useChampionshipExport } from './useChampionshipExport';
 
 const SYNC_INTERVAL_MS = 15_000;
+const MIN_WIDTH_FOR_COVER = 350;
 
 type OpenSheet =
   | { kind: 'menu' | 'edit' | 'qualifiers' | 'seriesMatch' }
@@ -60,6 +64,8 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
   const dispatch = useAppDispatch();
   const { isExporting, exportPdf } = useChampionshipExport(view);
   const isShort = useIsShortWindow();
+  const { width, fontScale } = useWindowDimensions();
+  const hasCover = width / fontScale >= MIN_WIDTH_FOR_COVER;
   const showToast = useShowToast();
   const { panelNames } = FORMAT_VIEWS[format.kind];
   const [panelName, setPanelName] = useState(
@@ -120,14 +126,19 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
       footer={!isShort && nextAction}
     >
       <Toolbar>
-        <SegmentedControl
-          options={panelNames.map((value) => ({
-            value,
-            label: translate(`championships.views.${value}`),
-          }))}
-          value={panelName}
-          onChange={setPanelName}
-        />
+        <Row>
+          {hasCover && <GameCoverTile game={view.game} size={46} />}
+          <Fill>
+            <SegmentedControl
+              options={panelNames.map((value) => ({
+                value,
+                label: translate(`championships.views.${value}`),
+              }))}
+              value={panelName}
+              onChange={setPanelName}
+            />
+          </Fill>
+        </Row>
         {isExporting && <Notice tone="info" message={translate('championships.menu.exporting')} />}
       </Toolbar>
       <Panel

@@ -5,7 +5,7 @@ import type { IconName } from '../../components/Icon';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { Fixture } from '../../domain/championship/fixtures';
 import { getNextFixture, type ChampionshipView } from '../../domain/championship/progress';
-import { describePairing, describeStage } from '../../formatters/championshipText';
+import { describePairing, describeStage, describeTable } from '../../formatters/championshipText';
 import { joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { useDrawRound } from './useDrawRound';
@@ -40,7 +40,11 @@ function suggestAction(
       label: translate(
         `championships.fixture.${fixture.status === 'active' ? 'resumeNext' : 'playNext'}`,
       ),
-      caption: joinDetails(describeStage(fixture.stage), describePairing(roster, fixture)),
+      caption: joinDetails(
+        describeStage(fixture.stage),
+        describeTable(fixture),
+        describePairing(roster, fixture),
+      ),
       onPress: () => handlers.onPlayFixture(fixture),
     };
   }

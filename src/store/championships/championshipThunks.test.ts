@@ -8,6 +8,8 @@ import {
 } from '../../../tests/support/syncDevice';
 import { getKnownEntrantIds } from '../../domain/championship/fixtures';
 import { filterCountedMatches } from '../../domain/statistics/countedMatches';
+import { selectUsage } from '../roster/rosterSelectors';
+import { selectStatisticsSource } from '../stats/statsSelectors';
 import { selectChampionship, selectProgress } from './championshipSelectors';
 import {
   addChampionship,
@@ -15,6 +17,7 @@ import {
   ensureFixtureMatch,
   forfeitFixture,
   keepFixtureMatch,
+  restoreFixtureMatches,
   updateChampionship,
 } from './championshipThunks';
 
@@ -99,6 +102,33 @@ describe('two devices', () => {
       expect(device.getProgress().fixtures[0].totals).toEqual([50, 101]);
       expect(device.getRecords().matches.map(({ deleted }) => deleted)).toEqual([false, false]);
     }
+  });
+
+  test('count a duplicate once in statistics and in the Players list, before and after the choice', async () => {
+    const { devices, matches } = await playSameFixture();
+    const [device] = devices;
+    const readCounts = () => ({
+      matchIds: selectStatisticsSource(device.getState()).matches.map(({ id }) => id),
+      playedCount: selectUsage(device.getState()).get(matches[0].participants[0].playerId)
+        .playedCount,
+    });
+    expect(readCounts()).toEqual({ matchIds: [matches[0].id], playedCount: 1 });
+
+    device.dispatch(keepFixtureMatch(device.getProgress().fixtures[0], matches[1]));
+
+    expect(readCounts()).toEqual({ matchIds: [matches[1].id], playedCount: 1 });
+  });
+
+  test('ask again after the choice is undone', async () => {
+    const { devices } = await playSameFixture();
+    const [fixture] = devices[0].getProgress().fixtures;
+    devices[0].dispatch(keepFixtureMatch(fixture, fixture.matches[1]));
+
+    devices[0].dispatch(restoreFixtureMatches(fixture.matches));
+
+    expect(devices[0].getProgress().conflicts).toMatchObject([
+      { kind: 'duplicate', fixture: { totals: [104, 77] } },
+    ]);
   });
 
   test('that each keep a different result end with the later choice', async () => {

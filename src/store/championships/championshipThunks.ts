@@ -18,7 +18,7 @@ import type { Match } from '../../domain/records/match';
 import { editRecord, touchRecord } from '../../domain/records/parts';
 import { computeRatings, INITIAL_RATING } from '../../domain/statistics/ratings';
 import { addMatch, updateMatch, updateMatchFields } from '../matches/matchThunks';
-import { selectHistoryMatches } from '../records/matchSelectors';
+import { selectHistoryMatches, selectMatch } from '../records/matchSelectors';
 import { selectRoster } from '../records/recordSelectors';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext, ensureGameRecord } from '../records/recordThunks';
@@ -191,7 +191,10 @@ export function restoreFixtureMatches(matches: readonly Match[]): AppThunk {
  * kept match too, so that the later choice wins when two devices choose differently.
  */
 export function keepFixtureMatch(fixture: Fixture, keptMatch: Match): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
+    // Another device's choice can arrive while this one is being made.
+    if (selectMatch(getState(), keptMatch.id)?.status === 'abandoned')
+      dispatch(restoreFixtureMatches([keptMatch]));
     for (const { id } of fixture.matches) {
       dispatch(
         updateMatch(id, (match, { now }) =>

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/layout';
+import { ListCard } from '../../../components/ListCard';
 import { useShowToast } from '../../../components/Toast';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import { getEntrantName } from '../../../formatters/championshipText';
@@ -13,6 +17,10 @@ import {
 } from '../../../store/championships/entrantThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { translate } from '../../../translations/translate';
+
+const Consequence = styled(Row)`
+  padding: 12px 14px;
+`;
 
 interface EntrantChangeProps {
   view: ChampionshipView;
@@ -41,11 +49,14 @@ export function WithdrawSheet({ view, entrantId, onClose }: EntrantChangeProps):
         />
       }
     >
-      {describeWithdrawal(view, entrantId).map((sentence, index) => (
-        <AppText key={sentence} color={index === 0 ? 'textPrimary' : 'textSecondary'}>
-          {sentence}
-        </AppText>
-      ))}
+      <ListCard>
+        {describeWithdrawal(view, entrantId).map((sentence) => (
+          <Consequence key={sentence} $gap={10}>
+            <Icon name="arrow-right" size={18} color="textMuted" />
+            <AppText>{sentence}</AppText>
+          </Consequence>
+        ))}
+      </ListCard>
     </Sheet>
   );
 }
