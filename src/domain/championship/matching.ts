@@ -61,7 +61,10 @@ function augmentFrom(root: number, mates: number[], hasEdge: EdgeFunction<boolea
         contractBlossom(vertex, neighbor);
       } else if (parents[neighbor] === UNMATCHED) {
         parents[neighbor] = vertex;
-        if (neighborMate === UNMATCHED) return flipPath(neighbor);
+        if (neighborMate === UNMATCHED) {
+          flipPath(neighbor);
+          return;
+        }
         outerVertices.add(neighborMate);
       }
     }
