@@ -188,7 +188,7 @@ test('a series result needs an order, and has a date', async () => {
 
   await pressButton('Save result');
 
-  expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/order/);
+  expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/choose Order/);
   expect(getFrontLayer().getByRole('button', { name: /^Date/ })).toBeOnTheScreen();
 });
 

@@ -150,3 +150,38 @@ test('big screen of a series, during a match and after its end', async ({ page }
   await expect(getHeading(page, 'Ana')).toBeVisible();
   await saveBigScreen(page, 'big-screen-champion');
 });
+
+test('big screen of a live match, and a match from another draw', async ({ page }) => {
+  await openChampionship(page, (builder) => {
+    const entrants = builder.addPlayers(...NAMES.slice(0, 4));
+    const game = builder.addGame('dominoes');
+    const format = { kind: 'swiss', roundCount: 2 };
+    const championship = builder.addChampionship({ name: 'Friday Swiss', game, entrants, format });
+    drawNextRound(builder, championship);
+    const results = [{ rounds: [[104, 61]] }, { rounds: [[45, 72]], status: 'active' }];
+    const [{ fixtureId }] = playFixtures(
+      builder,
+      championship,
+      2,
+      (_fixture, index) => results[index],
+    );
+    const competitors = entrants.slice(0, 2);
+    const startedAt = builder.context.now;
+    builder.addMatch({
+      game,
+      competitors,
+      startedAt,
+      championshipId: championship.id,
+      fixtureId,
+      rounds: [[30, 20]],
+      status: 'active',
+    });
+  });
+  await tapButton(page, 'Review');
+  await expect(getHeading(page, 'Keep it as an ordinary match?')).toBeVisible();
+  await saveScreenshot(page, 'championship-conflict-other-draw');
+  await tapButton(page, 'Keep it in History');
+  await tapButton(page, 'Resume match');
+  await openMenuItem(page, 'Big screen');
+  await saveBigScreen(page, 'big-screen-match');
+});
