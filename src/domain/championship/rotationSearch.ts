@@ -4,7 +4,9 @@ import type { Task } from '../task';
 
 export const ROTATION_SEAT_COUNT = 4;
 
-const STEP_COUNT = 30_000;
+const MAX_STEP_COUNT = 30_000;
+/** A few players can have no solution, and their search is exhausted early. */
+const STEPS_PER_SEAT = 550;
 const STEPS_PER_YIELD = 250;
 const REPEATED_PARTNER_COST = 2;
 /** The probability of accepting a move that raises the cost by 1. */
@@ -118,8 +120,9 @@ export function* searchSeats(
   const copyResult = (): SearchResult => ({ rounds: rounds.map((seats) => [...seats]), cost });
   let bestResult = copyResult();
 
-  for (let step = 0; step < STEP_COUNT && cost > 0; step++) {
-    if (step % STEPS_PER_YIELD === 0) yield step / STEP_COUNT;
+  const stepCount = Math.min(MAX_STEP_COUNT, STEPS_PER_SEAT * rounds.flat().length);
+  for (let step = 0; step < stepCount && cost > 0; step++) {
+    if (step % STEPS_PER_YIELD === 0) yield step / stepCount;
     const seats = rounds[getRandom(rounds.length)] ?? [];
     // Swapping two pairs changes opponents only. Swapping two players changes partners too.
     const length = 1 + getRandom(2);
