@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFrequentSync } from '../../containers/sync/useFrequentSync';
-import { getPlayedRounds } from '../../domain/records/match';
+import { getPlayedRounds, type Match } from '../../domain/records/match';
 import { joinDetails } from '../../formatters/format';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectMatchChampionship } from '../../store/championships/championshipSelectors';
@@ -15,15 +15,24 @@ import { ScoresPanel } from './ScoresPanel';
 
 const SYNC_INTERVAL_MS = 5_000;
 
+function describeMatchStatus(match: Match): string {
+  if (match.status !== 'active') return translate(`championships.board.${match.status}`);
+  // The rows of these sheets are taps or categories, which nobody calls rounds.
+  const { kind } = match.ruleSnapshot.scoreSheet;
+  return kind === 'counter' || kind === 'categories'
+    ? translate('championships.fixture.inPlay')
+    : translate('championships.board.roundCount', { count: getPlayedRounds(match).length });
+}
+
 function MatchBoard({ view: { match, gameName, profiles } }: { view: MatchView }): ReactElement {
   const game = useAppSelector((state) => selectGamesById(state).get(match.gameId));
   const championship = useAppSelector((state) => selectMatchChampionship(state, match));
-  const statusText =
-    match.status === 'active'
-      ? translate('championships.board.roundCount', { count: getPlayedRounds(match).length })
-      : translate(`championships.board.${match.status}`);
   return (
-    <BoardFrame game={game} title={gameName} subtitle={joinDetails(championship?.name, statusText)}>
+    <BoardFrame
+      game={game}
+      title={gameName}
+      subtitle={joinDetails(championship?.name, describeMatchStatus(match))}
+    >
       <ScoresPanel match={match} profiles={profiles} />
     </BoardFrame>
   );

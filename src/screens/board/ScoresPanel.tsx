@@ -6,25 +6,15 @@ import { Fill } from '../../components/layout';
 import { getFinalTotals, getWinnerSeats } from '../../domain/match/results';
 import type { Match } from '../../domain/records/match';
 import type { Profile } from '../../domain/roster/profiles';
-import { getLeaderSeats } from '../../domain/scoring';
+import { getMatchLeaderSeats } from '../../domain/scoreSheets';
 import { formatNumber } from '../../formatters/format';
 import { BoardPanel, BoardText, useBoardScale } from './boardParts';
 import { usePages } from './usePages';
 
 const MIN_ROW_HEIGHT = 80;
-const MAX_ROW_HEIGHT = 260;
 const ROW_GAP = 10;
 /** The width of a tabular digit, as a fraction of the font size. */
 const DIGIT_WIDTH = 0.64;
-
-/** Those who left cannot lead, and an abandoned match has no leader. */
-function listLeadingSeats(match: Match): number[] {
-  if (match.status !== 'active') return getWinnerSeats(match);
-  const totals = match.participants.map(({ leftAt, finalTotal }) =>
-    leftAt === undefined ? finalTotal : null,
-  );
-  return getLeaderSeats(match.ruleSnapshot, totals);
-}
 
 interface ScoresPanelProps {
   match: Match;
@@ -45,7 +35,8 @@ export function ScoresPanel({
     [match.participants],
     MIN_ROW_HEIGHT * scale,
   );
-  const leadingSeats = listLeadingSeats(match);
+  const leadingSeats =
+    match.status === 'active' ? getMatchLeaderSeats(match) : getWinnerSeats(match);
   const totalTexts = getFinalTotals(match).map((total) =>
     formatNumber(total ?? (match.status === 'active' ? 0 : null)),
   );
@@ -53,7 +44,7 @@ export function ScoresPanel({
   // These are in the board's unscaled sizes.
   const width = (display.width * (display.width > display.height ? widthFraction : 1)) / scale;
   const visibleCount = Math.min(rowCount, profiles.length);
-  const rowHeight = Math.min(MAX_ROW_HEIGHT, (height / scale + ROW_GAP) / visibleCount - ROW_GAP);
+  const rowHeight = (height / scale + ROW_GAP) / visibleCount - ROW_GAP;
   const digitCount = Math.max(...totalTexts.map(({ length }) => length));
   const totalSize = Math.min(rowHeight * 0.7, (width * 0.3) / (digitCount * DIGIT_WIDTH));
   const nameSize = Math.min(rowHeight * 0.38, width / 17);
