@@ -20,7 +20,8 @@ const ALLOWED_IMPORTS = {
   formatters: ['translations'],
   theme: [],
   translations: [],
-  store: ['sync', 'storage', 'services'],
+  // The selectors give ready-made games their translated names.
+  store: ['sync', 'storage', 'services', 'formatters/gameText.ts'],
   sync: ['services'],
   storage: ['services'],
   adapters: ['services'],

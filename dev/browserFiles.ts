@@ -1,12 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { captureRef } from 'react-native-view-shot';
 import { decodeText } from '../src/domain/import/decodeText';
 import type { FileService } from '../src/services/files';
 
-function downloadFile(content: string, fileName: string, type: string): Promise<void> {
+function downloadUrl(url: string, fileName: string): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content], { type }));
+  link.href = url;
   link.download = fileName;
   link.click();
+}
+
+function downloadFile(content: string, fileName: string, type: string): Promise<void> {
+  downloadUrl(URL.createObjectURL(new Blob([content], { type })), fileName);
   return Promise.resolve();
 }
 
@@ -20,5 +25,7 @@ export const browserFiles: FileService = {
   // A page cannot write a PDF, so the preview downloads the HTML that a phone prints.
   sharePdf: ({ html, fileName }) => downloadFile(html, `${fileName}.html`, 'text/html'),
   shareCsv: ({ text, fileName }) => downloadFile(text, fileName, 'text/csv'),
+  sharePicture: async ({ viewRef, fileName }) =>
+    downloadUrl(await captureRef(viewRef, { result: 'data-uri' }), fileName),
   shareText: (text) => downloadFile(text, 'result.txt', 'text/plain'),
 };

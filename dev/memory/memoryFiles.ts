@@ -6,6 +6,7 @@ export function createMemoryFiles(): FileService {
     pickFile: () => Promise.resolve(null),
     sharePdf: () => Promise.resolve(),
     shareCsv: () => Promise.resolve(),
+    sharePicture: () => Promise.resolve(),
     shareText: () => Promise.resolve(),
   };
 }

@@ -3,9 +3,11 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import { expoFiles } from './expoFiles';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
@@ -70,5 +72,17 @@ test('shares a PDF from the directory that it may write to', async () => {
   expect([uri, String(contentsByUri.get(uri))]).toEqual([
     'file:///cache/project/Report.pdf',
     '%PDF',
+  ]);
+});
+
+test('shares a captured view under its file name', async () => {
+  captureRef.mockImplementation(async (_view, { result }) =>
+    result === 'base64' ? Buffer.from('PNG').toString('base64') : 'file:///cache/1.png',
+  );
+  await expoFiles.sharePicture({ viewRef: { current: {} }, fileName: 'Result.png' });
+  const [uri] = shareAsync.mock.lastCall;
+  expect([uri, String(contentsByUri.get(uri))]).toEqual([
+    'file:///cache/project/Result.png',
+    'PNG',
   ]);
 });

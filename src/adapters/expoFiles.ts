@@ -3,11 +3,20 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import { decodeText } from '../domain/import/decodeText';
 import type { FileService } from '../services/files';
 
 // A4 in points. iOS ignores CSS page margins and Android ignores this option, so both are set.
 const PDF_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+
+/** Returns the file's URI. */
+function writeCacheFile(fileName: string, content: string, encoding: 'utf8' | 'base64'): string {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(content, { encoding });
+  return file.uri;
+}
 
 // On Android the picker and the printer write to the host app's cache. In Expo Go that is outside
 // the directories that expo-file-system may read, so neither of their files is opened by its path.
@@ -27,16 +36,23 @@ export const expoFiles: FileService = {
   async sharePdf({ html, fileName }) {
     const { base64 } = await printToFileAsync({ html, base64: true, ...PDF_PAGE });
     if (!base64) throw new Error('printToFileAsync returned no base64 content');
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(base64, { encoding: 'base64' });
-    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    await shareAsync(writeCacheFile(fileName, base64, 'base64'), {
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+    });
   },
   async shareCsv({ text, fileName }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+    await shareAsync(writeCacheFile(fileName, text, 'utf8'), {
+      mimeType: 'text/csv',
+      UTI: 'public.comma-separated-values-text',
+    });
+  },
+  async sharePicture({ viewRef, fileName }) {
+    const base64 = await captureRef(viewRef, { format: 'png', result: 'base64' });
+    await shareAsync(writeCacheFile(fileName, base64, 'base64'), {
+      mimeType: 'image/png',
+      UTI: 'public.png',
+    });
   },
   async shareText(message) {
     await Share.share({ message });

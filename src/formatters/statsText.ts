@@ -42,9 +42,9 @@ export function describeTally({ winCount, playedCount }: WinTally): string {
   });
 }
 
-export function describeBestScore({ total, match }: ScoredResult, gameName: string): string {
-  return translate('stats.metrics.bestIn', {
-    score: formatNumber(total),
+/** Says which game the headline average and best score are of. */
+export function describeBestScore({ match }: ScoredResult, gameName: string): string {
+  return translate('stats.metrics.scoresOf', {
     game: gameName,
     date: formatDate(match.startedAt),
   });

@@ -1,3 +1,6 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
 export interface PickedFile {
   name: string;
   sizeBytes: number;
@@ -11,5 +14,7 @@ export interface FileService {
   pickFile: () => Promise<PickedFile | null>;
   sharePdf: (file: { html: string; fileName: string }) => Promise<void>;
   shareCsv: (file: { text: string; fileName: string }) => Promise<void>;
+  /** Shares the mounted view as a PNG file. */
+  sharePicture: (file: { viewRef: RefObject<View | null>; fileName: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;
 }

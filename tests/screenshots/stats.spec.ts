@@ -62,6 +62,8 @@ test('stats of a family', async ({ page }) => {
   await saveScreenshot(page, 'stats-rankings');
   await tapControl(page, 'radio', 'By rating');
   await saveScreenshot(page, 'stats-rankings-rating');
+  await tapControl(page, 'checkbox', 'Include team matches');
+  await saveScreenshot(page, 'stats-rankings-with-teams');
 });
 
 test('stats with few matches', async ({ page }) => {

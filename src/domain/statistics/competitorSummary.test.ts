@@ -4,8 +4,7 @@ import { compareNewestFirst } from '../match/results';
 import { createRoster } from '../roster/roster';
 import { computeCompetitorSummary } from './competitorSummary';
 import { filterCountedMatches } from './countedMatches';
-import { computeRatingHistories } from './ratingHistory';
-import { computeRatings } from './ratings';
+import { computeRatings, computeRatingHistories } from './ratings';
 
 let builder;
 

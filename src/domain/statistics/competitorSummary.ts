@@ -1,7 +1,5 @@
 import type { Match } from '../records/match';
-import { getAliasIds } from '../roster/aliases';
 import type { Roster } from '../roster/roster';
-import { chooseParticipant, isWinner } from './countedMatches';
 import { computeHeadToHead, type HeadToHeadRow } from './headToHead';
 import { scanMatches } from './matchScan';
 import { computeOverview, type CompetitorResult, type Overview } from './overview';
@@ -33,26 +31,9 @@ function getGapRatio({ aheadCount, behindCount, meetingCount }: Rival): number {
 
 function findClosestRival(results: readonly CompetitorResult[], roster: Roster): Rival | undefined {
   return computeHeadToHead(results, roster)
-    .map((row) => ({ ...row, meetingCount: row.aheadCount + row.behindCount + row.levelCount }))
+    .map((row) => ({ ...row, meetingCount: row.aheadCount + row.behindCount + row.tieCount }))
     .filter(({ meetingCount }) => meetingCount >= MIN_RIVAL_MEETING_COUNT)
     .sort((first, second) => getGapRatio(first) - getGapRatio(second))[0];
-}
-
-function listMemberResults(
-  countedMatches: readonly Match[],
-  aliasIds: ReadonlySet<string>,
-): CompetitorResult[] {
-  const results: CompetitorResult[] = [];
-  for (const match of countedMatches) {
-    if (match.mode !== 'teams') continue;
-    const sides = match.participants.filter(({ memberIds }) =>
-      memberIds.some((id) => aliasIds.has(id)),
-    );
-    if (sides.length === 0) continue;
-    const side = sides.reduce((earlier, later) => chooseParticipant(match, earlier, later));
-    results.push({ match, seat: side.seat, total: side.finalTotal, isWin: isWinner(match, side) });
-  }
-  return results;
 }
 
 /** `countedMatches` must be ordered newest first, and `competitorId` must be canonical. */
@@ -64,16 +45,13 @@ export function computeCompetitorSummary(
   const isTeam = roster.teamsById.has(competitorId);
   const scan = scanMatches(countedMatches, roster, competitorId);
   const rankings = rankByWins(scan, roster, isTeam ? 'teams' : 'individual');
-  const memberResults = isTeam
-    ? []
-    : listMemberResults(countedMatches, getAliasIds(roster, competitorId));
-  const memberMatches = memberResults.map(({ match }) => match);
+  const teamPlay = computeTeamPlay(isTeam ? [] : countedMatches, roster, competitorId);
   return {
     overview: computeOverview([...scan.results].reverse()),
-    memberOverview: computeOverview(memberResults.reverse()),
+    memberOverview: computeOverview([...teamPlay.results].reverse()),
     rank: rankings.find(({ id }) => id === competitorId)?.rank,
     rankedCount: rankings.length,
     closestRival: findClosestRival(scan.results, roster),
-    bestPartner: computeTeamPlay(memberMatches, roster, competitorId).bestPartners[0],
+    bestPartner: teamPlay.bestPartners[0],
   };
 }

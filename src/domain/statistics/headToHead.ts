@@ -5,18 +5,18 @@ import type { Roster } from '../roster/roster';
 import { indexParticipants, isDecisive } from './countedMatches';
 import type { CompetitorResult } from './overview';
 
-/** An opponent, and how often the competitor finished ahead of it, behind it and level with it. */
+/** An opponent, and how often the competitor finished ahead of it, behind it and tied with it. */
 export interface HeadToHeadRow extends Profile {
   aheadCount: number;
   behindCount: number;
-  levelCount: number;
+  tieCount: number;
 }
 
-function countMeetings({ aheadCount, behindCount, levelCount }: HeadToHeadRow): number {
-  return aheadCount + behindCount + levelCount;
+function countMeetings({ aheadCount, behindCount, tieCount }: HeadToHeadRow): number {
+  return aheadCount + behindCount + tieCount;
 }
 
-/** Lists the most frequent opponent first. A match that everyone or no one won counts as level. */
+/** Lists the most frequent opponent first. A match that everyone or no one won counts as tied. */
 export function computeHeadToHead(
   results: readonly CompetitorResult[],
   roster: Roster,
@@ -30,13 +30,13 @@ export function computeHeadToHead(
         ...getProfile(roster, opponentId),
         aheadCount: 0,
         behindCount: 0,
-        levelCount: 0,
+        tieCount: 0,
       };
       rowsById.set(opponentId, row);
       const rankLead = isDecisive(match) ? (ranks[opponent.seat] ?? 0) - (ranks[seat] ?? 0) : 0;
       if (rankLead > 0) row.aheadCount++;
       else if (rankLead < 0) row.behindCount++;
-      else row.levelCount++;
+      else row.tieCount++;
     });
   }
   return sortByName([...rowsById.values()]).sort(

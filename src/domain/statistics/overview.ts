@@ -88,3 +88,21 @@ export function summarizeYears(results: readonly CompetitorResult[]): YearFigure
     summarizeGames(yearResults).map((figures) => ({ ...figures, year })),
   );
 }
+
+/** A match that nobody won is a draw, as it is in head to head. */
+export function getOutcome({ match, isWin }: CompetitorResult): 'won' | 'drawn' | 'lost' {
+  if (isWin) return 'won';
+  return match.winnerParticipantIds.length === 0 ? 'drawn' : 'lost';
+}
+
+/** Scores of different games do not compare, so average and best are those of the most played one. */
+export function getHeadlineFigures({ playedCount, winCount, games }: Overview): Figures {
+  const scoredGames = games.filter(({ best }) => best !== null);
+  const [mainGame] = scoredGames.sort((first, second) => second.playedCount - first.playedCount);
+  return {
+    playedCount,
+    winCount,
+    averageScore: mainGame?.averageScore ?? null,
+    best: mainGame?.best ?? null,
+  };
+}

@@ -1,10 +1,12 @@
 import { sortByName } from '../names';
-import type { MatchMode } from '../records/match';
+import { type MatchMode, type Match } from '../records/match';
 import { getProfile, type Profile } from '../roster/profiles';
 import type { Roster } from '../roster/roster';
+import { isWinner } from './countedMatches';
 import type { MatchScan } from './matchScan';
+import { indexPlayers } from './playerIndex';
 import { INITIAL_RATING } from './ratings';
-import { compareByWins, type IdentifiedTally, type WinTally } from './tallies';
+import { compareByWins, type IdentifiedTally, type WinTally, countResult } from './tallies';
 
 export interface RankingRow extends Profile, WinTally {
   /** Equal rows share a rank: 1, 1, 3. */
@@ -42,6 +44,19 @@ export function rankByWins({ tallies }: MatchScan, roster: Roster, mode: MatchMo
     tallies.filter((tally) => tally.mode === mode),
     roster,
   );
+}
+
+/** Ranks the players, and counts a side's result for each of its members. */
+export function rankWithTeamMatches(
+  countedMatches: readonly Match[],
+  roster: Roster,
+): RankingRow[] {
+  const talliesById = new Map<string, IdentifiedTally>();
+  for (const match of countedMatches) {
+    for (const [id, participant] of indexPlayers(match, roster))
+      countResult(talliesById, id, isWinner(match, participant));
+  }
+  return rankTallies(talliesById.values(), roster);
 }
 
 /** Ratings are compared as they are displayed, so rows that look equal share a rank. */

@@ -98,12 +98,7 @@ describe('form', () => {
 describe('head to head', () => {
   function listRecords({ ana, getStatistics, getRoster }) {
     return computeHeadToHead(getStatistics(ana).overview.results, getRoster()).map(
-      ({ name, aheadCount, behindCount, levelCount }) => [
-        name,
-        aheadCount,
-        behindCount,
-        levelCount,
-      ],
+      ({ name, aheadCount, behindCount, tieCount }) => [name, aheadCount, behindCount, tieCount],
     );
   }
 
@@ -118,7 +113,7 @@ describe('head to head', () => {
     ]);
   });
 
-  test('counts a match that no one won as level', () => {
+  test('counts a match that no one won as tied', () => {
     const history = createStatisticsHistory();
     history.addResult([history.ana, history.ben], [40, 10], { winnerSeats: [] });
     expect(listRecords(history)).toEqual([['Ben', 0, 0, 1]]);

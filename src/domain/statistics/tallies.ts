@@ -17,3 +17,17 @@ export function compareByWins(first: WinTally, second: WinTally): number {
     second.winCount / second.playedCount - first.winCount / first.playedCount
   );
 }
+
+export function countResult(
+  talliesById: Map<string, IdentifiedTally>,
+  id: string,
+  isWin: boolean,
+): void {
+  let tally = talliesById.get(id);
+  if (!tally) {
+    tally = { id, playedCount: 0, winCount: 0 };
+    talliesById.set(id, tally);
+  }
+  tally.playedCount++;
+  if (isWin) tally.winCount++;
+}

@@ -1,25 +1,18 @@
 import { type Match, type Participant } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
 import { chooseParticipant, isWinner } from './countedMatches';
+import type { CompetitorResult } from './overview';
 import { rankTallies, type RankingRow } from './rankings';
-import type { IdentifiedTally, WinTally } from './tallies';
+import { type IdentifiedTally, type WinTally, countResult } from './tallies';
 
 /** A player's results as a member of teams and ad hoc pairs. */
 export interface TeamPlay extends WinTally {
+  /** In the order of the matches. */
+  results: CompetitorResult[];
   /** Each team's tally covers only the matches that had the player in its line-up. */
   teams: RankingRow[];
   /** By wins together, then by win rate. Several if they are equal, and none without a win. */
   bestPartners: RankingRow[];
-}
-
-function countResult(talliesById: Map<string, IdentifiedTally>, id: string, isWin: boolean): void {
-  let tally = talliesById.get(id);
-  if (!tally) {
-    tally = { id, playedCount: 0, winCount: 0 };
-    talliesById.set(id, tally);
-  }
-  tally.playedCount++;
-  if (isWin) tally.winCount++;
 }
 
 export function computeTeamPlay(
@@ -29,7 +22,7 @@ export function computeTeamPlay(
 ): TeamPlay {
   const teamTallies = new Map<string, IdentifiedTally>();
   const partnerTallies = new Map<string, IdentifiedTally>();
-  const total = { playedCount: 0, winCount: 0 };
+  const results: CompetitorResult[] = [];
   for (const match of countedMatches) {
     if (match.mode !== 'teams') continue;
     let side: Participant | undefined;
@@ -40,8 +33,7 @@ export function computeTeamPlay(
     if (!side) continue;
 
     const isWin = isWinner(match, side);
-    total.playedCount++;
-    if (isWin) total.winCount++;
+    results.push({ match, seat: side.seat, total: side.finalTotal, isWin });
     if (side.teamId !== null) countResult(teamTallies, resolveId(roster, side.teamId), isWin);
     for (const memberId of new Set(side.memberIds.map((id) => resolveId(roster, id)))) {
       if (memberId !== playerId) countResult(partnerTallies, memberId, isWin);
@@ -49,7 +41,9 @@ export function computeTeamPlay(
   }
 
   return {
-    ...total,
+    results,
+    playedCount: results.length,
+    winCount: results.filter(({ isWin }) => isWin).length,
     teams: rankTallies(teamTallies.values(), roster),
     bestPartners: rankTallies(partnerTallies.values(), roster).filter(
       ({ rank, winCount }) => rank === 1 && winCount > 0,

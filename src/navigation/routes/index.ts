@@ -10,6 +10,7 @@ import type { ChampionshipRoutes } from './championshipRoutes';
 import type { GameRoutes } from './gameRoutes';
 import type { MatchRoutes } from './matchRoutes';
 import type { RosterRoutes } from './rosterRoutes';
+import type { ShareRoutes } from './shareRoutes';
 
 export type TabParams = {
   Matches: undefined;
@@ -24,7 +25,8 @@ export type StackParams = AccountRoutes &
   MatchRoutes &
   RosterRoutes &
   GameRoutes &
-  ChampionshipRoutes & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+  ChampionshipRoutes &
+  ShareRoutes & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
   StackParams,

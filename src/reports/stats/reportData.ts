@@ -7,7 +7,12 @@ import type { TeamPlay } from '../../domain/statistics/teamPlay';
 
 export interface StatsReportData extends Statistics {
   source: { roster: Roster };
-  selection: { competitorId: string; mode: MatchMode; gameId: string | null };
+  selection: {
+    view: 'overview' | 'rankings';
+    mode: MatchMode;
+    gameId: string | null;
+    includesTeamMatches: boolean;
+  };
   range: TimeRange | null;
   championshipName: string | undefined;
   now: number;

@@ -5,16 +5,17 @@ import {
   renderTable,
   type TableColumn,
 } from '../reportParts';
-import { html, type Html } from '../html';
+import { type Html } from '../html';
 import { computeForm } from '../../domain/statistics/form';
 import { computeHeadToHead, type HeadToHeadRow } from '../../domain/statistics/headToHead';
 import {
   summarizeYears,
-  type CompetitorResult,
   type YearFigures,
+  getHeadlineFigures,
+  getOutcome,
 } from '../../domain/statistics/overview';
 import { isTopThree, type RankingRow } from '../../domain/statistics/rankings';
-import { formatDate, formatNumber, joinDetails } from '../../formatters/format';
+import { formatNumber, joinDetails } from '../../formatters/format';
 import {
   describeBestPartners,
   describeBestScore,
@@ -28,9 +29,6 @@ import {
 import { translate } from '../../translations/translate';
 import type { StatsReportData } from './reportData';
 
-/** About six pages. */
-export const MAX_LISTED_MATCH_COUNT = 200;
-
 export function createMetricColumns<Row>(
   definitions: readonly MetricDefinition<Row>[],
 ): TableColumn<Row>[] {
@@ -42,10 +40,11 @@ export function createMetricColumns<Row>(
 }
 
 export function renderFigures({ overview, getGameName }: StatsReportData): Html {
-  const { best } = overview;
+  const headline = getHeadlineFigures(overview);
+  const { best } = headline;
   return renderSection(
     translate('stats.overview'),
-    renderMetrics(listMetrics(FIGURE_METRICS, overview)),
+    renderMetrics(listMetrics(FIGURE_METRICS, headline)),
     best ? describeBestScore(best, getGameName(best.match.gameId)) : undefined,
   );
 }
@@ -73,8 +72,8 @@ export function renderRankings({
 
 export function renderForm({ overview }: StatsReportData): Html {
   const form = computeForm(overview.results);
-  const initials = form.lastResults.map(({ isWin }) =>
-    translate(isWin ? 'stats.form.wonInitial' : 'stats.form.lostInitial'),
+  const initials = form.lastResults.map((result) =>
+    translate(`stats.outcomeInitials.${getOutcome(result)}`),
   );
   return renderSection(
     translate('stats.form.title'),
@@ -89,7 +88,7 @@ export function renderHeadToHead({ overview, source, profile }: StatsReportData)
   const columns: TableColumn<HeadToHeadRow>[] = [
     { title: translate('stats.headToHead.opponent'), renderCell: renderName },
     ...createMetricColumns<HeadToHeadRow>(
-      (['ahead', 'behind', 'level'] as const).map((key) => ({
+      (['ahead', 'behind', 'tie'] as const).map((key) => ({
         labelKey: `stats.headToHead.${key}` as const,
         format: (row) => formatNumber(row[`${key}Count`]),
       })),
@@ -110,7 +109,10 @@ export function renderTeamPlay({ teamPlay }: StatsReportData): Html {
   ];
   return renderSection(
     translate('stats.inTeams.title'),
-    [renderMetrics(listMetrics(TALLY_METRICS, teamPlay)), renderTable(columns, teams)],
+    [
+      renderMetrics(listMetrics(TALLY_METRICS, teamPlay)),
+      teams.length > 0 && renderTable(columns, teams),
+    ],
     bestPartners[0] &&
       joinDetails(describeBestPartners(bestPartners), describeTally(bestPartners[0])),
   );
@@ -126,43 +128,5 @@ export function renderYearTable({ overview, getGameName }: StatsReportData): Htm
   return renderSection(
     translate('stats.report.yearTable'),
     renderTable(columns, summarizeYears(overview.results)),
-  );
-}
-
-export function renderScoreTable({ overview, getGameName }: StatsReportData): Html {
-  const columns: TableColumn<CompetitorResult>[] = [
-    {
-      title: translate('stats.report.date'),
-      isNumeric: true,
-      renderCell: ({ match }) => formatDate(match.startedAt),
-    },
-    {
-      title: translate('stats.filters.game'),
-      renderCell: ({ match: { gameId, notes } }) => [
-        getGameName(gameId),
-        notes !== '' && html`<div class="note">${notes}</div>`,
-      ],
-    },
-    {
-      title: translate('stats.report.score'),
-      isNumeric: true,
-      renderCell: ({ total }) => formatNumber(total),
-    },
-    {
-      title: translate('stats.report.result'),
-      isNumeric: true,
-      renderCell: ({ isWin }) => translate(isWin ? 'stats.won' : 'stats.lost'),
-    },
-  ];
-  const latestResults = overview.results.slice(-MAX_LISTED_MATCH_COUNT);
-  return renderSection(
-    translate('stats.report.scoreTable'),
-    renderTable(columns, latestResults, ({ isWin }) => isWin),
-    latestResults.length < overview.playedCount
-      ? translate('stats.report.scoreTableCaption', {
-          listedCount: latestResults.length,
-          playedCount: formatNumber(overview.playedCount),
-        })
-      : undefined,
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { isCompetitor } from '../../domain/records/match';
 import { translate } from '../../translations/translate';
 import { CLEARED_FILTERS, hasFilter, type ChangeSelection } from './selection';
 import type { Stats } from './useStats';
@@ -11,9 +12,46 @@ interface NoResultsProps {
 }
 
 export function NoResults({
-  stats: { selection, profile },
+  stats: { selection, profile, countedMatches },
   onChange,
 }: NoResultsProps): ReactElement {
+  const hasOtherRankings =
+    selection.view === 'rankings' &&
+    countedMatches.some(
+      ({ mode, participants }) => mode !== selection.mode && participants.some(isCompetitor),
+    );
+  if (hasOtherRankings) {
+    const isTeams = selection.mode === 'teams';
+    return (
+      <EmptyState
+        icon="podium"
+        title={translate(`stats.noResults.${isTeams ? 'onlyIndividualTitle' : 'onlyTeamsTitle'}`)}
+        message={translate('stats.noResults.otherRanking')}
+      >
+        <Button
+          label={translate(`stats.noResults.${isTeams ? 'showIndividual' : 'showTeams'}`)}
+          onPress={() => onChange({ mode: isTeams ? 'individual' : 'teams' })}
+        />
+      </EmptyState>
+    );
+  }
+  const hasAdHocPairs = countedMatches.some(({ participants }) =>
+    participants.some(({ memberIds }) => memberIds.length > 0),
+  );
+  if (selection.view === 'rankings' && hasAdHocPairs) {
+    return (
+      <EmptyState
+        icon="podium"
+        title={translate('stats.noResults.onlyTeamsTitle')}
+        message={translate('stats.noResults.onlyPairsMessage')}
+      >
+        <Button
+          label={translate('stats.rankings.includeTeams')}
+          onPress={() => onChange({ mode: 'individual', includesTeamMatches: true })}
+        />
+      </EmptyState>
+    );
+  }
   if (hasFilter(selection)) {
     return (
       <EmptyState

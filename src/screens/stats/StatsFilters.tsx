@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { getGameIcon } from '../../components/gameIcons';
+import { Chip } from '../../components/Chip';
+import { GameCoverTile } from '../../components/covers/GameCover';
+import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { CONTENT_PADDING } from '../../components/ScrollContent';
+import { WrappingRow } from '../../components/layout';
 import type { SegmentOption } from '../../components/SegmentedControl';
 import { sortByName } from '../../domain/names';
 import { shortenGameName } from '../../formatters/statsText';
@@ -20,11 +21,6 @@ function listModeOptions(): SegmentOption<'individual' | 'teams'>[] {
   ];
 }
 
-// The row scrolls from edge to edge of the screen.
-const { paddingHorizontal } = CONTENT_PADDING;
-const ROW_STYLE = { marginHorizontal: -paddingHorizontal };
-const CONTENT_STYLE = { paddingHorizontal, gap: 6 };
-
 interface StatsFiltersProps {
   stats: Stats;
   onChange: ChangeSelection;
@@ -33,17 +29,12 @@ interface StatsFiltersProps {
 export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactElement {
   const { source, selection, profile, now, getGameName } = stats;
   const { matches, gamesById, championships, roster } = source;
+  const { includesTeamMatches } = selection;
   const playedGameIds = useMemo(() => [...new Set(matches.map(({ gameId }) => gameId))], [matches]);
   const games = sortByName(playedGameIds.map((id) => ({ id, name: getGameName(id) })));
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={ROW_STYLE}
-      contentContainerStyle={CONTENT_STYLE}
-    >
+    <WrappingRow $gap={6}>
       {selection.view === 'overview' ? (
         <CompetitorChip
           source={source}
@@ -69,7 +60,7 @@ export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactEleme
           ...games.map(({ id, name }) => ({
             value: id,
             label: name,
-            leading: <IconTile name={getGameIcon(gamesById.get(id))} />,
+            leading: <GameCoverTile game={gamesById.get(id)} size={40} />,
           })),
         ]}
         value={selection.gameId}
@@ -90,6 +81,24 @@ export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactEleme
           onChange={(championshipId) => onChange({ championshipId })}
         />
       )}
-    </ScrollView>
+      {selection.view === 'rankings' && selection.mode === 'individual' && (
+        <Chip
+          role="checkbox"
+          aria-checked={includesTeamMatches}
+          label={translate('stats.rankings.includeTeams')}
+          leading={
+            <Icon
+              name={
+                includesTeamMatches ? 'checkbox-marked-circle' : 'checkbox-blank-circle-outline'
+              }
+              size={20}
+              color={includesTeamMatches ? 'accent' : 'textSecondary'}
+            />
+          }
+          isHighlighted={includesTeamMatches}
+          onPress={() => onChange({ includesTeamMatches: !includesTeamMatches })}
+        />
+      )}
+    </WrappingRow>
   );
 }

@@ -6,6 +6,8 @@ import { ListCardSegment } from '../../components/ListCard';
 import { CONTENT_PADDING } from '../../components/ScrollContent';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import type { RankingRow } from '../../domain/statistics/rankings';
+import { useAppNavigation } from '../../navigation/routes';
+import { describeFilters } from '../../reports/stats/statsReport';
 import { translate } from '../../translations/translate';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { NoResults } from './NoResults';
@@ -15,6 +17,7 @@ import { RankingsHeader } from './rankings/RankingsHeader';
 import { chooseCompetitor, type ChangeSelection } from './selection';
 import { StatsFilters } from './StatsFilters';
 import type { Stats } from './useStats';
+import { YearInReviewRow } from './YearInReviewRow';
 
 function listViewOptions(): SegmentOption<'overview' | 'rankings'>[] {
   return [
@@ -38,6 +41,7 @@ interface StatsListProps {
 export function StatsList({ stats, onChange }: StatsListProps): ReactElement {
   const { selection, rankings, hasOverview, source } = stats;
   const { view, competitorId } = selection;
+  const navigation = useAppNavigation();
   const listRef = useRef<FlatList<RankingRow>>(null);
   const refreshControl = useSyncRefreshControl();
   const rows = view === 'rankings' ? rankings : [];
@@ -47,6 +51,15 @@ export function StatsList({ stats, onChange }: StatsListProps): ReactElement {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [view, competitorId, selection.gameId]);
 
+  function shareRankings(): void {
+    navigation.navigate('Share', {
+      kind: 'rankings',
+      rows: rankings,
+      gameId: selection.gameId,
+      filters: describeFilters(stats),
+    });
+  }
+
   function openOverview(id: string): void {
     onChange({ view: 'overview', ...chooseCompetitor(source.roster, id) });
   }
@@ -55,6 +68,9 @@ export function StatsList({ stats, onChange }: StatsListProps): ReactElement {
     <FlatList
       ref={listRef}
       data={rows}
+      // The header fills most of the first screen.
+      initialNumToRender={5}
+      windowSize={2}
       contentContainerStyle={CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
@@ -79,10 +95,12 @@ export function StatsList({ stats, onChange }: StatsListProps): ReactElement {
               rows={rows}
               order={selection.order}
               onChangeOrder={(order) => onChange({ order })}
+              onShare={shareRankings}
             />
           )}
         </ListHeader>
       }
+      ListFooterComponent={showsOverview ? <YearInReviewRow stats={stats} /> : undefined}
       ListEmptyComponent={
         showsOverview ? undefined : <NoResults stats={stats} onChange={onChange} />
       }

@@ -11,6 +11,7 @@ import { useReportExport } from '../../containers/useReportExport';
 import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { getReportSubject, renderStatsReport } from '../../reports/stats/statsReport';
+import { hasNamedParticipant } from './selection';
 import { StatsList } from './StatsList';
 import { useStats } from './useStats';
 
@@ -32,7 +33,9 @@ function FilledStatsScreen({ source, params }: FilledStatsScreenProps): ReactEle
           icon="export-variant"
           label={translate('stats.report.export')}
           isBusy={isExporting}
-          isDisabled={!stats.hasOverview && stats.rankings.length === 0}
+          isDisabled={
+            stats.selection.view === 'overview' ? !stats.hasOverview : stats.rankings.length === 0
+          }
           onPress={() =>
             exportReport(getReportSubject(stats), (now) => renderStatsReport(stats, now))
           }
@@ -46,15 +49,25 @@ function FilledStatsScreen({ source, params }: FilledStatsScreenProps): ReactEle
   );
 }
 
-function NoStatistics({ onNewMatch }: { onNewMatch: () => void }): ReactElement {
+interface NoStatisticsProps {
+  hasUnnamedMatches: boolean;
+  onNewMatch: () => void;
+}
+
+function NoStatistics({ hasUnnamedMatches, onNewMatch }: NoStatisticsProps): ReactElement {
   return (
     <ScrollContent refreshControl={useSyncRefreshControl()}>
       <EmptyState
         icon="chart-line"
         title={translate('stats.emptyTitle')}
-        message={translate('stats.emptyMessage')}
+        message={translate(hasUnnamedMatches ? 'stats.unnamedMessage' : 'stats.emptyMessage')}
       >
-        <Button icon="plus" label={translate('stats.startMatch')} onPress={onNewMatch} />
+        <Button
+          variant="action"
+          icon="plus"
+          label={translate('stats.startMatch')}
+          onPress={onNewMatch}
+        />
       </EmptyState>
     </ScrollContent>
   );
@@ -62,13 +75,16 @@ function NoStatistics({ onNewMatch }: { onNewMatch: () => void }): ReactElement 
 
 export function StatsScreen({ navigation, route }: TabScreenProps<'Stats'>): ReactElement {
   const source = useFocusedSelector(selectStatisticsSource);
-  if (source && source.matches.length > 0)
+  if (source && hasNamedParticipant(source))
     return <FilledStatsScreen source={source} params={route.params} />;
   return (
     <AppScreen title={translate('common.tabs.Stats')}>
       <FirstSyncGate>
         {source ? (
-          <NoStatistics onNewMatch={() => navigation.navigate('NewMatch')} />
+          <NoStatistics
+            hasUnnamedMatches={source.matches.length > 0}
+            onNewMatch={() => navigation.navigate('NewMatch')}
+          />
         ) : (
           <LoadingState message={translate('stats.loading')} />
         )}

@@ -1,8 +1,9 @@
 import type { Period } from '../../domain/periods';
 import type { MatchMode } from '../../domain/records/match';
+import { getAliasIds, hasCompetitor } from '../../domain/roster/aliases';
 import { resolveId, type Roster } from '../../domain/roster/roster';
 import { scanMatches } from '../../domain/statistics/matchScan';
-import { rankByWins } from '../../domain/statistics/rankings';
+import { rankByWins, rankWithTeamMatches } from '../../domain/statistics/rankings';
 import type { TabParams } from '../../navigation/routes';
 import type { StatisticsSource } from '../../store/stats/statsSelectors';
 
@@ -13,6 +14,8 @@ export interface StatsSelection {
   /** The rankings of players or of teams. */
   mode: MatchMode;
   order: 'wins' | 'rating';
+  /** Counts a side's result for each of its members, in the rankings of players. */
+  includesTeamMatches: boolean;
   gameId: string | null;
   championshipId: string | null;
   period: Period;
@@ -26,7 +29,7 @@ export function hasFilter({ gameId, championshipId, period }: StatsSelection): b
   return gameId !== null || championshipId !== null || period !== 'allTime';
 }
 
-/** The rankings follow the overview, so that a report ranks its subject among equals. */
+/** The rankings open on the kind of competitor that the overview shows. */
 export function chooseCompetitor(
   roster: Roster,
   competitorId: string,
@@ -43,10 +46,29 @@ function findLeaderId(
     championshipId === null
       ? []
       : matches.filter((match) => match.championshipId === championshipId);
-  const scan = scanMatches(championshipMatches.length > 0 ? championshipMatches : matches, roster);
-  const leader = rankByWins(scan, roster, 'individual')[0] ?? rankByWins(scan, roster, 'teams')[0];
-  if (!leader) throw new Error('source.matches must not be empty');
-  return leader.id;
+  for (const candidates of [championshipMatches, matches]) {
+    const scan = scanMatches(candidates, roster);
+    const leader =
+      rankByWins(scan, roster, 'individual')[0] ??
+      rankByWins(scan, roster, 'teams')[0] ??
+      rankWithTeamMatches(candidates, roster)[0];
+    if (leader) return leader.id;
+  }
+  throw new Error('source.matches must have a named participant');
+}
+
+/** Unnamed sides have no statistics. */
+export function hasNamedParticipant({ matches }: StatisticsSource): boolean {
+  return matches.some(({ participants }) =>
+    participants.some(({ playerId, memberIds }) => playerId !== null || memberIds.length > 0),
+  );
+}
+
+/** A deleted record stays selectable only if another device has played a match with it. */
+function isSelectable({ matches, roster }: StatisticsSource, id: string): boolean {
+  if (!(roster.playersById.get(id) ?? roster.teamsById.get(id))?.deleted) return true;
+  const aliasIds = getAliasIds(roster, id);
+  return matches.some((match) => hasCompetitor(match, aliasIds));
 }
 
 export function createSelection(
@@ -62,17 +84,29 @@ export function createSelection(
     championshipId: championshipId ?? null,
     view: championshipId !== undefined && competitorId === undefined ? 'rankings' : 'overview',
     order: 'wins',
+    includesTeamMatches: false,
   };
 }
 
-/** Follows a merge of the chosen competitor, and drops the filter of a deleted championship. */
+/** Returns what is on screen: `selection` after merges and deletions, without what its view ignores. */
 export function resolveSelection(
   selection: StatsSelection,
-  { roster, championships }: StatisticsSource,
+  source: StatisticsSource,
 ): StatsSelection {
+  const { roster, championships } = source;
+  const championshipId =
+    championships.find(({ id }) => id === selection.championshipId)?.id ?? null;
+  const selectedId = resolveId(roster, selection.competitorId);
+  const competitorId = isSelectable(source, selectedId)
+    ? selectedId
+    : findLeaderId(source, championshipId);
+  const isOverview = selection.view === 'overview';
   return {
     ...selection,
-    competitorId: resolveId(roster, selection.competitorId),
-    championshipId: championships.find(({ id }) => id === selection.championshipId)?.id ?? null,
+    competitorId,
+    championshipId,
+    ...(isOverview && chooseCompetitor(roster, competitorId)),
+    includesTeamMatches:
+      selection.includesTeamMatches && !isOverview && selection.mode === 'individual',
   };
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { getPeriodRange, type TimeRange } from '../../domain/periods';
 import { getProfile } from '../../domain/roster/profiles';
-import { rankByRating } from '../../domain/statistics/rankings';
+import { rankByRating, rankWithTeamMatches } from '../../domain/statistics/rankings';
 import { computeRatings } from '../../domain/statistics/ratings';
 import { computeStatistics } from '../../domain/statistics/statistics';
 import { computeTeamPlay } from '../../domain/statistics/teamPlay';
@@ -56,6 +56,7 @@ export function useStats(
   const { matches, roster, gamesById } = source;
   const [selection, changeSelection] = useSelection(source, params);
   const { view, competitorId, mode, order, gameId, championshipId, period } = selection;
+  const { includesTeamMatches } = selection;
   const now = useNow();
   const range = useStableRange(getPeriodRange(period, now));
 
@@ -68,13 +69,14 @@ export function useStats(
     [statistics, roster, competitorId],
   );
   const showsRatings = view === 'rankings' && order === 'rating';
-  const rankings = useMemo(
-    () =>
-      showsRatings
-        ? rankByRating(statistics.rankings, computeRatings(statistics.countedMatches, roster))
-        : statistics.rankings,
-    [statistics, roster, showsRatings],
-  );
+  const rankings = useMemo(() => {
+    const { countedMatches } = statistics;
+    const rows = includesTeamMatches
+      ? rankWithTeamMatches(countedMatches, roster)
+      : statistics.rankings;
+    if (!showsRatings) return rows;
+    return rankByRating(rows, computeRatings(countedMatches, roster, { includesTeamMatches }));
+  }, [statistics, roster, showsRatings, includesTeamMatches]);
 
   const stats: Stats = {
     ...statistics,

@@ -8,7 +8,7 @@ import {
   type ArchivableRecord,
   type UsageById,
 } from '../../domain/roster/usage';
-import { computeRatingHistories } from '../../domain/statistics/ratingHistory';
+import { computeRatingHistories } from '../../domain/statistics/ratings';
 import { selectGameAliases } from '../games/gameAliases';
 import { selectActiveMatches, selectHistoryMatches } from '../records/matchSelectors';
 import {

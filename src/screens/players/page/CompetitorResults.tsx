@@ -7,7 +7,7 @@ import { useFocusedSelector } from '../../../containers/useFocusedSelector';
 import { useNow } from '../../../containers/useNow';
 import type { Profile } from '../../../domain/roster/profiles';
 import { computeCompetitorSummary } from '../../../domain/statistics/competitorSummary';
-import type { RatingPoint } from '../../../domain/statistics/ratingHistory';
+import type { RatingPoint } from '../../../domain/statistics/ratings';
 import type { WinTally } from '../../../domain/statistics/tallies';
 import { formatNumber, formatOrdinal, formatRelativeDay } from '../../../formatters/format';
 import { describeWinRate } from '../../../formatters/usageText';

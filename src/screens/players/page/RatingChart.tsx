@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { useChartSize } from '../../../components/charts/useChartSize';
 import { Fill, Row } from '../../../components/layout';
-import type { RatingPoint } from '../../../domain/statistics/ratingHistory';
+import type { RatingPoint } from '../../../domain/statistics/ratings';
 import { formatDate, formatNumber } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { PaddedCard, Row, WrappingRow } from '../../../components/layout';
-import type { CompetitorResult } from '../../../domain/statistics/overview';
-import type { RatingPoint } from '../../../domain/statistics/ratingHistory';
+import { type CompetitorResult, getOutcome } from '../../../domain/statistics/overview';
+import type { RatingPoint } from '../../../domain/statistics/ratings';
 import { translate } from '../../../translations/translate';
 import { RatingChart } from './RatingChart';
 
@@ -27,11 +27,6 @@ const ResultMark = styled.View<{ $isWin: boolean }>`
   background-color: ${({ theme, $isWin }) => theme.colors[$isWin ? 'winFill' : 'surfaceMuted']};
 `;
 
-function getOutcome({ match, isWin }: CompetitorResult): 'won' | 'lost' | 'noWinner' {
-  if (isWin) return 'won';
-  return match.winnerParticipantIds.length > 0 ? 'lost' : 'noWinner';
-}
-
 interface TrendCardProps {
   /** Oldest first, as are `ratingPoints`. */
   results: readonly CompetitorResult[];
@@ -54,7 +49,7 @@ export function TrendCard({ results, ratingPoints, color }: TrendCardProps): Rea
           accessible
           role="img"
           aria-label={translate('players.page.recentResultsLabel', {
-            results: outcomes.map((name) => translate(`players.page.outcome.${name}`)).join(', '),
+            results: outcomes.map((name) => translate(`stats.outcomes.${name}`)).join(', '),
           })}
         >
           {outcomes.map((outcome, index) => (
@@ -65,7 +60,7 @@ export function TrendCard({ results, ratingPoints, color }: TrendCardProps): Rea
                 color={outcome === 'won' ? 'onColor' : 'textSecondary'}
                 allowFontScaling={false}
               >
-                {translate(`players.page.outcomeInitial.${outcome}`)}
+                {translate(`stats.outcomeInitials.${outcome}`)}
               </AppText>
             </ResultMark>
           ))}

@@ -4,6 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Divider, Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { computeForm } from '../../../domain/statistics/form';
+import { getOutcome } from '../../../domain/statistics/overview';
 import { useAppNavigation } from '../../../navigation/routes';
 import { formatDate } from '../../../formatters/format';
 import { listMetrics, STREAK_METRICS } from '../../../formatters/statsText';
@@ -29,22 +30,25 @@ export function FormCard({ stats: { overview, getGameName } }: { stats: Stats })
   return (
     <StatsCard title={translate('stats.form.title')} caption={translate('stats.form.lastResults')}>
       <Row $gap={6}>
-        {form.lastResults.map(({ match, isWin }) => (
-          <ResultTile
-            key={match.id}
-            $isWin={isWin}
-            aria-label={[
-              translate(isWin ? 'stats.won' : 'stats.lost'),
-              getGameName(match.gameId),
-              formatDate(match.startedAt),
-            ].join(', ')}
-            onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
-          >
-            <AppText variant="heading" color={isWin ? 'successText' : 'textSecondary'}>
-              {translate(isWin ? 'stats.form.wonInitial' : 'stats.form.lostInitial')}
-            </AppText>
-          </ResultTile>
-        ))}
+        {form.lastResults.map((result) => {
+          const { match, isWin } = result;
+          return (
+            <ResultTile
+              key={match.id}
+              $isWin={isWin}
+              aria-label={[
+                translate(`stats.outcomes.${getOutcome(result)}`),
+                getGameName(match.gameId),
+                formatDate(match.startedAt),
+              ].join(', ')}
+              onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+            >
+              <AppText variant="heading" color={isWin ? 'successText' : 'textSecondary'}>
+                {translate(`stats.outcomeInitials.${getOutcome(result)}`)}
+              </AppText>
+            </ResultTile>
+          );
+        })}
       </Row>
       <Divider />
       <MetricRow metrics={listMetrics(STREAK_METRICS, form)} />

@@ -29,15 +29,15 @@ function OpponentRow({ row, onPress }: { row: HeadToHeadRow; onPress: () => void
   const { colors } = useTheme();
   const ahead = formatNumber(row.aheadCount);
   const behind = formatNumber(row.behindCount);
-  const level = formatNumber(row.levelCount);
+  const tied = formatNumber(row.tieCount);
   const segments = [
     { count: row.aheadCount, color: colors.accent },
-    { count: row.levelCount, color: colors.accentBorder },
+    { count: row.tieCount, color: colors.accentBorder },
     { count: row.behindCount, color: colors.borderStrong },
   ].filter(({ count }) => count > 0);
   return (
     <Container
-      aria-label={translate('stats.headToHead.label', { name: row.name, ahead, behind, level })}
+      aria-label={translate('stats.headToHead.label', { name: row.name, ahead, behind, tied })}
       onPress={onPress}
     >
       <AvatarStack members={row.members} maxCount={2} />
@@ -47,9 +47,9 @@ function OpponentRow({ row, onPress }: { row: HeadToHeadRow; onPress: () => void
             <Fill>
               <AppText numberOfLines={1}>{row.name}</AppText>
             </Fill>
-            {row.levelCount > 0 && (
+            {row.tieCount > 0 && (
               <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-                {translate('stats.headToHead.levelCount', { total: level })}
+                {translate('stats.headToHead.tieCount', { total: tied })}
               </AppText>
             )}
             <AppText weight="bold" isNumeric>{`${ahead}–${behind}`}</AppText>

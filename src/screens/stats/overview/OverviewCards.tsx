@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/layout';
 import { SectionHeader } from '../../../components/Section';
-import { describeBestScore, FIGURE_METRICS, listMetrics } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { FormCard } from './FormCard';
 import { GameFiguresCard } from './GameFiguresCard';
+import { HeadlineCard } from './HeadlineCard';
 import { HeadToHeadCard } from './HeadToHeadCard';
 import { InputStatisticsCard } from './InputStatisticsCard';
-import { MetricRow } from './MetricRow';
 import { ScoresCard } from './ScoresCard';
-import { StatsCard } from './StatsCard';
 import { TeamPlayCard } from './TeamPlayCard';
 import { WinsByGameCard } from './WinsByGameCard';
 
@@ -26,8 +23,7 @@ export function OverviewCards({
   onSelectGame,
   onOpenOverview,
 }: OverviewCardsProps): ReactElement {
-  const { overview, selection, teamPlay, getGameName } = stats;
-  const { best } = overview;
+  const { overview, selection, teamPlay } = stats;
   const isAllGames = selection.gameId === null;
   const teamPlayCard = teamPlay.playedCount > 0 && (
     <TeamPlayCard stats={stats} onOpenOverview={onOpenOverview} />
@@ -43,14 +39,7 @@ export function OverviewCards({
 
   return (
     <Column $gap={12}>
-      <StatsCard>
-        <MetricRow metrics={listMetrics(FIGURE_METRICS, overview)} />
-        {isAllGames && best && (
-          <AppText variant="small" color="textSecondary" align="center">
-            {describeBestScore(best, getGameName(best.match.gameId))}
-          </AppText>
-        )}
-      </StatsCard>
+      <HeadlineCard stats={stats} />
       <ScoresCard stats={stats} />
       {inputCard}
       <WinsByGameCard stats={stats} />

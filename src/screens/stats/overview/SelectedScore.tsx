@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
-import type { ScoredResult } from '../../../domain/statistics/overview';
+import { type ScoredResult, getOutcome } from '../../../domain/statistics/overview';
 import { useAppNavigation } from '../../../navigation/routes';
 import { formatDate, formatNumber, joinDetails } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
@@ -29,14 +29,15 @@ interface SelectedScoreProps {
 
 /** The match of the chart's selected point. The arrows reach points that are too close to tap. */
 export function SelectedScore({
-  result: { match, total, isWin },
+  result,
   gameName,
   hasPrevious,
   hasNext,
   onStep,
 }: SelectedScoreProps): ReactElement {
   const navigation = useAppNavigation();
-  const title = translate(isWin ? 'stats.scores.won' : 'stats.scores.lost', {
+  const { match, total } = result;
+  const title = translate(`stats.scores.${getOutcome(result)}`, {
     score: formatNumber(total),
   });
   const date = formatDate(match.startedAt);

@@ -1,0 +1,142 @@
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { AppText } from '../../components/AppText';
+import { AvatarStack } from '../../components/Avatar';
+import { GameArtwork, GameCoverGround } from '../../components/covers/GameCover';
+import { Icon } from '../../components/Icon';
+import { Column, Fill, Row } from '../../components/layout';
+import { Logo } from '../../components/Logo';
+import { formatNumber } from '../../formatters/format';
+import { translate } from '../../translations/translate';
+import type { PictureContent, PictureFact, PictureRow } from './pictureContent';
+
+const MAX_ROW_COUNT = 12;
+const MAX_LARGE_ROW_COUNT = 5;
+const MAX_LARGE_TITLE_LENGTH = 18;
+const GROUND_STYLE = { padding: 20, gap: 14, minHeight: 460 };
+// The picture is for other people's screens, so it ignores this phone's text size.
+const TEXT_PROPS = { allowFontScaling: false, color: 'onColor' } as const;
+
+const Plate = styled(Row)<{ $isHighlighted: boolean; $isLarge: boolean }>`
+  padding: ${({ $isLarge }) => ($isLarge ? 9 : 3)}px 12px;
+  border-radius: ${({ theme }) => theme.radii.card}px;
+  background-color: ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'lightFill' : 'onColorFill']};
+`;
+
+const Top = styled(Row)`
+  align-items: stretch;
+  margin-bottom: -10px;
+`;
+
+const Heading = styled(Fill)`
+  justify-content: space-between;
+  gap: 12px;
+`;
+
+const Rank = styled(AppText)`
+  min-width: 18px;
+`;
+
+const Footer = styled(Row)`
+  margin-top: auto;
+  padding-top: 6px;
+`;
+
+function RankedPlate({ row, isLarge }: { row: PictureRow; isLarge: boolean }): ReactElement {
+  const { rank, name, members, value, isHighlighted } = row;
+  const textProps = { ...TEXT_PROPS, color: isHighlighted ? 'onLightFill' : 'onColor' } as const;
+  return (
+    <Plate $isHighlighted={isHighlighted} $isLarge={isLarge}>
+      <Rank {...textProps} variant="label" isNumeric>
+        {rank}
+      </Rank>
+      <AvatarStack members={members} size={isLarge ? 30 : 22} maxCount={3} />
+      <Fill>
+        <AppText {...textProps} variant={isLarge ? 'heading' : 'label'}>
+          {name}
+        </AppText>
+      </Fill>
+      <AppText {...textProps} variant={isLarge ? 'display' : 'heading'} isNumeric>
+        {value}
+      </AppText>
+    </Plate>
+  );
+}
+
+function FactPlate({ icon, label, value, detail }: PictureFact): ReactElement {
+  return (
+    <Plate $isHighlighted={false} $isLarge $gap={12}>
+      <Icon name={icon} size={28} color="trophy" />
+      <Fill>
+        <AppText {...TEXT_PROPS} variant="caption">
+          {label}
+        </AppText>
+        <AppText {...TEXT_PROPS} variant="heading">
+          {value}
+        </AppText>
+        <AppText {...TEXT_PROPS} variant="small">
+          {detail}
+        </AppText>
+      </Fill>
+    </Plate>
+  );
+}
+
+/** Has square corners, since chat apps fill transparent ones with black. */
+export function Picture({
+  content,
+  ref,
+}: {
+  content: PictureContent;
+  ref: Ref<View>;
+}): ReactElement {
+  const { game, heading, title, subtitle, rows, facts = [] } = content;
+  const isLarge = rows.length <= MAX_LARGE_ROW_COUNT;
+  return (
+    // Android captures only a view that is not flattened.
+    <View ref={ref} collapsable={false}>
+      <GameCoverGround game={game} style={GROUND_STYLE}>
+        <Top>
+          <Heading>
+            <AppText {...TEXT_PROPS} variant="label">
+              {heading}
+            </AppText>
+            <Icon name="trophy" size={40} color="trophy" />
+          </Heading>
+          <GameArtwork game={game} size={isLarge ? 112 : 84} />
+        </Top>
+        <Column $gap={2}>
+          <AppText
+            {...TEXT_PROPS}
+            role="heading"
+            variant="display"
+            size={title.length > MAX_LARGE_TITLE_LENGTH ? undefined : 38}
+          >
+            {title}
+          </AppText>
+          {!!subtitle && <AppText {...TEXT_PROPS}>{subtitle}</AppText>}
+        </Column>
+        <Column $gap={isLarge ? 8 : 4}>
+          {rows.slice(0, MAX_ROW_COUNT).map((row, index) => (
+            <RankedPlate key={index} row={row} isLarge={isLarge} />
+          ))}
+          {facts.map((fact) => (
+            <FactPlate key={fact.icon} {...fact} />
+          ))}
+          {rows.length > MAX_ROW_COUNT && (
+            <AppText {...TEXT_PROPS} variant="small" align="center">
+              {translate('share.moreRows', { total: formatNumber(rows.length - MAX_ROW_COUNT) })}
+            </AppText>
+          )}
+        </Column>
+        <Footer $gap={6}>
+          <Logo size={20} />
+          <AppText {...TEXT_PROPS} variant="small" weight="bold">
+            {translate('common.appName')}
+          </AppText>
+        </Footer>
+      </GameCoverGround>
+    </View>
+  );
+}

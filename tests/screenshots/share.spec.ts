@@ -1,0 +1,44 @@
+import { expect, test } from '@playwright/test';
+import { addFamilyYear } from '../../dev/sample/familyYear';
+import { openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+
+const LONG_NAMES = ['Grandpa Bartholomew Whitfield', 'Grandma Wilhelmina Whitfield'];
+
+async function savePicture(page, name, title) {
+  await expect(page.getByRole('heading', { name: title }).last()).toBeVisible();
+  await saveScreenshot(page, name);
+}
+
+test('pictures of a family', async ({ page }) => {
+  await openPreview(page, addFamilyYear);
+  await tapControl(page, 'tab', 'Stats');
+  await tapButton(page, /in review/);
+  await savePicture(page, 'share-year', /^\d+ match(es)?$/);
+  await tapButton(page, 'Back');
+  await tapControl(page, 'radio', 'Rankings');
+  await tapButton(page, 'Share as a picture');
+  await savePicture(page, 'share-rankings', / leads?$/);
+
+  const download = page.waitForEvent('download');
+  await tapButton(page, 'Share picture');
+  expect((await download).suggestedFilename()).toMatch(/^Tallycup - .*\.png$/);
+});
+
+test('pictures of 12 players with long names and a tie', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    const competitors = builder.addPlayers(
+      ...LONG_NAMES,
+      ...'Ana Abel Alba Ben Carla Diego Eva Femi Gus Hana'.split(' '),
+    );
+    const totals = competitors.map((_, seat) => 9_999 - 700 * Math.max(0, seat - 1));
+    builder.addMatch({
+      game: builder.addGame('canasta'),
+      competitors,
+      rounds: Array(12).fill(totals),
+    });
+  });
+  await tapControl(page, 'tab', 'Stats');
+  await tapControl(page, 'radio', 'Rankings');
+  await tapButton(page, 'Share as a picture');
+  await savePicture(page, 'share-rankings-full', / lead$/);
+});
