@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import { buildSheetMatch } from '../../../tests/support/sheetMatches';
 import { createStatisticsHistory } from '../../../tests/support/statisticsHistory';
+import { saveClosingAdjustment, saveTurns } from '../scoreSheets/turnEdits';
 import { createTickValues, estimateTextWidth, spreadPositions } from './axis';
 import { layOutBarChart } from './barChart';
 import { averagePoints, downsamplePoints, findNearestPoint, layOutLineChart } from './lineChart';
@@ -148,6 +150,10 @@ test('close positions are spread apart, in order and within the maximum', () => 
   expect(spreadPositions([100, 10, 98, 12], 20, 100)).toEqual([100, 10, 80, 30]);
 });
 
+function listRunningTotals(match) {
+  return computeRunningTotals(match).map((series) => series.map(({ value }) => value));
+}
+
 test('running totals start at 0 and skip a deleted round', () => {
   const { ana, ben, addResult } = createStatisticsHistory();
   const match = addResult([ana, ben], [], {
@@ -158,9 +164,32 @@ test('running totals start at 0 and skip a deleted round', () => {
     ],
   });
   match.rounds[1].deleted = true;
-  const values = computeRunningTotals(match).map((series) => series.map(({ value }) => value));
-  expect(values).toEqual([
+  expect(listRunningTotals(match)).toEqual([
     [0, 10, 30],
     [0, -5, -5],
+  ]);
+});
+
+test('running totals have no point for a hand with bids alone', () => {
+  const { match } = buildSheetMatch('wizard', 2, { hands: ['1/1 | 0/0', '2 | 1'] });
+
+  expect(listRunningTotals(match)).toEqual([
+    [0, 30],
+    [0, 20],
+  ]);
+});
+
+test('running totals end with the closing adjustment', () => {
+  const { match } = buildSheetMatch('scrabble', 2);
+  const played = saveTurns(match, null, { a: { points: 30 }, b: { points: 25 } }, match.updatedAt);
+  const closed = saveClosingAdjustment(
+    played,
+    { a: { value: 4 }, b: { value: 0 } },
+    match.updatedAt,
+  );
+
+  expect(listRunningTotals(closed)).toEqual([
+    [0, 30, 26],
+    [0, 25, 29],
   ]);
 });
