@@ -65,6 +65,35 @@ describe('bids', () => {
     expectButton(/^Ben, total 0, Bid 1/);
   });
 
+  test('unsaved tricks survive a restart', async () => {
+    const services = await openMatch(buildSheetMatch('spades', 3, { hands: ['4 | 4 | 4'] }));
+    await pressButtons('Enter tricks', '7');
+
+    await renderApp(services);
+    await pressButtons(/^Spades,/, 'Enter tricks');
+
+    expect(screen.getByRole('radio', { name: 'Tricks of Ben: 7' })).toBeOnTheScreen();
+  });
+
+  test('Cancel discards unsaved tricks', async () => {
+    await openMatch(buildSheetMatch('spades', 3, { hands: ['4 | 4 | 4'] }));
+    await pressButtons('Enter tricks', '7', 'Cancel', 'Enter tricks');
+
+    expect(screen.getByRole('radio', { name: 'Tricks of Ben: not entered' })).toBeOnTheScreen();
+  });
+
+  test('a deck with fewer cards than players takes no bid', async () => {
+    const builder = new RecordBuilder();
+    const hands = { sequence: 'rising', maxHandSize: 1, deckSize: 2 };
+    const scoreSheet = { kind: 'bids', formula: { kind: 'exactOrPenalty' }, hands };
+    const game = builder.addGame({ name: 'Tiny deck', scoreSheet });
+    addSheetMatch(builder, { game, competitors: builder.addPlayers('Ana', 'Ben', 'Carla') });
+    await openMatch({ builder });
+
+    expect(screen.getByText(/^A deck of 2 cards can’t be dealt/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Enter bids' })).toBeNull();
+  });
+
   test('a saved bid is announced with the next bidder', async () => {
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
     await openMatch(buildSheetMatch('wizard', 3));

@@ -122,6 +122,14 @@ test.each(['categories', 'bids'])('a target does not cut the %s sheet short', (k
   });
 });
 
+test('a deck needs a card for each player', () => {
+  const hands = { sequence: 'rising', maxHandSize: '5', deckSize: '3' };
+
+  expect(listErrors({ minPlayerCount: '4', sheet: { kind: 'bids', hands } })).toEqual([
+    'sheet.hands.deckSize: deckTooSmall',
+  ]);
+});
+
 test('reads a target with a thousands separator', () => {
   expect(parseForm({ targetScore: '1,000' }).targetScore).toBe(1_000);
 });

@@ -8,7 +8,9 @@ import {
   MIN_PARTICIPANT_COUNT,
 } from '../limits';
 import { collapseWhitespace, getDuplicateKey } from '../names';
+import { omitUndefined } from '../omitUndefined';
 import { gameFieldsSchema, type GameFields, type GameKind, type WinRule } from '../records/game';
+import { getMaxPlayerCount } from '../scoreSheets/bidsHandSizes';
 import { isLowestWins, usesRoundLimit, usesTargetScore } from '../scoring';
 import { parseIntegerList } from './integerLists';
 import { findRuleErrors } from './ruleErrors';
@@ -16,7 +18,6 @@ import {
   createSheetForm,
   findSheetErrors,
   formatInteger,
-  omitUndefined,
   parseLabel,
   parseSheetForm,
   type LabelForm,
@@ -182,6 +183,8 @@ export function findFormErrors(
   if (Number.isNaN(maximum)) errors.maxPlayerCount = 'range.playerCount';
   if (!gameFieldsSchema.shape.tieBreakHint.safeParse(game.tieBreakHint).success)
     errors['tieBreakHint.text'] = 'nameTooLong';
+  if (getMaxPlayerCount(game) < Math.max(MIN_PARTICIPANT_COUNT, minimum))
+    errors['sheet.hands.deckSize'] = 'deckTooSmall';
   for (const [path, error] of Object.entries(findSheetErrors(game.scoreSheet)))
     errors[`sheet.${path}`] = error;
   return errors;

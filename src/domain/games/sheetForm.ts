@@ -1,6 +1,7 @@
 // The settings of every kind of score sheet as typed text, so that switching kinds loses nothing.
 // A field has the same path as in `scoreSheetSchema`, whose issues are therefore its errors.
 import { cleanName } from '../names';
+import { omitUndefined } from '../omitUndefined';
 import type { Label } from '../records/label';
 import { scoreSheetSchema, type BidsSettings } from '../records/scoreSheet';
 import type { CategoryRow } from '../scoreSheets/categoriesRows';
@@ -97,11 +98,6 @@ export function createSheetForm(sheet: ScoreSheet): SheetForm {
       points: formatInteger(categories?.bonus?.points),
     },
   };
-}
-
-/** Firestore rejects `undefined`, and an absent setting must compare equal to a stored one. */
-export function omitUndefined<T extends object>(fields: T): T {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T;
 }
 
 function parseRequiredInteger(text: string): number {

@@ -3,7 +3,7 @@ import { MAX_ROUND_COUNT, MAX_ROUND_POINTS } from '../limits';
 import { labelSchema } from './label';
 
 const MAX_STEP_COUNT = 6;
-const MAX_ROW_COUNT = 30;
+export const MAX_CATEGORY_ROW_COUNT = 30;
 const MAX_ROW_VALUE_COUNT = 40;
 const MAX_HAND_SIZE = 30;
 const MAX_PHASE_COUNT = 30;
@@ -63,7 +63,7 @@ const categoryRowSchema = labelSchema.extend({
 
 const categoriesSheetSchema = z.object({
   kind: z.literal('categories'),
-  rows: z.array(categoryRowSchema).min(1).max(MAX_ROW_COUNT),
+  rows: z.array(categoryRowSchema).min(1).max(MAX_CATEGORY_ROW_COUNT),
   /** Adds `points` once the first `rowCount` rows reach `threshold`. */
   bonus: z
     .object({ rowCount: z.int().min(1), threshold: amountSchema, points: amountSchema })

@@ -2,11 +2,13 @@ import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { addSheetMatch, buildSheetMatch } from '../../../tests/support/sheetMatches';
 import { getTemplate } from '../games/templates';
 import { addParticipant, editParticipant } from '../match/participantEdits';
-import { EMPTY_DRAFT, findHandError, listChangedInputs, listPlayerInputs } from './bidsDraft';
+import { findHandError, listChangedInputs, listPlayerInputs } from './bidsDraft';
 import { isTrickSumExpected } from './bidsFormulas';
 import { getHandHistory } from './bidsHands';
 import { getHandSize } from './bidsHandSizes';
 import { listHandPlayers } from './bidsPlayers';
+
+const EMPTY_DRAFT = { bids: {}, tricks: {}, bonuses: {} };
 
 function listMemberKeys(match, handIndex) {
   const hand = getHandHistory(match).getHand(handIndex);

@@ -12,8 +12,6 @@ export interface HandDraft {
   bonuses: Record<string, number>;
 }
 
-export const EMPTY_DRAFT: HandDraft = { bids: {}, tricks: {}, bonuses: {} };
-
 export interface PlayerInputs extends HandPlayer {
   bid: number | undefined;
   isBlind: boolean;

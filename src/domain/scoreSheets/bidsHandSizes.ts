@@ -14,6 +14,11 @@ export function getBidsSettings({ scoreSheet }: GameRules): BidsSettings {
   return scoreSheet;
 }
 
+/** A sheet that deals from a deck needs a card for each player. Any other count is only suggested. */
+export function getMaxPlayerCount({ scoreSheet }: GameRules): number {
+  return scoreSheet.kind === 'bids' ? (scoreSheet.hands.deckSize ?? Infinity) : Infinity;
+}
+
 function getMaxHandSize(rules: GameRules, playerCount: number): number {
   const { maxHandSize, deckSize = Infinity } = getBidsSettings(rules).hands;
   return Math.max(1, Math.min(maxHandSize, Math.floor(deckSize / playerCount)));

@@ -5,11 +5,10 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../containers/ServicesContext';
 import { createRowForm } from '../../../domain/games/sheetForm';
+import { MAX_CATEGORY_ROW_COUNT } from '../../../domain/records/scoreSheet';
 import { translate } from '../../../translations/translate';
 import { CategoryRowFields } from './CategoryRowFields';
 import { FieldRow, SettingField, SwitchField, type FormSectionProps } from './formFields';
-
-const MAX_ROW_COUNT = 30;
 
 export function CategoryFields({ control, form }: FormSectionProps): ReactElement {
   const { createId } = useServices();
@@ -35,7 +34,7 @@ export function CategoryFields({ control, form }: FormSectionProps): ReactElemen
             onRemove={fields.length > 1 ? () => remove(index) : undefined}
           />
         ))}
-        {fields.length < MAX_ROW_COUNT && (
+        {fields.length < MAX_CATEGORY_ROW_COUNT && (
           <ListRow
             key="add"
             title={translate('games.editor.row.add')}

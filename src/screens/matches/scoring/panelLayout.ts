@@ -44,14 +44,19 @@ function getNameLayout(nameWidth: number): Pick<PanelLayout, 'nameWidth' | 'name
   return { nameWidth, nameFontSize: nameWidth < MIN_WIDTH_FOR_LARGE_NAME ? 13 : 16 };
 }
 
+/** Height over width. Two panels have tall tiles, unless the score sheet needs that room. */
+function getTileAspectRatio({ participantCount, extraHeight }: PanelLayoutInput): number {
+  if (participantCount === 2) return extraHeight > 0 ? 0.5 : 0.88;
+  return participantCount === 4 ? 0.47 : 0.6;
+}
+
 function getFullLayout(input: PanelLayoutInput): PanelLayout {
   const { participantCount, gridWidth, maxGridHeight, fontScale, totalLength } = input;
   const columnCount = participantCount === 2 || participantCount === 4 ? 2 : 3;
   const panelWidth = divideLength(gridWidth, columnCount);
   const tileWidth = panelWidth - 2 * PANEL_PADDING;
-  const aspectRatio = participantCount === 4 ? 0.47 : 0.6;
   const tileHeight = Math.min(
-    Math.round(tileWidth * (participantCount === 2 ? 0.88 : aspectRatio)),
+    Math.round(tileWidth * getTileAspectRatio(input)),
     divideLength(maxGridHeight, Math.ceil(participantCount / columnCount)) -
       PANEL_DETAIL_HEIGHT * fontScale -
       input.extraHeight,

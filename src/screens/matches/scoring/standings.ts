@@ -1,6 +1,7 @@
-import { getPlayedRounds, type Match } from '../../../domain/records/match';
+import type { Match } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
 import { computeSheetRanks, getScoreSheetModule } from '../../../domain/scoreSheets';
+import { getStartingScore } from '../../../domain/scoreSheets/counter';
 import { getEndLimits } from '../../../domain/scoring';
 import { formatNumber, formatOrdinal } from '../../../formatters/format';
 import type { AppTheme } from '../../../theme/themes';
@@ -37,9 +38,13 @@ function getProgress(match: Match, total: number, roundCount: number): Standing[
   return { fraction: roundCount / roundLimit, label };
 }
 
-/** `startingScore` stands in for the total of a participant without a score. */
-export function getStandings({ match, profiles }: MatchView, startingScore = 0): Standing[] {
-  const newestRounds = getPlayedRounds(match).reverse();
+function findLastPoints({ rounds }: Match, key: string): number | null {
+  const round = rounds.findLast(({ deleted, kind, scores }) => !deleted && !kind && scores[key]);
+  return round?.scores[key]?.points ?? null;
+}
+
+export function getStandings({ match, profiles }: MatchView): Standing[] {
+  const startingScore = getStartingScore(match);
   const roundCount =
     match.ruleSnapshot.roundLimit === null
       ? 0
@@ -63,7 +68,7 @@ export function getStandings({ match, profiles }: MatchView, startingScore = 0):
       profile,
       total,
       rank: hasScores ? (rank ?? null) : null,
-      lastPoints: newestRounds.find(({ scores }) => scores[key])?.scores[key]?.points ?? null,
+      lastPoints: finalTotal === null ? null : findLastPoints(match, key),
       hasLeft: leftAt !== undefined,
       progress: getProgress(match, total, roundCount),
     };

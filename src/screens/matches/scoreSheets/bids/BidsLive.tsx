@@ -3,8 +3,10 @@ import { Button } from '../../../../components/Button';
 import { Notice } from '../../../../components/Notice';
 import { MAX_ROUND_COUNT } from '../../../../domain/limits';
 import { isMatchFull } from '../../../../domain/match/roundEdits';
+import type { Match } from '../../../../domain/records/match';
 import { bidsModule } from '../../../../domain/scoreSheets/bids';
-import { getHandHistory } from '../../../../domain/scoreSheets/bidsHands';
+import { getHandHistory, type Hand } from '../../../../domain/scoreSheets/bidsHands';
+import { getMaxPlayerCount } from '../../../../domain/scoreSheets/bidsHandSizes';
 import { listHandPlayers } from '../../../../domain/scoreSheets/bidsPlayers';
 import { formatNumber } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
@@ -18,6 +20,16 @@ import { HandTable, listTableRounds } from './HandTable';
 import { getPanelDetails, getPanelExtraHeight } from './panelDetails';
 import { useHandEditor } from './useHandEditor';
 
+/** Returns why `hand` cannot be played, or `null` if it can. */
+function describeExceededLimit(match: Match, hand: Hand): string | null {
+  if (hand.index >= MAX_ROUND_COUNT)
+    return translate('bids.notice.handLimit', { limit: formatNumber(MAX_ROUND_COUNT) });
+  const limit = getMaxPlayerCount(match.ruleSnapshot);
+  return listHandPlayers(match, hand).length > limit
+    ? translate('bids.notice.deckTooSmall', { limit })
+    : null;
+}
+
 export function BidsLive({ view }: ScoreSheetLiveProps): ReactElement {
   const { match } = view;
   const actions = useScoreActions(view);
@@ -27,8 +39,8 @@ export function BidsLive({ view }: ScoreSheetLiveProps): ReactElement {
   const { currentHand, handCount } = history;
   const isPlayedOut =
     currentHand.index >= (handCount ?? Infinity) && bidsModule.isEndRuleMet(match);
-  const isAtLimit = currentHand.index >= MAX_ROUND_COUNT;
-  const players = isPlayedOut || isAtLimit ? [] : listHandPlayers(match, currentHand);
+  const limitMessage = isPlayedOut ? null : describeExceededLimit(match, currentHand);
+  const players = isPlayedOut || limitMessage ? [] : listHandPlayers(match, currentHand);
   const isBidding = players.some(({ memberKey }) => !currentHand.round?.bids?.[memberKey]);
 
   function openCurrentHand(seat?: number): void {
@@ -36,11 +48,8 @@ export function BidsLive({ view }: ScoreSheetLiveProps): ReactElement {
       editor.openHand({ handIndex: currentHand.index, seat });
   }
 
-  const footer = isAtLimit ? (
-    <Notice
-      tone="neutral"
-      message={translate('bids.notice.handLimit', { limit: formatNumber(MAX_ROUND_COUNT) })}
-    />
+  const footer = limitMessage ? (
+    <Notice tone="neutral" message={limitMessage} />
   ) : (
     players.length > 0 && (
       <Button

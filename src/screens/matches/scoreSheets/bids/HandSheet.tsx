@@ -5,7 +5,6 @@ import { Row } from '../../../../components/layout';
 import { Notice } from '../../../../components/Notice';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { useIsShortWindow } from '../../../../components/useIsShortWindow';
-import { EMPTY_DRAFT } from '../../../../domain/scoreSheets/bidsDraft';
 import { hasTypedBonus } from '../../../../domain/scoreSheets/bidsFormulas';
 import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import { Sheet } from '../../../../modals/Sheet';
@@ -23,7 +22,7 @@ export function HandSheet(props: HandEntryProps): ReactElement {
   const isShortWindow = useIsShortWindow();
   const { formula } = getBidsSettings(view.match.ruleSnapshot);
   const term = getHandTerm(view.match);
-  const { draft, step, unexpectedSum } = entry;
+  const { step, unexpectedSum } = entry;
   const steps: HandStep[] = hasTypedBonus(formula)
     ? ['bids', 'tricks', 'bonus']
     : ['bids', 'tricks'];
@@ -34,7 +33,7 @@ export function HandSheet(props: HandEntryProps): ReactElement {
     <Sheet
       title={translate(`bids.${term}.title`, { number: hand.index + 1 })}
       isScrollable={false}
-      onClose={() => onClose(draft)}
+      onClose={onClose}
       titleAction={
         <Row>
           {hand.round && (
@@ -48,7 +47,7 @@ export function HandSheet(props: HandEntryProps): ReactElement {
           <Button
             variant="link"
             label={translate(isBidding ? 'bids.done' : 'common.cancel')}
-            onPress={() => onClose(isBidding ? draft : EMPTY_DRAFT)}
+            onPress={() => (isBidding ? onClose() : entry.discardDraft())}
           />
         </Row>
       }

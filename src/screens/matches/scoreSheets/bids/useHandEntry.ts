@@ -7,7 +7,6 @@ import {
   type EntryField,
 } from '../../../../domain/match/keypadEntry';
 import {
-  EMPTY_DRAFT,
   findHandError,
   listChangedInputs,
   listPlayerInputs,
@@ -15,6 +14,10 @@ import {
   type HandError,
   type PlayerInputs,
 } from '../../../../domain/scoreSheets/bidsDraft';
+import {
+  parseHandDraft,
+  serializeHandDraft,
+} from '../../../../domain/scoreSheets/bidsDraftStorage';
 import { saveHandInputs } from '../../../../domain/scoreSheets/bidsEdits';
 import { isTrickSumExpected } from '../../../../domain/scoreSheets/bidsFormulas';
 import { getHandId, type Hand } from '../../../../domain/scoreSheets/bidsHands';
@@ -22,6 +25,7 @@ import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import { listHandPlayers } from '../../../../domain/scoreSheets/bidsPlayers';
 import { sumBy } from '../../../../domain/sumBy';
 import { translate } from '../../../../translations/translate';
+import type { DraftStore } from '../../entry/useRoundDrafts';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
 import { describeBid, getHandTerm, getPlayerName, type Bid } from './bidText';
@@ -41,9 +45,8 @@ export interface HandEntryProps {
   hand: Hand;
   target: HandTarget;
   actions: ScoreActions;
-  initialDraft: HandDraft;
-  /** Receives what was entered and not saved. */
-  onClose: (draft: HandDraft) => void;
+  drafts: DraftStore;
+  onClose: () => void;
 }
 
 export interface HandEntry {
@@ -64,6 +67,8 @@ export interface HandEntry {
   pressBonusKey: (key: KeypadKey) => void;
   saveHand: () => void;
   removeHand: () => void;
+  /** Also closes the sheet. */
+  discardDraft: () => void;
 }
 
 interface Selection {
@@ -103,8 +108,9 @@ function getInitialSelection(players: PlayerInputs[], target: HandTarget): Selec
 
 /** The bids of the hand in play are saved one by one. Everything else is saved with the hand. */
 export function useHandEntry(props: HandEntryProps): HandEntry {
-  const { view, hand, target, actions, initialDraft, onClose } = props;
-  const [draft, setDraft] = useState(initialDraft);
+  const { view, hand, target, actions, drafts, onClose } = props;
+  const handId = getHandId(hand.index);
+  const [draft, setDraft] = useState(() => parseHandDraft(drafts.getDraft(handId), hand.round));
   const { match, profiles } = view;
   const { formula } = getBidsSettings(match.ruleSnapshot);
   const players = listPlayerInputs(hand, listHandPlayers(match, hand), draft);
@@ -126,6 +132,17 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
   const trickSum = sumBy(players, ({ tricks = 0 }) => tricks);
   const textValues = { number: hand.index + 1 };
 
+  function updateDraft(changes: Partial<HandDraft>): void {
+    const editedDraft = { ...draft, ...changes };
+    setDraft(editedDraft);
+    drafts.setDraft(handId, serializeHandDraft(editedDraft, hand.round));
+  }
+
+  function discardDraft(): void {
+    drafts.setDraft(handId, undefined);
+    onClose();
+  }
+
   function selectPlayer(memberKey: string | undefined): void {
     setSelection({ step, memberKey: memberKey ?? selection.memberKey });
   }
@@ -134,7 +151,7 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
     if (!selectedPlayer) return;
     const bids = { [selectedPlayer.memberKey]: bid };
     if (hand.isComplete) {
-      setDraft({ ...draft, bids: { ...draft.bids, ...bids } });
+      updateDraft({ bids: { ...draft.bids, ...bids } });
     } else {
       const message = translate(nextPending ? 'bids.nextBid' : 'bids.bidSaved', {
         name: getPlayerName(profiles, selectedPlayer),
@@ -145,14 +162,14 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
         (current, { now }) => saveHandInputs(current, hand.index, { bids }, now),
         () => message,
       );
-      if (!isSaved || (closesAfterBids && !nextPending)) onClose(draft);
+      if (!isSaved || (closesAfterBids && !nextPending)) onClose();
     }
     selectPlayer(nextPlayer?.memberKey);
   }
 
   function enterTricks(tricks: number): void {
     if (!selectedPlayer) return;
-    setDraft({ ...draft, tricks: { ...draft.tricks, [selectedPlayer.memberKey]: tricks } });
+    updateDraft({ tricks: { ...draft.tricks, [selectedPlayer.memberKey]: tricks } });
     selectPlayer(nextPlayer?.memberKey);
     announceMessage(
       translate(nextPlayer ? 'bids.nextTricks' : 'bids.lastTricks', {
@@ -174,7 +191,7 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
     const bonusField = applyFieldKey(selection.bonusField ?? storedField, key);
     setSelection({ step, memberKey, bonusField });
     const bonuses = { ...draft.bonuses, [memberKey]: evaluateEntry(bonusField.text) };
-    setDraft({ ...draft, bonuses });
+    updateDraft({ bonuses });
   }
 
   function saveHand(): void {
@@ -189,16 +206,14 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
         (current, { now }) => saveHandInputs(current, hand.index, inputs, now),
         (result) => translate(`bids.${getHandTerm(match)}.saved`, { ...textValues, result }),
       );
-      onClose(isSaved ? EMPTY_DRAFT : draft);
+      if (isSaved) discardDraft();
+      else onClose();
     }
   }
 
   function removeHand(): void {
-    actions.deleteRound(
-      getHandId(hand.index),
-      translate(`bids.${getHandTerm(match)}.cleared`, textValues),
-    );
-    onClose(EMPTY_DRAFT);
+    actions.deleteRound(handId, translate(`bids.${getHandTerm(match)}.cleared`, textValues));
+    discardDraft();
   }
 
   return {
@@ -220,5 +235,6 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
     pressBonusKey,
     saveHand,
     removeHand,
+    discardDraft,
   };
 }

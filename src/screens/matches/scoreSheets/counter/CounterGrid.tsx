@@ -38,9 +38,9 @@ export function CounterGrid({
   const { ruleSnapshot } = view.match;
   const { width, height, fontScale } = useWindowDimensions();
   const [area, setArea] = useState({ width, height: height - FRAME_HEIGHT });
-  const { steps, startingScore } = getCounterSettings(view.match);
+  const { steps } = getCounterSettings(view.match);
   const smallestStep = Math.min(...steps);
-  const standings = getStandings(view, startingScore);
+  const standings = getStandings(view);
   const layout = getCounterLayout({
     ...area,
     participantCount: standings.length,

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../../../components/Button';
 import { MAX_ENTRY_COUNT } from '../../../../domain/limits';
-import { getCountedRounds, getPlayedRounds } from '../../../../domain/records/match';
+import { getPlayedRounds } from '../../../../domain/records/match';
 import { joinDetails } from '../../../../formatters/format';
 import { summarizeRules } from '../../../../formatters/ruleText';
 import { Sheet } from '../../../../modals/Sheet';
@@ -45,11 +45,7 @@ export function CounterLive({ view }: ScoreSheetLiveProps): ReactElement {
       footer={
         <>
           {!canScore && <EntryLimitNotice />}
-          <LatestEntryBar
-            view={view}
-            entries={getCountedRounds(match)}
-            onPress={() => setIsLogOpen(true)}
-          />
+          <LatestEntryBar view={view} entries={entries} onPress={() => setIsLogOpen(true)} />
         </>
       }
     >

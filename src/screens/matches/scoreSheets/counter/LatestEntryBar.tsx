@@ -17,7 +17,7 @@ const Content = styled(Row)`
 
 interface LatestEntryBarProps {
   view: MatchView;
-  /** The counted rounds, oldest first. */
+  /** Oldest first, without the starting scores. */
   entries: readonly Round[];
   onPress: () => void;
 }
