@@ -12,7 +12,7 @@ const DISABLED_STYLE = { opacity: 0.4 };
 
 /** The base of every control: it has a label, pressed and disabled states, and a double tap guard. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
-  const handlePress = useGuardedPress(props['aria-label'], onPress);
+  const handlePress = useGuardedPress(props['aria-label'], onPress, props.accessibilityHint);
   return (
     <Pressable
       role="button"

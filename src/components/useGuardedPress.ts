@@ -7,6 +7,7 @@ const DOUBLE_TAP_RADIUS = 40;
 /** One control with one label. A new label makes it another control, such as "Save anyway". */
 interface Control {
   label: string;
+  hint: string | undefined;
   isMounted: boolean;
   /** The `index` of the last press before the control appeared. */
   precedingPressIndex: number | undefined;
@@ -23,13 +24,18 @@ interface Press {
 // Shared by all controls, since the two taps of a double tap can hit different ones.
 let lastPress: Press | null = null;
 
+/** A label can report a value that each press changes, as a counter's does; its hint stays. */
+function hasSameAction(first: Control, second: Control): boolean {
+  return first.label === second.label || (!!first.hint && first.hint === second.hint);
+}
+
 /** True if `press` hits a control that `firstPress` has put under the finger. */
 function isSecondTap(press: Press, firstPress: Press): boolean {
   const hasAppeared =
     press.control.precedingPressIndex === firstPress.index || !firstPress.control.isMounted;
   return (
     hasAppeared &&
-    press.control.label !== firstPress.control.label &&
+    !hasSameAction(press.control, firstPress.control) &&
     Math.abs(press.time - firstPress.time) < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(press.x - firstPress.x, press.y - firstPress.y) < DOUBLE_TAP_RADIUS
   );
@@ -38,22 +44,27 @@ function isSecondTap(press: Press, firstPress: Press): boolean {
 type PressHandler = (event: GestureResponderEvent) => void;
 
 /** Returns `onPress`, except that it ignores the rest of a double tap on another control. */
-export function useGuardedPress(label: string, onPress?: PressHandler | null): PressHandler {
+export function useGuardedPress(
+  label: string,
+  onPress?: PressHandler | null,
+  hint?: string,
+): PressHandler {
   const controlRef = useRef<Control>(null);
   useLayoutEffect(() => {
-    const control = { label, isMounted: true, precedingPressIndex: lastPress?.index };
+    const control = { label, hint, isMounted: true, precedingPressIndex: lastPress?.index };
     controlRef.current = control;
     return () => {
       control.isMounted = false;
     };
-  }, [label]);
+  }, [label, hint]);
 
   // A press by a screen reader can come without a position.
   return (event?: GestureResponderEvent) => {
     const control = controlRef.current;
     if (control && event?.nativeEvent) {
       const { pageX: x, pageY: y } = event.nativeEvent;
-      const press = { index: (lastPress?.index ?? 0) + 1, control, time: Date.now(), x, y };
+      // The event's own time, since a slow render after the first tap delays this handler.
+      const press = { index: (lastPress?.index ?? 0) + 1, control, time: event.timeStamp, x, y };
       if (lastPress && isSecondTap(press, lastPress)) return;
       lastPress = press;
     }
