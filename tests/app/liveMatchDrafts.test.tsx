@@ -20,6 +20,28 @@ test('a dismissed draft survives a restart', async () => {
   expect(getEntryRow('Points for Ben: 4')).toBeOnTheScreen();
 });
 
+test('the digits of an unsaved turn survive a restart', async () => {
+  const services = await openLiveMatch('scrabble');
+  await pressKeys('27');
+
+  await renderApp(services);
+  await pressButton(/^Scrabble,/);
+
+  expect(getEntryRow('Points for Ana: 27')).toBeOnTheScreen();
+});
+
+test('a turn that was saved and undone leaves no draft', async () => {
+  const services = await openLiveMatch('scrabble');
+  await pressKeys('27');
+  await pressButton(/^Save turn/);
+  await pressButton('Undo last change');
+
+  await renderApp(services);
+  await pressButton(/^Scrabble,/);
+
+  expect(getEntryRow('Points for Ana: 0')).toBeOnTheScreen();
+});
+
 test('Cancel discards the draft', async () => {
   await openLiveMatch('dominoes');
   await pressButton('Add round 1');

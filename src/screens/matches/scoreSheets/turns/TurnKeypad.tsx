@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Keypad } from '../../../../components/Keypad';
 import { Column, Fill, Row } from '../../../../components/layout';
-import { applyEntryKey, createEntryScore } from '../../../../domain/match/keypadEntry';
+import { createEntryScore } from '../../../../domain/match/keypadEntry';
 import { validatePoints } from '../../../../domain/match/roundValidation';
 import { getPlayedRounds } from '../../../../domain/records/match';
 import type { Score } from '../../../../domain/records/round';
@@ -17,6 +17,7 @@ import { describePointsError } from '../../entry/entryText';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
 import { fitNames } from '../../scoring/fitNames';
+import { useTurnDraft } from './useTurnDraft';
 
 const MIN_HEIGHT_FOR_TALL_KEYS = 760;
 /** The room for a name inside "Ben's turn" and "Save · Ben is next", on the narrowest phone. */
@@ -34,10 +35,8 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
   const { match, profiles } = view;
   const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = width > height;
-  // What was typed belongs to one turn: it must not pass to the next after an undo or a sync.
-  const turnId = `${turn.rowIndex}-${turn.key}`;
-  const [draft, setDraft] = useState({ turnId, text: '', hasTriedToSave: false });
-  if (draft.turnId !== turnId) setDraft({ turnId, text: '', hasTriedToSave: false });
+  const draft = useTurnDraft(match, turn);
+  const [rejectedText, setRejectedText] = useState<string>();
 
   const row = getPlayedRounds(match)[turn.rowIndex];
   const participants = getPresentParticipants(match);
@@ -54,6 +53,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
   const isBelowOpening = score.points > 0 && score.points < getOpeningRequirement(match, turn.key);
 
   function submitTurn(turnScore: Score): void {
+    setRejectedText(undefined);
     actions.saveScores(
       (current, { now }) => saveTurn(current, turn, turnScore, now),
       (result) =>
@@ -72,7 +72,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
       entry={draft.text}
       baseTotal={participant.finalTotal ?? 0}
       points={isBelowOpening ? 0 : score.points}
-      error={draft.hasTriedToSave ? describePointsError(error) : undefined}
+      error={draft.text === rejectedText ? describePointsError(error) : undefined}
     />
   );
   // The labels name a player, so that the rest of a double tap does not take the next one's turn.
@@ -88,7 +88,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
       accessibilityLabel={translate('matches.turns.saveLabel', {
         name: profiles[following.seat]?.name ?? '',
       })}
-      onPress={() => (error ? setDraft({ ...draft, hasTriedToSave: true }) : submitTurn(score))}
+      onPress={() => (error ? setRejectedText(draft.text) : submitTurn(score))}
     />
   );
 
@@ -102,11 +102,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
         keyHeight={height < MIN_HEIGHT_FOR_TALL_KEYS ? 44 : 52}
         actionLabel={translate('matches.turns.pass')}
         actionAccessibilityLabel={translate('matches.turns.passLabel', { name })}
-        onPressKey={(key) =>
-          key === 'action'
-            ? submitTurn(PASS)
-            : setDraft((current) => ({ ...current, text: applyEntryKey(current.text, key) }))
-        }
+        onPressKey={(key) => (key === 'action' ? submitTurn(PASS) : draft.pressKey(key))}
       />
       {!isLandscape && saveButton}
     </Column>
