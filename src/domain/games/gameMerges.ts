@@ -1,29 +1,21 @@
 import { groupByKey } from '../groupByKey';
+import { findCanonicalId } from '../mergeChain';
 import { getDuplicateKey } from '../names';
 import type { Game } from '../records/game';
 
 /** The id of each merged game, mapped to the id of the game that it counts for. */
 export type GameAliases = Readonly<Record<string, string>>;
 
-function findCanonicalId(gameId: string, gamesById: ReadonlyMap<string, Game>): string {
-  const chain: string[] = [];
-  let currentId = gameId;
-  while (!chain.includes(currentId)) {
-    chain.push(currentId);
-    const nextId = gamesById.get(currentId)?.mergedIntoId;
-    // A merge into a game that was deleted no longer holds, or it would hide a template for good.
-    if (!nextId || gamesById.get(nextId)?.deleted !== false) return currentId;
-    currentId = nextId;
-  }
-  // Two devices merged in opposite directions: the lowest id of the cycle is canonical.
-  return chain.slice(chain.indexOf(currentId)).reduce((lowest, id) => (id < lowest ? id : lowest));
-}
-
 export function getGameAliases(games: readonly Game[]): GameAliases {
   const gamesById = new Map(games.map((game) => [game.id, game]));
+  function getNextId(id: string): string | undefined {
+    const nextGame = gamesById.get(gamesById.get(id)?.mergedIntoId ?? '');
+    // A merge into a game that was deleted no longer holds, or it would hide a template for good.
+    return nextGame?.deleted ? undefined : nextGame?.id;
+  }
   return Object.fromEntries(
     games
-      .map(({ id }) => [id, findCanonicalId(id, gamesById)] as const)
+      .map(({ id }) => [id, findCanonicalId(id, getNextId)] as const)
       .filter(([id, canonicalId]) => id !== canonicalId),
   );
 }

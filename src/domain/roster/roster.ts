@@ -1,3 +1,4 @@
+import { findCanonicalId } from '../mergeChain';
 import type { Player } from '../records/player';
 import type { Team } from '../records/team';
 import { resolveTeamNames } from './teamNames';
@@ -13,24 +14,16 @@ export interface Roster {
   suggestedNameTeamIds: ReadonlySet<string>;
 }
 
-function findCanonicalRecord<T extends Player | Team>(record: T, recordsById: Map<string, T>): T {
-  const chain: T[] = [];
-  let current = record;
-  while (!chain.includes(current)) {
-    chain.push(current);
-    const next = current.mergedIntoId === null ? undefined : recordsById.get(current.mergedIntoId);
-    if (!next) return current;
-    current = next;
-  }
-  // Two devices merged in opposite directions: the lowest id of the cycle is canonical.
-  return chain
-    .slice(chain.indexOf(current))
-    .reduce((lowest, candidate) => (candidate.id < lowest.id ? candidate : lowest));
-}
-
 function indexCanonicalRecords<T extends Player | Team>(records: readonly T[]): Map<string, T> {
   const recordsById = new Map(records.map((record) => [record.id, record]));
-  return new Map(records.map((record) => [record.id, findCanonicalRecord(record, recordsById)]));
+  const getNextId = (id: string): string | undefined =>
+    recordsById.get(recordsById.get(id)?.mergedIntoId ?? '')?.id;
+  return new Map(
+    records.map((record) => [
+      record.id,
+      recordsById.get(findCanonicalId(record.id, getNextId)) ?? record,
+    ]),
+  );
 }
 
 /** A team with a suggested name gets the name that its members' current names give. */
