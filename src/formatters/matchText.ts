@@ -1,7 +1,7 @@
 import { createParticipant, type Competitor } from '../domain/match/create';
 import type { EveningTally } from '../domain/match/eveningTally';
 import { UNNAMED_SIDE_KEYS } from '../domain/match/seating';
-import { getFinalTotals, getMatchRanks, getWinnerSeats } from '../domain/match/results';
+import { getFinalTotals, getWinnerSeats, listRankedParticipants } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
 import type { Profile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
@@ -52,7 +52,7 @@ function describeLead(match: Match, profiles: readonly Profile[]): string {
   if (!leader) return translate('matches.result.noRounds');
   if (leaderSeats.length > 1)
     return leaderSeats.length === present.length
-      ? translate('matches.result.allLevel')
+      ? translate('matches.result.allTied')
       : translate('matches.result.leadTied', { names: name });
 
   const direction = isLowestWins(match.ruleSnapshot) ? -1 : 1;
@@ -145,18 +145,10 @@ export function createShareText(
   profiles: readonly Profile[],
   gameName: string,
 ): string {
-  const ranks = getMatchRanks(match);
-  const lines = match.participants
-    .map(({ seat, finalTotal }) => ({
-      rank: ranks[seat] ?? 0,
-      name: profiles[seat]?.name ?? '',
-      finalTotal,
-    }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(
-      ({ rank, name, finalTotal }) =>
-        `${rank}. ${name}${finalTotal === null ? '' : `: ${formatNumber(finalTotal)}`}`,
-    );
+  const lines = listRankedParticipants(match).map(({ rank, seat, finalTotal }) => {
+    const line = `${rank}. ${profiles[seat]?.name ?? ''}`;
+    return finalTotal === null ? line : `${line}: ${formatNumber(finalTotal)}`;
+  });
   const heading = joinDetails(gameName, formatDate(match.startedAt));
   return [
     heading,

@@ -1,4 +1,4 @@
-import { getMatchRanks } from '../domain/match/results';
+import { listRankedParticipants } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
 import type { Profile } from '../domain/roster/profiles';
 import { translate } from '../translations/translate';
@@ -19,29 +19,26 @@ export interface ResultRow {
 
 /** Returns one row per participant, best first. */
 export function listResultRows(match: Match, profiles: readonly Profile[]): ResultRow[] {
-  const ranks = getMatchRanks(match);
   const hasScores = match.participants.some(({ finalTotal }) => finalTotal !== null);
-  return match.participants
-    .flatMap(({ id, key, seat, finalTotal, leftAt }) => {
-      const [profile, rank = 0] = [profiles[seat], ranks[seat]];
-      if (!profile) return [];
-      const details = joinDetails(
-        describeMembers(profile),
-        leftAt !== undefined && translate('matches.result.left'),
-      );
-      const totalLabel =
-        finalTotal === null ? translate('matches.result.noScore') : formatNumber(finalTotal);
-      return {
-        key,
-        profile,
-        rank,
-        isWinner: match.winnerParticipantIds.includes(id),
-        totalText: hasScores ? formatNumber(finalTotal) : '',
-        details,
-        accessibilityLabel: [formatOrdinal(rank), profile.name, totalLabel, details]
-          .filter(Boolean)
-          .join(', '),
-      };
-    })
-    .sort((first, second) => first.rank - second.rank);
+  return listRankedParticipants(match).flatMap(({ id, key, seat, rank, finalTotal, leftAt }) => {
+    const profile = profiles[seat];
+    if (!profile) return [];
+    const details = joinDetails(
+      describeMembers(profile),
+      leftAt !== undefined && translate('matches.result.left'),
+    );
+    const totalLabel =
+      finalTotal === null ? translate('matches.result.noScore') : formatNumber(finalTotal);
+    return {
+      key,
+      profile,
+      rank,
+      isWinner: match.winnerParticipantIds.includes(id),
+      totalText: hasScores ? formatNumber(finalTotal) : '',
+      details,
+      accessibilityLabel: [formatOrdinal(rank), profile.name, totalLabel, details]
+        .filter(Boolean)
+        .join(', '),
+    };
+  });
 }

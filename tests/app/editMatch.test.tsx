@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { finishMatch } from '../../src/domain/match/edits';
 import {
   fillField,
   getFrontLayer,
@@ -7,7 +8,8 @@ import {
   pressControl,
   renderOfflineApp,
 } from '../support/app';
-import { pickMenuItem } from '../support/matchActions';
+import { getRoundLabels, openLiveMatch } from '../support/liveMatchActions';
+import { pickMenuItem, typePlayerNames } from '../support/matchActions';
 
 const NOW = new Date(2026, 5, 10, 20).getTime();
 const WEEK_MS = 7 * 86_400_000;
@@ -133,6 +135,20 @@ describe('a finished match', () => {
     expect(screen.getByRole('heading', { name: 'Ben wins' })).toBeOnTheScreen();
   });
 
+  test.each([
+    ['scrabble', [/^Edit turn 1/, '2', 'Save']],
+    ['truco', [/^Edit score: Ana/, '2', 'Save']],
+  ])('of %s gets its winner from a corrected score', async (templateKey, labels) => {
+    await openLiveMatch(templateKey, {
+      rounds: [[9, 4]],
+      prepare: ({ context }, match) => finishMatch(match, {}, context.now),
+    });
+
+    for (const label of ['Correct scores', ...labels]) await pressButton(label);
+
+    expect(listResultLabels()).toEqual(['1st, Ben, 4', '2nd, Ana, 2']);
+  });
+
   test('keeps its duration when it is reopened and finished a week later', async () => {
     await openMatch('finished');
     await pickMenuItem('Reopen');
@@ -141,4 +157,35 @@ describe('a finished match', () => {
 
     expect(screen.getByText('3 Jun 2026 · 10 min')).toBeOnTheScreen();
   });
+});
+
+test('a typed name with other spacing is the player who is already in the match', async () => {
+  await openLiveMatch('dominoes', { names: ['Mary Ann', 'Ben'] });
+  await pickMenuItem('Edit match');
+  await pressButton('Add a player');
+
+  await typePlayerNames('Mary  Ann');
+
+  expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/^Mary Ann is already/);
+});
+
+test('a full match takes back the deletion of a round', async () => {
+  const score = { points: 0, expression: `${'0+'.repeat(59)}0` };
+  const deletedRounds = Array.from({ length: 1_400 }, (_, index) => ({
+    id: `round-${index}`,
+    createdAt: index,
+    deleted: true,
+    scores: { a: score, b: score },
+  }));
+  await openLiveMatch('dominoes', {
+    rounds: [[9, 4]],
+    prepare: (_builder, match) => ({ ...match, rounds: [...deletedRounds, ...match.rounds] }),
+  });
+  await pressButton(/^Edit round 1/);
+  await pressButton('Delete round');
+  expect(getRoundLabels()).toEqual([]);
+
+  await pressButton('Undo last change');
+
+  expect(getRoundLabels()).toEqual(['Edit round 1: Ana 9, Ben 4']);
 });

@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { playFixtures } from '../../dev/sample/championships';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { createRoster } from '../../src/domain/roster/roster';
 import { PlayerFormSheet } from '../../src/modals/PlayerFormSheet';
@@ -63,8 +64,17 @@ test('a player from another team of the championship is rejected with the reason
   await swapBenFor('Carla');
 
   expect(getFrontLayer().getByRole('alert')).toHaveTextContent(
-    'Carla already plays for Carla & Diego in “Family Cup”, and can’t be on two sides.',
+    'Carla already plays for Carla & Diego in “Family Cup”, and can’t be on two sides. Make a new team for these players.',
   );
+});
+
+test('a finished championship rejects that player too, since its results can be reopened', async () => {
+  const otherTeam = builder.addTeam(builder.addPlayers('Femi', 'Gus'));
+  playFixtures(builder, builder.addChampionship({ game, entrants: [...teams, otherTeam] }));
+
+  await swapBenFor('Carla');
+
+  expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/^Carla already plays for/);
 });
 
 test('archiving from an edited form asks first', async () => {

@@ -66,6 +66,11 @@ test('someone with only a starting total is removed', () => {
   expect(listPlayerIds(match)).toEqual([ana.id, ben.id, carla.id]);
 });
 
+test('a removal leaves no gap in a finishing order', () => {
+  const match = finishMatch(createMatch({ rounds: [] }), { ranks: [1, 2, 3] }, NOW);
+  expect(getMatchRanks(applyEdits(match, { kind: 'remove', key: 'b' }))).toEqual([1, 2]);
+});
+
 test("a fixture's sides stay fixed", () => {
   const match = createMatch({ championshipId: 'championship', fixtureId: 'final' });
   expect(applyEdits(match, ADD_EVA, { kind: 'replace', key: 'b', competitor: eva })).toBe(match);

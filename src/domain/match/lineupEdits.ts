@@ -1,12 +1,12 @@
 import { MAX_PARTICIPANT_COUNT, MIN_PARTICIPANT_COUNT } from '../limits';
 import { getNextTimestamp } from '../records/base';
 import { getPlayedRounds, type Match, type Participant } from '../records/match';
-import { ENTRY_FIELDS } from '../records/round';
 import { getScoreSheetModule } from '../scoreSheets';
 import { getParticipantReferences, type Competitor } from './create';
 import { editMatch } from './edits';
 import { addParticipant, editParticipant, getAddedKey } from './participantEdits';
 import { getDealerPosition, type DealerPosition } from './progress';
+import { hasParticipantEntry } from './recompute';
 import { getParticipantCompetitor, listPlayerIds } from './seating';
 import { clearUnplayedScores, setStartingTotal } from './startingTotals';
 
@@ -75,11 +75,7 @@ export function canLeave(match: Match, { key }: Participant): boolean {
 
 /** Someone who has played a round can only leave, so that no score is hidden. */
 export function canRemove(match: Match, { id, key }: Participant): boolean {
-  const hasPlayed = getPlayedRounds(match).some((round) =>
-    ENTRY_FIELDS.some((field) =>
-      Object.keys(round[field] ?? {}).some((entryKey) => entryKey.split('-')[0] === key),
-    ),
-  );
+  const hasPlayed = getPlayedRounds(match).some((round) => hasParticipantEntry(round, key));
   const isChosenWinner = match.isWinnerManual && match.winnerParticipantIds.includes(id);
   const hasEnoughOthers = match.participants.length > MIN_PARTICIPANT_COUNT;
   return !hasFixedSides(match) && hasEnoughOthers && !hasPlayed && !isChosenWinner;

@@ -9,7 +9,7 @@ export function includeRemovedParticipants({ removedParticipants = [], ...match 
   return { ...match, participants: [...match.participants, ...removedParticipants] };
 }
 
-function hasEntry(round: Round, { key }: Participant): boolean {
+export function hasParticipantEntry(round: Round, key: string): boolean {
   return ENTRY_FIELDS.some((field) =>
     Object.keys(round[field] ?? {}).some((entryKey) => entryKey.split('-')[0] === key),
   );
@@ -21,7 +21,7 @@ function listRemovedParticipants(match: Match, rounds: readonly Round[]): Partic
     (participant) =>
       participant.isRemoved &&
       !(match.isWinnerManual && match.winnerParticipantIds.includes(participant.id)) &&
-      !rounds.some((round) => hasEntry(round, participant)),
+      !rounds.some((round) => hasParticipantEntry(round, participant.key)),
   );
   const remainingCount = match.participants.length - removedParticipants.length;
   return remainingCount < MIN_PARTICIPANT_COUNT ? [] : removedParticipants;

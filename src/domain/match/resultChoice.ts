@@ -1,7 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import type { Match } from '../records/match';
 import { finishMatch, type FinishOptions } from './edits';
-import { getFinalTotals, getMatchRanks, getWinnerSeats } from './results';
+import {
+  getFinalTotals,
+  getMatchRanks,
+  getWinnerSeats,
+  listRankedParticipants,
+  rankSortKeys,
+} from './results';
 
 /** How the user decides a result. */
 export interface ResultChoice {
@@ -35,13 +41,8 @@ export function getRuleResult(match: Match): RuleResult {
 /** Returns the choice that gave a finished match its result. */
 export function getStoredChoice(match: Match): ResultChoice {
   const { participants, manualRanks, isWinnerManual, winnerParticipantIds } = match;
-  if (manualRanks) {
-    const rankedKeys = participants
-      .map(({ key }) => ({ key, rank: manualRanks[key] ?? participants.length }))
-      .sort((first, second) => first.rank - second.rank)
-      .map(({ key }) => key);
-    return { kind: 'order', keys: rankedKeys };
-  }
+  if (manualRanks)
+    return { kind: 'order', keys: listRankedParticipants(match).map(({ key }) => key) };
   if (!isWinnerManual) return RULE_CHOICE;
   const keys = participants
     .filter(({ id }) => winnerParticipantIds.includes(id))
@@ -92,7 +93,7 @@ function getChosenRanks(choice: ResultChoice, result: RuleResult): number[] {
   const sortKeys = result.ranks.map((rank, seat) =>
     rankedSeats.includes(seat) ? rankedSeats.indexOf(seat) : rankedSeats.length + rank,
   );
-  return sortKeys.map((sortKey) => 1 + sortKeys.filter((other) => other < sortKey).length);
+  return rankSortKeys(sortKeys);
 }
 
 /** Picking the one whom the scores name leaves the result to them, so it follows a correction. */

@@ -1,4 +1,4 @@
-import type { Match } from '../records/match';
+import type { Match, Participant } from '../records/match';
 import { computeSheetRanks } from '../scoreSheets';
 
 export function getFinalTotals(match: Match): (number | null)[] {
@@ -11,10 +11,19 @@ export function getWinnerSeats(match: Match): number[] {
     .map(({ seat }) => seat);
 }
 
+/** The lowest key gets rank 1, and equal keys share a rank: 1, 1, 3. */
+export function rankSortKeys(sortKeys: readonly number[]): number[] {
+  return sortKeys.map((sortKey) => 1 + sortKeys.filter((other) => other < sortKey).length);
+}
+
 /** Returns each seat's rank: the order chosen by hand, or winners first and those who left last. */
 export function getMatchRanks(match: Match): number[] {
-  const { participants, manualRanks } = match;
-  if (manualRanks) return participants.map(({ key }) => manualRanks[key] ?? participants.length);
+  const { participants, removedParticipants, manualRanks } = match;
+  if (manualRanks) {
+    const storedRanks = participants.map(({ key }) => manualRanks[key] ?? participants.length);
+    // A removed participant leaves a gap in the stored ranks.
+    return removedParticipants ? rankSortKeys(storedRanks) : storedRanks;
+  }
 
   const ranks = computeSheetRanks(match, getWinnerSeats(match));
   if (participants.every(({ leftAt }) => leftAt === undefined)) return ranks;
@@ -22,7 +31,15 @@ export function getMatchRanks(match: Match): number[] {
     const isRankedLast = leftAt !== undefined && !match.winnerParticipantIds.includes(id);
     return (ranks[seat] ?? 0) + (isRankedLast ? participants.length : 0);
   });
-  return sortKeys.map((key) => 1 + sortKeys.filter((otherKey) => otherKey < key).length);
+  return rankSortKeys(sortKeys);
+}
+
+/** Best first. Participants of equal rank keep their seat order. */
+export function listRankedParticipants(match: Match): (Participant & { rank: number })[] {
+  const ranks = getMatchRanks(match);
+  return match.participants
+    .map((participant) => ({ ...participant, rank: ranks[participant.seat] ?? 0 }))
+    .sort((first, second) => first.rank - second.rank);
 }
 
 export function compareNewestFirst(first: Match, second: Match): number {

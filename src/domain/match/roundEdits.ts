@@ -23,8 +23,17 @@ export function isMatchFull(match: Match): boolean {
   return getRoundsBytes(match) > MAX_ROUNDS_BYTES;
 }
 
+function countDeletedRounds({ rounds }: Match): number {
+  return rounds.filter(({ deleted }) => deleted).length;
+}
+
+/** A deletion adds a marker, but a full match accepts it: a wrong round must stay removable. */
 export function isGrowingFullMatch(match: Match, editedMatch: Match): boolean {
-  return isMatchFull(match) && getRoundsBytes(editedMatch) > getRoundsBytes(match);
+  return (
+    isMatchFull(match) &&
+    getRoundsBytes(editedMatch) > getRoundsBytes(match) &&
+    countDeletedRounds(editedMatch) <= countDeletedRounds(match)
+  );
 }
 
 export function hasEntries(round: Round): boolean {

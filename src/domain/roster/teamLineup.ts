@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../limits';
-import { createUniqueName, getNameKey } from '../names';
+import { collapseWhitespace, createUniqueName, getDuplicateKey } from '../names';
 import type { Team } from '../records/team';
 import { getProfile } from './profiles';
 import { getLineupKey, listKeptRecords, type Roster } from './roster';
@@ -39,7 +39,7 @@ export function suggestTeamName(
 ): string {
   const takenKeys = listKeptRecords(roster.teamsById)
     .filter((team) => !team.deleted && team.id !== editedTeamId)
-    .map((team) => getNameKey(team.name));
+    .map((team) => getDuplicateKey(team.name));
   const name = joinMemberNames(memberIds.map((id) => getProfile(roster, id).name));
-  return createUniqueName(name, new Set(takenKeys), MAX_NAME_LENGTH);
+  return createUniqueName(collapseWhitespace(name), new Set(takenKeys), MAX_NAME_LENGTH);
 }

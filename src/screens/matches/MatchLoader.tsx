@@ -2,7 +2,8 @@ import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import type { Match } from '../../domain/records/match';
-import { getMatchProfiles, type Profile } from '../../domain/roster/profiles';
+import type { Profile } from '../../domain/roster/profiles';
+import { getTranslatedProfiles } from '../../formatters/profileText';
 import { useAppSelector } from '../../store/hooks';
 import { selectMatch } from '../../store/records/matchSelectors';
 import {
@@ -31,7 +32,7 @@ export function MatchLoader({ matchId, children }: MatchLoaderProps): ReactEleme
   const isLoading = useAppSelector((state) => !match && !selectIsHistoryLoaded(state));
   const gamesById = useAppSelector(selectGamesById);
   const profiles = useAppSelector(
-    (state) => (match ? getMatchProfiles(selectRoster(state), match) : []),
+    (state) => (match ? getTranslatedProfiles(selectRoster(state), match) : []),
     isEqual,
   );
 

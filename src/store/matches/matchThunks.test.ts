@@ -40,3 +40,11 @@ test('a full match takes a correction that frees bytes', async () => {
 
   expect(selectMatch(device.getState(), match.id).rounds[0].scores.a).toEqual({ points: 5 });
 });
+
+test('a full match takes the deletion of a round', async () => {
+  const { device, match } = await openFullMatch();
+
+  device.dispatch(updateRound(match.id, 'round-0', { deleted: true }));
+
+  expect(selectMatch(device.getState(), match.id).rounds[0].deleted).toBe(true);
+});

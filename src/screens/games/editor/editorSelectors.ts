@@ -2,7 +2,7 @@ import { getCover } from '../../../components/covers/getCover';
 import { createGameForm, type GameForm, type TakenName } from '../../../domain/games/gameForm';
 import type { PlayableGame } from '../../../domain/games/templates';
 import { MAX_GAME_NAME_LENGTH } from '../../../domain/limits';
-import { createUniqueName, getNameKey } from '../../../domain/names';
+import { collapseWhitespace, createUniqueName, getDuplicateKey } from '../../../domain/names';
 import { DEFAULT_RULES, type GameFields } from '../../../domain/records/game';
 import { getGameName } from '../../../formatters/gameText';
 import type { StackParams } from '../../../navigation/routes';
@@ -46,7 +46,7 @@ export function selectInitialForm(state: RootState, params: StackParams['GameEdi
     });
   if (gameId !== undefined) return createGameForm(source);
 
-  const takenKeys = new Set(selectTakenNames(state).map(({ name }) => getNameKey(name)));
-  const name = createUniqueName(source.name, takenKeys, MAX_GAME_NAME_LENGTH);
+  const takenKeys = new Set(selectTakenNames(state).map(({ name }) => getDuplicateKey(name)));
+  const name = createUniqueName(collapseWhitespace(source.name), takenKeys, MAX_GAME_NAME_LENGTH);
   return createGameForm({ ...source, name, cover: getCover(source) });
 }

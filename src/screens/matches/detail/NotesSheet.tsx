@@ -14,19 +14,22 @@ interface NotesSheetProps {
 }
 
 export function NotesSheet({ notes, onSave, onClose }: NotesSheetProps): ReactElement {
+  // A sync can change `notes` while the sheet is open.
+  const [initialNotes] = useState(notes);
   const [text, setText] = useState(notes);
+  const isDirty = text !== initialNotes;
   const isTooLong = !isWithinLength(text.trim(), MAX_NOTES_LENGTH);
   const label = translate('matches.detail.notes');
 
   function saveNotes(): void {
     onClose();
-    onSave(text.trim());
+    if (isDirty) onSave(text.trim());
   }
 
   return (
     <FormSheet
       title={label}
-      isDirty={text !== notes}
+      isDirty={isDirty}
       onClose={onClose}
       footer={
         <Button

@@ -12,7 +12,7 @@ import type { EditContext } from '../../../domain/records/base';
 import type { Match } from '../../../domain/records/match';
 import { describeMatch } from '../../../formatters/matchText';
 import { useAppDispatch } from '../../../store/hooks';
-import { updateScores, type ScoreUpdate } from '../../../store/matches/matchThunks';
+import { updateMatch, updateScores, type ScoreUpdate } from '../../../store/matches/matchThunks';
 import { translate } from '../../../translations/translate';
 import type { MatchView } from '../MatchLoader';
 
@@ -54,13 +54,15 @@ export function useScoreActions({ match, profiles }: MatchView): ScoreActions {
   function applyUndoStep(step: UndoStep): void {
     showToast(null);
     setUndoSteps((steps) => steps.filter((other) => other !== step));
-    // A step from before the match ended must not change the confirmed result.
-    const update = applyEdit((current, { now }) =>
-      current.status === step.status ? undoRoundEdits(current, step.edits, now) : current,
+    // Not through `updateScores`, since a full match accepts an undo.
+    const revertedMatch = dispatch(
+      updateMatch(match.id, (current, { now }) =>
+        // A step from before the match ended must not change the confirmed result.
+        current.status === step.status ? undoRoundEdits(current, step.edits, now) : current,
+      ),
     );
-    if (!update) return;
     announceMessage(
-      translate('matches.live.undone', { result: describeMatch(update.match, profiles) }),
+      translate('matches.live.undone', { result: describeMatch(revertedMatch, profiles) }),
     );
   }
 

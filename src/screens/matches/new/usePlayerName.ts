@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { getNameKey } from '../../../domain/names';
+import { getDuplicateKey } from '../../../domain/names';
 import { getLeastUsedColor } from '../../../domain/roster/colors';
 import { createPlayerFormSchema } from '../../../domain/roster/formSchemas';
 import { useAppDispatch, useAppStore } from '../../../store/hooks';
@@ -24,7 +24,7 @@ export function usePlayerName(seatedPlayerIds: readonly string[]): PlayerName {
   function submitName(): string | null {
     const state = store.getState();
     const players = selectSelectablePlayers(state);
-    const player = players.find(({ name }) => getNameKey(name) === getNameKey(text));
+    const player = players.find(({ name }) => getDuplicateKey(name) === getDuplicateKey(text));
     if (player && seatedPlayerIds.includes(player.id)) {
       setField({ text, error: translate('matches.new.alreadySeated', { name: player.name }) });
       return null;
