@@ -26,11 +26,6 @@ function createAppProject(platform, testMatch) {
     testEnvironment: '<rootDir>/tests/support/appEnvironment.js',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-    // Metro uses this source file. The prebuilt one that Jest would pick has no worklets.
-    moduleNameMapper: {
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.js', SOCKET_SETUP],
   };
 }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { Animated, Easing } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { playSuccessHaptic } from '../../components/feedback';
 import { Icon } from '../../components/Icon';
 import { HeaderIconButton } from '../../components/IconButton';
+import { animateValue, useAnimatedNumber } from '../../components/motion';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useServices } from '../../containers/ServicesContext';
@@ -66,14 +67,13 @@ const Medallion = styled.View<{ $size: number }>`
 `;
 
 function Trophy({ size }: { size: number }): ReactElement {
-  const scale = useSharedValue(0.4);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const scale = useAnimatedNumber(0.4);
   useEffect(() => {
     playSuccessHaptic();
-    scale.set(withSpring(1, { duration: 700, dampingRatio: 0.55 }));
+    animateValue(scale, { to: 1, duration: 700, easing: Easing.elastic(1.5) });
   }, [scale]);
   return (
-    <Animated.View style={scaleStyle}>
+    <Animated.View style={{ transform: [{ scale }] }}>
       <Medallion $size={size}>
         <Icon name="trophy" size={Math.round(size * 0.65)} color="trophy" />
       </Medallion>

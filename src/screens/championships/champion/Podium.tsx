@@ -70,7 +70,7 @@ export function Podium({ view: { progress, roster } }: { view: ChampionshipView 
               <AppText
                 variant="display"
                 size={isFirst ? 40 : 26}
-                color={isFirst ? 'onScoreTile' : 'onColor'}
+                color={isFirst ? 'onLightFill' : 'onColor'}
                 allowFontScaling={false}
                 isNumeric
               >
