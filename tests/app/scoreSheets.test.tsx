@@ -164,6 +164,14 @@ describe('counter', () => {
     );
   });
 
+  test('the starting scores do not count as an entry', async () => {
+    await openLiveMatch('catan');
+    await pressButton('Add 1 for Ana');
+    await pressButton('Add 1 for Ben');
+
+    expect(screen.getByRole('button', { name: 'All 2 scores' })).toBeOnTheScreen();
+  });
+
   test('a game without negatives cannot count below 0', async () => {
     await openLiveMatch('truco');
 

@@ -11,11 +11,6 @@ export function getCounterSettings({ ruleSnapshot: { scoreSheet } }: Match): Cou
   return scoreSheet;
 }
 
-/** The total to show for a participant without a score. Only a counter can start above or below 0. */
-export function getStartingScore({ ruleSnapshot: { scoreSheet } }: Match): number {
-  return scoreSheet.kind === 'counter' ? scoreSheet.startingScore : 0;
-}
-
 /** Each entry is a round with one score. A row is complete once everyone has that many entries. */
 function countCompletedRounds(match: Match): number {
   const entries = getPlayedRounds(match);

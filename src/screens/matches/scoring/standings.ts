@@ -1,7 +1,7 @@
+import { getInitialTotal } from '../../../domain/match/startingTotals';
 import type { Match } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
 import { computeSheetRanks, getScoreSheetModule } from '../../../domain/scoreSheets';
-import { getStartingScore } from '../../../domain/scoreSheets/counter';
 import { getEndLimits } from '../../../domain/scoring';
 import { formatNumber, formatOrdinal } from '../../../formatters/format';
 import type { AppTheme } from '../../../theme/themes';
@@ -44,7 +44,7 @@ function findLastPoints({ rounds }: Match, key: string): number | null {
 }
 
 export function getStandings({ match, profiles }: MatchView): Standing[] {
-  const startingScore = getStartingScore(match);
+  const startingScore = getInitialTotal(match.ruleSnapshot);
   const roundCount =
     match.ruleSnapshot.roundLimit === null
       ? 0
