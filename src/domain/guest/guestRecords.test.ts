@@ -1,5 +1,7 @@
+import { getProgress, playFixtures } from '../../../dev/sample/championships';
 import { addFamilyYear } from '../../../dev/sample/familyYear';
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { addLateEntrants } from '../championship/entrantEdits';
 import { COLLECTION_NAMES, RECORD_SCHEMAS } from '../records/collections';
 import { createRoster, resolveId } from '../roster/roster';
 import { adoptGuestRecords, countRecords } from './guestRecords';
@@ -54,6 +56,14 @@ test('a player of the same name, in any case, counts as the account’s', () => 
   expect(resolveId(createRoster(players, []), guestAna.id)).toBe(accountAna.id);
 });
 
+test('names that differ in repeated spaces are joined', () => {
+  const { guest, account } = createBuilders();
+  guest.addPlayer('Ana  Lima');
+  account.addPlayer('Ana Lima');
+
+  expect(listNames(moveRecords(guest.records, account.records).players)).toEqual(['Ana Lima']);
+});
+
 test('a deleted player of the account is not joined', () => {
   const { guest, account } = createBuilders();
   guest.addPlayer('Ana');
@@ -100,6 +110,19 @@ test('a ready-made game keeps the account’s rules', () => {
   expect(records.games).toEqual(games);
 });
 
+test('a ready-made game that the account has deleted takes the guest’s rules', () => {
+  const { guest, account } = createBuilders();
+  const guestGames = [{ ...guest.addGame('dominoes'), targetScore: 50 }];
+  const games = [{ ...account.addGame('dominoes'), targetScore: 150, deleted: true }];
+
+  const records = moveRecords(
+    { ...guest.records, games: guestGames },
+    { ...account.records, games },
+  );
+
+  expect(records.games).toMatchObject([{ targetScore: 50, deleted: false }]);
+});
+
 test.each([
   ['the same players joins it', ['Ana', 'Ben'], ['Aces']],
   ['other players is numbered', ['Ana', 'Carla'], ['Aces', 'Aces 2']],
@@ -118,6 +141,47 @@ test('a match that the guest deleted is not uploaded', () => {
   const guestRecords = { ...guest.records, matches: [{ ...match, deleted: true }] };
 
   expect(moveRecords(guestRecords, account.records).matches).toEqual([]);
+});
+
+test('a championship keeps its draw, its late entrant and its results when they all join', () => {
+  const { guest, account } = createBuilders();
+  const names = ['Ana', 'Ben', 'Carla', 'Diego', 'Eva'];
+  account.addPlayers(...names);
+  const [lateEntrant, ...entrants] = guest.addPlayers(...names);
+  const [first, second, third, fourth] = entrants.map(({ id }) => [id]);
+  const format = { kind: 'swiss', roundCount: 3 };
+  const championship = guest.addChampionship({ game: guest.addGame('dominoes'), entrants, format });
+  const tables = [
+    { firstIds: first, secondIds: third },
+    { firstIds: second, secondIds: fourth },
+  ];
+  championship.pairings = { 1: { tables, byeIds: [] } };
+  playFixtures(guest, championship, 1);
+  championship.entrantChanges = addLateEntrants(championship, [lateEntrant.id], CONTEXT.now);
+  const expected = getProgress(guest, championship);
+
+  const records = moveRecords(guest.records, account.records);
+
+  const { fixtures, league } = getProgress({ records }, records.championships[0]);
+  const summarize = ({ id, status, entrantIds }) => ({ id, status, entrantIds });
+  expect(fixtures.map(summarize)).toEqual(expected.fixtures.map(summarize));
+  expect(fixtures.map(({ status }) => status)).toEqual(['finished', 'ready']);
+  expect(league.tables[0].rows).toEqual(expected.league.tables[0].rows);
+});
+
+test('an ad hoc pair counts for the account’s players, and an unnamed side stays unnamed', () => {
+  const { guest, account } = createBuilders();
+  const accountIds = account.addPlayers('Ana', 'Ben').map(({ id }) => id);
+  const memberIds = guest.addPlayers('Ana', 'Ben').map(({ id }) => id);
+  const label = { key: 'them' };
+  const competitors = [{ memberIds }, { label, memberIds: [] }];
+  guest.addMatch({ game: guest.addGame('dominoes'), competitors, rounds: [[101, 20]] });
+
+  const { players, matches } = moveRecords(guest.records, account.records);
+
+  const [pair, unnamedSide] = matches[0].participants;
+  expect(pair.memberIds.map((id) => resolveId(createRoster(players, []), id))).toEqual(accountIds);
+  expect(unnamedSide).toMatchObject({ label, finalTotal: 20 });
 });
 
 describe('two full histories', () => {

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '../limits';
 import { mergeRecords } from '../merge';
-import { createUniqueName, getNameKey } from '../names';
+import { collapseWhitespace, createUniqueName, getDuplicateKey } from '../names';
 import type { EditContext } from '../records/base';
 import {
   COLLECTION_NAMES,
@@ -9,7 +9,7 @@ import {
   type SyncedRecord,
 } from '../records/collections';
 import type { Game } from '../records/game';
-import { editRecord } from '../records/parts';
+import { editRecord, replaceRecord } from '../records/parts';
 import type { Player } from '../records/player';
 import type { Team } from '../records/team';
 import { createRoster, getLineupKey } from '../roster/roster';
@@ -28,7 +28,7 @@ export function countRecords(records: RecordSet): RecordCounts {
 }
 
 function hasSameName(first: NamedRecord, second: NamedRecord): boolean {
-  return getNameKey(first.name) === getNameKey(second.name);
+  return getDuplicateKey(first.name) === getDuplicateKey(second.name);
 }
 
 /** Returns the account's record that each guest record joins, by the guest record's id. */
@@ -74,11 +74,11 @@ function joinRecords<T extends NamedRecord>(
 /** Numbers a team whose name the account uses for other players. */
 function renameCollidingTeams(teams: Team[], accountTeams: readonly Team[], now: number): Team[] {
   const listedTeams = accountTeams.filter(isListed);
-  const takenKeys = new Set([...listedTeams, ...teams].map(({ name }) => getNameKey(name)));
+  const takenKeys = new Set([...listedTeams, ...teams].map(({ name }) => getDuplicateKey(name)));
   return teams.map((team) => {
     if (!isListed(team) || !listedTeams.some((other) => hasSameName(team, other))) return team;
-    const name = createUniqueName(team.name, takenKeys, MAX_NAME_LENGTH);
-    takenKeys.add(getNameKey(name));
+    const name = createUniqueName(collapseWhitespace(team.name), takenKeys, MAX_NAME_LENGTH);
+    takenKeys.add(getDuplicateKey(name));
     return editRecord(team, { name }, now);
   });
 }
@@ -98,8 +98,10 @@ function changeOwner<T extends SyncedRecord>(
     const existing = accountRecordsById.get(record.id);
     if (!existing) return [record];
     if (record.deleted) return [];
-    // Results are merged. A player, a team or a game stays as the account has it.
-    const merged = 'archived' in existing ? existing : mergeRecords(record, existing);
+    // A player, a team or a game stays as the account has it, unless it is deleted there.
+    if ('archived' in existing)
+      return existing.deleted ? [replaceRecord<T>(existing, record, now)] : [];
+    const merged = mergeRecords(record, existing);
     const changes = { deleted: false, deletedBy: undefined } as Partial<SyncedRecord>;
     return [merged.deleted ? editRecord(merged, changes as Partial<T>, now) : merged];
   });
