@@ -170,6 +170,16 @@ test('one account’s consent does not apply to the next account', async () => {
   expect(await device.countServerRecords()).toEqual(ACCOUNT_COUNTS);
 });
 
+test('an account that another sign-in replaces can still be removed from the device', async () => {
+  const device = await signInAsGuest(await createGuestStorage());
+  const { id } = device.getState().session.account;
+
+  await device.dispatch(signIn(await registerLogin()));
+
+  await waitUntil(() => device.getState().session.account.id !== id);
+  expect(device.getState().session.expiredAccount).toMatchObject({ id });
+});
+
 test('a sign-up with an e-mail in use gives no consent for that account', async () => {
   const login = await registerUsedLogin();
   const device = await startDevice(await createGuestStorage());

@@ -7,7 +7,7 @@ export interface SessionState {
   /** `null` on the Welcome screen and for a guest. */
   account: Account | null;
   isGuest: boolean;
-  /** The account whose login Auth rejected, for as long as its records are on the device. */
+  /** The account whose login was rejected or replaced, while its records are on the device. */
   expiredAccount: Account | null;
   /** True from the deletion of the account until the next session. */
   hasDeletedAccount: boolean;
@@ -20,11 +20,13 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: ({ expiredAccount }, { payload: account }: PayloadAction<Account>) => ({
-      ...NO_SESSION,
-      account,
-      expiredAccount: expiredAccount?.id === account.id ? null : expiredAccount,
-    }),
+    signedIn(state, { payload: account }: PayloadAction<Account>) {
+      // An account that is replaced without a sign-out leaves its records on the device.
+      const expiredAccount = [state.account, state.expiredAccount].find(
+        (other) => other !== null && other.id !== account.id,
+      );
+      return { ...NO_SESSION, account, expiredAccount: expiredAccount ?? null };
+    },
     guestStarted: (state) => ({ ...state, ...NO_SESSION, isGuest: true }),
     signedOut: (state) => ({ ...state, ...NO_SESSION }),
     sessionExpired: (state) =>
