@@ -53,7 +53,7 @@ test('a guest who signs in', async ({ page }) => {
   await saveScreenshot(page, 'guest-question');
 });
 
-test('a login that is refused, then rejected', async ({ page, context }) => {
+test('a login that Firestore rejects, and then Auth', async ({ page, context }) => {
   await page.route(/documents:batchGet/, (route) => route.fulfill({ status: 403, json: {} }));
   const { ownerId } = await openPreview(page, (builder) => {
     const competitors = builder.addPlayers('Ana', 'Ben');
@@ -71,4 +71,20 @@ test('a login that is refused, then rejected', async ({ page, context }) => {
   await context.setOffline(false);
   await page.getByText(/^Please sign in to/).waitFor();
   await saveScreenshot(page, 'welcome-expired');
+});
+
+test('storage that cannot be read at start', async ({ page }) => {
+  await page.goto('/');
+  await page.evaluate(() => {
+    const { getAllKeys } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAllKeys = () => {
+      IDBObjectStore.prototype.getAllKeys = getAllKeys;
+      throw new Error('getAllKeys failed');
+    };
+  });
+  await tapButton(page, 'Start scoring');
+  await expect(getControl(page, 'button', 'Try again')).toBeVisible();
+  await saveScreenshot(page, 'storage-unreadable');
+  await tapButton(page, 'Try again');
+  await expect(getControl(page, 'button', 'New match')).toBeVisible();
 });

@@ -18,3 +18,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// FlashList sets its state a frame after its first layout, which could fall outside act().
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
+  const frames = { requestAnimationFrame: (callback) => callback(0) };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks'),
+    useUnmountAwareAnimationFrame: () => frames,
+  };
+});
+
+// The preset ends a native animation on a timer, after which the tab view sets its state on another.
+// Nothing in the app waits for that end, so it is never reported.
+require('react-native').NativeModules.NativeAnimatedModule.startAnimatingNode = () => {};
