@@ -1,7 +1,7 @@
 const ITEMS_PER_STEP = 25;
 
-/** A long computation. Wherever it can be suspended, it yields its current loop's progress, from 0 to 1. */
-export type Task<Result> = Generator<number, Result, undefined>;
+/** A long computation that yields wherever it can be suspended, with its loop's progress if known. */
+export type Task<Result> = Generator<number | undefined, Result, undefined>;
 
 export function runTask<Result>(task: Task<Result>): Result {
   for (;;) {

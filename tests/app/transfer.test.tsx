@@ -4,6 +4,8 @@ import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { parseImportFile } from '../../src/domain/import';
 import { openTab, pressButton, pressControl, renderApp, renderOfflineApp } from '../support/app';
+import { createEmulatorDevice, submitSignIn, waitForSyncStatus } from '../support/emulatorDevice';
+import { createGuestStorage } from '../support/guestDevice';
 import { BG_STATS_JSON, listResults, MATCH_ROWS_CSV } from '../support/importFiles';
 import {
   buildActiveMatch,
@@ -90,6 +92,18 @@ describe('import', () => {
     expect(await screen.findByText('4 matches imported')).toBeOnTheScreen();
   });
 
+  test('explains how to save a workbook as CSV', async () => {
+    await chooseFile('', { name: 'Scores.XLSX' });
+    expect(await screen.findByText('This is a workbook or a ZIP file')).toBeOnTheScreen();
+  });
+
+  test('offers a winner who is also a player of the account once', async () => {
+    await chooseFile('Date,Game,Winner\n2025-03-04,Uno,Mia Rose\n', {
+      records: { players: [{ ...new RecordBuilder().addPlayer('Mia'), name: 'mia  rose' }] },
+    });
+    expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
+  });
+
   test('rejects a file over the size limit without reading it', async () => {
     const readText = jest.fn();
     await chooseFile('', { sizeBytes: 30_000_001, readText });
@@ -130,6 +144,16 @@ describe('export', () => {
     expect(
       await screen.findByText(/may lack recent matches from your other devices/),
     ).toBeOnTheScreen();
+  });
+
+  test('gives a guest the history without a notice about sync', async () => {
+    const files = { ...createOfflineServices().files, shareCsv: jest.fn() };
+    await renderApp(createEmulatorDevice({ storage: await createGuestStorage(), files }));
+    await openTab('Settings');
+    await pressButton('Export');
+    await waitFor(() => expect(files.shareCsv).toHaveBeenCalledTimes(1));
+    expect(parseImportFile(files.shareCsv.mock.lastCall[0].text).matches).toHaveLength(2);
+    expect(screen.queryByText(/^Couldn’t sync before exporting/)).toBeNull();
   });
 
   test('says so if there is nothing to export', async () => {

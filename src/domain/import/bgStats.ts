@@ -5,6 +5,7 @@ import {
   MAX_TEAM_SIZE,
   MAX_RECORDED_TOTAL,
 } from '../limits';
+import { getNameKey } from '../names';
 import type { GameRules } from '../records/game';
 import { isLowestWins } from '../scoring';
 import { forEachInSteps, type Task } from '../task';
@@ -16,7 +17,7 @@ import {
   type Play,
 } from './bgStatsFormat';
 import { parseDate } from './dates';
-import { createOccurrenceCounter, deriveId, readUuid } from './ids';
+import { deriveId, listOccurrenceIndexes, readUuid } from './ids';
 import { checkMatchCount } from './importError';
 import { ImportReport, RowError } from './importReport';
 import {
@@ -25,6 +26,7 @@ import {
   createOpenEndedRules,
   createParticipants,
   limitNotes,
+  type MatchDraft,
   type PlayerResult,
 } from './matchDraft';
 import { createNameKey, NameRegistry } from './nameRegistry';
@@ -43,16 +45,18 @@ type Entity = BgStatsEntity & { key: string };
 
 /** Leaves out unreadable entities, so that only the plays that refer to them are skipped. */
 function* indexEntities(kind: 'player' | 'game', values: unknown[]): Task<Map<string, Entity>> {
-  const entitiesById = new Map<string, Entity>();
-  const countOccurrence = createOccurrenceCounter();
+  const entities: BgStatsEntity[] = [];
   yield* forEachInSteps(values, (value) => {
     const { data: entity } = entitySchema.safeParse(value);
-    if (!entity?.id || !entity.name) return;
-    const occurrence = countOccurrence(createNameKey(kind, entity.name));
-    const key = readUuid(entity.uuid) ?? createNameKey(kind, entity.name, occurrence);
-    entitiesById.set(entity.id, { ...entity, key });
+    if (entity?.id && entity.name) entities.push(entity);
   });
-  return entitiesById;
+  const occurrences = listOccurrenceIndexes(entities.map(({ name }) => getNameKey(name)));
+  return new Map(
+    entities.map((entity, index) => {
+      const key = readUuid(entity.uuid) ?? createNameKey(kind, entity.name, occurrences[index]);
+      return [entity.id, { ...entity, key }];
+    }),
+  );
 }
 
 /** Registers the entities in the file's order, so that the first of two with one name keeps it. */
@@ -118,57 +122,64 @@ export function* readBgStats(text: string, { knownGames }: ImportOptions): Task<
   function readResults({ playerScores, usesTeams }: Play): PlayerResult[] {
     if (playerScores.length > MAX_PARTICIPANT_COUNT * MAX_TEAM_SIZE)
       throw new RowError('tooManyParticipants', String(playerScores.length));
-    const countSeats = createOccurrenceCounter();
-    const readPlayer = (playerRefId: string, anonymousName: string): ImportedPlayer => {
+    if (playerScores.every(({ seatOrder }) => seatOrder > 0))
+      playerScores.sort((first, second) => first.seatOrder - second.seatOrder);
+    const seats = playerScores.map((playerScore) => {
+      const { playerRefId, anonymousName } = playerScore;
       const entity = playersById.get(playerRefId);
       if (!entity) throw new RowError('missingPlayer');
       const key = anonymousName ? entity.key + createNameKey('player', anonymousName) : entity.key;
-      // One anonymous player can fill several seats.
-      const seatCount = countSeats(key);
-      const seatKey = seatCount === 0 ? key : `${key}:${seatCount}`;
-      return playerNames.registerName(seatKey, anonymousName || entity.name);
-    };
-    if (playerScores.every(({ seatOrder }) => seatOrder > 0))
-      playerScores.sort((first, second) => first.seatOrder - second.seatOrder);
-    return playerScores.map(({ playerRefId, anonymousName, score, winner, team }) => ({
-      player: readPlayer(playerRefId, anonymousName),
+      return { key, name: anonymousName || entity.name, playerScore };
+    });
+    // One anonymous player can fill several seats.
+    const occurrences = listOccurrenceIndexes(seats.map(({ key }) => key));
+    return seats.map(({ key, name, playerScore: { score, winner, team } }, seat) => ({
+      player: playerNames.registerName(
+        occurrences[seat] ? `${key}:${occurrences[seat]}` : key,
+        name,
+      ),
       score: readScore(score, report),
       isWinner: Boolean(winner),
       teamKey: usesTeams ? team : '',
     }));
   }
 
-  const countOccurrence = createOccurrenceCounter();
-  function readId(play: Play, gameKey: string | undefined, results: PlayerResult[]): string {
-    if (play.uuid === '') {
-      const scores = results.map(({ player, score }) => [player.id, score]);
-      const content = JSON.stringify([play.playDate, gameKey, scores]);
-      return deriveId(content, countOccurrence(content));
-    }
-    const id = readUuid(play.uuid) ?? deriveId('play', play.uuid);
-    if (countOccurrence(id) > 0) throw new RowError('repeatedId');
+  const statedIds = new Set<string>();
+  function readStatedId({ uuid }: Play): string {
+    const id = readUuid(uuid) ?? deriveId('play', uuid);
+    if (statedIds.has(id)) throw new RowError('repeatedId');
+    statedIds.add(id);
     return id;
   }
 
-  const matches = yield* report.readRows(rows, ({ play }): ImportedMatch => {
+  /** Identifies a play that has no UUID. */
+  function describeContent({ playDate, gameRefId }: Play, results: PlayerResult[]): string {
+    const scores = results.map(({ player, score }) => [player.id, score]);
+    return JSON.stringify([playDate, gamesById.get(gameRefId)?.key, scores]);
+  }
+
+  const plays = yield* report.readRows(rows, ({ play }) => {
     if (!play) throw new RowError('invalidData');
     const date = /^\d{4}/.test(play.playDate) && parseDate(play.playDate, 'yearFirst');
     if (!date) throw new RowError(play.playDate ? 'invalidDate' : 'missingDate', play.playDate);
     const { game, rules } = readGame(play);
     const results = readResults(play);
-    return completeDraft(
-      {
-        participants: createParticipants(results, report),
-        id: readId(play, gamesById.get(play.gameRefId)?.key, results),
-        startedAt: date.time,
-        endedAt: date.time + Math.round(play.durationMin * 60_000),
-        status: play.ignored ? 'abandoned' : 'finished',
-        notes: limitNotes(play.comments, report),
-        statesWinners: true,
-      },
-      game,
-      rules,
-    );
+    const draft: MatchDraft = {
+      participants: createParticipants(results, report),
+      id: play.uuid && readStatedId(play),
+      startedAt: date.time,
+      endedAt: date.time + Math.round(play.durationMin * 60_000),
+      status: play.ignored ? 'abandoned' : 'finished',
+      notes: limitNotes(play.comments, report),
+      statesWinners: true,
+    };
+    return { draft, game, rules, content: draft.id || describeContent(play, results) };
+  });
+  const occurrences = listOccurrenceIndexes(plays.map(({ content }) => content));
+  const matches: ImportedMatch[] = [];
+  yield* forEachInSteps(plays, ({ draft, game, rules, content }, index) => {
+    const id = draft.id || deriveId(content, occurrences[index]);
+    matches.push(completeDraft({ ...draft, id }, game, rules));
   });
   const { skippedRows, adjustments } = report;
   return {

@@ -29,12 +29,12 @@ export function deriveChildId(
   );
 }
 
-/** Returns a function that returns how many times it was given the same key before. */
-export function createOccurrenceCounter(): (key: string) => number {
-  const counts = new Map<string, number>();
-  return (key) => {
+/** Returns, for each key, how many equal keys precede it. */
+export function listOccurrenceIndexes(keys: readonly (string | number)[]): number[] {
+  const counts = new Map<string | number, number>();
+  return keys.map((key) => {
     const count = counts.get(key) ?? 0;
     counts.set(key, count + 1);
     return count;
-  };
+  });
 }

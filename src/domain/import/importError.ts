@@ -15,6 +15,7 @@ const MESSAGES = {
   empty: 'The file is empty',
   noMatches: 'The file contains no matches',
   notUtf8: 'The file is not UTF-8 text; save it as CSV UTF-8',
+  workbook: 'The file is a workbook or a ZIP archive; save it as CSV UTF-8',
   invalidJson: 'The file is truncated or is not valid JSON',
   notBgStats: 'The JSON lacks the players, games or plays array of a BG Stats export',
   noHeader: 'The file has no CSV header row',
@@ -38,6 +39,10 @@ export class ImportError extends Error {
     this.code = code;
     this.value = value;
   }
+}
+
+export function checkFileExtension(fileName: string): void {
+  if (/\.(xls[xmb]?|ods|numbers|zip)$/i.test(fileName)) throw new ImportError('workbook');
 }
 
 export function checkFileSize(sizeBytes: number): void {

@@ -3,8 +3,9 @@ import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { WrappingRow } from '../../components/layout';
 import { Section } from '../../components/Section';
+import { listDistinctNames } from '../../domain/import/csv/matchCells';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import { getNameKey, truncateText } from '../../domain/names';
+import { truncateText } from '../../domain/names';
 import { useAppSelector } from '../../store/hooks';
 import { selectSelectablePlayers } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
@@ -23,11 +24,8 @@ export function PlayersQuestion({
   selectedNames,
   onChange,
 }: PlayersQuestionProps): ReactElement {
-  const winnerKeys = new Set(winnerNames.map(getNameKey));
-  const otherNames = useAppSelector(selectSelectablePlayers)
-    .map(({ name }) => name)
-    .filter((name) => !winnerKeys.has(getNameKey(name)));
-  const names = [...winnerNames, ...otherNames].slice(0, MAX_OFFERED_COUNT);
+  const accountNames = useAppSelector(selectSelectablePlayers).map(({ name }) => name);
+  const names = listDistinctNames([...winnerNames, ...accountNames]).slice(0, MAX_OFFERED_COUNT);
   return (
     <Section title={translate('transfer.questions.players')}>
       <AppText variant="small" color="textSecondary">

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { playSuccessHaptic } from '../../components/feedback';
 import { useServices } from '../../containers/ServicesContext';
-import { checkFileSize } from '../../domain/import/importError';
+import { checkFileExtension, checkFileSize } from '../../domain/import/importError';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import type { ImportAnswers, ImportFile } from '../../domain/import/types';
 import type { ImportedRecords } from '../../domain/import/undo';
@@ -93,6 +93,7 @@ export function useImportFlow(): ImportFlow {
       const pickedFile = await files.pickFile();
       if (!pickedFile) return null;
       setFileName(pickedFile.name);
+      checkFileExtension(pickedFile.name);
       checkFileSize(pickedFile.sizeBytes);
       setState({ step: 'reading' });
 

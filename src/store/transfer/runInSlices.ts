@@ -22,6 +22,6 @@ export async function runInSlices<Result>(
     let step = task.next();
     while (!step.done && performance.now() < deadline) step = task.next();
     if (step.done) return step.value;
-    onProgress?.(step.value);
+    if (step.value !== undefined) onProgress?.(step.value);
   }
 }

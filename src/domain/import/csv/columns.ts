@@ -2,11 +2,12 @@ import type { Task } from '../../task';
 import { isWrittenDate } from '../dates';
 import { isBlankScore, parseScore } from '../scores';
 import type { ColumnRole } from '../types';
-import { getHeaderKey, getStem, splitWords } from './headerWords';
+import { getHeaderKey, getPlayerName, getStem, splitWords } from './headerWords';
 import { collapseSpaces, getCell, getNameCell, type CsvTable } from './table';
 import { isWinFlag } from './winners';
 
 const MAX_SAMPLE_COUNT = 60;
+const MAX_NUMBER_COUNT = 12;
 // Low, because a player taken for text is dropped silently, while a bad cell's row is reported.
 const MIN_SCORE_FRACTION = 0.25;
 
@@ -19,10 +20,14 @@ export interface Column {
   key: string;
   words: string[];
   stem: string;
+  /** The player's name, if the column holds a player's scores. */
+  playerName: string;
   /** Its first cells that are not blank. */
   samples: string[];
   /** Its cells in the table's first rows, for comparing columns row by row. */
   cells: string[];
+  /** The first of `cells` as numbers; `NaN` for a cell without one. */
+  numbers: number[];
   isNumeric: boolean;
   /** True if every sample is a yes or a no. */
   isFlag: boolean;
@@ -59,24 +64,37 @@ function isScore(cell: string): boolean {
   return ORDINAL_PATTERN.test(cell) || (parseScore(cell, '.') !== null && !isWrittenDate(cell));
 }
 
+/** True for the "x" that stands among scores for a player who was absent. */
+export function isAbsenceMark(cell: string): boolean {
+  return cell === 'x' || cell === 'X';
+}
+
+function holdsScores(samples: readonly string[]): boolean {
+  const cells = samples.filter((cell) => !isAbsenceMark(cell));
+  return cells.length > 0 && cells.filter(isScore).length >= cells.length * MIN_SCORE_FRACTION;
+}
+
 export function* describeColumns(table: CsvTable): Task<Column[]> {
   const firstRows = table.rows.slice(0, MAX_SAMPLE_COUNT);
   const columns: Column[] = [];
   for (const [index, cell] of table.header.cells.entries()) {
-    yield index / table.header.cells.length;
+    yield;
     const samples = sampleFilledCells(table, index);
     if (samples.length === 0) continue;
     const header = collapseSpaces(cell);
     const words = splitWords(header);
+    const cells = firstRows.map((row) => getNameCell(row, index));
     columns.push({
       index,
       header,
       key: getHeaderKey(header),
       words,
       stem: getStem(words),
+      playerName: getPlayerName(header),
       samples,
-      cells: firstRows.map((row) => getNameCell(row, index)),
-      isNumeric: samples.filter(isScore).length >= samples.length * MIN_SCORE_FRACTION,
+      cells,
+      numbers: cells.slice(0, MAX_NUMBER_COUNT).map((text) => parseScore(text, '.')?.value ?? NaN),
+      isNumeric: holdsScores(samples),
       isFlag: samples.every(isWinFlag),
     });
   }

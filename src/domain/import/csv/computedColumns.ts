@@ -1,13 +1,10 @@
 // Recognises a column that a spreadsheet's formula computes from other columns.
-import { parseScore } from '../scores';
 import type { Column } from './columns';
 
 // The formulas to try grow with the cube of the column count.
 const MAX_OPERAND_COUNT = 12;
-const MAX_ROW_COUNT = 12;
 
-/** By row; `NaN` for a cell without a number. */
-type Series = number[];
+type Series = Column['numbers'];
 type Formula = (rowIndex: number) => number;
 
 const addUp = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
@@ -29,10 +26,6 @@ const RANGE_FORMULAS: ((values: number[]) => number)[] = [
   (values) => Math.min(...values),
   (values) => Math.max(...values) - Math.min(...values),
 ];
-
-export function readSeries({ cells }: Column): Series {
-  return cells.slice(0, MAX_ROW_COUNT).map((cell) => parseScore(cell, '.')?.value ?? NaN);
-}
 
 function listFormulas(operands: Series[]): Formula[] {
   return operands.flatMap((first, firstIndex) =>
@@ -78,13 +71,13 @@ function matchesRunningFormula(target: Series, formula: Formula): boolean {
 
 /** True for a sum, difference, ratio, extreme, mean or running total of `otherColumns`. */
 export function isComputedColumn(column: Column, otherColumns: readonly Column[]): boolean {
-  const target = readSeries(column);
+  const target = column.numbers;
   const values = [...new Set(target.filter(Number.isFinite))];
   // A few small scores fit some formula by chance.
   const minValueCount = values.every((value) => Math.abs(value) >= 10) ? 2 : 3;
   if (values.length < minValueCount || otherColumns.length > MAX_OPERAND_COUNT) return false;
 
-  const operands = otherColumns.map(readSeries);
+  const operands = otherColumns.map(({ numbers }) => numbers);
   const formulas = listFormulas(operands);
   const accumulatedFormulas = [
     ...formulas,

@@ -59,6 +59,9 @@ function parseSheet(rows, extraHeaders, position) {
   return parseImportFile(Papa.unparse({ fields, data }));
 }
 
+/** Leaves out the id under which version 1, which took extra columns for players, stored a match. */
+const listMatches = ({ matches }) => matches.map(({ formerId, ...match }) => match);
+
 const extraHeaders = fc.shuffledSubarray(Object.keys(EXTRA_COLUMNS), {
   minLength: 1,
   maxLength: 4,
@@ -72,7 +75,7 @@ test('extra columns give the same matches or a question', () => {
     (rows, headers, position) => {
       const file = parseSheet(rows, headers, position);
       if (listOpenQuestions(file).length === 0)
-        expect(file.matches).toEqual(parseSheet(rows, [], 0).matches);
+        expect(listMatches(file)).toEqual(listMatches(parseSheet(rows, [], 0)));
     },
   );
   fc.assert(property, { seed: 16, numRuns: 300 });

@@ -1,4 +1,6 @@
+import { getNameKey } from '../../names';
 import { isDayAndMonth } from '../dates';
+import type { ImportOptions } from '../types';
 import { assignRole, type Column, type RoleGuess, type Roles } from './columns';
 import { guessPlayerColumns } from './guessPlayers';
 import { guessSeatColumns } from './guessSeats';
@@ -9,11 +11,22 @@ export function isNumbering({ samples }: Column): boolean {
   return samples.every((cell) => /^(game ?|#)?\d+$/i.test(cell)) && new Set(samples).size > 1;
 }
 
+/** True if at least half of the column's cells name a game that the app knows. */
+function namesGames({ samples }: Column, { knownGames }: ImportOptions): boolean {
+  const gameKeys = new Set(knownGames.map(({ name }) => getNameKey(name)));
+  return samples.filter((cell) => gameKeys.has(getNameKey(cell))).length >= samples.length / 2;
+}
+
 /** Finds the columns that describe a match as a whole. */
-function guessMatchRoles(columns: Column[], dateIndex: number | undefined): Roles {
+function guessMatchRoles(
+  columns: Column[],
+  dateIndex: number | undefined,
+  options: ImportOptions,
+): Roles {
   const roles: Roles = new Map();
-  const findColumn = (kind: 'time' | 'match' | 'round' | 'notes'): Column | undefined =>
-    columns.find(({ key }) => isHeaderOf(kind, key));
+  const findColumn = (
+    kind: 'time' | 'match' | 'round' | 'category' | 'notes',
+  ): Column | undefined => columns.find(({ key }) => isHeaderOf(kind, key));
   const gameColumns = columns.filter(({ key }) => isHeaderOf('game', key));
   const gameNumber = gameColumns.find(
     (column) =>
@@ -25,28 +38,30 @@ function guessMatchRoles(columns: Column[], dateIndex: number | undefined): Role
   assignRole(
     roles,
     'game',
-    gameColumns.find((column) => column !== gameNumber),
+    gameColumns.find((column) => column !== gameNumber) ??
+      columns.find((column) => !column.isNumeric && namesGames(column, options)),
   );
   assignRole(roles, 'match', findColumn('match') ?? gameNumber);
-  assignRole(roles, 'round', findColumn('round'));
   assignRole(roles, 'notes', findColumn('notes'));
   assignRole(roles, 'time', time?.samples.some((cell) => cell.includes(':')) ? time : undefined);
   const date = columns.find(({ index, samples }) =>
     dateIndex === undefined ? samples.every(isDayAndMonth) : index === dateIndex,
   );
   assignRole(roles, 'date', date);
+  // A score pad has a row for each category. Beside dates, the word can classify games instead.
+  assignRole(roles, 'round', findColumn('round') ?? (date ? undefined : findColumn('category')));
   return roles;
 }
 
-/** `knownNames` are those of the account's players. */
 export function guessRoles(
   columns: Column[],
   dateIndex: number | undefined,
-  knownNames: readonly string[],
+  options: ImportOptions,
 ): RoleGuess {
-  const matchRoles = guessMatchRoles(columns, dateIndex);
+  const matchRoles = guessMatchRoles(columns, dateIndex, options);
   const otherColumns = columns.filter((column) => !matchRoles.has(column));
   const guess =
-    guessSeatColumns(otherColumns, matchRoles) ?? guessPlayerColumns(otherColumns, knownNames);
+    guessSeatColumns(otherColumns, matchRoles) ??
+    guessPlayerColumns(otherColumns, options.knownPlayerNames);
   return { ...guess, roles: new Map([...matchRoles, ...guess.roles]) };
 }

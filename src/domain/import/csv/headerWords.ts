@@ -1,31 +1,56 @@
 // What the words of a header mean, in the languages of `MONTH_PATTERNS`.
 
-const PLAYER = 'players?|participant|jogador|jugador|joueur|spieler|giocatore|speler';
+const PLAYER = 'players?|participante?s?|j[ou]gador(a|es)?|joueur|spieler|giocatore|speler';
 const NAME = 'name|nome|nombre|nom|naam';
 const SCORE =
-  'scores?|points|pts|pontos|puntos|punkte|punti|punten|pontuacao|puntuacion|goals|gols|goles|tore';
+  'scores?|points|pts|pontos|puntos|punkte|punti|punten|pontuacao|puntuacion|puntaje|placar|marcador|goals|gols|goles|tore';
 const WIN =
-  'winners?|won|wins?|victor|champion|vencedor|venceu|ganhou|ganador|gano|gagnant|vainqueur|gewinner|gewonnen|sieger|vincitore|winnaar';
-const LOSER = 'loser|perdedor|perdant|verlierer|perdente|verliezer';
-const RANK = 'rank|ranking|place|placing|position|finish|platz|lugar|puesto|posicion|posicao';
-const TEAM = 'team|side|equipe|equipo|squadra';
+  'winners?|won|wins?|champion|(vencedor|ganh?ador)(a|es)?|campeao|campeon|venceu|ganhou|gano|gagnant|vainqueur|gewinner|gewonnen|sieger|vincitore|winnaar';
+const LOSER = 'loser|perdedora?|perdant|verlierer|perdente|verliezer';
+const RANK =
+  'rank|ranking|place|placing|position|finish|platz|lugar|puesto|posicion|posicao|colocacao';
+const TEAM = 'team|side|equipe|equipo|dupla|pareja|squadra';
+const METRIC = [
+  'id|nr|number|count|index|row|year|month|week|weekday|season|table|totals?|sum|average|avg|mean',
+  'diff|difference|delta|gap|lead|margin|spread|net|abs|ratio|rate|percent|pct|combined|running',
+  'cumulative|streak|duration|length|time|minutes|mins|hours|amount|balance|debit|credit|price|cost',
+  'quantity|rating|elo|losses|games?|rounds?|hands?|turns|players|played|stake|pot|bids?|tricks|bonus',
+  'numero|ano|mes|semana|temporada|soma|suma|media|promedio|diferenca|diferencia|saldo|acumulado',
+  'duracao|duracion|tempo|tiempo|minutos|horas|aposta|apuesta|vitorias|victorias|derrotas',
+  'partidas?|jogos?|juegos?|rodadas?|rondas?|maos|manos|j[ou]gadores|summe|differenz',
+].join('|');
+const COMMON_WORD = [
+  'my|their|our|opponent|high|low|best|worst|top|target|goal|limit|par|handicap|penalty|prize|bet',
+  'age|temp|weight|distance|fun|mood|level|board|map|room|set|leg|hole|pizza|beer|wine|food|money',
+  'meta|objetivo|limite|premio|bote|mesa|nivel|edad|idade|cervezas?|cervejas?|vino|vinho|fichas',
+  '.{3,}(ture|tion|ity|ness|ment|dance|cion|ciones|cao|coes)',
+].join('|');
 const NUMBER = '( ?(id|no|nr|number))?';
+const NUMBER_OF = '((no?|numero) (d[aeo] )?)?';
 
 /** Patterns of a whole header, as `getHeaderKey` returns it. */
 const HEADER_PATTERNS = {
   date: /^((play|played|match|game|start) ?)?(date|datum|data|fecha)( ?(and )?time| played)?$|^played( on| at)?$/,
   day: /^(day|dia|when|timestamp)$/,
   time: /^(start )?(time|hora|heure|uhrzeit)$/,
-  match: RegExp(`^(match|play|session|partida|partie|partita)${NUMBER}$|^game ?(id|no|nr|number)$`),
-  game: /^(board ?|card ?)?(game|jogo|juego|jeu|spiel|gioco|spel)( ?(name|title|played))?$/,
-  round: RegExp(`^(round|hand|deal|rodada|ronda|mano|mao|manche|runde|ronde)${NUMBER}$`),
-  notes: /^(notes?|comments?|remarks?|notas|notizen|observacoes|kommentar|commentaires?)$/,
+  match: RegExp(
+    `^${NUMBER_OF}(match|play|session|partida|partido|partie|partita)${NUMBER}$|^game ?(id|no|nr|number)$`,
+  ),
+  game: /^(board ?|card ?|which |what |qual |que )?(game|jogo|juego|jeu|spiel|gioco|spel)( ?(name|title|played))?$/,
+  round: RegExp(
+    `^${NUMBER_OF}(round|hand|deal|rodada|ronda|mano|mao|manche|runde|ronde)${NUMBER}$`,
+  ),
+  category: /^(category|categoria|kategorie)$/,
+  notes:
+    /^(notes?|comments?|remarks?|notas|notizen|obs|observac(ao|oes|iones)|comentarios?|kommentar|commentaires?)$/,
   player: RegExp(`^(${PLAYER})( ?name)?$`),
   name: RegExp(`^(${NAME}|who)$`),
   score: RegExp(`^((final|total|player) ?)?(${SCORE})$`),
   total: /^totals?$/,
   result: /^(result|outcome|resultado|resultat|ergebnis)$/,
-  opponent: RegExp(`^(opponent|vs|versus|against|home|away|white|black|${LOSER})( team| name)?$`),
+  opponent: RegExp(
+    `^(opponent|vs|versus|against|home|away|white|black|mandante|visitante|rival|oponente|adversario|${LOSER})( team| name)?$`,
+  ),
   summary:
     /^(grand |sub)?(totals?|totale|totaal|sum|soma|suma|summe|gesamt|average|avg|mean|wins)$/,
 };
@@ -40,17 +65,17 @@ const WORD_PATTERNS = {
   /** A part that a player has in a match, other than winning it. */
   duty: RegExp(`^(deal(er|t)|host(ed)?|first|start(er|ed|ing)?|scorer|last|lost|by|${LOSER})$`),
   /** Something that is counted or computed. It spares a question, and the user can overrule it. */
-  metric:
-    /^(id|nr|number|count|index|row|year|month|week|season|table|totals?|sum|soma|suma|summe|average|avg|mean|media|diff|difference|diferenca|diferencia|differenz|delta|gap|lead|margin|spread|net|abs|ratio|rate|percent|pct|combined|running|cumulative|streak|duration|length|time|minutes|mins|hours|amount|balance|saldo|debit|credit|price|cost|quantity|rating|elo|wins?|losses|games|rounds?|hands?|turns|players|played|stake|pot|rank|place|bids?|tricks|bonus)$/,
-  /** A common noun or a plural, which is rarely a name. */
-  noun: /^(.{3,}(ture|tion|ity|ness|ment|dance|[bdgkmprt]s)|age|temp|weight|fun|mood|level)$/,
+  metric: RegExp(`^(${METRIC}|${WIN}|${RANK})$`),
+  /** Rarely a name, so the user is asked. */
+  common: RegExp(`^(${COMMON_WORD})$`),
+  plural: /^.{3,}[bdgkmprt]s$/,
 };
 
 const RANK_WORDS = [
-  RegExp(`^(first|${WIN})$`),
-  RegExp(`^(second|runner up|${LOSER})$`),
-  /^third$/,
-  /^fourth$/,
+  RegExp(`^(first|primei?ro|${WIN})$`),
+  RegExp(`^(second|segundo|runner up|${LOSER})$`),
+  /^(third|tercei?ro)$/,
+  /^(fourth|[cq]uarto)$/,
 ];
 
 /** Ignores case, accents, punctuation and a remark in brackets. */
@@ -72,6 +97,10 @@ export function splitWords(header: string): string[] {
 
 export function isHeaderOf(kind: keyof typeof HEADER_PATTERNS, key: string): boolean {
   return HEADER_PATTERNS[kind].test(key);
+}
+
+export function isSummaryLabel(cell: string): boolean {
+  return HEADER_PATTERNS.summary.test(cell.toLowerCase().replace(/[:.]$/, ''));
 }
 
 export function hasWord(kind: keyof typeof WORD_PATTERNS, words: readonly string[]): boolean {

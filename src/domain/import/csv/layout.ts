@@ -1,14 +1,17 @@
 // Turns the roles of the columns into the cells to read for a match and for each of its seats.
-import { createOccurrenceCounter } from '../ids';
+import { getNameKey } from '../../names';
+import { listOccurrenceIndexes } from '../ids';
 import { createNameKey } from '../nameRegistry';
 import type { ColumnRole } from '../types';
 import { getColumnLetters, listColumns, type Column, type Roles } from './columns';
-import { getHeaderRank, getPlayerLabel, getPlayerName } from './headerWords';
+import { getHeaderRank, getPlayerLabel } from './headerWords';
+import { splitNames } from './winners';
 
 /** The scores of two seats in one cell, such as 21-15. */
 export const SCORE_PAIR_PATTERN = /^(\d+) ?[-–:x] ?(\d+)$/;
 
-export const NAME_SEPARATOR_PATTERN = / ?[,;/&] ?| and /;
+// No comma, which also separates a surname from a first name.
+const PARTNERS_PATTERN = /[&/+]| (and|e|y) /;
 
 /** The numbers are column indexes. */
 export interface Seat {
@@ -22,7 +25,9 @@ export interface Seat {
   team?: number;
   /** The rank that the header gives, as "2nd" does. */
   headerRank?: number;
-  /** Set for partners who share a score column. */
+  /** True if the cells of `player` list several names. */
+  hasNameLists?: boolean;
+  /** Set for partners who share a score column or a cell. */
   side?: string;
 }
 
@@ -30,11 +35,11 @@ export interface Layout extends Partial<
   Record<'date' | 'time' | 'game' | 'match' | 'round' | 'winner' | 'notes', number>
 > {
   seats: Seat[];
+  /** In the sheet's order, if rounds have names instead of numbers. */
+  roundNames: string[];
   isRowPerPlayer: boolean;
   /** True if the first seat's score column holds both scores. */
   hasScorePairs: boolean;
-  /** True if the one column of names lists all the players of a match in each cell. */
-  hasNameLists: boolean;
 }
 
 /** "Team 1 score" belongs to "Team 1", and to "Team 1 player 2". */
@@ -64,30 +69,46 @@ function createNamedSeats(roles: Roles): Seat[] {
   const wins = distribute('seatWin');
   const ranks = distribute('rank');
   const teams = distribute('team');
-  return names.map(({ index, stem, words }, seat) => {
+  const hasResults = [scores, wins, ranks].some(([index]) => index !== undefined);
+  return names.map(({ index, stem, words, samples }, seat) => {
     const score = scores[seat];
     const hasPartner = score !== undefined && scores.indexOf(score) !== scores.lastIndexOf(score);
+    const pairCount = samples.filter((cell) => PARTNERS_PATTERN.test(cell)).length;
+    const listsPartners = names.length > 1 && pairCount >= samples.length / 2;
+    const listsEveryone =
+      names.length === 1 && !hasResults && samples.some((cell) => splitNames(cell).length > 1);
     return {
-      ...{ player: index, stem, score, win: wins[seat], rank: ranks[seat], team: teams[seat] },
+      player: index,
+      stem,
+      score,
+      win: wins[seat],
+      rank: ranks[seat],
+      team: teams[seat],
+      hasNameLists: listsPartners || listsEveryone,
       headerRank: getHeaderRank(words),
-      side: hasPartner ? String(score) : undefined,
+      side: hasPartner || listsPartners ? String(score ?? index) : undefined,
     };
   });
 }
 
+/** Returns each column's player key. Columns with equal headers are different players. */
+export function listPlayerKeys(columns: readonly Column[]): string[] {
+  const labels = columns.map(({ header, index }) =>
+    getPlayerLabel(header || getColumnLetters(index)),
+  );
+  const occurrences = listOccurrenceIndexes(labels.map(getNameKey));
+  return labels.map((label, index) => createNameKey('player', label, occurrences[index]));
+}
+
 function createPlayerSeats(roles: Roles): Seat[] {
-  const countOccurrence = createOccurrenceCounter();
-  return listColumns(roles, 'playerScores').map((column) => {
-    const header = column.header || getColumnLetters(column.index);
-    const label = getPlayerLabel(header);
-    const key = createNameKey('player', label, countOccurrence(createNameKey('player', label)));
-    return {
-      player: { key, name: getPlayerName(header) || header },
-      stem: '',
-      // Its cells can say "W" and "L" instead.
-      [column.isFlag && !column.isNumeric ? 'win' : 'score']: column.index,
-    };
-  });
+  const columns = listColumns(roles, 'playerScores');
+  const keys = listPlayerKeys(columns);
+  return columns.map(({ index, header, playerName, isFlag, isNumeric }, seat) => ({
+    player: { key: keys[seat] ?? '', name: playerName || header || getColumnLetters(index) },
+    stem: '',
+    // Its cells can say "W" and "L" instead.
+    [isFlag && !isNumeric ? 'win' : 'score']: index,
+  }));
 }
 
 export function createLayout(roles: Roles): Layout {
@@ -99,14 +120,9 @@ export function createLayout(roles: Roles): Layout {
     seats.length === 2 &&
     otherScores.length === 0 &&
     score?.samples.some((cell) => SCORE_PAIR_PATTERN.test(cell)) === true;
-  const hasOneNameColumn = seats.length === 1 && namedSeats.length === 1;
-  const hasNameLists =
-    hasOneNameColumn &&
-    !(['seatScore', 'seatWin', 'rank'] as const).some((role) => findIndex(role) !== undefined) &&
-    listColumns(roles, 'seatName').some(({ samples }) =>
-      samples.some((cell) => NAME_SEPARATOR_PATTERN.test(cell)),
-    );
+  const roundCells = listColumns(roles, 'round')[0]?.samples ?? [];
   return {
+    roundNames: roundCells.some((cell) => /\d/.test(cell)) ? [] : [...new Set(roundCells)],
     date: findIndex('date'),
     time: findIndex('time'),
     game: findIndex('game'),
@@ -115,8 +131,7 @@ export function createLayout(roles: Roles): Layout {
     winner: findIndex('winner'),
     notes: findIndex('notes'),
     seats: hasScorePairs ? seats.map((seat) => ({ ...seat, score: score.index })) : seats,
-    isRowPerPlayer: hasOneNameColumn && !hasNameLists,
-    hasNameLists,
+    isRowPerPlayer: seats.length === 1 && namedSeats.length === 1 && !namedSeats[0]?.hasNameLists,
     hasScorePairs,
   };
 }

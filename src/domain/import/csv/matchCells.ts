@@ -1,13 +1,15 @@
 // Collects the cells of each player of a match, whichever rows and columns they are in.
 import { MAX_PARTICIPANT_COUNT, MIN_PARTICIPANT_COUNT } from '../../limits';
-import { getNameKey } from '../../names';
+import { getDuplicateKey } from '../../names';
+import { groupItems } from '../matchDraft';
 import { createNameKey } from '../nameRegistry';
 import { isBlankScore } from '../scores';
 import type { ImportQuestions } from '../types';
-import { NAME_SEPARATOR_PATTERN, SCORE_PAIR_PATTERN, type Layout, type Seat } from './layout';
+import { isAbsenceMark } from './columns';
+import { SCORE_PAIR_PATTERN, type Layout, type Seat } from './layout';
 import { getRoundNumber, type RowGroup } from './rowGroups';
 import { getCell, getNameCell, type CsvRow } from './table';
-import { listWinnerNames } from './winners';
+import { listWinnerNames, splitNames } from './winners';
 
 const MAX_CHOICE_COUNT = 40;
 
@@ -30,6 +32,7 @@ export interface MatchCells extends RowGroup {
 
 function readScoreCell(row: CsvRow, seat: Seat, layout: Layout): string {
   const cell = getCell(row, seat.score);
+  if (isAbsenceMark(cell)) return '';
   if (!layout.hasScorePairs) return cell;
   return SCORE_PAIR_PATTERN.exec(cell)?.[layout.seats.indexOf(seat) + 1] ?? cell;
 }
@@ -59,19 +62,24 @@ function createScorelessEntry(name: string): Entry {
   return { playerKey, name, stem: '', round: 0, score: '', win: '', rank: '', team: '' };
 }
 
-export function readEntries({ rows }: RowGroup, layout: Layout): Entry[] {
-  const entries = rows.flatMap((row) =>
-    layout.seats.map((seat) => readEntry(row, seat, layout)).filter((entry) => entry !== null),
-  );
-  if (!layout.hasNameLists) return entries;
-  return entries.flatMap(({ name }) =>
-    name.split(NAME_SEPARATOR_PATTERN).filter(Boolean).map(createScorelessEntry),
-  );
+function readSeatEntries(row: CsvRow, seat: Seat, layout: Layout): Entry[] {
+  const entry = readEntry(row, seat, layout);
+  if (!entry) return [];
+  if (!seat.hasNameLists) return [entry];
+  return splitNames(entry.name).map((name) => ({
+    ...entry,
+    name,
+    playerKey: createNameKey('player', name),
+  }));
 }
 
-function listDistinctNames(names: readonly string[]): string[] {
-  const namesByKey = new Map([...names].reverse().map((name) => [getNameKey(name), name]));
-  return [...new Set(names.map((name) => namesByKey.get(getNameKey(name)) ?? name))];
+export function readEntries({ rows }: RowGroup, layout: Layout): Entry[] {
+  return rows.flatMap((row) => layout.seats.flatMap((seat) => readSeatEntries(row, seat, layout)));
+}
+
+/** Keeps the first spelling of each name. */
+export function listDistinctNames(names: readonly string[]): string[] {
+  return groupItems(names, getDuplicateKey).flatMap((spellings) => spellings.slice(0, 1));
 }
 
 function readWinnerNames({ rows }: RowGroup, { winner }: Layout): string[] {

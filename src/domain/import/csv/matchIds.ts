@@ -2,45 +2,42 @@
 // earlier imports look new.
 import { getNameKey } from '../../names';
 import { forEachInSteps, type Task } from '../../task';
-import { createOccurrenceCounter, deriveId } from '../ids';
-import type { Column } from './columns';
+import { deriveId, listOccurrenceIndexes } from '../ids';
 import type { SheetMatch } from './drafts';
 import type { CsvDraft } from './games';
-import { isNumbering } from './guessRoles';
-import { isHeaderOf } from './headerWords';
 
 /** Notes, winners and the order of columns are left out: editing them does not make a new match. */
-function describeContent({ date, resultKeys }: SheetMatch, gameName: string): string {
-  return [date.dayKey, date.timeKey, getNameKey(gameName), ...resultKeys].join('\n');
+function describeContent({ date, cells, resultKeys }: SheetMatch): string {
+  return [date.dayKey, date.timeKey, getNameKey(cells.game), ...resultKeys].join('\n');
 }
 
-/** Version 1 read no game from a sheet whose "Game #" column comes before its "Game" column. */
-function hidesGameFromVersion1(columns: readonly Column[]): boolean {
-  const [firstColumn, secondColumn] = columns.filter(({ key }) => isHeaderOf('game', key));
-  return firstColumn !== undefined && secondColumn !== undefined && isNumbering(firstColumn);
+/** Matches with the same content are told apart by how many precede them in the file. */
+function* deriveMatchIds(matches: readonly SheetMatch[]): Task<string[]> {
+  const contents: string[] = [];
+  yield* forEachInSteps(matches, (match) => contents.push(describeContent(match)));
+  const ids: string[] = [];
+  yield* forEachInSteps(listOccurrenceIndexes(contents), (occurrence, index) =>
+    ids.push(deriveId(contents[index], occurrence)),
+  );
+  return ids;
 }
 
-/** Matches with the same content are told apart by how many precede them. */
+/** `formerMatches` are `matches` as version 1 read them, or none if it read them alike. */
 export function* identifyMatches(
   matches: readonly SheetMatch[],
-  columns: readonly Column[],
+  formerMatches: readonly SheetMatch[],
 ): Task<CsvDraft[]> {
-  const hasFormerIds = hidesGameFromVersion1(columns);
-  const countContent = createOccurrenceCounter();
-  const countFormerContent = createOccurrenceCounter();
-  const countTime = createOccurrenceCounter();
-  const drafts: CsvDraft[] = [];
-  yield* forEachInSteps(matches, (match) => {
-    const { cells, date, notes, participants, statesWinners } = match;
-    const content = describeContent(match, cells.game);
-    const formerContent = hasFormerIds ? describeContent(match, '') : undefined;
-    // Matches of the same time are a millisecond apart, which keeps them in the file's order.
-    const startedAt = date.time + countTime(String(date.time));
-    drafts.push({
+  const ids = yield* deriveMatchIds(matches);
+  const formerIds = yield* deriveMatchIds(formerMatches);
+  // Matches of the same time are a millisecond apart, which keeps them in the file's order.
+  const offsetsMs = listOccurrenceIndexes(matches.map(({ date }) => date.time));
+  return matches.map(({ cells, date, notes, participants, statesWinners }, index) => {
+    const startedAt = date.time + (offsetsMs[index] ?? 0);
+    return {
       gameName: cells.game,
       draft: {
-        id: deriveId(content, countContent(content)),
-        formerId: formerContent && deriveId(formerContent, countFormerContent(formerContent)),
+        id: ids[index] ?? '',
+        formerId: formerIds[index],
         startedAt,
         endedAt: startedAt,
         status: 'finished',
@@ -48,7 +45,6 @@ export function* identifyMatches(
         participants,
         statesWinners,
       },
-    });
+    };
   });
-  return drafts;
 }

@@ -25,6 +25,7 @@ import { groupRows } from './rowGroups';
 import { askScoreMeaning } from './scoreMeaning';
 import { readTable, type CsvTable } from './table';
 import { isTallycupExport, readTallycupExport } from './tallycupExport';
+import { readAsVersion1 } from './version1';
 
 const SHOWN_SAMPLE_COUNT = 3;
 
@@ -76,7 +77,7 @@ function* collectCells(
 
 function* readSheet(table: CsvTable, options: ImportOptions): Task<ImportFile> {
   const columns = yield* describeColumns(table);
-  const guess = guessRoles(columns, table.header.dateIndex, options.knownPlayerNames);
+  const guess = guessRoles(columns, table.header.dateIndex, options);
   const namesPlayers = [...guess.roles.values()].some((role) =>
     ['playerScores', 'seatName', 'winner'].includes(role),
   );
@@ -109,7 +110,8 @@ function* readSheet(table: CsvTable, options: ImportOptions): Task<ImportFile> {
   const sheetMatches = yield* report.readRows(matchCells, (cells) =>
     readSheetMatch(cells, context),
   );
-  const drafts = yield* identifyMatches(sheetMatches, columns);
+  const formerMatches = yield* readAsVersion1(sheetMatches, columns, context);
+  const drafts = yield* identifyMatches(sheetMatches, formerMatches);
   const { matches, questions } = yield* assignGames(drafts, options, report);
   return {
     format: 'spreadsheet',

@@ -2,7 +2,7 @@
 import { getNameKey } from '../../names';
 import { forEachInSteps, type Task } from '../../task';
 import { parseScore } from '../scores';
-import { isHeaderOf } from './headerWords';
+import { isSummaryLabel } from './headerWords';
 import type { Layout } from './layout';
 import { getCell, getNameCell, type CsvRow } from './table';
 
@@ -53,9 +53,7 @@ function isSummaryRow(row: CsvRow, layout: Layout, earlierRows: readonly CsvRow[
     round,
     typeof player === 'number' ? player : undefined,
   ];
-  const isLabel = (cell: string): boolean =>
-    cell !== '' && isHeaderOf('summary', cell.toLowerCase().replace(/[:.]$/, ''));
-  if (labelIndexes.some((index) => isLabel(getCell(row, index)))) return true;
+  if (labelIndexes.some((index) => isSummaryLabel(getCell(row, index)))) return true;
 
   if (earlierRows.length < 2 || layout.isRowPerPlayer || seats.length === 0) return false;
   const getScore = (source: CsvRow, index?: number): number =>
@@ -72,8 +70,12 @@ function isSummaryRow(row: CsvRow, layout: Layout, earlierRows: readonly CsvRow[
 }
 
 /** Returns `NaN` for a row without a round number. */
-export function getRoundNumber(row: CsvRow, { round }: Layout): number {
-  return round === undefined ? NaN : Number(/\d+/.exec(getCell(row, round))?.[0]);
+export function getRoundNumber(row: CsvRow, { round, roundNames }: Layout): number {
+  if (round === undefined) return NaN;
+  const cell = getNameCell(row, round);
+  return roundNames.length > 0
+    ? roundNames.indexOf(cell) + 1 || NaN
+    : Number(/\d+/.exec(cell)?.[0]);
 }
 
 function createGroup(row: CsvRow, identity: MatchIdentity, fault?: RowGroup['fault']): RowGroup {

@@ -152,6 +152,64 @@ const KINDS = {
     'Data,Pontos de Mia,Noé pontos / 2025-03-04,30,20',
     ['Mia 30*, Noé 20'],
   ],
+  'a player called Victor': [
+    'Date,Mia,Noé,Victor / 2025-03-04,30,20,45',
+    ['Mia 30, Noé 20, Victor 45*'],
+  ],
+  'an x for an absent player': [
+    'Date,Mia,Noé,Omar / 2025-03-04,30,20,x / ,5,45,x / ,47,36,x / ,9,8,X / ,12,31,40',
+    [
+      'Mia 30*, Noé 20',
+      'Mia 5, Noé 45*',
+      'Mia 47*, Noé 36',
+      'Mia 9*, Noé 8',
+      'Mia 12, Noé 31, Omar 40*',
+    ],
+  ],
+  'games under an unknown header': [
+    'Date,Title,Mia,Noé / 2025-03-04,Hearts,30,20',
+    ['Mia 30, Noé 20*'],
+  ],
+  'a score pad with a row per category': [
+    'Category,Mia,Noé / Birds,25,5 / Eggs,5,15 / Total,30,20',
+    ['Mia 30*, Noé 20'],
+    ['date'],
+  ],
+  'partners in one cell': [
+    'Data,Dupla 1,Pontos 1,Dupla 2,Pontos 2 / 2025-03-04,Mia e Noé,12,Omar & Pia,9',
+    ['Mia+Noé 12*, Omar+Pia 9'],
+  ],
+  'all the names in one cell, in Portuguese': [
+    'Data,Jogadores,Vencedora / 2025-03-04,"Mia, Noé e Omar",Mia',
+    ['Mia null*, Noé null, Omar null'],
+  ],
+  'a row per player in Spanish': [
+    'Fecha,Jugadora,Puntaje,Posición / 2025-03-04,Mia,10,1 / 2025-03-04,Pia,20,2',
+    ['Mia 10*, Pia 20'],
+  ],
+  'rounds in Spanish': [
+    'Fecha,Nº partida,Mano,Mia,Noé / 2025-03-04,1,1,25,0 / 2025-03-04,1,2,5,20',
+    ['Mia 30*, Noé 20'],
+  ],
+  'places in Spanish': ['Fecha,Primero,Segundo / 2025-03-04,Mia,Noé', ['Mia null*, Noé null']],
+  'a score between the sides, in Portuguese': [
+    'Data,Mandante,Placar,Visitante / 2025-03-04,Mia,30 x 20,Noé',
+    ['Mia 30*, Noé 20'],
+  ],
+  'quantities in Spanish and Portuguese': [
+    'Data,Mia,Noé,Duración,Año,Rodadas,Tempo / 2025-03-04,30,20,45,2025,9,40',
+    ['Mia 30*, Noé 20'],
+  ],
+  'two columns that name nobody': [
+    'Date,My score,Their score / 2025-03-04,30,20',
+    ['My 30*, Their 20'],
+    ['columns'],
+  ],
+  'a column that leads without being the stated winner': [
+    'Date,Mia,Noé,Zenith,Winner / 2025-03-04,30,20,35,Mia / 2025-03-11,25,45,28,Noé',
+    ['Mia 30*, Noé 20', 'Mia 25, Noé 45*'],
+    ['columns'],
+  ],
   'a replacement character': ['Date,Mia,No\uFFFD / 2025-03-04,30,20', ['Mia 30*, No\uFFFD 20']],
 };
 
@@ -186,6 +244,30 @@ test('takes a dealer for neither a winner nor a seat', () => {
 test('skips an unlabelled row of totals', () => {
   const { skippedRows } = parseSheet('Date,Mia,Noé / 2025-03-04,30,20 / ,5,45 / ,35,65');
   expect(skippedRows).toMatchObject([{ reason: 'summaryRow', rowNumber: 4 }]);
+});
+
+describe('beside the players of the account', () => {
+  const listQuestions = (rows) =>
+    listOpenQuestions(parseSheet(rows, { knownPlayerNames: ['Mia', 'Noé'] }));
+
+  test('asks about a column whose values are all outside theirs', () => {
+    expect(
+      listQuestions('Date,Mia,Noé,Zenith / 2025-03-04,30,20,71 / ,25,45,64 / ,47,36,68'),
+    ).toEqual(['columns']);
+  });
+
+  test('accepts a new player with similar scores', () => {
+    expect(
+      listQuestions('Date,Mia,Noé,Omar / 2025-03-04,30,20,41 / ,25,45,14 / ,47,36,68'),
+    ).toEqual([]);
+  });
+});
+
+test('takes a word for a quantity as a name if the account has that player', () => {
+  const file = parseSheet('Date,Mia,Noé,Price / 2025-03-04,30,20,45', {
+    knownPlayerNames: ['Price'],
+  });
+  expect(listResults(file)).toEqual(['Mia 30, Noé 20, Price 45*']);
 });
 
 describe('answers', () => {

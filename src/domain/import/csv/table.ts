@@ -108,7 +108,7 @@ export function* readTable(source: string, header: CsvHeader): Task<CsvTable> {
   const laterHeaderRows: CsvRow[] = [];
   let rowNumber = 0;
   for (let offset = 0; offset < text.length;) {
-    yield offset / text.length;
+    yield;
     const results = parseChunk(text.slice(offset, offset + MAX_ROW_LENGTH), header);
     const isLastChunk = offset + MAX_ROW_LENGTH >= text.length;
     // The chunk may end inside its last row, so the next chunk starts with that row.

@@ -6,16 +6,22 @@ const WIN_PATTERN =
 const LOSS_PATTERN =
   /^(n|no|f|false|0([.,]0+)?|-|l|loss|lose|lost|loser|n[aã]o|non|nein|nee|falsch|faux|falso)\.?$/;
 const TIE_PATTERN = /^(tie|tied|draw|empate)$/;
-const NO_WINNER_PATTERN = /^(none|nobody|no one)$/;
+const NO_WINNER_PATTERN = /^(none|nobody|no one|nadie|ningu[eé]m)$/;
 
-/** Splits "Ana & Ben". A tie names nobody. */
-export function listWinnerNames(cell: string): string[] {
-  const key = getNameKey(cell);
-  if (key === '-' || TIE_PATTERN.test(key) || NO_WINNER_PATTERN.test(key)) return [];
+/** Splits "Ana, Ben & Carla", also with the Portuguese or Spanish word for "and". */
+export function splitNames(cell: string): string[] {
   return cell
-    .split(/[,;&/+]| and /i)
+    .split(/[,;&/+]| (?:and|And|AND|e|y) /)
     .map((name) => name.trim())
     .filter(Boolean);
+}
+
+/** A tie names nobody. */
+export function listWinnerNames(cell: string): string[] {
+  const key = getNameKey(cell);
+  return key === '-' || TIE_PATTERN.test(key) || NO_WINNER_PATTERN.test(key)
+    ? []
+    : splitNames(cell);
 }
 
 /** Finds `name`, or else the only one that begins with it, as with an initial. Returns -1 if none. */
