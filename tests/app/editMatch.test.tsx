@@ -68,6 +68,25 @@ describe('Edit match', () => {
     expect(screen.getByText(/^First to 70/)).toBeOnTheScreen();
   });
 
+  test('the deal goes to the chosen player', async () => {
+    await openEditMatch();
+    await pressButton(/^Ana, 60/);
+    await pressButton('Ana deals now');
+    await pressButton('Save changes');
+
+    expect(screen.getByText(/Ana deals$/)).toBeOnTheScreen();
+  });
+
+  test('notes that were written during play are in the result', async () => {
+    await openEditMatch();
+    await fillField('Notes', 'On the porch');
+    await pressButton('Save changes');
+    await pickMenuItem('Finish match');
+    await pressButton('Finish match');
+
+    expect(screen.getByText('On the porch')).toBeOnTheScreen();
+  });
+
   test('the header undoes the last step before saving', async () => {
     await openEditMatch();
     await pressButton(/^Ana, 60/);

@@ -6,14 +6,15 @@ const SETTLE_TIME_MS = 450;
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-/** Taps the control's center twice. The events carry their times, so a busy CPU changes no interval. */
+/** Taps one point of the control twice. The events carry their times, so a busy CPU changes no interval. */
 async function doubleTap(page, name, intervalMs) {
   const control = getControl(page, 'button', name);
   await control.scrollIntoViewIfNeeded();
   await page.waitForTimeout(SETTLE_TIME_MS);
   const { x, y, width, height } = await control.boundingBox();
   const session = await page.context().newCDPSession(page);
-  const point = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+  // Right of the center, where the gap between a sheet's two buttons would take the second tap.
+  const point = { x: x + width * 0.75, y: y + height / 2, button: 'left', clickCount: 1 };
   const startTime = Date.now();
   for (const time of [startTime, startTime + intervalMs]) {
     await page.waitForTimeout(Math.max(0, time - Date.now()));

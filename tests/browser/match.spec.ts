@@ -114,3 +114,41 @@ test('the sum warning leaves the selected row in view at 320 by 568', async ({ p
   await expect(page.getByText(/^This round adds up to 22/)).toBeInViewport({ ratio: 1 });
   await expect(getControl(page, 'radio', 'Points for Diego: 4')).toBeInViewport({ ratio: 0.95 });
 });
+
+test.describe('12 players at 320 dp, two of whose names start alike', () => {
+  const isCutOff = (text) => text.scrollWidth > text.clientWidth;
+
+  test.beforeEach(async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await openPreview(page, (builder) => {
+      const names = ['Grandpa Bartholomew', 'Grandma Wilhelmina', ...'CDEFGHIJKL'];
+      builder.addMatch({
+        game: builder.addGame('uno'),
+        competitors: builder.addPlayers(...names),
+        rounds: [names.map(() => 30)],
+        status: 'active',
+      });
+    });
+    await tapButton(page, /^Uno/);
+  });
+
+  test('the panels, the table and the dealer show the part that differs', async ({ page }) => {
+    const names = page.getByText(/Bartholomew|Wilhelmina/).filter({ visible: true });
+
+    await expect(names).toHaveText([
+      /Wilhelmina.deals$/,
+      'Bartholomew',
+      'Wilhelmina',
+      'Bartholomew',
+      'Wilhelmina',
+    ]);
+  });
+
+  test('a long sum leaves the name whole on the keypad', async ({ page }) => {
+    await tapButton(page, /^Grandma Wilhelmina, total/);
+    await tapKeys(page, '20+20+20+20+20+20');
+
+    const name = page.getByTestId('sheet').getByText(/Wilhelmina$/);
+    expect(await name.evaluate(isCutOff)).toBe(false);
+  });
+});
