@@ -5,7 +5,6 @@ const { configure } = require('@testing-library/react-native');
 Object.assign(globalThis, globalThis.nodeFetchGlobals);
 configure({ asyncUtilTimeout: 30_000 });
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
