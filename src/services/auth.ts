@@ -25,7 +25,7 @@ export function getAuthErrorCode(error: unknown): AuthErrorCode {
   return error instanceof AuthError ? error.code : 'unknown';
 }
 
-/** True only if Auth itself has rejected the login, as opposed to an outage or a missing login. */
+/** True only if Auth itself has refused the login, as opposed to an outage or a missing login. */
 export function isLoginRejection(error: unknown): boolean {
   return ['sessionExpired', 'accountDisabled'].includes(getAuthErrorCode(error));
 }

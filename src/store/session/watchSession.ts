@@ -30,8 +30,8 @@ function applySignedOutState(isInitialState: boolean): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { isKnown, account } = getState().session;
     if (!isKnown) dispatch(signedOut());
-    // At start the SDK has no user if its own storage failed. That is no rejection, so the records
-    // stay open, and the next sync prompts sign-in.
+    // At start the SDK drops its user after any HTTP error, an outage included. That is no
+    // rejection, so the records stay open, and the next sync prompts sign-in.
     if (!account || isInitialState) return;
     dispatch(sessionExpired());
     await dispatch(storeSession());
