@@ -30,7 +30,9 @@ export function SyncBanner(): ReactElement | null {
         isBanner
         tone="warning"
         icon={STATUS_ICONS.failed}
-        message={translate('sync.status.failed')}
+        message={translate(
+          lastError === 'invalidRecord' ? 'sync.errors.invalidRecord' : 'sync.status.failed',
+        )}
         action={{
           label: translate(isRetrying ? 'sync.status.syncing' : 'sync.syncNow'),
           onPress: () => void dispatch(syncNow()),
