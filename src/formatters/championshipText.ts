@@ -13,10 +13,11 @@ import {
 } from '../domain/championship/progress';
 import type { Championship, ChampionshipFormat } from '../domain/records/championship';
 import type { Match } from '../domain/records/match';
-import { getMatchProfiles, getProfile, type Profile } from '../domain/roster/profiles';
+import { getProfile, type Profile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
 import { joinMemberNames } from '../domain/roster/teamNames';
 import { formatNameList, formatNumber, joinDetails } from './format';
+import { getTranslatedProfiles } from './profileText';
 import { translate } from '../translations/translate';
 
 const STAGE_KEYS_BY_SLOT_COUNT: Partial<Record<number, 'final' | 'semiFinals' | 'quarterFinals'>> =
@@ -100,7 +101,7 @@ export function describePairing(roster: Roster, fixture: Fixture): string {
 }
 
 function describeMatchPairing(roster: Roster, match: Match): string {
-  const [first = '', second = ''] = getMatchProfiles(roster, match).map(({ name }) => name);
+  const [first = '', second = ''] = getTranslatedProfiles(roster, match).map(({ name }) => name);
   return translate('championships.versus', { first, second });
 }
 

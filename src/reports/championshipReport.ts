@@ -3,7 +3,7 @@ import { getChampionIds, type ChampionshipView } from '../domain/championship/pr
 import { getMatchRanks } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
 import { html, type Html, type HtmlValue } from './html';
-import { getMatchProfiles, getProfile } from '../domain/roster/profiles';
+import { getProfile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
 import {
   describeByes,
@@ -28,6 +28,7 @@ import {
   type StandingsSection,
 } from '../formatters/standingsSections';
 import { formatCell } from '../formatters/standingsText';
+import { getTranslatedProfiles } from '../formatters/profileText';
 import { translate } from '../translations/translate';
 import { renderBracket } from './bracketReport';
 import { renderReportPage } from './reportPage';
@@ -150,7 +151,7 @@ function renderByes({ championship, progress, roster }: ChampionshipView): HtmlV
 
 function describeFinishingOrder(match: Match, roster: Roster): string {
   const ranks = getMatchRanks(match);
-  const entries = getMatchProfiles(roster, match)
+  const entries = getTranslatedProfiles(roster, match)
     .map(({ name }, seat) => ({
       name,
       rank: ranks[seat] ?? 0,

@@ -3,6 +3,7 @@ import { MemoryDatabase } from '../../dev/memory/memoryDatabase';
 import { createSeededStorage } from '../../dev/memory/seededStorage';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { listSideIds } from '../../src/domain/championship/fixtures';
+import { SyncScheduler } from '../../src/sync/syncScheduler';
 import {
   fillField,
   getFrontLayer,
@@ -205,4 +206,22 @@ test('the big screen keeps the display awake until it is left', async () => {
 
   await pressButton('Leave the big screen');
   expect(holdCount).toBe(0);
+});
+
+test('a championship polls every 15 seconds, and its big screen every 5', async () => {
+  const startPolling = jest.spyOn(SyncScheduler.prototype, 'startPolling');
+  await openChampionship();
+
+  await openMenuItem('Big screen');
+
+  expect(startPolling.mock.calls).toEqual([[15_000], [5_000]]);
+  startPolling.mockRestore();
+});
+
+test('the menu opens the picture of the standings', async () => {
+  await openChampionship();
+
+  await openMenuItem('Share standings');
+
+  expect(await screen.findByRole('heading', { name: 'Share standings' })).toBeOnTheScreen();
 });

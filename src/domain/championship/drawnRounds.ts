@@ -2,6 +2,7 @@
 import type { Pairing } from '../records/championship';
 import type { Match } from '../records/match';
 import { getHolderId, type Entrants } from './entrants';
+import { createFixtureResolver } from './fixtureResolver';
 import {
   compareFirstFinished,
   isRoundFinished,
@@ -68,12 +69,30 @@ function reseatWithdrawn(seating: Seating, { withdrawnIds }: Entrants): void {
   }
 }
 
+function listDrawnIds(entrants: Entrants, { tables, byeIds }: Pairing): string[] {
+  const seatedIds = tables.flatMap(({ firstIds, secondIds }) => [...firstIds, ...secondIds]);
+  return [...seatedIds, ...byeIds].map((id) => getHolderId(entrants, id));
+}
+
+/**
+ * Whoever is missing from `nextPairing` had withdrawn when it was drawn. They stay withdrawn from the
+ * round before it, so that their return or replacement does not reopen that round.
+ */
+function getRoundEntrants(entrants: Entrants, nextPairing: Pairing | undefined): Entrants {
+  if (!nextPairing) return entrants;
+  const nextIds = new Set(listDrawnIds(entrants, nextPairing));
+  const missingIds = entrants.activeIds.filter((id) => !nextIds.has(id));
+  return { ...entrants, withdrawnIds: [...entrants.withdrawnIds, ...missingIds] };
+}
+
 function resolveRound(
-  { entrants, matches, resolveFixture }: FormatContext,
+  { championship, matches, entrants: currentEntrants }: FormatContext,
   roundNumber: number,
   pairing: Pairing,
   seatCount: number,
 ): FixtureRound {
+  const entrants = getRoundEntrants(currentEntrants, championship.pairings[roundNumber + 1]);
+  const resolveFixture = createFixtureResolver([], entrants);
   const listHolderIds = (ids: readonly string[]): string[] =>
     ids.map((id) => getHolderId(entrants, id));
   const seating: Seating = {

@@ -21,6 +21,14 @@ test('reuses known players in any letter case, and leaves new ones without an id
   expect(parseLines('ANA\nZoe', 'individual').map(({ id }) => id)).toEqual([ana.id, undefined]);
 });
 
+test('reuses a known player whose stored name has repeated whitespace', () => {
+  const player = { ...ana, name: 'Ana  Lee' };
+
+  const [line] = parseEntrantLines('Ana Lee', 'individual', createRoster([player], []), []);
+
+  expect(line.id).toBe(player.id);
+});
+
 test('ignores blank lines, list markers and extra spaces', () => {
   expect(parseLines('1. Ana\r\n\r\n-  Zoe   Lee \n', 'individual').map(({ text }) => text)).toEqual(
     ['Ana', 'Zoe Lee'],

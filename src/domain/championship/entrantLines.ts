@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_TEAM_SIZE } from '../limits';
-import { cleanName, getNameKey } from '../names';
+import { cleanName, collapseWhitespace, getDuplicateKey } from '../names';
 import type { MatchMode } from '../records/match';
 import type { Player } from '../records/player';
 import type { Team } from '../records/team';
@@ -26,13 +26,13 @@ function indexByName<T extends Player | Team>(recordsById: ReadonlyMap<string, T
   const records = listKeptRecords(recordsById)
     .filter(({ deleted }) => !deleted)
     .sort((first, second) => Number(second.archived) - Number(first.archived));
-  return new Map(records.map((record) => [getNameKey(record.name), record]));
+  return new Map(records.map((record) => [getDuplicateKey(record.name), record]));
 }
 
 function splitLines(text: string): string[] {
   return text
     .split(/[\r\n]+/)
-    .map((line) => cleanName(line.replace(LIST_MARKER_PATTERN, '').replace(/\s+/g, ' ')))
+    .map((line) => collapseWhitespace(line.replace(LIST_MARKER_PATTERN, '')))
     .filter(Boolean);
 }
 
@@ -40,7 +40,7 @@ function splitLines(text: string): string[] {
 export function hasTeamLine(text: string, roster: Roster): boolean {
   const [players, teams] = [indexByName(roster.playersById), indexByName(roster.teamsById)];
   return splitLines(text)
-    .map(getNameKey)
+    .map(getDuplicateKey)
     .some((key) => !players.has(key) && (key.includes('&') || teams.has(key)));
 }
 
@@ -72,7 +72,7 @@ export function parseEntrantLines(
   );
 
   function readLine(line: string): Pick<EntrantLine, 'members' | 'id'> {
-    const key = getNameKey(line);
+    const key = getDuplicateKey(line);
     const namedTeam = mode === 'teams' ? teams.get(key) : undefined;
     if (namedTeam) {
       const members = namedTeam.memberIds.flatMap((id) => roster.playersById.get(id) ?? []);
@@ -80,7 +80,7 @@ export function parseEntrantLines(
     }
     const names = players.has(key) ? [line] : line.split('&').map(cleanName).filter(Boolean);
     const members = names.map(
-      (name): EntrantLine['members'][0] => players.get(getNameKey(name)) ?? { name },
+      (name): EntrantLine['members'][0] => players.get(getDuplicateKey(name)) ?? { name },
     );
     if (mode === 'individual')
       return { members, id: members.length === 1 ? members[0]?.id : undefined };
@@ -92,7 +92,7 @@ export function parseEntrantLines(
   return splitLines(text).map((line): EntrantLine => {
     const { members, id } = readLine(line);
     if (id && enteredKeys.includes(id)) return { text: line, members, id, isEntered: true };
-    const keys = members.map((member) => member.id ?? getNameKey(member.name));
+    const keys = members.map((member) => member.id ?? getDuplicateKey(member.name));
     const isRepeated = keys.some((key, index) => usedKeys.has(key) || keys.indexOf(key) < index);
     const problem = findProblem(members, mode) ?? (isRepeated ? 'repeated' : undefined);
     if (!problem) for (const key of keys) usedKeys.add(key);

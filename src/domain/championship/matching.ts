@@ -1,5 +1,7 @@
 // Matchings in a general graph. `mates[vertex]` is the vertex's partner, or UNMATCHED.
 
+import type { Task } from '../task';
+
 export const UNMATCHED = -1;
 
 type EdgeFunction<Result> = (first: number, second: number) => Result;
@@ -72,9 +74,11 @@ function augmentFrom(root: number, mates: number[], hasEdge: EdgeFunction<boolea
 }
 
 /** Extends `mates` to a matching of maximum size. */
-export function maximizeMatching(mates: number[], hasEdge: EdgeFunction<boolean>): void {
-  for (const vertex of mates.keys())
+export function* maximizeMatching(mates: number[], hasEdge: EdgeFunction<boolean>): Task<void> {
+  for (const vertex of mates.keys()) {
+    yield vertex / mates.length;
     if (mates[vertex] === UNMATCHED) augmentFrom(vertex, mates, hasEdge);
+  }
 }
 
 /** Returns the new pairs of an exchange of partners that splits `start`'s pair and costs less. */
@@ -106,8 +110,9 @@ function findCheaperPairs(
 }
 
 /** Lowers the total cost of the perfect matching `mates` until no exchange is found. */
-export function reduceMatchingCost(mates: number[], getCost: EdgeFunction<number>): void {
+export function* reduceMatchingCost(mates: number[], getCost: EdgeFunction<number>): Task<void> {
   for (let start = 0; start < mates.length; start++) {
+    yield start / mates.length;
     const pairs = findCheaperPairs(start, mates, getCost);
     if (!pairs) continue;
     for (const [first, second] of pairs) [mates[first], mates[second]] = [second, first];

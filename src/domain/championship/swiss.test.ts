@@ -1,5 +1,5 @@
 import { createSeededRandom } from '../../../dev/sample/random';
-import { pairSwissRound } from './swiss';
+import { drawSwissRound, pairSwissRound } from './swiss';
 
 const createIds = (count) => Array.from({ length: count }, (_, index) => `e${index + 1}`);
 const createStandings = (points) =>
@@ -54,6 +54,14 @@ test('the first round pairs the top half with the bottom half', () => {
     ],
     byeEntrantId: null,
   });
+});
+
+test('a draw can be suspended at least once per entrant', () => {
+  const standings = createStandings(new Array(64).fill(0));
+
+  const steps = [...drawSwissRound({ standings, playedPairs: [], byeEntrantIds: [] })];
+
+  expect(steps.length).toBeGreaterThanOrEqual(64);
 });
 
 test('the bye goes to the lowest entrant that has had none', () => {

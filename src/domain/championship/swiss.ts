@@ -1,3 +1,4 @@
+import { runTask, type Task } from '../task';
 import { maximizeMatching, reduceMatchingCost, UNMATCHED } from './matching';
 
 interface SwissEntrant {
@@ -37,10 +38,10 @@ function pairHalves(
 }
 
 /** Pairs an even number of entrants with the fewest rematches, and then with the closest points. */
-function pairEntrants(
+function* pairEntrants(
   entrants: readonly SwissEntrant[],
   playedKeys: ReadonlySet<string>,
-): { pairs: [string, string][]; rematchCount: number } {
+): Task<{ pairs: [string, string][]; rematchCount: number }> {
   const costs = entrants.map((first) =>
     entrants.map(
       (second) =>
@@ -61,13 +62,13 @@ function pairEntrants(
   pairHalves(entrants, indexes)
     .filter((pair) => isNewPair(...pair))
     .forEach(addPair);
-  maximizeMatching(mates, isNewPair);
+  yield* maximizeMatching(mates, isNewPair);
   const rematches = pairHalves(
     entrants,
     indexes.filter((index) => mates[index] === UNMATCHED),
   );
   rematches.forEach(addPair);
-  reduceMatchingCost(mates, getCost);
+  yield* reduceMatchingCost(mates, getCost);
 
   const pairs = mates.flatMap((mate, index): [string, string][] => {
     const [first, second] = [entrants[index], entrants[mate]];
@@ -88,7 +89,7 @@ function listByeCandidateIds({ standings, byeEntrantIds }: SwissInput): string[]
  * Pairs equal points where possible, and makes no rematch while another pairing exists. The bye
  * goes to the lowest entrant that has had none, or to the next one up if that avoids a rematch.
  */
-export function pairSwissRound(input: SwissInput): SwissRound {
+export function* drawSwissRound(input: SwissInput): Task<SwissRound> {
   const { standings, playedPairs } = input;
   const playedKeys = new Set(
     playedPairs.flatMap(([first, second]) => [`${first} ${second}`, `${second} ${first}`]),
@@ -97,7 +98,7 @@ export function pairSwissRound(input: SwissInput): SwissRound {
   let bestRematchCount = Infinity;
   for (const byeEntrantId of standings.length % 2 === 0 ? [null] : listByeCandidateIds(input)) {
     const entrants = standings.filter(({ entrantId }) => entrantId !== byeEntrantId);
-    const { pairs, rematchCount } = pairEntrants(entrants, playedKeys);
+    const { pairs, rematchCount } = yield* pairEntrants(entrants, playedKeys);
     if (rematchCount < bestRematchCount) {
       bestRound = { pairs, byeEntrantId };
       bestRematchCount = rematchCount;
@@ -105,4 +106,9 @@ export function pairSwissRound(input: SwissInput): SwissRound {
     if (rematchCount === 0) break;
   }
   return bestRound;
+}
+
+/** Runs `drawSwissRound` in one step. */
+export function pairSwissRound(input: SwissInput): SwissRound {
+  return runTask(drawSwissRound(input));
 }

@@ -5,8 +5,9 @@ import type { Roster } from '../roster/roster';
 import { computeProgress } from './progress';
 
 /**
- * Returns `matches` in which those that no longer fit their fixture are ordinary matches, so that
- * a championship's statistics agree with its table.
+ * Makes a championship's statistics agree with its table. A match that no longer fits its fixture
+ * becomes an ordinary match, and a fixture's duplicates are removed, also where a merge or a
+ * replacement gave them other participant ids.
  */
 export function unlinkUncountedMatches(
   matches: Match[],
@@ -15,16 +16,16 @@ export function unlinkUncountedMatches(
 ): Match[] {
   const fixtureMatches = matches.filter(({ fixtureId }) => fixtureId !== null);
   const matchesById = groupByKey(fixtureMatches, ({ championshipId }) => championshipId);
-  const uncountedMatches = new Set(
-    championships.flatMap((championship) => {
-      const linkedMatches = matchesById.get(championship.id) ?? [];
-      const { fixtures } = computeProgress(championship, linkedMatches, roster);
-      const fittingMatches = new Set(fixtures.flatMap((fixture) => fixture.matches));
-      return linkedMatches.filter((match) => !fittingMatches.has(match));
-    }),
-  );
-  if (uncountedMatches.size === 0) return matches;
-  return matches.map((match) =>
-    uncountedMatches.has(match) ? { ...match, championshipId: null } : match,
-  );
+  const replacementsByMatch = new Map<Match, Match[]>();
+  for (const championship of championships) {
+    const linkedMatches = matchesById.get(championship.id) ?? [];
+    const { fixtures } = computeProgress(championship, linkedMatches, roster);
+    const fittingMatches = new Set(fixtures.flatMap((fixture) => fixture.matches));
+    for (const match of linkedMatches.filter((linked) => !fittingMatches.has(linked)))
+      replacementsByMatch.set(match, [{ ...match, championshipId: null }]);
+    for (const duplicate of fixtures.flatMap((fixture) => fixture.matches.slice(1)))
+      replacementsByMatch.set(duplicate, []);
+  }
+  if (replacementsByMatch.size === 0) return matches;
+  return matches.flatMap((match) => replacementsByMatch.get(match) ?? match);
 }

@@ -79,9 +79,15 @@ test('merges in opposite directions keep the lower id', () => {
 
 describe('findNameCollision', () => {
   test('finds names that differ only in case', () => {
-    const namesake = builder.addPlayer('ANA');
+    const duplicateName = builder.addPlayer('ANA');
 
-    expect(findNameCollision(builder.records.players)).toEqual([ana, namesake]);
+    expect(findNameCollision(builder.records.players)).toEqual([ana, duplicateName]);
+  });
+
+  test('finds names that differ only in repeated whitespace', () => {
+    const players = builder.addPlayers('Zoe Lee', 'Zoe  Lee');
+
+    expect(findNameCollision(builder.records.players)).toEqual(players);
   });
 
   test('finds none among distinct names', () => {

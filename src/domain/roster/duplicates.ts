@@ -1,5 +1,5 @@
 import { listAllEntrantIds } from '../championship/entrants';
-import { getNameKey } from '../names';
+import { getDuplicateKey } from '../names';
 import type { Championship } from '../records/championship';
 import type { Match } from '../records/match';
 import type { Player } from '../records/player';
@@ -24,9 +24,9 @@ interface MergeContext {
 export function findNameCollision<T extends Player | Team>(records: readonly T[]): [T, T] | null {
   const recordsByKey = new Map<string, T>();
   for (const record of records) {
-    const key = getNameKey(record.name);
-    const duplicateName = recordsByKey.get(key);
-    if (duplicateName) return [duplicateName, record];
+    const key = getDuplicateKey(record.name);
+    const earlierRecord = recordsByKey.get(key);
+    if (earlierRecord) return [earlierRecord, record];
     recordsByKey.set(key, record);
   }
   return null;

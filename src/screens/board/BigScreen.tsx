@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFrequentSync } from '../../containers/sync/useFrequentSync';
-import { getPlayedRounds, type Match } from '../../domain/records/match';
+import type { Match } from '../../domain/records/match';
 import { joinDetails } from '../../formatters/format';
+import { countNamedRounds } from '../../formatters/matchText';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectMatchChampionship } from '../../store/championships/championshipSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -17,11 +18,10 @@ const SYNC_INTERVAL_MS = 5_000;
 
 function describeMatchStatus(match: Match): string {
   if (match.status !== 'active') return translate(`championships.board.${match.status}`);
-  // The rows of these sheets are taps or categories, which nobody calls rounds.
-  const { kind } = match.ruleSnapshot.scoreSheet;
-  return kind === 'counter' || kind === 'categories'
+  const count = countNamedRounds(match);
+  return count === 0
     ? translate('championships.fixture.inPlay')
-    : translate('championships.board.roundCount', { count: getPlayedRounds(match).length });
+    : translate('championships.board.roundCount', { count });
 }
 
 function MatchBoard({ view: { match, gameName, profiles } }: { view: MatchView }): ReactElement {

@@ -6,7 +6,6 @@ import {
   getCurrentRound,
   type ChampionshipView,
 } from '../../domain/championship/progress';
-import { getMatchProfiles } from '../../domain/roster/profiles';
 import {
   describeChampionTitle,
   describeFormat,
@@ -16,6 +15,7 @@ import {
 } from '../../formatters/championshipText';
 import { joinDetails } from '../../formatters/format';
 import { listStandingsSections } from '../../formatters/standingsSections';
+import { getTranslatedProfiles } from '../../formatters/profileText';
 import { translate } from '../../translations/translate';
 import { BoardFrame } from './BoardFrame';
 import { BoardPanel, BoardText, useBoardScale } from './boardParts';
@@ -75,7 +75,11 @@ function MainPanel({
   const match = progress.series?.activeMatches[0] ?? progress.series?.matches[0];
   if (match)
     return (
-      <ScoresPanel match={match} profiles={getMatchProfiles(roster, match)} widthFraction={0.55} />
+      <ScoresPanel
+        match={match}
+        profiles={getTranslatedProfiles(roster, match)}
+        widthFraction={0.55}
+      />
     );
   const caption = translate(
     progress.series ? 'championships.series.emptyTitle' : 'championships.board.waiting',

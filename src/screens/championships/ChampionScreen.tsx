@@ -10,6 +10,7 @@ import { playSuccessHaptic } from '../../components/feedback';
 import { Icon } from '../../components/Icon';
 import { HeaderIconButton } from '../../components/IconButton';
 import { animateValue, useAnimatedNumber } from '../../components/motion';
+import { Podium, type PodiumStep } from '../../components/Podium';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useServices } from '../../containers/ServicesContext';
@@ -18,17 +19,17 @@ import {
   getChampionIds,
   type ChampionshipView,
 } from '../../domain/championship/progress';
+import { getProfile } from '../../domain/roster/profiles';
 import { useAppNavigation, type StackScreenProps } from '../../navigation/routes';
 import {
   describeChampionTitle,
   describeFormat,
   listEntrantNames,
 } from '../../formatters/championshipText';
-import { joinDetails } from '../../formatters/format';
+import { formatOrdinal, joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { AppScreen } from '../../containers/AppScreen';
 import { Confetti } from './champion/Confetti';
-import { Podium } from './champion/Podium';
 import { ChampionshipLoader } from './ChampionshipLoader';
 import { useChampionshipExport } from './useChampionshipExport';
 
@@ -81,6 +82,20 @@ function Trophy({ size }: { size: number }): ReactElement {
   );
 }
 
+function getPodiumStep({ progress, roster }: ChampionshipView, rank: number): PodiumStep | null {
+  const entrantIds = progress.podium
+    .filter((entrant) => entrant.rank === rank)
+    .map(({ entrantId }) => entrantId);
+  if (entrantIds.length === 0) return null;
+  const names = listEntrantNames(roster, entrantIds);
+  return {
+    members: entrantIds.flatMap((id) => getProfile(roster, id).members),
+    // The announcement above the podium names the champion.
+    title: rank === 1 ? undefined : names,
+    accessibilityLabel: `${formatOrdinal(rank)}, ${names}`,
+  };
+}
+
 function ChampionStage({ view }: { view: ChampionshipView }): ReactElement {
   const { championship, progress, roster } = view;
   const championIds = getChampionIds(progress);
@@ -116,7 +131,7 @@ function ChampionStage({ view }: { view: ChampionshipView }): ReactElement {
         )}
       </Announcement>
       <PodiumArea $isShort={isShort}>
-        <Podium view={view} />
+        <Podium isLarge getStep={(rank) => getPodiumStep(view, rank)} />
       </PodiumArea>
     </Stage>
   );
@@ -128,32 +143,35 @@ function LoadedChampion({ view }: { view: ChampionshipView }): ReactElement {
   const { isExporting, exportPdf } = useChampionshipExport(view);
   const isShort = useIsShortWindow();
   const hasChampion = progress.podium.length > 0;
-  const exportLabel = translate('championships.menu.export');
+  const shareLabel = translate('share.titles.championship');
+  const openShare = (): void =>
+    navigation.navigate('Share', { kind: 'championship', championshipId: championship.id });
   return (
     <AppScreen
       title={championship.name}
       subtitle={joinDetails(gameName, describeFormat(championship.format))}
       actions={
-        hasChampion &&
-        isShort && (
-          <HeaderIconButton
-            icon="export-variant"
-            accessibilityLabel={exportLabel}
-            isDisabled={isExporting}
-            onPress={exportPdf}
-          />
+        hasChampion && (
+          <>
+            <HeaderIconButton
+              icon="export-variant"
+              accessibilityLabel={translate('championships.menu.export')}
+              isDisabled={isExporting}
+              onPress={exportPdf}
+            />
+            {isShort && (
+              <HeaderIconButton
+                icon="share-variant-outline"
+                accessibilityLabel={shareLabel}
+                onPress={openShare}
+              />
+            )}
+          </>
         )
       }
       footer={
         hasChampion &&
-        !isShort && (
-          <Button
-            icon="export-variant"
-            label={exportLabel}
-            isBusy={isExporting}
-            onPress={exportPdf}
-          />
-        )
+        !isShort && <Button icon="share-variant-outline" label={shareLabel} onPress={openShare} />
       }
     >
       <ScrollContent>

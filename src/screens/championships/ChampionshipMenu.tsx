@@ -75,6 +75,11 @@ export function ChampionshipMenu({
           onPress: () => navigation.navigate('BigScreen', { championshipId }),
         },
         {
+          icon: 'share-variant-outline',
+          label: translate('share.titles.championship'),
+          onPress: () => navigation.navigate('Share', { kind: 'championship', championshipId }),
+        },
+        {
           icon: 'export-variant',
           label: translate('championships.menu.export'),
           onPress: onExport,

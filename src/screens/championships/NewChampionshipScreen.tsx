@@ -17,7 +17,7 @@ import {
   type Seeding,
 } from '../../domain/championship/setup';
 import { getTemplate, type PlayableGame } from '../../domain/games/templates';
-import { createUniqueName, getNameKey } from '../../domain/names';
+import { createUniqueName, getDuplicateKey } from '../../domain/names';
 import {
   DEFAULT_SCORING,
   MAX_CHAMPIONSHIP_NAME_LENGTH,
@@ -78,7 +78,7 @@ function suggestName(
   championships: readonly Championship[],
 ): string {
   const name = translate('championships.form.suggestedName', { gameName, year: dayjs(now).year() });
-  const takenKeys = new Set(championships.map((other) => getNameKey(other.name)));
+  const takenKeys = new Set(championships.map((other) => getDuplicateKey(other.name)));
   return createUniqueName(name, takenKeys, MAX_CHAMPIONSHIP_NAME_LENGTH);
 }
 

@@ -5,7 +5,7 @@ import { filterCountedMatches, NO_FILTER } from '../../domain/statistics/counted
 import { updateMatch } from '../matches/matchThunks';
 import { selectStatisticsSource } from '../stats/statsSelectors';
 import { drawRound } from './championshipThunks';
-import { joinChampionship } from './entrantThunks';
+import { joinChampionship, replaceInChampionship } from './entrantThunks';
 
 const SWISS = { kind: 'swiss', roundCount: 3 };
 const ROTATION = { kind: 'rotation', roundCount: 3 };
@@ -111,6 +111,17 @@ describe('an entrant with a match in each of two draws of a round', () => {
     ]);
     expect(countedMatches).toHaveLength(2);
   });
+});
+
+test('a fixture that two devices play, one after a replacement, counts once in statistics', async () => {
+  const { id, ids, devices } = await openTwoDevices(4, SWISS);
+  for (const device of devices) await device.drawRound();
+  devices[1].dispatch(replaceInChampionship(id, ids.Ana, ids.Noor));
+  const [match] = devices.map((device) => device.recordResult(device.getProgress().fixtures[0]));
+
+  await syncDevices(...devices);
+
+  expect(selectStatisticsSource(devices[0].getState()).matches).toEqual([match]);
 });
 
 describe('the standings of rotating partners', () => {

@@ -8,7 +8,7 @@ import {
   withdrawEntrant,
 } from '../../domain/championship/entrantEdits';
 import type { EntrantLine } from '../../domain/championship/entrantLines';
-import { getNameKey } from '../../domain/names';
+import { getDuplicateKey } from '../../domain/names';
 import type { Championship } from '../../domain/records/championship';
 import { getLeastUsedColor } from '../../domain/roster/colors';
 import { updateMatchFields } from '../matches/matchThunks';
@@ -30,7 +30,9 @@ export function ensureEntrants(lines: readonly EntrantLine[]): AppThunk<string[]
       const players = selectSelectablePlayers(getState());
       if (id === undefined) {
         const color = getLeastUsedColor(players.map((player) => player.color));
-        const player = players.find((other) => getNameKey(other.name) === getNameKey(name));
+        const player = players.find(
+          (other) => getDuplicateKey(other.name) === getDuplicateKey(name),
+        );
         return (player ?? dispatch(addPlayer({ name, color }))).id;
       }
       if (!players.some((player) => player.id === id))

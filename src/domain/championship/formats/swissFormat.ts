@@ -2,7 +2,7 @@ import { getDrawState, resolveDrawnRounds } from '../drawnRounds';
 import { computeTable } from '../league';
 import { clampToRange, DRAWN_ENTRANT_RANGE, getRoundCountRange } from '../setup';
 import { getTablePodium } from '../standings';
-import { pairSwissRound } from '../swiss';
+import { drawSwissRound } from '../swiss';
 import type { FormatModule, FormatOf } from './formatModule';
 
 const SEAT_COUNT = 2;
@@ -41,8 +41,7 @@ export const swissFormat: FormatModule<FormatOf<'swiss'>> = {
 
   *drawRound({ rounds, league }) {
     const { rows = [], results = [] } = league?.tables[0] ?? {};
-    yield 0;
-    const { pairs, byeEntrantId } = pairSwissRound({
+    const { pairs, byeEntrantId } = yield* drawSwissRound({
       standings: rows.filter(({ isWithdrawn }) => !isWithdrawn),
       playedPairs: results.map(({ entrantIds }) => entrantIds),
       byeEntrantIds: rounds.flatMap(({ byeIds }) => byeIds),

@@ -99,7 +99,9 @@ function LoadedEntrants({ view }: { view: ChampionshipView }): ReactElement {
     const reinstateItem: MenuItem = {
       icon: 'account-arrow-left-outline',
       label: translate('championships.entrants.reinstate'),
-      description: translate('championships.entrants.reinstateDescription'),
+      description: translate(
+        `championships.entrants.${progress.draw ? 'reinstateDrawn' : 'reinstate'}Description`,
+      ),
       onPress: () => dispatch(reinstateInChampionship(championship.id, entrantId)),
     };
     const withdrawItem: MenuItem = {

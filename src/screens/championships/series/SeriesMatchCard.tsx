@@ -7,13 +7,13 @@ import { Touchable } from '../../../components/Touchable';
 import { isUnscored } from '../../../domain/championship/fixtures';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import type { Match } from '../../../domain/records/match';
-import { getMatchProfiles } from '../../../domain/roster/profiles';
 import { RankedParticipants } from '../../../list-items/RankedParticipants';
 import { useAppNavigation } from '../../../navigation/routes';
 import { cancelFixtureMatches } from '../../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { formatRelativeDay, joinDetails } from '../../../formatters/format';
 import { describeMatch } from '../../../formatters/matchText';
+import { getTranslatedProfiles } from '../../../formatters/profileText';
 import { translate } from '../../../translations/translate';
 import { useNow } from '../../../containers/useNow';
 
@@ -30,7 +30,7 @@ export function SeriesMatchCard({
   const dispatch = useAppDispatch();
   const now = useNow();
   const matches = progress.series?.matches ?? [];
-  const profiles = getMatchProfiles(roster, match);
+  const profiles = getTranslatedProfiles(roster, match);
   const isActive = match.status === 'active';
   const title = translate('championships.series.matchNumber', {
     number: matches.length - matches.indexOf(match),
