@@ -4,7 +4,7 @@ import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { parseImportFile } from '../../src/domain/import';
 import { openTab, pressButton, pressControl, renderApp, renderOfflineApp } from '../support/app';
-import { createEmulatorDevice, submitSignIn, waitForSyncStatus } from '../support/emulatorDevice';
+import { createEmulatorDevice } from '../support/emulatorDevice';
 import { createGuestStorage } from '../support/guestDevice';
 import { BG_STATS_JSON, listResults, MATCH_ROWS_CSV } from '../support/importFiles';
 import {

@@ -35,7 +35,6 @@ import {
   NO_QUESTIONS,
   type ImportedGame,
   type ImportedMatch,
-  type ImportedPlayer,
   type ImportFile,
   type ImportOptions,
 } from './types';

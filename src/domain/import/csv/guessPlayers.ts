@@ -22,10 +22,11 @@ export function canBePlayer(column: Column): boolean {
 
 /** True if most of the column's cells are names in the headers of `players`. */
 export function namesPlayers(column: Column, players: readonly Column[]): boolean {
+  if (column.isNumeric) return false;
   const playerNames = players.map(({ playerName }) => playerName);
   const names = column.samples.flatMap(listWinnerNames);
   const knownCount = names.filter((name) => findNameIndex(name, playerNames) >= 0).length;
-  return !column.isNumeric && knownCount > names.length / 2;
+  return knownCount > names.length / 2;
 }
 
 /** True for "Tom Price" among other full names, although its last word names a quantity. */

@@ -8,6 +8,8 @@ import { findNameIndex } from './winners';
 const MIN_OUTLIER_ROW_COUNT = 3;
 const MIN_RANGE_ROW_COUNT = 6;
 const OUTLIER_FACTOR = 4;
+// Comparing every column with every other blocks the screen in a wider sheet.
+const MAX_COMPARED_COUNT = 60;
 
 interface Evidence {
   /** The columns of stated winners and of the account's players. */
@@ -113,7 +115,9 @@ export function screenPlayers(
 ): { players: Column[]; doubtfulColumns: Column[] } {
   const isConfirmed = (column: Column): boolean => evidence.confirmedColumns.includes(column);
   let players = candidates;
-  for (const hasObjection of OBJECTIONS) {
+  const objections: Objection[] =
+    candidates.length > MAX_COMPARED_COUNT ? [hasCommonWord] : OBJECTIONS;
+  for (const hasObjection of objections) {
     // From the right, where formulas usually are: a sum also makes its terms look computed.
     for (const column of [...players].reverse()) {
       const others = players.filter((other) => other !== column);
