@@ -36,7 +36,9 @@ export function* readWithEarlierAnswers(
   let best = { file, storedCount: 0 };
   for (const answers of readings) {
     const candidate = yield* readImportFile(text, { ...options, ...answers });
-    const storedCount = candidate.matches.filter(({ id }) => storedIds.has(id)).length;
+    const storedCount = candidate.matches.filter(
+      ({ id, formerId = id }) => storedIds.has(id) || storedIds.has(formerId),
+    ).length;
     if (storedCount >= best.storedCount)
       best = { file: storedCount > best.storedCount ? candidate : file, storedCount };
   }

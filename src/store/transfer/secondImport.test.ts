@@ -68,3 +68,9 @@ test('recognises a sheet of which version 1 read the game numbers and not the ga
   const text = 'Game #,Date,Game,Mia,Noé\n1,2025-03-04,Uno,1,2\n2,2025-03-04,Uno,4,3\n';
   expect(await previewText(device, text)).toMatchObject({ addedCount: 0, existingCount: 2 });
 });
+
+test('recognises a sheet with ambiguous dates in which version 1 took a formula for a player', async () => {
+  const text = 'Date,Game,Mia,Noé,Abs. Gap\n04/03/2025,Uno,30,20,10\n';
+  await importText(device, text, { ...ANSWERS, roleByColumnIndex: { 4: 'playerScores' } });
+  expect(await previewText(device, text)).toMatchObject({ addedCount: 0, existingCount: 1 });
+});
