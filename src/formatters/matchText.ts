@@ -1,13 +1,13 @@
 import { createParticipant, type Competitor } from '../domain/match/create';
 import type { EveningTally } from '../domain/match/eveningTally';
 import { UNNAMED_SIDE_KEYS } from '../domain/match/seating';
-import { getFinalTotals, getWinnerSeats, listRankedParticipants } from '../domain/match/results';
+import { getFinalTotals, getWinnerSeats } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
 import type { Profile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
 import { getMatchLeaderSeats, getScoreSheetModule } from '../domain/scoreSheets';
 import { isLowestWins } from '../domain/scoring';
-import { formatDate, formatNameList, formatNumber, joinDetails } from './format';
+import { formatNameList, formatNumber } from './format';
 import { getLabelText } from './gameText';
 import { getTranslatedProfiles } from './profileText';
 import { translate } from '../translations/translate';
@@ -138,24 +138,4 @@ export function describeWinningScore(match: Match): string {
   if (total === null) return roundCount > 1 ? rounds : '';
   const points = translate('matches.finish.points', { count: total, total: formatNumber(total) });
   return roundCount > 1 ? translate('matches.finish.pointsAfter', { points, rounds }) : points;
-}
-
-export function createShareText(
-  match: Match,
-  profiles: readonly Profile[],
-  gameName: string,
-): string {
-  const lines = listRankedParticipants(match).map(({ rank, seat, finalTotal }) => {
-    const line = `${rank}. ${profiles[seat]?.name ?? ''}`;
-    return finalTotal === null ? line : `${line}: ${formatNumber(finalTotal)}`;
-  });
-  const heading = joinDetails(gameName, formatDate(match.startedAt));
-  return [
-    heading,
-    describeMatch(match, profiles),
-    '',
-    ...lines,
-    '',
-    translate('matches.detail.shareFooter'),
-  ].join('\n');
 }

@@ -239,9 +239,10 @@ describe('Match Detail', () => {
     const shareText = jest.fn(() => Promise.resolve());
     await openMatchDetail({ files: { shareText } });
     await pressButton('Share result');
+    await pressButton('Share as text');
 
     expect(shareText).toHaveBeenCalledWith(
-      'Hearts · 10 Jun 2026\nAna won with 36\n\n1. Ana: 36\n2. Ben: 109\n\nScored with Tallycup',
+      'Hearts · 10 Jun 2026\nAna wins\n36 points after 2 rounds\n\n1. Ana: 36\n2. Ben: 109\n\nScored with Tallycup',
     );
   });
 });

@@ -7,10 +7,8 @@ import { PaddedCard } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
-import { useShowToast } from '../../../components/Toast';
 import { AppScreen } from '../../../containers/AppScreen';
 import { ChampionshipLink } from '../../../containers/ChampionshipLink';
-import { useServices } from '../../../containers/ServicesContext';
 import { useNow } from '../../../containers/useNow';
 import { changeMatchStart } from '../../../domain/match/edits';
 import { getEveningTally, isFromThisEvening } from '../../../domain/match/eveningTally';
@@ -18,7 +16,7 @@ import { getParticipantCompetitor, isUnnamed } from '../../../domain/match/seati
 import { moveToDay } from '../../../domain/periods';
 import { getPlayedRounds } from '../../../domain/records/match';
 import { formatDate, formatDuration, joinDetails } from '../../../formatters/format';
-import { createShareText, describeEveningTally } from '../../../formatters/matchText';
+import { describeEveningTally } from '../../../formatters/matchText';
 import { listResultRows } from '../../../formatters/resultRows';
 import { DateSheet } from '../../../modals/CalendarSheets';
 import { useAppNavigation, type StackScreenProps } from '../../../navigation/routes';
@@ -57,8 +55,6 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
   const { match, gameName, profiles } = view;
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
-  const { files, logger } = useServices();
   const now = useNow();
   const game = useAppSelector((state) => selectGamesById(state).get(match.gameId));
   const tallyText = useTallyText(view, now);
@@ -83,13 +79,6 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
     );
   }
 
-  function shareResult(): void {
-    files.shareText(createShareText(match, profiles, gameName)).catch((error: unknown) => {
-      logger.error('shareText failed', error);
-      showToast({ message: translate('matches.detail.shareFailed') });
-    });
-  }
-
   return (
     <AppScreen
       title={gameName}
@@ -102,7 +91,7 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
           <HeaderIconButton
             icon="export-variant"
             accessibilityLabel={translate('matches.detail.share')}
-            onPress={shareResult}
+            onPress={() => navigation.navigate('Share', { kind: 'match', matchId: match.id })}
           />
           <HeaderIconButton
             icon="dots-horizontal"
