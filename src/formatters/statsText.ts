@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { truncateText } from '../domain/names';
-import type { Form } from '../domain/statistics/form';
-import type { Figures, ScoredResult } from '../domain/statistics/overview';
+import type { RecentResults } from '../domain/statistics/recentResults';
+import type { ResultMetrics, ScoredResult } from '../domain/statistics/overview';
 import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
 import { formatDate, formatNameList, formatNumber } from './format';
 import { translate, type TranslationKey } from '../translations/translate';
@@ -66,7 +66,7 @@ export function describeScores(scores: readonly ScoredResult[]): string {
   });
 }
 
-/** One figure of a tile row or a table, shared by the screen and the report. */
+/** One metric of a tile row or a table, shared by the screen and the report. */
 export interface MetricDefinition<Source> {
   labelKey: TranslationKey;
   format: (source: Source) => string;
@@ -78,11 +78,11 @@ export const TALLY_METRICS: MetricDefinition<WinTally>[] = [
   { labelKey: 'stats.metrics.winRate', format: formatWinRate },
 ];
 
-export const FIGURE_METRICS: MetricDefinition<Figures>[] = [
+export const SCORE_METRICS: MetricDefinition<ResultMetrics>[] = [
   ...TALLY_METRICS,
   {
     labelKey: 'stats.metrics.average',
-    format: (figures) => formatNumber(figures.averageScore),
+    format: (metrics) => formatNumber(metrics.averageScore),
   },
   {
     labelKey: 'stats.metrics.best',
@@ -100,13 +100,13 @@ export function listMetrics<Source>(
   }));
 }
 
-export const STREAK_METRICS: MetricDefinition<Form>[] = [
+export const STREAK_METRICS: MetricDefinition<RecentResults>[] = [
   {
-    labelKey: 'stats.form.currentStreak',
-    format: (form) => formatNumber(form.currentStreak),
+    labelKey: 'stats.recentResults.currentStreak',
+    format: (recentResults) => formatNumber(recentResults.currentStreak),
   },
   {
-    labelKey: 'stats.form.longestStreak',
-    format: (form) => formatNumber(form.longestStreak),
+    labelKey: 'stats.recentResults.longestStreak',
+    format: (recentResults) => formatNumber(recentResults.longestStreak),
   },
 ];

@@ -28,6 +28,7 @@ const lightColors = {
   onColor: '#FFFFFF',
   onColorSecondary: '#DBE4FF',
   onColorFill: 'rgba(255, 255, 255, 0.14)',
+  onColorShade: 'rgba(0, 0, 0, 0.24)',
   onColorBorder: 'rgba(255, 255, 255, 0.32)',
   gradientBorder: '#3B6FF0',
   winFill: '#15803D',

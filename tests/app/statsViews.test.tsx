@@ -145,7 +145,7 @@ describe('sharing', () => {
     await pressButton('Share as text');
 
     expect(files.shareText).toHaveBeenCalledWith(
-      expect.stringContaining('Ana leads\nRanked by wins\n\n1. Ana: 1\n2. Ben: 0'),
+      expect.stringContaining('Ana leads\nRanked by wins, then win rate\n\n1. Ana: 1\n2. Ben: 0'),
     );
   });
 

@@ -38,7 +38,7 @@ function addThreeMatches(builder) {
   });
 }
 
-test('the PDF holds the figures of both charts, and user text literally', async ({ page }) => {
+test('the PDF holds the metrics of both charts, and user text literally', async ({ page }) => {
   await openPreview(page, addThreeMatches);
   await tapControl(page, 'tab', 'Stats');
 

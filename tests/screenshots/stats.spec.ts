@@ -33,7 +33,7 @@ test('stats of a family', async ({ page }) => {
   await scrollToHeading(page, 'Wins by game');
   await saveScreenshot(page, 'stats-games');
   await scrollToHeading(page, 'Form and rivals');
-  await saveScreenshot(page, 'stats-form');
+  await saveScreenshot(page, 'stats-recent-results');
   await scrollToHeading(page, 'In teams');
   await saveScreenshot(page, 'stats-in-teams');
 

@@ -1,25 +1,20 @@
 import {
   averagePoints,
   layOutLineChart,
-  type DataPoint,
   type LineChartLayout,
   type PlottedPoint,
 } from '../../domain/charts/lineChart';
-import { PLAYER_COLORS } from '../../domain/roster/colors';
 import { hasScore, type Overview, type ScoredResult } from '../../domain/statistics/overview';
-import type { AppTheme } from '../../theme/themes';
 import { formatNumber } from '../../formatters/format';
 import { formatAxisDate } from '../../formatters/statsText';
+import type { AppTheme } from '../../theme/themes';
 import {
   addPaths,
   createCirclesPath,
   createLinePath,
   createPolylinePath,
-  DIMMED_OPACITY,
   drawLineChartAxes,
-  getLineColor,
   type Drawing,
-  type PathShape,
 } from './drawing';
 
 const MIN_MARKER_SPACING = 3;
@@ -28,12 +23,11 @@ const AREA_OPACITY = 0.1;
 const DENSE_LINE_OPACITY = 0.22;
 const CURSOR_RADIUS = 8;
 
-/** One line per game, because the scores of different games do not compare. */
+/** The scores of one game, because those of different games do not share a scale. */
 export interface ScoreChart {
-  /** Oldest first. A point's `index` refers to this array. */
+  /** Oldest first, with one item of `points` each. */
   scores: ScoredResult[];
-  /** The game of each of `layout.series`. */
-  gameIds: string[];
+  points: PlottedPoint[];
   layout: LineChartLayout;
   /** False where the points are too close for a marker each. Their average is then drawn instead. */
   hasMarkers: boolean;
@@ -43,73 +37,53 @@ function getPointSpacing({ plot }: LineChartLayout, pointCount: number): number 
   return (plot.right - plot.left) / pointCount;
 }
 
-/** Returns `null` if no result has a score. */
+/** `gameId` must be that of one of `listScoredGames(overview)`. */
 export function createScoreChart(
-  { results, games }: Overview,
+  overview: Overview,
+  gameId: string,
   size: Pick<LineChartLayout, 'width' | 'height' | 'fontSize'>,
-): ScoreChart | null {
-  const scores = results.filter(hasScore);
-  if (scores.length === 0) return null;
-
-  const gameIds = games.filter(({ best }) => best !== null).map(({ gameId }) => gameId);
-  const seriesByGameId = new Map<string, DataPoint[]>(gameIds.map((gameId) => [gameId, []]));
-  scores.forEach(({ match, total }, index) =>
-    seriesByGameId.get(match.gameId)?.push({ index, value: total }),
-  );
+): ScoreChart {
+  const scores = overview.results.filter(({ match }) => match.gameId === gameId).filter(hasScore);
   const getStart = (index: number): number => scores.at(index)?.match.startedAt ?? 0;
   const layout = layOutLineChart({
     ...size,
-    series: [...seriesByGameId.values()],
+    series: [scores.map(({ total }, index) => ({ index, value: total }))],
     formatValue: formatNumber,
     formatIndex: (index) => formatAxisDate(getStart(index), getStart(-1) - getStart(0)),
   });
   const hasMarkers = getPointSpacing(layout, scores.length) >= MIN_MARKER_SPACING;
-  return { scores, gameIds, layout, hasMarkers };
-}
-
-/** Series beyond the palette are gray, so that a color never stands for two games. */
-export function getSeriesColor(seriesIndex: number, theme: AppTheme): string {
-  const color = PLAYER_COLORS[seriesIndex];
-  return color ? getLineColor(color, theme) : theme.colors.borderStrong;
-}
-
-function drawArea(points: readonly PlottedPoint[], bottom: number, fill: string): PathShape {
-  const data = `${createLinePath(points)}V${bottom}H${points[0]?.x ?? 0}Z`;
-  return { data, fill, opacity: AREA_OPACITY };
+  return { scores, points: layout.series.flat(), layout, hasMarkers };
 }
 
 /** A win has a filled marker, and any other result a hollow one. */
 export function drawScoreChart(
-  { scores, gameIds, layout, hasMarkers }: ScoreChart,
+  { scores, points, layout, hasMarkers }: ScoreChart,
   theme: AppTheme,
-  highlightedGameId: string | null = null,
 ): Drawing {
-  const isSparse = getPointSpacing(layout, scores.length) >= LARGE_MARKER_SPACING;
-  const radius = isSparse ? 4 : 2.75;
-  const strokeWidth = isSparse ? 2 : 1.5;
-  const isWin = ({ index }: PlottedPoint): boolean => scores[index]?.isWin === true;
+  const { accent, surface } = theme.colors;
+  const axes = drawLineChartAxes(layout, theme);
+  const line = createLinePath(points);
+  if (!hasMarkers) {
+    return addPaths(axes, [
+      { data: line, stroke: accent, opacity: DENSE_LINE_OPACITY },
+      { data: createPolylinePath(averagePoints(points)), stroke: accent, strokeWidth: 2.5 },
+    ]);
+  }
 
-  const paths = layout.series.flatMap((points, seriesIndex): PathShape[] => {
-    const stroke = getSeriesColor(seriesIndex, theme);
-    const isDimmed = highlightedGameId !== null && highlightedGameId !== gameIds[seriesIndex];
-    const style = { stroke, strokeWidth, opacity: isDimmed ? DIMMED_OPACITY : 1 };
-    // A single point has no line, so it always needs its marker.
-    if (!hasMarkers && points.length > 1) {
-      const opacity = style.opacity * DENSE_LINE_OPACITY;
-      return [
-        { stroke, opacity, data: createLinePath(points) },
-        { ...style, strokeWidth: 2.5, data: createPolylinePath(averagePoints(points)) },
-      ];
-    }
-    const lossPoints = points.filter((point) => !isWin(point));
-    return [
-      ...(gameIds.length === 1 ? [drawArea(points, layout.plot.bottom, stroke)] : []),
-      { ...style, data: createLinePath(points) },
-      { ...style, data: createCirclesPath(lossPoints, radius), fill: theme.colors.surface },
-      { ...style, data: createCirclesPath(points.filter(isWin), radius), fill: stroke },
-    ];
-  });
-  return addPaths(drawLineChartAxes(layout, theme), paths);
+  const isSparse = getPointSpacing(layout, scores.length) >= LARGE_MARKER_SPACING;
+  const style = { stroke: accent, strokeWidth: isSparse ? 2 : 1.5 };
+  const createMarkersPath = (isWin: boolean): string =>
+    createCirclesPath(
+      points.filter(({ index }) => scores[index]?.isWin === isWin),
+      isSparse ? 4 : 2.75,
+    );
+  const area = `${line}V${layout.plot.bottom}H${points[0]?.x ?? 0}Z`;
+  return addPaths(axes, [
+    { data: area, fill: accent, opacity: AREA_OPACITY },
+    { ...style, data: line },
+    { ...style, data: createMarkersPath(false), fill: surface },
+    { ...style, data: createMarkersPath(true), fill: accent },
+  ]);
 }
 
 /** Marks the selected `point` with a ring, and a line down to the horizontal axis. */

@@ -34,20 +34,20 @@ export function scanMatches(
   roster: Roster,
   competitorId?: string,
 ): MatchScan {
-  // A merged id and its kept id share one counter.
+  // A merged id and its canonical id share one counter.
   const countersById = new Map<string, WinCounter>();
   function addCounter(id: string, mode: MatchMode): WinCounter {
-    const keptId = resolveId(roster, id);
-    const counter = countersById.get(keptId) ?? {
-      id: keptId,
+    const canonicalId = resolveId(roster, id);
+    const counter = countersById.get(canonicalId) ?? {
+      id: canonicalId,
       mode,
-      isSelected: keptId === competitorId,
+      isSelected: canonicalId === competitorId,
       playedCount: 0,
       winCount: 0,
       lastPlayed: null,
       lastWon: null,
     };
-    countersById.set(id, counter).set(keptId, counter);
+    countersById.set(id, counter).set(canonicalId, counter);
     return counter;
   }
 

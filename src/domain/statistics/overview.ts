@@ -14,20 +14,20 @@ export interface CompetitorResult {
 
 export type ScoredResult = CompetitorResult & { total: number };
 
-export interface Figures extends WinTally {
+export interface ResultMetrics extends WinTally {
   averageScore: number | null;
   best: ScoredResult | null;
 }
 
-export type GameFigures = Figures & { gameId: string };
+export type GameMetrics = ResultMetrics & { gameId: string };
 
-export type YearFigures = GameFigures & { year: number };
+export type YearMetrics = GameMetrics & { year: number };
 
-export interface Overview extends Figures {
+export interface Overview extends ResultMetrics {
   /** Oldest first. */
   results: CompetitorResult[];
   /** Ordered by wins, then by win rate. */
-  games: GameFigures[];
+  games: GameMetrics[];
 }
 
 export function hasScore(result: CompetitorResult): result is ScoredResult {
@@ -45,7 +45,7 @@ function findBest(results: readonly ScoredResult[], isLowestBest: boolean): Scor
   return best;
 }
 
-function summarizeResults(results: readonly CompetitorResult[]): Omit<Figures, 'best'> {
+function summarizeResults(results: readonly CompetitorResult[]): Omit<ResultMetrics, 'best'> {
   let winCount = 0;
   let scoreCount = 0;
   let scoreSum = 0;
@@ -59,7 +59,7 @@ function summarizeResults(results: readonly CompetitorResult[]): Omit<Figures, '
   return { playedCount: results.length, winCount, averageScore };
 }
 
-function summarizeGames(results: readonly CompetitorResult[]): GameFigures[] {
+function summarizeGames(results: readonly CompetitorResult[]): GameMetrics[] {
   const resultsByGameId = groupByKey(results, ({ match }) => match.gameId);
   return Array.from(resultsByGameId, ([gameId, gameResults]) => {
     const scores = gameResults.filter(hasScore);
@@ -81,11 +81,11 @@ export function computeOverview(results: CompetitorResult[]): Overview {
   return { ...summarizeResults(results), best, results, games };
 }
 
-/** Returns the figures of each game in each local year. `results` must be ordered oldest first. */
-export function summarizeYears(results: readonly CompetitorResult[]): YearFigures[] {
+/** Returns the metrics of each game in each local year. `results` must be ordered oldest first. */
+export function summarizeYears(results: readonly CompetitorResult[]): YearMetrics[] {
   const resultsByYear = groupByKey(results, ({ match }) => new Date(match.startedAt).getFullYear());
   return [...resultsByYear].flatMap(([year, yearResults]) =>
-    summarizeGames(yearResults).map((figures) => ({ ...figures, year })),
+    summarizeGames(yearResults).map((metrics) => ({ ...metrics, year })),
   );
 }
 
@@ -95,13 +95,19 @@ export function getOutcome({ match, isWin }: CompetitorResult): 'won' | 'drawn' 
   return match.winnerParticipantIds.length === 0 ? 'drawn' : 'lost';
 }
 
+/** Returns the games that have a score, the most played first. */
+export function listScoredGames({ games }: Overview): GameMetrics[] {
+  return games
+    .filter(({ best }) => best !== null)
+    .sort((first, second) => second.playedCount - first.playedCount);
+}
+
 /** Scores of different games do not compare, so average and best are those of the most played one. */
-export function getHeadlineFigures({ playedCount, winCount, games }: Overview): Figures {
-  const scoredGames = games.filter(({ best }) => best !== null);
-  const [mainGame] = scoredGames.sort((first, second) => second.playedCount - first.playedCount);
+export function getHeadlineMetrics(overview: Overview): ResultMetrics {
+  const [mainGame] = listScoredGames(overview);
   return {
-    playedCount,
-    winCount,
+    playedCount: overview.playedCount,
+    winCount: overview.winCount,
     averageScore: mainGame?.averageScore ?? null,
     best: mainGame?.best ?? null,
   };

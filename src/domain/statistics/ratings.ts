@@ -18,23 +18,24 @@ interface RatedEntry {
   seat: number;
   rank: number;
   rating: number;
+  /** The sum of the actual minus the expected score against each opponent. */
+  surplus: number;
+  opponentCount: number;
 }
 
 export function computeExpectedScore(rating: number, opponentRating: number): number {
   return 1 / (1 + 10 ** ((opponentRating - rating) / 400));
 }
 
-function computeRatingChange(entry: RatedEntry, entries: readonly RatedEntry[]): number {
-  let surplus = 0;
-  let opponentCount = 0;
-  for (const opponent of entries) {
-    if (opponent.seat === entry.seat) continue;
-    // 1 when ranked ahead of the opponent, 0.5 when tied, 0 when behind.
-    const score = (1 + Math.sign(opponent.rank - entry.rank)) / 2;
-    surplus += score - computeExpectedScore(entry.rating, opponent.rating);
-    opponentCount++;
-  }
-  return opponentCount === 0 ? 0 : (K_FACTOR * surplus) / opponentCount;
+/** Adds the game between two entries to both: what one gains, the other loses. */
+function addPairResult(first: RatedEntry, second: RatedEntry): void {
+  // 1 when ranked ahead of the opponent, 0.5 when tied, 0 when behind.
+  const score = (1 + Math.sign(second.rank - first.rank)) / 2;
+  const surplus = score - computeExpectedScore(first.rating, second.rating);
+  first.surplus += surplus;
+  second.surplus -= surplus;
+  first.opponentCount++;
+  second.opponentCount++;
 }
 
 /** `decisiveMatches` must be ordered oldest first. */
@@ -51,11 +52,13 @@ function replayMatches(
       const points = pointsById.get(id) ?? [];
       pointsById.set(id, points);
       const rating = points.at(-1)?.rating ?? INITIAL_RATING;
-      entries.push({ points, seat, rank: ranks[seat] ?? 0, rating });
+      const entry = { points, seat, rank: ranks[seat] ?? 0, rating, surplus: 0, opponentCount: 0 };
+      for (const other of entries) if (other.seat !== seat) addPairResult(entry, other);
+      entries.push(entry);
     });
-    for (const entry of entries) {
-      const rating = entry.rating + computeRatingChange(entry, entries);
-      entry.points.push({ time: match.startedAt, rating });
+    for (const { points, rating, surplus, opponentCount } of entries) {
+      const change = opponentCount === 0 ? 0 : (K_FACTOR * surplus) / opponentCount;
+      points.push({ time: match.startedAt, rating: rating + change });
     }
   }
   return pointsById;
@@ -65,7 +68,11 @@ function replayMatches(
  * Returns each player's or each team's Elo rating after each of its decisive matches, oldest first.
  * `countedMatches` must be ordered newest first.
  */
-export function computeRatingHistories(countedMatches: readonly Match[], roster: Roster, mode: MatchMode): ReadonlyMap<string, RatingPoint[]> {
+export function computeRatingHistories(
+  countedMatches: readonly Match[],
+  roster: Roster,
+  mode: MatchMode,
+): ReadonlyMap<string, RatingPoint[]> {
   const matches = countedMatches.filter((match) => match.mode === mode && isDecisive(match));
   return replayMatches(matches.reverse(), roster, indexParticipants);
 }
@@ -75,8 +82,21 @@ export function computeRatingHistories(countedMatches: readonly Match[], roster:
  * status. A competitor without a decisive match is absent, and has `INITIAL_RATING`. With
  * `includesTeamMatches`, a side's members are rated against the other sides' members.
  */
-export function computeRatings(matches: readonly Match[], roster: Roster, { includesTeamMatches = false } = {}): Map<string, number> {
-  const decisiveMatches = filterCountedMatches(matches).filter(isDecisive).sort(compareNewestFirst).reverse();
-  const pointsById = replayMatches(decisiveMatches, roster, includesTeamMatches ? indexPlayers : indexParticipants);
-  return new Map(Array.from(pointsById, ([id, points]) => [id, points.at(-1)?.rating ?? INITIAL_RATING]));
+export function computeRatings(
+  matches: readonly Match[],
+  roster: Roster,
+  { includesTeamMatches = false } = {},
+): Map<string, number> {
+  const decisiveMatches = filterCountedMatches(matches)
+    .filter(isDecisive)
+    .sort(compareNewestFirst)
+    .reverse();
+  const pointsById = replayMatches(
+    decisiveMatches,
+    roster,
+    includesTeamMatches ? indexPlayers : indexParticipants,
+  );
+  return new Map(
+    Array.from(pointsById, ([id, points]) => [id, points.at(-1)?.rating ?? INITIAL_RATING]),
+  );
 }

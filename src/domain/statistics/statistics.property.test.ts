@@ -89,7 +89,7 @@ function isReferenceWin(spec, competitorIndex) {
   );
 }
 
-function computeReferenceFigures(
+function computeReferenceMetrics(
   specs,
   { mode, competitorIndex, gameIndex, championshipId, range },
 ) {
@@ -119,7 +119,7 @@ function computeReferenceFigures(
   };
 }
 
-function pickFigures({ playedCount, winCount, averageScore, best }) {
+function pickMetrics({ playedCount, winCount, averageScore, best }) {
   return { playedCount, winCount, averageScore, bestScore: best?.total ?? null };
 }
 
@@ -139,18 +139,18 @@ function assertForRandomHistories(compareWithReference) {
 
 test('the overview equals the reference', () => {
   assertForRandomHistories(({ overview, specs, query }) => {
-    expect(pickFigures(overview)).toEqual(computeReferenceFigures(specs, query));
+    expect(pickMetrics(overview)).toEqual(computeReferenceMetrics(specs, query));
   });
 });
 
-test('the figures by game equal the reference', () => {
+test('the metrics by game equal the reference', () => {
   assertForRandomHistories(({ overview, games, specs, query }) => {
     const expected = games
-      .map(({ id }, gameIndex) => [id, computeReferenceFigures(specs, { ...query, gameIndex })])
+      .map(({ id }, gameIndex) => [id, computeReferenceMetrics(specs, { ...query, gameIndex })])
       .filter(
         ([, { playedCount }], index) => playedCount > 0 && (query.gameIndex ?? index) === index,
       );
-    const actual = overview.games.map((game) => [game.gameId, pickFigures(game)]);
+    const actual = overview.games.map((game) => [game.gameId, pickMetrics(game)]);
     expect(new Map(actual)).toEqual(new Map(expected));
   });
 });
@@ -158,7 +158,7 @@ test('the figures by game equal the reference', () => {
 test('the rankings equal the reference', () => {
   assertForRandomHistories(({ rankings, competitorsByMode, specs, query }) => {
     const rows = COMPETITOR_INDEXES.map((competitorIndex) => {
-      const { playedCount, winCount } = computeReferenceFigures(specs, {
+      const { playedCount, winCount } = computeReferenceMetrics(specs, {
         ...query,
         competitorIndex,
       });

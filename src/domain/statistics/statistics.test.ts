@@ -1,5 +1,5 @@
 import { createStatisticsHistory } from '../../../tests/support/statisticsHistory';
-import { computeForm } from './form';
+import { summarizeRecentResults } from './recentResults';
 import { computeHeadToHead } from './headToHead';
 import { summarizeYears } from './overview';
 import { getWinPercent } from './tallies';
@@ -55,7 +55,7 @@ describe('overview', () => {
   });
 });
 
-test('the figures by year keep the years and the games apart', () => {
+test('the metrics by year keep the years and the games apart', () => {
   const { ana, ben, hearts, rummy, addResult, getStatistics } = createStatisticsHistory();
   const [lastEvening, firstMorning] = [new Date(2024, 11, 31, 23), new Date(2025, 0, 1, 1)];
   addResult([ana, ben], [500, 90], { startedAt: lastEvening.getTime() });
@@ -76,7 +76,7 @@ test.each([
   expect(getWinPercent({ winCount, playedCount })).toBe(expected);
 });
 
-describe('form', () => {
+describe('recent results', () => {
   const createResults = (letters) => [...letters].map((letter) => ({ isWin: letter === 'W' }));
 
   test.each([
@@ -86,12 +86,17 @@ describe('form', () => {
   ])(
     '"%s" has a current streak of %i and a longest of %i',
     (letters, currentStreak, longestStreak) => {
-      expect(computeForm(createResults(letters))).toMatchObject({ currentStreak, longestStreak });
+      expect(summarizeRecentResults(createResults(letters))).toMatchObject({
+        currentStreak,
+        longestStreak,
+      });
     },
   );
 
   test('keeps the last five results, oldest first', () => {
-    expect(computeForm(createResults('WWLLWLW')).lastResults).toEqual(createResults('LLWLW'));
+    expect(summarizeRecentResults(createResults('WWLLWLW')).lastResults).toEqual(
+      createResults('LLWLW'),
+    );
   });
 });
 
@@ -145,7 +150,7 @@ describe('in teams', () => {
     expect([ana, ben, carla].map((player) => getTeamPlay(player).winCount)).toEqual([1, 1, 0]);
   });
 
-  test('a team match stays out of the individual figures', () => {
+  test('a team match stays out of the individual metrics', () => {
     const { ana, ben, addTeamResult, getStatistics } = createTeamHistory();
     addTeamResult([ana, ben], [500, 90]);
     expect(getStatistics(ana).overview.playedCount).toBe(0);

@@ -1,22 +1,19 @@
 import { getBaseline, type Drawing } from '../../components/charts/drawing';
-import {
-  createScoreChart,
-  drawScoreChart,
-  getSeriesColor,
-} from '../../components/charts/scoreDrawing';
+import { createScoreChart, drawScoreChart } from '../../components/charts/scoreDrawing';
 import { drawWinsChart } from '../../components/charts/winsDrawing';
-import { renderName, renderSection, renderTable } from '../reportParts';
+import { renderSection, renderTable } from '../reportParts';
 import { html, type Html, type HtmlValue } from '../html';
-import { PLAYER_COLORS } from '../../domain/roster/colors';
-import type { GameFigures } from '../../domain/statistics/overview';
+import { listScoredGames, type GameMetrics } from '../../domain/statistics/overview';
 import { lightTheme } from '../../theme/themes';
-import { FIGURE_METRICS, shortenGameName } from '../../formatters/statsText';
+import { SCORE_METRICS, shortenGameName } from '../../formatters/statsText';
 import { translate } from '../../translations/translate';
 import type { StatsReportData } from './reportData';
 import { createMetricColumns } from './tableSections';
 
 const CHART_SIZE = { width: 650, fontSize: 12 };
-const SCORE_CHART_HEIGHT = 220;
+const CHART_HEIGHT = 220;
+const SMALL_CHART_HEIGHT = 130;
+const MAX_CHART_COUNT = 3;
 const BAR_ROW_HEIGHT = 26;
 /** An image cannot break across pages. The table below it lists every game. */
 const MAX_BAR_COUNT = 20;
@@ -51,29 +48,32 @@ function renderDrawing(
   </svg>`;
 }
 
-export function renderScoreChart({ overview, getGameName }: StatsReportData): Html {
+/** One chart for each of the most played games, each on its own scale. */
+export function renderScoreCharts({ overview, getGameName }: StatsReportData): Html {
   const title = translate('stats.scores.title');
-  const chart = createScoreChart(overview, { ...CHART_SIZE, height: SCORE_CHART_HEIGHT });
-  if (!chart) return renderSection(title, translate('stats.scores.none'));
+  const games = listScoredGames(overview);
+  if (games.length === 0) return renderSection(title, translate('stats.scores.none'));
 
-  const names = chart.gameIds.slice(0, PLAYER_COLORS.length).map(getGameName);
-  if (names.length < chart.gameIds.length) names.push(translate('stats.report.otherGames'));
-  const legend = names.map(
-    (name, index) =>
-      html`<span>${renderName({ name, color: getSeriesColor(index, lightTheme) })}</span> `,
-  );
+  const size = { ...CHART_SIZE, height: games.length > 1 ? SMALL_CHART_HEIGHT : CHART_HEIGHT };
+  const charts = games.slice(0, MAX_CHART_COUNT).map(({ gameId }) => {
+    const chart = createScoreChart(overview, gameId, size);
+    const caption = translate(`stats.report.${chart.hasMarkers ? 'marker' : 'average'}Caption`);
+    return html`<div class="card">
+      <strong>${getGameName(gameId)}</strong> <span class="note">${caption}</span>
+      ${renderDrawing(drawScoreChart(chart, lightTheme))}
+    </div>`;
+  });
   return renderSection(
     title,
-    html`<div class="card">
-      ${renderDrawing(drawScoreChart(chart, lightTheme))}
-      <div class="legend">${legend}</div>
-    </div>`,
-    translate(chart.hasMarkers ? 'stats.report.markerCaption' : 'stats.report.averageCaption'),
+    charts,
+    games.length > MAX_CHART_COUNT
+      ? translate('stats.report.chartCaption', { chartCount: MAX_CHART_COUNT })
+      : undefined,
   );
 }
 
 function renderBars(
-  games: readonly GameFigures[],
+  games: readonly GameMetrics[],
   getGameName: StatsReportData['getGameName'],
 ): Html {
   const drawing = drawWinsChart(games, { ...CHART_SIZE, rowHeight: BAR_ROW_HEIGHT }, lightTheme);
@@ -91,7 +91,7 @@ export function renderWinsChart({ overview: { games }, getGameName }: StatsRepor
   const table = renderTable(
     [
       { title: translate('stats.filters.game'), renderCell: ({ gameId }) => getGameName(gameId) },
-      ...createMetricColumns<GameFigures>(FIGURE_METRICS),
+      ...createMetricColumns<GameMetrics>(SCORE_METRICS),
     ],
     games,
   );

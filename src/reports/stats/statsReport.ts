@@ -2,12 +2,12 @@ import type { HtmlValue } from '../html';
 import { renderReportPage } from '../reportPage';
 import { formatTimeRange, joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
-import { renderScoreChart, renderWinsChart } from './chartSections';
+import { renderScoreCharts, renderWinsChart } from './chartSections';
 import { MAX_LISTED_MATCH_COUNT, renderMatchTable } from './matchTable';
 import type { StatsReportData } from './reportData';
 import {
-  renderFigures,
-  renderForm,
+  renderHeadline,
+  renderRecentResults,
   renderHeadToHead,
   renderRankings,
   renderTeamPlay,
@@ -38,9 +38,9 @@ export function getReportSubject({ profile, selection }: StatsReportData): strin
 function renderOverview(stats: StatsReportData): HtmlValue {
   const hasMatches = stats.overview.playedCount > 0;
   return [
-    hasMatches && [renderFigures(stats), renderScoreChart(stats), renderWinsChart(stats)],
+    hasMatches && [renderHeadline(stats), renderScoreCharts(stats), renderWinsChart(stats)],
     stats.rankings.length > 0 && renderRankings(stats),
-    hasMatches && [renderForm(stats), renderHeadToHead(stats)],
+    hasMatches && [renderRecentResults(stats), renderHeadToHead(stats)],
     stats.teamPlay.playedCount > 0 && renderTeamPlay(stats),
     // Last, because they can run over many pages.
     stats.overview.playedCount > MAX_LISTED_MATCH_COUNT && renderYearTable(stats),

@@ -6,12 +6,12 @@ import {
   type TableColumn,
 } from '../reportParts';
 import { type Html } from '../html';
-import { computeForm } from '../../domain/statistics/form';
+import { summarizeRecentResults } from '../../domain/statistics/recentResults';
 import { computeHeadToHead, type HeadToHeadRow } from '../../domain/statistics/headToHead';
 import {
   summarizeYears,
-  type YearFigures,
-  getHeadlineFigures,
+  type YearMetrics,
+  getHeadlineMetrics,
   getOutcome,
 } from '../../domain/statistics/overview';
 import { isTopThree, type RankingRow } from '../../domain/statistics/rankings';
@@ -20,7 +20,7 @@ import {
   describeBestPartners,
   describeBestScore,
   describeTally,
-  FIGURE_METRICS,
+  SCORE_METRICS,
   listMetrics,
   STREAK_METRICS,
   TALLY_METRICS,
@@ -39,12 +39,12 @@ export function createMetricColumns<Row>(
   }));
 }
 
-export function renderFigures({ overview, getGameName }: StatsReportData): Html {
-  const headline = getHeadlineFigures(overview);
+export function renderHeadline({ overview, getGameName }: StatsReportData): Html {
+  const headline = getHeadlineMetrics(overview);
   const { best } = headline;
   return renderSection(
     translate('stats.overview'),
-    renderMetrics(listMetrics(FIGURE_METRICS, headline)),
+    renderMetrics(listMetrics(SCORE_METRICS, headline)),
     best ? describeBestScore(best, getGameName(best.match.gameId)) : undefined,
   );
 }
@@ -70,16 +70,16 @@ export function renderRankings({
   );
 }
 
-export function renderForm({ overview }: StatsReportData): Html {
-  const form = computeForm(overview.results);
-  const initials = form.lastResults.map((result) =>
+export function renderRecentResults({ overview }: StatsReportData): Html {
+  const recentResults = summarizeRecentResults(overview.results);
+  const initials = recentResults.lastResults.map((result) =>
     translate(`stats.outcomeInitials.${getOutcome(result)}`),
   );
   return renderSection(
-    translate('stats.form.title'),
+    translate('stats.recentResults.title'),
     renderMetrics([
-      { label: translate('stats.form.lastResults'), value: initials.join(' ') },
-      ...listMetrics(STREAK_METRICS, form),
+      { label: translate('stats.recentResults.lastResults'), value: initials.join(' ') },
+      ...listMetrics(STREAK_METRICS, recentResults),
     ]),
   );
 }
@@ -118,12 +118,12 @@ export function renderTeamPlay({ teamPlay }: StatsReportData): Html {
   );
 }
 
-/** Gives the figures of a score chart that has too many points to list. */
+/** Gives the metrics of a score chart that has too many points to list. */
 export function renderYearTable({ overview, getGameName }: StatsReportData): Html {
-  const columns: TableColumn<YearFigures>[] = [
+  const columns: TableColumn<YearMetrics>[] = [
     { title: translate('stats.report.year'), isNumeric: true, renderCell: ({ year }) => year },
     { title: translate('stats.filters.game'), renderCell: ({ gameId }) => getGameName(gameId) },
-    ...createMetricColumns<YearFigures>(FIGURE_METRICS),
+    ...createMetricColumns<YearMetrics>(SCORE_METRICS),
   ];
   return renderSection(
     translate('stats.report.yearTable'),

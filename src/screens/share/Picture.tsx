@@ -13,15 +13,15 @@ import type { PictureContent, PictureFact, PictureRow } from './pictureContent';
 
 const MAX_ROW_COUNT = 12;
 const MAX_LARGE_ROW_COUNT = 5;
-const MAX_LARGE_TITLE_LENGTH = 18;
-const GROUND_STYLE = { padding: 20, gap: 14, minHeight: 460 };
+const MAX_LARGE_NAME_LENGTH = 22;
+const GROUND_STYLE = { padding: 20, gap: 14, minHeight: 480 };
 // The picture is for other people's screens, so it ignores this phone's text size.
 const TEXT_PROPS = { allowFontScaling: false, color: 'onColor' } as const;
 
 const Plate = styled(Row)<{ $isHighlighted: boolean; $isLarge: boolean }>`
   padding: ${({ $isLarge }) => ($isLarge ? 9 : 3)}px 12px;
   border-radius: ${({ theme }) => theme.radii.card}px;
-  background-color: ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'lightFill' : 'onColorFill']};
+  background-color: ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'lightFill' : 'onColorShade']};
 `;
 
 const Top = styled(Row)`
@@ -43,6 +43,12 @@ const Footer = styled(Row)`
   padding-top: 6px;
 `;
 
+/** A longer title, such as that of a tie, takes a smaller font size. */
+function getTitleSize({ length }: string): number {
+  if (length <= 18) return 38;
+  return length <= 40 ? 28 : 21;
+}
+
 function RankedPlate({ row, isLarge }: { row: PictureRow; isLarge: boolean }): ReactElement {
   const { rank, name, members, value, isHighlighted } = row;
   const textProps = { ...TEXT_PROPS, color: isHighlighted ? 'onLightFill' : 'onColor' } as const;
@@ -51,9 +57,13 @@ function RankedPlate({ row, isLarge }: { row: PictureRow; isLarge: boolean }): R
       <Rank {...textProps} variant="label" isNumeric>
         {rank}
       </Rank>
-      <AvatarStack members={members} size={isLarge ? 30 : 22} maxCount={3} />
+      <AvatarStack members={members} size={isLarge ? 30 : 22} maxCount={3} isOnColor />
       <Fill>
-        <AppText {...textProps} variant={isLarge ? 'heading' : 'label'}>
+        <AppText
+          {...textProps}
+          variant={isLarge ? 'heading' : 'label'}
+          size={name.length > MAX_LARGE_NAME_LENGTH ? 13 : undefined}
+        >
           {name}
         </AppText>
       </Fill>
@@ -93,6 +103,7 @@ export function Picture({
 }): ReactElement {
   const { game, heading, title, subtitle, rows, facts = [] } = content;
   const isLarge = rows.length <= MAX_LARGE_ROW_COUNT;
+  const hasTrophy = rows.length === 0 || rows.some(({ isHighlighted }) => isHighlighted);
   return (
     // Android captures only a view that is not flattened.
     <View ref={ref} collapsable={false}>
@@ -102,17 +113,12 @@ export function Picture({
             <AppText {...TEXT_PROPS} variant="label">
               {heading}
             </AppText>
-            <Icon name="trophy" size={40} color="trophy" />
+            {hasTrophy && <Icon name="trophy" size={40} color="trophy" />}
           </Heading>
           <GameArtwork game={game} size={isLarge ? 112 : 84} />
         </Top>
         <Column $gap={2}>
-          <AppText
-            {...TEXT_PROPS}
-            role="heading"
-            variant="display"
-            size={title.length > MAX_LARGE_TITLE_LENGTH ? undefined : 38}
-          >
+          <AppText {...TEXT_PROPS} role="heading" variant="display" size={getTitleSize(title)}>
             {title}
           </AppText>
           {!!subtitle && <AppText {...TEXT_PROPS}>{subtitle}</AppText>}

@@ -21,7 +21,7 @@ export interface PictureFact {
   detail: string;
 }
 
-/** What a picture shows, and its text form says. */
+/** What a picture shows, and what its text says. */
 export interface PictureContent {
   /** Gives the picture its cover. */
   game: PlayableGame | undefined;

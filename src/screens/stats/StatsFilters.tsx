@@ -78,6 +78,7 @@ export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactEleme
             ...championships.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           value={selection.championshipId}
+          isCompact
           onChange={(championshipId) => onChange({ championshipId })}
         />
       )}

@@ -12,7 +12,7 @@ import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { getReportSubject, renderStatsReport } from '../../reports/stats/statsReport';
 import { hasNamedParticipant } from './selection';
-import { StatsList } from './StatsList';
+import { StatsContent } from './StatsContent';
 import { useStats } from './useStats';
 
 interface FilledStatsScreenProps {
@@ -43,7 +43,7 @@ function FilledStatsScreen({ source, params }: FilledStatsScreenProps): ReactEle
       }
     >
       <FirstSyncGate>
-        <StatsList stats={stats} onChange={changeSelection} />
+        <StatsContent stats={stats} onChange={changeSelection} />
       </FirstSyncGate>
     </AppScreen>
   );

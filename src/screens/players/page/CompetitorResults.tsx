@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
 import { EmptyState, LoadingState } from '../../../components/EmptyState';
@@ -30,14 +30,15 @@ const Content = styled.View`
   padding: 12px ${({ theme }) => theme.gutter}px;
 `;
 
-function listMetrics(tally: WinTally, latestPoint: RatingPoint | undefined): HeroMetric[] {
+function listMetrics(tally: WinTally, ratingPoints: readonly RatingPoint[] | null): HeroMetric[] {
   const metrics = [
     { label: translate('players.page.played'), value: formatNumber(tally.playedCount) },
     { label: translate('players.page.wins'), value: formatNumber(tally.winCount) },
     { label: translate('players.page.winRate'), value: describeWinRate(tally) },
   ];
-  if (!latestPoint) return metrics;
-  const value = formatNumber(Math.round(latestPoint.rating));
+  if (ratingPoints?.length === 0) return metrics;
+  const latestPoint = ratingPoints?.at(-1);
+  const value = formatNumber(latestPoint ? Math.round(latestPoint.rating) : null);
   return [...metrics, { label: translate('players.page.rating'), value }];
 }
 
@@ -72,9 +73,12 @@ export function CompetitorResults({
   const showsMemberMatches = hasMemberMatches && (scope === 'teams' || !hasOwnMatches);
   const overview = showsMemberMatches ? summary.memberOverview : summary?.overview;
   const mode = collection === 'teams' ? 'teams' : 'individual';
+  // Ratings replay the whole history, so the page is drawn first, while `ratingPoints` is `null`.
+  const ratedSource = useDeferredValue(source, null);
   const ratingPoints =
-    source && hasOwnMatches && !showsMemberMatches
-      ? (getRatingHistories(source.matches, source.roster, mode).get(id) ?? [])
+    hasOwnMatches && !showsMemberMatches
+      ? ratedSource &&
+        (getRatingHistories(ratedSource.matches, ratedSource.roster, mode).get(id) ?? [])
       : [];
 
   function describeStanding(): string | undefined {
@@ -96,7 +100,7 @@ export function CompetitorResults({
           !!lastPlayedAt &&
             translate('roster.usage.lastPlayed', { day: formatRelativeDay(lastPlayedAt, now) }),
         ]}
-        metrics={overview?.playedCount ? listMetrics(overview, ratingPoints.at(-1)) : []}
+        metrics={overview?.playedCount ? listMetrics(overview, ratingPoints) : []}
       />
       <Content>
         {!overview && <LoadingState message={translate('roster.usage.loading')} />}

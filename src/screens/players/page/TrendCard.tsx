@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
-import { PaddedCard, Row, WrappingRow } from '../../../components/layout';
+import { Column, PaddedCard, Row, WrappingRow } from '../../../components/layout';
 import { type CompetitorResult, getOutcome } from '../../../domain/statistics/overview';
 import type { RatingPoint } from '../../../domain/statistics/ratings';
 import { translate } from '../../../translations/translate';
@@ -18,6 +18,11 @@ const TitleRow = styled(WrappingRow)`
   justify-content: space-between;
 `;
 
+// As high as the chart with its caption, so that nothing moves when the ratings arrive.
+const ChartArea = styled(Column)`
+  min-height: 108px;
+`;
+
 const ResultMark = styled.View<{ $isWin: boolean }>`
   width: 26px;
   height: 26px;
@@ -30,14 +35,15 @@ const ResultMark = styled.View<{ $isWin: boolean }>`
 interface TrendCardProps {
   /** Oldest first, as are `ratingPoints`. */
   results: readonly CompetitorResult[];
-  ratingPoints: readonly RatingPoint[];
+  /** `null` until they are computed. */
+  ratingPoints: readonly RatingPoint[] | null;
   color: string;
 }
 
 /** The latest results, above the rating over time if there is one. */
 export function TrendCard({ results, ratingPoints, color }: TrendCardProps): ReactElement {
   const outcomes = results.slice(-RESULT_COUNT).map(getOutcome);
-  const hasChart = ratingPoints.length > 1;
+  const hasChart = ratingPoints === null || ratingPoints.length > 1;
   return (
     <Container>
       <TitleRow>
@@ -66,7 +72,9 @@ export function TrendCard({ results, ratingPoints, color }: TrendCardProps): Rea
           ))}
         </Row>
       </TitleRow>
-      {hasChart && <RatingChart points={ratingPoints} color={color} />}
+      {hasChart && (
+        <ChartArea>{ratingPoints && <RatingChart points={ratingPoints} color={color} />}</ChartArea>
+      )}
     </Container>
   );
 }

@@ -9,7 +9,7 @@ import { formatNumber } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { StatsCard } from './StatsCard';
-import { useCollapsedRows } from './useCollapsedRows';
+import { useCollapsedRows } from '../useCollapsedRows';
 
 const Container = styled(Touchable)`
   flex-direction: row;
@@ -45,7 +45,7 @@ function OpponentRow({ row, onPress }: { row: HeadToHeadRow; onPress: () => void
         <Column $gap={4}>
           <Row>
             <Fill>
-              <AppText numberOfLines={1}>{row.name}</AppText>
+              <AppText>{row.name}</AppText>
             </Fill>
             {row.tieCount > 0 && (
               <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>

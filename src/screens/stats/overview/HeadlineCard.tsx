@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
-import { getHeadlineFigures } from '../../../domain/statistics/overview';
-import { describeBestScore, FIGURE_METRICS, listMetrics } from '../../../formatters/statsText';
+import { getHeadlineMetrics } from '../../../domain/statistics/overview';
+import { describeBestScore, SCORE_METRICS, listMetrics } from '../../../formatters/statsText';
 import type { Stats } from '../useStats';
 import { MetricRow } from './MetricRow';
 import { StatsCard } from './StatsCard';
@@ -11,10 +11,10 @@ export function HeadlineCard({
 }: {
   stats: Stats;
 }): ReactElement {
-  const headline = getHeadlineFigures(overview);
+  const headline = getHeadlineMetrics(overview);
   return (
     <StatsCard>
-      <MetricRow metrics={listMetrics(FIGURE_METRICS, headline)} />
+      <MetricRow metrics={listMetrics(SCORE_METRICS, headline)} />
       {selection.gameId === null && headline.best && (
         <AppText variant="small" color="textSecondary" align="center">
           {describeBestScore(headline.best, getGameName(headline.best.match.gameId))}

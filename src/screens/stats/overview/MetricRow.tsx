@@ -9,7 +9,7 @@ const Container = styled(WrappingRow)`
   margin: 0 -8px;
 `;
 
-// Tiles are as wide as their content and wrap, so that no figure is ever cut.
+// Tiles are as wide as their content and wrap, so that no metric is ever cut.
 const Tile = styled.View`
   flex-grow: 1;
   min-width: 40px;

@@ -3,8 +3,8 @@ import { Column } from '../../../components/layout';
 import { SectionHeader } from '../../../components/Section';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
-import { FormCard } from './FormCard';
-import { GameFiguresCard } from './GameFiguresCard';
+import { RecentResultsCard } from './RecentResultsCard';
+import { GameMetricsCard } from './GameMetricsCard';
 import { HeadlineCard } from './HeadlineCard';
 import { HeadToHeadCard } from './HeadToHeadCard';
 import { InputStatisticsCard } from './InputStatisticsCard';
@@ -43,9 +43,9 @@ export function OverviewCards({
       <ScoresCard stats={stats} />
       {inputCard}
       <WinsByGameCard stats={stats} />
-      {isAllGames && <GameFiguresCard stats={stats} onSelectGame={onSelectGame} />}
+      {isAllGames && <GameMetricsCard stats={stats} onSelectGame={onSelectGame} />}
       <SectionHeader title={translate('stats.beyond')} />
-      <FormCard stats={stats} />
+      <RecentResultsCard stats={stats} />
       <HeadToHeadCard stats={stats} onOpenOverview={onOpenOverview} />
       {teamPlayCard}
     </Column>

@@ -1,131 +1,121 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { TappableChart } from '../../../components/charts/ChartSvg';
-import { LegendItem } from '../../../components/charts/LegendItem';
 import {
   createScoreChart,
   drawScoreChart,
   drawScoreCursor,
-  getSeriesColor,
-  type ScoreChart,
 } from '../../../components/charts/scoreDrawing';
 import { useChartSize } from '../../../components/charts/useChartSize';
-import { Column, ColorDot, Divider, Row } from '../../../components/layout';
+import { GameCoverTile } from '../../../components/covers/GameCover';
+import { ColorDot, Column, Divider, Row, WrappingRow } from '../../../components/layout';
+import { FilterChip } from '../../../containers/FilterChip';
 import { findNearestPoint, type PlottedPoint } from '../../../domain/charts/lineChart';
-import { describeScores, shortenGameName } from '../../../formatters/statsText';
+import { listScoredGames } from '../../../domain/statistics/overview';
+import { describeScores } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { SelectedScore } from './SelectedScore';
 import { StatsCard } from './StatsCard';
 
 const CHART_HEIGHT = 190;
-const LEGEND_STYLE = { marginHorizontal: -8 };
+
+const TitleRow = styled(WrappingRow)`
+  justify-content: space-between;
+`;
+
+const Legend = styled(Row)`
+  justify-content: flex-end;
+`;
 
 const LineSample = styled(ColorDot)`
   width: 14px;
   height: 3px;
 `;
 
-function ScorePlot({ chart, stats }: { chart: ScoreChart; stats: Stats }): ReactElement {
+function ScorePlot({ gameId, stats }: { gameId: string; stats: Stats }): ReactElement {
+  const { overview, getGameName } = stats;
   const theme = useTheme();
-  const { scores, gameIds, layout } = chart;
+  const { width, fontSize, onLayout } = useChartSize();
   const [selectedMatchId, setSelectedMatchId] = useState<string>();
-  const [pressedGameId, setPressedGameId] = useState<string | null>(null);
-  // A filter can remove the pressed game or the selected match.
-  const highlightedGameId = gameIds.find((id) => id === pressedGameId) ?? null;
-  const points = useMemo(
-    () =>
-      layout.series
-        .filter((_, index) => highlightedGameId === null || gameIds[index] === highlightedGameId)
-        .flat()
-        .sort((first, second) => first.index - second.index),
-    [layout, gameIds, highlightedGameId],
+  const chart = useMemo(
+    () => createScoreChart(overview, gameId, { width, fontSize, height: CHART_HEIGHT }),
+    [overview, gameId, width, fontSize],
   );
-  const drawing = useMemo(
-    () => drawScoreChart(chart, theme, highlightedGameId),
-    [chart, theme, highlightedGameId],
-  );
+  const drawing = useMemo(() => drawScoreChart(chart, theme), [chart, theme]);
 
-  const selectedPoint =
-    points.find(({ index }) => scores[index]?.match.id === selectedMatchId) ?? points.at(-1);
-  const selectedScore = selectedPoint && scores[selectedPoint.index];
-  const selectedOrder = selectedPoint ? points.indexOf(selectedPoint) : 0;
+  const { scores, points, layout, hasMarkers } = chart;
+  // A filter can remove the selected match.
+  const point =
+    points[scores.findIndex(({ match }) => match.id === selectedMatchId)] ?? points.at(-1);
+  const score = point && scores[point.index];
+  const LegendSample = hasMarkers ? ColorDot : LineSample;
 
-  function selectPoint(point: PlottedPoint | undefined): void {
-    if (point) setSelectedMatchId(scores[point.index]?.match.id);
+  function selectPoint(nextPoint: PlottedPoint | undefined): void {
+    setSelectedMatchId(nextPoint && scores[nextPoint.index]?.match.id);
   }
 
   return (
     <Column $gap={4}>
-      <TappableChart
-        drawing={selectedPoint ? drawScoreCursor(drawing, layout, selectedPoint, theme) : drawing}
-        summary={describeScores(scores)}
-        onTap={(position) => selectPoint(findNearestPoint(points, position))}
-      />
-      {gameIds.length > 1 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={LEGEND_STYLE}>
-          {gameIds.map((gameId, index) => (
-            <LegendItem
-              key={gameId}
-              name={shortenGameName(stats.getGameName(gameId))}
-              color={getSeriesColor(index, theme)}
-              isHighlighted={gameId === highlightedGameId}
-              onPress={() => setPressedGameId(gameId === highlightedGameId ? null : gameId)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      <View onLayout={onLayout}>
+        <TappableChart
+          drawing={point ? drawScoreCursor(drawing, layout, point, theme) : drawing}
+          summary={describeScores(scores)}
+          onTap={(position) => selectPoint(findNearestPoint(points, position))}
+        />
+      </View>
+      <Legend $gap={6} aria-hidden>
+        <LegendSample $color={theme.colors.accent} />
+        <AppText variant="small" color="textSecondary">
+          {translate(hasMarkers ? 'stats.scores.win' : 'stats.metrics.average')}
+        </AppText>
+      </Legend>
       <Divider />
-      {selectedScore && (
+      {point && score && (
         <SelectedScore
-          result={selectedScore}
-          gameName={stats.getGameName(selectedScore.match.gameId)}
-          hasPrevious={selectedOrder > 0}
-          hasNext={selectedOrder < points.length - 1}
-          onStep={(offset) => selectPoint(points[selectedOrder + offset])}
+          result={score}
+          gameName={getGameName(gameId)}
+          hasPrevious={point.index > 0}
+          hasNext={point.index < points.length - 1}
+          onStep={(offset) => selectPoint(points[point.index + offset])}
         />
       )}
     </Column>
   );
 }
 
+/** Charts one game at a time, at first the one that the headline's average is of. */
 export function ScoresCard({ stats }: { stats: Stats }): ReactElement {
-  const { overview } = stats;
-  const theme = useTheme();
-  const { width, fontSize, onLayout } = useChartSize();
-  const chart = useMemo(
-    () => createScoreChart(overview, { width, fontSize, height: CHART_HEIGHT }),
-    [overview, width, fontSize],
-  );
-  const markerColor =
-    chart?.gameIds.length === 1 ? getSeriesColor(0, theme) : theme.colors.textSecondary;
+  const { overview, source, getGameName } = stats;
+  const [pickedGameId, setPickedGameId] = useState<string>();
+  const gameIds = listScoredGames(overview).map(({ gameId }) => gameId);
+  const gameId = gameIds.find((id) => id === pickedGameId) ?? gameIds[0];
   return (
-    <StatsCard
-      title={translate('stats.scores.title')}
-      trailing={
-        chart && (
-          <Row $gap={6} aria-hidden>
-            {chart.hasMarkers ? (
-              <ColorDot $color={markerColor} />
-            ) : (
-              <LineSample $color={markerColor} />
-            )}
-            <AppText variant="small" color="textSecondary">
-              {translate(chart.hasMarkers ? 'stats.scores.win' : 'stats.metrics.average')}
-            </AppText>
-          </Row>
-        )
-      }
-    >
-      <View onLayout={onLayout}>
-        {chart ? (
-          <ScorePlot chart={chart} stats={stats} />
-        ) : (
-          <AppText color="textSecondary">{translate('stats.scores.none')}</AppText>
+    <StatsCard>
+      <TitleRow>
+        <AppText role="heading" variant="label">
+          {translate('stats.scores.title')}
+        </AppText>
+        {gameId !== undefined && gameIds.length > 1 && (
+          <FilterChip
+            title={translate('stats.scores.game')}
+            options={gameIds.map((id) => ({
+              value: id,
+              label: getGameName(id),
+              leading: <GameCoverTile game={source.gamesById.get(id)} size={40} />,
+            }))}
+            value={gameId}
+            onChange={setPickedGameId}
+          />
         )}
-      </View>
+      </TitleRow>
+      {gameId === undefined ? (
+        <AppText color="textSecondary">{translate('stats.scores.none')}</AppText>
+      ) : (
+        <ScorePlot gameId={gameId} stats={stats} />
+      )}
     </StatsCard>
   );
 }

@@ -1,32 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Fill, PaddedCard, Row } from '../../../components/layout';
+import { PaddedCard } from '../../../components/layout';
 
 interface StatsCardProps {
   title?: string;
   caption?: string;
-  /** Shown beside the title. */
-  trailing?: ReactNode;
   children: ReactNode;
 }
 
-export function StatsCard({ title, caption, trailing, children }: StatsCardProps): ReactElement {
+export function StatsCard({ title, caption, children }: StatsCardProps): ReactElement {
   return (
     <PaddedCard>
       {!!title && (
-        <Row>
-          <Fill>
-            <AppText role="heading" variant="label">
-              {title}
+        <View>
+          <AppText role="heading" variant="label">
+            {title}
+          </AppText>
+          {!!caption && (
+            <AppText variant="small" color="textSecondary">
+              {caption}
             </AppText>
-            {!!caption && (
-              <AppText variant="small" color="textSecondary">
-                {caption}
-              </AppText>
-            )}
-          </Fill>
-          {trailing}
-        </Row>
+          )}
+        </View>
       )}
       {children}
     </PaddedCard>

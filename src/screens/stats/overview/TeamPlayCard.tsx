@@ -14,7 +14,7 @@ import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { MetricRow } from './MetricRow';
 import { StatsCard } from './StatsCard';
-import { useCollapsedRows } from './useCollapsedRows';
+import { useCollapsedRows } from '../useCollapsedRows';
 
 // The rows bring their own padding.
 const Rows = styled.View`

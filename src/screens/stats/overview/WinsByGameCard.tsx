@@ -9,7 +9,7 @@ import { formatWinCount } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { StatsCard } from './StatsCard';
-import { useCollapsedRows } from './useCollapsedRows';
+import { useCollapsedRows } from '../useCollapsedRows';
 
 const Names = styled.View<{ $width: number }>`
   position: absolute;

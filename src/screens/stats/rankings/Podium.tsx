@@ -62,17 +62,17 @@ function PodiumStep({
       ? translate('stats.rankings.tiedCount', { total: rows.length })
       : nameList;
   const { rating, winCount } = firstRow;
-  const figure = rating === undefined ? formatWinCount(winCount) : formatNumber(rating);
+  const metricText = rating === undefined ? formatWinCount(winCount) : formatNumber(rating);
   const members = rows.length > 1 ? rows : firstRow.members;
   return (
-    <StepColumn accessible aria-label={`${formatOrdinal(rank)}: ${nameList}, ${figure}`}>
+    <StepColumn accessible aria-label={`${formatOrdinal(rank)}: ${nameList}, ${metricText}`}>
       {rank === 1 && <Icon name="crown" size={24} color="trophy" />}
       <AvatarStack members={members} size={members.length > 2 ? 30 : avatarSize} maxCount={3} />
       <AppText {...TEXT_PROPS} variant="label" color="onColor" numberOfLines={2}>
         {names}
       </AppText>
       <AppText {...TEXT_PROPS} variant="small" color="onColorSecondary">
-        {figure}
+        {metricText}
       </AppText>
       <Step $height={height}>
         <AppText

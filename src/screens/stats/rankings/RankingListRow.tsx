@@ -19,7 +19,7 @@ const RankBadge = styled.View<{ $isTopThree: boolean }>`
   background-color: ${({ theme, $isTopThree }) => ($isTopThree ? theme.colors.primary : 'transparent')};
 `;
 
-const Figure = styled.View`
+const Metric = styled.View`
   align-items: flex-end;
 `;
 
@@ -35,8 +35,8 @@ export function RankingListRow({ row, onPress }: RankingListRowProps): ReactElem
     rating === undefined
       ? translate('stats.rankings.winUnit', { count: winCount })
       : translate('stats.rankings.ratingUnit');
-  const figure = formatNumber(rating ?? winCount);
-  const details = rating === undefined ? [] : [`${unit} ${figure}`];
+  const metricText = formatNumber(rating ?? winCount);
+  const details = rating === undefined ? [] : [`${unit} ${metricText}`];
   return (
     <ListRow
       title={name}
@@ -61,14 +61,14 @@ export function RankingListRow({ row, onPress }: RankingListRowProps): ReactElem
         </Row>
       }
       trailing={
-        <Figure>
+        <Metric>
           <AppText variant="heading" maxFontSizeMultiplier={1.4} isNumeric>
-            {figure}
+            {metricText}
           </AppText>
           <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {unit}
           </AppText>
-        </Figure>
+        </Metric>
       }
       onPress={onPress}
     />

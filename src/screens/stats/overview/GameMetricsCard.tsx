@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
+import { GameCoverTile } from '../../../components/covers/GameCover';
 import { Icon } from '../../../components/Icon';
 import { Column, Fill, Row, WrappingRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { isLowestWins } from '../../../domain/scoring';
-import { FIGURE_METRICS, listMetrics } from '../../../formatters/statsText';
+import { SCORE_METRICS, listMetrics } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
 import { StatsCard } from './StatsCard';
-import { useCollapsedRows } from './useCollapsedRows';
+import { useCollapsedRows } from '../useCollapsedRows';
 
 const MIN_CELL_WIDTH = 44;
 
@@ -21,7 +22,7 @@ const GameRow = styled(Touchable)`
   border-top-color: ${({ theme }) => theme.colors.divider};
 `;
 
-// Equal columns where the figures fit. With long figures or large text, the cells wrap.
+// Equal columns where the metrics fit. With long metrics or large text, the cells wrap.
 const Cell = styled.View<{ $minWidth: number }>`
   flex-grow: 1;
   min-width: ${({ $minWidth }) => $minWidth}px;
@@ -31,15 +32,15 @@ const Rows = styled(Column)`
   margin-bottom: -10px;
 `;
 
-interface GameFiguresCardProps {
+interface GameMetricsCardProps {
   stats: Stats;
   onSelectGame: (gameId: string) => void;
 }
 
-export function GameFiguresCard({
-  stats: { overview, getGameName },
+export function GameMetricsCard({
+  stats: { overview, source, getGameName },
   onSelectGame,
-}: GameFiguresCardProps): ReactElement {
+}: GameMetricsCardProps): ReactElement {
   const title = translate('stats.byGame.title');
   const { fontScale } = useWindowDimensions();
   const [games, showMoreButton] = useCollapsedRows(overview.games, title);
@@ -48,17 +49,18 @@ export function GameFiguresCard({
       <Rows $gap={0}>
         {games.map((game) => {
           const name = getGameName(game.gameId);
-          const metrics = listMetrics(FIGURE_METRICS, game);
-          const figures = metrics.map(({ label, value }) => `${label} ${value}`);
+          const metrics = listMetrics(SCORE_METRICS, game);
+          const metricTexts = metrics.map(({ label, value }) => `${label} ${value}`);
           return (
             <GameRow
               key={game.gameId}
-              aria-label={[name, ...figures].join(', ')}
+              aria-label={[name, ...metricTexts].join(', ')}
               onPress={() => onSelectGame(game.gameId)}
             >
-              <Row $gap={4}>
+              <Row>
+                <GameCoverTile game={source.gamesById.get(game.gameId)} size={30} />
                 <Fill>
-                  <AppText variant="label" color="accent" numberOfLines={2}>
+                  <AppText variant="label" numberOfLines={2}>
                     {name}
                   </AppText>
                 </Fill>

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { Divider, Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
-import { computeForm } from '../../../domain/statistics/form';
+import { summarizeRecentResults } from '../../../domain/statistics/recentResults';
 import { getOutcome } from '../../../domain/statistics/overview';
 import { useAppNavigation } from '../../../navigation/routes';
 import { formatDate } from '../../../formatters/format';
@@ -20,17 +20,23 @@ const ResultTile = styled(Touchable)<{ $isWin: boolean }>`
   align-items: center;
   justify-content: center;
   border-radius: ${({ theme }) => theme.radii.tile}px;
-  border: 1px solid ${({ theme, $isWin }) => theme.colors[$isWin ? 'successBorder' : 'border']};
-  background-color: ${({ theme, $isWin }) => theme.colors[$isWin ? 'successFill' : 'surfaceMuted']};
+  background-color: ${({ theme, $isWin }) => theme.colors[$isWin ? 'winFill' : 'surfaceMuted']};
 `;
 
-export function FormCard({ stats: { overview, getGameName } }: { stats: Stats }): ReactElement {
+export function RecentResultsCard({
+  stats: { overview, getGameName },
+}: {
+  stats: Stats;
+}): ReactElement {
   const navigation = useAppNavigation();
-  const form = computeForm(overview.results);
+  const recentResults = summarizeRecentResults(overview.results);
   return (
-    <StatsCard title={translate('stats.form.title')} caption={translate('stats.form.lastResults')}>
+    <StatsCard
+      title={translate('stats.recentResults.title')}
+      caption={translate('stats.recentResults.lastResults')}
+    >
       <Row $gap={6}>
-        {form.lastResults.map((result) => {
+        {recentResults.lastResults.map((result) => {
           const { match, isWin } = result;
           return (
             <ResultTile
@@ -43,7 +49,7 @@ export function FormCard({ stats: { overview, getGameName } }: { stats: Stats })
               ].join(', ')}
               onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
             >
-              <AppText variant="heading" color={isWin ? 'successText' : 'textSecondary'}>
+              <AppText variant="heading" color={isWin ? 'onColor' : 'textSecondary'}>
                 {translate(`stats.outcomeInitials.${getOutcome(result)}`)}
               </AppText>
             </ResultTile>
@@ -51,7 +57,7 @@ export function FormCard({ stats: { overview, getGameName } }: { stats: Stats })
         })}
       </Row>
       <Divider />
-      <MetricRow metrics={listMetrics(STREAK_METRICS, form)} />
+      <MetricRow metrics={listMetrics(STREAK_METRICS, recentResults)} />
     </StatsCard>
   );
 }

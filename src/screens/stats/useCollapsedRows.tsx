@@ -1,13 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import { translate } from '../../../translations/translate';
+import { Button } from '../../components/Button';
+import { translate } from '../../translations/translate';
 
-const INITIAL_ROW_COUNT = 8;
 const ROW_COUNT_STEP = 25;
 
 /** Returns the first rows of a card, and a button that adds more while some are hidden. */
-export function useCollapsedRows<Row>(rows: readonly Row[], title: string): [Row[], ReactNode] {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+export function useCollapsedRows<Row>(
+  rows: readonly Row[],
+  title: string,
+  initialRowCount = 8,
+): [Row[], ReactNode] {
+  const [rowCount, setRowCount] = useState(initialRowCount);
   const label = translate('stats.showMore');
   const showMoreButton = rows.length > rowCount && (
     <Button

@@ -2,7 +2,7 @@ import type { CompetitorResult } from './overview';
 
 const LAST_RESULT_COUNT = 5;
 
-export interface Form {
+export interface RecentResults {
   currentStreak: number;
   longestStreak: number;
   /** Oldest first. */
@@ -10,7 +10,7 @@ export interface Form {
 }
 
 /** `results` must be ordered oldest first. A shared win continues a streak. */
-export function computeForm(results: readonly CompetitorResult[]): Form {
+export function summarizeRecentResults(results: readonly CompetitorResult[]): RecentResults {
   let currentStreak = 0;
   let longestStreak = 0;
   for (const { isWin } of results) {
