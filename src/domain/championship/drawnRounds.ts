@@ -69,6 +69,19 @@ function reseatWithdrawn(seating: Seating, { withdrawnIds }: Entrants): void {
   }
 }
 
+/** A merge can turn a late entrant into a replacement, who is then drawn twice and keeps one seat. */
+function createSeating(entrants: Entrants, pairing: Pairing, seatCount: number): Seating {
+  const unseatedIds = new Set(listDrawnIds(entrants, pairing));
+  const tables = pairing.tables.map(({ firstIds, secondIds }): Table => {
+    const holderIds = [...firstIds, ...secondIds].map((id) => getHolderId(entrants, id));
+    const ids = [...new Set(holderIds)].filter((id) => unseatedIds.has(id));
+    if (ids.length < seatCount) return { ids: [], matches: [] };
+    for (const id of ids) unseatedIds.delete(id);
+    return { ids, matches: [] };
+  });
+  return { tables, byeIds: [...unseatedIds] };
+}
+
 function listDrawnIds(entrants: Entrants, { tables, byeIds }: Pairing): string[] {
   const seatedIds = tables.flatMap(({ firstIds, secondIds }) => [...firstIds, ...secondIds]);
   return [...seatedIds, ...byeIds].map((id) => getHolderId(entrants, id));
@@ -93,19 +106,17 @@ function resolveRound(
 ): FixtureRound {
   const entrants = getRoundEntrants(currentEntrants, championship.pairings[roundNumber + 1]);
   const resolveFixture = createFixtureResolver([], entrants);
-  const listHolderIds = (ids: readonly string[]): string[] =>
-    ids.map((id) => getHolderId(entrants, id));
-  const seating: Seating = {
-    tables: pairing.tables.map(({ firstIds, secondIds }) => ({
-      ids: listHolderIds([...firstIds, ...secondIds]),
-      matches: [],
-    })),
-    byeIds: listHolderIds(pairing.byeIds),
-  };
+  const seating = createSeating(entrants, pairing, seatCount);
   const idPrefix = getFixtureIdPrefix(roundNumber);
   const roundMatches = matches.filter(({ fixtureId }) => fixtureId?.startsWith(idPrefix));
-  for (const match of roundMatches.sort(compareFirstFinished))
-    seatMatch(seating, match, listHolderIds(match.participants.flatMap(listLineupIds)), seatCount);
+  for (const match of roundMatches.sort(compareFirstFinished)) {
+    // A replacement that a merge rejected holds no slot, and so takes no seat.
+    const playedIds = match.participants
+      .flatMap(listLineupIds)
+      .map((id) => getHolderId(entrants, id))
+      .filter((id) => entrants.allIds.includes(id));
+    seatMatch(seating, match, playedIds, seatCount);
+  }
 
   const hasPartners = seatCount > 2;
   if (hasPartners) reseatWithdrawn(seating, entrants);

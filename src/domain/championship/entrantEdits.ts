@@ -2,7 +2,7 @@ import type { Championship } from '../records/championship';
 import type { Match } from '../records/match';
 import type { Roster } from '../roster/roster';
 import { hasCommonPlayer } from '../match/seating';
-import { getHolderId } from './entrants';
+import { getHolderId, listSlotIds } from './entrants';
 import { isUnscored, listLineupIds } from './fixtures';
 import { getFormatModule } from './formats';
 import { acceptGroups } from './groups';
@@ -102,8 +102,11 @@ export function withdrawEntrant(
 
   const progress = computeProgress(championship, matches, roster);
   const substituteId = findSubstituteId(progress, id);
-  const qualifierIds = decisions.qualifierIds.map((qualifierId) =>
-    substituteId && getHolderId(progress.entrants, qualifierId) === id ? substituteId : qualifierId,
+  const qualifierIds = listSlotIds(
+    progress.entrants,
+    decisions.qualifierIds
+      .map((qualifierId) => getHolderId(progress.entrants, qualifierId))
+      .map((holderId) => (holderId === id ? (substituteId ?? id) : holderId)),
   );
   // The confirmation covers the withdrawal's effect on the groups, but no earlier change.
   const { league } = computeProgress({ ...championship, entrantChanges }, matches, roster);

@@ -93,6 +93,14 @@ export function getHolderId({ holderIdById, roster }: Entrants, id: string): str
   return holderIdById.get(id) ?? holderIdById.get(resolveId(roster, id)) ?? id;
 }
 
+/**
+ * Returns the slot of each of `holderIds`. Draws store slot ids, because a merge can reject a
+ * replacement, or give the same one another slot.
+ */
+export function listSlotIds({ slots }: Entrants, holderIds: readonly string[]): string[] {
+  return holderIds.map((id) => slots.find(({ holderId }) => holderId === id)?.id ?? id);
+}
+
 /** Equal for ids that count for the same entrant, after replacements and merges. */
 export function getEntrantKey(entrants: Entrants, id: string): string {
   return resolveId(entrants.roster, getHolderId(entrants, id));

@@ -126,7 +126,9 @@ export function* drawRotationRound(
   roundCount: number,
   pastRounds: RotationRounds,
 ): Task<RotationTable[]> {
-  const schedule = yield* planRounds(playerIds, roundCount, []);
+  // After a withdrawal the past rounds cannot match the schedule, whose search can take seconds.
+  const hasWithdrawal = pastRounds.flat(3).some((id) => !playerIds.includes(id));
+  const schedule = hasWithdrawal ? [] : yield* planRounds(playerIds, roundCount, []);
   const isOnSchedule =
     getRoundsKey(schedule.slice(0, pastRounds.length)) === getRoundsKey(pastRounds);
   const [nextRound = []] = isOnSchedule

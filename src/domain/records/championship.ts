@@ -57,7 +57,7 @@ const scoringSchema = z.object({
 });
 
 const decisionsSchema = z.object({
-  /** The bracket's entrants in seed order, once the organiser has confirmed the group results. */
+  /** The bracket's slot ids in seed order, once the organiser has confirmed the group results. */
   qualifierIds: z.array(idSchema).min(2).max(MAX_ENTRANT_COUNT).nullable(),
   /** The qualifying group ranks that the organiser last accepted, to detect a later change. */
   reviewedRanks: z.array(z.object({ entrantId: idSchema, rank: z.int() })).max(MAX_ENTRANT_COUNT),
@@ -95,7 +95,7 @@ export const championshipSchema = baseRecordSchema
     decisions: decisionsSchema,
     /** By entrant id. */
     entrantChanges: z.record(idSchema, entrantChangeSchema),
-    /** By round number, for the formats that draw one round at a time. */
+    /** By round number, for the formats that draw one round at a time. They hold slot ids. */
     pairings: z.record(z.string().regex(/^\d+$/), pairingSchema),
   })
   .refine(

@@ -154,7 +154,7 @@ function LoadedChampion({ view }: { view: ChampionshipView }): ReactElement {
         hasChampion && (
           <>
             <HeaderIconButton
-              icon="export-variant"
+              icon="file-pdf-box"
               accessibilityLabel={translate('championships.menu.export')}
               isDisabled={isExporting}
               onPress={exportPdf}

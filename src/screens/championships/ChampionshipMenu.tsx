@@ -80,7 +80,7 @@ export function ChampionshipMenu({
           onPress: () => navigation.navigate('Share', { kind: 'championship', championshipId }),
         },
         {
-          icon: 'export-variant',
+          icon: 'file-pdf-box',
           label: translate('championships.menu.export'),
           onPress: onExport,
         },

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { listSlotIds } from '../../domain/championship/entrants';
 import {
   createMatchSetup,
   getKnownEntrantIds,
@@ -97,7 +98,15 @@ export function drawRound(championshipId: string, roundNumber: number): AppThunk
     if (progress.draw?.dueRoundNumber !== roundNumber) return;
     const task = getFormatModule(championship.format).drawRound?.(progress, progress.entrants);
     if (!task) throw new Error(`The format "${championship.format.kind}" draws no rounds`);
-    const pairing = await runInSlices(task, {});
+    const { tables, byeIds } = await runInSlices(task, {});
+    const listIds = (ids: string[]): string[] => listSlotIds(progress.entrants, ids);
+    const pairing = {
+      tables: tables.map(({ firstIds, secondIds }) => ({
+        firstIds: listIds(firstIds),
+        secondIds: listIds(secondIds),
+      })),
+      byeIds: listIds(byeIds),
+    };
     // A pairing that a sync brought during the search has been announced already, and stays.
     const { pairings } = requireChampionship(getState(), championshipId);
     dispatch(

@@ -5,7 +5,7 @@ import { filterCountedMatches, NO_FILTER } from '../../domain/statistics/counted
 import { updateMatch } from '../matches/matchThunks';
 import { selectStatisticsSource } from '../stats/statsSelectors';
 import { drawRound } from './championshipThunks';
-import { joinChampionship, replaceInChampionship } from './entrantThunks';
+import { joinChampionship, replaceInChampionship, withdrawFromChampionship } from './entrantThunks';
 
 const SWISS = { kind: 'swiss', roundCount: 3 };
 const ROTATION = { kind: 'rotation', roundCount: 3 };
@@ -122,6 +122,39 @@ test('a fixture that two devices play, one after a replacement, counts once in s
   await syncDevices(...devices);
 
   expect(selectStatisticsSource(devices[0].getState()).matches).toEqual([match]);
+});
+
+describe('a round that was drawn before conflicting entrant changes merged', () => {
+  const listSeatedNames = (device, getName) => {
+    const [{ fixtures, byeIds }] = device.getProgress().rounds;
+    return [...fixtures.flatMap(listSeatedIds), ...byeIds].map(getName).sort();
+  };
+
+  test.each([
+    ['one replacement for two slots', ['Ana', 'Noor'], ['Ben', 'Carla', 'Diego', 'Noor']],
+    ['two replacements for one slot', ['Ben', 'Kai'], ['Ana', 'Carla', 'Diego', 'Kai']],
+  ])('seats each entrant once after %s', async (_title, [name, replacementName], expectedNames) => {
+    const { id, ids, getName, devices } = await openTwoDevices(4, SWISS);
+    devices[0].dispatch(replaceInChampionship(id, ids.Ben, ids.Noor));
+    await devices[0].drawRound();
+    devices[1].dispatch(replaceInChampionship(id, ids[name], ids[replacementName]));
+
+    await syncDevices(...devices);
+
+    expect(listSeatedNames(devices[0], getName)).toEqual(expectedNames);
+  });
+
+  test('seats a late entrant once who also became a replacement', async () => {
+    const { id, ids, getName, devices } = await openTwoDevices(4, SWISS);
+    devices[0].dispatch(joinChampionship(id, [ids.Noor, ids.Kai]));
+    await devices[0].drawRound();
+    devices[1].dispatch(replaceInChampionship(id, ids.Ana, ids.Noor));
+    devices[1].dispatch(withdrawFromChampionship(id, ids.Noor));
+
+    await syncDevices(...devices);
+
+    expect(listSeatedNames(devices[0], getName)).toEqual(['Ben', 'Carla', 'Diego', 'Kai', 'Noor']);
+  });
 });
 
 describe('the standings of rotating partners', () => {

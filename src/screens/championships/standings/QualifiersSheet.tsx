@@ -8,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { FieldError } from '../../../components/TextField';
+import { listSlotIds } from '../../../domain/championship/entrants';
 import {
   acceptGroups,
   decideQualifiers,
@@ -134,7 +135,11 @@ export function QualifiersSheet({
 
   function confirmQualifiers(): void {
     setHasTriedToConfirm(true);
-    if (decisions) saveDecisions(decisions);
+    if (!decisions) return;
+    saveDecisions({
+      ...decisions,
+      qualifierIds: listSlotIds(progress.entrants, decisions.qualifierIds),
+    });
   }
 
   return (
