@@ -27,7 +27,9 @@ function Piece({ index, progress }: { index: number; progress: Animated.Value })
   const fallStyle = {
     opacity: progress.interpolate({ inputRange: [0, 0.75, 1], outputRange: [1, 1, 0] }),
     transform: [
-      { translateY: Animated.multiply(progress, speed * height) },
+      {
+        translateY: progress.interpolate({ inputRange: [0, 1], outputRange: [0, speed * height] }),
+      },
       { rotate: progress.interpolate({ inputRange: [0, 1], outputRange: angles }) },
     ],
   };

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
-import { Animated, type ViewStyle } from 'react-native';
+import { Animated } from 'react-native';
 import styled, { css, useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { ColorDot, Row } from '../../../components/layout';
