@@ -14,6 +14,7 @@ import {
 } from '../support/app';
 import { addChampionshipActions, NAMES } from '../support/championshipAccount';
 import { addRound } from '../support/matchActions';
+import { buildSheetMatch } from '../support/sheetMatches';
 import { createOnlineServices, openDevice, OWNER_ID } from '../support/syncDevice';
 
 const UNPLAYED_FIXTURE = /^(?!Play|Resume)[^,]+ v [^,]+$/;
@@ -224,4 +225,14 @@ test('the menu opens the picture of the standings', async () => {
   await openMenuItem('Share standings');
 
   expect(await screen.findByRole('heading', { name: 'Share standings' })).toBeOnTheScreen();
+});
+
+test('the big screen does not count a hand that has only bids', async () => {
+  const { builder } = buildSheetMatch('wizard', 3, { hands: ['1/1 | 0/0 | 0/0', '1 | 0 | 0'] });
+  await renderOfflineApp(builder.records);
+  await pressButton(/^Wizard,/);
+
+  await openMenuItem('Big screen');
+
+  expect(await screen.findByText('After 1 round')).toBeOnTheScreen();
 });
