@@ -51,7 +51,7 @@ export function Chip({
       {...touchableProps}
     >
       {leading}
-      <AppText variant="label" size={14} color={color} numberOfLines={1}>
+      <AppText variant="label" size={14} color={color} numberOfLines={2}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

@@ -74,6 +74,20 @@ test('the rankings can be ordered by rating', async () => {
   await expectLabels(/^1st, Ben, rating 1,512, /, /^2nd, Ana, rating 1,488, /);
 });
 
+test('"Show more" lists the ranks after the first ten', async () => {
+  const { builder, records, hearts } = buildHistory();
+  const competitors = builder.addPlayers(...'Eva Femi Gus Hana Ines Jo Kai Lena Zoe'.split(' '));
+  builder.addMatch({ game: hearts, competitors, winnerSeats: [0] });
+  await openStats(records);
+  await pressControl('radio', 'Rankings');
+  await expectLabels(/, Lena, /);
+  expect(screen.queryByLabelText(/, Zoe, /)).toBeNull();
+
+  await pressButton('Show more: Rankings');
+
+  await expectLabels(/, Zoe, /);
+});
+
 test('a result that was recorded today for yesterday does not count today', async () => {
   const { records } = buildHistory();
   records.matches[1].updatedAt = Date.now();

@@ -52,7 +52,7 @@ export function RatingChart({ points, color }: RatingChartProps): ReactElement {
     <>
       <View aria-hidden onLayout={onLayout}>
         <Svg width={width} height={HEIGHT}>
-          <Path d={`M${line}V${HEIGHT}H0Z`} fill={color} fillOpacity={isDark ? 0.45 : 0.14} />
+          <Path d={`M${line}V${HEIGHT}H0Z`} fill={color} fillOpacity={isDark ? 0.3 : 0.14} />
           <Path
             d={`M${line}`}
             fill="none"
