@@ -9,6 +9,23 @@ async function savePicture(page, name, title) {
   await saveScreenshot(page, name);
 }
 
+async function saveMatchPicture(page, name, gameName, title) {
+  await tapButton(page, 'See all');
+  await tapButton(page, new RegExp(`^${gameName},`));
+  await tapButton(page, 'Share result');
+  await expect(page.getByRole('button', { name: 'Share picture' })).toBeVisible();
+  await savePicture(page, name, title);
+}
+
+test('the picture of a match', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    const competitors = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
+    const rounds = Array(8).fill([6, 2, 5, 13]);
+    builder.addMatch({ game: builder.addGame('hearts'), competitors, rounds });
+  });
+  await saveMatchPicture(page, 'share-match', 'Hearts', 'Ben wins');
+});
+
 test('pictures of a family', async ({ page }) => {
   await openPreview(page, addFamilyYear);
   await tapControl(page, 'tab', 'Stats');
@@ -41,4 +58,7 @@ test('pictures of 12 players with long names and a tie', async ({ page }) => {
   await tapControl(page, 'radio', 'Rankings');
   await tapButton(page, 'Share as a picture');
   await savePicture(page, 'share-rankings-full', / lead$/);
+  await tapButton(page, 'Back');
+  await tapControl(page, 'tab', 'Matches');
+  await saveMatchPicture(page, 'share-match-full', 'Canasta', / win$/);
 });
