@@ -52,6 +52,19 @@ describe('a first match', () => {
     expect(listSeatedNames()).toEqual(['Ana & Carla', 'Ben & Diego']);
   });
 
+  test('more players than cards cannot start a match', async () => {
+    const hands = { sequence: 'rising', maxHandSize: 1, deckSize: 2 };
+    const scoreSheet = { kind: 'bids', formula: { kind: 'exactOrPenalty' }, hands };
+    await renderWithRecords((builder) => builder.addGame({ name: 'Tiny deck', scoreSheet }));
+    await pressButton('New match');
+    await pickGame('Tiny deck');
+    await typePlayerNames('Ana', 'Ben', 'Carla');
+    await pressButton('Start match');
+
+    expect(screen.getByText(/^A deck of 2 cards can’t be dealt/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start match' })).toBeOnTheScreen();
+  });
+
   test('a name that is still in the field plays too', async () => {
     await renderWithRecords();
     await pressButton('New match');

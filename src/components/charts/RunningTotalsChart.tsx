@@ -2,9 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { findNearestPoint, type Position } from '../../domain/charts/lineChart';
-import { computeRunningTotals } from '../../domain/charts/runningTotals';
-import { getCountedRounds, getPlayedRounds, type Match } from '../../domain/records/match';
-import type { Round } from '../../domain/records/round';
+import { computeRunningTotals, listPlottedRounds } from '../../domain/charts/runningTotals';
+import { getPlayedRounds, type Match } from '../../domain/records/match';
 import type { Profile } from '../../domain/roster/profiles';
 import { formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
@@ -26,19 +25,9 @@ const LegendCell = styled.View`
   max-width: 100%;
 `;
 
-/** Each line must end at the final total, so every counted round is its start or one of its steps. */
-function getPlottedMatch(match: Match): Match {
-  const rounds = match.rounds.map((round): Round => {
-    const isStart = round.kind === 'start' || round.kind === 'total';
-    return { ...round, kind: isStart ? 'start' : undefined };
-  });
-  return { ...match, rounds };
-}
-
 /** `stepNumber` counts the plotted steps from 1, and 0 is the start. */
 function describeStep(match: Match, stepNumber: number): string {
-  const steps = getCountedRounds(match).filter(({ kind }) => kind !== 'start' && kind !== 'total');
-  const step = steps[stepNumber - 1];
+  const step = listPlottedRounds(match)[stepNumber - 1];
   if (!step) return translate('matches.detail.chartStart');
   if (step.kind) return translate(`matches.live.kindTitles.${step.kind}`);
   const number = getPlayedRounds(match).indexOf(step) + 1;
@@ -58,7 +47,7 @@ export function RunningTotalsChart({ match, profiles }: RunningTotalsChartProps)
   const [tappedRoundNumber, setTappedRoundNumber] = useState(Infinity);
   const [highlightedSeat, setHighlightedSeat] = useState<number | null>(null);
   const layout = useMemo(
-    () => layOutRunningTotals(computeRunningTotals(getPlottedMatch(match)), width, fontSize),
+    () => layOutRunningTotals(computeRunningTotals(match), width, fontSize),
     [match, width, fontSize],
   );
   const roundCount = (layout.series[0]?.length ?? 1) - 1;

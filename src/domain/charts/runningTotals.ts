@@ -8,7 +8,7 @@ function isBaseline({ kind }: Round): boolean {
 }
 
 /** The rounds that get a point, bonus and closing rows included. A hand with bids alone gets none. */
-function listPlottedRounds(match: Match): Round[] {
+export function listPlottedRounds(match: Match): Round[] {
   return getCountedRounds(match).filter(
     (round) => !isBaseline(round) && Object.keys(round.scores).length > 0,
   );

@@ -1,6 +1,6 @@
 import { getDealerPosition } from './progress';
 
-function listDealers(participants, firstDealer) {
+function listDealers(participants, firstDealer, kind = 'rounds') {
   const match = {
     participants: participants.map((fields, seat) => ({
       key: 'abcd'[seat],
@@ -9,6 +9,7 @@ function listDealers(participants, firstDealer) {
       ...fields,
     })),
     firstDealer,
+    ruleSnapshot: { scoreSheet: { kind } },
   };
   return [0, 1, 2, 3, 4].map((roundIndex) => {
     const { seat, memberIndex } = getDealerPosition(match, roundIndex);
@@ -29,4 +30,9 @@ test('the deal passes on from the player and the round of firstDealer', () => {
 test('the deal skips a participant who left, even if that is firstDealer', () => {
   const firstDealer = { key: 'b', memberIndex: 0 };
   expect(listDealers([{}, { leftAt: 1 }, {}], firstDealer)).toEqual(['c0', 'a0', 'c0', 'a0', 'c0']);
+});
+
+test('on a bids sheet, the two players of an unnamed side deal in turn', () => {
+  const sides = [{ playerId: null }, { playerId: null }];
+  expect(listDealers(sides, undefined, 'bids')).toEqual(['a0', 'b0', 'a1', 'b1', 'a0']);
 });

@@ -1,4 +1,5 @@
 import type { Match } from '../records/match';
+import { countMembers } from '../scoreSheets/bidsHands';
 
 export interface DealerPosition {
   seat: number;
@@ -14,7 +15,7 @@ function getModulo(value: number, divisor: number): number {
  * a side's members take it in turn.
  */
 export function getDealerPosition(
-  { participants, firstDealer }: Pick<Match, 'participants' | 'firstDealer'>,
+  { participants, firstDealer, ruleSnapshot }: Match,
   roundIndex: number,
 ): DealerPosition | undefined {
   const remaining = participants.filter(({ leftAt }) => leftAt === undefined);
@@ -26,5 +27,8 @@ export function getDealerPosition(
   const dealer = remaining[getModulo(turnIndex, remaining.length)];
   if (!dealer) return undefined;
   const lapIndex = Math.floor(turnIndex / remaining.length);
-  return { seat: dealer.seat, memberIndex: getModulo(lapIndex, dealer.memberIds.length || 1) };
+  // Only a bids sheet tells the players of an unnamed side apart.
+  const memberCount =
+    ruleSnapshot.scoreSheet.kind === 'bids' ? countMembers(dealer) : dealer.memberIds.length || 1;
+  return { seat: dealer.seat, memberIndex: getModulo(lapIndex, memberCount) };
 }

@@ -1,5 +1,6 @@
 // Editing and merging by part. A node is a record, or an item of one of its LIST_FIELDS.
 import isEqual from 'fast-deep-equal';
+import { omitUndefined } from '../omitUndefined';
 import { getNextTimestamp, type BaseRecord, type Versioned } from './base';
 import {
   getEntryPartName,
@@ -14,10 +15,6 @@ type Node = Versioned & { id: string; createdAt?: number };
 
 function listKeys(first: object = {}, second: object = {}): string[] {
   return Object.keys({ ...first, ...second });
-}
-
-function omitUndefined<T extends object>(fields: T): T {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as T;
 }
 
 function indexById(nodes: readonly Node[] = []): Map<string, Node> {

@@ -25,12 +25,7 @@ function listMemberIndexes({ round, isComplete }: Hand, participant: Participant
 
 /** In bidding order: from the dealer's left, with partners sitting apart. */
 export function listHandPlayers(match: Match, hand: Hand): HandPlayer[] {
-  // The deal also passes between the players of an unnamed side, who have no ids.
-  const participants = match.participants.map((participant) => ({
-    ...participant,
-    memberIds: new Array<string>(countMembers(participant)).fill(''),
-  }));
-  const dealer = getDealerPosition({ ...match, participants }, hand.index);
+  const dealer = getDealerPosition(match, hand.index);
   const players = match.participants
     .flatMap((participant) =>
       listMemberIndexes(hand, participant).map((memberIndex) => ({

@@ -4,6 +4,7 @@ import { AvatarStack } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Fill } from '../../components/layout';
 import { getFinalTotals, getWinnerSeats } from '../../domain/match/results';
+import { getInitialTotal } from '../../domain/match/startingTotals';
 import type { Match } from '../../domain/records/match';
 import type { Profile } from '../../domain/roster/profiles';
 import { getMatchLeaderSeats } from '../../domain/scoreSheets';
@@ -38,7 +39,7 @@ export function ScoresPanel({
   const leadingSeats =
     match.status === 'active' ? getMatchLeaderSeats(match) : getWinnerSeats(match);
   const totalTexts = getFinalTotals(match).map((total) =>
-    formatNumber(total ?? (match.status === 'active' ? 0 : null)),
+    formatNumber(total ?? (match.status === 'active' ? getInitialTotal(match.ruleSnapshot) : null)),
   );
 
   // These are in the board's unscaled sizes.

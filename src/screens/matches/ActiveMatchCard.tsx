@@ -10,6 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
 import type { EveningTally } from '../../domain/match/eveningTally';
 import { getMatchRanks } from '../../domain/match/results';
+import { getInitialTotal } from '../../domain/match/startingTotals';
 import type { Match } from '../../domain/records/match';
 import type { Profile } from '../../domain/roster/profiles';
 import { getScoreSheetModule } from '../../domain/scoreSheets';
@@ -19,6 +20,7 @@ import { describeEveningTally, describeMatch } from '../../formatters/matchText'
 import { getTranslatedProfiles } from '../../formatters/profileText';
 import type { MatchRowProps } from '../../list-items/MatchRow';
 import { translate } from '../../translations/translate';
+import { getHandTerm } from './scoreSheets/bids/bidText';
 
 const MAX_ROW_COUNT = 4;
 const MIN_WIDTH_FOR_RESUME_LABEL = 350;
@@ -48,9 +50,9 @@ function describeStage(match: Match): string | null {
   const { kind } = match.ruleSnapshot.scoreSheet;
   if (sheetModule.isEndRuleMet(match)) return translate('matches.tab.readyToFinish');
   if (kind === 'counter' || kind === 'categories') return null;
-  return translate(kind === 'bids' ? 'matches.tab.handNumber' : 'matches.roundNumber', {
-    number: formatNumber(sheetModule.countCompletedRounds(match) + 1),
-  });
+  const number = formatNumber(sheetModule.countCompletedRounds(match) + 1);
+  if (kind === 'bids') return translate(`bids.${getHandTerm(match)}.title`, { number });
+  return translate(kind === 'turns' ? 'matches.turns.number' : 'matches.roundNumber', { number });
 }
 
 interface ParticipantRowProps {
@@ -124,7 +126,7 @@ export function ActiveMatchCard({
   const rows = profiles.map((profile, seat) => ({
     profile,
     rank: ranks[seat] ?? 0,
-    total: match.participants[seat]?.finalTotal ?? 0,
+    total: match.participants[seat]?.finalTotal ?? getInitialTotal(match.ruleSnapshot),
     hasLeft: match.participants[seat]?.leftAt !== undefined,
   }));
   // Two sides stay in seat order, which is the order of "Tonight 2–1".

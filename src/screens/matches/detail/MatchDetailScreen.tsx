@@ -60,8 +60,9 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
   const tallyText = useTallyText(view, now);
   const [sheet, setSheet] = useState<'menu' | 'notes' | 'date' | 'result' | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const roundCount = getPlayedRounds(match).length;
-  const hasChart = roundCount > 1 && match.ruleSnapshot.scoreSheet.kind !== 'categories';
+  const playedRounds = getPlayedRounds(match);
+  const scoredCount = playedRounds.filter(({ scores }) => Object.keys(scores).length > 0).length;
+  const hasChart = scoredCount > 1 && match.ruleSnapshot.scoreSheet.kind !== 'categories';
   const hasUnnamedSide = match.participants.some((participant) =>
     isUnnamed(getParticipantCompetitor(participant, match.mode)),
   );
@@ -129,7 +130,7 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
             <RunningTotalsChart match={match} profiles={profiles} />
           </Section>
         )}
-        {roundCount > 0 && <ScoresSection view={view} />}
+        {playedRounds.length > 0 && <ScoresSection view={view} />}
         <Section
           title={translate('matches.detail.notes')}
           action={{

@@ -73,7 +73,8 @@ export function ParticipantRow({
   const { name, members } = profile;
   const hasLeft = participant.leftAt !== undefined;
   const details = joinDetails(describeStatus(match, participant), describeMembers(profile));
-  const dealerName = dealer?.seat === participant.seat && members[dealer.memberIndex]?.name;
+  const dealerName =
+    dealer?.seat === participant.seat && members[dealer.memberIndex % members.length]?.name;
   const dealerLabel =
     dealerName &&
     (members.length > 1

@@ -23,6 +23,7 @@ import {
   resolveTeam,
   seatPlayer,
 } from '../../../domain/match/seating';
+import { getMaxPlayerCount } from '../../../domain/scoreSheets/bidsHandSizes';
 import { describeEveningTally, getCompetitorProfiles } from '../../../formatters/matchText';
 import { RecordResultSheet } from '../../../modals/RecordResultSheet';
 import { useSingleCall } from '../../../modals/useSingleCall';
@@ -104,6 +105,10 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
     navigation.replace(result ? 'MatchDetail' : 'LiveMatch', { matchId: match.id });
   });
 
+  const maxPlayerCount = getMaxPlayerCount(rules);
+  const exceedsDeck = (sides: readonly Competitor[]): boolean =>
+    sides.flatMap(listPlayerIds).length > maxPlayerCount;
+
   /** A name that is still in the field is seated first, and never dropped. */
   function runIfValid(action: (sides: readonly Competitor[]) => void): void {
     const typedId = typedName.text.trim() === '' ? undefined : typedName.submitName();
@@ -111,11 +116,14 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
     const sides = typedId ? seatPlayer(seated, typedId, mode) : seated;
     if (typedId) changeSeating(sides);
     setHasTriedToSubmit(true);
+    if (exceedsDeck(sides)) return;
     // One more player can take the match out of the series, which the user should see first.
     if (hasValidRules && isComplete(sides) && !(typedId && joinedSeries)) action(sides);
   }
 
   function describeSeatingError(): string | undefined {
+    if (exceedsDeck(seated))
+      return translate('bids.notice.deckTooSmall', { limit: maxPlayerCount });
     if (!hasTriedToSubmit || isComplete(seated)) return undefined;
     const name = profiles[seated.findIndex(needsPartner)]?.name;
     return name

@@ -21,7 +21,7 @@ export function getDealerMark(
 ): DealerMark | undefined {
   const position = getDealerPosition(match, roundIndex);
   const members = (position && profiles[position.seat]?.members) ?? [];
-  const dealer = position && members[position.memberIndex];
+  const dealer = position && members[position.memberIndex % members.length];
   if (!position || !dealer) return undefined;
   const names = profiles.flatMap((profile) => profile.members.map(({ name }) => name));
   const name = shortenNames(names, MAX_NAME_LENGTH)[names.indexOf(dealer.name)] ?? dealer.name;
