@@ -54,6 +54,27 @@ describe('the rankings', () => {
     expect(screen.getByRole('button', { name: /^1st, Carla & Diego/ })).toBeOnTheScreen();
   });
 
+  test('of rotating partners list the individuals', async () => {
+    const { builder, rummy } = buildHistory();
+    const entrants = builder.records.players;
+    const { id } = builder.addChampionship({
+      game: rummy,
+      entrants,
+      format: { kind: 'rotation', roundCount: 3 },
+    });
+    const competitors = [
+      [0, 3],
+      [1, 2],
+    ].map((pair) => ({ memberIds: pair.map((index) => entrants[index].id) }));
+    builder.addMatch({ game: rummy, competitors, rounds: [[500, 0]], championshipId: id });
+    await openStats(builder);
+    await pressControl('radio', 'Rankings');
+
+    await pickOption(/^Championship/, 'Family Cup');
+
+    expect(screen.getByRole('button', { name: /^1st, Diego, 1 win in 1 match/ })).toBeOnTheScreen();
+  });
+
   test('count team matches only when asked to', async () => {
     await openStats();
     await pressControl('radio', 'Rankings');

@@ -41,6 +41,22 @@ test('pictures of a family', async ({ page }) => {
   expect((await download).suggestedFilename()).toMatch(/^Tallycup - .*\.png$/);
 });
 
+test('pictures of championships', async ({ page }) => {
+  await openPreview(page, addFamilyYear);
+  await tapControl(page, 'radio', 'Championships');
+  for (const [name, screenshotName, title] of [
+    [/^Family Cup/, 'share-standings', / lead$/],
+    [/^Holiday Knockout/, 'share-champion', / won$/],
+  ]) {
+    await tapButton(page, name);
+    await tapButton(page, 'More actions');
+    await tapButton(page, 'Share standings');
+    await savePicture(page, screenshotName, title);
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Back');
+  }
+});
+
 test('pictures of 12 players with long names and a tie', async ({ page }) => {
   await openPreview(page, (builder) => {
     const competitors = builder.addPlayers(

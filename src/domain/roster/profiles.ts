@@ -22,7 +22,7 @@ export interface Profile extends PlayerProfile {
 }
 
 // A match can arrive from another device before the records that it references.
-const MISSING_PLAYER = { name: 'Unknown', color: PLAYER_COLORS[7], initials: '?' };
+const MISSING_PLAYER = { color: PLAYER_COLORS[7], initials: '?' };
 const NO_INITIALS: ReadonlySet<string> = new Set();
 
 const initialsByRoster = new WeakMap<Roster, Map<string, string>>();
@@ -37,7 +37,7 @@ function getRosterInitials(roster: Roster): ReadonlyMap<string, string> {
 
 function getPlayerProfile(roster: Roster, playerId: string): PlayerProfile {
   const player = roster.playersById.get(playerId);
-  if (!player) return { id: playerId, ...MISSING_PLAYER };
+  if (!player) return { id: playerId, name: roster.missingPlayerName, ...MISSING_PLAYER };
   const { id, name, color, icon } = player;
   return { id, name, color, icon, initials: getRosterInitials(roster).get(id) ?? '' };
 }

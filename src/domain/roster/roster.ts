@@ -12,6 +12,8 @@ export interface Roster {
   teamsById: ReadonlyMap<string, Team>;
   /** The teams whose name follows their members, also without `hasSuggestedName`. */
   suggestedNameTeamIds: ReadonlySet<string>;
+  /** The name of a player whose record has not synced yet. */
+  missingPlayerName: string;
 }
 
 function indexCanonicalRecords<T extends Player | Team>(records: readonly T[]): Map<string, T> {
@@ -27,10 +29,19 @@ function indexCanonicalRecords<T extends Player | Team>(records: readonly T[]): 
 }
 
 /** A team with a suggested name gets the name that its members' current names give. */
-export function createRoster(players: readonly Player[], teams: readonly Team[]): Roster {
+export function createRoster(
+  players: readonly Player[],
+  teams: readonly Team[],
+  missingPlayerName = 'Unknown',
+): Roster {
   const playersById = indexCanonicalRecords(players);
   const { teams: namedTeams, suggestedNameTeamIds } = resolveTeamNames(teams, playersById);
-  return { playersById, teamsById: indexCanonicalRecords(namedTeams), suggestedNameTeamIds };
+  return {
+    playersById,
+    teamsById: indexCanonicalRecords(namedTeams),
+    suggestedNameTeamIds,
+    missingPlayerName,
+  };
 }
 
 /** Returns each canonical record once, without those that were merged into another. */

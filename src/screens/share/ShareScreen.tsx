@@ -3,11 +3,14 @@ import { useMemo, type ReactElement } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { HeaderIconButton } from '../../components/IconButton';
 import { AppScreen } from '../../containers/AppScreen';
+import { computeProgress } from '../../domain/championship/progress';
 import type { StackParams, StackScreenProps } from '../../navigation/routes';
+import { selectMatchesByChampionshipId } from '../../store/championships/championshipSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectMatch } from '../../store/records/matchSelectors';
 import { selectStatisticsSource, type StatisticsSource } from '../../store/stats/statsSelectors';
 import { translate } from '../../translations/translate';
+import { createChampionshipPicture } from './championshipPicture';
 import type { PictureContent } from './pictureContent';
 import { createMatchPicture, createRankingsPicture, createYearPicture } from './pictureContents';
 import { SharePreview } from './SharePreview';
@@ -20,19 +23,31 @@ function usePictureContent(
   const match = useAppSelector((state) =>
     subject.kind === 'match' ? selectMatch(state, subject.matchId) : undefined,
   );
+  const linkedMatches = useAppSelector((state) =>
+    subject.kind === 'championship'
+      ? selectMatchesByChampionshipId(state).get(subject.championshipId)
+      : undefined,
+  );
   return useMemo(() => {
     if (!source) return null;
     switch (subject.kind) {
       case 'match':
         return match && !match.deleted ? createMatchPicture(source, match) : null;
-      case 'championship':
-        return null;
+      case 'championship': {
+        const championship = source.championships.find(({ id }) => id === subject.championshipId);
+        if (!championship) return null;
+        const { roster, gamesById } = source;
+        const progress = computeProgress(championship, linkedMatches ?? [], roster);
+        const game = gamesById.get(championship.gameId);
+        const gameName = game?.name ?? translate('matches.unknownGame');
+        return createChampionshipPicture({ championship, progress, roster, gameName }, game);
+      }
       case 'rankings':
         return createRankingsPicture(source, subject);
       case 'year':
         return createYearPicture(source, subject.year);
     }
-  }, [subject, source, match]);
+  }, [subject, source, match, linkedMatches]);
 }
 
 interface YearButtonsProps {

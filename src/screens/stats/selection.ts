@@ -94,8 +94,11 @@ export function resolveSelection(
   source: StatisticsSource,
 ): StatsSelection {
   const { roster, championships } = source;
-  const championshipId =
-    championships.find(({ id }) => id === selection.championshipId)?.id ?? null;
+  const championship = championships.find(({ id }) => id === selection.championshipId);
+  const championshipId = championship?.id ?? null;
+  // Rotating partners rank individuals, who play every match in a pair.
+  const includesTeamMatches =
+    selection.includesTeamMatches || championship?.format.kind === 'rotation';
   const selectedId = resolveId(roster, selection.competitorId);
   const competitorId = isSelectable(source, selectedId)
     ? selectedId
@@ -106,7 +109,6 @@ export function resolveSelection(
     competitorId,
     championshipId,
     ...(isOverview && chooseCompetitor(roster, competitorId)),
-    includesTeamMatches:
-      selection.includesTeamMatches && !isOverview && selection.mode === 'individual',
+    includesTeamMatches: includesTeamMatches && !isOverview && selection.mode === 'individual',
   };
 }

@@ -11,6 +11,7 @@ import type { Team } from '../../domain/records/team';
 import { createRoster, listKeptRecords } from '../../domain/roster/roster';
 import { getGameName } from '../../formatters/gameText';
 import { listTables, type Table } from '../../storage/recordTables';
+import { translate } from '../../translations/translate';
 import { selectGameAliases } from '../games/gameAliases';
 import type { RootState } from '../types';
 import { selectActiveMatches, selectHistoryMatches } from './matchSelectors';
@@ -68,7 +69,9 @@ export function selectIsHistoryLoaded(state: RootState): boolean {
   return state.storage.loadStatus === 'complete';
 }
 
-export const selectRoster = createSelector([selectAllPlayers, selectAllTeams], createRoster);
+export const selectRoster = createSelector([selectAllPlayers, selectAllTeams], (players, teams) =>
+  createRoster(players, teams, translate('common.unknownPlayer')),
+);
 
 function isSelectable(record: Player | Team | Game): boolean {
   return !record.deleted && !record.archived;

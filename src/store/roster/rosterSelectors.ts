@@ -9,6 +9,7 @@ import {
   type UsageById,
 } from '../../domain/roster/usage';
 import { computeRatingHistories } from '../../domain/statistics/ratings';
+import { translate } from '../../translations/translate';
 import { selectGameAliases } from '../games/gameAliases';
 import { selectActiveMatches, selectHistoryMatches } from '../records/matchSelectors';
 import {
@@ -46,7 +47,11 @@ function resolveDeletions<T extends ArchivableRecord>(
 export const selectResolvedRoster = createSelector(
   [selectAllPlayers, selectAllTeams, selectUsage],
   (players, teams, usageById) =>
-    createRoster(resolveDeletions(players, usageById), resolveDeletions(teams, usageById)),
+    createRoster(
+      resolveDeletions(players, usageById),
+      resolveDeletions(teams, usageById),
+      translate('common.unknownPlayer'),
+    ),
 );
 
 function sortUndeleted<T extends ArchivableRecord>(records: T[]): T[] {
