@@ -1,4 +1,4 @@
-const MAX_BYTECODE_BYTES = 6_000_000;
+const MAX_BYTECODE_BYTES = 5_750_000;
 const MAX_ASSET_BYTES = 2_500_000;
 
 export interface BundleReport {

@@ -72,12 +72,6 @@ const STYLE = html`<style>
     border-radius: ${radii.card}px;
     break-inside: avoid;
   }
-  .legend {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 2px 16px;
-    margin-top: 8px;
-  }
   .note {
     color: ${colors.textSecondary};
     font-size: 12px;

@@ -43,7 +43,7 @@ export function renderName({ name, color }: Pick<PlayerProfile, 'name' | 'color'
   return html`<span class="dot" style="background: ${color}"></span>${name}`;
 }
 
-/** A row of large figures, each above its label. */
+/** A row of large metrics, each above its label. */
 export function renderMetrics(metrics: readonly { label: string; value: string }[]): Html {
   return html`<div class="card metrics">
     ${metrics.map(({ label, value }) => html`<div><strong>${value}</strong> ${label}</div>`)}

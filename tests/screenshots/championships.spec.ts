@@ -8,7 +8,14 @@ import { createRoster } from '../../src/domain/roster/roster';
 import { updateChampionship } from '../../src/store/championships/championshipThunks';
 import { updateMatchFields } from '../../src/store/matches/matchThunks';
 import { signInToEmulators } from '../support/emulatorAccount';
-import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getControl,
+  openPreview,
+  saveScreenshot,
+  tapButton,
+  tapControl,
+  tapLocator,
+} from '../support/preview';
 import { createOnlineServices, openDevice } from '../support/syncDevice';
 
 const NAMES = [
@@ -145,7 +152,7 @@ test('conflicts', async ({ page }) => {
     addFixtureMatch(builder, cup, secondFixture, { rounds: [[110, 95]], startedAt });
   });
   await saveScreenshot(page, 'championship-conflicts');
-  await page.getByRole('button', { name: 'Review' }).first().click();
+  await tapLocator(page.getByRole('button', { name: 'Review' }).first());
   await saveScreenshot(page, 'championship-conflict-duplicate');
   await tapButton(page, /^Keep result 1/);
   await tapButton(page, 'Review');
@@ -253,7 +260,7 @@ test('corrected group result and a match on hold', async ({ page }) => {
     addFixtureMatch(builder, cup, getProgress(builder, cup).fixtures[0], { rounds: [[88, 102]] });
   });
   await saveScreenshot(page, 'championship-on-hold');
-  await page.getByRole('button', { name: 'Review' }).first().click();
+  await tapLocator(page.getByRole('button', { name: 'Review' }).first());
   await saveScreenshot(page, 'championship-qualifiers-changed');
 });
 

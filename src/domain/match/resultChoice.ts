@@ -118,6 +118,11 @@ export function requiresSingleWinner({ fixtureId, ruleSnapshot }: Match): boolea
   return fixtureId !== null && ruleSnapshot.requiresSingleWinner;
 }
 
+/** A series awards points by rank, so a winner alone would give all the others second place. */
+export function requiresOrder({ championshipId, fixtureId }: Match): boolean {
+  return championshipId !== null && fixtureId === null;
+}
+
 type ResultError = 'singleWinner' | 'winnerRequired' | 'orderRequired';
 
 export function findResultError(

@@ -4,6 +4,7 @@ import {
   getRuleResult,
   getStoredChoice,
   requiresSingleWinner,
+  requiresOrder,
 } from '../../../domain/match/resultChoice';
 import { getPlayedRounds } from '../../../domain/records/match';
 import { ResultFormSheet } from '../../../modals/ResultFormSheet';
@@ -28,6 +29,7 @@ export function CorrectResultSheet({
       rules={match.ruleSnapshot}
       profiles={profiles}
       requiresSingleWinner={requiresSingleWinner(match)}
+      requiresOrder={requiresOrder(match)}
       hasTotalFields={getPlayedRounds(match).length === 0}
       initialChoice={getStoredChoice(match)}
       getResult={(totals) => getRuleResult(correctResult(match, { totals }, match.updatedAt))}

@@ -12,6 +12,8 @@ import {
   requiresSingleWinner,
   RULE_CHOICE,
   type ResultChoice,
+  findResultError,
+  requiresOrder,
 } from '../../../domain/match/resultChoice';
 import type { Match } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
@@ -52,16 +54,22 @@ export function FinishSheet({
     : describeWinners(preview, profiles);
   const { ruleSnapshot: rules } = match;
   const isSingleWinnerMissing = requiresSingleWinner(match) && winnerCount !== 1;
+  const isOrderMissing =
+    findResultError(choice, result, { requiresOrder: requiresOrder(match) }) === 'orderRequired';
   const hasTieToBreak = result.winnerSeats.length > 1 && !!rules.tieBreakHint;
   const isChoosing =
-    !!manualChoice || result.winnerSeats.length === 0 || hasTieToBreak || isSingleWinnerMissing;
+    !!manualChoice ||
+    result.winnerSeats.length === 0 ||
+    hasTieToBreak ||
+    isSingleWinnerMissing ||
+    isOrderMissing;
   useAnnouncement(headline);
 
   const finishButton = (
     <Button
       variant="action"
       label={translate('matches.live.finish')}
-      isDisabled={isSingleWinnerMissing || isPending}
+      isDisabled={isSingleWinnerMissing || isOrderMissing || isPending}
       onPress={() => finishOnce(options)}
     />
   );
@@ -105,12 +113,16 @@ export function FinishSheet({
       {isSingleWinnerMissing && (
         <Notice tone="warning" message={translate('matches.record.singleWinner')} />
       )}
+      {isOrderMissing && (
+        <Notice tone="warning" message={translate('matches.record.orderRequired')} />
+      )}
       {isChoosing ? (
         <ResultEditor
           profiles={profiles}
           result={result}
           choice={choice}
           requiresSingleWinner={requiresSingleWinner(match)}
+          requiresOrder={requiresOrder(match)}
           onChange={setManualChoice}
         />
       ) : (

@@ -8,7 +8,7 @@ import type { RankingRow } from '../../../domain/statistics/rankings';
 import { translate } from '../../../translations/translate';
 import type { StatsSelection } from '../selection';
 import { useCollapsedRows } from '../useCollapsedRows';
-import { Podium } from './Podium';
+import { RankingsPodium } from './RankingsPodium';
 import { RankingListRow } from './RankingListRow';
 
 const INITIAL_ROW_COUNT = 10;
@@ -42,7 +42,7 @@ export function Rankings({
   );
   return (
     <Column $gap={12}>
-      {rows.some(({ winCount }) => winCount > 0) && <Podium rows={rows} />}
+      {rows.some(({ winCount }) => winCount > 0) && <RankingsPodium rows={rows} />}
       <Column>
         <Row>
           <Fill>
