@@ -20,8 +20,8 @@ const ALLOWED_IMPORTS = {
   formatters: ['translations'],
   theme: [],
   translations: [],
-  // The selectors give ready-made games their translated names.
-  store: ['sync', 'storage', 'services', 'formatters/gameText.ts'],
+  // The selectors give ready-made games and missing players their translated names.
+  store: ['sync', 'storage', 'services', ...TEXT_LAYERS],
   sync: ['services'],
   storage: ['services'],
   adapters: ['services'],

@@ -71,7 +71,9 @@ export const CategoryGrid = memo(function CategoryGrid({
   const [width, setWidth] = useState(windowWidth - 2 * gutter);
   const cellScroller = useRef<ScrollView>(null);
   const { offsetX, onScroll } = useScrollOffset();
-  const headerStyle = { transform: [{ translateX: Animated.multiply(offsetX, -1) }] };
+  const headerStyle = {
+    transform: [{ translateX: offsetX.interpolate({ inputRange: [0, 1], outputRange: [0, -1] }) }],
+  };
 
   const rows = listGridRows(view, activeSeat);
   const textScale = Math.max(1, Math.min(fontScale, MAX_GRID_FONT_SCALE));
