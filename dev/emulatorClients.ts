@@ -9,7 +9,7 @@ import { EMULATOR_PROJECT_ID } from './project';
 interface EmulatorOptions {
   persistence: Persistence;
   host?: string;
-  /** Firebase keeps one login per app name, so each simulated device needs its own. */
+  /** Firebase keeps one Auth user per app name, so each simulated device needs its own. */
   appName?: string;
 }
 

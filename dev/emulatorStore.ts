@@ -17,16 +17,16 @@ export interface EmulatorStore {
 
 /** A signed-in device without screens. It syncs only when `syncNow` is dispatched. */
 export async function openEmulatorStore(
-  login: SignInFields,
+  credentials: SignInFields,
   overrides: Partial<Services> = {},
 ): Promise<EmulatorStore> {
   const clients = connectToEmulators({ persistence: inMemoryPersistence, appName: randomUUID() });
   const services = createOfflineServices({ ...createFirebaseServices(clients), ...overrides });
-  await services.auth.signIn(login);
+  await services.auth.signIn(credentials);
   const ownerId = clients.auth.currentUser?.uid;
-  if (!ownerId) throw new Error(`auth.currentUser is null after signing in ${login.email}`);
+  if (!ownerId) throw new Error(`auth.currentUser is null after signing in ${credentials.email}`);
 
   const store = createAppStore(services);
-  await store.dispatch(openSession({ id: ownerId, email: login.email, displayName: '' }));
+  await store.dispatch(openSession({ id: ownerId, email: credentials.email, displayName: '' }));
   return { store, services, ownerId };
 }

@@ -1,4 +1,8 @@
-/** The `demo-` prefix makes the emulators refuse to reach any real project. */
+/** The `demo-` prefix makes the emulators reject requests for any real project. */
 export const EMULATOR_PROJECT_ID = 'demo-tallycup';
 
-export const TEST_LOGIN = { displayName: 'Ana', email: 'ana@example.test', password: 'game-night' };
+export const TEST_CREDENTIALS = {
+  displayName: 'Ana',
+  email: 'ana@example.test',
+  password: 'game-night',
+};

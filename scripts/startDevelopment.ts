@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import qrCode from 'qrcode-terminal';
 import { getPorts } from '../dev/ports';
-import { TEST_LOGIN } from '../dev/project';
-import { seedTestLogin } from '../dev/seedTestLogin';
+import { TEST_CREDENTIALS } from '../dev/project';
+import { seedTestAccount } from '../dev/seedTestAccount';
 import { prepareEmulators } from './emulators';
 
 const DATA_DIRECTORY = 'dev/emulator-data';
@@ -67,7 +67,7 @@ function printInstructions(port: number): void {
       '                 An iPhone also needs `npx expo login` and `npm run dev -- --online`',
     );
   console.log(`Browser preview: http://localhost:${port}`);
-  console.log(`Test login:      ${TEST_LOGIN.email} / ${TEST_LOGIN.password}\n`);
+  console.log(`Test login:      ${TEST_CREDENTIALS.email} / ${TEST_CREDENTIALS.password}\n`);
 }
 
 async function startDevelopment(): Promise<void> {
@@ -98,7 +98,7 @@ async function startDevelopment(): Promise<void> {
       'Waiting on',
     ),
   ]);
-  await seedTestLogin();
+  await seedTestAccount();
   printInstructions(port);
 }
 

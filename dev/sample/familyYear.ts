@@ -64,7 +64,7 @@ function playRounds(
 }
 
 /** Adds a dominoes championship, and plays up to `fixtureCount` fixtures on the day it is created. */
-function addDominoesCup(
+function addDominoesChampionship(
   builder: RecordBuilder,
   options: ChampionshipOptions,
   dayCountAgo: number,
@@ -141,8 +141,13 @@ export function addFamilyYear(builder: RecordBuilder): void {
 
   for (const { game } of games.filter(({ key }) => key === 'dominoes')) {
     const format = { kind: 'knockout', hasThirdPlaceMatch: true } as const;
-    addDominoesCup(builder, { name: 'Holiday Knockout', game, entrants: players, format }, 42, 8);
-    addDominoesCup(builder, { name: 'Family Cup', game, entrants: teams }, 7, 4);
+    addDominoesChampionship(
+      builder,
+      { name: 'Holiday Knockout', game, entrants: players, format },
+      42,
+      8,
+    );
+    addDominoesChampionship(builder, { name: 'Family Cup', game, entrants: teams }, 7, 4);
     builder.addMatch({
       game,
       competitors: teams.slice(0, 2),

@@ -10,7 +10,7 @@ import { createBaseRecord, SCHEMA_VERSION } from '../../src/domain/records/base'
 import type { RecordSet, SyncedRecord } from '../../src/domain/records/collections';
 import { decodePayload, encodePayload, readChunks, writeChunks } from './payload';
 import { readAccountState, readRevision } from './records';
-import { createRefusal } from './refusals';
+import { createFunctionError } from './functionErrors';
 
 // Unpublished chunks that are younger may belong to a call that is still running.
 const STALE_CHUNK_AGE_MS = 2 * FUNCTION_TIMEOUT_SECONDS * 1_000;
@@ -102,11 +102,11 @@ export async function writeBackup(
 
 export async function readBackup(account: DocumentReference, id: string): Promise<RecordSet> {
   const backup = await getBackupReference(account, id).get();
-  if (!backup.exists) throw createRefusal('backupNotFound', `No backup has backupId "${id}"`);
+  if (!backup.exists) throw createFunctionError('backupNotFound', `No backup has backupId "${id}"`);
 
   const schemaVersion = Number(backup.get('schemaVersion'));
   if (schemaVersion > SCHEMA_VERSION) {
-    throw createRefusal(
+    throw createFunctionError(
       'newerSchemaVersion',
       `Backup "${id}" has schemaVersion ${schemaVersion}; the maximum is ${SCHEMA_VERSION}`,
     );
@@ -116,7 +116,7 @@ export async function readBackup(account: DocumentReference, id: string): Promis
     return decodePayload(payload);
   } catch (error) {
     warn(`Could not decode ${backup.ref.path}`, error);
-    throw createRefusal('backupUnreadable', `The payload of backup "${id}" is invalid`);
+    throw createFunctionError('backupUnreadable', `The payload of backup "${id}" is invalid`);
   }
 }
 
@@ -125,7 +125,7 @@ export async function backUpAccount(account: DocumentReference, now: number): Pr
   // A backup that is published during or after the deletion of its account would be left behind.
   async function requireAccount(transaction: Transaction): Promise<void> {
     if ((await readRevision(transaction, account)) === 0 && revision > 0)
-      throw createRefusal('sessionExpired', `${account.path} was deleted during the backup`);
+      throw createFunctionError('sessionExpired', `${account.path} was deleted during the backup`);
   }
   return writeBackup(account, { records, kind: 'manual', now, extendTransaction: requireAccount });
 }

@@ -10,9 +10,9 @@ import {
 import * as z from 'zod';
 import { FUNCTION_TIMEOUT_SECONDS, restoreRequestSchema } from '../../src/domain/backup/schemas';
 import { backUpAccount } from './backups';
-import { deleteAccountAndLogin } from './deletion';
-import { getLoginStatus } from './logins';
-import { createRefusal } from './refusals';
+import { deleteAccountAndAuthUser } from './deletion';
+import { getAuthUserStatus } from './authUsers';
+import { createFunctionError } from './functionErrors';
 import { restoreAccount } from './restore';
 
 const OPTIONS: CallableOptions = {
@@ -36,7 +36,7 @@ function parseCall<Input>(
   { auth, data }: CallableRequest<unknown>,
   inputSchema: z.ZodType<Input>,
 ): Call<Input> {
-  if (!auth) throw createRefusal('sessionExpired', 'The request has no ID token');
+  if (!auth) throw createFunctionError('sessionExpired', 'The request has no ID token');
   const result = inputSchema.safeParse(data);
   if (!result.success) throw new HttpsError('invalid-argument', z.prettifyError(result.error));
   return {
@@ -46,25 +46,25 @@ function parseCall<Input>(
   };
 }
 
-async function requireValidLogin(token: DecodedIdToken): Promise<void> {
-  const status = await getLoginStatus(getAuth(), token);
+async function requireValidAuthUser(token: DecodedIdToken): Promise<void> {
+  const status = await getAuthUserStatus(getAuth(), token);
   if (status !== 'valid')
-    throw createRefusal('sessionExpired', `Login "${token.uid}" is ${status}`);
+    throw createFunctionError('sessionExpired', `Auth user "${token.uid}" is ${status}`);
 }
 
 export const createBackup = onCall<unknown>(OPTIONS, async (request) => {
   const { account, token } = parseCall(request, z.null());
-  await requireValidLogin(token);
+  await requireValidAuthUser(token);
   await backUpAccount(account, Date.now());
 });
 
 export const restoreBackup = onCall<unknown>(OPTIONS, async (request) => {
   const { account, token, input } = parseCall(request, restoreRequestSchema);
-  await requireValidLogin(token);
+  await requireValidAuthUser(token);
   await restoreAccount(account, input, Date.now);
 });
 
 export const deleteAccount = onCall<unknown>(OPTIONS, async (request) => {
   const { account, token } = parseCall(request, z.null());
-  await deleteAccountAndLogin(account, getAuth(), token.auth_time, Date.now());
+  await deleteAccountAndAuthUser(account, getAuth(), token.auth_time, Date.now());
 });

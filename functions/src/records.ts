@@ -11,7 +11,7 @@ import {
   type RecordSet,
 } from '../../src/domain/records/collections';
 import { parseRecord } from '../../src/domain/records/migrations';
-import { createRefusal } from './refusals';
+import { createFunctionError } from './functionErrors';
 
 // A snapshot takes several times the memory of its record, so only one page is held at a time.
 const PAGE_SIZE = 1_000;
@@ -27,7 +27,7 @@ export async function readRevision(
 ): Promise<number> {
   const snapshot = await transaction.get(account);
   if (snapshot.get('isDeleting') === true)
-    throw createRefusal('deletionPending', `${account.path} has isDeleting set`);
+    throw createFunctionError('deletionPending', `${account.path} has isDeleting set`);
   return Number(snapshot.get('revision') ?? 0);
 }
 
@@ -41,7 +41,7 @@ function parseDocument<Name extends CollectionName>(
 
   if (result.reason === 'newerSchema') {
     const schemaVersion = Number(document.get('schemaVersion'));
-    throw createRefusal(
+    throw createFunctionError(
       'newerSchemaVersion',
       `${document.ref.path} has schemaVersion ${schemaVersion}; the maximum is ${SCHEMA_VERSION}`,
     );

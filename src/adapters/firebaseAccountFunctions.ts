@@ -3,7 +3,7 @@ import { FunctionsError, httpsCallable, type Functions } from 'firebase/function
 import {
   backupSummarySchema,
   FUNCTION_TIMEOUT_SECONDS,
-  refusalSchema,
+  functionErrorSchema,
 } from '../domain/backup/schemas';
 import { AccountError, type AccountFunctions } from '../services/accountFunctions';
 
@@ -18,8 +18,10 @@ export function createFirebaseAccountFunctions(
     try {
       await httpsCallable(functions, name, { timeout: CALL_TIMEOUT_MS })(data);
     } catch (error) {
-      const refusal = refusalSchema.safeParse(error instanceof FunctionsError && error.details);
-      throw new AccountError(refusal.data?.reason ?? 'unknown', { cause: error });
+      const errorDetails = functionErrorSchema.safeParse(
+        error instanceof FunctionsError && error.details,
+      );
+      throw new AccountError(errorDetails.data?.reason ?? 'unknown', { cause: error });
     }
   }
 

@@ -41,7 +41,7 @@ const ERROR_CODES: Partial<Record<string, RemoteErrorCode>> = {
 
 const CONTENTION_CODES = ['aborted', 'already-exists'];
 // The lite SDK derives its code from the HTTP status. 400 is a moved revision or an invalid record,
-// and 403 is an ended login or a record that the rules refuse. The account document tells which.
+// and 403 is an invalid ID token or a record that the rules reject. The account document tells which.
 const AMBIGUOUS_CODES = ['failed-precondition', 'invalid-argument', 'permission-denied'];
 
 function rethrowAsRemoteError(error: unknown): never {

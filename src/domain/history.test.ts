@@ -71,14 +71,14 @@ test('a date range includes its first and last days whole', () => {
 });
 
 test('a match must satisfy every filter', () => {
-  const match = addMatch({ championshipId: 'cup' });
+  const match = addMatch({ championshipId: 'championship' });
   addMatch();
-  addMatch({ championshipId: 'cup', game: builder.addGame('uno') });
-  addMatch({ championshipId: 'cup', competitors: [ben, carla] });
+  addMatch({ championshipId: 'championship', game: builder.addGame('uno') });
+  addMatch({ championshipId: 'championship', competitors: [ben, carla] });
 
-  expect(listMatches({ gameId: game.id, playerId: ana.id, championshipId: 'cup' })).toEqual([
-    match,
-  ]);
+  expect(
+    listMatches({ gameId: game.id, playerId: ana.id, championshipId: 'championship' }),
+  ).toEqual([match]);
 });
 
 test('combined filters visit each match once', () => {

@@ -13,7 +13,7 @@ import { getLeastUsedColor } from '../domain/roster/colors';
 import { pickChangedFields } from '../domain/roster/formChanges';
 import { createPlayerFormSchema } from '../domain/roster/formSchemas';
 import { previewInitials } from '../domain/roster/initials';
-import { listKeptRecords, type Roster } from '../domain/roster/roster';
+import { listCanonicalRecords, type Roster } from '../domain/roster/roster';
 import { translate } from '../translations/translate';
 import { FormSheet } from './FormSheet';
 import type { MenuItem } from './MenuSheet';
@@ -41,7 +41,7 @@ export function PlayerFormSheet({
   onSave,
   onClose,
 }: PlayerFormSheetProps): ReactElement {
-  const players = listKeptRecords(roster.playersById).filter(({ deleted }) => !deleted);
+  const players = listCanonicalRecords(roster.playersById).filter(({ deleted }) => !deleted);
   const usedColors = players.map(({ color }) => color);
   // A sync can change `player` while the form is open.
   const [initialFields] = useState<PlayerFields>(() => ({

@@ -18,7 +18,7 @@ import type { Team, TeamFields } from '../domain/records/team';
 import { pickChangedFields } from '../domain/roster/formChanges';
 import { getProfile } from '../domain/roster/profiles';
 import { createTeamFormSchema } from '../domain/roster/formSchemas';
-import { listKeptRecords, resolveId, type Roster } from '../domain/roster/roster';
+import { listCanonicalRecords, resolveId, type Roster } from '../domain/roster/roster';
 import { findTeamByMembers, suggestTeamName } from '../domain/roster/teamLineup';
 import { translate, translateFormError } from '../translations/translate';
 import { FormSheet } from './FormSheet';
@@ -83,7 +83,7 @@ export function TeamFormSheet({
   }, [suggestedName, getValues, setValue]);
 
   const players = sortByName(
-    listKeptRecords(roster.playersById).filter(
+    listCanonicalRecords(roster.playersById).filter(
       ({ id, deleted, archived }) => memberIds.includes(id) || (!deleted && !archived),
     ),
   );

@@ -1,7 +1,7 @@
-import type { BackupSummary, RefusalReason, RestoreRequest } from '../domain/backup/schemas';
+import type { BackupSummary, FunctionErrorReason, RestoreRequest } from '../domain/backup/schemas';
 
 /** With `unknown`, the request may or may not have taken effect. */
-export type AccountErrorCode = RefusalReason | 'offline' | 'syncFailed' | 'unknown';
+export type AccountErrorCode = FunctionErrorReason | 'offline' | 'syncFailed' | 'unknown';
 
 export class AccountError extends Error {
   readonly code: AccountErrorCode;

@@ -25,14 +25,14 @@ export function getAuthErrorCode(error: unknown): AuthErrorCode {
   return error instanceof AuthError ? error.code : 'unknown';
 }
 
-/** True only if Auth itself has refused the login, as opposed to an outage or a missing login. */
-export function isLoginRejection(error: unknown): boolean {
+/** True only if Auth itself has rejected the user, as opposed to an outage or no stored user. */
+export function isAuthRejection(error: unknown): boolean {
   return ['sessionExpired', 'accountDisabled'].includes(getAuthErrorCode(error));
 }
 
 /** Every request rejects with an `AuthError`. */
 export interface AuthService {
-  /** Calls `listener` once the stored login is known, then on each change. Returns an unsubscriber. */
+  /** Calls `listener` once the stored user is known, then on each change. Returns an unsubscriber. */
   subscribe: (listener: (account: Account | null) => void) => () => void;
   signIn: (fields: SignInFields) => Promise<void>;
   /** Creates and signs in an account without a name. */
@@ -42,7 +42,7 @@ export interface AuthService {
   updateDisplayName: (displayName: string) => Promise<void>;
   reauthenticate: (password: string) => Promise<void>;
   updatePassword: (newPassword: string) => Promise<void>;
-  /** Rejects with `sessionExpired` or `accountDisabled` if the login is no longer valid. */
+  /** Rejects with `sessionExpired` or `accountDisabled` if the Auth user is no longer valid. */
   refreshToken: () => Promise<void>;
   /** Fetches the name that another device may have changed. Rejects as `refreshToken` does. */
   reloadAccount: () => Promise<void>;

@@ -58,7 +58,7 @@ export interface RemoteDatabase {
   listChanges: (ownerId: string, query: ChangeQuery) => Promise<ChangePage>;
   /**
    * Stores all `writes` as revision `baseRevision + 1`, or none: `conflict` if the revision has
-   * moved, and `rejected` if the server refuses one of the records.
+   * moved, and `rejected` if the server rejects one of the records.
    */
   commitRecords: (
     ownerId: string,

@@ -3,7 +3,7 @@ import { accountSchema, GUEST_OWNER_ID, type Account } from '../domain/account';
 import { readJsonValue, writeJsonValue, type StorageServices } from './jsonValues';
 import { getStorageKey } from './shardFormat';
 
-// Firebase reports its stored login only after a network request, which can hang on a bad
+// Firebase reports its stored Auth user only after a network request, which can hang on a bad
 // connection. This copy lets the app open the account's data at once.
 const SESSION_KEY = getStorageKey('session');
 const EXPIRED_ACCOUNT_KEY = getStorageKey('expiredAccount');

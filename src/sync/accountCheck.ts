@@ -1,11 +1,11 @@
 import type { Account } from '../domain/account';
-import { isLoginRejection } from '../services/auth';
+import { isAuthRejection } from '../services/auth';
 import { REQUEST_TIMEOUT_MS, sendRequest } from './requests';
 import type { SyncContext } from './syncContext';
 
 /**
  * Saves a name that is still pending, and with `isFullCheck` reloads the account. Rejects only if
- * Auth rejects the login: the ID token works while Auth is down, so the sync can go on.
+ * Auth rejects the user: the ID token works while Auth is down, so the sync can go on.
  */
 export async function checkAccount(
   { services, signal, isFullCheck }: SyncContext,
@@ -17,7 +17,7 @@ export async function checkAccount(
     if (hasPendingName)
       await sendRequest(() => auth.updateDisplayName(displayName), REQUEST_TIMEOUT_MS, signal);
   } catch (error) {
-    if (isLoginRejection(error)) throw error;
+    if (isAuthRejection(error)) throw error;
     logger.error('The account check failed', error);
   }
 }

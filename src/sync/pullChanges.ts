@@ -30,8 +30,8 @@ export class DeletionPendingError extends Error {
   }
 }
 
-/** Rejects if the login has been disabled or deleted, which its ID token outlives by an hour. */
-export function verifyLogin({ services, signal }: SyncContext): Promise<void> {
+/** Rejects if the Auth user has been disabled or deleted, which its ID token outlives by an hour. */
+export function verifyAuthUser({ services, signal }: SyncContext): Promise<void> {
   return sendRequest(services.auth.refreshToken, REQUEST_TIMEOUT_MS, signal);
 }
 
@@ -137,7 +137,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   if (head.isDeleting) throw new DeletionPendingError();
 
   if (hasLostCommits(replica.getCursor(), head)) {
-    await verifyLogin(context);
+    await verifyAuthUser(context);
     // The account still exists, so the server has lost commits that this device can supply.
     replica.markAllPending();
     // This also drops `writerId`, whose stale entry lets the other devices notice the loss too.

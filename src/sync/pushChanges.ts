@@ -2,13 +2,13 @@ import { getJsonBytes } from '../domain/jsonBytes';
 import { RECORD_SCHEMAS, type SyncedRecord } from '../domain/records/collections';
 import { getDocumentPath, indexByPath } from '../domain/syncCursor';
 import type { RecordWrite } from '../services/remoteDatabase';
-import { verifyLogin } from './pullChanges';
+import { verifyAuthUser } from './pullChanges';
 import { sendRequest, TRANSFER_TIMEOUT_MS } from './requests';
 import { yieldPeriodically, type SyncContext } from './syncContext';
 
 const MAX_BATCH_RECORD_COUNT = 200;
 const MAX_BATCH_BYTES = 2_000_000;
-/** Bounds the requests of one sync while the server refuses everything. */
+/** Bounds the requests of one sync while the server rejects everything. */
 const MAX_REJECTION_COUNT = 10;
 const REJECTION_RETRY_DELAY_MS = 5 * 60_000;
 const WRITER_ID_LENGTH = 13;
@@ -92,7 +92,7 @@ async function commitBatch(
   const baseRevision = cursor.lastPulledRevision;
   const writerId = cursor.writerId ?? services.createId().slice(0, WRITER_ID_LENGTH);
   // A deleted account also has revision 0.
-  if (baseRevision === 0) await verifyLogin(context);
+  if (baseRevision === 0) await verifyAuthUser(context);
 
   const result = await sendRequest(
     () => services.remoteDatabase.commitRecords(ownerId, { baseRevision, writerId, writes }),
@@ -133,7 +133,7 @@ export async function pushChanges(context: SyncContext): Promise<'complete' | 'c
     if (result === 'committed') {
       maxRecordCount = Math.min(MAX_BATCH_RECORD_COUNT, 2 * maxRecordCount);
     } else if (secondWrite) {
-      // The server does not say which record it refuses, so the batch is halved until one is left.
+      // The server does not say which record it rejects, so the batch is halved until one is left.
       maxRecordCount = Math.floor(batch.pendingWrites.length / 2);
     } else {
       rejectedWrites.set(firstWrite.record, firstWrite);

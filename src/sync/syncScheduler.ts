@@ -9,7 +9,7 @@ const MAX_RETRY_DELAY_MS = 10 * 60_000;
 
 export interface SyncRequest {
   signal: AbortSignal;
-  /** Also reads the connection's state, checks the login and sends rejected records again. */
+  /** Also reads the connection's state, checks the Auth user and sends rejected records again. */
   isFullCheck: boolean;
 }
 

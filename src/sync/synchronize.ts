@@ -1,6 +1,6 @@
 import { AuthError, type AuthErrorCode } from '../services/auth';
 import { RemoteError, type RemoteErrorCode } from '../services/remoteDatabase';
-import { DeletionPendingError, pullChanges, verifyLogin } from './pullChanges';
+import { DeletionPendingError, pullChanges, verifyAuthUser } from './pullChanges';
 import { RejectedRecordsError, pushChanges } from './pushChanges';
 import type { SyncContext } from './syncContext';
 
@@ -29,13 +29,13 @@ async function exchangeChanges(context: SyncContext): Promise<void> {
   throw new Error(`The push met a conflict in all of ${MAX_ATTEMPT_COUNT} attempts`);
 }
 
-/** After the database has refused the ID token, this gets a new one and tries once more. */
+/** After the database has rejected the ID token, this gets a new one and tries once more. */
 export async function synchronize(context: SyncContext): Promise<void> {
   try {
     await exchangeChanges(context);
   } catch (error) {
     if (getSyncErrorCode(error) !== 'unauthorized') throw error;
-    await verifyLogin(context);
+    await verifyAuthUser(context);
     await exchangeChanges(context);
   }
 }

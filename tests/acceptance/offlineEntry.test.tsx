@@ -12,20 +12,20 @@ function setOnline(device, isOnline) {
   return act(async () => device.network.setOnline(isOnline));
 }
 
-/** Signs up, and enters a match with one round in airplane mode. Returns the login. */
+/** Signs up, and enters a match with one round in airplane mode. Returns the credentials. */
 async function enterMatchOffline(device) {
-  const login = await signUp(device);
+  const credentials = await signUp(device);
   await setOnline(device, false);
   await startMatch('Dominoes', ['Ana', 'Ben']);
   await addRound(60, 20);
   await pressButton('Back');
   await waitForSyncStatus('Offline, 4 changes waiting');
-  return login;
+  return credentials;
 }
 
-async function signInAndSync(device, login) {
+async function signInAndSync(device, credentials) {
   await renderApp(device);
-  await submitSignIn(login);
+  await submitSignIn(credentials);
   await waitForSyncStatus('Synced');
 }
 
@@ -37,11 +37,11 @@ async function expectMatchWithRound() {
 
 test('acceptance 7: a match that was entered offline appears on a second device', async () => {
   const firstDevice = createEmulatorDevice();
-  const login = await enterMatchOffline(firstDevice);
+  const credentials = await enterMatchOffline(firstDevice);
 
   await setOnline(firstDevice, true);
   await waitForSyncStatus('Synced');
-  await signInAndSync(createEmulatorDevice(), login);
+  await signInAndSync(createEmulatorDevice(), credentials);
 
   await expectMatchWithRound();
 });

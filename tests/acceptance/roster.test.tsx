@@ -25,7 +25,7 @@ test('acceptance 2: "ana" is rejected as a duplicate of "Ana"', async () => {
   expect(screen.getAllByRole('button', { name: /^ana, /i })).toHaveLength(1);
 });
 
-test('acceptance 4: a custom game without negatives refuses −5', async () => {
+test('acceptance 4: a custom game without negatives rejects −5', async () => {
   await signUp();
   await openTab('Games');
   await pressButton('New game');

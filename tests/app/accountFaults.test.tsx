@@ -53,7 +53,7 @@ test.each([403, 429, 500, 503])(
       return { firebaseApp: clients.auth.app, services };
     }
     const firstStart = connectDevice();
-    const login = await signUp(firstStart.services);
+    const credentials = await signUp(firstStart.services);
     screen.unmount();
     await deleteApp(firstStart.firebaseApp);
     const sendRequest = fetch;
@@ -71,13 +71,13 @@ test.each([403, 429, 500, 503])(
     expect(screen.getByRole('button', { name: 'New match' })).toBeOnTheScreen();
     fetchSpy.mockRestore();
     await pressButton('Sign in again');
-    await submitSignIn(login);
+    await submitSignIn(credentials);
     expect(await waitForSyncStatus('Synced')).toBeOnTheScreen();
   },
 );
 
 describe('an open match', () => {
-  test('goes on under a sign-in banner while Firestore refuses a valid login', async () => {
+  test('goes on under a sign-in banner while Firestore rejects a valid Auth user', async () => {
     const subscribeToForeground = jest.fn(() => () => {});
     const { remoteDatabase } = await renderSyncedApp({ subscribeToForeground });
     await pressButton(/^Dominoes/);
@@ -114,10 +114,10 @@ describe('an open match', () => {
 describe('after a change on another device', () => {
   async function signUpOnTwoDevices() {
     const device = createEmulatorDevice();
-    const login = await signUp(device);
+    const credentials = await signUp(device);
     await waitForSyncStatus('Synced');
     let otherDevice;
-    await act(async () => (otherDevice = await signInToEmulators(login)));
+    await act(async () => (otherDevice = await signInToEmulators(credentials)));
     return { device, otherDevice };
   }
 

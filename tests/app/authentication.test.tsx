@@ -3,7 +3,7 @@ import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { AuthError } from '../../src/services/auth';
 import { fillField, pressButton, renderApp, renderOfflineApp } from '../support/app';
 import { createEmulatorDevice, submitSignIn } from '../support/emulatorDevice';
-import { createLogin, registerLogin } from '../support/logins';
+import { createCredentials, registerAuthUser } from '../support/authUsers';
 
 function renderSignedOutApp(authOverrides = {}) {
   const subscribe = (listener) => {
@@ -26,9 +26,9 @@ async function submitSignUp({ displayName, email, password }) {
 }
 
 test('signing in ignores spaces around the e-mail', async () => {
-  const login = await registerLogin();
+  const credentials = await registerAuthUser();
   await renderApp(createEmulatorDevice());
-  await submitSignIn({ ...login, email: ` ${login.email} ` });
+  await submitSignIn({ ...credentials, email: ` ${credentials.email} ` });
 
   expect(await screen.findByRole('tab', { name: 'Matches' })).toBeOnTheScreen();
 });
@@ -38,7 +38,7 @@ test.each([
   ['an unknown e-mail', { email: 'nobody@example.test' }],
 ])('%s gets the neutral error', async (_title, changes) => {
   await renderApp(createEmulatorDevice());
-  await submitSignIn({ ...(await registerLogin()), ...changes });
+  await submitSignIn({ ...(await registerAuthUser()), ...changes });
 
   expect(
     await screen.findByRole('alert', { name: 'E-mail or password incorrect.' }),
@@ -47,7 +47,7 @@ test.each([
 
 test('signing up with an e-mail in use says so', async () => {
   await renderApp(createEmulatorDevice());
-  await submitSignUp(await registerLogin());
+  await submitSignUp(await registerAuthUser());
 
   expect(await screen.findByRole('alert', { name: /already has an account/ })).toBeOnTheScreen();
 });
@@ -58,9 +58,9 @@ test.each([
   ['a 41-character name', { displayName: 'x'.repeat(41) }, 'Use at most 40 characters.'],
   ['an e-mail without a domain', { email: 'ana' }, /^Enter an e-mail address/],
   ['a comma in the domain', { email: 'ana@gmail,com' }, /^Enter an e-mail address/],
-])('signing up refuses %s', async (_title, changes, expectedMessage) => {
+])('signing up rejects %s', async (_title, changes, expectedMessage) => {
   await renderSignedOutApp();
-  await submitSignUp({ ...createLogin(), ...changes });
+  await submitSignUp({ ...createCredentials(), ...changes });
 
   expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
 });
@@ -70,7 +70,7 @@ test.each([
   ['tooManyAttempts', /^Too many attempts/],
 ])('the sign-in error %s is explained', async (code, expectedMessage) => {
   await renderSignedOutApp({ signIn: () => Promise.reject(new AuthError(code)) });
-  await submitSignIn(createLogin());
+  await submitSignIn(createCredentials());
 
   expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
 });

@@ -30,8 +30,12 @@ async function fillNewChampionship(playerCount, formatName) {
 async function openChampionship({ names = NAMES.slice(0, 4), format, addResults, overrides }) {
   const builder = new RecordBuilder();
   const entrants = builder.addPlayers(...names);
-  const cup = builder.addChampionship({ game: builder.addGame('dominoes'), entrants, format });
-  addResults?.(builder, cup);
+  const championship = builder.addChampionship({
+    game: builder.addGame('dominoes'),
+    entrants,
+    format,
+  });
+  addResults?.(builder, championship);
   await renderOfflineApp(builder.records, overrides);
   await pressControl('radio', 'Championships');
   await pressButton(/^Family Cup/);
@@ -132,7 +136,7 @@ describe('from the form to the champion', () => {
   });
 });
 
-test('the form refuses fewer than three entrants', async () => {
+test('the form rejects fewer than three entrants', async () => {
   await fillNewChampionship(2, 'Knockout');
 
   await pressButton('Create championship');
@@ -190,10 +194,10 @@ test('a corrected semi-final asks about the final, which stays in History', asyn
 
 test('the organiser picks which of two results of a fixture to keep', async () => {
   await openChampionship({
-    addResults(builder, cup) {
-      const [fixture] = getProgress(builder, cup).fixtures;
-      addFixtureMatch(builder, cup, fixture, { rounds: [[104, 77]], startedAt: 1_000 });
-      addFixtureMatch(builder, cup, fixture, { rounds: [[50, 101]] });
+    addResults(builder, championship) {
+      const [fixture] = getProgress(builder, championship).fixtures;
+      addFixtureMatch(builder, championship, fixture, { rounds: [[104, 77]], startedAt: 1_000 });
+      addFixtureMatch(builder, championship, fixture, { rounds: [[50, 101]] });
     },
   });
   expect(screen.getByLabelText(/^1st, Ana, played 1/)).toBeOnTheScreen();
@@ -210,8 +214,8 @@ function openTiedGroups() {
   return openChampionship({
     names: NAMES,
     format: GROUPS,
-    addResults: (builder, cup) =>
-      playFixtures(builder, cup, Infinity, ({ groupIndex }, index) => ({
+    addResults: (builder, championship) =>
+      playFixtures(builder, championship, Infinity, ({ groupIndex }, index) => ({
         rounds: [groupIndex === 0 ? [100, 100] : [104, 60 + index]],
       })),
   });
@@ -265,7 +269,9 @@ test.each([
 });
 
 test('changing the points for a win updates the table', async () => {
-  await openChampionship({ addResults: (builder, cup) => playFixtures(builder, cup, 1) });
+  await openChampionship({
+    addResults: (builder, championship) => playFixtures(builder, championship, 1),
+  });
 
   await pressButton('More actions');
   await pressButton('Edit championship');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getFrontLayer, fillField, openTab, pressButton, renderApp } from '../support/app';
 import { createEmulatorDevice, submitSignIn, waitForSyncStatus } from '../support/emulatorDevice';
 import { createGuestStorage, listGuestKeys } from '../support/guestDevice';
-import { createLogin, registerLogin } from '../support/logins';
+import { createCredentials, registerAuthUser } from '../support/authUsers';
 import { addRound, startMatch, typeEntries } from '../support/matchActions';
 
 const RUNNING_MATCH = /Ana leads by 18/;
@@ -50,7 +50,7 @@ async function submitSignUp({ displayName, email, password }) {
 test('signing up keeps the running match', async () => {
   await renderGuestSettings();
 
-  await submitSignUp(createLogin());
+  await submitSignUp(createCredentials());
 
   expect(await screen.findByRole('button', { name: RUNNING_MATCH })).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test('signing up keeps the scores that were typed and not saved', async () => {
   await renderApp(services);
   await openTab('Settings');
 
-  await submitSignUp(createLogin());
+  await submitSignUp(createCredentials());
 
   await pressButton(RUNNING_MATCH);
   await pressButton(/round 2/);
@@ -74,7 +74,7 @@ test('signing up keeps the scores that were typed and not saved', async () => {
 test('matches that were declined at sign-in can be added from Settings', async () => {
   await renderGuestSettings();
   await pressButton('Sign in');
-  await submitSignIn(await registerLogin());
+  await submitSignIn(await registerAuthUser());
   await screen.findByText('2 matches · 2 players · 1 game');
   await pressButton('Not now');
   await screen.findByText(/^No matches yet\./);

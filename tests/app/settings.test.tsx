@@ -26,7 +26,7 @@ async function signUpWithFailingCall(name, code = 'unknown') {
   const call = jest
     .spyOn(device.accountFunctions, name)
     .mockRejectedValueOnce(new AccountError(code));
-  return { call, login: await signUp(device) };
+  return { call, credentials: await signUp(device) };
 }
 
 async function submitDeletion(password) {
@@ -129,7 +129,7 @@ describe('backups', () => {
     expect(await screen.findByText(/^Couldn’t make the backup\./)).toBeOnTheScreen();
   });
 
-  test('a rejected login leads to sign-in', async () => {
+  test('a rejected Auth user leads to sign-in', async () => {
     await signUpWithFailingCall('createBackup', 'sessionExpired');
     await openTab('Settings');
 
@@ -192,22 +192,22 @@ describe('account', () => {
     expect(call).not.toHaveBeenCalled();
   });
 
-  test('deletion completes on a retry, and the login then fails', async () => {
-    const { login } = await signUpWithFailingCall('deleteAccount');
-    await submitDeletion(login.password);
+  test('deletion completes on a retry, and signing in then fails', async () => {
+    const { credentials } = await signUpWithFailingCall('deleteAccount');
+    await submitDeletion(credentials.password);
     await screen.findByText(/^The deletion didn’t finish\./);
 
     await pressButton('Delete my account for good');
 
     await screen.findByRole('button', { name: 'Sign in' });
-    await submitSignIn(login);
+    await submitSignIn(credentials);
     expect(await screen.findByText('E-mail or password incorrect.')).toBeOnTheScreen();
   });
 
   test('deletion asks for the password again when the sign-in is too old', async () => {
-    const { login } = await signUpWithFailingCall('deleteAccount', 'recentSignInRequired');
+    const { credentials } = await signUpWithFailingCall('deleteAccount', 'recentSignInRequired');
 
-    await submitDeletion(login.password);
+    await submitDeletion(credentials.password);
 
     expect(await screen.findByText(/Enter your password again/)).toBeOnTheScreen();
     expect(getFrontLayer().getByLabelText('Password')).toHaveDisplayValue('');

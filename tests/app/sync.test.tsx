@@ -138,7 +138,7 @@ test('an open match takes in the round of another device and keeps the draft', a
   expect(screen.getByRole('button', { name: 'Ben, total 13, 2nd' })).toBeOnTheScreen();
 });
 
-test('a sync that starts before Firebase has restored the login does not sign out', async () => {
+test('a sync that starts before Firebase has restored the Auth user does not sign out', async () => {
   const [appName, storage] = [randomUUID(), createMemoryStorage()];
   function connectDevice(authStorage) {
     const clients = connectToEmulators({
@@ -157,11 +157,11 @@ test('a sync that starts before Firebase has restored the login does not sign ou
   screen.unmount();
   await deleteApp(firstStart.firebaseApp);
   const slowStorage = { ...storage };
-  const loginRead = delayNextResponse(slowStorage, 'getItem');
+  const authUserRead = delayNextResponse(slowStorage, 'getItem');
 
   await renderApp(connectDevice(slowStorage).services);
   await waitForSyncStatus('Syncing…');
-  await act(async () => loginRead.release());
+  await act(async () => authUserRead.release());
 
   expect(await waitForSyncStatus('Synced')).toBeOnTheScreen();
 });

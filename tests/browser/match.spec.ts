@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { createLogin } from '../support/logins';
+import { createCredentials } from '../support/authUsers';
 import { getControl, openPreview, tapButton, tapControl, tapKeys } from '../support/preview';
 
 test('a new user plays a match and finds it after a reload, with no console error', async ({
@@ -8,7 +8,7 @@ test('a new user plays a match and finds it after a reload, with no console erro
   const errors = [];
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   page.on('pageerror', (error) => errors.push(error.message));
-  const { displayName, email, password } = createLogin();
+  const { displayName, email, password } = createCredentials();
 
   await page.goto('/');
   await tapButton(page, 'Sign up');

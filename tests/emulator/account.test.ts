@@ -8,16 +8,16 @@ import { createEditContext, flushStorage } from '../../src/store/records/recordT
 import { connectivityChanged } from '../../src/store/sync/syncSlice';
 import { syncNow } from '../../src/store/sync/syncThunks';
 import { getAdminClients, listDescendantPaths } from '../support/adminClients';
-import { registerLogin } from '../support/logins';
+import { registerAuthUser } from '../support/authUsers';
 
 const { firestore } = getAdminClients();
 
-let login;
+let credentials;
 let device;
 
 beforeEach(async () => {
-  login = await registerLogin();
-  device = await openEmulatorStore(login);
+  credentials = await registerAuthUser();
+  device = await openEmulatorStore(credentials);
 });
 afterAll(() => firestore.terminate());
 
@@ -28,7 +28,7 @@ async function addPlayer({ store }, name) {
 }
 
 function listRemotePaths() {
-  return listDescendantPaths(firestore.collection('users').doc(login.ownerId));
+  return listDescendantPaths(firestore.collection('users').doc(credentials.ownerId));
 }
 
 test('createBackup includes changes that were still pending', async () => {
@@ -36,7 +36,7 @@ test('createBackup includes changes that were still pending', async () => {
 
   await device.store.dispatch(createBackup());
 
-  expect(await device.services.accountFunctions.listBackups(login.ownerId)).toMatchObject([
+  expect(await device.services.accountFunctions.listBackups(credentials.ownerId)).toMatchObject([
     { recordCounts: { players: 1 } },
   ]);
 });
@@ -57,7 +57,7 @@ describe('signOut', () => {
 
     await device.store.dispatch(signOut());
 
-    const { store } = await openEmulatorStore(login, { storage: device.services.storage });
+    const { store } = await openEmulatorStore(credentials, { storage: device.services.storage });
     expect(selectAllPlayers(store.getState())).toMatchObject([{ name: 'Ana' }]);
     expect(selectPendingCount(store.getState())).toBe(1);
   });
@@ -86,7 +86,7 @@ describe('deleteAccount', () => {
     ['has synced', true],
     ['has never synced', false],
   ])('a second device that %s uploads nothing afterwards', async (_title, hasSynced) => {
-    const secondDevice = await openEmulatorStore(login);
+    const secondDevice = await openEmulatorStore(credentials);
     await addPlayer(secondDevice, 'Ana');
     if (hasSynced) await secondDevice.store.dispatch(syncNow());
     await addPlayer(secondDevice, 'Ben');

@@ -126,9 +126,9 @@ describe('backUpAccount', () => {
   });
 
   test('evicts the oldest of 11 backups with its chunks', async () => {
-    const [oldestId, ...keptIds] = await createBackups(11);
+    const [oldestId, ...retainedIds] = await createBackups(11);
 
-    expect((await listBackups()).map(({ id }) => id)).toEqual(keptIds);
+    expect((await listBackups()).map(({ id }) => id)).toEqual(retainedIds);
     expect(await listDescendantPaths(getBackupReference(account, oldestId))).toEqual([]);
   });
 
@@ -143,13 +143,13 @@ describe('backUpAccount', () => {
   test.each([
     ['keeps recent', 0, true],
     ['removes stale', 3_600_000, false],
-  ])('%s chunks that another call has not published', async (_title, ageMs, isKept) => {
+  ])('%s chunks that another call has not published', async (_title, ageMs, isRetained) => {
     const chunk = getBackupReference(account, 'unpublished').collection('chunks').doc('0');
     await chunk.create({ index: 0, data: Buffer.from('partial') });
 
     await createBackup(Date.now() + ageMs);
 
-    expect((await chunk.get()).exists).toBe(isKept);
+    expect((await chunk.get()).exists).toBe(isRetained);
   });
 
   test('skips an invalid document', async () => {
@@ -165,14 +165,14 @@ describe('restoreAccount', () => {
   test('restores the oldest of 10 backups and evicts the second oldest', async () => {
     const [oldestId] = await createBackups(1);
     await addPlayer('Ben');
-    const [, ...keptIds] = await createBackups(9);
+    const [, ...retainedIds] = await createBackups(9);
 
     await restoreBackup(oldestId);
 
     expect(await readVisibleRecords('players')).toEqual([ana]);
     expect((await listBackups()).map(({ id }) => id)).toEqual([
       oldestId,
-      ...keptIds,
+      ...retainedIds,
       expect.any(String),
     ]);
   });

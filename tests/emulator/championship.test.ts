@@ -20,7 +20,7 @@ import { saveRound, updateMatch } from '../../src/store/matches/matchThunks';
 import { addPlayer, addTeam } from '../../src/store/roster/rosterThunks';
 import { connectivityChanged } from '../../src/store/sync/syncSlice';
 import { signInToEmulators } from '../support/emulatorAccount';
-import { registerLogin } from '../support/logins';
+import { registerAuthUser } from '../support/authUsers';
 import { createOnlineServices, openDevice } from '../support/syncDevice';
 
 const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: true };
@@ -33,14 +33,14 @@ async function syncDevices(...devices) {
   for (const device of [...devices, ...devices]) expect(await device.syncNow()).toBe('synced');
 }
 
-/** Creates a dominoes cup of eight teams in an empty account, and syncs it to a second device. */
-async function createCup(format) {
-  const login = await registerLogin();
+/** Creates a dominoes championship of eight teams in an empty account, and syncs it to a second device. */
+async function createScenario(format) {
+  const credentials = await registerAuthUser();
   let time = Date.now();
   const getNow = () => ++time;
   async function openEmulatorDevice() {
-    const { remoteDatabase } = await signInToEmulators(login);
-    return openDevice(createOnlineServices(remoteDatabase, { getNow }), login.ownerId);
+    const { remoteDatabase } = await signInToEmulators(credentials);
+    return openDevice(createOnlineServices(remoteDatabase, { getNow }), credentials.ownerId);
   }
   const [first, second] = await Promise.all([openEmulatorDevice(), openEmulatorDevice()]);
 
@@ -83,8 +83,8 @@ async function runOffline(device, action) {
   device.dispatch(connectivityChanged({ isOnline: true }));
 }
 
-test('two devices run a cup from the draw to the champion, one of them offline', async () => {
-  const { first, second, seedIds } = await createCup(GROUPS);
+test('two devices run a championship from the draw to the champion, one of them offline', async () => {
+  const { first, second, seedIds } = await createScenario(GROUPS);
 
   await runOffline(second, async () => {
     playReadyFixtures(second, ({ groupIndex }) => groupIndex === 1);
@@ -111,7 +111,7 @@ test('two devices run a cup from the draw to the champion, one of them offline',
 });
 
 test('the rules accept a pairing and a withdrawal from their owner, and both reach the other device', async () => {
-  const { first, second, seedIds } = await createCup({ kind: 'swiss', roundCount: 3 });
+  const { first, second, seedIds } = await createScenario({ kind: 'swiss', roundCount: 3 });
   const { id } = getChampionship(first);
 
   await first.dispatch(drawRound(id, 1));
@@ -128,9 +128,9 @@ test('the rules accept a pairing and a withdrawal from their owner, and both rea
 });
 
 describe('a quarter-final that an offline device finished first, with the other winner', () => {
-  /** The online device has played the cup to its end, and seed 1 is its champion. */
+  /** The online device has played the championship to its end, and seed 1 is its champion. */
   async function createConflict() {
-    const { first, second, seedIds } = await createCup(KNOCKOUT);
+    const { first, second, seedIds } = await createScenario(KNOCKOUT);
     await runOffline(second, async () => {
       playFixture(second, getProgress(second).fixtures[0], seedIds[7]);
       for (let roundIndex = 0; roundIndex < 3; roundIndex++) playReadyFixtures(first);

@@ -7,7 +7,7 @@ import { selectAllRecords } from '../../src/store/records/recordSelectors';
 import { syncNow } from '../../src/store/sync/syncThunks';
 import { getAdminClients, pushRecords } from '../support/adminClients';
 import { readFormat1Json, readFormat1Records, readFormat1Storage } from '../support/format1';
-import { registerLogin } from '../support/logins';
+import { registerAuthUser } from '../support/authUsers';
 import { summarizeRecords } from '../support/recordSummary';
 
 const { firestore } = getAdminClients();
@@ -16,18 +16,18 @@ const expected = readFormat1Json('expected.json');
 afterAll(() => firestore.terminate());
 
 async function createFormat1Account() {
-  const login = await registerLogin();
-  const account = firestore.collection('users').doc(login.ownerId);
-  await pushRecords(account, readFormat1Records(login.ownerId));
-  return { login, account };
+  const credentials = await registerAuthUser();
+  const account = firestore.collection('users').doc(credentials.ownerId);
+  await pushRecords(account, readFormat1Records(credentials.ownerId));
+  return { credentials, account };
 }
 
 test("an upgraded device's pending edits pass the rules and reach a new device", async () => {
-  const { login } = await createFormat1Account();
-  const storage = createMemoryStorage(readFormat1Storage(login.ownerId));
-  await (await openEmulatorStore(login, { storage })).store.dispatch(syncNow());
+  const { credentials } = await createFormat1Account();
+  const storage = createMemoryStorage(readFormat1Storage(credentials.ownerId));
+  await (await openEmulatorStore(credentials, { storage })).store.dispatch(syncNow());
 
-  const { store } = await openEmulatorStore(login);
+  const { store } = await openEmulatorStore(credentials);
   await store.dispatch(syncNow());
 
   expect(summarizeRecords(selectAllRecords(store.getState()))).toEqual(expected.device);

@@ -5,13 +5,13 @@ import { connectToEmulators } from '../../dev/emulatorClients';
 import { openEmulatorStore } from '../../dev/emulatorStore';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { backUpAccount } from '../../functions/src/backups';
-import { deleteAccountAndLogin } from '../../functions/src/deletion';
+import { deleteAccountAndAuthUser } from '../../functions/src/deletion';
 import { createFirebaseServices } from '../../src/adapters/firebaseServices';
 import { deleteAccount } from '../../src/store/account/accountThunks';
 import { recordsEdited } from '../../src/store/records/recordsReducer';
 import { syncNow } from '../../src/store/sync/syncThunks';
 import { getAdminClients, listDescendantPaths, pushRecords } from '../support/adminClients';
-import { registerLogin } from '../support/logins';
+import { registerAuthUser } from '../support/authUsers';
 import { buildActiveMatch } from '../support/syncDevice';
 
 const ONE_HOUR_MS = 3_600_000;
@@ -26,22 +26,22 @@ function connectClients() {
 
 /** Creates a signed-in user whose account holds one player and one backup. */
 async function createUser() {
-  const login = await registerLogin();
-  const account = firestore.collection('users').doc(login.ownerId);
-  const builder = new RecordBuilder({ ownerId: login.ownerId });
+  const credentials = await registerAuthUser();
+  const account = firestore.collection('users').doc(credentials.ownerId);
+  const builder = new RecordBuilder({ ownerId: credentials.ownerId });
   builder.addPlayer('Ana');
   await pushRecords(account, builder.records);
   const backupId = await backUpAccount(account, Date.now());
 
   const clients = connectClients();
   const services = createFirebaseServices(clients);
-  await services.auth.signIn(login);
+  await services.auth.signIn(credentials);
   return { account, backupId, functions: clients.functions, ...services.accountFunctions };
 }
 
 describe('callable functions', () => {
   test.each(['createBackup', 'restoreBackup', 'deleteAccount'])(
-    '%s refuses a signed-out caller',
+    '%s rejects a signed-out caller',
     async (name) => {
       const callFunction = httpsCallable(connectClients().functions, name);
 
@@ -56,7 +56,7 @@ describe('callable functions', () => {
     ['restoreBackup', { backupId: 'backup/chunks/0', requestId: 'request' }],
     ['createBackup', { ownerId: 'other' }],
     ['deleteAccount', { ownerId: 'other' }],
-  ])('%s refuses the input %j', async (name, input) => {
+  ])('%s rejects the input %j', async (name, input) => {
     const { functions } = await createUser();
 
     await expect(httpsCallable(functions, name)(input)).rejects.toMatchObject({
@@ -64,15 +64,15 @@ describe('callable functions', () => {
     });
   });
 
-  test("restoreBackup refuses another user's backup id", async () => {
-    const [owner, stranger] = [await createUser(), await createUser()];
+  test("restoreBackup rejects another user's backup id", async () => {
+    const [owner, otherUser] = [await createUser(), await createUser()];
 
     await expect(
-      stranger.restoreBackup({ backupId: owner.backupId, requestId: 'request' }),
+      otherUser.restoreBackup({ backupId: owner.backupId, requestId: 'request' }),
     ).rejects.toMatchObject({ code: 'backupNotFound' });
   });
 
-  test('createBackup refuses the unexpired token of a deleted account', async () => {
+  test('createBackup rejects the unexpired token of a deleted account', async () => {
     const user = await createUser();
     await user.deleteAccount();
 
@@ -93,7 +93,7 @@ describe('callable functions', () => {
     },
   );
 
-  test('deleteAccount removes the documents, the backups and the login', async () => {
+  test('deleteAccount removes the documents, the backups and the Auth user', async () => {
     const { account, deleteAccount } = await createUser();
 
     await deleteAccount();
@@ -118,11 +118,11 @@ describe('callable functions', () => {
   });
 });
 
-describe('deleteAccountAndLogin', () => {
+describe('deleteAccountAndAuthUser', () => {
   test('deletes nothing without a recent sign-in', async () => {
     const { account } = await createUser();
 
-    const deletion = deleteAccountAndLogin(
+    const deletion = deleteAccountAndAuthUser(
       account,
       auth,
       Date.now() / 1_000,
@@ -138,20 +138,20 @@ describe('deleteAccountAndLogin', () => {
 
   describe.each([
     ['the records', () => jest.spyOn(firestore, 'recursiveDelete')],
-    ['the login', () => jest.spyOn(auth, 'deleteUser')],
+    ['the Auth user', () => jest.spyOn(auth, 'deleteUser')],
   ])('killed before it removes %s', (_title, spyOnStep) => {
     async function interruptDeletion() {
-      const login = await registerLogin();
-      const { store } = await openEmulatorStore(login);
-      store.dispatch(recordsEdited(buildActiveMatch(login.ownerId).records));
+      const credentials = await registerAuthUser();
+      const { store } = await openEmulatorStore(credentials);
+      store.dispatch(recordsEdited(buildActiveMatch(credentials.ownerId).records));
       await store.dispatch(syncNow());
-      const account = firestore.collection('users').doc(login.ownerId);
+      const account = firestore.collection('users').doc(credentials.ownerId);
       // A killed process runs no error handler, so the step never settles.
       await new Promise((resolve) => {
         spyOnStep().mockImplementationOnce(() => new Promise(() => resolve()));
-        deleteAccountAndLogin(account, auth, Date.now() / 1_000, Date.now());
+        deleteAccountAndAuthUser(account, auth, Date.now() / 1_000, Date.now());
       });
-      return { login, store, account };
+      return { credentials, store, account };
     }
 
     test('a sync reports the unfinished deletion', async () => {
@@ -163,16 +163,16 @@ describe('deleteAccountAndLogin', () => {
     });
 
     test('the user can sign in and complete it', async () => {
-      const { login, store, account } = await interruptDeletion();
+      const { credentials, store, account } = await interruptDeletion();
       await store.dispatch(syncNow());
 
-      await (await openEmulatorStore(login)).store.dispatch(deleteAccount());
+      await (await openEmulatorStore(credentials)).store.dispatch(deleteAccount());
 
       expect(await listDescendantPaths(account)).toEqual([]);
       await expect(auth.getUser(account.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
     });
 
-    test('a backup is refused', async () => {
+    test('a backup is rejected', async () => {
       const { account } = await interruptDeletion();
 
       await expect(backUpAccount(account, Date.now())).rejects.toMatchObject({

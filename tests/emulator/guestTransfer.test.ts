@@ -16,7 +16,7 @@ import { startApp } from '../../src/store/startApp';
 import { syncNow } from '../../src/store/sync/syncThunks';
 import { signInToEmulators } from '../support/emulatorAccount';
 import { createGuestStorage, listGuestKeys, waitUntil } from '../support/guestDevice';
-import { createLogin, registerLogin } from '../support/logins';
+import { createCredentials, registerAuthUser } from '../support/authUsers';
 import { buildActiveMatch, listWrites, readServerRecords } from '../support/syncDevice';
 
 const NO_RECORDS = { players: 0, teams: 0, games: 0, championships: 0, matches: 0 };
@@ -59,17 +59,21 @@ async function startDevice(storage, firebase = connectFirebase()) {
 }
 
 /** An account with Ana, Ben and one match. */
-async function registerUsedLogin() {
-  const login = await registerLogin();
-  const { remoteDatabase } = await signInToEmulators(login);
-  const writes = listWrites(buildActiveMatch(login.ownerId).records);
-  await remoteDatabase.commitRecords(login.ownerId, { baseRevision: 0, writerId: 'other', writes });
-  return login;
+async function registerAuthUserWithRecords() {
+  const credentials = await registerAuthUser();
+  const { remoteDatabase } = await signInToEmulators(credentials);
+  const writes = listWrites(buildActiveMatch(credentials.ownerId).records);
+  await remoteDatabase.commitRecords(credentials.ownerId, {
+    baseRevision: 0,
+    writerId: 'other',
+    writes,
+  });
+  return credentials;
 }
 
 async function signInAsGuest(storage) {
   const device = await startDevice(storage);
-  await device.dispatch(signIn(await registerUsedLogin()));
+  await device.dispatch(signIn(await registerAuthUserWithRecords()));
   await device.waitForStatus('undecided');
   return device;
 }
@@ -91,7 +95,7 @@ describe.each([
     title: 'signing up',
     expectedCounts: GUEST_COUNTS,
     prepare: (storage) => startDevice(storage),
-    startMove: () => signUp(createLogin()),
+    startMove: () => signUp(createCredentials()),
   },
   {
     title: 'accepting after a sign-in',
@@ -164,7 +168,7 @@ test('one account’s consent does not apply to the next account', async () => {
   await device.dispatch(signOut());
   getHead.mockRestore();
 
-  await device.dispatch(signIn(await registerUsedLogin()));
+  await device.dispatch(signIn(await registerAuthUserWithRecords()));
 
   await device.waitForStatus('undecided');
   expect(await device.countServerRecords()).toEqual(ACCOUNT_COUNTS);
@@ -174,35 +178,35 @@ test('an account that another sign-in replaces can still be removed from the dev
   const device = await signInAsGuest(await createGuestStorage());
   const { id } = device.getState().session.account;
 
-  await device.dispatch(signIn(await registerLogin()));
+  await device.dispatch(signIn(await registerAuthUser()));
 
   await waitUntil(() => device.getState().session.account.id !== id);
   expect(device.getState().session.expiredAccount).toMatchObject({ id });
 });
 
 test('a sign-up with an e-mail in use gives no consent for that account', async () => {
-  const login = await registerUsedLogin();
+  const credentials = await registerAuthUserWithRecords();
   const device = await startDevice(await createGuestStorage());
-  await expect(device.dispatch(signUp(login))).rejects.toMatchObject({ code: 'emailInUse' });
+  await expect(device.dispatch(signUp(credentials))).rejects.toMatchObject({ code: 'emailInUse' });
 
-  await device.dispatch(signIn(login));
+  await device.dispatch(signIn(credentials));
 
   await device.waitForStatus('undecided');
   expect(await device.countServerRecords()).toEqual(ACCOUNT_COUNTS);
 });
 
 test('a name that could not be saved at sign-up is saved after a restart', async () => {
-  const [storage, login] = [await createGuestStorage(), createLogin()];
+  const [storage, credentials] = [await createGuestStorage(), createCredentials()];
   const device = await startDevice(storage);
   const updateDisplayName = jest.spyOn(device.firebase.auth, 'updateDisplayName');
   updateDisplayName.mockRejectedValue(new Error('Auth is down'));
-  await device.dispatch(signUp(login));
+  await device.dispatch(signUp(credentials));
   await device.dispatch(syncNow());
   device.stopApp();
   updateDisplayName.mockRestore();
 
   await (await startDevice(storage, device.firebase)).dispatch(syncNow());
 
-  const { auth } = await signInToEmulators(login);
+  const { auth } = await signInToEmulators(credentials);
   expect(await new Promise(auth.subscribe)).toMatchObject({ displayName: 'Ana' });
 });

@@ -1,6 +1,6 @@
 import { MemoryDatabase } from '../../dev/memory/memoryDatabase';
 import { signInToEmulators } from '../support/emulatorAccount';
-import { registerLogin } from '../support/logins';
+import { registerAuthUser } from '../support/authUsers';
 import {
   buildActiveMatch,
   listWrites,
@@ -14,8 +14,11 @@ async function connectToMemory() {
 }
 
 async function connectToFirestore() {
-  const login = await registerLogin();
-  return { ownerId: login.ownerId, database: (await signInToEmulators(login)).remoteDatabase };
+  const credentials = await registerAuthUser();
+  return {
+    ownerId: credentials.ownerId,
+    database: (await signInToEmulators(credentials)).remoteDatabase,
+  };
 }
 
 describe.each([
@@ -126,14 +129,14 @@ describe.each([
     expect(await database.countDocuments(ownerId, 'players')).toBe(2);
   });
 
-  test('refuses every request for another account as unauthorized', async () => {
+  test('rejects every request for another account as unauthorized', async () => {
     const query = { collectionName: 'players', afterRevision: 0, pageSize: 1 };
     const errors = await Promise.all(
       [
-        database.getHead('stranger'),
-        database.countDocuments('stranger', 'players'),
-        database.listChanges('stranger', query),
-        database.commitRecords('stranger', { baseRevision: 0, writerId: 'phone', writes: [] }),
+        database.getHead('otherUser'),
+        database.countDocuments('otherUser', 'players'),
+        database.listChanges('otherUser', query),
+        database.commitRecords('otherUser', { baseRevision: 0, writerId: 'phone', writes: [] }),
       ].map((request) => request.catch((error) => error.code)),
     );
 

@@ -75,20 +75,20 @@ let environment;
 const clients = {};
 
 beforeAll(async () => {
-  // The SDK logs every refused write.
+  // The SDK logs every rejected write.
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
     projectId: EMULATOR_PROJECT_ID,
     firestore: { host: '127.0.0.1', port: getPorts().firestore },
   });
   clients.owner = environment.authenticatedContext(ownerId).firestore();
-  clients.stranger = environment.authenticatedContext('stranger').firestore();
+  clients.otherUser = environment.authenticatedContext('otherUser').firestore();
   clients['signed-out client'] = environment.unauthenticatedContext().firestore();
 });
 
 afterAll(() => environment.cleanup());
 
-const OTHER_CLIENT_NAMES = ['stranger', 'signed-out client'];
+const OTHER_CLIENT_NAMES = ['otherUser', 'signed-out client'];
 
 function writeAsServer(path, fields) {
   return environment.withSecurityRulesDisabled((context) =>
@@ -134,11 +134,11 @@ describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
       client.doc(`${collectionPath}/new`).set({ ...record, id: 'new', revision: 1 }),
     );
     await assertFails(writeRecord(collectionName, {}, client));
-    await assertFails(writeRecord(collectionName, { ownerId: 'stranger' }, client));
+    await assertFails(writeRecord(collectionName, { ownerId: 'otherUser' }, client));
   });
 
   test.each([
-    ['a forged ownerId', { ownerId: 'stranger' }],
+    ['a forged ownerId', { ownerId: 'otherUser' }],
     ['an id that differs from the path', { id: 'other' }],
     ['a role field', { role: 'admin' }],
     ['a plan field', { plan: 'premium' }],
@@ -235,7 +235,7 @@ test.each([
   ['matches', { ruleSnapshot: { ...FULL_RULES, scoreSheet: { kind: 'darts' } } }],
   ['matches', { ruleSnapshot: { ...FULL_RULES, tieBreakHint: 'text' } }],
   ['matches', { ruleSnapshot: { ...FULL_RULES, plan: 'premium' } }],
-])('the rules refuse %s with %j', async (collectionName, changes) => {
+])('the rules reject %s with %j', async (collectionName, changes) => {
   await assertFails(writeRecord(collectionName, changes));
 });
 
@@ -288,7 +288,7 @@ describe('the account document', () => {
       await writeAsServer(accountPath, { revision: 1, [field]: false });
 
       await assertFails(
-        clients.stranger.doc('users/stranger').set({ ...createCommit(1), [field]: true }),
+        clients.otherUser.doc('users/otherUser').set({ ...createCommit(1), [field]: true }),
       );
       await assertFails(account.update({ ...createCommit(2), [field]: true }));
       await assertFails(account.set(createCommit(2)));
@@ -334,7 +334,7 @@ describe('backups', () => {
   });
 });
 
-test.each([`${accountPath}/roles/admin`, 'plans/premium'])('%s is refused', async (path) => {
+test.each([`${accountPath}/roles/admin`, 'plans/premium'])('%s is rejected', async (path) => {
   await assertFails(clients.owner.doc(path).get());
   await assertFails(clients.owner.doc(path).set({ ownerId }));
 });

@@ -8,7 +8,7 @@ import { createBackup, restoreBackup } from '../../src/store/account/backupThunk
 import { updateMatch } from '../../src/store/matches/matchThunks';
 import { selectMatch } from '../../src/store/records/matchSelectors';
 import { signInToEmulators } from '../support/emulatorAccount';
-import { registerLogin } from '../support/logins';
+import { registerAuthUser } from '../support/authUsers';
 import { addSheetMatch, fillCell } from '../support/sheetMatches';
 import { createOnlineServices, openDevice } from '../support/syncDevice';
 
@@ -32,9 +32,12 @@ const EXPECTED_TOTALS = [
   [5, 2],
 ];
 
-async function openEmulatorDevice(login) {
-  const { remoteDatabase, accountFunctions } = await signInToEmulators(login);
-  return openDevice(createOnlineServices(remoteDatabase, { accountFunctions }), login.ownerId);
+async function openEmulatorDevice(credentials) {
+  const { remoteDatabase, accountFunctions } = await signInToEmulators(credentials);
+  return openDevice(
+    createOnlineServices(remoteDatabase, { accountFunctions }),
+    credentials.ownerId,
+  );
 }
 
 async function syncDevices(...devices) {
@@ -59,10 +62,10 @@ function deleteRounds(match, { now }) {
 }
 
 test('the inputs that two devices entered on each sheet survive sync, backup and restore', async () => {
-  const login = await registerLogin();
-  const devices = [await openEmulatorDevice(login), await openEmulatorDevice(login)];
+  const credentials = await registerAuthUser();
+  const devices = [await openEmulatorDevice(credentials), await openEmulatorDevice(credentials)];
   const [first, second] = devices;
-  const builder = new RecordBuilder({ ownerId: login.ownerId, now: Date.now() - 60_000 });
+  const builder = new RecordBuilder({ ownerId: credentials.ownerId, now: Date.now() - 60_000 });
   const competitors = builder.addPlayers('Ana', 'Ben');
   const matchIds = Object.keys(EDITS_BY_GAME).map(
     (game) => addSheetMatch(builder, { game, competitors }).id,
@@ -81,7 +84,7 @@ test('the inputs that two devices entered on each sheet survive sync, backup and
   expect(readMatches(second, matchIds)).toEqual(syncedMatches);
 
   await first.dispatch(createBackup());
-  const [backup] = await first.services.accountFunctions.listBackups(login.ownerId);
+  const [backup] = await first.services.accountFunctions.listBackups(credentials.ownerId);
   for (const id of matchIds) first.dispatch(updateMatch(id, deleteRounds));
   await first.dispatch(restoreBackup({ backupId: backup.id, requestId: randomUUID() }, () => {}));
   await syncDevices(second);

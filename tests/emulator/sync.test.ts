@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import { seedTestLogin } from '../../dev/seedTestLogin';
+import { seedTestAccount } from '../../dev/seedTestAccount';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { MAX_EXPRESSION_LENGTH, MAX_NOTES_LENGTH } from '../../src/domain/limits';
 import { editMatch } from '../../src/domain/match/edits';
 import { isMatchFull, upsertRound } from '../../src/domain/match/roundEdits';
 import { saveRound } from '../../src/store/matches/matchThunks';
 import { openSession } from '../../src/store/session/sessionThunks';
-import { setLoginDisabled, signInToEmulators } from '../support/emulatorAccount';
-import { createLogin, registerLogin } from '../support/logins';
+import { setAuthUserDisabled, signInToEmulators } from '../support/emulatorAccount';
+import { createCredentials, registerAuthUser } from '../support/authUsers';
 import {
   buildActiveMatch,
   createOnlineServices,
@@ -17,26 +17,26 @@ import {
 } from '../support/syncDevice';
 import { commandSequences, expectConvergence } from '../support/syncSimulation';
 
-async function openEmulatorDevice(login) {
-  const services = await signInToEmulators(login);
-  return openDevice(createOnlineServices(services.remoteDatabase, services), login.ownerId);
+async function openEmulatorDevice(credentials) {
+  const services = await signInToEmulators(credentials);
+  return openDevice(createOnlineServices(services.remoteDatabase, services), credentials.ownerId);
 }
 
 test('three devices and Firestore end equal, and no saved round or edit is lost', async () => {
   await fc.assert(
     fc.asyncProperty(commandSequences, async (commands) => {
-      const login = await registerLogin();
-      const { remoteDatabase } = await signInToEmulators(login);
-      await expectConvergence(commands, remoteDatabase, login.ownerId);
+      const credentials = await registerAuthUser();
+      const { remoteDatabase } = await signInToEmulators(credentials);
+      await expectConvergence(commands, remoteDatabase, credentials.ownerId);
     }),
     { seed: 2, numRuns: 3, endOnFailure: true },
   );
 });
 
 test('a full commit of the largest matches fits in one request', async () => {
-  const login = await registerLogin();
-  const device = await openEmulatorDevice(login);
-  const builder = new RecordBuilder({ ownerId: login.ownerId });
+  const credentials = await registerAuthUser();
+  const device = await openEmulatorDevice(credentials);
+  const builder = new RecordBuilder({ ownerId: credentials.ownerId });
   const match = builder.addMatch({
     game: builder.addGame('dominoes'),
     competitors: builder.addPlayers(...'ABCDEFGHIJKL'),
@@ -49,7 +49,7 @@ test('a full commit of the largest matches fits in one request', async () => {
   });
 
   expect(await device.syncNow()).toBe('synced');
-  expect((await device.services.remoteDatabase.getHead(login.ownerId)).revision).toBe(1);
+  expect((await device.services.remoteDatabase.getHead(credentials.ownerId)).revision).toBe(1);
 });
 
 // Firestore counts 8 bytes for any number, so a document can be larger than its JSON.
@@ -58,9 +58,9 @@ test.each([
   ['scrabble', { scores: { points: 1, expression: '×'.repeat(MAX_EXPRESSION_LENGTH) } }],
   ['spades', { scores: { points: 1 }, bids: { bid: 1 }, tricks: { tricks: 1 } }],
 ])('the server accepts a full match of %s', async (templateKey, entryByField) => {
-  const login = await registerLogin();
-  const device = await openEmulatorDevice(login);
-  const builder = new RecordBuilder({ ownerId: login.ownerId });
+  const credentials = await registerAuthUser();
+  const device = await openEmulatorDevice(credentials);
+  const builder = new RecordBuilder({ ownerId: credentials.ownerId });
   const { now, createId } = builder.context;
   const emptyMatch = builder.addMatch({
     game: builder.addGame(templateKey),
@@ -81,48 +81,54 @@ test.each([
   expect(await device.syncNow()).toBe('synced');
 });
 
-test('a login that has ended leads to sign-in, and its queue is uploaded afterwards', async () => {
-  const login = await registerLogin();
-  const device = await openEmulatorDevice(login);
+test('a disabled Auth user leads to sign-in, and its queue is uploaded afterwards', async () => {
+  const credentials = await registerAuthUser();
+  const device = await openEmulatorDevice(credentials);
   const { account } = device.getState().session;
-  device.editRecords(buildActiveMatch(login.ownerId).records);
+  device.editRecords(buildActiveMatch(credentials.ownerId).records);
 
-  await setLoginDisabled(login.ownerId, true);
+  await setAuthUserDisabled(credentials.ownerId, true);
   expect(await device.syncNow()).toBe('signedOut');
-  await setLoginDisabled(login.ownerId, false);
-  await device.services.auth.signIn(login);
+  await setAuthUserDisabled(credentials.ownerId, false);
+  await device.services.auth.signIn(credentials);
   await device.dispatch(openSession(account));
   await device.syncNow();
 
-  const serverRecords = await readServerRecords(device.services.remoteDatabase, login.ownerId);
+  const serverRecords = await readServerRecords(
+    device.services.remoteDatabase,
+    credentials.ownerId,
+  );
   expect(serverRecords.matches).toHaveLength(1);
 });
 
 test('a second device uploads nothing after the account is deleted', async () => {
-  const login = await registerLogin();
-  const device = await openEmulatorDevice(login);
-  const { records, match } = buildActiveMatch(login.ownerId);
+  const credentials = await registerAuthUser();
+  const device = await openEmulatorDevice(credentials);
+  const { records, match } = buildActiveMatch(credentials.ownerId);
   device.editRecords(records);
   await device.syncNow();
   device.dispatch(saveRound(match.id, [1, 2]));
-  const deletingServices = await signInToEmulators(login);
+  const deletingServices = await signInToEmulators(credentials);
 
   await deletingServices.accountFunctions.deleteAccount();
 
   expect(await device.syncNow()).toBe('signedOut');
   // The deleting client's ID token has not expired yet, so it can still read.
-  const serverRecords = await readServerRecords(deletingServices.remoteDatabase, login.ownerId);
+  const serverRecords = await readServerRecords(
+    deletingServices.remoteDatabase,
+    credentials.ownerId,
+  );
   expect(listWrites(serverRecords)).toEqual([]);
 });
 
 test('the test login is seeded once, however often the emulators start', async () => {
-  const login = createLogin();
-  await seedTestLogin(login);
-  const { auth, remoteDatabase } = await signInToEmulators(login);
+  const credentials = createCredentials();
+  await seedTestAccount(credentials);
+  const { auth, remoteDatabase } = await signInToEmulators(credentials);
   const { id: ownerId } = await new Promise(auth.subscribe);
   const revision = (await remoteDatabase.getHead(ownerId)).revision;
 
-  await seedTestLogin(login);
+  await seedTestAccount(credentials);
 
   expect(await remoteDatabase.countDocuments(ownerId, 'matches')).toBeGreaterThan(50);
   expect((await remoteDatabase.getHead(ownerId)).revision).toBe(revision);

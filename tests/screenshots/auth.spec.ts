@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { setLoginDisabled } from '../support/emulatorAccount';
-import { registerLogin } from '../support/logins';
+import { setAuthUserDisabled } from '../support/emulatorAccount';
+import { registerAuthUser } from '../support/authUsers';
 import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
 
 test('Welcome, sign up, recovery and privacy', async ({ page }) => {
@@ -27,7 +27,7 @@ test('Welcome, sign up, recovery and privacy', async ({ page }) => {
 });
 
 test('a guest who signs in', async ({ page }) => {
-  const { email, password } = await registerLogin();
+  const { email, password } = await registerAuthUser();
   await page.goto('/');
   await tapButton(page, 'Start scoring');
   await expect(getControl(page, 'button', 'Sync status: On this device')).toBeVisible();
@@ -53,7 +53,7 @@ test('a guest who signs in', async ({ page }) => {
   await saveScreenshot(page, 'guest-question');
 });
 
-test('a login that Firestore rejects, and then Auth', async ({ page, context }) => {
+test('an Auth user that Firestore rejects, and then Auth', async ({ page, context }) => {
   await page.route(/documents:batchGet/, (route) => route.fulfill({ status: 403, json: {} }));
   const { ownerId } = await openPreview(page, (builder) => {
     const competitors = builder.addPlayers('Ana', 'Ben');
@@ -67,7 +67,7 @@ test('a login that Firestore rejects, and then Auth', async ({ page, context }) 
   await page.getByText(/^No connection\. Scores/).waitFor();
   await saveScreenshot(page, 'sync-match-offline');
 
-  await setLoginDisabled(ownerId, true);
+  await setAuthUserDisabled(ownerId, true);
   await context.setOffline(false);
   await page.getByText(/^Please sign in to/).waitFor();
   await saveScreenshot(page, 'welcome-expired');

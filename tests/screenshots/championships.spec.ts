@@ -110,7 +110,9 @@ test('finished knockout', async ({ page }) => {
 });
 
 test('knockout of 29', async ({ page }) => {
-  await openChampionship(page, 29, KNOCKOUT, (builder, cup) => playFixtures(builder, cup, 9));
+  await openChampionship(page, 29, KNOCKOUT, (builder, championship) =>
+    playFixtures(builder, championship, 9),
+  );
   await saveScreenshot(page, 'championship-bracket-32');
   await tapControl(page, 'radio', 'Quarter-finals');
   await saveScreenshot(page, 'championship-bracket-32-late');
@@ -119,10 +121,14 @@ test('knockout of 29', async ({ page }) => {
 });
 
 test('double round robin of 32', async ({ page }) => {
-  await openChampionship(page, 32, { kind: 'round_robin', isDouble: true }, (builder, cup) =>
-    playFixtures(builder, cup, 480, () => ({
-      rounds: [[builder.random.getInteger(0, 9999), builder.random.getInteger(0, 9999)]],
-    })),
+  await openChampionship(
+    page,
+    32,
+    { kind: 'round_robin', isDouble: true },
+    (builder, championship) =>
+      playFixtures(builder, championship, 480, () => ({
+        rounds: [[builder.random.getInteger(0, 9999), builder.random.getInteger(0, 9999)]],
+      })),
   );
   await saveScreenshot(page, 'championship-standings-32');
   await getControl(page, 'button', /more tie-breaks$/).scrollIntoViewIfNeeded();
@@ -130,8 +136,8 @@ test('double round robin of 32', async ({ page }) => {
 });
 
 test('groups with a tie for the last place', async ({ page }) => {
-  await openChampionship(page, 6, GROUPS, (builder, cup) =>
-    playFixtures(builder, cup, Infinity, ({ groupIndex }, index) => ({
+  await openChampionship(page, 6, GROUPS, (builder, championship) =>
+    playFixtures(builder, championship, Infinity, ({ groupIndex }, index) => ({
       rounds: [groupIndex === 0 ? [100, 100] : [104, 60 + index]],
     })),
   );
@@ -143,13 +149,13 @@ test('groups with a tie for the last place', async ({ page }) => {
 });
 
 test('conflicts', async ({ page }) => {
-  await openChampionship(page, 4, KNOCKOUT, (builder, cup) => {
-    const [semiFinal] = playFixtures(builder, cup);
+  await openChampionship(page, 4, KNOCKOUT, (builder, championship) => {
+    const [semiFinal] = playFixtures(builder, championship);
     semiFinal.deleted = true;
-    const [firstFixture, secondFixture] = getProgress(builder, cup).fixtures;
-    addFixtureMatch(builder, cup, firstFixture, { rounds: [[88, 102]] });
+    const [firstFixture, secondFixture] = getProgress(builder, championship).fixtures;
+    addFixtureMatch(builder, championship, firstFixture, { rounds: [[88, 102]] });
     const startedAt = builder.context.now;
-    addFixtureMatch(builder, cup, secondFixture, { rounds: [[110, 95]], startedAt });
+    addFixtureMatch(builder, championship, secondFixture, { rounds: [[110, 95]], startedAt });
   });
   await saveScreenshot(page, 'championship-conflicts');
   await tapLocator(page.getByRole('button', { name: 'Review' }).first());
@@ -165,8 +171,13 @@ test('drawn knockout match, a forfeit and a match in play', async ({ page }) => 
     { winnerSeats: [0] },
     { rounds: [[35, 20]], status: 'active' },
   ];
-  await openChampionship(page, 8, KNOCKOUT, (builder, cup) => {
-    const matches = playFixtures(builder, cup, results.length, (_fixture, index) => results[index]);
+  await openChampionship(page, 8, KNOCKOUT, (builder, championship) => {
+    const matches = playFixtures(
+      builder,
+      championship,
+      results.length,
+      (_fixture, index) => results[index],
+    );
     matches[1].isForfeit = true;
   });
   await saveScreenshot(page, 'championship-bracket-notes');
@@ -175,32 +186,40 @@ test('drawn knockout match, a forfeit and a match in play', async ({ page }) => 
 });
 
 test('final that was played again', async ({ page }) => {
-  await openChampionship(page, 4, { ...KNOCKOUT, hasThirdPlaceMatch: false }, (builder, cup) => {
-    const [semiFinal] = playFixtures(builder, cup);
-    semiFinal.deleted = true;
-    playFixtures(builder, cup, Infinity, () => ({ rounds: [[88, 102]] }));
-  });
+  await openChampionship(
+    page,
+    4,
+    { ...KNOCKOUT, hasThirdPlaceMatch: false },
+    (builder, championship) => {
+      const [semiFinal] = playFixtures(builder, championship);
+      semiFinal.deleted = true;
+      playFixtures(builder, championship, Infinity, () => ({ rounds: [[88, 102]] }));
+    },
+  );
   await tapButton(page, 'Review');
   await saveScreenshot(page, 'championship-conflict-superseded');
 });
 
 test('final and championship deleted on another device', async ({ page, context }) => {
-  let cup, final;
-  const login = await openPreview(page, (builder) => {
+  let championship, final;
+  const credentials = await openPreview(page, (builder) => {
     const entrants = builder.addPlayers(...NAMES.slice(0, 4));
-    cup = builder.addChampionship({
+    championship = builder.addChampionship({
       game: builder.addGame('dominoes'),
       entrants,
       format: KNOCKOUT,
     });
-    final = playFixtures(builder, cup).at(-1);
+    final = playFixtures(builder, championship).at(-1);
   });
   await expect(getControl(page, 'button', 'Sync status: Synced')).toBeVisible();
   await tapControl(page, 'radio', 'Championships');
   await tapButton(page, /^Family Cup/);
   await tapButton(page, 'Show the champion');
-  const services = await signInToEmulators(login);
-  const device = await openDevice(createOnlineServices(services.remoteDatabase), login.ownerId);
+  const services = await signInToEmulators(credentials);
+  const device = await openDevice(
+    createOnlineServices(services.remoteDatabase),
+    credentials.ownerId,
+  );
   await device.syncNow();
 
   /** The preview pulls the edit when it reconnects. */
@@ -214,7 +233,7 @@ test('final and championship deleted on another device', async ({ page, context 
   await editOnOtherDevice(updateMatchFields(final.id, { deleted: true }));
   await expect(getControl(page, 'heading', 'No champion yet')).toBeVisible();
   await saveScreenshot(page, 'championship-champion-pending');
-  await editOnOtherDevice(updateChampionship(cup.id, { deleted: true }));
+  await editOnOtherDevice(updateChampionship(championship.id, { deleted: true }));
   await expect(getControl(page, 'heading', 'This championship was deleted')).toBeVisible();
   await saveScreenshot(page, 'championship-deleted');
   await tapButton(page, 'Back to Matches');
@@ -222,13 +241,18 @@ test('final and championship deleted on another device', async ({ page, context 
 });
 
 test('series', async ({ page }) => {
-  await openChampionship(page, 6, { kind: 'series' }, (builder, cup, { game, entrants }) => {
-    for (let index = 0; index < 5; index++) {
-      const competitors = builder.random.pickItems(entrants, 4);
-      const rounds = [competitors.map(() => builder.random.getInteger(20, 120))];
-      builder.addMatch({ game, competitors, rounds, championshipId: cup.id });
-    }
-  });
+  await openChampionship(
+    page,
+    6,
+    { kind: 'series' },
+    (builder, championship, { game, entrants }) => {
+      for (let index = 0; index < 5; index++) {
+        const competitors = builder.random.pickItems(entrants, 4);
+        const rounds = [competitors.map(() => builder.random.getInteger(20, 120))];
+        builder.addMatch({ game, competitors, rounds, championshipId: championship.id });
+      }
+    },
+  );
   await saveScreenshot(page, 'championship-series');
   await tapControl(page, 'radio', 'Matches');
   await saveScreenshot(page, 'championship-series-matches');
@@ -251,13 +275,18 @@ test('series before its first match', async ({ page }) => {
 });
 
 test('corrected group result and a match on hold', async ({ page }) => {
-  await openChampionship(page, 6, GROUPS, (builder, cup) => {
-    const [groupMatch] = playFixtures(builder, cup);
-    Object.assign(cup.decisions, decideQualifiers(getProgress(builder, cup).league.tables, 2, []));
-    const [semiFinal] = playFixtures(builder, cup);
+  await openChampionship(page, 6, GROUPS, (builder, championship) => {
+    const [groupMatch] = playFixtures(builder, championship);
+    Object.assign(
+      championship.decisions,
+      decideQualifiers(getProgress(builder, championship).league.tables, 2, []),
+    );
+    const [semiFinal] = playFixtures(builder, championship);
     semiFinal.deleted = true;
     groupMatch.deleted = true;
-    addFixtureMatch(builder, cup, getProgress(builder, cup).fixtures[0], { rounds: [[88, 102]] });
+    addFixtureMatch(builder, championship, getProgress(builder, championship).fixtures[0], {
+      rounds: [[88, 102]],
+    });
   });
   await saveScreenshot(page, 'championship-on-hold');
   await tapLocator(page.getByRole('button', { name: 'Review' }).first());
@@ -286,8 +315,8 @@ test('report of a knockout of 32', async ({ page }) => {
 });
 
 test('joint champions', async ({ page }) => {
-  await openChampionship(page, 3, undefined, (builder, cup) =>
-    playFixtures(builder, cup, Infinity, () => ({ rounds: [[100, 100]] })),
+  await openChampionship(page, 3, undefined, (builder, championship) =>
+    playFixtures(builder, championship, Infinity, () => ({ rounds: [[100, 100]] })),
   );
   await tapButton(page, 'Show the champion');
   await saveScreenshot(page, 'championship-champion-joint');

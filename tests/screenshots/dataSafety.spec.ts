@@ -81,12 +81,15 @@ test('a match that another device deletes, and an unfinished account deletion', 
   context,
 }) => {
   let match;
-  const login = await openPreview(page, (builder) => (match = addMatches(builder).activeMatch));
+  const credentials = await openPreview(
+    page,
+    (builder) => (match = addMatches(builder).activeMatch),
+  );
   await waitUntilSynced(page);
   await tapButton(page, /^Dominoes/);
-  const { remoteDatabase } = await signInToEmulators(login);
-  await remoteDatabase.commitRecords(login.ownerId, {
-    baseRevision: (await remoteDatabase.getHead(login.ownerId)).revision,
+  const { remoteDatabase } = await signInToEmulators(credentials);
+  await remoteDatabase.commitRecords(credentials.ownerId, {
+    baseRevision: (await remoteDatabase.getHead(credentials.ownerId)).revision,
     writerId: 'other',
     writes: [
       { collectionName: 'matches', record: editMatch(match, { deleted: true }, Date.now()) },
@@ -97,7 +100,7 @@ test('a match that another device deletes, and an unfinished account deletion', 
   await saveScreenshot(page, 'data-match-deleted');
 
   await tapButton(page, 'Back');
-  await getAdminClients().firestore.doc(`users/${login.ownerId}`).set({ isDeleting: true });
+  await getAdminClients().firestore.doc(`users/${credentials.ownerId}`).set({ isDeleting: true });
   await reconnect(context);
   await expectText(page, /^Deleting this account didn’t finish/);
   await saveScreenshot(page, 'data-deletion-unfinished');

@@ -3,9 +3,9 @@ import { addFamilyYear } from '../../dev/sample/familyYear';
 import { openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
 
 async function openSettings(page, addRecords?) {
-  const login = await openPreview(page, addRecords);
+  const credentials = await openPreview(page, addRecords);
   await tapControl(page, 'tab', 'Settings');
-  return login;
+  return credentials;
 }
 
 test('settings and its forms', async ({ page }) => {

@@ -3,7 +3,7 @@ import { addFamilyYear } from '../../dev/sample/familyYear';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { PULL_PAGE_SIZE } from '../../src/sync/pullChanges';
 import { signInToEmulators } from '../support/emulatorAccount';
-import { registerLogin } from '../support/logins';
+import { registerAuthUser } from '../support/authUsers';
 import {
   getControl,
   openPreview,
@@ -20,17 +20,17 @@ const QUERY = /:runQuery/;
 
 /** Signs in on a new device to an account that has `addRecords`'s records on the server. */
 async function signInOnNewDevice(page, addRecords) {
-  const login = await registerLogin();
-  const builder = new RecordBuilder({ ownerId: login.ownerId });
+  const credentials = await registerAuthUser();
+  const builder = new RecordBuilder({ ownerId: credentials.ownerId });
   addRecords(builder);
-  const { remoteDatabase } = await signInToEmulators(login);
-  await remoteDatabase.commitRecords(login.ownerId, {
+  const { remoteDatabase } = await signInToEmulators(credentials);
+  await remoteDatabase.commitRecords(credentials.ownerId, {
     baseRevision: 0,
     writerId: 'other',
     writes: listWrites(builder.records),
   });
   await page.goto('/');
-  await signInPreview(page, login);
+  await signInPreview(page, credentials);
 }
 
 function waitForSyncStatus(page, status) {

@@ -5,16 +5,16 @@ import { getPorts } from '../../dev/ports';
 import { EMULATOR_PROJECT_ID } from '../../dev/project';
 import { createFirebaseServices } from '../../src/adapters/firebaseServices';
 
-/** The Firebase services of one more client that is signed in with `login`. */
-export async function signInToEmulators(login) {
+/** The Firebase services of one more client that is signed in with `credentials`. */
+export async function signInToEmulators(credentials) {
   const clients = connectToEmulators({ appName: randomUUID(), persistence: inMemoryPersistence });
   const services = createFirebaseServices(clients);
-  await services.auth.signIn(login);
+  await services.auth.signIn(credentials);
   return services;
 }
 
-/** Changes a login on the Auth emulator, as an administrator can. */
-export async function setLoginDisabled(ownerId, isDisabled) {
+/** Changes an Auth user on the Auth emulator, as an administrator can. */
+export async function setAuthUserDisabled(ownerId, isDisabled) {
   const url = `http://127.0.0.1:${getPorts().auth}/identitytoolkit.googleapis.com/v1/projects/${EMULATOR_PROJECT_ID}/accounts:update`;
   const response = await fetch(url, {
     method: 'POST',

@@ -7,7 +7,7 @@ import { createMemoryStorage } from '../../dev/memory/memoryStorage';
 import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { createFirebaseServices } from '../../src/adapters/firebaseServices';
 import { fillField, pressButton, renderApp } from './app';
-import { createLogin } from './logins';
+import { createCredentials } from './authUsers';
 
 /** The services of a fresh install that talks to the emulators and has its own storage. */
 export function createEmulatorDevice(overrides = {}) {
@@ -24,17 +24,17 @@ export function createEmulatorDevice(overrides = {}) {
   });
 }
 
-/** Renders the app on `services` and signs up a new account. Returns its login. */
+/** Renders the app on `services` and signs up a new account. Returns its credentials. */
 export async function signUp(services = createEmulatorDevice()) {
-  const login = createLogin();
+  const credentials = createCredentials();
   await renderApp(services);
   await pressButton('Sign up');
-  await fillField('Name', login.displayName);
-  await fillField('E-mail', login.email);
-  await fillField('Password', login.password);
+  await fillField('Name', credentials.displayName);
+  await fillField('E-mail', credentials.email);
+  await fillField('Password', credentials.password);
   await pressButton('Create account');
   await screen.findByText(/^No matches yet\./);
-  return login;
+  return credentials;
 }
 
 /** Fills in and submits the sign-in form that is on screen. */

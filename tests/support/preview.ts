@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { createSeededStorage } from '../../dev/memory/seededStorage';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { applyFontScale, findAccessibilityProblems } from './accessibility';
-import { registerLogin } from './logins';
+import { registerAuthUser } from './authUsers';
 
 const LARGE_FONT_SCALE = 2;
 const DOUBLE_TAP_INTERVAL_MS = 400;
@@ -44,15 +44,15 @@ export async function signInPreview(page, { email, password }) {
 
 /** Opens the preview signed in to a new account whose device holds what `addRecords` builds. */
 export async function openPreview(page, addRecords = (builder) => builder) {
-  const login = await registerLogin();
-  const builder = new RecordBuilder({ ownerId: login.ownerId });
+  const credentials = await registerAuthUser();
+  const builder = new RecordBuilder({ ownerId: credentials.ownerId });
   addRecords(builder);
-  const storage = await createSeededStorage(builder.records, login.ownerId);
+  const storage = await createSeededStorage(builder.records, credentials.ownerId);
   if (getRunName() === 'large-text') await reportFontScale(page, LARGE_FONT_SCALE);
   await page.goto('/');
   await writeStorage(page, [...storage.values]);
-  await signInPreview(page, login);
-  return login;
+  await signInPreview(page, credentials);
+  return credentials;
 }
 
 /** Finds a control in the topmost sheet, or on the screen if no sheet is open. */

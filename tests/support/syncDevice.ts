@@ -11,7 +11,7 @@ import { syncNow } from '../../src/store/sync/syncThunks';
 
 export const OWNER_ID = OFFLINE_ACCOUNT.id;
 
-/** The services of an online device with a valid login. */
+/** The services of an online device with a valid Auth user. */
 export function createOnlineServices(remoteDatabase, overrides = {}) {
   const services = createOfflineServices({ remoteDatabase, network: createMemoryNetwork(true) });
   const auth = { ...services.auth, refreshToken: async () => {}, reloadAccount: async () => {} };

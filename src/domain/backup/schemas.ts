@@ -20,7 +20,7 @@ export const backupSummarySchema = baseRecordSchema.extend({
 export const restoreRequestSchema = z.object({ backupId: idSchema, requestId: idSchema });
 
 /** The `details` of an error that a function raises on purpose. */
-export const refusalSchema = z.object({
+export const functionErrorSchema = z.object({
   reason: z.enum([
     'sessionExpired',
     'recentSignInRequired',
@@ -33,4 +33,4 @@ export const refusalSchema = z.object({
 
 export type BackupSummary = z.infer<typeof backupSummarySchema>;
 export type RestoreRequest = z.infer<typeof restoreRequestSchema>;
-export type RefusalReason = z.infer<typeof refusalSchema>['reason'];
+export type FunctionErrorReason = z.infer<typeof functionErrorSchema>['reason'];

@@ -3,7 +3,7 @@ import { cleanName, collapseWhitespace, getDuplicateKey } from '../names';
 import type { MatchMode } from '../records/match';
 import type { Player } from '../records/player';
 import type { Team } from '../records/team';
-import { listKeptRecords, resolveId, type Roster } from '../roster/roster';
+import { listCanonicalRecords, resolveId, type Roster } from '../roster/roster';
 import { findTeamByMembers } from '../roster/teamLineup';
 
 const LIST_MARKER_PATTERN = /^\s*(?:\d+[.)]|[-–•*])\s+/;
@@ -23,7 +23,7 @@ export interface EntrantLine {
 
 /** Prefers a record in use to an archived one of the same name. */
 function indexByName<T extends Player | Team>(recordsById: ReadonlyMap<string, T>): Map<string, T> {
-  const records = listKeptRecords(recordsById)
+  const records = listCanonicalRecords(recordsById)
     .filter(({ deleted }) => !deleted)
     .sort((first, second) => Number(second.archived) - Number(first.archived));
   return new Map(records.map((record) => [getDuplicateKey(record.name), record]));

@@ -132,8 +132,8 @@ export function downsamplePoints(points: readonly PlottedPoint[]): PlottedPoint[
     column.reduce((lowest, point) => (point.value < lowest.value ? point : lowest)),
     column.reduce((highest, point) => (point.value > highest.value ? point : highest)),
   ]);
-  const keptPoints = new Set([points[0], ...extremes, points.at(-1)]);
-  return points.filter((point) => keptPoints.has(point));
+  const retainedPoints = new Set([points[0], ...extremes, points.at(-1)]);
+  return points.filter((point) => retainedPoints.has(point));
 }
 
 /** Returns the mean position of each wide column, which shows the trend of a dense line. */

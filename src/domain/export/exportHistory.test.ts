@@ -86,7 +86,7 @@ test('keeps two players of one name apart', () => {
   expect(players.map(({ name }) => name)).toEqual(['Mia', 'Mia 2']);
 });
 
-test('writes a merged player as the one that was kept', () => {
+test('writes a merged player as the canonical one', () => {
   const records = buildHistory();
   records.players.push({ ...records.players[0], id: crypto.randomUUID(), name: 'Mia R.' });
   records.players[0].mergedIntoId = records.players[2].id;

@@ -8,7 +8,7 @@ import { replaceRecord } from '../records/parts';
 import { createPlayer, type Player } from '../records/player';
 import { createTeam, type Team } from '../records/team';
 import { getLeastUsedColor } from '../roster/colors';
-import { createRoster, listKeptRecords, type Roster } from '../roster/roster';
+import { createRoster, listCanonicalRecords, type Roster } from '../roster/roster';
 import { findTeamByMembers, suggestTeamName } from '../roster/teamLineup';
 import { isLowestWins } from '../scoring';
 import { deriveId } from './ids';
@@ -83,7 +83,7 @@ export class ReferenceResolver {
     this.players = new RecordIndex(this.roster.playersById, MAX_NAME_LENGTH, context);
     this.teams = new RecordIndex(this.roster.teamsById, MAX_NAME_LENGTH, context);
     this.games = new RecordIndex(gamesById, MAX_GAME_NAME_LENGTH, context);
-    this.usedColors = listKeptRecords(this.roster.playersById)
+    this.usedColors = listCanonicalRecords(this.roster.playersById)
       .filter((player) => !player.deleted)
       .map(({ color }) => color);
     for (const id of filePlayerIds) this.joinedPlayerIds.add(this.players.findById(id)?.id ?? id);

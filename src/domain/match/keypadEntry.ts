@@ -81,7 +81,7 @@ export function applyFieldKey(
     const value = hasOperator(text) ? String(evaluateEntry(text)) : text;
     return { text: applyEntryKey(value, key), selection: 'digits' };
   }
-  const keptSign = selection === 'digits' && text.startsWith('-') ? '-' : '';
-  const keptText = hasSelection && /^\d$/.test(key) ? keptSign : text;
-  return { text: applyEntryKey(keptText, key, maxDigitCount), selection: 'none' };
+  const retainedSign = selection === 'digits' && text.startsWith('-') ? '-' : '';
+  const retainedText = hasSelection && /^\d$/.test(key) ? retainedSign : text;
+  return { text: applyEntryKey(retainedText, key, maxDigitCount), selection: 'none' };
 }

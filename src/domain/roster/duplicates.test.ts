@@ -24,39 +24,39 @@ describe('findMergeConflict', () => {
     expect(findConflict(ana, annie)).toBeNull();
   });
 
-  test('refuses players who share a match', () => {
+  test('rejects players who share a match', () => {
     const match = builder.addMatch({ game, competitors: [ana, annie] });
 
     expect(findConflict(ana, annie)).toEqual({ kind: 'sharedMatch', match });
   });
 
-  test('refuses players who met in opposing teams', () => {
+  test('rejects players who met in opposing teams', () => {
     const competitors = [builder.addTeam([ana, ben]), builder.addTeam([annie, carla])];
     const match = builder.addMatch({ game, competitors });
 
     expect(findConflict(ana, annie)).toEqual({ kind: 'sharedMatch', match });
   });
 
-  test('refuses players who share a match through an earlier merge', () => {
+  test('rejects players who share a match through an earlier merge', () => {
     const match = builder.addMatch({ game, competitors: [annie, ben] });
     annie.mergedIntoId = ana.id;
 
     expect(findConflict(ana, ben)).toEqual({ kind: 'sharedMatch', match });
   });
 
-  test('refuses players who share a team', () => {
+  test('rejects players who share a team', () => {
     const team = builder.addTeam([ana, annie]);
 
     expect(findConflict(ana, annie)).toEqual({ kind: 'sharedTeam', team });
   });
 
-  test('refuses entrants of one championship', () => {
+  test('rejects entrants of one championship', () => {
     const championship = builder.addChampionship({ game, entrants: [ana, annie, ben] });
 
     expect(findConflict(ana, annie)).toEqual({ kind: 'sharedChampionship', championship });
   });
 
-  test('refuses teams with different members', () => {
+  test('rejects teams with different members', () => {
     expect(findConflict(builder.addTeam([ana, ben]), builder.addTeam([annie, ben]))).toEqual({
       kind: 'differentMembers',
     });

@@ -5,7 +5,7 @@ import type { Match } from '../records/match';
 import type { Player } from '../records/player';
 import type { Team } from '../records/team';
 import { getAliasIds, hasCompetitor } from './aliases';
-import { getLineupKey, listKeptRecords, type Roster } from './roster';
+import { getLineupKey, listCanonicalRecords, type Roster } from './roster';
 
 export type MergeConflict =
   | { kind: 'differentMembers' }
@@ -46,7 +46,7 @@ export function findMergeConflict(
   const includesBoth = (ids: readonly string[]): boolean =>
     aliasSets.every((aliasIds) => ids.some((id) => aliasIds.has(id)));
 
-  const team = listKeptRecords(roster.teamsById).find(
+  const team = listCanonicalRecords(roster.teamsById).find(
     ({ deleted, memberIds }) => !deleted && includesBoth(memberIds),
   );
   if (team) return { kind: 'sharedTeam', team };

@@ -4,7 +4,7 @@ import { collapseWhitespace, getDuplicateKey } from '../names';
 import { playerSchema, type Player, type PlayerFields } from '../records/player';
 import type { Team, TeamFields } from '../records/team';
 import { limitLength } from '../textLength';
-import { listKeptRecords, type Roster } from './roster';
+import { listCanonicalRecords, type Roster } from './roster';
 
 // The messages are translation keys.
 function createNameSchema(
@@ -20,7 +20,7 @@ function createNameSchema(
     .superRefine((name, context) => {
       // Two offline devices can create the same name, and both records must stay editable.
       if (editedRecord && getDuplicateKey(editedRecord.name) === getDuplicateKey(name)) return;
-      const duplicate = listKeptRecords(recordsById).find(
+      const duplicate = listCanonicalRecords(recordsById).find(
         (record) => !record.deleted && getDuplicateKey(record.name) === getDuplicateKey(name),
       );
       if (duplicate)

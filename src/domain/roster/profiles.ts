@@ -3,7 +3,7 @@ import type { Match, Participant } from '../records/match';
 import type { Team } from '../records/team';
 import { assignDistinctColors, PLAYER_COLORS } from './colors';
 import { assignInitials, chooseInitials } from './initials';
-import { getLineupKey, listKeptRecords, type Roster } from './roster';
+import { getLineupKey, listCanonicalRecords, type Roster } from './roster';
 import { joinMemberNames } from './teamNames';
 
 export interface PlayerProfile {
@@ -30,7 +30,7 @@ const initialsByRoster = new WeakMap<Roster, Map<string, string>>();
 /** Returns initials by player id. They are assigned once for each roster, on first use. */
 function getRosterInitials(roster: Roster): ReadonlyMap<string, string> {
   const initialsById =
-    initialsByRoster.get(roster) ?? assignInitials(listKeptRecords(roster.playersById));
+    initialsByRoster.get(roster) ?? assignInitials(listCanonicalRecords(roster.playersById));
   initialsByRoster.set(roster, initialsById);
   return initialsById;
 }

@@ -45,7 +45,9 @@ export function createRoster(
 }
 
 /** Returns each canonical record once, without those that were merged into another. */
-export function listKeptRecords<T extends Player | Team>(recordsById: ReadonlyMap<string, T>): T[] {
+export function listCanonicalRecords<T extends Player | Team>(
+  recordsById: ReadonlyMap<string, T>,
+): T[] {
   return [...new Set(recordsById.values())];
 }
 

@@ -2,13 +2,13 @@ import { MAX_NAME_LENGTH } from '../limits';
 import { collapseWhitespace, createUniqueName, getDuplicateKey } from '../names';
 import type { Team } from '../records/team';
 import { getProfile } from './profiles';
-import { getLineupKey, listKeptRecords, type Roster } from './roster';
+import { getLineupKey, listCanonicalRecords, type Roster } from './roster';
 import { joinMemberNames } from './teamNames';
 
 /** Prefers a team in use to an archived one with the same members. */
 export function findTeamByMembers(roster: Roster, memberIds: readonly string[]): Team | undefined {
   const lineupKey = getLineupKey(roster, memberIds);
-  const teams = listKeptRecords(roster.teamsById).filter(
+  const teams = listCanonicalRecords(roster.teamsById).filter(
     (team) => !team.deleted && getLineupKey(roster, team.memberIds) === lineupKey,
   );
   return teams.find((team) => !team.archived) ?? teams[0];
@@ -37,7 +37,7 @@ export function suggestTeamName(
   memberIds: readonly string[],
   editedTeamId?: string,
 ): string {
-  const takenKeys = listKeptRecords(roster.teamsById)
+  const takenKeys = listCanonicalRecords(roster.teamsById)
     .filter((team) => !team.deleted && team.id !== editedTeamId)
     .map((team) => getDuplicateKey(team.name));
   const name = joinMemberNames(memberIds.map((id) => getProfile(roster, id).name));

@@ -42,7 +42,7 @@ describe('computeUsage', () => {
     },
   );
 
-  test("adds a merged player's matches to the kept one", () => {
+  test("adds a merged player's matches to the canonical one", () => {
     builder.addMatch({ game, competitors: [ana, ben] });
     builder.addMatch({ game, competitors: [carla, ben] });
     carla.mergedIntoId = ana.id;

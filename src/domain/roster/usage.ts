@@ -5,7 +5,7 @@ import type { Game } from '../records/game';
 import { getCompetitorId, type Match } from '../records/match';
 import type { Player } from '../records/player';
 import type { Team } from '../records/team';
-import { listKeptRecords, resolveId, type Roster } from './roster';
+import { listCanonicalRecords, resolveId, type Roster } from './roster';
 
 export type ArchivableCollection = 'players' | 'teams' | 'games';
 export type ArchivableRecord = Player | Team | Game;
@@ -69,7 +69,7 @@ export function computeUsage(
     for (const id of [championship.gameId, ...listAllEntrantIds(championship)])
       addUsage(usageById, resolveId(roster, id), { referencedBy: 'championship', ...UNPLAYED });
   }
-  for (const team of listKeptRecords(roster.teamsById)) {
+  for (const team of listCanonicalRecords(roster.teamsById)) {
     if (resolveDeletion(team, usageById).deleted) continue;
     for (const id of team.memberIds)
       addUsage(usageById, resolveId(roster, id), { referencedBy: 'team', ...UNPLAYED });

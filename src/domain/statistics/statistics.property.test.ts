@@ -30,14 +30,14 @@ const specArbitrary = fc.record({
     'forfeit',
   ),
   startedAt: fc.nat(9),
-  championshipId: fc.constantFrom(null, 'cup'),
+  championshipId: fc.constantFrom(null, 'championship'),
 });
 
 const queryArbitrary = fc.record({
   mode: fc.constantFrom('individual', 'teams'),
   competitorIndex: fc.nat(3),
   gameIndex: fc.option(fc.nat(2), { freq: 2 }),
-  championshipId: fc.constantFrom(null, null, 'cup'),
+  championshipId: fc.constantFrom(null, null, 'championship'),
   range: fc.option(fc.record({ start: fc.nat(4), end: fc.integer({ min: 5, max: 10 }) }), {
     freq: 2,
   }),

@@ -38,7 +38,7 @@ describe('overview', () => {
     expect(getStatistics(ana).overview.best.total).toBe(30);
   });
 
-  test('the matches of a merged player count for the kept one', () => {
+  test('the matches of a merged player count for the canonical one', () => {
     const { ana, ben, carla, addResult, getStatistics } = createStatisticsHistory();
     addResult([carla, ben], [50, 10]);
     carla.mergedIntoId = ana.id;

@@ -27,7 +27,7 @@ export function DeleteAccountSheet({ email, onClose }: DeleteAccountSheetProps):
   const dispatch = useAppDispatch();
   const { auth, logger } = useServices();
   const getUnmountSignal = useUnmountSignal();
-  // A retry skips the password: a failed attempt may have deleted the login already.
+  // A retry skips the password: a failed attempt may have deleted the Auth user already.
   const [isVerified, setIsVerified] = useState(false);
   const { control, handleSubmit, setError, setValue, formState } = useForm({
     resolver: zodResolver(formSchema),

@@ -4,7 +4,7 @@ import { Chip } from '../../components/Chip';
 import { sortByName } from '../../domain/names';
 import { getCompetitorId } from '../../domain/records/match';
 import { getProfile, type Profile } from '../../domain/roster/profiles';
-import { listKeptRecords, resolveId } from '../../domain/roster/roster';
+import { listCanonicalRecords, resolveId } from '../../domain/roster/roster';
 import { PickerSheet } from '../../modals/PickerSheet';
 import type { StatisticsSource } from '../../store/stats/statsSelectors';
 import { translate } from '../../translations/translate';
@@ -23,8 +23,8 @@ function listCompetitors({ matches, roster }: StatisticsSource): Profile[] {
     for (const memberId of participant.memberIds) playedIds.add(resolveId(roster, memberId));
   }
   return [
-    ...sortByName(listKeptRecords(roster.playersById)),
-    ...sortByName(listKeptRecords(roster.teamsById)),
+    ...sortByName(listCanonicalRecords(roster.playersById)),
+    ...sortByName(listCanonicalRecords(roster.teamsById)),
   ]
     .filter(({ id, archived, deleted }) => playedIds.has(id) || !(archived || deleted))
     .map(({ id }) => getProfile(roster, id));

@@ -1,6 +1,6 @@
 import type { SignInFields, SignUpFields } from '../../domain/account';
 import { getAccountErrorCode } from '../../services/accountFunctions';
-import { isLoginRejection } from '../../services/auth';
+import { isAuthRejection } from '../../services/auth';
 import { writeTransferDecision } from '../../storage/storedTransferDecision';
 import { resumeGuestTransfer } from '../guest/guestTransferThunks';
 import { selectPendingCount } from '../records/recordSelectors';
@@ -77,12 +77,12 @@ export function signOut({
   };
 }
 
-/** The function deletes the login after all records, so a rejected login stands in for its reply. */
-function checkIsLoginDeleted(accountId: string): AppThunk<Promise<boolean>> {
+/** The function deletes the Auth user after all records, so its rejection replaces the reply. */
+function checkIsAuthUserDeleted(accountId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const isRejected =
       getState().session.account?.id === accountId &&
-      (await services.auth.refreshToken().then(() => false, isLoginRejection));
+      (await services.auth.refreshToken().then(() => false, isAuthRejection));
     if (isRejected) await dispatch(expireSession());
     return getState().session.expiredAccount?.id === accountId;
   };
@@ -97,7 +97,7 @@ export function deleteAccount(): AppThunk<Promise<void>> {
       await services.accountFunctions.deleteAccount();
     } catch (error) {
       const isReplyMissing = getAccountErrorCode(error) === 'unknown';
-      if (!isReplyMissing || !(await dispatch(checkIsLoginDeleted(accountId)))) throw error;
+      if (!isReplyMissing || !(await dispatch(checkIsAuthUserDeleted(accountId)))) throw error;
     }
     await dispatch(removeLocalData(accountId));
     dispatch(accountDeleted());

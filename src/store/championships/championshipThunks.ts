@@ -197,17 +197,17 @@ export function restoreFixtureMatches(matches: readonly Match[]): AppThunk {
 
 /**
  * Abandons the fixture's other matches, which then stay in History and count nowhere. Edits the
- * kept match too, so that the later choice wins when two devices choose differently.
+ * selected match too, so that the later choice wins when two devices choose differently.
  */
-export function keepFixtureMatch(fixture: Fixture, keptMatch: Match): AppThunk {
+export function keepFixtureMatch(fixture: Fixture, selectedMatch: Match): AppThunk {
   return (dispatch, getState) => {
     // Another device's choice can arrive while this one is being made.
-    if (selectMatch(getState(), keptMatch.id)?.status === 'abandoned')
-      dispatch(restoreFixtureMatches([keptMatch]));
+    if (selectMatch(getState(), selectedMatch.id)?.status === 'abandoned')
+      dispatch(restoreFixtureMatches([selectedMatch]));
     for (const { id } of fixture.matches) {
       dispatch(
         updateMatch(id, (match, { now }) =>
-          id === keptMatch.id ? touchRecord(match, 'result', now) : abandonMatch(match, now),
+          id === selectedMatch.id ? touchRecord(match, 'result', now) : abandonMatch(match, now),
         ),
       );
     }

@@ -8,7 +8,7 @@ import type { Game } from '../../domain/records/game';
 import type { Match } from '../../domain/records/match';
 import type { Player } from '../../domain/records/player';
 import type { Team } from '../../domain/records/team';
-import { createRoster, listKeptRecords } from '../../domain/roster/roster';
+import { createRoster, listCanonicalRecords } from '../../domain/roster/roster';
 import { getGameName } from '../../formatters/gameText';
 import { listTables, type Table } from '../../storage/recordTables';
 import { translate } from '../../translations/translate';
@@ -78,11 +78,11 @@ function isSelectable(record: Player | Team | Game): boolean {
 }
 
 export const selectSelectablePlayers = createSelector([selectRoster], (roster) =>
-  sortByName(listKeptRecords(roster.playersById).filter(isSelectable)),
+  sortByName(listCanonicalRecords(roster.playersById).filter(isSelectable)),
 );
 
 export const selectSelectableTeams = createSelector([selectRoster], (roster) =>
-  sortByName(listKeptRecords(roster.teamsById).filter(isSelectable)),
+  sortByName(listCanonicalRecords(roster.teamsById).filter(isSelectable)),
 );
 
 /**

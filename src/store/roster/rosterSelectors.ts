@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { sortByName } from '../../domain/names';
-import { createRoster, listKeptRecords } from '../../domain/roster/roster';
+import { createRoster, listCanonicalRecords } from '../../domain/roster/roster';
 import {
   computeUsage,
   countMatchUsage,
@@ -62,8 +62,8 @@ function sortUndeleted<T extends ArchivableRecord>(records: T[]): T[] {
 export const selectListedRecords = createSelector(
   [selectResolvedRoster, selectAllGames, selectGameAliases, selectUsage],
   (roster, games, gameAliases, usageById) => ({
-    players: sortUndeleted(listKeptRecords(roster.playersById)),
-    teams: sortUndeleted(listKeptRecords(roster.teamsById)),
+    players: sortUndeleted(listCanonicalRecords(roster.playersById)),
+    teams: sortUndeleted(listCanonicalRecords(roster.teamsById)),
     games: sortUndeleted(resolveDeletions(games, usageById)).filter(
       ({ id }) => (gameAliases[id] ?? id) === id,
     ),

@@ -2,12 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account } from '../../domain/account';
 
 export interface SessionState {
-  /** False until the stored login has been read. */
+  /** False until the stored Auth user has been read. */
   isKnown: boolean;
   /** `null` on the Welcome screen and for a guest. */
   account: Account | null;
   isGuest: boolean;
-  /** The account whose login was rejected or replaced, while its records are on the device. */
+  /** The account whose Auth user was rejected or replaced, while its records are on the device. */
   expiredAccount: Account | null;
   /** True from the deletion of the account until the next session. */
   hasDeletedAccount: boolean;

@@ -83,7 +83,7 @@ export function removeLocalData(ownerId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Leads to the sign-in screen after Auth rejected the login. All records stay on the device. */
+/** Leads to the sign-in screen after Auth rejected the user. All records stay on the device. */
 export function expireSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     // The records stay in the store too, so that a failed write is still retried.
@@ -91,7 +91,7 @@ export function expireSession(): AppThunk<Promise<void>> {
     await Promise.all([
       dispatch(storeSession()),
       // Without this, signing in as the same user would not notify the auth listener. If it fails,
-      // the next start restores the login and meets the same rejection.
+      // the next start restores the Auth user and meets the same rejection.
       services.auth
         .signOut()
         .catch((error: unknown) => services.logger.error('auth.signOut failed', error)),

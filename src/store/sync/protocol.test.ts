@@ -182,7 +182,7 @@ describe('pull and push', () => {
     expect((await readRecords()).players.map(({ name }) => name).sort()).toEqual(['Ana', 'Benny']);
   });
 
-  test('a device uploads everything again if the server lost the commits of a valid login', async () => {
+  test('a device uploads everything again if the server lost the commits of a valid Auth user', async () => {
     const { database, records, readRecords, openSyncedDevice } = createServer();
     const device = await openSyncedDevice();
 
@@ -249,7 +249,7 @@ describe('unreadable documents', () => {
 
   test.each([
     ['a field of the wrong type', { name: 7 }],
-    ['another ownerId', { ownerId: 'stranger' }],
+    ['another ownerId', { ownerId: 'otherUser' }],
   ])('a document with %s is skipped and reported while the rest sync', async (_title, changes) => {
     const { ben, match, createServices } = createServerWithAna(changes);
     const device = await openDevice(createServices());

@@ -77,7 +77,7 @@ describe('triggers', () => {
     expect(device.syncTimes).toEqual([0, MINUTE_MS]);
   });
 
-  test('checks the login when the app returns to the foreground', async () => {
+  test('checks the Auth user when the app returns to the foreground', async () => {
     const subscribeToForeground = jest.fn(() => () => {});
     const device = await startDevice({ subscribeToForeground });
     device.services.auth.reloadAccount = () => Promise.reject(new AuthError('sessionExpired'));

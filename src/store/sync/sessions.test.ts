@@ -22,8 +22,8 @@ const OTHER_ACCOUNT = { id: 'other', email: 'ben@example.test', displayName: 'Be
 
 const waitForMicrotasks = () => new Promise((resolve) => setTimeout(resolve, 0));
 
-describe('a login that Auth rejects', () => {
-  async function openRefusedDevice() {
+describe('a user that Auth rejects', () => {
+  async function openRejectedDevice() {
     const server = createServer();
     const device = await server.openSyncedDevice();
     device.dispatch(saveRound(server.match.id, [1, 2]));
@@ -37,7 +37,7 @@ describe('a login that Auth rejects', () => {
   }
 
   test('leads to sign-in', async () => {
-    const { device, outcome } = await openRefusedDevice();
+    const { device, outcome } = await openRejectedDevice();
 
     expect(outcome).toBe('signedOut');
     expect(device.getState().session).toMatchObject({
@@ -47,7 +47,7 @@ describe('a login that Auth rejects', () => {
   });
 
   test('keeps the queue for the next sign-in', async () => {
-    const { server, device } = await openRefusedDevice();
+    const { server, device } = await openRejectedDevice();
 
     await device.dispatch(openSession(OFFLINE_ACCOUNT));
     await device.syncNow();
@@ -56,7 +56,7 @@ describe('a login that Auth rejects', () => {
   });
 
   test('neither shows nor uploads its records when someone else signs in', async () => {
-    const { server, device } = await openRefusedDevice();
+    const { server, device } = await openRejectedDevice();
     device.services.remoteDatabase = server.database.connect(OTHER_ACCOUNT.id);
 
     await device.dispatch(openSession(OTHER_ACCOUNT));
@@ -67,7 +67,7 @@ describe('a login that Auth rejects', () => {
   });
 });
 
-describe('a valid login that the database refuses', () => {
+describe('a valid Auth user that the database rejects', () => {
   async function openValidDevice() {
     const device = await createServer().openSyncedDevice();
     return { device, getHead: jest.spyOn(device.services.remoteDatabase, 'getHead') };
@@ -81,7 +81,7 @@ describe('a valid login that the database refuses', () => {
     expect(await device.syncNow()).toBe('synced');
   });
 
-  test('stays signed in if the refreshed token is refused too', async () => {
+  test('stays signed in if the refreshed token is rejected too', async () => {
     const { device, getHead } = await openValidDevice();
     getHead.mockRejectedValue(new RemoteError('unauthorized'));
 

@@ -1,4 +1,4 @@
-import { isLoginRejection } from '../../services/auth';
+import { isAuthRejection } from '../../services/auth';
 import { checkAccount } from '../../sync/accountCheck';
 import { RejectedRecordsError } from '../../sync/pushChanges';
 import { throwIfAborted } from '../../sync/requests';
@@ -20,7 +20,7 @@ import {
 } from './syncSlice';
 
 /**
- * Checks the connection and the login, then pulls and pushes everything that changed before this
+ * Checks the connection and the Auth user, then pulls and pushes everything that changed before this
  * call. Never rejects. A guest gets `signedOut`. After `synced`, records are still pending if a newer
  * app version owns their documents.
  */
@@ -31,7 +31,7 @@ export function syncNow(): AppThunk<Promise<SyncOutcome>> {
 function failSync(error: unknown): AppThunk<Promise<RunOutcome>> {
   return async (dispatch, getState, { services }) => {
     services.logger.error('The sync failed', error);
-    if (isLoginRejection(error)) {
+    if (isAuthRejection(error)) {
       await dispatch(expireSession());
       return 'signedOut';
     }

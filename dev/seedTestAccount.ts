@@ -8,36 +8,36 @@ import { openSession } from '../src/store/session/sessionThunks';
 import { syncNow } from '../src/store/sync/syncThunks';
 import { connectToEmulators } from './emulatorClients';
 import { createOfflineServices } from './memory/offlineServices';
-import { TEST_LOGIN } from './project';
+import { TEST_CREDENTIALS } from './project';
 import { addFamilyYear } from './sample/familyYear';
 import { RecordBuilder } from './sample/recordBuilder';
 
 /** Creates the test login with a year of matches, unless it is there from an earlier run. */
-export async function seedTestLogin(login = TEST_LOGIN): Promise<void> {
+export async function seedTestAccount(credentials = TEST_CREDENTIALS): Promise<void> {
   const clients = connectToEmulators({ persistence: inMemoryPersistence, appName: randomUUID() });
   const services = createOfflineServices(createFirebaseServices(clients));
   try {
-    await services.auth.signUp(login);
+    await services.auth.signUp(credentials);
   } catch (error) {
     if (getAuthErrorCode(error) === 'emailInUse') return;
     throw error;
   }
 
-  await services.auth.updateDisplayName(login.displayName);
+  await services.auth.updateDisplayName(credentials.displayName);
 
   const ownerId = clients.auth.currentUser?.uid;
-  if (!ownerId) throw new Error(`auth.currentUser is null after signing up ${login.email}`);
+  if (!ownerId) throw new Error(`auth.currentUser is null after signing up ${credentials.email}`);
   const builder = new RecordBuilder({ ownerId });
   addFamilyYear(builder);
 
   const store = createAppStore(services);
   await store.dispatch(
-    openSession({ id: ownerId, email: login.email, displayName: login.displayName }),
+    openSession({ id: ownerId, email: credentials.email, displayName: credentials.displayName }),
   );
   store.dispatch(recordsEdited(builder.records));
   const outcome = await store.dispatch(syncNow());
   if (outcome !== 'synced') {
-    // Without its login, the next start seeds again.
+    // Without its Auth user, the next start seeds again.
     await clients.auth.currentUser?.delete();
     throw new Error(`Uploading the sample records ended with outcome "${outcome}"`);
   }

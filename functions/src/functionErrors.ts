@@ -1,7 +1,7 @@
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
-import type { RefusalReason } from '../../src/domain/backup/schemas';
+import type { FunctionErrorReason } from '../../src/domain/backup/schemas';
 
-const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
+const ERROR_CODES: Record<FunctionErrorReason, FunctionsErrorCode> = {
   sessionExpired: 'unauthenticated',
   recentSignInRequired: 'failed-precondition',
   backupNotFound: 'not-found',
@@ -11,6 +11,6 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
 };
 
 // The code alone is ambiguous: a function that is not deployed also answers `not-found`.
-export function createRefusal(reason: RefusalReason, message: string): HttpsError {
+export function createFunctionError(reason: FunctionErrorReason, message: string): HttpsError {
   return new HttpsError(ERROR_CODES[reason], message, { reason });
 }

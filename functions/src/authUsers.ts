@@ -1,15 +1,15 @@
 import { FirebaseAuthError, type Auth, type DecodedIdToken } from 'firebase-admin/auth';
 
-type LoginStatus = 'valid' | 'revoked' | 'disabled' | 'deleted';
+type AuthUserStatus = 'valid' | 'revoked' | 'disabled' | 'deleted';
 
 /**
- * An ID token stays valid for up to an hour after its login is disabled or deleted, or after a
+ * An ID token stays valid for up to an hour after its Auth user is disabled or deleted, or after a
  * password change has revoked every earlier sign-in.
  */
-export async function getLoginStatus(
+export async function getAuthUserStatus(
   auth: Auth,
   token: Pick<DecodedIdToken, 'uid' | 'auth_time'>,
-): Promise<LoginStatus> {
+): Promise<AuthUserStatus> {
   try {
     const { disabled, tokensValidAfterTime = 0 } = await auth.getUser(token.uid);
     if (disabled) return 'disabled';
