@@ -28,6 +28,14 @@ function createPreviewServices(): Services {
   return { ...createDeviceServices(), ...browserServices, ...createFirebaseServices(clients) };
 }
 
+// A phone draws no focus ring inside a text field, whose own border shows the focus.
+function hideInputFocusRings(): void {
+  const style = document.createElement('style');
+  style.textContent = 'input, textarea { outline: none; }';
+  document.head.append(style);
+}
+
+if (Platform.OS === 'web') hideInputFocusRings();
 const services = Platform.OS === 'web' ? createPreviewServices() : createPhoneServices();
 
 registerRootComponent(() => createElement(App, { services }));

@@ -37,8 +37,6 @@ const Input = styled.TextInput`
   min-height: ${({ multiline }) => (multiline ? 120 : 48)}px;
   max-height: 220px;
   padding: 12px;
-  outline-width: 0;
-  outline-style: solid;
   font-family: ${({ theme }) => theme.fonts.regular};
   font-size: 16px;
   color: ${({ theme }) => theme.colors.textPrimary};

@@ -82,10 +82,15 @@ export function computeRanks(
   totals: readonly (number | null)[],
   winnerSeats: readonly number[] = [],
 ): number[] {
-  const direction = isLowestWins(rules) ? -1 : 1;
+  const direction = isLowestWins(rules) ? 1 : -1;
   const sortKeys = totals.map((total, seat) => {
-    if (winnerSeats.includes(seat)) return Infinity;
-    return total === null ? -Infinity : total * direction;
+    if (winnerSeats.includes(seat)) return -Infinity;
+    return total === null ? Infinity : total * direction;
   });
-  return sortKeys.map((key) => 1 + sortKeys.filter((otherKey) => otherKey > key).length);
+  return rankSortKeys(sortKeys);
+}
+
+/** The lowest key gets rank 1, and equal keys share a rank: 1, 1, 3. */
+export function rankSortKeys(sortKeys: readonly number[]): number[] {
+  return sortKeys.map((sortKey) => 1 + sortKeys.filter((other) => other < sortKey).length);
 }

@@ -28,7 +28,6 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasOwner && (

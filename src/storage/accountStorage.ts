@@ -6,13 +6,11 @@ import {
   EMPTY_TABLES,
   getCollectionName,
   listTables,
-  mergeDuplicates,
   NAMED_TABLES,
-  upsertEntries,
-  type EntryBatch,
   type RecordTables,
   type Table,
 } from './recordTables';
+import { mergeDuplicates, upsertEntries, type EntryBatch } from './upsertEntries';
 import { ShardedTable, type UnreadableShard } from './shardedTable';
 import { getStorageKey } from './shardFormat';
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { updateRound } from '../../src/store/matches/matchThunks';
+import { updateRound } from '../../dev/sample/roundThunks';
 import { pressButton, renderApp } from '../support/app';
 import { dismissSheet, getRoundLabels, openLiveMatch } from '../support/liveMatchActions';
 import { pressKeys, typeEntries } from '../support/matchActions';

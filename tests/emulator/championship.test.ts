@@ -1,3 +1,4 @@
+import { saveRound } from '../../dev/sample/roundThunks';
 import { getKnownEntrantIds } from '../../src/domain/championship/fixtures';
 import { decideQualifiers } from '../../src/domain/championship/groups';
 import { getChampionIds } from '../../src/domain/championship/progress';
@@ -16,7 +17,7 @@ import {
   updateDecisions,
 } from '../../src/store/championships/championshipThunks';
 import { withdrawFromChampionship } from '../../src/store/championships/entrantThunks';
-import { saveRound, updateMatch } from '../../src/store/matches/matchThunks';
+import { updateMatch } from '../../src/store/matches/matchThunks';
 import { addPlayer, addTeam } from '../../src/store/roster/rosterThunks';
 import { connectivityChanged } from '../../src/store/sync/syncSlice';
 import { signInToEmulators } from '../support/emulatorAccount';

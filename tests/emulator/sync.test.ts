@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { seedTestAccount } from '../../dev/seedTestAccount';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { saveRound } from '../../dev/sample/roundThunks';
 import { MAX_EXPRESSION_LENGTH, MAX_NOTES_LENGTH } from '../../src/domain/limits';
 import { editMatch } from '../../src/domain/match/edits';
 import { isMatchFull, upsertRound } from '../../src/domain/match/roundEdits';
-import { saveRound } from '../../src/store/matches/matchThunks';
 import { openSession } from '../../src/store/session/sessionThunks';
 import { setAuthUserDisabled, signInToEmulators } from '../support/emulatorAccount';
 import { createCredentials, registerAuthUser } from '../support/authUsers';

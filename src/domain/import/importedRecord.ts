@@ -8,6 +8,7 @@ import { createScores } from '../match/roundEdits';
 import { createBaseRecord } from '../records/base';
 import { getInitialKey, type Match } from '../records/match';
 import type { Round } from '../records/round';
+import { rankSortKeys } from '../scoring';
 import { deriveChildId } from './ids';
 import type { ImportSettings, PlannedMatch } from './importPlan';
 import { IMPORT_TIME, isDeletedByUser, demoteImportEdit } from './importTime';
@@ -87,10 +88,7 @@ function applyStatedWinners(match: Match, { participants }: ImportedMatch): Matc
 /** Keeps a finishing order that agrees with the winners, if the scores do not already give it. */
 function applyStatedRanks(match: Match, { participants }: ImportedMatch): Match {
   if (participants.every(({ rank }) => rank === undefined)) return match;
-  const positions = participants.map(({ rank = Infinity }) => rank);
-  const ranks = positions.map(
-    (position) => 1 + positions.filter((other) => other < position).length,
-  );
+  const ranks = rankSortKeys(participants.map(({ rank = Infinity }) => rank));
   const agreesWithWinners = participants.every(
     ({ isWinner }, seat) => isWinner === (ranks[seat] === 1),
   );

@@ -1,13 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import type { Match } from '../records/match';
+import { rankSortKeys } from '../scoring';
 import { finishMatch, type FinishOptions } from './edits';
-import {
-  getFinalTotals,
-  getMatchRanks,
-  getWinnerSeats,
-  listRankedParticipants,
-  rankSortKeys,
-} from './results';
+import { getFinalTotals, getMatchRanks, getWinnerSeats, listRankedParticipants } from './results';
 
 /** How the user decides a result. */
 export interface ResultChoice {

@@ -1,5 +1,6 @@
 import type { Match, Participant } from '../records/match';
 import { computeSheetRanks } from '../scoreSheets';
+import { rankSortKeys } from '../scoring';
 
 export function getFinalTotals(match: Match): (number | null)[] {
   return match.participants.map((participant) => participant.finalTotal);
@@ -9,11 +10,6 @@ export function getWinnerSeats(match: Match): number[] {
   return match.participants
     .filter(({ id }) => match.winnerParticipantIds.includes(id))
     .map(({ seat }) => seat);
-}
-
-/** The lowest key gets rank 1, and equal keys share a rank: 1, 1, 3. */
-export function rankSortKeys(sortKeys: readonly number[]): number[] {
-  return sortKeys.map((sortKey) => 1 + sortKeys.filter((other) => other < sortKey).length);
 }
 
 /** Returns each seat's rank: the order chosen by hand, or winners first and those who left last. */

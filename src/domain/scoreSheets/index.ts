@@ -1,5 +1,5 @@
 import type { Match } from '../records/match';
-import { computeRanks, getLeaderSeats } from '../scoring';
+import { computeRanks, getLeaderSeats, rankSortKeys } from '../scoring';
 import { bidsModule } from './bids';
 import { categoriesModule } from './categories';
 import { counterModule } from './counter';
@@ -41,5 +41,5 @@ export function computeSheetRanks(match: Match, winnerSeats: readonly number[] =
   const sortKeys = ranks.map((rank, seat) =>
     winnerSeats.includes(seat) ? -Infinity : rank - (priorities[seat] ?? 0) * ranks.length,
   );
-  return sortKeys.map((key) => 1 + sortKeys.filter((otherKey) => otherKey < key).length);
+  return rankSortKeys(sortKeys);
 }

@@ -1,8 +1,8 @@
 import { createOfflineServices } from '../../../dev/memory/offlineServices';
+import { saveRound, updateRound } from '../../../dev/sample/roundThunks';
 import { buildActiveMatch, openDevice } from '../../../tests/support/syncDevice';
 import { isMatchFull } from '../../domain/match/roundEdits';
 import { selectMatch } from '../records/matchSelectors';
-import { saveRound, updateRound } from './matchThunks';
 
 const LONG_SCORE = { points: 60, expression: `${'1+'.repeat(59)}1` };
 

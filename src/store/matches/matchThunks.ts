@@ -5,12 +5,7 @@ import {
   type RecordedResult,
 } from '../../domain/match/create';
 import { editMatch } from '../../domain/match/edits';
-import {
-  addRound,
-  editRound,
-  isGrowingFullMatch,
-  type RoundChanges,
-} from '../../domain/match/roundEdits';
+import { isGrowingFullMatch } from '../../domain/match/roundEdits';
 import { type EditContext } from '../../domain/records/base';
 import type { Match } from '../../domain/records/match';
 import { selectMatch } from '../records/matchSelectors';
@@ -67,18 +62,6 @@ export function updateScores(
     );
     return update;
   };
-}
-
-export function saveRound(matchId: string, points: number[]): AppThunk<ScoreUpdate | null> {
-  return updateScores(matchId, (match, context) => addRound(match, points, context));
-}
-
-export function updateRound(
-  matchId: string,
-  roundId: string,
-  changes: RoundChanges,
-): AppThunk<ScoreUpdate | null> {
-  return updateScores(matchId, (match, { now }) => editRound(match, roundId, changes, now));
 }
 
 export function updateMatchFields(

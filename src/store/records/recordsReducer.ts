@@ -4,15 +4,13 @@ import { mergeRecords } from '../../domain/merge';
 import type { RecordBatch, SyncedRecord } from '../../domain/records/collections';
 import { INITIAL_SYNC_CURSOR, type SyncCursor } from '../../domain/syncCursor';
 import type { LoadedTable } from '../../storage/accountStorage';
+import { EMPTY_TABLES, type Entry, type RecordTables } from '../../storage/recordTables';
 import {
-  EMPTY_TABLES,
   mergeDuplicates,
   upsertEntries,
   type ConflictResolver,
-  type Entry,
   type EntryBatch,
-  type RecordTables,
-} from '../../storage/recordTables';
+} from '../../storage/upsertEntries';
 
 export interface RecordsState {
   tables: RecordTables;

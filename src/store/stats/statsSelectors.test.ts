@@ -1,8 +1,8 @@
 import { createOfflineServices, OFFLINE_ACCOUNT } from '../../../dev/memory/offlineServices';
 import { createSeededStorage } from '../../../dev/memory/seededStorage';
+import { saveRound } from '../../../dev/sample/roundThunks';
 import { createStatisticsHistory } from '../../../tests/support/statisticsHistory';
 import { createAppStore } from '../createAppStore';
-import { saveRound } from '../matches/matchThunks';
 import { waitUntilHistoryLoaded } from '../records/recordThunks';
 import { closeSession, openSession } from '../session/sessionThunks';
 import { selectStatisticsSource } from './statsSelectors';

@@ -1,4 +1,5 @@
 import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
+import { saveRound } from '../../../dev/sample/roundThunks';
 import {
   buildActiveMatch,
   createOnlineServices,
@@ -12,7 +13,7 @@ import {
 import { finishMatch } from '../../domain/match/edits';
 import { editRecord } from '../../domain/records/parts';
 import { PULL_PAGE_SIZE } from '../../sync/pullChanges';
-import { saveRound, updateMatch, updateMatchFields } from '../matches/matchThunks';
+import { updateMatch, updateMatchFields } from '../matches/matchThunks';
 import { flushStorage } from '../records/recordThunks';
 import { selectSkippedCount, selectSyncStatus } from './syncSelectors';
 

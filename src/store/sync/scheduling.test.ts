@@ -1,11 +1,11 @@
 import { createMemoryNetwork } from '../../../dev/memory/memoryNetwork';
+import { saveRound } from '../../../dev/sample/roundThunks';
 import { createGuestStorage } from '../../../tests/support/guestDevice';
 import { createServer, delayNextResponse, openDevice } from '../../../tests/support/syncDevice';
 import { AuthError } from '../../services/auth';
 import { RemoteError } from '../../services/remoteDatabase';
 import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from '../../sync/requests';
 import { decideGuestTransfer } from '../guest/guestTransferThunks';
-import { saveRound } from '../matches/matchThunks';
 import { selectSyncStatus } from './syncSelectors';
 import { startPolling, startSync } from './syncThunks';
 

@@ -1,6 +1,7 @@
 import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
 import { createMemoryNetwork } from '../../../dev/memory/memoryNetwork';
 import { OFFLINE_ACCOUNT } from '../../../dev/memory/offlineServices';
+import { saveRound } from '../../../dev/sample/roundThunks';
 import {
   buildActiveMatch,
   createOnlineServices,
@@ -14,7 +15,6 @@ import {
 import { INITIAL_SYNC_CURSOR } from '../../domain/syncCursor';
 import { AuthError } from '../../services/auth';
 import { RemoteError } from '../../services/remoteDatabase';
-import { saveRound } from '../matches/matchThunks';
 import { closeSession, expireSession, openSession } from '../session/sessionThunks';
 import { startSync } from './syncThunks';
 

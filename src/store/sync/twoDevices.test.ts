@@ -1,4 +1,5 @@
 import { getProgress, playFixtures } from '../../../dev/sample/championships';
+import { saveRound, updateRound } from '../../../dev/sample/roundThunks';
 import { createServer, listWrites, openDevice, OWNER_ID } from '../../../tests/support/syncDevice';
 import { computeRestoreChanges } from '../../domain/backup/restore';
 import { decideQualifiers } from '../../domain/championship/groups';
@@ -9,7 +10,7 @@ import { createScores, upsertRound } from '../../domain/match/roundEdits';
 import { getPlayedRounds } from '../../domain/records/match';
 import { signOut } from '../account/accountThunks';
 import { updateChampionship, updateDecisions } from '../championships/championshipThunks';
-import { saveRound, updateMatch, updateMatchFields, updateRound } from '../matches/matchThunks';
+import { updateMatch, updateMatchFields } from '../matches/matchThunks';
 import { flushStorage, waitUntilHistoryLoaded } from '../records/recordThunks';
 import { updateRecord } from '../roster/rosterThunks';
 

@@ -2,6 +2,7 @@ import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
 import { createMemoryStorage } from '../../../dev/memory/memoryStorage';
 import { createOfflineServices } from '../../../dev/memory/offlineServices';
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { updateRound } from '../../../dev/sample/roundThunks';
 import {
   BG_STATS_JSON,
   BG_STATS_PLAYS,
@@ -20,7 +21,7 @@ import { getTemplate } from '../../domain/games/templates';
 import { getFinalTotals, getWinnerSeats } from '../../domain/match/results';
 import { editRecord } from '../../domain/records/parts';
 import { runTask } from '../../domain/task';
-import { addMatch, updateMatchFields, updateRound } from '../matches/matchThunks';
+import { addMatch, updateMatchFields } from '../matches/matchThunks';
 import { selectMatch } from '../records/matchSelectors';
 import { recordsPulled } from '../records/recordsReducer';
 import { flushStorage } from '../records/recordThunks';

@@ -1,3 +1,4 @@
+import { rankSortKeys } from '../../scoring';
 import { groupItems } from '../matchDraft';
 import type { ImportQuestions, ScoreMeaning } from '../types';
 import { ORDINAL_PATTERN } from './columns';
@@ -8,7 +9,7 @@ const MIN_EVIDENCE_COUNT = 3;
 /** True for 2, 1, 3 and for 1, 1, 3. */
 function isFinishingOrder({ entries }: MatchCells): boolean {
   const values = entries.map(({ score }) => Number(score));
-  return values.every((value) => value === 1 + values.filter((other) => other < value).length);
+  return rankSortKeys(values).every((rank, index) => rank === values[index]);
 }
 
 function neverDecreases({ entries }: MatchCells): boolean {
