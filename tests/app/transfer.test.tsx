@@ -30,13 +30,15 @@ async function chooseFile(text, { records, ...fields } = {}) {
 }
 
 describe('import', () => {
-  test('the preview lists joined players, adjustments and skipped plays', async () => {
+  test.each([
+    ['a joined player', 'Joins your player omar'],
+    ['an adjustment', '7.5 is rounded to 8.'],
+    ['why a play is skipped', 'A match needs at least 2 players or teams.'],
+  ])('the preview lists %s', async (_title, expectedText) => {
     await chooseFile(BG_STATS_JSON, {
       records: { players: [new RecordBuilder().addPlayer('omar')] },
     });
-    expect(await screen.findByText('Joins your player omar')).toBeOnTheScreen();
-    expect(screen.getByText('7.5 is rounded to 8.')).toBeOnTheScreen();
-    expect(screen.getByText('A match needs at least 2 players or teams.')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('imported matches appear in the history', async () => {

@@ -21,13 +21,13 @@ function listAdjustmentKinds({ adjustments }) {
   return adjustments.map(({ kind }) => kind);
 }
 
-test('reads expressions, stated winners, teams and duplicate names', () => {
-  expect(listResults(parseImportFile(BG_STATS_JSON))).toEqual([
-    'Mia 47, Noé 47*',
-    'Mia 8*, Omar 21300',
-    'Mia+Noé 88*, Omar+MIA 2 61',
-    'Noé 5, Omar 2',
-  ]);
+test.each([
+  ['a score that is an expression', 0, 'Mia 47, Noé 47*'],
+  ['a stated winner with the lower score', 1, 'Mia 8*, Omar 21300'],
+  ['teams, with a number after a duplicate name', 2, 'Mia+Noé 88*, Omar+MIA 2 61'],
+  ['a play without a winner', 3, 'Noé 5, Omar 2'],
+])('reads %s', (_title, matchIndex, expectedResult) => {
+  expect(listResults(parseImportFile(BG_STATS_JSON))[matchIndex]).toBe(expectedResult);
 });
 
 test('skips a solo play and names it by game and date', () => {
