@@ -24,6 +24,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
+    locale: 'en-GB',
     viewport: PHONE,
     deviceScaleFactor: 2,
     hasTouch: true,

@@ -1,11 +1,12 @@
 import { del, get, keys, set } from 'idb-keyval';
 import type { DeviceServices } from '../src/adapters/deviceServices';
 import { browserFiles } from './browserFiles';
+import { getBrowserLocale } from './browserLocale';
 
 /** Stand-ins for what the browser preview lacks. */
 export const browserServices: Pick<
   DeviceServices,
-  'storage' | 'files' | 'network' | 'keepScreenAwake'
+  'storage' | 'files' | 'network' | 'getDeviceLocale' | 'keepScreenAwake'
 > = {
   // AsyncStorage would use localStorage, which holds only 5 MB.
   storage: {
@@ -26,5 +27,6 @@ export const browserServices: Pick<
     },
     refresh: () => Promise.resolve(),
   },
+  getDeviceLocale: getBrowserLocale,
   keepScreenAwake: () => () => undefined,
 };

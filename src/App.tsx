@@ -8,12 +8,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { CrashFallback } from './components/CrashFallback';
+import { LocaleContext } from './components/LocaleContext';
 import { ToastProvider } from './components/Toast';
 import { ServicesContext, useServices } from './containers/ServicesContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services';
 import { createAppStore } from './store/createAppStore';
 import { useAppSelector } from './store/hooks';
+import { selectLocale } from './store/preferences/preferencesSlice';
 import { selectSessionOwnerId } from './store/session/sessionSelectors';
 import { startApp } from './store/startApp';
 import { darkTheme, lightTheme } from './theme/themes';
@@ -25,6 +27,7 @@ function ThemedApp(): ReactElement | null {
   const { logger } = useServices();
   const systemScheme = useColorScheme();
   const themePreference = useAppSelector((state) => state.preferences.theme);
+  const locale = useAppSelector(selectLocale);
   const isSessionKnown = useAppSelector((state) => state.session.isKnown);
   const ownerId = useAppSelector(selectSessionOwnerId);
   const isReady = useAppFonts() && isSessionKnown && themePreference !== null;
@@ -37,7 +40,7 @@ function ThemedApp(): ReactElement | null {
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
   return (
-    <ThemeProvider theme={theme}>
+    <ThemeProvider theme={theme}><LocaleContext value={locale}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
         <StatusBar style="light" />
         {/* Below the store, so that recovering from an error keeps all data. */}
@@ -51,7 +54,7 @@ function ThemedApp(): ReactElement | null {
           </ToastProvider>
         </ErrorBoundary>
       </GestureHandlerRootView>
-    </ThemeProvider>
+    </LocaleContext></ThemeProvider>
   );
 }
 

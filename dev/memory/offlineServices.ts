@@ -3,6 +3,7 @@ import type { Account } from '../../src/domain/account';
 import type { Services } from '../../src/services';
 import { AuthError } from '../../src/services/auth';
 import { RemoteError } from '../../src/services/remoteDatabase';
+import { DEVICE_LOCALES } from './deviceLocales';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryNetwork } from './memoryNetwork';
 import { createMemoryStorage } from './memoryStorage';
@@ -53,6 +54,7 @@ export function createOfflineServices(overrides: Partial<Services> = {}): Servic
     logger: { error: () => undefined },
     subscribeToForeground: () => () => undefined,
     subscribeToBackground: () => () => undefined,
+    getDeviceLocale: () => DEVICE_LOCALES['en-GB'],
     appVersion: '1.0.0',
     getNow: () => Date.now(),
     createId: randomUUID,

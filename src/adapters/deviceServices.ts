@@ -8,6 +8,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { v4 as createRandomUuid } from 'uuid';
 import type { Services } from '../services';
 import { expoFiles } from './expoFiles';
+import { getDeviceLocale } from './expoLocale';
 import type { FirebaseServices } from './firebaseServices';
 
 export type DeviceServices = Omit<Services, keyof FirebaseServices>;
@@ -40,6 +41,7 @@ export function createDeviceServices(): DeviceServices {
     subscribeToForeground: (listener) => subscribeToAppState(['active'], listener),
     // iOS reports `inactive` first, which leaves more time before the app is suspended.
     subscribeToBackground: (listener) => subscribeToAppState(['inactive', 'background'], listener),
+    getDeviceLocale,
     appVersion: Constants.expoConfig?.version ?? '',
     getNow: Date.now,
     createId,

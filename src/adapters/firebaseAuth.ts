@@ -84,7 +84,10 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
       return convertUser(user);
     },
     signOut: () => runRequest(() => signOut(auth)),
-    sendPasswordReset: (email) => runRequest(() => sendPasswordResetEmail(auth, email)),
+    sendPasswordReset(email, languageTag) {
+ auth.languageCode = languageTag;
+ return runRequest(() => sendPasswordResetEmail(auth, email));
+ },
     updateDisplayName: (displayName) =>
       runUserRequest((user) => updateProfile(user, { displayName })),
     reauthenticate: (password) =>

@@ -7,6 +7,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { withLocale } from './withLocale';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -16,11 +17,11 @@ export function MainTabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
-      <Tabs.Screen name="Matches" component={MatchesScreen} />
-      <Tabs.Screen name="Players" component={PlayersScreen} />
-      <Tabs.Screen name="Games" component={GamesScreen} />
-      <Tabs.Screen name="Stats" component={StatsScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Matches" component={withLocale(MatchesScreen)} />
+      <Tabs.Screen name="Players" component={withLocale(PlayersScreen)} />
+      <Tabs.Screen name="Games" component={withLocale(GamesScreen)} />
+      <Tabs.Screen name="Stats" component={withLocale(StatsScreen)} />
+      <Tabs.Screen name="Settings" component={withLocale(SettingsScreen)} />
     </Tabs.Navigator>
   );
 }

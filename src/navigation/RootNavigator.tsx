@@ -17,6 +17,7 @@ import { renderMatchScreens } from './groups/matchScreens';
 import { renderRosterScreens } from './groups/rosterScreens';
 import { MainTabs } from './MainTabs';
 import { Stack } from './Stack';
+import { withLocale } from './withLocale';
 
 export function RootNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
@@ -32,7 +33,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasOwner && (
           <>
-            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="Tabs" component={withLocale(MainTabs)} />
             {renderAccountScreens()}
             {renderMatchScreens()}
             {renderRosterScreens()}
@@ -40,10 +41,10 @@ export function RootNavigator(): ReactElement {
             {renderChampionshipScreens()}
           </>
         )}
-        <Stack.Screen name="SignIn" component={hasOwner ? SignInScreen : WelcomeScreen} />
-        <Stack.Screen name="SignUp" component={SignUpScreen} />
-        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="SignIn" component={withLocale(hasOwner ? SignInScreen : WelcomeScreen)} />
+        <Stack.Screen name="SignUp" component={withLocale(SignUpScreen)} />
+        <Stack.Screen name="ForgotPassword" component={withLocale(ForgotPasswordScreen)} />
+        <Stack.Screen name="Privacy" component={withLocale(PrivacyScreen)} />
       </Stack.Navigator>
       <GuestTransferSheet />
     </NavigationContainer>

@@ -38,7 +38,8 @@ export interface AuthService {
   /** Creates and signs in an account without a name. */
   signUp: (credentials: SignInFields) => Promise<Account>;
   signOut: () => Promise<void>;
-  sendPasswordReset: (email: string) => Promise<void>;
+  /** `languageTag` is the BCP 47 tag of the mail's language. */
+  sendPasswordReset: (email: string, languageTag: string) => Promise<void>;
   updateDisplayName: (displayName: string) => Promise<void>;
   reauthenticate: (password: string) => Promise<void>;
   updatePassword: (newPassword: string) => Promise<void>;

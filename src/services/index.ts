@@ -1,3 +1,4 @@
+import type { DeviceLocale } from '../domain/locale';
 import type { AccountFunctions } from './accountFunctions';
 import type { AuthService } from './auth';
 import type { FileService } from './files';
@@ -19,6 +20,8 @@ export interface Services {
   subscribeToForeground: (listener: () => void) => () => void;
   /** Calls `listener` each time the app leaves the foreground. Returns an unsubscriber. */
   subscribeToBackground: (listener: () => void) => () => void;
+  /** The phone's present language and region settings. */
+  getDeviceLocale: () => DeviceLocale;
   appVersion: string;
   getNow: () => number;
   createId: () => string;

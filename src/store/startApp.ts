@@ -1,17 +1,20 @@
-import { loadPreferences } from './preferences/preferencesThunks';
+import { loadPreferences, refreshLocale } from './preferences/preferencesThunks';
 import { watchSession } from './session/watchSession';
 import { startSync } from './sync/syncThunks';
 import type { AppThunk } from './types';
 
 /** Starts the app's background work. Returns a function that stops it. */
 export function startApp(): AppThunk<() => void> {
-  return (dispatch) => {
+  return (dispatch, _getState, { services }) => {
     void dispatch(loadPreferences());
+    // The phone's settings can change while the app is in the background.
+    const stopWatchingLocale = services.subscribeToForeground(() => dispatch(refreshLocale()));
     const stopSync = dispatch(startSync());
     const stopWatchingSession = dispatch(watchSession());
     return () => {
       stopWatchingSession();
       stopSync();
+      stopWatchingLocale();
     };
   };
 }

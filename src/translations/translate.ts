@@ -1,5 +1,7 @@
 import { I18n } from 'i18n-js';
+import { LANGUAGE_TAGS, type Language } from '../domain/locale';
 import { en } from './en';
+import { getLocale } from './locale';
 
 type Message = string | { one: string; other: string };
 
@@ -11,7 +13,13 @@ type KeyPaths<Messages> = {
 
 export type TranslationKey = KeyPaths<typeof en>;
 
-const i18n = new I18n({ en });
+/** Each in its own language, so that a user finds theirs from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español', pt: 'Português (Brasil)' };
+
+export const MESSAGES: Record<Language, typeof en> = { en, es: en, pt: en };
+
+// The default plural rule, `one` for exactly 1, holds for all three. Brazilians say "0 pontos".
+const i18n = new I18n(MESSAGES);
 
 // The default replaces one placeholder after another, also inside the values that it has inserted.
 i18n.interpolate = (_i18n, message, values) =>
@@ -21,10 +29,14 @@ i18n.interpolate = (_i18n, message, values) =>
 
 /** A numeric `count` in `values` selects the plural form. */
 export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, values);
+  return i18n.t(key, { ...values, locale: getLocale().language });
 }
 
 /** Form schemas use translation keys as their error messages. */
 export function translateFormError(error: { message?: string } | undefined): string | undefined {
-  return error?.message === undefined ? undefined : i18n.t(error.message);
+  return error?.message === undefined ? undefined : translate(error.message as TranslationKey);
+}
+
+export function getLanguageTag(): string {
+  return LANGUAGE_TAGS[getLocale().language];
 }

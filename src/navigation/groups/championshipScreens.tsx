@@ -5,17 +5,18 @@ import { ChampionScreen } from '../../screens/championships/ChampionScreen';
 import { EntrantsScreen } from '../../screens/championships/entrants/EntrantsScreen';
 import { BigScreen } from '../../screens/board/BigScreen';
 import { Stack } from '../Stack';
+import { withLocale } from '../withLocale';
 
 export function renderChampionshipScreens(): ReactElement {
   return (
     <Stack.Group>
-      <Stack.Screen name="NewChampionship" component={NewChampionshipScreen} />
-      <Stack.Screen name="Championship" component={ChampionshipScreen} />
-      <Stack.Screen name="Champion" component={ChampionScreen} />
-      <Stack.Screen name="Entrants" component={EntrantsScreen} />
+      <Stack.Screen name="NewChampionship" component={withLocale(NewChampionshipScreen)} />
+      <Stack.Screen name="Championship" component={withLocale(ChampionshipScreen)} />
+      <Stack.Screen name="Champion" component={withLocale(ChampionScreen)} />
+      <Stack.Screen name="Entrants" component={withLocale(EntrantsScreen)} />
       <Stack.Screen
         name="BigScreen"
-        component={BigScreen}
+        component={withLocale(BigScreen)}
         options={{ animation: 'fade', autoHideHomeIndicator: true, navigationBarHidden: true }}
       />
     </Stack.Group>

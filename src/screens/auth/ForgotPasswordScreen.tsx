@@ -8,7 +8,7 @@ import { useServices } from '../../containers/ServicesContext';
 import { signInSchema } from '../../domain/account';
 import type { StackScreenProps } from '../../navigation/routes';
 import { getAuthErrorCode } from '../../services/auth';
-import { translate } from '../../translations/translate';
+import { getLanguageTag, translate } from '../../translations/translate';
 import { AuthLayout } from './AuthLayout';
 import { getEmailFieldProps } from './emailField';
 
@@ -27,7 +27,7 @@ export function ForgotPasswordScreen({
 
   async function sendLink({ email }: { email: string }): Promise<void> {
     setOutcome(null);
-    const errorCode = await auth.sendPasswordReset(email).then(() => null, getAuthErrorCode);
+    const errorCode = await auth.sendPasswordReset(email, getLanguageTag()).then(() => null, getAuthErrorCode);
     // Every answer from the server gets the same message, so that none reveals who has an account.
     setOutcome(errorCode === 'network' ? 'offline' : 'sent');
   }

@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Column, Fill, Row } from '../../components/layout';
+import { Column, Fill, Row, WrappingRow } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { openGuestSession } from '../../store/session/sessionThunks';
 import { translate } from '../../translations/translate';
 import { ExpiredAccountNotice } from './ExpiredAccountNotice';
+import { LanguageLink } from './LanguageLink';
 import { PrivacyLink } from './PrivacyLink';
 import { SignInForm } from './SignInForm';
 import { WelcomeHero } from './WelcomeHero';
@@ -22,6 +23,10 @@ const Actions = styled(Column)`
   max-width: 480px;
   align-self: center;
   padding: 16px 16px 4px;
+`;
+
+const Footer = styled(WrappingRow)`
+  justify-content: center;
 `;
 
 const Rule = styled(Fill)`
@@ -98,7 +103,7 @@ export function WelcomeScreen(): ReactElement {
             <ExpiredAccountNotice />
             <Column $gap={0}>
               <SignInForm />
-              <PrivacyLink />
+              <Footer $gap={0}><LanguageLink /><PrivacyLink /></Footer>
             </Column>
           </Actions>
         </ScrollView>

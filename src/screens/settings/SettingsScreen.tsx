@@ -18,6 +18,7 @@ import { TransferRows } from '../transfer/TransferRows';
 import { BackupSection } from './BackupSection';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { GuestCard } from './GuestCard';
+import { LanguageSection } from './LanguageSection';
 import { NameSheet } from './NameSheet';
 import { PasswordSheet } from './PasswordSheet';
 import { ProfileCard } from './ProfileCard';
@@ -122,6 +123,7 @@ export function SettingsScreen(): ReactElement {
           <TransferRows />
         </Section>
         <ThemeSection />
+<LanguageSection />
         <LastSection onOpenSheet={setOpenSheet} />
         <AppText variant="small" color="textMuted" align="center">
           {translate('settings.version', { version: appVersion })}
