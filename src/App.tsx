@@ -40,21 +40,23 @@ function ThemedApp(): ReactElement | null {
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
   return (
-    <ThemeProvider theme={theme}><LocaleContext value={locale}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
-        <StatusBar style="light" />
-        {/* Below the store, so that recovering from an error keeps all data. */}
-        <ErrorBoundary
-          FallbackComponent={CrashFallback}
-          onError={(error) => logger.error('Rendering failed', error)}
-        >
-          {/* The key drops every screen and toast of the previous owner, also one that is shown late. */}
-          <ToastProvider key={ownerId}>
-            <RootNavigator />
-          </ToastProvider>
-        </ErrorBoundary>
-      </GestureHandlerRootView>
-    </LocaleContext></ThemeProvider>
+    <ThemeProvider theme={theme}>
+      <LocaleContext value={locale}>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+          <StatusBar style="light" />
+          {/* Below the store, so that recovering from an error keeps all data. */}
+          <ErrorBoundary
+            FallbackComponent={CrashFallback}
+            onError={(error) => logger.error('Rendering failed', error)}
+          >
+            {/* The key drops every screen and toast of the previous owner, also one that is shown late. */}
+            <ToastProvider key={ownerId}>
+              <RootNavigator />
+            </ToastProvider>
+          </ErrorBoundary>
+        </GestureHandlerRootView>
+      </LocaleContext>
+    </ThemeProvider>
   );
 }
 

@@ -85,9 +85,9 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
     },
     signOut: () => runRequest(() => signOut(auth)),
     sendPasswordReset(email, languageTag) {
- auth.languageCode = languageTag;
- return runRequest(() => sendPasswordResetEmail(auth, email));
- },
+      auth.languageCode = languageTag;
+      return runRequest(() => sendPasswordResetEmail(auth, email));
+    },
     updateDisplayName: (displayName) =>
       runUserRequest((user) => updateProfile(user, { displayName })),
     reauthenticate: (password) =>

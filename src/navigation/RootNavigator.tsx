@@ -41,7 +41,10 @@ export function RootNavigator(): ReactElement {
             {renderChampionshipScreens()}
           </>
         )}
-        <Stack.Screen name="SignIn" component={withLocale(hasOwner ? SignInScreen : WelcomeScreen)} />
+        <Stack.Screen
+          name="SignIn"
+          component={withLocale(hasOwner ? SignInScreen : WelcomeScreen)}
+        />
         <Stack.Screen name="SignUp" component={withLocale(SignUpScreen)} />
         <Stack.Screen name="ForgotPassword" component={withLocale(ForgotPasswordScreen)} />
         <Stack.Screen name="Privacy" component={withLocale(PrivacyScreen)} />

@@ -22,10 +22,15 @@ export function writeThemePreference(
   return storage.setItem(THEME_KEY, JSON.stringify(theme));
 }
 
-export async function readLanguagePreference(services: StorageServices): Promise<LanguagePreference> {
+export async function readLanguagePreference(
+  services: StorageServices,
+): Promise<LanguagePreference> {
   return (await readJsonValue(services, LANGUAGE_KEY, languagePreferenceSchema)) ?? 'system';
 }
 
-export function writeLanguagePreference(storage: KeyValueStorage, language: LanguagePreference): Promise<void> {
+export function writeLanguagePreference(
+  storage: KeyValueStorage,
+  language: LanguagePreference,
+): Promise<void> {
   return storage.setItem(LANGUAGE_KEY, JSON.stringify(language));
 }

@@ -7,10 +7,10 @@ import type { AppThunk } from './types';
 export function startApp(): AppThunk<() => void> {
   return (dispatch, _getState, { services }) => {
     void dispatch(loadPreferences());
-    // The phone's settings can change while the app is in the background.
-    const stopWatchingLocale = services.subscribeToForeground(() => dispatch(refreshLocale()));
     const stopSync = dispatch(startSync());
     const stopWatchingSession = dispatch(watchSession());
+    // The phone's settings can change while the app is in the background.
+    const stopWatchingLocale = services.subscribeToForeground(() => dispatch(refreshLocale()));
     return () => {
       stopWatchingSession();
       stopSync();

@@ -14,7 +14,11 @@ type KeyPaths<Messages> = {
 export type TranslationKey = KeyPaths<typeof en>;
 
 /** Each in its own language, so that a user finds theirs from any other. */
-export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español', pt: 'Português (Brasil)' };
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  pt: 'Português (Brasil)',
+};
 
 export const MESSAGES: Record<Language, typeof en> = { en, es: en, pt: en };
 

@@ -27,7 +27,9 @@ export function ForgotPasswordScreen({
 
   async function sendLink({ email }: { email: string }): Promise<void> {
     setOutcome(null);
-    const errorCode = await auth.sendPasswordReset(email, getLanguageTag()).then(() => null, getAuthErrorCode);
+    const errorCode = await auth
+      .sendPasswordReset(email, getLanguageTag())
+      .then(() => null, getAuthErrorCode);
     // Every answer from the server gets the same message, so that none reveals who has an account.
     setOutcome(errorCode === 'network' ? 'offline' : 'sent');
   }

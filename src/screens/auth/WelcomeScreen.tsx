@@ -103,7 +103,10 @@ export function WelcomeScreen(): ReactElement {
             <ExpiredAccountNotice />
             <Column $gap={0}>
               <SignInForm />
-              <Footer $gap={0}><LanguageLink /><PrivacyLink /></Footer>
+              <Footer $gap={0}>
+                <LanguageLink />
+                <PrivacyLink />
+              </Footer>
             </Column>
           </Actions>
         </ScrollView>

@@ -123,7 +123,7 @@ export function SettingsScreen(): ReactElement {
           <TransferRows />
         </Section>
         <ThemeSection />
-<LanguageSection />
+        <LanguageSection />
         <LastSection onOpenSheet={setOpenSheet} />
         <AppText variant="small" color="textMuted" align="center">
           {translate('settings.version', { version: appVersion })}

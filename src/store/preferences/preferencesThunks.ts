@@ -3,7 +3,7 @@ import { resolveLocale, type LanguagePreference } from '../../domain/locale';
 import {
   readLanguagePreference,
   readThemePreference,
- writeLanguagePreference,
+  writeLanguagePreference,
   writeThemePreference,
   type ThemePreference,
 } from '../../storage/storedPreferences';
@@ -24,7 +24,10 @@ export function refreshLocale(): AppThunk<void> {
 
 export function loadPreferences(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    const [language, theme] = await Promise.all([readLanguagePreference(services), readThemePreference(services)]);
+    const [language, theme] = await Promise.all([
+      readLanguagePreference(services),
+      readThemePreference(services),
+    ]);
     dispatch(languageChanged(language));
     dispatch(refreshLocale());
     dispatch(themeChanged(theme));
