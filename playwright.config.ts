@@ -47,6 +47,12 @@ export default defineConfig({
       testDir: 'tests/screenshots',
       use,
     })),
+    ...Object.entries({ es: 'es-ES', pt: 'pt-BR' }).map(([language, locale]) => ({
+      name: `screenshots-${language}`,
+      testDir: 'tests/languages',
+      fullyParallel: true,
+      use: { ...SCREENSHOT_RUNS.narrow, locale },
+    })),
   ],
   webServer: {
     command: `expo export --platform web && expo serve --port ${port}`,

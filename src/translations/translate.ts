@@ -1,7 +1,9 @@
 import { I18n } from 'i18n-js';
 import { LANGUAGE_TAGS, type Language } from '../domain/locale';
 import { en } from './en';
+import { es } from './es';
 import { getLocale } from './locale';
+import { pt } from './pt';
 
 type Message = string | { one: string; other: string };
 
@@ -20,7 +22,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   pt: 'Português (Brasil)',
 };
 
-export const MESSAGES: Record<Language, typeof en> = { en, es: en, pt: en };
+export const MESSAGES: Record<Language, typeof en> = { en, es, pt };
 
 // The default plural rule, `one` for exactly 1, holds for all three. Brazilians say "0 pontos".
 const i18n = new I18n(MESSAGES);

@@ -44,3 +44,17 @@ export function applyFontScale(fontScale) {
     element.dataset.scaled = 'true';
   }
 }
+
+/** Lists the visible texts that do not fit their box. */
+export function findTruncatedTexts() {
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .filter(
+      (element) => element.checkVisibility() && getComputedStyle(element).overflow !== 'visible',
+    )
+    .filter(
+      (element) =>
+        element.scrollWidth > element.clientWidth ||
+        element.scrollHeight > element.clientHeight + 4,
+    )
+    .map((element) => element.textContent);
+}

@@ -2,12 +2,17 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { createSeededStorage } from '../../dev/memory/seededStorage';
 import { App } from '../../src/App';
+import { translate } from '../../src/translations/translate';
 
 /** Renders the whole app. Calling it again with the same services is a restart. */
 export async function renderApp(services) {
   if (!screen.isDetached) screen.unmount();
   render(<App services={services} />);
-  await screen.findByRole('button', { name: /^(New match|Sign in)$/ });
+  // The app reads its language while it starts, so the labels are translated on each attempt.
+  await waitFor(() => {
+    const labels = [translate('matches.tab.newMatch'), translate('auth.signIn')];
+    screen.getByRole('button', { name: new RegExp(`^(${labels.join('|')})$`) });
+  });
   return services;
 }
 

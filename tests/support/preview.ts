@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createSeededStorage } from '../../dev/memory/seededStorage';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { translate } from '../../src/translations/translate';
 import { applyFontScale, findAccessibilityProblems } from './accessibility';
 import { registerAuthUser } from './authUsers';
 
@@ -36,10 +37,10 @@ async function writeStorage(page, entries) {
 }
 
 export async function signInPreview(page, { email, password }) {
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await tapButton(page, 'Sign in');
-  await expect(page.getByRole('button', { name: 'New match' })).toBeVisible();
+  await page.getByLabel(translate('auth.email')).fill(email);
+  await page.getByLabel(translate('auth.password'), { exact: true }).fill(password);
+  await tapButton(page, translate('auth.signIn'));
+  await expect(page.getByRole('button', { name: translate('matches.tab.newMatch') })).toBeVisible();
 }
 
 /** Opens the preview signed in to a new account whose device holds what `addRecords` builds. */

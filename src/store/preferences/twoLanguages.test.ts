@@ -1,0 +1,101 @@
+import { DEVICE_LOCALES } from '../../../dev/memory/deviceLocales';
+import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
+import { createMemoryFiles } from '../../../dev/memory/memoryFiles';
+import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { createOnlineServices, openDevice, OWNER_ID } from '../../../tests/support/syncDevice';
+import { getTemplate } from '../../domain/games/templates';
+import { getProfile } from '../../domain/roster/profiles';
+import { addMatch } from '../matches/matchThunks';
+import { selectGamesById, selectRoster } from '../records/recordSelectors';
+import { shareHistory } from '../transfer/exportThunks';
+import { importFile, readImportText } from '../transfer/importThunks';
+import { changeLanguage, refreshLocale } from './preferencesThunks';
+
+const DOMINOES = getTemplate('dominoes');
+
+/** The process has one locale, which is that of the device that was opened last. */
+async function openPhone(tag, database = new MemoryDatabase()) {
+  const files = { ...createMemoryFiles(), shareCsv: jest.fn(async () => {}) };
+  const getDeviceLocale = () => DEVICE_LOCALES[tag];
+  const device = await openDevice(
+    createOnlineServices(database.connect(OWNER_ID), { files, getDeviceLocale }),
+  );
+  device.dispatch(refreshLocale());
+  return device;
+}
+
+function playDominoes(device, names) {
+  const competitors = new RecordBuilder({ seed: names[0].length }).addPlayers(...names);
+  device.editRecords({ players: competitors });
+  const game = selectGamesById(device.getState()).get(DOMINOES.id);
+  const result = { totals: [1_200, 40], winnerSeats: [0], startedAt: Date.now() - 60_000 };
+  return device.dispatch(addMatch({ gameId: game.id, rules: game, competitors }, result));
+}
+
+async function exportText(device) {
+  await device.dispatch(shareHistory('History'));
+  return device.services.files.shareCsv.mock.calls[0][0].text;
+}
+
+async function importText(device, text) {
+  await device.dispatch(importFile(await device.dispatch(readImportText(text))));
+}
+
+test('two devices in different languages share one Dominoes game', async () => {
+  const database = new MemoryDatabase();
+  const brazilianPhone = await openPhone('pt-BR', database);
+  playDominoes(brazilianPhone, ['Ana', 'Ben']);
+  const americanPhone = await openPhone('en-US', database);
+  playDominoes(americanPhone, ['Carla', 'Diego']);
+  for (const device of [brazilianPhone, americanPhone, brazilianPhone]) await device.syncNow();
+
+  expect(brazilianPhone.getRecords()).toEqual(americanPhone.getRecords());
+  expect(brazilianPhone.getRecords()).toMatchObject({
+    games: [{ id: DOMINOES.id, name: 'Dominoes' }],
+    matches: [{ gameId: DOMINOES.id }, { gameId: DOMINOES.id }],
+  });
+});
+
+test.each([
+  ['pt-BR', 'en-US'],
+  ['en-US', 'es-ES'],
+])('an export from %s imports on %s', async (sourceTag, targetTag) => {
+  const source = await openPhone(sourceTag);
+  const { id } = playDominoes(source, ['Ana', 'Ben']);
+  const text = await exportText(source);
+  const target = await openPhone(targetTag);
+  await importText(target, text);
+
+  expect(target.getRecords()).toMatchObject({
+    games: [{ id: DOMINOES.id, name: 'Dominoes' }],
+    matches: [
+      { id, gameId: DOMINOES.id, participants: [{ finalTotal: 1_200 }, { finalTotal: 40 }] },
+    ],
+  });
+});
+
+test.each([
+  ['en-US', 'Date,'],
+  ['pt-BR', 'Date;'],
+])('an export from %s has the delimiter that its spreadsheets expect', async (tag, expected) => {
+  const device = await openPhone(tag);
+  playDominoes(device, ['Ana', 'Ben']);
+  expect(await exportText(device)).toContain(expected);
+});
+
+test.each(['Dominó', 'Dominoes'])('a sheet’s “%s” is the ready-made game', async (gameName) => {
+  const device = await openPhone('es-ES');
+  await importText(device, `Fecha;Juego;Ana;Ben\n2026-01-03;${gameName};104;60\n`);
+  expect(device.getRecords().games).toMatchObject([{ id: DOMINOES.id, name: 'Dominoes' }]);
+});
+
+test('memoized names follow a change of language', async () => {
+  const device = await openPhone('en-GB');
+  const listNames = () => [
+    selectGamesById(device.getState()).get(DOMINOES.id).name,
+    getProfile(selectRoster(device.getState()), 'missing').name,
+  ];
+  expect(listNames()).toEqual(['Dominoes', 'Unknown']);
+  await device.dispatch(changeLanguage('es'));
+  expect(listNames()).toEqual(['Dominó', 'Sin identificar']);
+});
