@@ -122,7 +122,7 @@ test('championships', async ({ page }) => {
 
 test('history, players and games', async ({ page }) => {
   await openPreview(page, addFamilyYear);
-  await saveAfterTap(page, 'history.open', 'history');
+  await saveAfterTap(page, 'matches.tab.seeAll', 'history');
   await tapMessage(page, 'common.back');
   await saveAfterTap(page, 'common.tabs.Players', 'players', 'tab');
   await tapButton(page, /^Ana,/);
