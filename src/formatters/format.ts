@@ -8,11 +8,11 @@ import { translate } from '../translations/translate';
 for (const [name, { names }] of Object.entries(DATE_FORMATS))
   dayjs.locale(name, { name, ...names }, true);
 
-// Hermes formats by a locale tag and would miss the phone's own choice of separators.
+// A locale tag would miss the separators that the user chose in the phone's settings.
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 
 /** Replaces the `,` and `.` in `text` by the region's separators. */
-export function localizeSeparators(text: string): string {
+function localizeSeparators(text: string): string {
   const { decimalSeparator, groupingSeparator } = getLocale().region;
   return text.replace(/[,.]/g, (mark) => (mark === '.' ? decimalSeparator : groupingSeparator));
 }

@@ -42,7 +42,7 @@ test('edit a match, finish it and correct its result', async ({ page }) => {
   await tapButton(page, 'Add a player');
   await saveWithText(page, 'edit-add', 'Femi');
   await tapButton(page, 'Add Eva');
-  await saveWithText(page, 'edit-starting-total', 'Eva starts with');
+  await saveWithText(page, 'edit-starting-total', 'Starting total of Eva');
   await tapButton(page, /^165, /);
   await page.getByLabel('Target score').fill('600');
   await saveWithText(page, 'edit', 'Joins with 165');

@@ -56,12 +56,21 @@ export function createOpenEndedRules(direction: WinDirection): GameRules {
   return { ...DEFAULT_RULES, winRule: `${direction}_open_ended`, allowNegative: true };
 }
 
+/** By name key. A stored name wins over a displayed one, and an earlier game over a later one. */
+export function indexGamesByName(games: readonly KnownGame[]): Map<string, PlayableGame> {
+  const reversedGames = [...games].reverse();
+  return new Map([
+    ...reversedGames.map((game) => [getNameKey(game.displayName ?? game.name), game] as const),
+    ...reversedGames.map((game) => [getNameKey(game.name), game] as const),
+  ]);
+}
+
 /** Finds the game that an earlier import created under `id`, or else one of the same name. */
 export function createGameFinder(
-  games: readonly PlayableGame[],
+  games: readonly KnownGame[],
 ): (game: { id: string; name: string }) => PlayableGame | undefined {
   const gamesById = new Map(games.map((game) => [game.id, game]));
-  const gamesByName = new Map([...games].reverse().map((game) => [getNameKey(game.name), game]));
+  const gamesByName = indexGamesByName(games);
   return ({ id, name }) => gamesById.get(id) ?? gamesByName.get(getNameKey(name));
 }
 

@@ -116,9 +116,14 @@ export interface ImportAnswers {
   year?: number;
 }
 
+export interface KnownGame extends PlayableGame {
+  /** A ready-made game's name in the app's language, which a file can use too. */
+  displayName?: string;
+}
+
 export interface ImportOptions extends ImportAnswers {
   /** The games that a name in the file can refer to. */
-  knownGames: readonly PlayableGame[];
+  knownGames: readonly KnownGame[];
   knownPlayerNames: readonly string[];
 }
 

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { type ImportQuestions, type WinDirection } from '../../domain/import/types';
+import { getGameName } from '../../formatters/gameText';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
@@ -46,7 +47,7 @@ export function GameQuestion({ gameId, onChange }: GameQuestionProps): ReactElem
     <Section title={translate('transfer.questions.game')}>
       <ListCard>
         <ListRow
-          title={game?.name ?? translate('transfer.questions.pickGame')}
+          title={game ? getGameName(game) : translate('transfer.questions.pickGame')}
           titleColor={game ? 'textPrimary' : 'accent'}
           subtitle={game ? describeRules(game) : translate('transfer.questions.gameHint')}
           leading={game ? <GameCoverTile game={game} /> : <IconTile name="help" />}

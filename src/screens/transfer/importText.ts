@@ -17,6 +17,7 @@ import {
 } from '../../domain/limits';
 import { truncateText } from '../../domain/names';
 import { formatDate, formatNumber, formatOrdinal, joinDetails } from '../../formatters/format';
+import { getGameName } from '../../formatters/gameText';
 import { translate, type TranslationKey } from '../../translations/translate';
 
 interface RowText {
@@ -107,7 +108,7 @@ export function describeImportedMatch(match: ImportedMatch, isDateKnown: boolean
   return {
     title:
       joinDetails(
-        match.game?.name,
+        match.game && getGameName(match.game),
         isDateKnown && formatDate(match.startedAt),
         roundCount !== undefined && translateCount('transfer.preview.rounds', roundCount),
         match.status === 'abandoned' && translate('transfer.preview.abandoned'),

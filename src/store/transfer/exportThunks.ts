@@ -1,14 +1,15 @@
 import dayjs from 'dayjs';
 import { exportHistory } from '../../domain/export/exportHistory';
 import { createFileName } from '../../domain/fileNames';
+import type { Region } from '../../domain/locale';
 import { selectAllRecords } from '../records/recordSelectors';
 import { waitUntilHistoryLoaded } from '../records/recordThunks';
 import type { AppThunk } from '../types';
 import { runInSlices, type TaskObserver } from './runInSlices';
 
 /** Where the decimal separator is a comma, Excel splits a CSV file at semicolons. */
-function getRegionalDelimiter(): ',' | ';' {
-  return new Intl.NumberFormat().format(0.5).includes(',') ? ';' : ',';
+function getRegionalDelimiter({ decimalSeparator }: Region): ',' | ';' {
+  return decimalSeparator === ',' ? ';' : ',';
 }
 
 /** Opens the share sheet for each file of the export. Resolves to the number of files. */
@@ -18,7 +19,8 @@ export function shareHistory(
 ): AppThunk<Promise<number>> {
   return async (dispatch, getState, { services }) => {
     await dispatch(waitUntilHistoryLoaded());
-    const task = exportHistory(selectAllRecords(getState()), { delimiter: getRegionalDelimiter() });
+    const delimiter = getRegionalDelimiter(services.getDeviceLocale().region);
+    const task = exportHistory(selectAllRecords(getState()), { delimiter });
     const texts = await runInSlices(task, observer);
 
     const day = dayjs(services.getNow()).format('YYYY-MM-DD');

@@ -9,6 +9,7 @@ import {
   type ImportedRecords,
 } from '../../domain/import/undo';
 import type { Match } from '../../domain/records/match';
+import { getGameName } from '../../formatters/gameText';
 import {
   selectAllGames,
   selectAllRecords,
@@ -49,7 +50,10 @@ export function readImportText(
     const archivedGames = selectAllGames(getState()).filter(
       (game) => game.archived && !game.deleted,
     );
-    const knownGames = [...selectSelectableGames(getState()), ...archivedGames];
+    const knownGames = [...selectSelectableGames(getState()), ...archivedGames].map((game) => ({
+      ...game,
+      displayName: getGameName(game),
+    }));
     const knownPlayerNames = selectSelectablePlayers(getState()).map(({ name }) => name);
     const options = { ...answers, knownGames, knownPlayerNames };
     const { matches } = selectAllRecords(getState());

@@ -1,5 +1,6 @@
 import { getNameKey } from '../../names';
 import { isDayAndMonth } from '../dates';
+import { indexGamesByName } from '../matchDraft';
 import type { ImportOptions } from '../types';
 import { assignRole, type Column, type RoleGuess, type Roles } from './columns';
 import { guessPlayerColumns } from './guessPlayers';
@@ -13,8 +14,8 @@ export function isNumbering({ samples }: Column): boolean {
 
 /** True if at least half of the column's cells name a game that the app knows. */
 function namesGames({ samples }: Column, { knownGames }: ImportOptions): boolean {
-  const gameKeys = new Set(knownGames.map(({ name }) => getNameKey(name)));
-  return samples.filter((cell) => gameKeys.has(getNameKey(cell))).length >= samples.length / 2;
+  const gamesByName = indexGamesByName(knownGames);
+  return samples.filter((cell) => gamesByName.has(getNameKey(cell))).length >= samples.length / 2;
 }
 
 /** Finds the columns that describe a match as a whole. */
