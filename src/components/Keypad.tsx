@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { playKeyHaptic } from './feedback';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
+import { useLocale } from './LocaleContext';
 import { Touchable } from './Touchable';
 
 export type KeypadKey = EntryKey | 'action';
@@ -66,6 +67,7 @@ export const Keypad = memo(function Keypad({
   actionAccessibilityLabel = actionLabel,
   onPressKey,
 }: KeypadProps): ReactElement {
+  useLocale();
   function renderKey(key: KeypadKey): ReactElement | null {
     const functionKey = FUNCTION_KEYS[key];
     const keyText = key === 'action' ? actionLabel : key;

@@ -60,7 +60,9 @@ export function GameGrid({
   const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * Math.min(fontScale, 1.5)));
   const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
 
-  const foundGames = games.filter((game) => matchesSearch(getGameName(game), searchText));
+  const foundGames = games.filter((game) =>
+    [getGameName(game), game.name].some((name) => matchesSearch(name, searchText)),
+  );
   const visibleGames = foundGames.filter((game) => kind === null || game.kind === kind);
   const ownGames = visibleGames.filter((game) => !isTemplate(game));
   const entries = [

@@ -25,6 +25,7 @@ const STAGE_KEYS_BY_SLOT_COUNT: Partial<Record<number, 'final' | 'semiFinals' | 
     2: 'final',
     4: 'semiFinals',
     8: 'quarterFinals',
+    16: 'roundOf16',
   };
 
 export function describeFormat(format: ChampionshipFormat): string {

@@ -1,5 +1,6 @@
 import { applyLocale } from '../../tests/support/locales';
 import { parseOptionalInteger } from '../domain/integers';
+import { translate } from '../translations/translate';
 import {
   formatDateTime,
   formatDuration,
@@ -9,6 +10,7 @@ import {
   formatOrdinal,
   formatWeekdayAndDate,
 } from './format';
+import { getSubjectValues } from './profileText';
 
 const EVENING = new Date(2026, 0, 3, 19, 5).getTime();
 
@@ -70,4 +72,21 @@ test.each([
 ])('%s has its own plurals', (tag, expected) => {
   applyLocale(tag);
   expect([24, 48].map((hourCount) => formatDuration(hourCount * 3_600_000))).toEqual(expected);
+});
+
+test('a fixed number in a message follows the region', () => {
+  applyLocale('pt-BR', 'en');
+  expect(translate('games.validation.range.targetScore')).toBe(
+    'Enter a whole number from 1 to 100.000.',
+  );
+});
+
+test.each([
+  ['en-GB', { name: 'Ana' }, 'Save · Ana is next'],
+  ['en-GB', { name: 'Us' }, 'Save · Us are next'],
+  ['es-ES', { name: 'Ana' }, 'Guardar · sigue Ana'],
+  ['es-ES', { name: 'Ases', members: ['Ana', 'Ben'] }, 'Guardar · siguen Ases'],
+])('in %s, the verb agrees with %p', (tag, subject, expected) => {
+  applyLocale(tag);
+  expect(translate('matches.turns.save', getSubjectValues(subject))).toBe(expected);
 });

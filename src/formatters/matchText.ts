@@ -1,6 +1,5 @@
 import { createParticipant, type Competitor } from '../domain/match/create';
 import type { EveningTally } from '../domain/match/eveningTally';
-import { UNNAMED_SIDE_KEYS } from '../domain/match/seating';
 import { getFinalTotals, getWinnerSeats } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
 import type { Profile } from '../domain/roster/profiles';
@@ -8,8 +7,7 @@ import type { Roster } from '../domain/roster/roster';
 import { getMatchLeaderSeats, getScoreSheetModule } from '../domain/scoreSheets';
 import { isLowestWins } from '../domain/scoring';
 import { formatNameList, formatNumber } from './format';
-import { getLabelText } from './gameText';
-import { getTranslatedProfiles } from './profileText';
+import { getSubjectValues, getTranslatedProfiles } from './profileText';
 import { translate } from '../translations/translate';
 
 /** The profiles that `competitors` will have in a match. */
@@ -23,14 +21,9 @@ export function getCompetitorProfiles(
   return getTranslatedProfiles(roster, { participants });
 }
 
-/** A team takes the plural, and so do "Us" and "Them". */
 function isPlural(profiles: readonly Profile[], seats: readonly number[]): boolean {
-  const unnamedNames = UNNAMED_SIDE_KEYS.map((key) => getLabelText({ key }));
   const [profile, otherProfile] = seats.map((seat) => profiles[seat]);
-  return (
-    !!otherProfile ||
-    (!!profile && (profile.members.length > 1 || unnamedNames.includes(profile.name)))
-  );
+  return !!otherProfile || (!!profile && getSubjectValues(profile).count > 1);
 }
 
 function listNames(profiles: readonly Profile[], seats: readonly number[]): string {

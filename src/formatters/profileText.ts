@@ -1,3 +1,4 @@
+import { UNNAMED_SIDE_KEYS } from '../domain/match/seating';
 import type { Match } from '../domain/records/match';
 import { getMatchProfiles, type Profile } from '../domain/roster/profiles';
 import type { Roster } from '../domain/roster/roster';
@@ -26,4 +27,20 @@ export function describeMembers({ name, members }: Profile): string | null {
 export function describeLineup(profile: Profile): string {
   const members = describeMembers(profile);
   return members ? translate('history.lineup', { name: profile.name, members }) : profile.name;
+}
+
+/**
+ * The values of a message about one subject, whose `count` selects the verb's form. A team takes the
+ * plural, and so do "Us" and "Them".
+ */
+export function getSubjectValues({
+  name,
+  members = [],
+}: {
+  name: string;
+  members?: readonly unknown[];
+}): { name: string; count: number } {
+  const isPlural =
+    members.length > 1 || UNNAMED_SIDE_KEYS.some((key) => getLabelText({ key }) === name);
+  return { name, count: isPlural ? 2 : 1 };
 }

@@ -4,6 +4,7 @@ import type { StandingsRow } from '../domain/championship/standings';
 import type { Championship, TieBreak } from '../domain/records/championship';
 import type { Roster } from '../domain/roster/roster';
 import { isLowestWins } from '../domain/scoring';
+import { getLocale } from '../translations/locale';
 import { formatScore, getEntrantName, getSubjectCount, listEntrantNames } from './championshipText';
 import { formatNumber, formatOrdinal, formatSignedNumber } from './format';
 import { translate } from '../translations/translate';
@@ -37,7 +38,7 @@ export function formatCell(row: TableRow, column: StandingsColumn): string {
 /** Always has one decimal, so that a column of averages lines up: "9.0" under "9.5". */
 function formatAverage(value: number): string {
   const text = formatNumber(value);
-  const decimalSeparator = formatNumber(0.5).charAt(1);
+  const { decimalSeparator } = getLocale().region;
   return text.at(-2) === decimalSeparator ? text : `${text}${decimalSeparator}0`;
 }
 

@@ -1,9 +1,14 @@
-import dayjs from 'dayjs';
 import { truncateText } from '../domain/names';
 import type { RecentResults } from '../domain/statistics/recentResults';
 import type { ResultMetrics, ScoredResult } from '../domain/statistics/overview';
 import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
-import { formatDate, formatNameList, formatNumber } from './format';
+import {
+  formatDate,
+  formatDayAndMonth,
+  formatNameList,
+  formatNumber,
+  formatShortMonth,
+} from './format';
 import { translate, type TranslationKey } from '../translations/translate';
 import { describeMatchCount } from './usageText';
 
@@ -17,7 +22,7 @@ export interface Metric {
 
 /** `spanMs` is the time between the axis's first and last date. */
 export function formatAxisDate(time: number, spanMs: number): string {
-  return dayjs(time).format(spanMs <= MAX_SPAN_WITH_DAYS_MS ? 'D MMM' : 'MMM YYYY');
+  return spanMs <= MAX_SPAN_WITH_DAYS_MS ? formatDayAndMonth(time) : formatShortMonth(time);
 }
 
 export function shortenGameName(name: string): string {

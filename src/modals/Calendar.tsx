@@ -4,12 +4,12 @@ import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Fill } from '../components/layout';
+import { useLocale } from '../components/LocaleContext';
 import { Touchable } from '../components/Touchable';
 import type { TimeRange } from '../domain/periods';
-import { formatDate } from '../formatters/format';
+import { formatDate, formatMonth, formatWeekdayInitials } from '../formatters/format';
 import { translate } from '../translations/translate';
 
-const FIRST_WEEKDAY = 1;
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 // Every month takes six rows, so that the sheet keeps its height.
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
@@ -91,8 +91,9 @@ function CalendarDay({
 /** One month at a time, starting with that of `selection`. */
 export function Calendar(props: CalendarProps): ReactElement {
   const { selection, now } = props;
+  const { firstWeekday } = useLocale().region;
   const [month, setMonth] = useState(() => dayjs(selection?.start ?? now).startOf('month'));
-  const firstDay = month.subtract((month.day() - FIRST_WEEKDAY + 7) % 7, 'day');
+  const firstDay = month.subtract((month.day() - firstWeekday + 7) % 7, 'day');
 
   const stepButtons = STEPS.map(({ name, icon, monthCount }) => {
     const target = month.add(monthCount, 'month');
@@ -114,7 +115,7 @@ export function Calendar(props: CalendarProps): ReactElement {
         {stepButtons.slice(0, 2)}
         <Fill>
           <AppText role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.2}>
-            {month.format('MMMM YYYY')}
+            {formatMonth(month.valueOf())}
           </AppText>
         </Fill>
         {stepButtons.slice(2)}
@@ -128,7 +129,7 @@ export function Calendar(props: CalendarProps): ReactElement {
               align="center"
               maxFontSizeMultiplier={1.4}
             >
-              {firstDay.add(index, 'day').format('dd')}
+              {formatWeekdayInitials(firstDay.add(index, 'day').valueOf())}
             </AppText>
           </Fill>
         ))}

@@ -1,7 +1,7 @@
 import { html, type HtmlValue } from './html';
 import { lightTheme } from '../theme/themes';
 import { formatDate } from '../formatters/format';
-import { translate } from '../translations/translate';
+import { getLanguageTag, translate } from '../translations/translate';
 
 const { colors, gradients, radii } = lightTheme;
 
@@ -148,7 +148,7 @@ interface ReportPage {
 /** Returns a complete document that loads nothing from the network. */
 export function renderReportPage({ title, subtitle, createdAt, body }: ReportPage): string {
   return html`<!doctype html>
-    <html lang="en">
+    <html lang="${getLanguageTag()}">
       <head>
         <meta charset="utf-8" />
         <title>${title}</title>

@@ -13,6 +13,8 @@ type KeyPaths<Messages> = {
     : `${Key}.${KeyPaths<Messages[Key]>}`;
 }[keyof Messages & string];
 
+type MessageValues = Record<string, string | number>;
+
 export type TranslationKey = KeyPaths<typeof en>;
 
 /** Each in its own language, so that a user finds theirs from any other. */
@@ -27,14 +29,19 @@ export const MESSAGES: Record<Language, typeof en> = { en, es, pt };
 // The default plural rule, `one` for exactly 1, holds for all three. Brazilians say "0 pontos".
 const i18n = new I18n(MESSAGES);
 
+/** A placeholder such as `%{10000}` is a fixed number, which takes the region's separator. */
+function fillPlaceholder(name: string, values: Partial<MessageValues>): string {
+  if (/^\d+$/.test(name))
+    return name.replace(/\B(?=(\d{3})+$)/g, getLocale().region.groupingSeparator);
+  return String(values[name] ?? `%{${name}}`);
+}
+
 // The default replaces one placeholder after another, also inside the values that it has inserted.
 i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
-    String(values[name] ?? placeholder),
-  );
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => fillPlaceholder(name, values));
 
 /** A numeric `count` in `values` selects the plural form. */
-export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
+export function translate(key: TranslationKey, values?: MessageValues): string {
   return i18n.t(key, { ...values, locale: getLocale().language });
 }
 

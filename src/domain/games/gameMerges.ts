@@ -33,8 +33,11 @@ export function resolveGameIds<T extends { gameId: string }>(
 }
 
 /** Returns the first two games whose names collide, as they can after a sync. */
-export function findDuplicateGames(games: readonly Game[]): [Game, Game] | null {
-  const groups = groupByKey(games, ({ name }) => getDuplicateKey(name)).values();
+export function findDuplicateGames(
+  games: readonly Game[],
+  getName: (game: Game) => string = ({ name }) => name,
+): [Game, Game] | null {
+  const groups = groupByKey(games, (game) => getDuplicateKey(getName(game))).values();
   for (const [first, second] of groups) if (first && second) return [first, second];
   return null;
 }

@@ -22,6 +22,7 @@ import type {
   ImportedPlayer,
   ImportedTeam,
   WinDirection,
+  KnownGame,
 } from './types';
 
 /** One player's result as a file states it. */

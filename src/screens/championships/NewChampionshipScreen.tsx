@@ -26,6 +26,7 @@ import {
   type ChampionshipScoring,
 } from '../../domain/records/championship';
 import type { MatchMode } from '../../domain/records/match';
+import { getGameName } from '../../formatters/gameText';
 import { useSingleCall } from '../../modals/useSingleCall';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectChampionships } from '../../store/championships/championshipSelectors';
@@ -73,11 +74,14 @@ function createInitialForm(game: PlayableGame = getTemplate('card')): SetupForm 
 }
 
 function suggestName(
-  { name: gameName }: PlayableGame,
+  game: PlayableGame,
   now: number,
   championships: readonly Championship[],
 ): string {
-  const name = translate('championships.form.suggestedName', { gameName, year: dayjs(now).year() });
+  const name = translate('championships.form.suggestedName', {
+    gameName: getGameName(game),
+    year: dayjs(now).year(),
+  });
   const takenKeys = new Set(championships.map((other) => getDuplicateKey(other.name)));
   return createUniqueName(name, takenKeys, MAX_CHAMPIONSHIP_NAME_LENGTH);
 }

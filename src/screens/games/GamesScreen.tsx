@@ -37,7 +37,7 @@ export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactEleme
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const ownGames = games.filter((game): game is Game => !isTemplate(game));
-  const duplicatePair = findDuplicateGames(ownGames);
+  const duplicatePair = findDuplicateGames(ownGames, getGameName) ?? findDuplicateGames(ownGames);
   const openGame = sheet?.kind === 'game' && games.find(({ id }) => id === sheet.gameId);
   const closeSheet = (): void => setSheet(null);
   const openMergeSheet = (pair: GamePair): void => setSheet({ kind: 'merge', pair });

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { AvatarStack } from '../../components/Avatar';
 import { GameCoverTile } from '../../components/covers/GameCover';
 import { IconTile } from '../../components/IconTile';
+import { useLocale } from '../../components/LocaleContext';
 import type { HistoryIdFilter } from '../../domain/history';
 import { sortByName } from '../../domain/names';
 import type { Player } from '../../domain/records/player';
@@ -26,6 +27,7 @@ export const HistoryFilters = memo(function HistoryFilters({
   filter,
   onChange,
 }: HistoryFiltersProps): ReactElement {
+  useLocale();
   const roster = useFocusedSelector(selectRoster);
   const { games, players, teams } = useFocusedSelector(selectListedRecords);
   const championships = useFocusedSelector(selectAllChampionships);

@@ -1,7 +1,9 @@
 import type { PlayableGame } from '../../domain/games/templates';
 import type { PlayerProfile } from '../../domain/roster/profiles';
 import type { IconName } from '../../components/Icon';
+import { sumBy } from '../../domain/sumBy';
 import { formatNameList, formatNumber } from '../../formatters/format';
+import { getSubjectValues } from '../../formatters/profileText';
 import { translate } from '../../translations/translate';
 
 const MAX_LEADER_NAME_COUNT = 3;
@@ -34,10 +36,12 @@ export interface PictureContent {
 
 /** For example "Ana leads". */
 export function describeLeaders(rows: readonly PictureRow[]): string {
-  const names = rows.filter(({ rank }) => rank === 1).map(({ name }) => name);
+  const leaders = rows.filter(({ rank }) => rank === 1);
+  const names = leaders.map(({ name }) => name);
+  const count = sumBy(leaders, (leader) => getSubjectValues(leader).count);
   return names.length > MAX_LEADER_NAME_COUNT
     ? translate('share.tiedLead', { total: formatNumber(names.length) })
-    : translate('share.leads', { count: names.length, names: formatNameList(names) });
+    : translate('share.leads', { count, names: formatNameList(names) });
 }
 
 export function createShareText({

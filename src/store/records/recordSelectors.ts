@@ -13,6 +13,7 @@ import { getGameName } from '../../formatters/gameText';
 import { listTables, type Table } from '../../storage/recordTables';
 import { translate } from '../../translations/translate';
 import { selectGameAliases } from '../games/gameAliases';
+import { selectLocale } from '../preferences/preferencesSlice';
 import type { RootState } from '../types';
 import { selectActiveMatches, selectHistoryMatches } from './matchSelectors';
 
@@ -69,8 +70,10 @@ export function selectIsHistoryLoaded(state: RootState): boolean {
   return state.storage.loadStatus === 'complete';
 }
 
-export const selectRoster = createSelector([selectAllPlayers, selectAllTeams], (players, teams) =>
-  createRoster(players, teams, translate('common.unknownPlayer')),
+/** A new object for each locale, so that text that is memoized on the roster is written again. */
+export const selectRoster = createSelector(
+  [selectAllPlayers, selectAllTeams, selectLocale],
+  (players, teams) => createRoster(players, teams, translate('common.unknownPlayer')),
 );
 
 function isSelectable(record: Player | Team | Game): boolean {
@@ -90,7 +93,7 @@ export const selectSelectableTeams = createSelector([selectRoster], (roster) =>
  * game's id maps to the canonical game, and a template's name is translated.
  */
 export const selectGamesById = createSelector(
-  [selectAllGames, selectGameAliases],
+  [selectAllGames, selectGameAliases, selectLocale],
   (games, aliases): ReadonlyMap<string, PlayableGame> => {
     const gamesById = new Map<string, PlayableGame>(
       [...GAME_TEMPLATES, ...games].map((game) => [game.id, { ...game, name: getGameName(game) }]),

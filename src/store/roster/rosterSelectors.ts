@@ -11,6 +11,7 @@ import {
 import { computeRatingHistories } from '../../domain/statistics/ratings';
 import { translate } from '../../translations/translate';
 import { selectGameAliases } from '../games/gameAliases';
+import { selectLocale } from '../preferences/preferencesSlice';
 import { selectActiveMatches, selectHistoryMatches } from '../records/matchSelectors';
 import {
   selectAllChampionships,
@@ -45,7 +46,7 @@ function resolveDeletions<T extends ArchivableRecord>(
 
 /** The roster in which a deleted record that is still in use appears as archived. */
 export const selectResolvedRoster = createSelector(
-  [selectAllPlayers, selectAllTeams, selectUsage],
+  [selectAllPlayers, selectAllTeams, selectUsage, selectLocale],
   (players, teams, usageById) =>
     createRoster(
       resolveDeletions(players, usageById),

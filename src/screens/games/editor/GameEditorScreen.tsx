@@ -77,7 +77,7 @@ export function GameEditorScreen({
   const validateForm: Resolver<GameForm, unknown, GameFields> = (...args) => {
     // A game keeps its own name, even if a sync has brought another game of that name.
     const ownKey = isNew ? null : getDuplicateKey(initialForm.name);
-    const takenNames = selectTakenNames(store.getState()).filter(
+    const takenNames = selectTakenNames(store.getState(), gameId).filter(
       ({ name }) => getDuplicateKey(name) !== ownKey,
     );
     return zodResolver(createGameFormSchema(takenNames))(...args);

@@ -18,13 +18,14 @@ const NEW_GAME: GameFields = {
   targetScore: 100,
 };
 
-/** The displayed names of the selectable and the archived games. */
-export function selectTakenNames(state: RootState): TakenName[] {
+/** The displayed and the stored names of the selectable and the archived games, but for `ownId`. */
+export function selectTakenNames(state: RootState, ownId?: string): TakenName[] {
   const archivedGames = selectListedRecords(state).games.filter(({ archived }) => archived);
-  return [
-    ...selectSelectableGames(state).map((game) => ({ name: getGameName(game) })),
-    ...archivedGames.map((game) => ({ name: getGameName(game), archived: true })),
-  ];
+  const listNames = (games: readonly PlayableGame[], archived: boolean): TakenName[] =>
+    games
+      .filter(({ id }) => id !== ownId)
+      .flatMap((game) => [getGameName(game), game.name].map((name) => ({ name, archived })));
+  return [...listNames(selectSelectableGames(state), false), ...listNames(archivedGames, true)];
 }
 
 function selectSourceGame(state: RootState, gameId: string | undefined): PlayableGame | undefined {

@@ -9,6 +9,7 @@ import {
 import { getParticipantCompetitor, isUnnamed } from '../../../domain/match/seating';
 import type { Match, Participant } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
+import { getSubjectValues } from '../../../formatters/profileText';
 import { MenuSheet, type MenuItem } from '../../../modals/MenuSheet';
 import { translate } from '../../../translations/translate';
 
@@ -46,7 +47,7 @@ export function ParticipantMenu({
       !hasLeft &&
       (dealer.seat !== seat || dealer.memberIndex !== memberIndex) && {
         icon: 'cards-outline',
-        label: translate('matches.edit.makeDealer', { name }),
+        label: translate('matches.edit.makeDealer', getSubjectValues({ name })),
         onPress: () => onEdit({ kind: 'dealer', key, memberIndex }),
       },
   );

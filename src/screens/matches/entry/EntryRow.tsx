@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { AvatarStack } from '../../../components/Avatar';
 import { Fill, Row } from '../../../components/layout';
+import { useLocale } from '../../../components/LocaleContext';
 import { FieldError } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
 import { evaluateEntry, hasOperator } from '../../../domain/match/keypadEntry';
@@ -62,6 +63,7 @@ export const EntryRow = memo(function EntryRow({
   isSelected,
   onSelect,
 }: EntryRowProps): ReactElement {
+  useLocale();
   const valueText = entry === '-' ? '−' : formatPoints(evaluateEntry(entry));
   const totalText =
     points === 0

@@ -198,6 +198,7 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
           <Keypad
             keyHeight={height < MIN_HEIGHT_FOR_TALL_KEYS ? 44 : 54}
             actionLabel={rows.length > 1 ? translate('matches.entry.next') : undefined}
+            actionAccessibilityLabel={translate('matches.entry.nextLabel')}
             onPressKey={editor.pressKey}
           />
           <Button

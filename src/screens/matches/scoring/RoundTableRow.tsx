@@ -4,6 +4,7 @@ import { Animated } from 'react-native';
 import styled, { css, useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { ColorDot, Row } from '../../../components/layout';
+import { useLocale } from '../../../components/LocaleContext';
 import { Touchable } from '../../../components/Touchable';
 import type { ColorName } from '../../../theme/themes';
 import type { TableCell, TableRow } from './tableRows';
@@ -96,6 +97,7 @@ export const RoundTableHeader = memo(function RoundTableHeader({
   columns,
   scrollOffset,
 }: RoundTableHeaderProps): ReactElement {
+  useLocale();
   const textProps = { ...CAPTION_PROPS, variant: 'small', weight: 'semibold' } as const;
   return (
     <HeaderRow aria-hidden>
@@ -142,6 +144,7 @@ export const RoundTableRow = memo(function RoundTableRow({
   scrollOffset,
   onPress,
 }: RoundTableRowProps): ReactElement {
+  useLocale();
   const touchedSeat = useRef(0);
   const content = (
     <>

@@ -1,5 +1,6 @@
 import { getDealerPosition } from '../../../domain/match/progress';
 import { shortenNames } from '../../../domain/shortNames';
+import { getSubjectValues } from '../../../formatters/profileText';
 import { translate } from '../../../translations/translate';
 import type { MatchView } from '../MatchLoader';
 import type { PanelMark } from './PanelMarks';
@@ -25,7 +26,7 @@ export function getDealerMark(
   if (!position || !dealer) return undefined;
   const names = profiles.flatMap((profile) => profile.members.map(({ name }) => name));
   const name = shortenNames(names, MAX_NAME_LENGTH)[names.indexOf(dealer.name)] ?? dealer.name;
-  const sentence = translate('matches.live.playerDeals', { name });
+  const sentence = translate('matches.live.playerDeals', { ...getSubjectValues(dealer), name });
   const label = members.length > 1 ? sentence : translate('matches.live.deals');
   return { seat: position.seat, sentence, mark: { icon: 'cards', label } };
 }

@@ -27,7 +27,10 @@ function getProgress(match: Match, total: number, roundCount: number): Standing[
     const label =
       total >= targetScore
         ? translate('matches.live.targetReached')
-        : translate('matches.live.toGo', { points: formatNumber(targetScore - total) });
+        : translate('matches.live.toGo', {
+            count: targetScore - total,
+            points: formatNumber(targetScore - total),
+          });
     return { fraction: total / targetScore, label };
   }
   if (roundLimit === null) return null;

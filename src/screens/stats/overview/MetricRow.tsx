@@ -19,19 +19,15 @@ const Tile = styled.View`
 
 interface MetricRowProps {
   metrics: readonly Metric[];
-  /** Follows each label for screen readers, where the label alone is ambiguous. */
-  context?: string;
+  /** The label for screen readers, where the label alone is ambiguous. */
+  describeLabel?: (label: string) => string;
 }
 
-export function MetricRow({ metrics, context }: MetricRowProps): ReactElement {
+export function MetricRow({ metrics, describeLabel }: MetricRowProps): ReactElement {
   return (
     <Container $gap={8}>
       {metrics.map(({ label, value }) => (
-        <Tile
-          key={label}
-          accessible
-          aria-label={`${context ? `${label} ${context}` : label}: ${value}`}
-        >
+        <Tile key={label} accessible aria-label={`${describeLabel?.(label) ?? label}: ${value}`}>
           <AppText variant="title" isNumeric>
             {value}
           </AppText>

@@ -41,7 +41,7 @@ export function TeamPlayCard({
     >
       <MetricRow
         metrics={listMetrics(TALLY_METRICS, teamPlay)}
-        context={translate('stats.inTeams.metricContext')}
+        describeLabel={(metric) => translate('stats.inTeams.metric', { metric })}
       />
       <Rows>
         <Divider />

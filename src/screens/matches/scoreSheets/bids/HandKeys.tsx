@@ -82,6 +82,7 @@ export function HandKeys(props: HandKeysProps): ReactElement {
       <Keypad
         keyHeight={keyHeight}
         actionLabel={translate('matches.entry.next')}
+        actionAccessibilityLabel={translate('matches.entry.nextLabel')}
         onPressKey={pressBonusKey}
       />
     );

@@ -8,6 +8,7 @@ import { countMembers, type HandHistory } from '../../../../domain/scoreSheets/b
 import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import type { HandPlayer } from '../../../../domain/scoreSheets/bidsPlayers';
 import { formatNumber } from '../../../../formatters/format';
+import { getSubjectValues } from '../../../../formatters/profileText';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
 import { MarkPill, PANEL_TEXT_PROPS } from '../../scoring/PanelMarks';
@@ -117,7 +118,7 @@ export function getPanelDetails(
       ({ name, bid }) =>
         bid && translate('bids.playerBid', { name, bid: describeBid(formula, bid) }),
     ),
-    dealer && translate('matches.live.playerDeals', { name: dealer.name }),
+    dealer && translate('matches.live.playerDeals', getSubjectValues(dealer)),
   ];
   return {
     caption: player?.bid && describeBid(formula, player.bid),

@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Card, Column, Fill, Row } from '../../../../components/layout';
+import { useLocale } from '../../../../components/LocaleContext';
 import { useScrollOffset } from '../../../../components/motion';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
@@ -66,6 +67,7 @@ export const CategoryGrid = memo(function CategoryGrid({
   activeSeat,
   onPressCell,
 }: CategoryGridProps): ReactElement {
+  useLocale();
   const { gutter } = useTheme();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * gutter);

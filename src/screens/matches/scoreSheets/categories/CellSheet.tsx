@@ -116,6 +116,7 @@ export function CellSheet(props: CellSheetProps): ReactElement {
       <Keypad
         keyHeight={keyHeight}
         actionLabel={translate('matches.entry.next')}
+        actionAccessibilityLabel={translate('matches.entry.nextLabel')}
         onPressKey={pressKey}
       />
       <Button

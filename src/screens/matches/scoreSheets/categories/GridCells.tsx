@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import { AppText } from '../../../../components/AppText';
 import { Icon, type IconName } from '../../../../components/Icon';
 import { Row } from '../../../../components/layout';
+import { useLocale } from '../../../../components/LocaleContext';
 import { Touchable } from '../../../../components/Touchable';
 import { formatNumber } from '../../../../formatters/format';
 import type { ColorName } from '../../../../theme/themes';
@@ -115,6 +116,7 @@ export const GridRowCells = memo(function GridRowCells({
   height,
   onPressCell,
 }: GridRowCellsProps): ReactElement {
+  useLocale();
   return (
     <Line $height={height} $isDerived={rowKey === null} $gap={0}>
       {cells.map((cell) => {

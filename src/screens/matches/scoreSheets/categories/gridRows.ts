@@ -43,7 +43,10 @@ function describeBonus(bonus: BonusState | null): CellContent {
   if (bonus?.points) return { text: formatSignedNumber(bonus.points), tone: 'earned' };
   if (!bonus || bonus.isFinal) return describePoints(0);
   return {
-    text: translate('categories.toGo', { points: formatNumber(bonus.missingPoints) }),
+    text: translate('categories.toGo', {
+      count: bonus.missingPoints,
+      points: formatNumber(bonus.missingPoints),
+    }),
     tone: 'note',
   };
 }

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { addCounterTap, type CounterTap } from '../../../../domain/scoreSheets/counterEdits';
 import { formatNumber } from '../../../../formatters/format';
+import { getSubjectValues } from '../../../../formatters/profileText';
 import { translate } from '../../../../translations/translate';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
@@ -12,8 +13,12 @@ export function describeCounterTotal(
 ): string {
   const { seat = 0, finalTotal = null } =
     match.participants.find((other) => other.key === key) ?? {};
-  const name = profiles[seat]?.name ?? '';
-  return translate('matches.counter.saved', { name, total: formatNumber(finalTotal), result });
+  const subject = getSubjectValues(profiles[seat] ?? { name: '' });
+  return translate('matches.counter.saved', {
+    ...subject,
+    total: formatNumber(finalTotal),
+    result,
+  });
 }
 
 /** Returns the handler of a step button, which joins quick taps into one entry. */

@@ -11,6 +11,7 @@ import { getPresentParticipants } from '../../../../domain/scoreSheets/shared';
 import { saveTurn } from '../../../../domain/scoreSheets/turnEdits';
 import { getOpeningRequirement, type TurnPosition } from '../../../../domain/scoreSheets/turns';
 import { formatNumber } from '../../../../formatters/format';
+import { getSubjectValues } from '../../../../formatters/profileText';
 import { translate } from '../../../../translations/translate';
 import { EntryRow } from '../../entry/EntryRow';
 import { describePointsError } from '../../entry/entryText';
@@ -47,6 +48,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
   if (!profile || !following) return null;
 
   const { name } = profile;
+  const followingSubject = getSubjectValues(profiles[following.seat] ?? profile);
   const shortNames = fitNames(profiles, NAME_WIDTH, 15 * Math.min(fontScale, 1.3));
   const score = createEntryScore(draft.text);
   const error = validatePoints(match.ruleSnapshot, score.points);
@@ -83,11 +85,12 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
       label={
         isLandscape
           ? translate('matches.turns.saveShort')
-          : translate('matches.turns.save', { name: shortNames[following.seat] ?? '' })
+          : translate('matches.turns.save', {
+              ...followingSubject,
+              name: shortNames[following.seat] ?? '',
+            })
       }
-      accessibilityLabel={translate('matches.turns.saveLabel', {
-        name: profiles[following.seat]?.name ?? '',
-      })}
+      accessibilityLabel={translate('matches.turns.saveLabel', followingSubject)}
       onPress={() => (error ? setRejectedText(draft.text) : submitTurn(score))}
     />
   );
@@ -101,7 +104,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
       <Keypad
         keyHeight={height < MIN_HEIGHT_FOR_TALL_KEYS ? 44 : 52}
         actionLabel={translate('matches.turns.pass')}
-        actionAccessibilityLabel={translate('matches.turns.passLabel', { name })}
+        actionAccessibilityLabel={translate('matches.turns.passLabel', getSubjectValues(profile))}
         onPressKey={(key) => (key === 'action' ? submitTurn(PASS) : draft.pressKey(key))}
       />
       {!isLandscape && saveButton}
