@@ -20,13 +20,14 @@ import { formatNameList, formatNumber, joinDetails } from './format';
 import { getTranslatedProfiles } from './profileText';
 import { translate } from '../translations/translate';
 
-const STAGE_KEYS_BY_SLOT_COUNT: Partial<Record<number, 'final' | 'semiFinals' | 'quarterFinals'>> =
-  {
-    2: 'final',
-    4: 'semiFinals',
-    8: 'quarterFinals',
-    16: 'roundOf16',
-  };
+const STAGE_KEYS_BY_SLOT_COUNT: Partial<
+  Record<number, 'final' | 'semiFinals' | 'quarterFinals' | 'roundOf16'>
+> = {
+  2: 'final',
+  4: 'semiFinals',
+  8: 'quarterFinals',
+  16: 'roundOf16',
+};
 
 export function describeFormat(format: ChampionshipFormat): string {
   const isDouble = format.kind === 'round_robin' && format.isDouble;

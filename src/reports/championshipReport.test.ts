@@ -5,6 +5,7 @@ import {
   playFixtures,
 } from '../../dev/sample/championships';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { applyLocale } from '../../tests/support/locales';
 import { decideQualifiers } from '../domain/championship/groups';
 import { createRoster } from '../domain/roster/roster';
 import { renderChampionshipReport } from './championshipReport';
@@ -97,4 +98,11 @@ test('names both partners of each side with rotating partners', () => {
 
 test.each([undefined, KNOCKOUT])('keeps markup in names as text', (format) => {
   expect(renderReport(format, { firstName: '<img src=x>', name: '<img>' })).not.toContain('<img');
+});
+
+test('a report is written and tagged in the language of the app', () => {
+  applyLocale('pt-BR');
+  const report = renderReport({ kind: 'knockout', hasThirdPlaceMatch: true });
+  applyLocale('en-GB');
+  expect(report).toMatch(/<html lang="pt-BR">.*Terceiro lugar/s);
 });

@@ -136,3 +136,29 @@ test.each([
   const [firstWeekday] = screen.getAllByText(/^(Mo|Su)$/, { includeHiddenElements: true });
   expect(firstWeekday).toHaveTextContent(expectedWeekday);
 });
+
+describe('a ready-made game on a Spanish phone', () => {
+  beforeEach(async () => {
+    await renderOfflineApp({}, createPhone('es-ES'));
+    await openTab('Juegos');
+  });
+
+  test('is found by its English name too', async () => {
+    await fillField(translate('games.search'), 'hearts');
+    expect(screen.getByRole('button', { name: /^Corazones,/ })).toBeOnTheScreen();
+  });
+
+  test.each(['Corazones', 'Hearts'])('keeps a new game from the name %s', async (name) => {
+    await pressButton(translate('games.new'));
+    await fillField('Nombre', name);
+    await pressButton(translate('games.editor.save'));
+    expect(await screen.findByText(translate('games.validation.nameTaken'))).toBeOnTheScreen();
+  });
+
+  test('gives its displayed name to a new championship', async () => {
+    await openTab('Partidas');
+    await pressControl('radio', translate('matches.tab.championships'));
+    await pressButton(translate('matches.tab.newChampionship'));
+    expect(screen.getByPlaceholderText(/^Copa de Juego de cartas/)).toBeOnTheScreen();
+  });
+});

@@ -24,7 +24,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { updateMatch, updateMatchFields } from '../../../store/matches/matchThunks';
 import { selectHistoryMatches } from '../../../store/records/matchSelectors';
 import { selectGamesById } from '../../../store/records/recordSelectors';
-import { translate } from '../../../translations/translate';
+import { getLanguageTag, translate } from '../../../translations/translate';
 import { MatchLoader, type MatchView } from '../MatchLoader';
 import { MatchNotice } from '../MatchNotice';
 import { CorrectResultSheet } from './CorrectResultSheet';
@@ -127,7 +127,8 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
         )}
         {hasChart && (
           <Section title={translate('matches.detail.runningTotals')}>
-            <RunningTotalsChart match={match} profiles={profiles} />
+            {/* The chart's memoized layout holds its axis labels. */}
+            <RunningTotalsChart key={getLanguageTag()} match={match} profiles={profiles} />
           </Section>
         )}
         {playedRounds.length > 0 && <ScoresSection view={view} />}
