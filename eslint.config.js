@@ -21,7 +21,7 @@ const ALLOWED_IMPORTS = {
   theme: [],
   translations: [],
   // The selectors give ready-made games and missing players their translated names.
-  store: ['sync', 'storage', 'services', 'formatters/gameText.ts', 'translations'],
+  store: ['sync', 'storage', 'services', ...TEXT_LAYERS],
   sync: ['services'],
   storage: ['services'],
   adapters: ['services'],
