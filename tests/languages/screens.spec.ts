@@ -26,7 +26,6 @@ async function saveScreen(page, name) {
   await saveScreenshot(page, name);
   const messages = JSON.stringify(MESSAGES[getLocale().language]);
   const texts = await page.evaluate(findTruncatedTexts);
-  if (texts.length) console.log('CUT', getLocale().language, name, texts);
   expect
     .soft(
       texts.filter((text) => messages.includes(JSON.stringify(text))),
