@@ -1,13 +1,11 @@
 import { getDeviceLocale } from '../src/adapters/expoLocale';
 import type { DeviceLocale } from '../src/domain/locale';
 
-type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
-
 /** In a browser, expo-localization reports neither the clock nor the first weekday. */
 export function getBrowserLocale(): DeviceLocale {
   const { languageCodes, region } = getDeviceLocale();
-  const locale: LocaleWithWeekInfo = new Intl.Locale(navigator.language);
+  const locale = new Intl.Locale(navigator.language);
   const { hour12 } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
-  const firstWeekday = (locale.getWeekInfo?.().firstDay ?? 1) % 7;
+  const firstWeekday = locale.getWeekInfo().firstDay % 7;
   return { languageCodes, region: { ...region, uses24HourClock: !hour12, firstWeekday } };
 }

@@ -12,7 +12,7 @@ import type { AppThunk } from '../types';
 import { languageChanged, localeChanged, themeChanged } from './preferencesSlice';
 
 /** Applies the language preference and the phone's present settings. */
-export function refreshLocale(): AppThunk<void> {
+export function refreshLocale(): AppThunk {
   return (dispatch, getState, { services }) => {
     const { language, locale: previousLocale } = getState().preferences;
     const locale = resolveLocale(language, services.getDeviceLocale());
