@@ -6,6 +6,7 @@ export function getBrowserLocale(): DeviceLocale {
   const { languageCodes, region } = getDeviceLocale();
   const locale = new Intl.Locale(navigator.language);
   const { hour12 } = new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions();
-  const firstWeekday = locale.getWeekInfo().firstDay % 7;
+  // Not every browser has getWeekInfo.
+  const firstWeekday = ((locale as Partial<Intl.Locale>).getWeekInfo?.().firstDay ?? 1) % 7;
   return { languageCodes, region: { ...region, uses24HourClock: !hour12, firstWeekday } };
 }
