@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
 import { addFamilyYear } from '../../dev/sample/familyYear';
 import { getTemplate } from '../../src/domain/games/templates';
 import { getGameName } from '../../src/formatters/gameText';
@@ -6,7 +7,15 @@ import { MESSAGES, translate } from '../../src/translations/translate';
 import { getLocale } from '../../src/translations/locale';
 import { findTruncatedTexts } from '../support/accessibility';
 import { applyLocale, createMessagePattern } from '../support/locales';
-import { openPreview, saveScreenshot, tapButton, tapControl, tapKeys } from '../support/preview';
+import {
+  getControl,
+  openPreview,
+  saveScreenshot,
+  tapButton,
+  tapControl,
+  tapKeys,
+  tapLocator,
+} from '../support/preview';
 import { addPairs, addSheetMatch } from '../support/sheetMatches';
 
 const SHEET_CSV = 'Fecha;Mia;Noé;Omar\n04/03/2025;1.250;860;\n11/03/2025;940;1.115;705\n';
@@ -119,6 +128,30 @@ test('championships', async ({ page }) => {
   await saveScrolled(page, 'championship-new', 4);
 });
 
+test('the conflicts of a championship', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    const championship = builder.addChampionship({
+      game: builder.addGame('dominoes'),
+      entrants: builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego'),
+      format: { kind: 'knockout', hasThirdPlaceMatch: true },
+    });
+    const [semiFinal] = playFixtures(builder, championship);
+    semiFinal.deleted = true;
+    const [firstFixture, secondFixture] = getProgress(builder, championship).fixtures;
+    addFixtureMatch(builder, championship, firstFixture, { rounds: [[88, 102]] });
+    const startedAt = builder.context.now;
+    addFixtureMatch(builder, championship, secondFixture, { rounds: [[110, 95]], startedAt });
+  });
+  await tapMessage(page, 'matches.tab.championships', 'radio');
+  await tapButton(page, /^Family Cup/);
+  await saveScreen(page, 'conflicts');
+  const name = translate('championships.conflicts.review');
+  await tapLocator(page.getByRole('button', { name }).first());
+  await saveScreen(page, 'conflict-duplicate');
+  await tapMessage(page, 'championships.conflicts.duplicate.keepLabel');
+  await saveAfterTap(page, 'championships.conflicts.review', 'conflict-entrants');
+});
+
 test('history, players and games', async ({ page }) => {
   await openPreview(page, addFamilyYear);
   await saveAfterTap(page, 'matches.tab.seeAll', 'history');
@@ -134,6 +167,12 @@ test('history, players and games', async ({ page }) => {
   await saveScreen(page, 'game');
   await tapMessage(page, 'games.edit');
   await saveScrolled(page, 'game-editor', 4);
+  const [firstTile, lastTile] = await Promise.all(
+    ['rounds', 'categories'].map((kind) =>
+      getControl(page, 'radio', translate(`games.editor.sheets.${kind}`)).boundingBox(),
+    ),
+  );
+  expect(lastTile.y).toBe(firstTile.y);
 });
 
 test('stats', async ({ page }) => {
@@ -159,4 +198,23 @@ test('settings and import', async ({ page }) => {
     await chooser
   ).setFiles({ name: 'a.csv', mimeType: 'text/csv', buffer: Buffer.from(SHEET_CSV) });
   await saveScrolled(page, 'import-preview', 3);
+});
+
+test('backups and a restore', async ({ page }) => {
+  await openPreview(page, (builder) => builder.addPlayers('Ana', 'Ben'));
+  await tapMessage(page, 'common.tabs.Settings', 'tab');
+  await tapButton(page, createMessagePattern('settings.backups.restore'));
+  await page.getByText(translate('settings.backups.emptyTitle')).waitFor();
+  await saveScreen(page, 'backups-empty');
+  await tapMessage(page, 'settings.backups.create');
+  await tapButton(page, /kB$/);
+  const field = page.getByLabel(translate('settings.restore.field'));
+  await field.fill(translate('settings.restore.word'));
+  await saveScreen(page, 'restore-confirm');
+  await tapMessage(page, 'settings.restore.confirm');
+  await page.getByText(translate('settings.restore.doneTitle')).waitFor();
+  await saveScreen(page, 'restore-done');
+  await tapMessage(page, 'common.done');
+  await page.getByText(translate('settings.backups.preRestore'), { exact: true }).waitFor();
+  await saveScreen(page, 'backups');
 });

@@ -9,7 +9,7 @@ import type { GameFormControl } from './formFields';
 
 const Tile = styled(Touchable)<{ $isSelected: boolean }>`
   flex-grow: 1;
-  min-width: 50px;
+  min-width: 44px;
   align-items: center;
   gap: 2px;
   padding: ${({ $isSelected }) => ($isSelected ? '7px 1px' : '8px 2px')};
@@ -29,7 +29,7 @@ interface TileFieldProps {
 export function TileField({ control, name, options }: TileFieldProps): ReactElement {
   const { field } = useController({ control, name });
   return (
-    <WrappingRow role="radiogroup" $gap={6}>
+    <WrappingRow role="radiogroup" $gap={4}>
       {options.map(({ value, label, icon }) => {
         const isSelected = value === field.value;
         const color = isSelected ? 'accent' : 'textSecondary';
