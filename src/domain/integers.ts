@@ -1,5 +1,5 @@
-// A comma, a point or a space before every group of three digits, as each language writes them.
-const GROUPED_INTEGER_PATTERN = /^[+-]?[1-9]\d{0,2}([,.\s])\d{3}(?:\1\d{3})*$/;
+// A comma, a point, an apostrophe or a space before every group of three digits, by region.
+const GROUPED_INTEGER_PATTERN = /^[+-]?[1-9]\d{0,2}([,.'’\s])\d{3}(?:\1\d{3})*$/;
 
 /**
  * Parses typed text, such as `1000` or `1,000`. Blank gives `null`; anything but an integer within
@@ -13,7 +13,7 @@ export function parseOptionalInteger(
   const signedText = text.trim().replace(/^[−–]/, '-');
   if (signedText === '') return null;
   const digits = GROUPED_INTEGER_PATTERN.test(signedText)
-    ? signedText.replace(/[,.\s]/g, '')
+    ? signedText.replace(/[,.'’\s]/g, '')
     : signedText;
   // Adding 0 turns -0 into 0.
   const value = /^[+-]?\d+$/.test(digits) ? Number(digits) + 0 : NaN;
