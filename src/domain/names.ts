@@ -33,9 +33,12 @@ export function matchesSearch(name: string, searchText: string): boolean {
 }
 
 // Hermes implements localeCompare through a native call per comparison, which is slow on Android.
-export function sortByName<T extends { name: string }>(items: readonly T[]): T[] {
+export function sortByName<T extends { name: string }>(
+  items: readonly T[],
+  getName: (item: T) => string = ({ name }) => name,
+): T[] {
   return items
-    .map((item) => ({ item, key: getSearchKey(item.name) }))
+    .map((item) => ({ item, key: getSearchKey(getName(item)) }))
     .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
     .map(({ item }) => item);
 }

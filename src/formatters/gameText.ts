@@ -23,3 +23,9 @@ export function getGameName({ id, name }: Pick<PlayableGame, 'id' | 'name'>): st
   const template = findTemplate(id);
   return template?.name === name ? translate(`templates.names.${template.key}`) : name;
 }
+
+/** The inverse of `getGameName`, so that a template's translated name is never stored. */
+export function getStoredGameName(id: string, displayName: string): string {
+  const template = findTemplate(id);
+  return template && getGameName(template) === displayName ? template.name : displayName;
+}

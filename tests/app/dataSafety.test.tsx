@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { DEVICE_LOCALES } from '../../dev/memory/deviceLocales';
 import { createSeededStorage } from '../../dev/memory/seededStorage';
+import { getTemplate } from '../../src/domain/games/templates';
 import { openTab, pressButton, renderApp, renderOfflineApp } from '../support/app';
 import { addRound } from '../support/matchActions';
 import { buildActiveMatch, createServer } from '../support/syncDevice';
@@ -59,6 +61,23 @@ test('Settings names a match that the server rejects', async () => {
   await openTab('Settings');
 
   expect(await screen.findByText(/^Couldn’t upload: Dominoes of /)).toBeOnTheScreen();
+});
+
+test('Settings names a rejected ready-made game in the language of the app', async () => {
+  const { records, createServices } = createServer();
+  const services = createServices({
+    storage: await createSeededStorage({
+      ...records,
+      games: [{ ...records.games[0], id: getTemplate('hearts').id, name: 'Hearts' }],
+    }),
+    getDeviceLocale: () => DEVICE_LOCALES['es-ES'],
+  });
+  services.remoteDatabase.commitRecords = async () => 'rejected';
+  await renderApp(services);
+
+  await openTab('Ajustes');
+
+  expect(await screen.findByText(/^No se pudo subir: .*Corazones/)).toBeOnTheScreen();
 });
 
 test('Sign out says that unreadable data stays, and offers to remove it', async () => {

@@ -59,6 +59,20 @@ test.each([
   expect(await screen.findByText(expectedResult)).toBeOnTheScreen();
 });
 
+test('the hint about the player count names the game in the language of the app', async () => {
+  await renderOfflineApp({}, createPhone('es-ES'));
+  await pressButton(translate('matches.tab.newMatch'));
+  await pressButton(createMessagePattern('matches.new.changeGame'));
+  await fillField(translate('games.search'), 'corazones');
+  await pressControl('radio', 'Corazones');
+  for (const name of ['Ana', 'Ben']) {
+    await fillField(translate('matches.new.playerName'), name);
+    await pressButton(translate('matches.new.addTypedName'));
+  }
+
+  expect(screen.getByText(/^En Corazones suelen jugar/)).toBeOnTheScreen();
+});
+
 test('Welcome changes the language and keeps what was typed', async () => {
   await renderWelcome();
   await fillField('E-mail', 'ana@example.test');

@@ -7,6 +7,7 @@ import type { RootState } from '../../store/types';
 import { translate } from '../../translations/translate';
 
 function getRecordName(state: RootState, { collectionName, id }: RecordReference): string {
+  if (collectionName === 'games') return selectGamesById(state).get(id)?.name ?? '';
   if (collectionName !== 'matches')
     return state.records.tables[collectionName][id]?.record.name ?? '';
   const match = selectMatch(state, id);

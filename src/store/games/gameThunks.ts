@@ -1,6 +1,7 @@
 import { getGameChanges } from '../../domain/games/gameChanges';
 import { createGame, type GameFields } from '../../domain/records/game';
 import { editRecord } from '../../domain/records/parts';
+import { getStoredGameName } from '../../formatters/gameText';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext, ensureGameRecord } from '../records/recordThunks';
 import { updateRecord } from '../roster/rosterThunks';
@@ -22,7 +23,9 @@ export function saveGameEdit(gameId: string, initial: GameFields, edited: GameFi
     const game = getState().records.tables.games[canonicalId]?.record;
     if (!game) throw new Error(`No game has id "${canonicalId}"`);
     const { now } = dispatch(createEditContext());
-    const nextGame = editRecord(game, getGameChanges(initial, edited, game), now);
+    const changes = getGameChanges(initial, edited, game);
+    if (changes.name) changes.name = getStoredGameName(canonicalId, changes.name);
+    const nextGame = editRecord(game, changes, now);
     if (nextGame !== game) dispatch(recordsEdited({ games: [nextGame] }));
   };
 }

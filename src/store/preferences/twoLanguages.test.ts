@@ -5,8 +5,11 @@ import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { createOnlineServices, openDevice, OWNER_ID } from '../../../tests/support/syncDevice';
 import { getTemplate } from '../../domain/games/templates';
 import { getProfile } from '../../domain/roster/profiles';
+import { saveGameEdit } from '../games/gameThunks';
 import { addMatch } from '../matches/matchThunks';
-import { selectGamesById, selectRoster } from '../records/recordSelectors';
+import { selectGamesById, selectRoster, selectSelectableGames } from '../records/recordSelectors';
+import { ensureGameRecord } from '../records/recordThunks';
+import { selectListedRecords } from '../roster/rosterSelectors';
 import { shareHistory } from '../transfer/exportThunks';
 import { importFile, readImportText } from '../transfer/importThunks';
 import { changeLanguage, refreshLocale } from './preferencesThunks';
@@ -98,4 +101,24 @@ test('memoized names follow a change of language', async () => {
   expect(listNames()).toEqual(['Dominoes', 'Unknown']);
   await device.dispatch(changeLanguage('es'));
   expect(listNames()).toEqual(['Dominó', 'Sin identificar']);
+});
+
+test('a ready-made game that gets its translated name back stores the template’s name', async () => {
+  const device = await openPhone('es-ES');
+  const renamedGame = { ...DOMINOES, name: 'Fichas' };
+  device.dispatch(saveGameEdit(DOMINOES.id, DOMINOES, renamedGame));
+  device.dispatch(saveGameEdit(DOMINOES.id, renamedGame, { ...DOMINOES, name: 'Dominó' }));
+  expect(device.getRecords().games).toMatchObject([{ name: 'Dominoes' }]);
+});
+
+test.each([
+  ['selectable', selectSelectableGames],
+  ['listed', (state) => selectListedRecords(state).games],
+])('the %s games are sorted by their names in the current language', async (_kind, selectGames) => {
+  const device = await openPhone('en-GB');
+  const heartsId = getTemplate('hearts').id;
+  for (const id of [DOMINOES.id, heartsId]) device.dispatch(ensureGameRecord(id));
+  expect(selectGames(device.getState())[0].id).toBe(DOMINOES.id);
+  await device.dispatch(changeLanguage('es'));
+  expect(selectGames(device.getState())[0].id).toBe(heartsId);
 });

@@ -116,7 +116,7 @@ const indexLastStarts = weakMapMemoize((matches: readonly Match[]): Map<string, 
 
 /** Recently played games first, then the account's other games, then unused templates. */
 export const selectSelectableGames = createSelector(
-  [selectAllGames, selectGameAliases, selectActiveMatches, selectHistoryMatches],
+  [selectAllGames, selectGameAliases, selectActiveMatches, selectHistoryMatches, selectLocale],
   (games, aliases, activeMatches, historyMatches): ListedGame[] => {
     const lastStarts = [indexLastStarts(activeMatches), indexLastStarts(historyMatches)];
     const getLastStart = ({ id }: Game): number =>
@@ -127,7 +127,7 @@ export const selectSelectableGames = createSelector(
       ...Object.keys(aliases),
     ]);
     return [
-      ...sortByName(games.filter(isSelectable)).sort(
+      ...sortByName(games.filter(isSelectable), getGameName).sort(
         (first, second) => getLastStart(second) - getLastStart(first),
       ),
       ...GAME_TEMPLATES.filter((template) => !copiedIds.has(template.id)),

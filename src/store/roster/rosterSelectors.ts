@@ -9,6 +9,7 @@ import {
   type UsageById,
 } from '../../domain/roster/usage';
 import { computeRatingHistories } from '../../domain/statistics/ratings';
+import { getGameName } from '../../formatters/gameText';
 import { translate } from '../../translations/translate';
 import { selectGameAliases } from '../games/gameAliases';
 import { selectLocale } from '../preferences/preferencesSlice';
@@ -55,8 +56,14 @@ export const selectResolvedRoster = createSelector(
     ),
 );
 
-function sortUndeleted<T extends ArchivableRecord>(records: T[]): T[] {
-  return sortByName(records.filter((record) => !record.deleted));
+function sortUndeleted<T extends ArchivableRecord>(
+  records: T[],
+  getName?: (record: T) => string,
+): T[] {
+  return sortByName(
+    records.filter((record) => !record.deleted),
+    getName,
+  );
 }
 
 /** The records of the lists and the archive, by name: all but deleted and merged ones. */
@@ -65,7 +72,7 @@ export const selectListedRecords = createSelector(
   (roster, games, gameAliases, usageById) => ({
     players: sortUndeleted(listCanonicalRecords(roster.playersById)),
     teams: sortUndeleted(listCanonicalRecords(roster.teamsById)),
-    games: sortUndeleted(resolveDeletions(games, usageById)).filter(
+    games: sortUndeleted(resolveDeletions(games, usageById), getGameName).filter(
       ({ id }) => (gameAliases[id] ?? id) === id,
     ),
   }),

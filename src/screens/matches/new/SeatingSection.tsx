@@ -23,6 +23,7 @@ import {
 import type { MatchMode } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
 import { getNextPairing } from '../../../domain/roster/teamLineup';
+import { getGameName } from '../../../formatters/gameText';
 import { translate } from '../../../translations/translate';
 import { PlayerNameField } from './PlayerNameField';
 import type { PlayerName } from './usePlayerName';
@@ -39,9 +40,10 @@ function describePlayerCount(game: PlayableGame, seated: readonly Competitor[]):
   // A team can also play as one player.
   const counts = [seated.length, seated.flatMap(listPlayerIds).length];
   if (counts.some((count) => count >= minimum && count <= maximum)) return null;
+  const gameName = getGameName(game);
   return minimum === maximum
-    ? translate('matches.new.playerCount', { game: game.name, number: minimum })
-    : translate('matches.new.playerRange', { game: game.name, minimum, maximum });
+    ? translate('matches.new.playerCount', { game: gameName, number: minimum })
+    : translate('matches.new.playerRange', { game: gameName, minimum, maximum });
 }
 
 interface SeatingSectionProps {
