@@ -81,6 +81,11 @@ test('a fixed number in a message follows the region', () => {
   );
 });
 
+test('a count in a message follows the region', () => {
+  applyLocale('pt-BR', 'en');
+  expect(translate('common.moreOptions', { count: 1_200 })).toBe('Search to find 1.200 more.');
+});
+
 test.each([
   ['en-GB', { name: 'Ana' }, 'Save · Ana is next'],
   ['en-GB', { name: 'Us' }, 'Save · Us are next'],

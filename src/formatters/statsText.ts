@@ -36,7 +36,7 @@ export function formatWinRate(tally: WinTally): string {
 }
 
 export function formatWinCount(count: number): string {
-  return translate('stats.winCount', { count, formattedCount: formatNumber(count) });
+  return translate('stats.winCount', { count });
 }
 
 /** For example "7 wins in 12 matches". */

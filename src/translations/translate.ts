@@ -29,11 +29,15 @@ export const MESSAGES: Record<Language, typeof en> = { en, es, pt };
 // The default plural rule, `one` for exactly 1, holds for all three. Brazilians say "0 pontos".
 const i18n = new I18n(MESSAGES);
 
-/** A placeholder such as `%{10000}` is a fixed number, which takes the region's separator. */
+function groupDigits(integerText: string): string {
+  return integerText.replace(/\B(?=(\d{3})+$)/g, getLocale().region.groupingSeparator);
+}
+
+/** `%{count}` and a fixed number such as `%{10000}` take the region's grouping separator. */
 function fillPlaceholder(name: string, values: Partial<MessageValues>): string {
-  if (/^\d+$/.test(name))
-    return name.replace(/\B(?=(\d{3})+$)/g, getLocale().region.groupingSeparator);
-  return String(values[name] ?? `%{${name}}`);
+  if (/^\d+$/.test(name)) return groupDigits(name);
+  const text = String(values[name] ?? `%{${name}}`);
+  return name === 'count' ? groupDigits(text) : text;
 }
 
 // The default replaces one placeholder after another, also inside the values that it has inserted.

@@ -9,7 +9,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPendingCount } from '../../store/records/recordSelectors';
 import { selectSyncStatus } from '../../store/sync/syncSelectors';
 import { syncNow } from '../../store/sync/syncThunks';
-import { formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { STATUS_ICONS } from './statusIcons';
 
@@ -30,10 +29,11 @@ export function SyncIndicator(): ReactElement {
   const waitingCount = useAppSelector((state) =>
     status === 'offline' ? selectPendingCount(state) : 0,
   );
-  const countValues = { count: waitingCount, countText: formatNumber(waitingCount) };
   const statusText = translate(`sync.indicator.${status}`);
   const spokenStatus =
-    waitingCount > 0 ? `${statusText}, ${translate('sync.pendingCount', countValues)}` : statusText;
+    waitingCount > 0
+      ? `${statusText}, ${translate('sync.pendingCount', { count: waitingCount })}`
+      : statusText;
 
   return (
     <Container
@@ -48,7 +48,7 @@ export function SyncIndicator(): ReactElement {
         <AppText {...TEXT_PROPS}>{statusText}</AppText>
         {waitingCount > 0 && (
           <AppText {...TEXT_PROPS} color="onColorSecondary">
-            {translate('sync.indicator.waitingCount', countValues)}
+            {translate('sync.indicator.waitingCount', { count: waitingCount })}
           </AppText>
         )}
       </View>

@@ -12,14 +12,10 @@ import {
   selectSyncStatus,
 } from '../../store/sync/syncSelectors';
 import { syncNow } from '../../store/sync/syncThunks';
-import { formatDateTime, formatNumber } from '../../formatters/format';
-import { translate, type TranslationKey } from '../../translations/translate';
+import { formatDateTime } from '../../formatters/format';
+import { translate } from '../../translations/translate';
 import { STATUS_ICONS } from './statusIcons';
 import { useSyncErrorMessage } from './useSyncErrorMessage';
-
-function translateCount(key: TranslationKey, count: number): string {
-  return translate(key, { count, countText: formatNumber(count) });
-}
 
 export function SyncStatusCard(): ReactElement {
   const dispatch = useAppDispatch();
@@ -43,7 +39,7 @@ export function SyncStatusCard(): ReactElement {
           </AppText>
           {pendingCount > 0 && (
             <AppText variant="small" color="textSecondary">
-              {translateCount('sync.pendingCount', pendingCount)}
+              {translate('sync.pendingCount', { count: pendingCount })}
             </AppText>
           )}
         </Fill>
@@ -51,7 +47,7 @@ export function SyncStatusCard(): ReactElement {
       {isOffline && <Notice tone="neutral" message={translate('sync.offlineHint')} />}
       {!isOffline && errorMessage !== null && <Notice tone="warning" message={errorMessage} />}
       {invalidCount > 0 && (
-        <Notice tone="info" message={translateCount('sync.invalidDocuments', invalidCount)} />
+        <Notice tone="info" message={translate('sync.invalidDocuments', { count: invalidCount })} />
       )}
       <Button
         isCompact

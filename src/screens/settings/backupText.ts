@@ -14,10 +14,7 @@ export function formatBackupSize(sizeBytes: number): string {
 
 export function formatRecordCounts(recordCounts: BackupSummary['recordCounts']): string {
   const parts = DISPLAY_ORDER.filter((name) => recordCounts[name] > 0).map((name) =>
-    translate(`settings.backups.counts.${name}`, {
-      count: recordCounts[name],
-      formattedCount: formatNumber(recordCounts[name]),
-    }),
+    translate(`settings.backups.counts.${name}`, { count: recordCounts[name] }),
   );
   return joinDetails(...parts) || translate('settings.backups.noRecords');
 }

@@ -14,7 +14,7 @@ import { PickerSheet } from '../../modals/PickerSheet';
 import { translate } from '../../translations/translate';
 import { ChoiceQuestion } from './ChoiceQuestion';
 import { ColumnRow, ROLE_ICONS } from './ColumnRow';
-import { describeSamples, shortenHeader, translateCount } from './importText';
+import { describeSamples, shortenHeader } from './importText';
 
 const NO_SCORE = -1;
 const PAGE_SIZE = 10;
@@ -132,7 +132,7 @@ export function ColumnQuestion({
     );
   }
   return (
-    <Section title={translateCount('transfer.questions.roles', columns.length)}>
+    <Section title={translate('transfer.questions.roles', { count: columns.length })}>
       {!isAnswered && <Notice tone="warning" message={translate('transfer.questions.rolesHint')} />}
       <ColumnList columns={columns} chosenRoles={chosenRoles} onChange={onChange} />
       {!isAnswered && (

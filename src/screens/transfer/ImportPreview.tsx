@@ -21,12 +21,7 @@ import { ColumnList } from './ColumnList';
 import { ImportCounts } from './ImportCounts';
 import { SOURCE_ICONS } from './ImportIntroduction';
 import { ImportQuestionList } from './ImportQuestionList';
-import {
-  describeAdjustment,
-  describeImportedMatch,
-  describeSkippedRow,
-  translateCount,
-} from './importText';
+import { describeAdjustment, describeImportedMatch, describeSkippedRow } from './importText';
 import { TruncatedList } from './TruncatedList';
 import type { Preview, PreviewChanges } from './useImportFlow';
 
@@ -38,9 +33,9 @@ function SummaryCard({ preview: { file, plan } }: { preview: Preview }): ReactEl
       <ListRow
         title={translate(`transfer.start.sources.${source}.title`)}
         subtitle={joinDetails(
-          translateCount('transfer.preview.found', matches.length),
+          translate('transfer.preview.found', { count: matches.length }),
           skippedRows.length > 0 &&
-            translateCount('transfer.preview.skippedCount', skippedRows.length),
+            translate('transfer.preview.skippedCount', { count: skippedRows.length }),
         )}
         leading={<IconTile name={SOURCE_ICONS[source]} />}
       />
@@ -48,15 +43,17 @@ function SummaryCard({ preview: { file, plan } }: { preview: Preview }): ReactEl
         <ImportCounts
           counts={[
             {
-              label: translateCount('transfer.counts.matches', plan.addedCount),
+              label: translate('transfer.counts.matches', { count: plan.addedCount }),
               count: plan.addedCount,
             },
             {
-              label: translateCount('transfer.counts.players', plan.players.length),
+              label: translate('transfer.counts.players', { count: plan.players.length }),
               count: plan.players.length,
             },
             {
-              label: translateCount('transfer.counts.games', isGameKnown ? plan.gameCount : 0),
+              label: translate('transfer.counts.games', {
+                count: isGameKnown ? plan.gameCount : 0,
+              }),
               count: isGameKnown ? plan.gameCount : null,
             },
           ]}
@@ -124,14 +121,14 @@ export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactE
       {plan.existingCount > 0 && (
         <Notice
           tone="success"
-          message={translateCount('transfer.preview.existing', plan.existingCount)}
+          message={translate('transfer.preview.existing', { count: plan.existingCount })}
         />
       )}
       {plan.deletedCount > 0 && (
         <ListCard>
           <SwitchRow
-            title={translateCount('transfer.preview.restore', plan.deletedCount)}
-            subtitle={translateCount('transfer.preview.restoreHint', plan.deletedCount)}
+            title={translate('transfer.preview.restore', { count: plan.deletedCount })}
+            subtitle={translate('transfer.preview.restoreHint', { count: plan.deletedCount })}
             value={restoresDeleted}
             onChange={(value) => onChange({ restoresDeleted: value })}
           />
@@ -209,12 +206,12 @@ export function PreviewActions({
     <>
       {openCount > 0 && (
         <AppText variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
-          {translateCount('transfer.preview.openQuestions', openCount)}
+          {translate('transfer.preview.openQuestions', { count: openCount })}
         </AppText>
       )}
       <Button
         icon="tray-arrow-down"
-        label={translateCount('transfer.preview.confirm', plan.addedCount)}
+        label={translate('transfer.preview.confirm', { count: plan.addedCount })}
         isBusy={isStale}
         isDisabled={openCount > 0}
         onPress={onImport}

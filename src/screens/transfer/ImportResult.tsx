@@ -9,7 +9,6 @@ import { formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { ImportCounts } from './ImportCounts';
 import { SkippedRowList } from './ImportPreview';
-import { translateCount } from './importText';
 import type { Preview } from './useImportFlow';
 
 interface ImportResultProps {
@@ -21,7 +20,7 @@ interface ImportResultProps {
 export function ImportResult({ preview, outcome, hasUndoFailed }: ImportResultProps): ReactElement {
   const { importedRecords, isComplete } = outcome;
   const title = isComplete
-    ? translateCount('transfer.result.title', importedRecords.matches.length)
+    ? translate('transfer.result.title', { count: importedRecords.matches.length })
     : translate('transfer.result.stoppedTitle');
   useAnnouncement(title);
   return (
@@ -38,10 +37,9 @@ export function ImportResult({ preview, outcome, hasUndoFailed }: ImportResultPr
       <Card>
         <ImportCounts
           counts={(['players', 'teams', 'games'] as const).map((collection) => ({
-            label: translateCount(
-              `transfer.counts.new.${collection}`,
-              importedRecords[collection].length,
-            ),
+            label: translate(`transfer.counts.new.${collection}`, {
+              count: importedRecords[collection].length,
+            }),
             count: importedRecords[collection].length,
           }))}
         />

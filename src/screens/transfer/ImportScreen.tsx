@@ -16,7 +16,7 @@ import { AppScreen } from '../../containers/AppScreen';
 import { ImportIntroduction } from './ImportIntroduction';
 import { ImportPreview, PreviewActions } from './ImportPreview';
 import { ImportResult } from './ImportResult';
-import { describeError, translateCount } from './importText';
+import { describeError } from './importText';
 import { useImportFlow, type ImportActivity } from './useImportFlow';
 
 const ACTIVITY_ICONS: Record<ImportActivity, IconName> = {
@@ -134,7 +134,7 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
           message={
             state.keptCount === 0
               ? translate('transfer.undone.message')
-              : translateCount('transfer.undone.kept', state.keptCount)
+              : translate('transfer.undone.kept', { count: state.keptCount })
           }
         />,
         <>

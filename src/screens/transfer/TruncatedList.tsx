@@ -6,7 +6,6 @@ import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../modals/Sheet';
 import { translate } from '../../translations/translate';
-import { translateCount } from './importText';
 
 interface TruncatedListProps<Item> {
   title: string;
@@ -26,7 +25,7 @@ export function TruncatedList<Item>({
   const closeSheet = (): void => setIsSheetOpen(false);
   if (items.length === 0) return null;
 
-  const label = translateCount('transfer.preview.seeAll', items.length);
+  const label = translate('transfer.preview.seeAll', { count: items.length });
   return (
     <Section title={title}>
       <ListCard>

@@ -18,7 +18,7 @@ import {
 import { truncateText } from '../../domain/names';
 import { formatDate, formatNumber, formatOrdinal, joinDetails } from '../../formatters/format';
 import { getGameName } from '../../formatters/gameText';
-import { translate, type TranslationKey } from '../../translations/translate';
+import { translate } from '../../translations/translate';
 
 interface RowText {
   title: string;
@@ -45,11 +45,6 @@ function formatLimits(): Record<string, string> {
   return Object.fromEntries(
     Object.entries(LIMITS).map(([name, limit]) => [name, formatNumber(limit)]),
   );
-}
-
-/** `count` selects the plural form, and `formattedCount` has thousands separators. */
-export function translateCount(key: TranslationKey, count: number): string {
-  return translate(key, { count, formattedCount: formatNumber(count) });
 }
 
 export function describeLimits(): string {
@@ -110,7 +105,7 @@ export function describeImportedMatch(match: ImportedMatch, isDateKnown: boolean
       joinDetails(
         match.game && getGameName(match.game),
         isDateKnown && formatDate(match.startedAt),
-        roundCount !== undefined && translateCount('transfer.preview.rounds', roundCount),
+        roundCount !== undefined && translate('transfer.preview.rounds', { count: roundCount }),
         match.status === 'abandoned' && translate('transfer.preview.abandoned'),
       ) || translate('transfer.preview.match'),
     subtitle: results.join(', '),

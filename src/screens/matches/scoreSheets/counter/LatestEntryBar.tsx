@@ -4,7 +4,7 @@ import { AppText } from '../../../../components/AppText';
 import { Card, ColorDot, Fill, Row } from '../../../../components/layout';
 import { Touchable } from '../../../../components/Touchable';
 import type { Round } from '../../../../domain/records/round';
-import { formatNumber, formatSignedNumber } from '../../../../formatters/format';
+import { formatSignedNumber } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
 
@@ -39,7 +39,7 @@ export function LatestEntryBar({ view, entries, onPress }: LatestEntryBarProps):
     );
 
   const count = entries.length;
-  const label = translate('matches.counter.showLog', { count, countText: formatNumber(count) });
+  const label = translate('matches.counter.showLog', { count });
   return (
     <Touchable aria-label={label} onPress={() => onPress()}>
       <Card>
