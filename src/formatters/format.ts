@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { TimeRange } from '../domain/periods';
 import { DATE_FORMATS, type DatePatterns } from '../translations/dateFormats';
-import { getLocale } from '../translations/locale';
+import { getLocale } from '../domain/currentLocale';
 import { translate } from '../translations/translate';
 
 // Registers the names without making any of them Day.js' global locale.

@@ -4,7 +4,7 @@ import type { StandingsRow } from '../domain/championship/standings';
 import type { Championship, TieBreak } from '../domain/records/championship';
 import type { Roster } from '../domain/roster/roster';
 import { isLowestWins } from '../domain/scoring';
-import { getLocale } from '../translations/locale';
+import { getLocale } from '../domain/currentLocale';
 import { formatScore, getEntrantName, getSubjectCount, listEntrantNames } from './championshipText';
 import { formatNumber, formatOrdinal, formatSignedNumber } from './format';
 import { translate } from '../translations/translate';

@@ -2,7 +2,7 @@ import { I18n } from 'i18n-js';
 import { LANGUAGE_TAGS, type Language } from '../domain/locale';
 import { en } from './en';
 import { es } from './es';
-import { getLocale } from './locale';
+import { getLocale } from '../domain/currentLocale';
 import { pt } from './pt';
 
 type Message = string | { one: string; other: string };

@@ -4,7 +4,7 @@ import { addFamilyYear } from '../../dev/sample/familyYear';
 import { getTemplate } from '../../src/domain/games/templates';
 import { getGameName } from '../../src/formatters/gameText';
 import { MESSAGES, translate } from '../../src/translations/translate';
-import { getLocale } from '../../src/translations/locale';
+import { getLocale } from '../../src/domain/currentLocale';
 import { findTruncatedTexts } from '../support/accessibility';
 import { applyLocale, createMessagePattern } from '../support/locales';
 import {

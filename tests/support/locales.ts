@@ -1,6 +1,6 @@
 import { DEVICE_LOCALES } from '../../dev/memory/deviceLocales';
 import { resolveLocale } from '../../src/domain/locale';
-import { setLocale } from '../../src/translations/locale';
+import { setLocale } from '../../src/domain/currentLocale';
 import { translate } from '../../src/translations/translate';
 
 /** Makes `translate` and the formatters write as on a phone that is set to `tag`. */

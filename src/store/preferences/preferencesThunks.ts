@@ -7,7 +7,7 @@ import {
   writeThemePreference,
   type ThemePreference,
 } from '../../storage/storedPreferences';
-import { setLocale } from '../../translations/locale';
+import { setLocale } from '../../domain/currentLocale';
 import type { AppThunk } from '../types';
 import { languageChanged, localeChanged, themeChanged } from './preferencesSlice';
 

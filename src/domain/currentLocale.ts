@@ -1,8 +1,8 @@
-import { DEFAULT_LOCALE, type Locale } from '../domain/locale';
+import { DEFAULT_LOCALE, type Locale } from './locale';
 
 let currentLocale = DEFAULT_LOCALE;
 
-/** The locale that `translate` and the formatters write in. */
+/** The locale of all displayed text and typed numbers. Like the time zone, it is process-wide. */
 export function getLocale(): Locale {
   return currentLocale;
 }
