@@ -1,6 +1,6 @@
 import { isSoleWinner, type Fixture, type FixtureRound } from '../domain/championship/fixtures';
 import { getChampionIds, type ChampionshipView } from '../domain/championship/progress';
-import { getMatchRanks } from '../domain/match/results';
+import { listRankedParticipants } from '../domain/match/results';
 import type { Match } from '../domain/records/match';
 import { html, type Html, type HtmlValue } from './html';
 import { getProfile } from '../domain/roster/profiles';
@@ -150,15 +150,13 @@ function renderByes({ championship, progress, roster }: ChampionshipView): HtmlV
 }
 
 function describeFinishingOrder(match: Match, roster: Roster): string {
-  const ranks = getMatchRanks(match);
-  const entries = getTranslatedProfiles(roster, match)
-    .map(({ name }, seat) => ({
-      name,
-      rank: ranks[seat] ?? 0,
-      total: formatNumber(match.participants[seat]?.finalTotal ?? null),
-    }))
-    .sort((first, second) => first.rank - second.rank);
-  return joinDetails(...entries.map(({ rank, name, total }) => `${rank}. ${name} (${total})`));
+  const profiles = getTranslatedProfiles(roster, match);
+  return joinDetails(
+    ...listRankedParticipants(match).map(
+      ({ rank, seat, finalTotal }) =>
+        `${rank}. ${profiles[seat]?.name ?? ''} (${formatNumber(finalTotal)})`,
+    ),
+  );
 }
 
 function renderSeriesMatches(matches: readonly Match[], roster: Roster): Html {

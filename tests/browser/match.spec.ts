@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createCredentials } from '../support/authUsers';
+import { addOpenEndedMatch } from '../support/openEndedMatch';
 import { getControl, openPreview, tapButton, tapControl, tapKeys } from '../support/preview';
 
 test('a new user plays a match and finds it after a reload, with no console error', async ({
@@ -78,17 +79,7 @@ test('the round numbers stay in view while the table scrolls sideways', async ({
   await openPreview(page, (builder) => {
     const competitors = builder.addPlayers(...'ABCDEFGHIJKL');
     const rounds = [competitors.map((_, seat) => 100 + seat)];
-    builder.addMatch({
-      game: builder.addGame({
-        name: 'Marathon',
-        winRule: 'highest_open_ended',
-        targetScore: null,
-        allowNegative: true,
-      }),
-      competitors,
-      rounds,
-      status: 'active',
-    });
+    addOpenEndedMatch(builder, competitors, rounds);
   });
   await tapButton(page, /^Marathon/);
   const row = getControl(page, 'button', /^Edit round 1/);

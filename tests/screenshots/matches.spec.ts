@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 import { addFamilyYear } from '../../dev/sample/familyYear';
+import { addOpenEndedMatch } from '../support/openEndedMatch';
 import { openPreview, saveScreenshot, tapButton, tapControl, tapKeys } from '../support/preview';
 
 const RUMMY_ROUNDS = [
@@ -124,17 +125,7 @@ test('live match of twelve with long names and totals', async ({ page }) => {
     const rounds = Array.from({ length: 25 }, () =>
       competitors.map((_, seat) => [-50, 5000][seat] ?? builder.random.getInteger(0, 90)),
     );
-    builder.addMatch({
-      game: builder.addGame({
-        name: 'Marathon',
-        winRule: 'highest_open_ended',
-        targetScore: null,
-        allowNegative: true,
-      }),
-      competitors,
-      rounds,
-      status: 'active',
-    });
+    addOpenEndedMatch(builder, competitors, rounds);
   });
   await saveScreenshot(page, 'matches-12');
   await tapButton(page, /^Marathon/);
