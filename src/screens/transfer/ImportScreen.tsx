@@ -132,9 +132,9 @@ export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactE
           icon="undo-variant"
           title={translate('transfer.undone.title')}
           message={
-            state.keptCount === 0
+            state.retainedCount === 0
               ? translate('transfer.undone.message')
-              : translate('transfer.undone.kept', { count: state.keptCount })
+              : translate('transfer.undone.kept', { count: state.retainedCount })
           }
         />,
         <>

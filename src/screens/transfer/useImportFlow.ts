@@ -35,7 +35,7 @@ type ImportState =
   /** While `isStale`, `file` and `plan` do not reflect the latest answer yet. */
   | { step: 'preview'; preview: Preview; isStale: boolean }
   | { step: 'imported'; preview: Preview; outcome: ImportOutcome; hasUndoFailed: boolean }
-  | { step: 'undone'; preview: Preview; keptCount: number };
+  | { step: 'undone'; preview: Preview; retainedCount: number };
 
 interface ImportFlow {
   state: ImportState;
@@ -132,8 +132,8 @@ export function useImportFlow(): ImportFlow {
       showProgress('undoing');
       try {
         const onProgress = (fraction: number): void => showProgress('undoing', fraction);
-        const keptCount = await dispatch(undoImport(outcome.importedRecords, { onProgress }));
-        return { step: 'undone', preview, keptCount };
+        const retainedCount = await dispatch(undoImport(outcome.importedRecords, { onProgress }));
+        return { step: 'undone', preview, retainedCount };
       } catch (error) {
         logger.error('undoImport failed', error);
         return { step: 'imported', preview, outcome, hasUndoFailed: true };

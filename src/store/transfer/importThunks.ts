@@ -160,7 +160,7 @@ export function undoImport(
 ): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
     const revivedById = new Map(importedRecords.revivedMatches.map((match) => [match.id, match]));
-    let keptCount = 0;
+    let retainedCount = 0;
     const removeBatch = (batch: Match[], storedMatches: StoredMatches): void => {
       const matches = batch.flatMap((importedMatch) => {
         const storedMatch = storedMatches.get(importedMatch.id);
@@ -169,7 +169,7 @@ export function undoImport(
           storedMatch,
           revivedById.get(importedMatch.id),
         );
-        if (!removedMatch && storedMatch?.deleted === false) keptCount++;
+        if (!removedMatch && storedMatch?.deleted === false) retainedCount++;
         return removedMatch ?? [];
       });
       dispatch(recordsEdited({ matches }));
@@ -177,6 +177,6 @@ export function undoImport(
     await dispatch(writeInBatches(importedRecords.matches, removeBatch, observer));
     dispatch(recordsEdited(removeUnusedRecords(importedRecords, selectAllRecords(getState()))));
     await dispatch(flushStorage());
-    return keptCount;
+    return retainedCount;
   };
 }
