@@ -25,6 +25,8 @@ export const browserFiles: FileService = {
   // A page cannot write a PDF, so the preview downloads the HTML that a phone prints.
   sharePdf: ({ html, fileName }) => downloadFile(html, `${fileName}.html`, 'text/html'),
   shareCsv: ({ text, fileName }) => downloadFile(text, fileName, 'text/csv'),
+  // Downloads belong to the browser's user.
+  removeSharedFiles: () => undefined,
   sharePicture: async ({ viewRef, fileName }) =>
     downloadUrl(await captureRef(viewRef, { result: 'data-uri' }), fileName),
   shareText: (text) => downloadFile(text, 'result.txt', 'text/plain'),

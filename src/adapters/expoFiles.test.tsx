@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -11,6 +11,7 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
+  Directory: jest.fn(),
   File: jest.fn(),
   Paths: { cache: 'file:///cache/project' },
 }));
@@ -18,9 +19,18 @@ jest.mock('expo-file-system', () => ({
 const contentsByUri = new Map();
 
 beforeEach(() => {
+  Directory.mockImplementation((...segments) => {
+    const uri = segments.join('/');
+    const listFileUris = () => [...contentsByUri.keys()].filter((key) => key.startsWith(`${uri}/`));
+    return {
+      uri,
+      exists: listFileUris().length > 0,
+      delete: () => listFileUris().forEach((fileUri) => contentsByUri.delete(fileUri)),
+    };
+  });
   // As Expo Go on Android does, this permits only content URIs and the project's own directory.
   File.mockImplementation((...segments) => {
-    const uri = segments.join('/');
+    const uri = segments.map((segment) => segment.uri ?? segment).join('/');
     if (!/^(content:|file:\/\/\/cache\/project\/)/.test(uri))
       throw new Error(`No permission for ${uri}`);
     return {
@@ -70,7 +80,7 @@ test('shares a PDF from the directory that it may write to', async () => {
   await expoFiles.sharePdf({ html: '<p>', fileName: 'Report.pdf' });
   const [uri] = shareAsync.mock.lastCall;
   expect([uri, String(contentsByUri.get(uri))]).toEqual([
-    'file:///cache/project/Report.pdf',
+    'file:///cache/project/shared/Report.pdf',
     '%PDF',
   ]);
 });
@@ -82,7 +92,16 @@ test('shares a captured view under its file name', async () => {
   await expoFiles.sharePicture({ viewRef: { current: {} }, fileName: 'Result.png' });
   const [uri] = shareAsync.mock.lastCall;
   expect([uri, String(contentsByUri.get(uri))]).toEqual([
-    'file:///cache/project/Result.png',
+    'file:///cache/project/shared/Result.png',
     'PNG',
   ]);
+});
+
+test('removes the copy of a shared file', async () => {
+  await expoFiles.shareCsv({ text: 'Ana', fileName: 'History.csv' });
+  const [uri] = shareAsync.mock.lastCall;
+
+  expoFiles.removeSharedFiles();
+
+  expect(contentsByUri.has(uri)).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
@@ -10,10 +10,14 @@ import type { FileService } from '../services/files';
 // A4 in points. iOS ignores CSS page margins and Android ignores this option, so both are set.
 const PDF_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
+function getShareDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 /** Returns the file's URI. */
 function writeCacheFile(fileName: string, content: string, encoding: 'utf8' | 'base64'): string {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = new File(getShareDirectory(), fileName);
+  file.create({ overwrite: true, intermediates: true });
   file.write(content, { encoding });
   return file.uri;
 }
@@ -56,5 +60,9 @@ export const expoFiles: FileService = {
   },
   async shareText(message) {
     await Share.share({ message });
+  },
+  removeSharedFiles() {
+    const directory = getShareDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -17,4 +17,6 @@ export interface FileService {
   /** Shares the mounted view as a PNG file. */
   sharePicture: (file: { viewRef: RefObject<View | null>; fileName: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;
+  /** Deletes the copies that sharing has left on the device. */
+  removeSharedFiles: () => void;
 }

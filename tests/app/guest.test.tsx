@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getFrontLayer, fillField, openTab, pressButton, renderApp } from '../support/app';
 import { createEmulatorDevice, submitSignIn, waitForSyncStatus } from '../support/emulatorDevice';
 import { createGuestStorage, listGuestKeys } from '../support/guestDevice';
@@ -96,6 +96,16 @@ test('a guest erases all data', async () => {
 
   await screen.findByRole('button', { name: 'Start scoring' });
   expect(listGuestKeys(storage)).toEqual([]);
+});
+
+test('erasing all data removes the copies of shared files', async () => {
+  const { files } = await renderGuestSettings();
+  const removeSharedFiles = jest.spyOn(files, 'removeSharedFiles');
+
+  await pressButton('Erase all data');
+  await pressButton('Remove for good');
+
+  await waitFor(() => expect(removeSharedFiles).toHaveBeenCalledTimes(1));
 });
 
 test.each([

@@ -69,17 +69,19 @@ export function closeSession({
       dispatch(storeSession()),
       keepsLocalData ? persistence.close() : persistence.clear(ownerId),
     ]).finally(services.auth.signOut);
+    if (!keepsLocalData) services.files.removeSharedFiles();
   };
 }
 
 /** Removes the records of `ownerId` from the device, and ends that owner's session if it is open. */
 export function removeLocalData(ownerId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState, { services, persistence }) => {
     if (selectSessionOwnerId(getState()) === ownerId)
       return dispatch(closeSession({ keepsLocalData: false }));
     await persistence.clear(ownerId);
     if (getState().session.expiredAccount?.id === ownerId) dispatch(expiredAccountChanged(null));
     await dispatch(storeSession());
+    services.files.removeSharedFiles();
   };
 }
 
