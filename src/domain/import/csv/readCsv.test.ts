@@ -250,3 +250,19 @@ describe('ids', () => {
     expect(listIds(laterFile)[1]).toBe(listIds(earlierFile)[0]);
   });
 });
+
+test.each([
+  ['the first match', '', '2'],
+  ['a later match', '1', ''],
+])('a blank match number in the first round of %s changes no total', (_title, first, second) => {
+  const file = parseLines([
+    'Date,Match,Round,Mia,Noé',
+    `2025-03-04,${first},1,10,3`,
+    '2025-03-04,1,2,20,4',
+    '2025-03-04,1,3,7,18',
+    `2025-03-04,${second},1,5,30`,
+    '2025-03-04,2,2,6,41',
+    '2025-03-04,2,3,12,2',
+  ]);
+  expect(listResults(file)).toEqual(['Mia 37, Noé 25', 'Mia 23, Noé 73']);
+});

@@ -22,9 +22,30 @@ export interface RowGroup extends MatchIdentity {
   fault?: 'conflictingRows' | 'summaryRow';
 }
 
+/** A first round without a match number has that of the round below it. */
+function readMatchNumber(
+  rows: readonly CsvRow[],
+  row: CsvRow,
+  index: number,
+  layout: Layout,
+): string {
+  const cell = getCell(row, layout.match);
+  const [previousRow, nextRow] = [rows[index - 1], rows[index + 1]];
+  if (cell !== '' || layout.isRowPerPlayer || !nextRow) return cell;
+  const round = getRoundNumber(row, layout);
+  const followsRound = !!previousRow && round > getRoundNumber(previousRow, layout);
+  const precedesRound = getRoundNumber(nextRow, layout) > round;
+  return !followsRound && precedesRound ? getCell(nextRow, layout.match) : '';
+}
+
 /** A cell that is written once, as a merged cell is, holds for the rows below it. */
-function readIdentity(row: CsvRow, layout: Layout, previous?: MatchIdentity): MatchIdentity {
-  const matchNumber = getCell(row, layout.match).normalize('NFKC').toLowerCase();
+function readIdentity(
+  row: CsvRow,
+  numberCell: string,
+  layout: Layout,
+  previous?: MatchIdentity,
+): MatchIdentity {
+  const matchNumber = numberCell.normalize('NFKC').toLowerCase();
   const dayCell = getCell(row, layout.date);
   const time = getCell(row, layout.time);
   const game = getNameCell(row, layout.game);
@@ -88,7 +109,7 @@ function* groupSingleRows(rows: readonly CsvRow[], layout: Layout): Task<RowGrou
   let previous: MatchIdentity | undefined;
   yield* forEachInSteps(rows, (row, index) => {
     const isSummary = isSummaryRow(row, layout, index === rows.length - 1 ? rows.slice(0, -1) : []);
-    const identity = readIdentity(row, layout, previous);
+    const identity = readIdentity(row, getCell(row, layout.match), layout, previous);
     groups.push(createGroup(row, identity, isSummary ? 'summaryRow' : undefined));
     if (!isSummary) previous = identity;
   });
@@ -134,8 +155,8 @@ export function* groupRows(rows: readonly CsvRow[], layout: Layout): Task<RowGro
   const groupsByKey = new Map<string, RowGroup>();
   const lastRoundByLineup = new Map<string, number>();
   let previous: RowGroup | undefined;
-  yield* forEachInSteps(rows, (row) => {
-    const identity = readIdentity(row, layout, previous);
+  yield* forEachInSteps(rows, (row, index) => {
+    const identity = readIdentity(row, readMatchNumber(rows, row, index, layout), layout, previous);
     if (isSummaryRow(row, layout, previous?.rows ?? [])) {
       // Below a match's rounds, a total is expected and not worth a report.
       if (layout.round === undefined) groups.push(createGroup(row, identity, 'summaryRow'));
