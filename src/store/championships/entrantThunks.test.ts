@@ -257,6 +257,23 @@ describe('late entrants', () => {
     },
   );
 
+  test.each([
+    [4, [3, 3, 3, 3, 4, 4, 4, 4, 4]],
+    [5, [3, 3, 3, 3, 3, 4, 4, 4, 4, 4, 4]],
+  ])(
+    'of a round robin of %i each keep one table after the others',
+    async (entrantCount, expected) => {
+      const { id, ids, device } = await openChampionship(entrantCount, ROUND_ROBIN);
+
+      const lateIds = device.dispatch(joinChampionship(id, [ids.Malik, ids.Noor]));
+
+      const lateFixtures = device
+        .listReadyFixtures()
+        .filter(({ entrantIds }) => entrantIds.some((entrantId) => lateIds.includes(entrantId)));
+      expect(lateFixtures.map(({ tableNumber }) => tableNumber)).toEqual(expected);
+    },
+  );
+
   test('that two devices add offline keep the matches played on each', async () => {
     const { id, ids, device, openSyncedDevice } = await openChampionship(3, ROUND_ROBIN);
     const otherDevice = await openSyncedDevice();

@@ -13,28 +13,30 @@ function getLateFixtureId(legIndex: number, slots: readonly EntrantSlot[]): stri
 
 /**
  * Adds each late entrant's fixtures to `rounds`, and moves none of the others. The first late
- * entrant plays whoever has a bye. All other fixtures go to a last, catch-up round.
+ * entrant plays whoever has a bye. All other fixtures go to a last, catch-up round. Each late entrant
+ * keeps one table after those of the draw, so a fixture can start whenever its opponent is free.
  */
 function addLateFixtures(
   rounds: FixtureRound[],
   legCount: number,
-  { entrants: { slots }, resolveFixture }: FormatContext,
+  { entrants: { slots, drawIds }, resolveFixture }: FormatContext,
 ): void {
   const catchUpRound: FixtureRound = { stage: { kind: 'catch_up' }, fixtures: [], byeIds: [] };
-  for (const lateSlot of slots.filter(({ isLate }) => isLate)) {
+  const drawTableCount = Math.floor(drawIds.length / 2);
+  for (const [lateIndex, lateSlot] of slots.filter(({ isLate }) => isLate).entries()) {
     for (let legIndex = 0; legIndex < legCount; legIndex++) {
       for (const opponent of slots.slice(0, slots.indexOf(lateSlot))) {
-        const byeRound = rounds.find(({ byeIds }) => byeIds.includes(opponent.holderId));
-        const round = byeRound ?? catchUpRound;
-        const ids = [opponent.holderId, lateSlot.holderId] as const;
+        const opponentId = opponent.holderId;
+        const lateId = lateSlot.holderId;
+        const round = rounds.find(({ byeIds }) => byeIds.includes(opponentId)) ?? catchUpRound;
         round.byeIds = [];
         round.fixtures.push(
           resolveFixture({
             id: getLateFixtureId(legIndex, [opponent, lateSlot]),
             stage: round.stage,
             groupIndex: null,
-            tableNumber: byeRound ? byeRound.fixtures.length + 1 : null,
-            entrantIds: legIndex === 0 ? [ids[0], ids[1]] : [ids[1], ids[0]],
+            tableNumber: drawTableCount + lateIndex + 1,
+            entrantIds: legIndex === 0 ? [opponentId, lateId] : [lateId, opponentId],
           }),
         );
       }
