@@ -27,6 +27,11 @@ function getFixtureIdPrefix(roundNumber: number): string {
   return `round-${roundNumber}-`;
 }
 
+/** Returns the `getFixtureIdPrefix` of a drawn fixture's id, and `undefined` for any other id. */
+export function getDrawnRoundPrefix(fixtureId: string): string | undefined {
+  return /^round-\d+-/.exec(fixtureId)?.[0];
+}
+
 /** Puts `id` on a seat of `table`. Whoever had that seat moves to the one that `id` leaves. */
 function swapIntoSeat(seating: Seating, table: Table, seat: number, id: string): void {
   const lists = [...seating.tables.map(({ ids }) => ids), seating.byeIds];

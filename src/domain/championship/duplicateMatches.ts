@@ -1,22 +1,50 @@
+import { groupByKey } from '../groupByKey';
+import type { Championship } from '../records/championship';
 import type { Match } from '../records/match';
+import type { Roster } from '../roster/roster';
+import { getDrawnRoundPrefix } from './drawnRounds';
+import { getSideKey, resolveEntrants, type Entrants } from './entrants';
 import { compareFirstFinished, listLineupIds } from './fixtures';
 
+/** For the matches of a championship whose record has not been pulled yet. */
+const NO_ENTRANTS = { entrantIds: [], entrantChanges: {} };
+
+/** A drawn fixture's id depends on its entrants' ids, so only its round is the same on every device. */
+function getScheduleKey({ fixtureId }: Match): string | null {
+  return fixtureId && (getDrawnRoundPrefix(fixtureId) ?? fixtureId);
+}
+
+function getOpponentsKey({ participants }: Match, entrants: Entrants): string {
+  const sideKeys = participants.map((side) => getSideKey(entrants, listLineupIds(side)));
+  return sideKeys.sort().join(' ');
+}
+
+function listRepeatedGroups(
+  matches: readonly Match[],
+  getKey: (match: Match) => string | null,
+): Match[][] {
+  return [...groupByKey(matches, getKey).values()].filter((group) => group.length > 1);
+}
+
 /**
- * Finds the finished matches that repeat a fixture between the same sides. As in the standings,
- * only the first one finished counts.
+ * Finds the finished matches that repeat a fixture between the same entrants, after merges and
+ * replacements. As in the standings, only the first one finished counts.
  */
-export function findDuplicateMatches(matches: readonly Match[]): ReadonlySet<Match> {
-  const firstMatchByKey = new Map<string, Match>();
-  const duplicates = new Set<Match>();
-  for (const match of matches) {
-    const { championshipId, fixtureId, status, deleted, participants } = match;
-    if (fixtureId === null || status !== 'finished' || deleted) continue;
-    const sideKeys = participants.map((side) => [...listLineupIds(side)].sort().join()).sort();
-    const key = [championshipId, fixtureId, ...sideKeys].join(' ');
-    const firstMatch = firstMatchByKey.get(key);
-    const isFirst = !firstMatch || compareFirstFinished(match, firstMatch) < 0;
-    if (isFirst) firstMatchByKey.set(key, match);
-    if (firstMatch) duplicates.add(isFirst ? firstMatch : match);
-  }
-  return duplicates;
+export function findDuplicateMatches(
+  matches: readonly Match[],
+  championships: readonly Championship[],
+  roster: Roster,
+): Match[] {
+  const fixtureMatches = matches.filter(
+    ({ championshipId, fixtureId, status, deleted }) =>
+      championshipId !== null && fixtureId !== null && status === 'finished' && !deleted,
+  );
+  const matchesByChampionshipId = groupByKey(fixtureMatches, (match) => match.championshipId);
+  return [...matchesByChampionshipId].flatMap(([championshipId, championshipMatches]) => {
+    const championship = championships.find(({ id }) => id === championshipId);
+    const entrants = resolveEntrants(championship ?? NO_ENTRANTS, roster);
+    return listRepeatedGroups(championshipMatches, getScheduleKey)
+      .flatMap((group) => listRepeatedGroups(group, (match) => getOpponentsKey(match, entrants)))
+      .flatMap((group) => group.sort(compareFirstFinished).slice(1));
+  });
 }

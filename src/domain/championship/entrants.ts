@@ -105,3 +105,9 @@ export function listSlotIds({ slots }: Entrants, holderIds: readonly string[]): 
 export function getEntrantKey(entrants: Entrants, id: string): string {
   return resolveId(entrants.roster, getHolderId(entrants, id));
 }
+
+/** Like `getEntrantKey`, for the entrants of one side in any order. */
+export function getSideKey(entrants: Entrants, ids: readonly string[]): string {
+  const entrantKeys = ids.map((id) => getEntrantKey(entrants, id));
+  return entrantKeys.sort().join();
+}

@@ -1,6 +1,6 @@
 import { groupByKey } from '../groupByKey';
 import type { Match, Participant } from '../records/match';
-import { getEntrantKey, type Entrants } from './entrants';
+import { getSideKey, type Entrants } from './entrants';
 import {
   compareFirstFinished,
   getKnownEntrantIds,
@@ -19,11 +19,7 @@ function alignParticipants(
 ): [Participant, Participant] | null {
   const [first, second] = participants;
   if (!first || !second || participants.length > 2 || status === 'waiting') return null;
-  const getKey = (ids: readonly string[]): string =>
-    ids
-      .map((id) => getEntrantKey(entrants, id))
-      .sort()
-      .join();
+  const getKey = (ids: readonly string[]): string => getSideKey(entrants, ids);
   const playedKeys = [getKey(listLineupIds(first)), getKey(listLineupIds(second))];
   const [firstKey, secondKey] = lineups.map(getKey);
   if (playedKeys[0] === firstKey && playedKeys[1] === secondKey) return [first, second];

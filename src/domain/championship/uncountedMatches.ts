@@ -2,12 +2,12 @@ import { groupByKey } from '../groupByKey';
 import type { Championship } from '../records/championship';
 import type { Match } from '../records/match';
 import type { Roster } from '../roster/roster';
+import { findDuplicateMatches } from './duplicateMatches';
 import { computeProgress } from './progress';
 
 /**
- * Makes a championship's statistics agree with its table. A match that no longer fits its fixture
- * becomes an ordinary match, and a fixture's duplicates are removed, also where a merge or a
- * replacement gave them other participant ids.
+ * Makes a championship's statistics agree with its table. A fixture's duplicates are removed, and a
+ * match that no longer fits its fixture becomes an ordinary match.
  */
 export function unlinkUncountedMatches(
   matches: Match[],
@@ -23,9 +23,9 @@ export function unlinkUncountedMatches(
     const fittingMatches = new Set(fixtures.flatMap((fixture) => fixture.matches));
     for (const match of linkedMatches.filter((linked) => !fittingMatches.has(linked)))
       replacementsByMatch.set(match, [{ ...match, championshipId: null }]);
-    for (const duplicate of fixtures.flatMap((fixture) => fixture.matches.slice(1)))
-      replacementsByMatch.set(duplicate, []);
   }
+  for (const duplicate of findDuplicateMatches(fixtureMatches, championships, roster))
+    replacementsByMatch.set(duplicate, []);
   if (replacementsByMatch.size === 0) return matches;
   return matches.flatMap((match) => replacementsByMatch.get(match) ?? match);
 }

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import type { Match, Participant } from '../records/match';
+import { hasCountedResult } from '../statistics/countedMatches';
 
 // An evening runs past midnight, so its day changes in the early morning.
 const DAY_START_HOUR = 5;
@@ -43,7 +44,7 @@ export function getEveningTally(
     const hasSameSides =
       match.participants.length === sideKeys.length &&
       match.participants.every((participant) => sideKeys.includes(getSideKey(participant)));
-    if (match.gameId !== gameId || !hasSameSides) continue;
+    if (match.gameId !== gameId || !hasSameSides || !hasCountedResult(match)) continue;
     const winners = match.participants.filter(({ id }) => match.winnerParticipantIds.includes(id));
     if (winners.length < sideKeys.length) winnerKeys.push(...winners.map(getSideKey));
   }

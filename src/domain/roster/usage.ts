@@ -1,10 +1,11 @@
-import { findDuplicateMatches } from '../championship/duplicateMatches';
 import { listAllEntrantIds } from '../championship/entrants';
 import type { Championship } from '../records/championship';
 import type { Game } from '../records/game';
-import { getCompetitorId, type Match } from '../records/match';
+import { getCompetitorId, isCompetitor, type Match } from '../records/match';
 import type { Player } from '../records/player';
 import type { Team } from '../records/team';
+import { hasCountedResult } from '../statistics/countedMatches';
+import type { RosterAliases } from './aliases';
 import { listCanonicalRecords, resolveId, type Roster } from './roster';
 
 export type ArchivableCollection = 'players' | 'teams' | 'games';
@@ -34,22 +35,39 @@ function addUsage(usageById: Map<string, RecordUsage>, id: string, usage: Record
   }
 }
 
-/** Uses the ids as stored, so that the result stays valid when the roster is edited. */
-export function countMatchUsage(matches: readonly Match[]): UsageById {
+/** A merge can leave a competitor with two seats in one match, whose id is still listed once. */
+function listReferencedIds({ gameId, participants }: Match, aliases: RosterAliases): string[] {
+  const ids = [gameId];
+  function addId(storedId: string): void {
+    const id = aliases[storedId] ?? storedId;
+    if (!ids.includes(id)) ids.push(id);
+  }
+  for (const participant of participants) {
+    if (isCompetitor(participant)) addId(getCompetitorId(participant));
+    participant.memberIds.forEach(addId);
+  }
+  return ids;
+}
+
+/**
+ * `duplicateMatches` is the result of `findDuplicateMatches`. It takes `aliases` and no roster, so
+ * that the result stays valid after any edit of the roster but a merge.
+ */
+export function countMatchUsage(
+  matches: readonly Match[],
+  duplicateMatches: readonly Match[] = [],
+  aliases: RosterAliases = {},
+): UsageById {
   const usageById = new Map<string, RecordUsage>();
-  const duplicates = findDuplicateMatches(matches);
+  const duplicates = new Set(duplicateMatches);
   for (const match of matches) {
-    const isPlayed = match.status === 'finished' && !match.isForfeit && !duplicates.has(match);
+    const isPlayed = hasCountedResult(match) && !duplicates.has(match);
     const usage: RecordUsage = {
       referencedBy: 'match',
       playedCount: isPlayed ? 1 : 0,
       lastPlayedAt: isPlayed ? match.startedAt : 0,
     };
-    addUsage(usageById, match.gameId, usage);
-    for (const participant of match.participants) {
-      addUsage(usageById, getCompetitorId(participant), usage);
-      for (const memberId of participant.memberIds) addUsage(usageById, memberId, usage);
-    }
+    for (const id of listReferencedIds(match, aliases)) addUsage(usageById, id, usage);
   }
   return usageById;
 }

@@ -1,7 +1,7 @@
 import { findDuplicateMatches } from '../championship/duplicateMatches';
 import type { TimeRange } from '../periods';
 import { getCompetitorId, type Match, type Participant, isCompetitor } from '../records/match';
-import { resolveId, type Roster } from '../roster/roster';
+import { createRoster, resolveId, type Roster } from '../roster/roster';
 
 /** A `null` field does not restrict the matches. */
 export interface StatisticsFilter {
@@ -12,17 +12,20 @@ export interface StatisticsFilter {
 
 export const NO_FILTER: StatisticsFilter = { gameId: null, championshipId: null, range: null };
 
+/** False for a forfeit, and for a match that is active, abandoned or deleted. */
+export function hasCountedResult({ status, deleted, isForfeit }: Match): boolean {
+  return status === 'finished' && !deleted && !isForfeit;
+}
+
 /** Returns the matches that count in statistics and pass the filter, in their given order. */
 export function filterCountedMatches(
   matches: readonly Match[],
   { gameId, championshipId, range } = NO_FILTER,
 ): Match[] {
-  const duplicates = findDuplicateMatches(matches);
+  const duplicates = new Set(findDuplicateMatches(matches, [], createRoster([], [])));
   return matches.filter(
     (match) =>
-      match.status === 'finished' &&
-      !match.deleted &&
-      !match.isForfeit &&
+      hasCountedResult(match) &&
       !duplicates.has(match) &&
       (gameId === null || match.gameId === gameId) &&
       (championshipId === null || match.championshipId === championshipId) &&

@@ -19,13 +19,14 @@ import type { Match } from '../../domain/records/match';
 import { editRecord, touchRecord } from '../../domain/records/parts';
 import { computeRatings, INITIAL_RATING } from '../../domain/statistics/ratings';
 import { addMatch, updateMatch, updateMatchFields } from '../matches/matchThunks';
-import { selectHistoryMatches, selectMatch } from '../records/matchSelectors';
+import { selectMatch } from '../records/matchSelectors';
 import { selectRoster } from '../records/recordSelectors';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext, ensureGameRecord } from '../records/recordThunks';
 import type { AppThunk, RootState } from '../types';
 import { runInSlices } from '../transfer/runInSlices';
 import { requireChampionship, selectProgress } from './championshipSelectors';
+import { selectDistinctMatches } from './duplicateSelectors';
 
 /** What settling a conflict can change in a match. */
 const RESTORED_FIELDS = [
@@ -39,7 +40,7 @@ function sortByRating(state: RootState, { entrantIds, gameId }: ChampionshipFiel
     const ratings = computeRatings(matches, selectRoster(state));
     return sortByWeight(ids, (id) => ratings.get(id) ?? INITIAL_RATING);
   };
-  const allMatches = selectHistoryMatches(state);
+  const allMatches = selectDistinctMatches(state);
   const gameMatches = allMatches.filter((match) => match.gameId === gameId);
   return sortByMatches(sortByMatches(entrantIds, allMatches), gameMatches);
 }

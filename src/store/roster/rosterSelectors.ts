@@ -1,5 +1,7 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 import { sortByName } from '../../domain/names';
+import { getRosterAliases } from '../../domain/roster/aliases';
 import { createRoster, listCanonicalRecords } from '../../domain/roster/roster';
 import {
   computeUsage,
@@ -11,6 +13,7 @@ import {
 import { computeRatingHistories } from '../../domain/statistics/ratings';
 import { getGameName } from '../../formatters/gameText';
 import { translate } from '../../translations/translate';
+import { selectDuplicateMatches } from '../championships/duplicateSelectors';
 import { selectGameAliases } from '../games/gameAliases';
 import { selectLocale } from '../preferences/preferencesSlice';
 import { selectActiveMatches, selectHistoryMatches } from '../records/matchSelectors';
@@ -24,8 +27,17 @@ import {
 } from '../records/recordSelectors';
 import type { RootState } from '../types';
 
-// Memoized apart, so that neither a saved round nor a roster edit reads the history again.
-const selectHistoryUsage = createSelector([selectHistoryMatches], countMatchUsage);
+// Keeps its identity until a merge changes.
+const selectRosterAliases = createSelector([selectRoster], getRosterAliases, {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: isEqual },
+});
+
+// Memoized apart, so that neither a saved round nor a renamed player reads the history again.
+const selectHistoryUsage = createSelector(
+  [selectHistoryMatches, selectDuplicateMatches, selectRosterAliases],
+  countMatchUsage,
+);
 
 const selectLoadedUsage = createSelector(
   [selectRoster, selectHistoryUsage, selectActiveMatches, selectAllChampionships],
