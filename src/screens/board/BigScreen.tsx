@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useFrequentSync } from '../../containers/sync/useFrequentSync';
 import type { Match } from '../../domain/records/match';
 import { joinDetails } from '../../formatters/format';
@@ -11,6 +12,7 @@ import { translate } from '../../translations/translate';
 import { ChampionshipLoader } from '../championships/ChampionshipLoader';
 import { MatchLoader, type MatchView } from '../matches/MatchLoader';
 import { BoardFrame } from './BoardFrame';
+import { BoardScaleContext, getBoardScale } from './boardParts';
 import { ChampionshipBoard } from './ChampionshipBoard';
 import { ScoresPanel } from './ScoresPanel';
 
@@ -41,11 +43,16 @@ function MatchBoard({ view: { match, gameName, profiles } }: { view: MatchView }
 /** Shows a championship or a match to the room, while other devices of the account keep score. */
 export function BigScreen({ route: { params } }: StackScreenProps<'BigScreen'>): ReactElement {
   useFrequentSync(SYNC_INTERVAL_MS);
-  return 'matchId' in params ? (
-    <MatchLoader matchId={params.matchId}>{(view) => <MatchBoard view={view} />}</MatchLoader>
-  ) : (
-    <ChampionshipLoader championshipId={params.championshipId}>
-      {(view) => <ChampionshipBoard view={view} />}
-    </ChampionshipLoader>
+  const { width, height } = useWindowDimensions();
+  return (
+    <BoardScaleContext value={getBoardScale(width, height)}>
+      {'matchId' in params ? (
+        <MatchLoader matchId={params.matchId}>{(view) => <MatchBoard view={view} />}</MatchLoader>
+      ) : (
+        <ChampionshipLoader championshipId={params.championshipId}>
+          {(view) => <ChampionshipBoard view={view} />}
+        </ChampionshipLoader>
+      )}
+    </BoardScaleContext>
   );
 }

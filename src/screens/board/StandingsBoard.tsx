@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AvatarStack } from '../../components/Avatar';
 import { Fill, Row } from '../../components/layout';
@@ -12,6 +12,51 @@ import { BoardPanel, BoardText, useBoardScale } from './boardParts';
 import { usePages } from './usePages';
 
 const MIN_ROW_HEIGHT = 54;
+const POINTS_WIDTH = 80;
+const LABEL_PROPS = { size: 15, weight: 'regular', color: 'onColorSecondary' } as const;
+
+interface EntrantCellsProps {
+  row: StandingsSection['rows'][number];
+  roster: Roster;
+  column: 'averagePoints' | 'standingPoints';
+}
+
+// Memoized, because the board renders again once it knows its height.
+const EntrantCells = memo(function EntrantCells({
+  row,
+  roster,
+  column,
+}: EntrantCellsProps): ReactElement {
+  const scale = useBoardScale();
+  const { name, members } = getProfile(roster, row.entrantId);
+  return (
+    <>
+      <BoardText
+        size={24}
+        color={row.isHighlighted ? 'trophy' : 'onColor'}
+        isNumeric
+        style={{ minWidth: 32 * scale }}
+      >
+        {row.rankText}
+      </BoardText>
+      <AvatarStack members={members} size={Math.round(32 * scale)} maxCount={2} />
+      <Fill>
+        <BoardText size={name.length > 16 ? 18 : 24} numberOfLines={row.isWithdrawn ? 1 : 2}>
+          {name}
+        </BoardText>
+        {row.isWithdrawn && (
+          <BoardText {...LABEL_PROPS}>{translate('championships.entrants.withdrawn')}</BoardText>
+        )}
+      </Fill>
+      <BoardText size={24} weight="regular" color="onColorSecondary" isNumeric>
+        {formatCell(row, 'playedCount')}
+      </BoardText>
+      <BoardText align="right" isNumeric style={{ minWidth: POINTS_WIDTH * scale }} size={24}>
+        {formatCell(row, column)}
+      </BoardText>
+    </>
+  );
+});
 
 interface StandingsBoardProps {
   sections: readonly StandingsSection[];
@@ -28,60 +73,33 @@ export function StandingsBoard({ sections, roster }: StandingsBoardProps): React
   const section = sections[page?.listIndex ?? 0];
   const column = section?.columns.includes('averagePoints') ? 'averagePoints' : 'standingPoints';
   const title = section?.title || translate('championships.views.standings');
-  const labelProps = { size: 15, weight: 'regular', color: 'onColorSecondary' } as const;
-  const pointsProps = { align: 'right', isNumeric: true, style: { minWidth: 80 * scale } } as const;
 
   return (
     <BoardPanel style={{ flex: 4, paddingHorizontal: 22 * scale, paddingVertical: 14 * scale }}>
       <Row $gap={10 * scale} style={{ paddingVertical: 8 * scale }}>
         <Fill>
-          <BoardText {...labelProps} role="heading">
+          <BoardText {...LABEL_PROPS} role="heading">
             {joinDetails(title, page?.rangeText)}
           </BoardText>
         </Fill>
-        <BoardText {...labelProps} isNumeric>
+        <BoardText {...LABEL_PROPS} isNumeric>
           {translate('championships.board.columns.playedCount')}
         </BoardText>
-        <BoardText {...labelProps} {...pointsProps}>
+        <BoardText
+          {...LABEL_PROPS}
+          align="right"
+          isNumeric
+          style={{ minWidth: POINTS_WIDTH * scale }}
+        >
           {translate(`championships.board.columns.${column}`)}
         </BoardText>
       </Row>
       <View style={{ flex: 1 }} onLayout={onLayout}>
-        {page?.items.map((row) => {
-          const { name, members } = getProfile(roster, row.entrantId);
-          return (
-            <Row key={row.entrantId} $gap={10 * scale} style={{ height: height / rowCount }}>
-              <BoardText
-                size={24}
-                color={row.isHighlighted ? 'trophy' : 'onColor'}
-                isNumeric
-                style={{ minWidth: 32 * scale }}
-              >
-                {row.rankText}
-              </BoardText>
-              <AvatarStack members={members} size={Math.round(32 * scale)} maxCount={2} />
-              <Fill>
-                <BoardText
-                  size={name.length > 16 ? 18 : 24}
-                  numberOfLines={row.isWithdrawn ? 1 : 2}
-                >
-                  {name}
-                </BoardText>
-                {row.isWithdrawn && (
-                  <BoardText {...labelProps}>
-                    {translate('championships.entrants.withdrawn')}
-                  </BoardText>
-                )}
-              </Fill>
-              <BoardText size={24} weight="regular" color="onColorSecondary" isNumeric>
-                {formatCell(row, 'playedCount')}
-              </BoardText>
-              <BoardText {...pointsProps} size={24}>
-                {formatCell(row, column)}
-              </BoardText>
-            </Row>
-          );
-        })}
+        {page?.items.map((row) => (
+          <Row key={row.entrantId} $gap={10 * scale} style={{ height: height / rowCount }}>
+            <EntrantCells row={row} roster={roster} column={column} />
+          </Row>
+        ))}
       </View>
     </BoardPanel>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AvatarStack } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
@@ -24,10 +24,10 @@ const CARD_GAP = 10;
 interface TableCardProps {
   fixture: Fixture;
   roster: Roster;
-  height: number;
 }
 
-function TableCard({ fixture, roster, height }: TableCardProps): ReactElement {
+// Memoized, because the panel renders again once it knows its height.
+const TableCard = memo(function TableCard({ fixture, roster }: TableCardProps): ReactElement {
   const scale = useBoardScale();
 
   function renderSide(index: 0 | 1): ReactElement {
@@ -58,7 +58,7 @@ function TableCard({ fixture, roster, height }: TableCardProps): ReactElement {
       aria-label={[describeTable(fixture), describeFixture(roster, fixture)]
         .filter(Boolean)
         .join(', ')}
-      style={{ height, flexDirection: 'row', alignItems: 'center', paddingRight: 20 * scale }}
+      style={{ flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: 20 * scale }}
     >
       <View
         style={{ width: (fixture.tableNumber === null ? 20 : 98) * scale, alignItems: 'center' }}
@@ -80,7 +80,7 @@ function TableCard({ fixture, roster, height }: TableCardProps): ReactElement {
       </Fill>
     </BoardPanel>
   );
-}
+});
 
 /** Who plays whom at which table in `round`, with the scores so far. */
 export function TablesPanel({
@@ -103,7 +103,9 @@ export function TablesPanel({
     <View style={{ flex: 5, gap }}>
       <View style={{ flex: 1, gap, overflow: 'hidden' }} onLayout={onLayout}>
         {page?.items.map((fixture) => (
-          <TableCard key={fixture.id} fixture={fixture} roster={roster} height={cardHeight} />
+          <View key={fixture.id} style={{ height: cardHeight }}>
+            <TableCard fixture={fixture} roster={roster} />
+          </View>
         ))}
       </View>
       {(byeIds.length > 0 || !!page?.rangeText) && (

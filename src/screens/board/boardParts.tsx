@@ -1,5 +1,5 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, type ViewProps } from 'react-native';
+import { createContext, use, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 
@@ -10,10 +10,15 @@ const MIN_SCALE = 0.62;
 const MIN_FONT_SIZE = 12;
 
 /** The board grows with the display, so a television shows the same rows as a tablet, larger. */
-export function useBoardScale(): number {
-  const { width, height } = useWindowDimensions();
+export function getBoardScale(width: number, height: number): number {
   const scale = Math.min(Math.max(width, height) / LONG_SIDE, Math.min(width, height) / SHORT_SIDE);
   return Math.max(MIN_SCALE, scale);
+}
+
+export const BoardScaleContext = createContext(1);
+
+export function useBoardScale(): number {
+  return use(BoardScaleContext);
 }
 
 /** Ignores the system's font scale, because the board's rows are fitted to the display. */

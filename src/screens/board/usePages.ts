@@ -26,7 +26,8 @@ export function usePages<Item>(
   minRowHeight: number,
 ): Pages<Item> {
   const windowHeight = useWindowDimensions().height;
-  const [height, setHeight] = useState(windowHeight / 2);
+  // Low until the first layout, since a row that is rendered and then dropped is wasted.
+  const [height, setHeight] = useState(windowHeight / 3);
   const [turnCount, setTurnCount] = useState(0);
   const rowCount = Math.max(1, Math.floor(height / minRowHeight));
   const pages = lists.flatMap((list, listIndex) =>
