@@ -26,12 +26,8 @@ import { useAppDispatch, useAppSelector, useAppStore } from '../../../store/hook
 import { selectListedRecords, selectUsage } from '../../../store/roster/rosterSelectors';
 import { translate } from '../../../translations/translate';
 import { selectInitialForm, selectTakenNames } from './editorSelectors';
-import { IdentityFields } from './IdentityFields';
-import { MoreRulesFields } from './MoreRulesFields';
-import { RoundFields } from './RoundFields';
-import { SheetFields } from './SheetFields';
+import { FormSections } from './FormSections';
 import { StatusButtons } from './StatusButtons';
-import { WinRuleFields } from './WinRuleFields';
 
 // Choosing a sheet shows or hides fields above it, which must not move it out of view.
 const FIRST_VISIBLE_SECTION = { minIndexForVisible: 0 };
@@ -69,8 +65,6 @@ export function GameEditorScreen({
   const [gameId] = useState(() => params?.gameId ?? params?.newGame?.id ?? createId());
   const [initialForm] = useState(() => selectInitialForm(store.getState(), params));
   const [showsMoreRules, setShowsMoreRules] = useState(hasMoreRules(initialForm));
-  // The default cover depends on the name, and would flicker with each typed letter.
-  const [coverName, setCoverName] = useState(initialForm.name);
   const record = useAppSelector(selectListedRecords).games.find(({ id }) => id === params?.gameId);
   const isInUse = useAppSelector((state) => !!selectUsage(state)?.has(gameId));
 
@@ -118,7 +112,7 @@ export function GameEditorScreen({
     if (hasMoreRulesError(errors)) setShowsMoreRules(true);
   }
 
-  const game = { ...parseGameForm(form), id: gameId, name: coverName };
+  const game = { ...parseGameForm(form), id: gameId };
   // Offered for a stored copy, not as soon as an edit of the ready-made rules begins.
   const templateRules = record && findTemplateRules(record) && findTemplateRules(game);
 
@@ -134,15 +128,12 @@ export function GameEditorScreen({
     >
       <ScrollContent maintainVisibleContentPosition={FIRST_VISIBLE_SECTION}>
         {isInUse && <Notice tone="neutral" message={translate('games.editor.futureMatchesOnly')} />}
-        <IdentityFields control={control} game={game} onNameBlur={() => setCoverName(form.name)} />
-        <WinRuleFields control={control} form={form} />
-        <RoundFields control={control} form={form} />
-        <SheetFields control={control} form={form} game={game} />
-        <MoreRulesFields
+        <FormSections
           control={control}
           form={form}
-          isExpanded={showsMoreRules}
-          onToggle={() => setShowsMoreRules(!showsMoreRules)}
+          gameId={gameId}
+          showsMoreRules={showsMoreRules}
+          onShowMoreRules={setShowsMoreRules}
         />
         {templateRules && (
           <Button
