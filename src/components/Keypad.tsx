@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { useLocale } from './LocaleContext';
 import { Touchable } from './Touchable';
+import { useStableCallback } from './useStableCallback';
 
 export type KeypadKey = EntryKey | 'action';
 
@@ -61,7 +62,7 @@ function renderKeyFace(key: KeypadKey, label: string): ReactElement {
   );
 }
 
-export const Keypad = memo(function Keypad({
+const KeyGrid = memo(function KeyGrid({
   keyHeight,
   actionLabel,
   actionAccessibilityLabel = actionLabel,
@@ -100,3 +101,8 @@ export const Keypad = memo(function Keypad({
     </Column>
   );
 });
+
+/** A key press renders the keypad's parent again, but not the keys. */
+export function Keypad({ onPressKey, ...props }: KeypadProps): ReactElement {
+  return <KeyGrid {...props} onPressKey={useStableCallback(onPressKey)} />;
+}

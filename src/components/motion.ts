@@ -50,14 +50,17 @@ export function animateValue(
   );
 }
 
-/** Follows an `Animated.ScrollView` on the UI thread, to keep a header or a column in view. */
-export function useScrollOffset(): {
+/**
+ * Follows an `Animated.ScrollView` on the UI thread, to keep a header or a column in view.
+ * Only the first render's `listener` is used.
+ */
+export function useScrollOffset(listener?: () => void): {
   offsetX: Animated.Value;
   onScroll: ScrollViewProps['onScroll'];
 } {
   return useState(() => {
     const offsetX = new Animated.Value(0);
     const mapping = [{ nativeEvent: { contentOffset: { x: offsetX } } }];
-    return { offsetX, onScroll: Animated.event(mapping, { useNativeDriver: true }) };
+    return { offsetX, onScroll: Animated.event(mapping, { useNativeDriver: true, listener }) };
   })[0];
 }

@@ -68,15 +68,16 @@ export function FittedTotal({ total, size }: FittedTotalProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [count, setCount] = useState({ from: total, to: total });
   if (count.to !== total) setCount({ from: count.to, to: total });
+  if (isMotionReduced || count.from === total) {
+    return (
+      <AppText {...TEXT_PROPS} size={size}>
+        {formatNumber(total)}
+      </AppText>
+    );
+  }
   return (
     <Window>
-      {isMotionReduced || count.from === total ? (
-        <AppText {...TEXT_PROPS} size={size}>
-          {formatNumber(total)}
-        </AppText>
-      ) : (
-        <RollingTotal key={total} total={total} size={size} steps={listSteps(count.from, total)} />
-      )}
+      <RollingTotal key={total} total={total} size={size} steps={listSteps(count.from, total)} />
     </Window>
   );
 }

@@ -89,7 +89,8 @@ export function RoundTable({
 }: RoundTableProps): ReactElement {
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [viewportWidth, setViewportWidth] = useState(windowWidth - HORIZONTAL_MARGIN);
-  const { offsetX, onScroll } = useScrollOffset();
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const { offsetX, onScroll } = useScrollOffset(() => setHasScrolled(true));
 
   const rounds = listNumberedRounds(match);
   const names = profiles.map(({ name }) => name);
@@ -103,6 +104,15 @@ export function RoundTable({
   useEffect(() => {
     scrollView.current?.scrollTo({ x: focusedOffset, animated: false });
   }, [focusedOffset]);
+
+  // Until the table scrolls, it renders the columns in view and one more.
+  const columns = {
+    width: columnWidth,
+    count: hasScrolled
+      ? profiles.length
+      : Math.ceil((focusedOffset + viewportWidth - NUMBER_COLUMN_WIDTH) / columnWidth) + 1,
+    scrollOffset: offsetX,
+  };
 
   return (
     <Frame
@@ -121,8 +131,11 @@ export function RoundTable({
           <View style={{ width: contentWidth }}>
             <RoundTableHeader
               title={title}
-              columns={profiles.map(({ color }, seat) => ({ color, name: shortNames[seat] ?? '' }))}
-              scrollOffset={offsetX}
+              headings={profiles.map(({ color }, seat) => ({
+                color,
+                name: shortNames[seat] ?? '',
+              }))}
+              columns={columns}
             />
             <FlashList
               data={rounds}
@@ -133,7 +146,7 @@ export function RoundTable({
               renderItem={({ item }) => (
                 <RoundTableRow
                   row={createTableRow(match, names, item, wording, !!onPressRound)}
-                  scrollOffset={offsetX}
+                  columns={columns}
                   onPress={onPressRound}
                 />
               )}

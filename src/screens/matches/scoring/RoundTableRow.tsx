@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { memo, useRef, type ReactElement, type ReactNode } from 'react';
-import { Animated } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import styled, { css, useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
-import { ColorDot, Row } from '../../../components/layout';
+import { ColorDot } from '../../../components/layout';
 import { useLocale } from '../../../components/LocaleContext';
 import { Touchable } from '../../../components/Touchable';
 import type { ColorName } from '../../../theme/themes';
@@ -42,17 +42,12 @@ const HeaderRow = styled(StaticRow)`
   background-color: ${({ theme }) => theme.colors.surfaceMuted};
 `;
 
-const Cell = styled.View`
-  flex: 1;
-  min-width: 0;
-  align-items: center;
-  justify-content: center;
-  padding: 0 2px;
-`;
-
-const HeaderName = styled(Row)`
-  max-width: 100%;
-`;
+// Not styled components, because a table renders dozens of cells.
+const styles = StyleSheet.create({
+  cell: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  heading: { flexDirection: 'row', gap: 4 },
+  pinnedCell: { width: NUMBER_COLUMN_WIDTH, zIndex: 1, paddingHorizontal: 0 },
+});
 
 const NextBox = styled.View`
   width: 44px;
@@ -62,40 +57,35 @@ const NextBox = styled.View`
   background-color: ${({ theme }) => theme.colors.accentTint};
 `;
 
-interface PinnedProps {
-  /** Offsets the first cell by the horizontal scroll position, which keeps it in view. */
+interface ColumnLayout {
+  width: number;
+  /** How many columns to render, from the first. */
+  count: number;
+  /** Offsets the pinned cell by the horizontal scroll position, which keeps it in view. */
   scrollOffset: Animated.Value;
 }
 
-function PinnedCell({
-  scrollOffset,
-  fill,
-  children,
-}: PinnedProps & { fill: ColorName; children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
-  const style = {
-    width: NUMBER_COLUMN_WIDTH,
-    zIndex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors[fill],
-  } as const;
-  return (
-    <Animated.View style={[style, { transform: [{ translateX: scrollOffset }] }]}>
-      {children}
-    </Animated.View>
-  );
+interface PinnedCellProps extends Pick<ColumnLayout, 'scrollOffset'> {
+  fill: ColorName;
+  children: ReactNode;
 }
 
-interface RoundTableHeaderProps extends PinnedProps {
+function PinnedCell({ scrollOffset, fill, children }: PinnedCellProps): ReactElement {
+  const { colors } = useTheme();
+  const style = { backgroundColor: colors[fill], transform: [{ translateX: scrollOffset }] };
+  return <Animated.View style={[styles.cell, styles.pinnedCell, style]}>{children}</Animated.View>;
+}
+
+interface RoundTableHeaderProps {
   title: string;
-  columns: readonly { name: string; color: string }[];
+  headings: readonly { name: string; color: string }[];
+  columns: ColumnLayout;
 }
 
 export const RoundTableHeader = memo(function RoundTableHeader({
   title,
-  columns,
-  scrollOffset,
+  headings,
+  columns: { width, count, scrollOffset },
 }: RoundTableHeaderProps): ReactElement {
   useLocale();
   const textProps = { ...CAPTION_PROPS, variant: 'small', weight: 'semibold' } as const;
@@ -104,13 +94,11 @@ export const RoundTableHeader = memo(function RoundTableHeader({
       <PinnedCell scrollOffset={scrollOffset} fill="surfaceMuted">
         <AppText {...textProps}>{title}</AppText>
       </PinnedCell>
-      {columns.map(({ name, color }, seat) => (
-        <Cell key={seat}>
-          <HeaderName $gap={4}>
-            <ColorDot $color={color} />
-            <AppText {...textProps}>{name}</AppText>
-          </HeaderName>
-        </Cell>
+      {headings.slice(0, count).map(({ name, color }, seat) => (
+        <View key={seat} style={[styles.cell, styles.heading, { width }]}>
+          <ColorDot $color={color} />
+          <AppText {...textProps}>{name}</AppText>
+        </View>
       ))}
     </HeaderRow>
   );
@@ -133,15 +121,16 @@ function renderCellContent({ text, caption, tone }: TableCell): ReactElement {
   );
 }
 
-interface RoundTableRowProps extends PinnedProps {
+interface RoundTableRowProps {
   row: TableRow;
+  columns: ColumnLayout;
   /** `seat` is the column that was touched, or 0. */
   onPress?: (roundId: string, seat: number) => void;
 }
 
 export const RoundTableRow = memo(function RoundTableRow({
   row: { roundId, heading, caption, cells, accessibilityLabel },
-  scrollOffset,
+  columns: { width, count, scrollOffset },
   onPress,
 }: RoundTableRowProps): ReactElement {
   useLocale();
@@ -154,10 +143,14 @@ export const RoundTableRow = memo(function RoundTableRow({
         </AppText>
         {!!caption && <AppText {...CAPTION_PROPS}>{caption}</AppText>}
       </PinnedCell>
-      {cells.map((cell, seat) => (
-        <Cell key={seat} onTouchStart={() => (touchedSeat.current = seat)}>
+      {cells.slice(0, count).map((cell, seat) => (
+        <View
+          key={seat}
+          style={[styles.cell, { width }]}
+          onTouchStart={() => (touchedSeat.current = seat)}
+        >
           {renderCellContent(cell)}
-        </Cell>
+        </View>
       ))}
     </>
   );

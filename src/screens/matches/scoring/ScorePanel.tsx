@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { Fill, Row } from '../../../components/layout';
+import { useLocale } from '../../../components/LocaleContext';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Touchable } from '../../../components/Touchable';
 import { formatSignedNumber } from '../../../formatters/format';
@@ -51,16 +53,20 @@ interface ScorePanelProps {
   shortName: string;
   details: PanelDetails;
   layout: PanelLayout;
-  onPress: () => void;
+  seat: number;
+  /** Keep its identity, or every panel renders again. */
+  onPress: (seat: number) => void;
 }
 
-export function ScorePanel({
+export const ScorePanel = memo(function ScorePanel({
   standing,
   shortName,
   details,
   layout,
+  seat,
   onPress,
 }: ScorePanelProps): ReactElement {
+  useLocale();
   const theme = useTheme();
   const { total, rank, lastPoints, hasLeft, progress } = standing;
   const { mark, isActive, renderExtra, extraLabel } = details;
@@ -92,7 +98,7 @@ export function ScorePanel({
       $layout={layout}
       aria-label={describeStanding(standing, details.caption, extraLabel)}
       accessibilityHint={translate('matches.live.panelHint')}
-      onPress={() => onPress()}
+      onPress={() => onPress(seat)}
     >
       {isActive && <PanelRing />}
       {layout.isCompact ? (
@@ -102,15 +108,13 @@ export function ScorePanel({
             <DetailRow $gap={4}>
               {mark && <MarkPill icon={mark.icon} />}
               {!(mark && caption) && <RankMark rank={rank} size={16} />}
-              <Fill>
-                {caption ? (
-                  <AppText {...PANEL_TEXT_PROPS} variant="caption">
-                    {caption}
-                  </AppText>
-                ) : (
-                  progressBar
-                )}
-              </Fill>
+              {caption ? (
+                <AppText {...PANEL_TEXT_PROPS} variant="caption">
+                  {caption}
+                </AppText>
+              ) : (
+                progressBar && <Fill>{progressBar}</Fill>
+              )}
             </DetailRow>
           </Fill>
           {tile}
@@ -143,4 +147,4 @@ export function ScorePanel({
       {renderExtra?.(layout)}
     </Panel>
   );
-}
+}, isEqual);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
+import { useStableCallback } from '../../../components/useStableCallback';
 import type { MatchView } from '../MatchLoader';
 import { fitNames } from './fitNames';
 import { getPanelLayout, PANEL_GAP } from './panelLayout';
@@ -39,6 +40,7 @@ export function ScorePanelGrid({
     useWindowDimensions().fontScale,
     PANEL_TEXT_PROPS.maxFontSizeMultiplier,
   );
+  const pressSeat = useStableCallback(onPressSeat);
   const standings = getStandings(view);
   const layout = getPanelLayout({
     participantCount: standings.length,
@@ -59,7 +61,8 @@ export function ScorePanelGrid({
           shortName={names[seat] ?? ''}
           details={getPanelDetails?.(seat) ?? {}}
           layout={layout}
-          onPress={() => onPressSeat(seat)}
+          seat={seat}
+          onPress={pressSeat}
         />
       ))}
     </Grid>
