@@ -1,6 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
-import { PixelRatio, Platform, type TextProps } from 'react-native';
-import styled from 'styled-components/native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
+import { useTheme } from 'styled-components/native';
 import type { AppTheme, ColorName } from '../theme/themes';
 
 type FontWeight = keyof AppTheme['fonts'];
@@ -28,22 +36,27 @@ interface AppTextProps extends TextProps {
   isNumeric?: boolean;
 }
 
-const StyledText = styled.Text<{
-  $size: number;
-  $lineHeight: number;
-  $weight: FontWeight;
-  $color: ColorName;
-  $align: string;
-  $isNumeric: boolean;
-}>`
-  font-family: ${({ theme, $weight }) => theme.fonts[$weight]};
-  font-size: ${({ $size }) => $size}px;
-  line-height: ${({ $lineHeight }) => $lineHeight}px;
-  color: ${({ theme, $color }) => theme.colors[$color]};
-  text-align: ${({ $align }) => $align};
-  flex-shrink: ${({ $isNumeric }) => ($isNumeric ? 0 : 1)};
-  ${({ $isNumeric }) => ($isNumeric ? 'font-variant: tabular-nums;' : '')}
-`;
+// Memoized instead of styled, because a screen has about a hundred texts in a dozen styles.
+const getTextStyle = weakMapMemoize(
+  (
+    fontFamily: string,
+    fontSize: number,
+    lineHeight: number,
+    color: string,
+    textAlign: TextStyle['textAlign'],
+    isNumeric: boolean,
+  ): TextStyle =>
+    StyleSheet.create({
+      text: {
+        fontFamily,
+        fontSize,
+        lineHeight,
+        color,
+        textAlign,
+        ...(isNumeric ? { flexShrink: 0, fontVariant: ['tabular-nums'] } : { flexShrink: 1 }),
+      },
+    }).text,
+);
 
 /** Android limits the font size to `maxFontScale`, but scales the line height without limit. */
 export function getLineHeight(fontSize: number, maxFontScale: number | null): number {
@@ -60,20 +73,25 @@ export function AppText({
   align = 'left',
   isNumeric = false,
   maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const { colors, fonts } = useTheme();
   const fontSize = size ?? VARIANTS[variant].size;
   const maxFontScale = textProps.allowFontScaling === false ? null : maxFontSizeMultiplier;
+  const textStyle = getTextStyle(
+    fonts[weight ?? VARIANTS[variant].weight],
+    fontSize,
+    getLineHeight(fontSize, maxFontScale),
+    colors[color],
+    align,
+    isNumeric,
+  );
   return (
-    <StyledText
-      $size={fontSize}
-      $lineHeight={getLineHeight(fontSize, maxFontScale)}
-      $weight={weight ?? VARIANTS[variant].weight}
-      $color={color}
-      $align={align}
-      $isNumeric={isNumeric}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+    <Text
       {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={style ? [textStyle, style] : textStyle}
     />
   );
 }

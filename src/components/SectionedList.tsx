@@ -5,11 +5,8 @@ import styled from 'styled-components/native';
 import { AppText } from './AppText';
 import { Column, Fill, Row } from './layout';
 import { ListCardSegment } from './ListCard';
-import { CONTENT_PADDING } from './ScrollContent';
+import { SCREEN_LIST_PROPS } from './ScrollContent';
 import { SwipeableGroup } from './SwipeableRow';
-
-// A search or filter replaces the rows, and the list must not scroll to follow one of them.
-const FIXED_POSITION = { disabled: true };
 
 const HeaderArea = styled(Column)`
   padding-bottom: 12px;
@@ -38,8 +35,6 @@ interface SectionedListProps<Item> extends Pick<ScrollViewProps, 'refreshControl
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
-  /** How far beyond the viewport rows are rendered, in points. Simple rows need less than the default. */
-  drawDistance?: number;
 }
 
 function isHeading(entry: Heading | { id: string }): entry is Heading {
@@ -54,7 +49,6 @@ export function SectionedList<Item extends { id: string }>({
   footer,
   emptyState,
   refreshControl,
-  drawDistance,
 }: SectionedListProps<Item>): ReactElement {
   const entries = useMemo(
     () =>
@@ -72,14 +66,10 @@ export function SectionedList<Item extends { id: string }>({
   return (
     <SwipeableGroup>
       <FlashList
+        {...SCREEN_LIST_PROPS}
         data={entries}
-        drawDistance={drawDistance}
         keyExtractor={(entry) => (isHeading(entry) ? entry.title : entry.id)}
         getItemType={(entry) => (isHeading(entry) ? 'heading' : 'row')}
-        contentContainerStyle={CONTENT_PADDING}
-        maintainVisibleContentPosition={FIXED_POSITION}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
         ListHeaderComponent={header && <HeaderArea $gap={12}>{header}</HeaderArea>}
         ListFooterComponent={footer}

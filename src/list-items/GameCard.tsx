@@ -12,12 +12,11 @@ import { translate } from '../translations/translate';
 const ARTWORK_SIZE = 84;
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  grow: { flexGrow: 1 },
-  ground: { flexGrow: 1, padding: 12, paddingTop: 3, borderRadius: 16 },
+  ground: { flex: 1, borderRadius: 16 },
+  content: { flexGrow: 1, padding: 12, paddingTop: 3 },
   artwork: { flexGrow: 1, alignItems: 'flex-end', marginRight: -5, marginBottom: -6 },
   corner: { position: 'absolute', top: 3, left: 3, padding: 7 },
-  badge: { padding: 5, borderRadius: 15 },
+  badge: { padding: 5, borderRadius: 15, overflow: 'hidden' },
 });
 
 interface GameCardProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
@@ -39,24 +38,20 @@ export function GameCard({
   const { colors } = useTheme();
   const name = getGameName(game);
   return (
-    <View style={styles.fill}>
-      <Touchable style={styles.grow} onPress={() => onPress()} {...accessibilityProps}>
-        <GameCoverGround game={game} isBright style={styles.ground}>
-          <View style={styles.artwork}>
-            <GameArtwork game={game} size={ARTWORK_SIZE} />
-          </View>
-          <AppText variant="heading" color="onColor" numberOfLines={3} maxFontSizeMultiplier={1.5}>
-            {name}
-          </AppText>
-          <AppText variant="caption" color="onColor" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-            {subtitle}
-          </AppText>
-          {accessibilityProps['aria-checked'] && (
-            <View style={styles.corner}>
-              <Icon name="check-circle" size={30} color="onColor" />
-            </View>
-          )}
-        </GameCoverGround>
+    <GameCoverGround game={game} isBright style={styles.ground}>
+      <Touchable style={styles.content} onPress={() => onPress()} {...accessibilityProps}>
+        <View style={styles.artwork}>
+          <GameArtwork game={game} size={ARTWORK_SIZE} />
+        </View>
+        <AppText variant="heading" color="onColor" numberOfLines={3} maxFontSizeMultiplier={1.5}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="onColor" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          {subtitle}
+        </AppText>
+        {accessibilityProps['aria-checked'] && (
+          <Icon name="check-circle" size={30} color="onColor" style={styles.corner} />
+        )}
       </Touchable>
       {onPlay && (
         <Touchable
@@ -64,11 +59,14 @@ export function GameCard({
           aria-label={translate('games.playNamed', { name })}
           onPress={() => onPlay()}
         >
-          <View style={[styles.badge, { backgroundColor: colors.onColorFill }]}>
-            <Icon name="play" size={20} color="onColor" />
-          </View>
+          <Icon
+            name="play"
+            size={20}
+            color="onColor"
+            style={[styles.badge, { backgroundColor: colors.onColorFill }]}
+          />
         </Touchable>
       )}
-    </View>
+    </GameCoverGround>
   );
 }

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
+import { useLocale } from '../components/LocaleContext';
 import { Touchable } from '../components/Touchable';
 import { translate } from '../translations/translate';
 import type { TabParams } from './routes';
@@ -49,39 +50,56 @@ const IconPill = styled.View<{ $isSelected: boolean }>`
   background-color: ${({ theme, $isSelected }) => theme.colors[$isSelected ? 'accentTint' : 'surface']};
 `;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabParams;
+  isSelected: boolean;
+}
+
+// Memoized, because the navigator renders its bar twice for each change of tab.
+const TabButton = memo(function TabButton({
+  name,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
+  useLocale();
   const { width, height } = useWindowDimensions();
+  const label = translate(`common.tabs.${name}`);
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <Tab
+      $isInline={width > height}
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+    >
+      <IconPill $isSelected={isSelected}>
+        <Icon name={TAB_ICONS[name]} color={color} />
+      </IconPill>
+      <AppText
+        size={width < MIN_WIDTH_FOR_FULL_LABELS ? 10 : 12}
+        weight={isSelected ? 'semibold' : 'regular'}
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {label}
+      </AppText>
+    </Tab>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <Container role="tablist" $insets={insets}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        const label = translate(`common.tabs.${name}`);
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        return (
-          <Tab
-            key={route.key}
-            $isInline={width > height}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-          >
-            <IconPill $isSelected={isSelected}>
-              <Icon name={TAB_ICONS[name]} color={color} />
-            </IconPill>
-            <AppText
-              size={width < MIN_WIDTH_FOR_FULL_LABELS ? 10 : 12}
-              weight={isSelected ? 'semibold' : 'regular'}
-              color={color}
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
-              {label}
-            </AppText>
-          </Tab>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as keyof TabParams}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </Container>
   );
 }

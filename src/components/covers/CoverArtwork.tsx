@@ -1,8 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Fragment, memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { ARTWORK_COLORS, COVER_GRADIENTS } from '../../theme/covers';
+import { Icon } from '../Icon';
 import { ARTWORKS, type Artwork } from './artworks';
 import type { Cover } from './getCover';
 
@@ -20,11 +20,10 @@ export const CoverArtwork = memo(function CoverArtwork({
   const { dark } = COVER_GRADIENTS[gradient];
   if (typeof artwork === 'string') {
     return (
-      <MaterialCommunityIcons
-        aria-hidden
+      <Icon
         name={artwork}
         size={size * ICON_SCALE}
-        color={ARTWORK_COLORS.face}
+        color="onColor"
         style={{ width: size, height: size, lineHeight: size, textAlign: 'center' }}
       />
     );

@@ -23,9 +23,6 @@ import { useStatusActions } from '../../containers/useStatusActions';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { MergeSheet, type MergePair } from './MergeSheet';
 
-// With the list's doubling in the direction of a scroll, this is about two rows.
-const DRAW_DISTANCE = 64;
-
 interface CompetitorListProps {
   collection: 'players' | 'teams';
   records: readonly (Player | Team)[];
@@ -57,7 +54,6 @@ export function CompetitorList({ collection, records }: CompetitorListProps): Re
     <>
       <SectionedList
         sections={[{ items: foundRecords }]}
-        drawDistance={DRAW_DISTANCE}
         refreshControl={refreshControl}
         header={
           <>
