@@ -1,21 +1,9 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { PLAYER_COLORS } from '../domain/roster/colors';
 import { translate } from '../translations/translate';
 import { Icon } from './Icon';
 import { WrappingRow } from './layout';
-import { Touchable } from './Touchable';
-
-const Swatch = styled(Touchable)<{ $color: string }>`
-  flex-grow: 1;
-  flex-basis: 14%;
-  min-width: ${({ theme }) => theme.minTargetSize}px;
-  height: ${({ theme }) => theme.minTargetSize}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${({ theme }) => theme.radii.tile}px;
-  background-color: ${({ $color }) => $color};
-`;
+import { OptionTile } from './OptionTile';
 
 export function ColorPicker({
   value,
@@ -27,7 +15,7 @@ export function ColorPicker({
   return (
     <WrappingRow role="radiogroup" $gap={4}>
       {PLAYER_COLORS.map((color) => (
-        <Swatch
+        <OptionTile
           key={color}
           $color={color}
           role="radio"
@@ -36,7 +24,7 @@ export function ColorPicker({
           onPress={() => onChange(color)}
         >
           {color === value && <Icon name="check-bold" color="onColor" />}
-        </Swatch>
+        </OptionTile>
       ))}
     </WrappingRow>
   );

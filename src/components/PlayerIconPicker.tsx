@@ -1,22 +1,10 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { translate } from '../translations/translate';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { WrappingRow } from './layout';
+import { OptionTile } from './OptionTile';
 import { findPlayerIcon, PLAYER_ICONS } from './playerIcons';
-import { Touchable } from './Touchable';
-
-const Option = styled(Touchable)<{ $color: string | undefined }>`
-  flex-grow: 1;
-  flex-basis: 14%;
-  min-width: ${({ theme }) => theme.minTargetSize}px;
-  height: ${({ theme }) => theme.minTargetSize}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${({ theme }) => theme.radii.tile}px;
-  background-color: ${({ theme, $color }) => $color ?? theme.colors.surfaceMuted};
-`;
 
 interface PlayerIconPickerProps {
   /** The empty string selects `initials`. */
@@ -39,7 +27,7 @@ export function PlayerIconPicker({
         const isSelected = icon === findPlayerIcon(value);
         const contentColor = isSelected ? 'onColor' : 'textSecondary';
         return (
-          <Option
+          <OptionTile
             key={icon ?? 'initials'}
             $color={isSelected ? color : undefined}
             role="radio"
@@ -54,7 +42,7 @@ export function PlayerIconPicker({
                 {initials}
               </AppText>
             )}
-          </Option>
+          </OptionTile>
         );
       })}
     </WrappingRow>

@@ -7,9 +7,9 @@ import styled from 'styled-components/native';
 import { Header, type HeaderProps } from '../components/Header';
 import { Column, Fill } from '../components/layout';
 import { ToastOutlet } from '../components/Toast';
+import { StorageBanner } from './StorageBanner';
 import { PollingBanner } from './sync/PollingBanner';
 import { SyncBanner } from './sync/SyncBanner';
-import { StorageBanner } from './StorageBanner';
 
 const FILL_STYLE = { flex: 1 };
 
@@ -55,7 +55,7 @@ export function AppScreen({
   const isTab = useContext(TabBarLayoutContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    // The offset lets the keyboard cover the bottom inset.
+    // The negative offset removes the bottom inset while the keyboard is open.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}

@@ -9,10 +9,11 @@ import { PickerSheet } from '../modals/PickerSheet';
 import { PlayerFormSheet } from '../modals/PlayerFormSheet';
 import { TeamFormSheet } from '../modals/TeamFormSheet';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectSelectablePlayers, selectSelectableTeams } from '../store/records/recordSelectors';
 import { selectResolvedRoster } from '../store/roster/rosterSelectors';
 import { addPlayer, addTeam, ensureTeam } from '../store/roster/rosterThunks';
 import { translate } from '../translations/translate';
+import { createCompetitorOption } from './competitorOption';
+import { useSelectableCompetitors } from './useSelectableCompetitors';
 
 const MAX_CHIP_COUNT = 12;
 
@@ -40,12 +41,10 @@ export function CompetitorChips({
   const dispatch = useAppDispatch();
   const roster = useAppSelector(selectResolvedRoster);
   const isTeams = mode === 'teams';
-  const records = useAppSelector((state) =>
-    isTeams ? selectSelectableTeams(state) : selectSelectablePlayers(state),
-  );
-  const [sheet, setSheet] = useState<'create' | 'all' | null>(null);
+  const competitors = useSelectableCompetitors(mode);
+  const [sheet, setSheet] = useState<'create' | 'search' | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const candidates = records
+  const candidates = competitors
     .filter(({ id }) => isCandidate(id))
     .map(({ id }) => getProfile(roster, id));
   if (!canCreate && candidates.length === 0) return null;
@@ -75,18 +74,14 @@ export function CompetitorChips({
           <Chip
             label={translate(`matches.new.showAll.${mode}`)}
             leading={<Icon name="magnify" />}
-            onPress={() => setSheet('all')}
+            onPress={() => setSheet('search')}
           />
         )}
       </WrappingRow>
-      {sheet === 'all' && (
+      {sheet === 'search' && (
         <PickerSheet
           title={translate(`matches.new.showAll.${mode}`)}
-          options={candidates.map(({ id, name, members }) => ({
-            value: id,
-            label: name,
-            leading: <AvatarStack members={members} maxCount={3} />,
-          }))}
+          options={candidates.map(createCompetitorOption)}
           onSelect={onPick}
           onClose={closeSheet}
         />

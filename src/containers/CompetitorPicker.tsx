@@ -19,7 +19,7 @@ interface CompetitorPickerProps {
   onChange: (selectedIds: string[]) => void;
 }
 
-/** Picks and orders players or teams, and creates them inline. No player ends up on two teams. */
+/** Picks and orders players or teams, and creates them inline. Selected teams share no player. */
 export function CompetitorPicker({
   mode,
   selectedIds,
@@ -27,12 +27,13 @@ export function CompetitorPicker({
   onChange,
 }: CompetitorPickerProps): ReactElement {
   const roster = useAppSelector(selectResolvedRoster);
-  const freeSeats = useSeatConflicts();
+  const resolveSeatConflicts = useSeatConflicts();
 
   function addCompetitor(addedId: string): void {
     if (selectedIds.includes(addedId)) return;
     const selected = selectedIds.map((id) => getCompetitor(roster, id));
-    onChange([...freeSeats(selected, addedId).remaining.map(({ id }) => id), addedId]);
+    const { remaining } = resolveSeatConflicts(selected, addedId);
+    onChange([...remaining.map(({ id }) => id), addedId]);
   }
 
   return (

@@ -4,7 +4,7 @@ import { DiscardSheet } from '../modals/DiscardSheet';
 
 /**
  * Asks before the user goes back from a screen with unsaved input. After saving, leave with
- * `replace` or `popTo`, which it lets through.
+ * `replace` or `popTo`, which it does not block.
  */
 export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactElement | null {
   const navigation = useNavigation();

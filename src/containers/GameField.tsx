@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 import { GameCoverTile } from '../components/covers/GameCover';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
@@ -7,50 +6,12 @@ import type { PlayableGame } from '../domain/games/templates';
 import type { GameKind, GameRules } from '../domain/records/game';
 import { getGameName } from '../formatters/gameText';
 import { describeRules } from '../formatters/ruleText';
-import { summarizeGame } from '../formatters/scoringText';
-import { GameCard } from '../list-items/GameCard';
-import { Sheet } from '../modals/Sheet';
 import { useAppNavigation } from '../navigation/routes';
-import { useAppSelector, useAppStore } from '../store/hooks';
-import { selectGamesById, selectSelectableGames } from '../store/records/recordSelectors';
+import { useAppSelector } from '../store/hooks';
+import { selectGamesById } from '../store/records/recordSelectors';
 import { translate } from '../translations/translate';
-import { GameGrid } from './GameGrid';
+import { GamePicker } from './GamePicker';
 import { useServices } from './ServicesContext';
-
-const PICKER_HEIGHT_RATIO = 0.78;
-
-interface GamePickerProps {
-  selectedId: string;
-  onSelect: (game: PlayableGame) => void;
-  onCreate: (name: string, kind: GameKind | undefined) => void;
-  onClose: () => void;
-}
-
-function GamePicker({ selectedId, onSelect, onCreate, onClose }: GamePickerProps): ReactElement {
-  const games = useAppSelector(selectSelectableGames);
-  // A virtualized list takes no height of its own.
-  const height = useWindowDimensions().height * PICKER_HEIGHT_RATIO;
-  return (
-    <Sheet title={translate('matches.new.pickGame')} isScrollable={false} onClose={onClose}>
-      <View style={{ height, flexShrink: 1 }}>
-        <GameGrid
-          games={games}
-          onCreate={onCreate}
-          renderCard={(game) => (
-            <GameCard
-              game={game}
-              subtitle={summarizeGame(game)}
-              role="radio"
-              aria-label={getGameName(game)}
-              aria-checked={game.id === selectedId}
-              onPress={() => onSelect(game)}
-            />
-          )}
-        />
-      </View>
-    </Sheet>
-  );
-}
 
 interface GameFieldProps {
   game: PlayableGame;
@@ -67,11 +28,12 @@ export function GameField({ game, rules = game, onChange }: GameFieldProps): Rea
   const name = getGameName(game);
 
   // A game that is created from the picker is selected once the editor has saved it.
-  const [newGameId, setNewGameId] = useState('');
-  const isNewGameSaved = useAppSelector((state) => selectGamesById(state).has(newGameId));
-  const store = useAppStore();
+  const [newGameId, setNewGameId] = useState<string>();
+  const newGame = useAppSelector((state) =>
+    newGameId === undefined ? undefined : selectGamesById(state).get(newGameId),
+  );
+  const isNewGameSaved = newGame !== undefined;
   const selectNewGame = useEffectEvent(() => {
-    const newGame = selectGamesById(store.getState()).get(newGameId);
     if (newGame) onChange(newGame);
   });
   useEffect(() => {

@@ -18,7 +18,7 @@ const MAX_COLUMN_COUNT = 4;
 /** About one row: a card costs more to render than a list row. */
 const DRAW_DISTANCE = 100;
 // A search or filter replaces the rows, and the list must not scroll to follow one of them.
-const FIXED_POSITION = { disabled: true };
+const POSITION_OPTIONS = { disabled: true };
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 16, paddingVertical: 12 },
@@ -28,20 +28,23 @@ const styles = StyleSheet.create({
   emptyCell: { flex: 1 },
 });
 
-/** A section's title, or the games of one row. */
-type GridEntry = string | ListedGame[];
+type GridEntry =
+  { kind: 'title'; key: string; title: string } | { kind: 'row'; key: string; games: ListedGame[] };
 
 function createSection(title: string, games: ListedGame[], columnCount: number): GridEntry[] {
-  const rows = Array.from({ length: Math.ceil(games.length / columnCount) }, (_, rowIndex) =>
-    games.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-  return rows.length > 0 ? [title, ...rows] : [];
+  if (games.length === 0) return [];
+  const entries: GridEntry[] = [{ kind: 'title', key: title, title }];
+  for (let start = 0; start < games.length; start += columnCount) {
+    const rowGames = games.slice(start, start + columnCount);
+    entries.push({ kind: 'row', key: rowGames[0]?.id ?? '', games: rowGames });
+  }
+  return entries;
 }
 
 interface GameGridProps extends Pick<ScrollViewProps, 'refreshControl'> {
   games: readonly ListedGame[];
   renderCard: (game: ListedGame) => ReactElement;
-  /** Called with the search text and the selected kind, from the offer under a search without a result. */
+  /** Receives the search text and the selected kind when a search has no result. */
   onCreate: (name: string, kind: GameKind | undefined) => void;
   notice?: ReactNode;
 }
@@ -60,10 +63,10 @@ export function GameGrid({
   const fittingCount = Math.floor(width / (MIN_COLUMN_WIDTH * Math.min(fontScale, 1.5)));
   const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
 
-  const foundGames = games.filter((game) =>
+  const matchingGames = games.filter((game) =>
     [getGameName(game), game.name].some((name) => matchesSearch(name, searchText)),
   );
-  const visibleGames = foundGames.filter((game) => kind === null || game.kind === kind);
+  const visibleGames = matchingGames.filter((game) => kind === null || game.kind === kind);
   const ownGames = visibleGames.filter((game) => !isTemplate(game));
   const entries = [
     ...createSection(translate('games.sections.own'), ownGames, columnCount),
@@ -75,17 +78,17 @@ export function GameGrid({
   ];
 
   function renderEntry(entry: GridEntry): ReactElement {
-    if (typeof entry === 'string') {
+    if (entry.kind === 'title') {
       return (
         <AppText role="heading" variant="heading" style={styles.heading}>
-          {entry}
+          {entry.title}
         </AppText>
       );
     }
     return (
       <View style={styles.row}>
         {Array.from({ length: columnCount }, (_, columnIndex) => {
-          const game = entry[columnIndex];
+          const game = entry.games[columnIndex];
           // Keyed by column, so that a recycled row reuses its cards' views.
           return (
             <Fragment key={columnIndex}>
@@ -99,7 +102,7 @@ export function GameGrid({
 
   function renderEmptyState(): ReactElement {
     const name = cleanName(searchText);
-    if (foundGames.length > 0 || name === '') {
+    if (matchingGames.length > 0 || name === '') {
       return (
         <EmptyState icon="filter-off-outline" title={translate('games.noneOfKind')}>
           <Button
@@ -125,12 +128,12 @@ export function GameGrid({
   return (
     <FlashList
       data={entries}
-      keyExtractor={(entry) => (typeof entry === 'string' ? entry : (entry[0]?.id ?? ''))}
-      getItemType={(entry) => typeof entry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.kind}
       renderItem={({ item }) => renderEntry(item)}
       drawDistance={DRAW_DISTANCE}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={FIXED_POSITION}
+      maintainVisibleContentPosition={POSITION_OPTIONS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { PERIOD_PRESETS, type Period } from '../domain/periods';
-import { DateRangeSheet } from '../modals/CalendarSheets';
 import { formatTimeRange } from '../formatters/format';
+import { DateRangeSheet } from '../modals/CalendarSheets';
 import { translate } from '../translations/translate';
 import { FilterChip } from './FilterChip';
 
@@ -16,7 +16,10 @@ export function PeriodChip({ value, now, onChange }: PeriodChipProps): ReactElem
   const [isPickingDays, setIsPickingDays] = useState(false);
   const isPreset = typeof value === 'string';
   const options = [
-    ...PERIOD_PRESETS.map((value) => ({ value, label: translate(`stats.periods.${value}`) })),
+    ...PERIOD_PRESETS.map((preset) => ({
+      value: preset,
+      label: translate(`stats.periods.${preset}`),
+    })),
     { value: 'custom', label: translate('stats.filters.customPeriod') } as const,
   ];
   return (

@@ -14,7 +14,7 @@ const SeatRow = styled(Row)`
   padding: 4px 4px 4px 12px;
 `;
 
-const Position = styled(AppText)`
+const SeatNumber = styled(AppText)`
   min-width: 16px;
 `;
 
@@ -26,7 +26,7 @@ interface SeatListProps<Item> {
   onChange: (items: Item[]) => void;
 }
 
-/** Those who were picked, each with buttons to move up and to remove. */
+/** The selected competitors in seat order, each with a move-up and a remove button. */
 export function SeatList<Item>({
   items,
   profiles,
@@ -41,9 +41,9 @@ export function SeatList<Item>({
         const description = describeItem?.(item);
         return (
           <SeatRow key={id}>
-            <Position variant="small" color="textSecondary" align="center" isNumeric>
+            <SeatNumber variant="small" color="textSecondary" align="center" isNumeric>
               {formatNumber(index + 1)}
-            </Position>
+            </SeatNumber>
             <AvatarStack members={members} size={28} maxCount={3} />
             <Fill>
               <AppText variant="label" numberOfLines={2}>

@@ -3,7 +3,7 @@ import type { MenuItem } from '../modals/MenuSheet';
 import { useAppNavigation } from '../navigation/routes';
 import { translate } from '../translations/translate';
 
-const FILTER_NAMES = { players: 'playerId', teams: 'teamId', games: 'gameId' } as const;
+const HISTORY_PARAM_NAMES = { players: 'playerId', teams: 'teamId', games: 'gameId' } as const;
 
 interface ReportActions {
   /** `competitorId` is a player's or a team's id. */
@@ -24,7 +24,8 @@ export function useReportActions(collection: ArchivableCollection): ReportAction
     getHistoryAction: (recordId) => ({
       icon: 'history',
       label: translate('history.open'),
-      onPress: () => navigation.navigate('History', { [FILTER_NAMES[collection]]: recordId }),
+      onPress: () =>
+        navigation.navigate('History', { [HISTORY_PARAM_NAMES[collection]]: recordId }),
     }),
   };
 }

@@ -9,11 +9,11 @@ import { translate } from '../translations/translate';
 
 interface SeatChange<Side> {
   added: Competitor & { id: string };
-  /** Those of `seated` who have no player in common with `added`. */
+  /** The sides of `seated` that have no player in common with `added`. */
   remaining: Side[];
 }
 
-/** Returns a function that frees the seats that conflict with a pick, and tells the user. */
+/** Returns a function that removes the sides sharing a player with `addedId`, and shows a toast. */
 export function useSeatConflicts(): <Side extends Competitor>(
   seated: readonly Side[],
   addedId: string,

@@ -7,7 +7,7 @@ import { updateRecord } from '../store/roster/rosterThunks';
 import { translate } from '../translations/translate';
 import { useFocusedSelector } from './useFocusedSelector';
 
-const CHANGES_BY_EVENT = {
+const CHANGES_BY_STATUS = {
   archived: { archived: true },
   restored: { archived: false, deleted: false },
   deleted: { deleted: true },
@@ -21,11 +21,11 @@ export function useStatusActions(
   const showToast = useShowToast();
   const usageById = useFocusedSelector(selectUsage);
 
-  function changeStatus(record: ArchivableRecord, event: keyof typeof CHANGES_BY_EVENT): void {
+  function changeStatus(record: ArchivableRecord, status: keyof typeof CHANGES_BY_STATUS): void {
     const { id, name, archived, deleted } = record;
-    dispatch(updateRecord(collection, id, CHANGES_BY_EVENT[event]));
+    dispatch(updateRecord(collection, id, CHANGES_BY_STATUS[status]));
     showToast({
-      message: translate(`roster.status.${event}`, { name }),
+      message: translate(`roster.status.${status}`, { name }),
       action: {
         label: translate('common.undo'),
         onPress: () => dispatch(updateRecord(collection, id, { archived, deleted })),

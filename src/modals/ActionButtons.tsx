@@ -5,35 +5,30 @@ import { Button } from '../components/Button';
 import { Column, WrappingRow } from '../components/layout';
 import type { MenuItem } from './MenuSheet';
 
-const Slot = styled.View`
+const ButtonCell = styled.View`
   flex-grow: 1;
 `;
 
 interface ActionButtonsProps {
   actions: readonly MenuItem[];
-  /** Closes the form that holds the buttons. */
-  onBeforeAction?: () => void;
 }
 
 /** A form's secondary actions as a row of buttons. A single action also shows its description. */
-export function ActionButtons({ actions, onBeforeAction }: ActionButtonsProps): ReactElement {
+export function ActionButtons({ actions }: ActionButtonsProps): ReactElement {
   const description = actions.length === 1 ? actions[0]?.description : undefined;
   return (
     <Column $gap={6}>
       <WrappingRow>
         {actions.map(({ icon, label, isDestructive, onPress }) => (
-          <Slot key={label}>
+          <ButtonCell key={label}>
             <Button
               variant={isDestructive ? 'danger' : 'secondary'}
               icon={icon}
               label={label}
               isCompact
-              onPress={() => {
-                onBeforeAction?.();
-                onPress();
-              }}
+              onPress={onPress}
             />
-          </Slot>
+          </ButtonCell>
         ))}
       </WrappingRow>
       {!!description && (

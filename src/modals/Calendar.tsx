@@ -8,6 +8,7 @@ import { useLocale } from '../components/LocaleContext';
 import { Touchable } from '../components/Touchable';
 import type { TimeRange } from '../domain/periods';
 import { formatDate, formatMonth, formatWeekdayInitials } from '../formatters/format';
+import type { ColorName } from '../theme/themes';
 import { translate } from '../translations/translate';
 
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
@@ -16,36 +17,35 @@ const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
 // Timestamps are not negative, and this day starts after the epoch in every time zone.
 const MIN_DAY = '1970-01-02';
 
-const STEPS = [
+const MONTH_STEPS = [
   { name: 'previousYear', icon: 'chevron-double-left', monthCount: -12 },
   { name: 'previousMonth', icon: 'chevron-left', monthCount: -1 },
   { name: 'nextMonth', icon: 'chevron-right', monthCount: 1 },
   { name: 'nextYear', icon: 'chevron-double-right', monthCount: 12 },
 ] as const satisfies readonly { name: string; icon: IconName; monthCount: number }[];
 
-// Reaches into the sheet's padding, so that a day is 44 points wide on a 320-point screen.
-const Frame = styled.View`
+// Overlaps the sheet's padding, so that a day is 44 points wide on a 320-point screen.
+const Container = styled.View`
   margin: 0 -12px;
 `;
 
-const Line = styled.View`
+const GridRow = styled.View`
   flex-direction: row;
   align-items: center;
   min-height: ${({ theme }) => theme.minTargetSize}px;
 `;
 
-const Target = styled(Touchable)`
+const TouchTarget = styled(Touchable)`
   min-width: ${({ theme }) => theme.minTargetSize}px;
   min-height: ${({ theme }) => theme.minTargetSize}px;
   align-items: center;
   justify-content: center;
 `;
 
-const Day = styled(Target)<{ $isSelected: boolean; $isEdge: boolean }>`
+const DayButton = styled(TouchTarget)<{ $fill: ColorName | undefined; $isEndpoint: boolean }>`
   flex: 1;
-  border-radius: ${({ theme, $isEdge }) => ($isEdge ? theme.radii.tile : 0)}px;
-  background-color: ${({ theme, $isSelected, $isEdge }) =>
-    $isSelected ? theme.colors[$isEdge ? 'primary' : 'accentTint'] : 'transparent'};
+  border-radius: ${({ theme, $isEndpoint }) => ($isEndpoint ? theme.radii.tile : 0)}px;
+  background-color: ${({ theme, $fill }) => ($fill ? theme.colors[$fill] : 'transparent')};
 `;
 
 interface CalendarProps {
@@ -64,13 +64,15 @@ function CalendarDay({
 }: CalendarProps & { day: Dayjs }): ReactElement {
   const time = day.valueOf();
   const isSelected = !!selection && time >= selection.start && time < selection.end;
-  const isEdge = isSelected && (time === selection.start || day.isSame(selection.end - 1, 'day'));
+  const isEndpoint =
+    isSelected && (time === selection.start || day.isSame(selection.end - 1, 'day'));
   const isToday = day.isSame(now, 'day');
+  const selectedFill = isEndpoint ? 'primary' : 'accentTint';
   const unselectedColor = isToday ? 'accent' : 'textPrimary';
   return (
-    <Day
-      $isSelected={isSelected}
-      $isEdge={isEdge}
+    <DayButton
+      $fill={isSelected ? selectedFill : undefined}
+      $isEndpoint={isEndpoint}
       aria-label={String(day.date())}
       accessibilityHint={formatDate(time)}
       aria-selected={isSelected}
@@ -78,13 +80,13 @@ function CalendarDay({
       onPress={() => onPickDay(time)}
     >
       <AppText
-        weight={isEdge || isToday ? 'bold' : 'regular'}
-        color={isEdge ? 'onPrimary' : unselectedColor}
+        weight={isEndpoint || isToday ? 'bold' : 'regular'}
+        color={isEndpoint ? 'onPrimary' : unselectedColor}
         maxFontSizeMultiplier={1.4}
       >
         {day.date()}
       </AppText>
-    </Day>
+    </DayButton>
   );
 }
 
@@ -95,23 +97,23 @@ export function Calendar(props: CalendarProps): ReactElement {
   const [month, setMonth] = useState(() => dayjs(selection?.start ?? now).startOf('month'));
   const firstDay = month.subtract((month.day() - firstWeekday + 7) % 7, 'day');
 
-  const stepButtons = STEPS.map(({ name, icon, monthCount }) => {
-    const target = month.add(monthCount, 'month');
+  const stepButtons = MONTH_STEPS.map(({ name, icon, monthCount }) => {
+    const targetMonth = month.add(monthCount, 'month');
     return (
-      <Target
+      <TouchTarget
         key={name}
         aria-label={translate(`calendar.${name}`)}
-        disabled={target.isAfter(now) || target.isBefore(MIN_DAY, 'month')}
-        onPress={() => setMonth(target)}
+        disabled={targetMonth.isAfter(now) || targetMonth.isBefore(MIN_DAY, 'month')}
+        onPress={() => setMonth(targetMonth)}
       >
         <Icon name={icon} size={26} color="accent" />
-      </Target>
+      </TouchTarget>
     );
   });
 
   return (
-    <Frame>
-      <Line>
+    <Container>
+      <GridRow>
         {stepButtons.slice(0, 2)}
         <Fill>
           <AppText role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.2}>
@@ -119,8 +121,8 @@ export function Calendar(props: CalendarProps): ReactElement {
           </AppText>
         </Fill>
         {stepButtons.slice(2)}
-      </Line>
-      <Line aria-hidden>
+      </GridRow>
+      <GridRow aria-hidden>
         {WEEKDAY_INDEXES.map((index) => (
           <Fill key={index}>
             <AppText
@@ -133,9 +135,9 @@ export function Calendar(props: CalendarProps): ReactElement {
             </AppText>
           </Fill>
         ))}
-      </Line>
+      </GridRow>
       {WEEK_INDEXES.map((weekIndex) => (
-        <Line key={weekIndex}>
+        <GridRow key={weekIndex}>
           {WEEKDAY_INDEXES.map((index) => {
             const day = firstDay.add(7 * weekIndex + index, 'day').startOf('day');
             return day.isSame(month, 'month') ? (
@@ -144,8 +146,8 @@ export function Calendar(props: CalendarProps): ReactElement {
               <Fill key={index} />
             );
           })}
-        </Line>
+        </GridRow>
       ))}
-    </Frame>
+    </Container>
   );
 }

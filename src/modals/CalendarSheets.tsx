@@ -49,7 +49,8 @@ export function DateRangeSheet({
 
   /** The first tap starts a range, and the second ends it in either direction. */
   function pickDay(day: number): void {
-    setRange(createDayRange(Math.min(day, firstDay ?? day), Math.max(day, firstDay ?? day)));
+    const otherDay = firstDay ?? day;
+    setRange(createDayRange(Math.min(day, otherDay), Math.max(day, otherDay)));
     setFirstDay(firstDay === null ? day : null);
   }
 

@@ -12,7 +12,7 @@ import { Sheet } from './Sheet';
 const MAX_COUNT_WITHOUT_SEARCH = 8;
 const MAX_VISIBLE_COUNT = 40;
 
-const Padded = styled.View`
+const PaddedRow = styled.View`
   padding: 4px 16px 8px;
 `;
 
@@ -48,9 +48,9 @@ export function PickerSheet<Value extends string | null>({
   return (
     <Sheet title={title} footer={footer} isScrollable={false} onClose={onClose}>
       {options.length > MAX_COUNT_WITHOUT_SEARCH && (
-        <Padded>
+        <PaddedRow>
           <SearchField value={searchText} onChange={setSearchText} />
-        </Padded>
+        </PaddedRow>
       )}
       <ScrollView role="radiogroup" keyboardShouldPersistTaps="handled">
         {matchingOptions
@@ -72,13 +72,13 @@ export function PickerSheet<Value extends string | null>({
             />
           ))}
         {(matchingOptions.length === 0 || hiddenCount > 0) && (
-          <Padded>
+          <PaddedRow>
             <AppText color="textSecondary">
               {hiddenCount > 0
                 ? translate('common.moreOptions', { count: hiddenCount })
                 : translate('common.noSearchResults', { searchText })}
             </AppText>
-          </Padded>
+          </PaddedRow>
         )}
       </ScrollView>
     </Sheet>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Icon } from '../components/Icon';
 import { IconTile } from '../components/IconTile';
 import { Card } from '../components/layout';
@@ -19,35 +19,29 @@ import { translate } from '../translations/translate';
 import { DateSheet } from './CalendarSheets';
 import { ResultFormSheet, type ResultForm, type TypedTotals } from './ResultFormSheet';
 
-/** With the date field, the saved result has `startedAt`. `now` is its default and its maximum. */
-type DateProps = { hasDateField?: false; now?: number } | { hasDateField: boolean; now: number };
-
-type RecordResultSheetProps = ResultRequirements &
-  DateProps & {
-    rules: GameRules;
-    profiles: readonly Profile[];
-    /** Further fields, shown above the scores. */
-    children?: ReactNode;
-    /** The result has `ranks` if its order was chosen by hand; otherwise the totals give the order. */
-    onSave: (result: RecordedResult) => void;
-    /** Also called before `onSave`. */
-    onClose: () => void;
-  };
+interface RecordResultSheetProps extends ResultRequirements {
+  rules: GameRules;
+  profiles: readonly Profile[];
+  /** The default and the maximum of the result's `startedAt`. */
+  now: number;
+  /** The result has `ranks` if the user chose its order; otherwise the totals give the order. */
+  onSave: (result: RecordedResult) => void;
+  /** Also called before `onSave`. */
+  onClose: () => void;
+}
 
 /** Takes final scores, or none, and the outcome of a match that was not scored live. */
 export function RecordResultSheet({
-  hasDateField = false,
-  now = 0,
-  children,
+  now,
   onSave,
   ...formProps
 }: RecordResultSheetProps): ReactElement {
   const { rules, profiles } = formProps;
-  const [pickedStart, setPickedStart] = useState<number>();
+  const [pickedStartTime, setPickedStartTime] = useState<number>();
   const [isPickingDate, setIsPickingDate] = useState(false);
-  const startedAt = pickedStart ?? now;
+  const startedAt = pickedStartTime ?? now;
 
-  function getResult(typedTotals: TypedTotals): RuleResult {
+  function computeResult(typedTotals: TypedTotals): RuleResult {
     const keys = profiles.map((_, seat) => String(seat));
     const totals = keys.map((key) => typedTotals.get(key) ?? null);
     return {
@@ -62,7 +56,7 @@ export function RecordResultSheet({
     onSave({
       totals: result.totals,
       ...getFinishOptions(choice, result),
-      ...(hasDateField && { startedAt }),
+      startedAt,
     });
   }
 
@@ -72,28 +66,25 @@ export function RecordResultSheet({
         {...formProps}
         title={translate('matches.record.title')}
         hasTotalFields
-        isDirty={pickedStart !== undefined}
-        getResult={getResult}
+        isDirty={pickedStartTime !== undefined}
+        getResult={computeResult}
         onSave={saveResult}
       >
-        {hasDateField && (
-          <Card>
-            <ListRow
-              title={translate('matches.record.date')}
-              subtitle={formatDate(startedAt)}
-              leading={<IconTile name="calendar-outline" />}
-              trailing={<Icon name="chevron-down" />}
-              onPress={() => setIsPickingDate(true)}
-            />
-          </Card>
-        )}
-        {children}
+        <Card>
+          <ListRow
+            title={translate('matches.record.date')}
+            subtitle={formatDate(startedAt)}
+            leading={<IconTile name="calendar-outline" />}
+            trailing={<Icon name="chevron-down" />}
+            onPress={() => setIsPickingDate(true)}
+          />
+        </Card>
       </ResultFormSheet>
       {isPickingDate && (
         <DateSheet
           value={startedAt}
           now={now}
-          onSelect={(day) => setPickedStart(moveToDay(now, day))}
+          onSelect={(day) => setPickedStartTime(moveToDay(now, day))}
           onClose={() => setIsPickingDate(false)}
         />
       )}

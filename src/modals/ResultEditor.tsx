@@ -19,7 +19,7 @@ import type { Profile } from '../domain/roster/profiles';
 import { formatNumber, formatOrdinal } from '../formatters/format';
 import { translate } from '../translations/translate';
 
-const Mark = styled(Touchable)<{ $isChecked: boolean }>`
+const ToggleButton = styled(Touchable)<{ $isChecked: boolean }>`
   width: 48px;
   height: 48px;
   align-items: center;
@@ -28,14 +28,18 @@ const Mark = styled(Touchable)<{ $isChecked: boolean }>`
   background-color: ${({ theme, $isChecked }) => theme.colors[$isChecked ? 'logo' : 'surfaceMuted']};
 `;
 
-interface MarkProps {
+interface ButtonProps {
   name: string;
   onPress: () => void;
 }
 
-function WinnerMark({ name, isWinner, onPress }: MarkProps & { isWinner: boolean }): ReactElement {
+function WinnerButton({
+  name,
+  isWinner,
+  onPress,
+}: ButtonProps & { isWinner: boolean }): ReactElement {
   return (
-    <Mark
+    <ToggleButton
       $isChecked={isWinner}
       role="checkbox"
       aria-checked={isWinner}
@@ -46,27 +50,40 @@ function WinnerMark({ name, isWinner, onPress }: MarkProps & { isWinner: boolean
         name={isWinner ? 'trophy' : 'trophy-outline'}
         color={isWinner ? 'trophy' : 'textMuted'}
       />
-    </Mark>
+    </ToggleButton>
   );
 }
 
-/** `rank` is 0 for a participant who has none yet. */
-function RankMark({ name, rank, onPress }: MarkProps & { rank: number }): ReactElement {
+function RankButton({ name, rank, onPress }: ButtonProps & { rank: number | null }): ReactElement {
   const label =
-    rank > 0
+    rank !== null
       ? translate('matches.choice.ranked', { name, rank: formatOrdinal(rank) })
       : translate('matches.choice.unranked', { name });
   return (
-    <Mark $isChecked={rank > 0} aria-label={label} onPress={onPress}>
-      {rank > 0 ? (
+    <ToggleButton $isChecked={rank !== null} aria-label={label} onPress={onPress}>
+      {rank !== null ? (
         <AppText variant="label" color="onColor" maxFontSizeMultiplier={1.2}>
           {formatOrdinal(rank)}
         </AppText>
       ) : (
         <Icon name="podium" color="textMuted" />
       )}
-    </Mark>
+    </ToggleButton>
   );
+}
+
+type SegmentKind = Exclude<ResultChoice['kind'], 'single'>;
+
+function listChoiceKinds(
+  choice: ResultChoice,
+  hasTwoSides: boolean,
+  { requiresSingleWinner, requiresOrder }: ResultRequirements,
+): SegmentKind[] {
+  const kinds: SegmentKind[] = ['rule'];
+  if (!requiresSingleWinner) kinds.push('shared');
+  if (!hasTwoSides || choice.kind === 'order') kinds.push('order');
+  if (!requiresSingleWinner && !requiresOrder) kinds.push('none');
+  return kinds;
 }
 
 interface ResultEditorProps extends ResultRequirements {
@@ -85,24 +102,15 @@ export function ResultEditor({
   profiles,
   result,
   choice,
-  requiresSingleWinner = false,
-  requiresOrder = false,
   renderTotal,
   totalErrors,
   onChange,
+  ...requirements
 }: ResultEditorProps): ReactElement {
   const winnerSeats = getChosenWinnerSeats(choice, result);
-  const isDuel = profiles.length === 2;
-  const kinds = (['rule', 'shared', 'order', 'none'] as const).filter(
-    (kind) =>
-      ({
-        rule: true,
-        shared: !requiresSingleWinner,
-        order: !isDuel || choice.kind === 'order',
-        none: !requiresSingleWinner && !requiresOrder,
-      })[kind],
-  );
-  const winnerHint = choice.kind === 'shared' && !isDuel ? 'pickWinners' : 'pickWinner';
+  const hasTwoSides = profiles.length === 2;
+  const kinds = listChoiceKinds(choice, hasTwoSides, requirements);
+  const winnerHintKey = choice.kind === 'shared' && !hasTwoSides ? 'pickWinners' : 'pickWinner';
 
   return (
     <Column>
@@ -110,17 +118,21 @@ export function ResultEditor({
         <SegmentedControl
           options={kinds.map((kind) => ({
             value: kind,
-            label: translate(`matches.choice.${kind === 'shared' && isDuel ? 'draw' : kind}`),
+            label: translate(`matches.choice.${kind === 'shared' && hasTwoSides ? 'draw' : kind}`),
           }))}
           value={choice.kind === 'single' ? 'rule' : choice.kind}
           onChange={(kind) => onChange(changeChoiceKind(choice, kind, result))}
         />
       )}
       <AppText variant="small" color="textSecondary">
-        {translate(`matches.choice.${choice.kind === 'order' ? 'pickOrder' : winnerHint}`)}
+        {translate(`matches.choice.${choice.kind === 'order' ? 'pickOrder' : winnerHintKey}`)}
       </AppText>
       {profiles.map(({ name, members }, seat) => {
         const key = result.keys[seat] ?? '';
+        const rank =
+          choice.kind === 'order' && choice.keys.includes(key)
+            ? choice.keys.indexOf(key) + 1
+            : null;
         const pickSeat = (): void => onChange(pickParticipant(choice, key, result));
         return (
           <Column key={key} $gap={4}>
@@ -137,9 +149,13 @@ export function ResultEditor({
                 </AppText>
               )}
               {choice.kind === 'order' ? (
-                <RankMark name={name} rank={choice.keys.indexOf(key) + 1} onPress={pickSeat} />
+                <RankButton name={name} rank={rank} onPress={pickSeat} />
               ) : (
-                <WinnerMark name={name} isWinner={winnerSeats.includes(seat)} onPress={pickSeat} />
+                <WinnerButton
+                  name={name}
+                  isWinner={winnerSeats.includes(seat)}
+                  onPress={pickSeat}
+                />
               )}
             </Row>
             <FieldError message={totalErrors?.[seat]} />

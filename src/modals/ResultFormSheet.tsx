@@ -4,10 +4,7 @@ import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { useAnnouncement } from '../components/feedback';
-import { SIGNED_NUMBER_KEYBOARD } from '../components/keyboards';
 import { FieldError, TextField } from '../components/TextField';
-import { parseOptionalInteger } from '../domain/integers';
-import { MAX_RECORDED_TOTAL } from '../domain/limits';
 import {
   findResultError,
   getChosenWinnerSeats,
@@ -18,15 +15,15 @@ import {
 } from '../domain/match/resultChoice';
 import type { GameRules } from '../domain/records/game';
 import type { Profile } from '../domain/roster/profiles';
-import { formatNumber } from '../formatters/format';
 import { describeOutcome } from '../formatters/matchText';
 import { translate } from '../translations/translate';
 import { FormSheet } from './FormSheet';
 import { ResultEditor } from './ResultEditor';
 import { TieBreakHint } from './TieBreakHint';
+import { getTotalInput } from './totalInput';
 import { useSingleCall } from './useSingleCall';
 
-const ScoreField = styled.View`
+const TotalField = styled.View`
   width: 96px;
 `;
 
@@ -70,20 +67,22 @@ export function ResultFormSheet({
   onClose,
   ...requirements
 }: ResultFormSheetProps): ReactElement {
-  const [texts, setTexts] = useState<ReadonlyMap<string, string>>(new Map());
+  const [totalTexts, setTotalTexts] = useState<ReadonlyMap<string, string>>(new Map());
   const [pickedChoice, setPickedChoice] = useState<ResultChoice>();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const saveOnce = useSingleCall((form: ResultForm) => {
+  const saveResult = useSingleCall((form: ResultForm) => {
     onClose();
     onSave(form);
   });
 
-  const minimum = rules.allowNegative ? -MAX_RECORDED_TOTAL : 0;
-  const values = [...texts].map(
-    ([key, text]) => [key, parseOptionalInteger(text, minimum, MAX_RECORDED_TOTAL)] as const,
-  );
-  const invalidKeys = values.flatMap(([key, value]) => (Number.isNaN(value) ? [key] : []));
-  const typedTotals = new Map(values.filter(([key]) => !invalidKeys.includes(key)));
+  const { keyboardType, parseTotal, rangeError } = getTotalInput(rules);
+  const typedTotals = new Map<string, number | null>();
+  const invalidKeys: string[] = [];
+  for (const [key, text] of totalTexts) {
+    const total = parseTotal(text);
+    if (Number.isNaN(total)) invalidKeys.push(key);
+    else typedTotals.set(key, total);
+  }
   const result = getResult(typedTotals);
   const choice = pickedChoice ?? initialChoice;
   const hasNewChoice = !isEqual(choice, initialChoice);
@@ -91,40 +90,36 @@ export function ResultFormSheet({
   const winnerSeats = getChosenWinnerSeats(choice, result);
   const isDecided = winnerSeats.length > 0 || choice.kind === 'none';
   const outcome = isDecided ? describeOutcome(profiles, winnerSeats) : undefined;
-  const rangeError = translate('validation.wholeNumberRange', {
-    minimum: formatNumber(minimum),
-    maximum: formatNumber(MAX_RECORDED_TOTAL),
-  });
   useAnnouncement(outcome);
 
   function submitResult(): void {
     setHasTriedToSave(true);
     if (invalidKeys.length === 0 && !error)
-      saveOnce({ typedTotals, result, choice: hasNewChoice ? choice : undefined });
+      saveResult({ typedTotals, result, choice: hasNewChoice ? choice : undefined });
   }
 
   function renderTotalField(key: string, seat: number): ReactElement {
     return (
-      <ScoreField>
+      <TotalField>
         <TextField
           label={translate('matches.record.scoreOf', { name: profiles[seat]?.name ?? '' })}
           isLabelHidden
           placeholder={translate('matches.record.score')}
-          keyboardType={rules.allowNegative ? SIGNED_NUMBER_KEYBOARD : 'number-pad'}
+          keyboardType={keyboardType}
           returnKeyType="done"
           selectTextOnFocus
           maxFontSizeMultiplier={1.1}
-          value={texts.get(key) ?? String(result.totals[seat] ?? '')}
-          onChangeText={(text) => setTexts(new Map(texts).set(key, text))}
+          value={totalTexts.get(key) ?? String(result.totals[seat] ?? '')}
+          onChangeText={(text) => setTotalTexts(new Map(totalTexts).set(key, text))}
         />
-      </ScoreField>
+      </TotalField>
     );
   }
 
   return (
     <FormSheet
       title={title}
-      isDirty={isDirty || hasNewChoice || texts.size > 0}
+      isDirty={isDirty || hasNewChoice || totalTexts.size > 0}
       onClose={onClose}
       footer={
         <>

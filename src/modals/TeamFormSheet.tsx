@@ -2,31 +2,24 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { AppText } from '../components/AppText';
-import { AvatarStack } from '../components/Avatar';
 import { Button } from '../components/Button';
-import { Chip } from '../components/Chip';
 import { FormTextField } from '../components/FormTextField';
-import { Icon } from '../components/Icon';
-import { Column, WrappingRow } from '../components/layout';
+import { Column } from '../components/layout';
 import { Notice } from '../components/Notice';
-import { SearchField } from '../components/SearchField';
 import { FieldError } from '../components/TextField';
 import { MAX_TEAM_SIZE, MIN_TEAM_SIZE } from '../domain/limits';
-import { matchesSearch, sortByName } from '../domain/names';
 import type { Player, PlayerFields } from '../domain/records/player';
 import type { Team, TeamFields } from '../domain/records/team';
 import { pickChangedFields } from '../domain/roster/formChanges';
-import { getProfile } from '../domain/roster/profiles';
 import { createTeamFormSchema } from '../domain/roster/formSchemas';
-import { listCanonicalRecords, resolveId, type Roster } from '../domain/roster/roster';
+import { resolveId, type Roster } from '../domain/roster/roster';
 import { findTeamByMembers, suggestTeamName } from '../domain/roster/teamLineup';
 import { translate, translateFormError } from '../translations/translate';
 import { FormSheet } from './FormSheet';
+import { MemberChips } from './MemberChips';
 import type { MenuItem } from './MenuSheet';
 import { PlayerFormSheet } from './PlayerFormSheet';
 import { useSingleCall } from './useSingleCall';
-
-const MAX_PLAYER_CHIP_COUNT = 16;
 
 interface TeamFormSheetProps {
   roster: Roster;
@@ -56,7 +49,6 @@ export function TeamFormSheet({
   onClose,
 }: TeamFormSheetProps): ReactElement {
   const [isAddingPlayer, setIsAddingPlayer] = useState(false);
-  const [searchText, setSearchText] = useState('');
   // A sync can change `team` while the form is open.
   const [initialFields] = useState(() => ({
     name: team?.name ?? '',
@@ -82,14 +74,6 @@ export function TeamFormSheet({
     setValue('name', suggestedName, { shouldValidate: suggestedName !== '' });
   }, [suggestedName, getValues, setValue]);
 
-  const players = sortByName(
-    listCanonicalRecords(roster.playersById).filter(
-      ({ id, deleted, archived }) => memberIds.includes(id) || (!deleted && !archived),
-    ),
-  );
-  const visiblePlayers = players
-    .filter(({ id, name }) => memberIds.includes(id) || matchesSearch(name, searchText))
-    .filter(({ id }, index) => memberIds.includes(id) || index < MAX_PLAYER_CHIP_COUNT);
   const existingTeam = findTeamByMembers(roster, memberIds);
   const reusedTeam = onReuse && existingTeam;
 
@@ -103,7 +87,7 @@ export function TeamFormSheet({
     if (membersError) return;
     const hasSuggestedName = fields.name === suggestedName;
     const { name, ...otherChanges } = pickChangedFields<TeamFields>(initialFields, fields);
-    // A name that only followed the members is no change by the user.
+    // A suggested name that changed with the members does not count as a rename.
     const isRenamed = name !== undefined && !(hasSuggestedName && hadSuggestedName);
     const changes = isRenamed ? { ...otherChanges, name, hasSuggestedName } : otherChanges;
     closeAndRun(() => onSave({ ...fields, hasSuggestedName }, changes));
@@ -132,43 +116,12 @@ export function TeamFormSheet({
           <AppText variant="label">
             {translate('roster.members', { count: memberIds.length })}
           </AppText>
-          {players.length > MAX_PLAYER_CHIP_COUNT && (
-            <SearchField
-              label={translate('roster.searchPlayers')}
-              value={searchText}
-              onChange={setSearchText}
-            />
-          )}
-          <WrappingRow>
-            {visiblePlayers.map((player) => {
-              const isMember = memberIds.includes(player.id);
-              return (
-                <Chip
-                  key={player.id}
-                  role="checkbox"
-                  aria-checked={isMember}
-                  label={player.name}
-                  leading={
-                    <AvatarStack members={getProfile(roster, player.id).members} size={24} />
-                  }
-                  trailingIcon={isMember ? 'check' : undefined}
-                  isHighlighted={isMember}
-                  onPress={() =>
-                    setMemberIds(
-                      isMember
-                        ? memberIds.filter((id) => id !== player.id)
-                        : [...memberIds, player.id],
-                    )
-                  }
-                />
-              );
-            })}
-            <Chip
-              label={translate('roster.newPlayer')}
-              leading={<Icon name="plus" color="accent" />}
-              onPress={() => setIsAddingPlayer(true)}
-            />
-          </WrappingRow>
+          <MemberChips
+            roster={roster}
+            memberIds={memberIds}
+            onChange={setMemberIds}
+            onAddPlayer={() => setIsAddingPlayer(true)}
+          />
           <FieldError message={membersError ?? translateFormError(fieldState.error)} />
         </Column>
         {existingTeam && existingTeam.id !== team?.id && (

@@ -2,13 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { ScrollContent } from '../../components/ScrollContent';
+import { AppScreen } from '../../containers/AppScreen';
 import type { ChampionshipView } from '../../domain/championship/progress';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectChampionship } from '../../store/championships/championshipSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsHistoryLoaded } from '../../store/records/recordSelectors';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../../containers/AppScreen';
 import { useChampionshipViews } from './useChampionshipViews';
 
 interface ChampionshipLoaderProps {
@@ -24,12 +24,11 @@ export function ChampionshipLoader({
   const navigation = useAppNavigation();
   const championship = useAppSelector((state) => selectChampionship(state, championshipId));
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
-  const [view] = useChampionshipViews(
-    useMemo(
-      () => (championship && !championship.deleted && isHistoryLoaded ? [championship] : []),
-      [championship, isHistoryLoaded],
-    ),
+  const championships = useMemo(
+    () => (championship && !championship.deleted && isHistoryLoaded ? [championship] : []),
+    [championship, isHistoryLoaded],
   );
+  const [view] = useChampionshipViews(championships);
 
   if (view) return children(view);
   return (

@@ -8,42 +8,30 @@ import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useShowToast } from '../../components/Toast';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
-import type { FixtureConflict } from '../../domain/championship/conflicts';
-import { getKnownEntrantIds, isPlayable, type Fixture } from '../../domain/championship/fixtures';
+import { AppScreen } from '../../containers/AppScreen';
+import { useFrequentSync } from '../../containers/sync/useFrequentSync';
+import { isPlayable, type Fixture } from '../../domain/championship/fixtures';
 import type { ChampionshipView } from '../../domain/championship/progress';
+import { describeFormat, describePlayedCount } from '../../formatters/championshipText';
+import { joinDetails } from '../../formatters/format';
 import { useAppNavigation, type StackScreenProps } from '../../navigation/routes';
 import { ensureFixtureMatch } from '../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { describeFormat, describePlayedCount } from '../../formatters/championshipText';
-import { joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
-import { AppScreen } from '../../containers/AppScreen';
-import { useFrequentSync } from '../../containers/sync/useFrequentSync';
 import { BracketPanel } from './bracket/BracketPanel';
 import { ChampionshipLoader } from './ChampionshipLoader';
-import { ChampionshipMenu } from './ChampionshipMenu';
-import { ConflictSheet } from './fixtures/ConflictSheet';
-import { FixtureMenu, ResultSheet } from './fixtures/FixtureSheets';
+import { ChampionshipSheet, type OpenSheet } from './ChampionshipSheet';
 import { FixturesPanel } from './fixtures/FixturesPanel';
 import { FORMAT_VIEWS, type PanelName } from './formatViews';
 import { NextAction } from './NextAction';
 import type { PanelProps } from './panelProps';
 import { SeriesMatchesPanel } from './series/SeriesMatchesPanel';
-import { SeriesMatchSheet } from './series/SeriesMatchSheet';
-import { EditChampionshipSheet } from './setup/EditChampionshipSheet';
-import { QualifiersSheet } from './standings/QualifiersSheet';
 import { StandingsPanel } from './standings/StandingsPanel';
 import { hasStatus, StatusHeader } from './StatusHeader';
 import { useChampionshipExport } from './useChampionshipExport';
 
 const SYNC_INTERVAL_MS = 15_000;
 const MIN_WIDTH_FOR_COVER = 350;
-
-type OpenSheet =
-  | { kind: 'menu' | 'edit' | 'qualifiers' | 'seriesMatch' }
-  | { kind: 'fixture'; fixtureId: string }
-  | { kind: 'result'; entrantIds: string[]; fixture?: Fixture }
-  | { kind: 'conflict'; conflict: FixtureConflict };
 
 const Toolbar = styled.View`
   gap: 8px;
@@ -54,11 +42,12 @@ function Panel({ name, ...props }: PanelProps & { name: PanelName }): ReactEleme
   const { bracket } = props.view.progress;
   if (name === 'bracket' && bracket) return <BracketPanel {...props} bracket={bracket} />;
   if (name === 'fixtures') return <FixturesPanel {...props} />;
-  return name === 'matches' ? <SeriesMatchesPanel {...props} /> : <StandingsPanel {...props} />;
+  if (name === 'matches') return <SeriesMatchesPanel {...props} />;
+  return <StandingsPanel {...props} />;
 }
 
 function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement {
-  const { championship, progress, roster, gameName } = view;
+  const { championship, progress, gameName } = view;
   const { id: championshipId, format } = championship;
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -72,15 +61,8 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
     championship.decisions.qualifierIds ? 'bracket' : panelNames[0],
   );
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const closeSheet = (): void => setSheet(null);
   const reviewQualifiers = (): void => setSheet({ kind: 'qualifiers' });
   const showChampion = (): void => navigation.navigate('Champion', { championshipId });
-
-  // A sync can decide a fixture or reopen a group while its sheet is open, which then closes.
-  const menuFixture =
-    sheet?.kind === 'fixture' &&
-    progress.fixtures.find((fixture) => fixture.id === sheet.fixtureId && isPlayable(fixture));
-  const areQualifiersOpen = sheet?.kind === 'qualifiers' && progress.league?.isComplete;
 
   function playFixture(fixture: Fixture): void {
     // The first tap of a double tap changes the suggested fixture, which the second would start.
@@ -156,55 +138,14 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
           ) : null
         }
       />
-      {sheet?.kind === 'menu' && (
-        <ChampionshipMenu
+      {sheet && (
+        <ChampionshipSheet
+          sheet={sheet}
           view={view}
-          onEdit={() => setSheet({ kind: 'edit' })}
+          onChange={setSheet}
           onExport={exportPdf}
-          onChangeQualifiers={reviewQualifiers}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.kind === 'edit' && <EditChampionshipSheet view={view} onClose={closeSheet} />}
-      {menuFixture && (
-        <FixtureMenu
-          view={view}
-          fixture={menuFixture}
-          onPlay={() => playFixture(menuFixture)}
-          onEnterResult={() =>
-            setSheet({
-              kind: 'result',
-              fixture: menuFixture,
-              entrantIds: getKnownEntrantIds(menuFixture),
-            })
-          }
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.kind === 'seriesMatch' && (
-        <SeriesMatchSheet
-          view={view}
-          onEnterResult={(entrantIds) => setSheet({ kind: 'result', entrantIds })}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.kind === 'result' && (
-        <ResultSheet
-          view={view}
-          entrantIds={sheet.entrantIds}
-          fixture={sheet.fixture}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.kind === 'conflict' && (
-        <ConflictSheet conflict={sheet.conflict} roster={roster} onClose={closeSheet} />
-      )}
-      {areQualifiersOpen && format.kind === 'groups_knockout' && (
-        <QualifiersSheet
-          view={view}
-          qualifiersPerGroup={format.qualifiersPerGroup}
-          onConfirmed={() => setPanelName('bracket')}
-          onClose={closeSheet}
+          onPlayFixture={playFixture}
+          onQualifiersConfirmed={() => setPanelName('bracket')}
         />
       )}
     </AppScreen>

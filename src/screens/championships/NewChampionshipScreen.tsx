@@ -1,12 +1,13 @@
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Section } from '../../components/Section';
-import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { FieldError, TextField } from '../../components/TextField';
+import { AppScreen } from '../../containers/AppScreen';
+import { DiscardGuard } from '../../containers/DiscardGuard';
+import { GameField } from '../../containers/GameField';
+import { useNow } from '../../containers/useNow';
 import { createFormat, getFormatModule } from '../../domain/championship/formats';
 import {
   adaptScoring,
@@ -34,21 +35,11 @@ import { addChampionship } from '../../store/championships/championshipThunks';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectIsHistoryLoaded, selectSelectableGames } from '../../store/records/recordSelectors';
 import { translate, translateFormError } from '../../translations/translate';
-import { AppScreen } from '../../containers/AppScreen';
-import { DiscardGuard } from '../../containers/DiscardGuard';
-import { GameField } from '../../containers/GameField';
-import { useNow } from '../../containers/useNow';
 import { FORMAT_VIEWS } from './formatViews';
 import { EntrantFields } from './setup/EntrantFields';
 import { FormatFields } from './setup/FormatFields';
 import { ScoringFields } from './setup/ScoringFields';
-
-function listSeedingOptions(): SegmentOption<Seeding>[] {
-  return (['listed', 'shuffled', 'rating'] as const).map((value) => ({
-    value,
-    label: translate(`championships.form.seedings.${value}`),
-  }));
-}
+import { SeedingField } from './setup/SeedingField';
 
 interface SetupForm {
   name: string;
@@ -82,8 +73,8 @@ function suggestName(
     gameName: getGameName(game),
     year: dayjs(now).year(),
   });
-  const takenKeys = new Set(championships.map((other) => getDuplicateKey(other.name)));
-  return createUniqueName(name, takenKeys, MAX_CHAMPIONSHIP_NAME_LENGTH);
+  const usedKeys = new Set(championships.map((other) => getDuplicateKey(other.name)));
+  return createUniqueName(name, usedKeys, MAX_CHAMPIONSHIP_NAME_LENGTH);
 }
 
 function getEntrantError(count: number, mode: MatchMode, range: IntegerRange): string | undefined {
@@ -98,6 +89,8 @@ export function NewChampionshipScreen({
 }: StackScreenProps<'NewChampionship'>): ReactElement {
   const store = useAppStore();
   const dispatch = useAppDispatch();
+  const now = useNow();
+  const championships = useAppSelector(selectChampionships);
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const [initialForm] = useState(() =>
     createInitialForm(selectSelectableGames(store.getState())[0]),
@@ -121,7 +114,7 @@ export function NewChampionshipScreen({
   const seeding = isSeeded ? form.seeding : 'listed';
   const fields = { gameId: game.id, ruleSnapshot: game, mode, entrantIds, format, scoring };
 
-  const suggestedName = suggestName(game, useNow(), useAppSelector(selectChampionships));
+  const suggestedName = suggestName(game, now, championships);
   const parsedName = championshipNameSchema.safeParse(form.name.trim() || suggestedName);
   const nameError = translateFormError(parsedName.error?.issues[0]);
   const entrantError = getEntrantError(entrantIds.length, mode, entrantRange);
@@ -190,16 +183,7 @@ export function NewChampionshipScreen({
           }
         />
         {isSeeded && (
-          <Section title={translate('championships.form.seeding')}>
-            <SegmentedControl
-              options={listSeedingOptions()}
-              value={seeding}
-              onChange={(value) => updateForm({ seeding: value })}
-            />
-            <AppText variant="small" color="textSecondary">
-              {translate(`championships.form.seedingHints.${seeding}`)}
-            </AppText>
-          </Section>
+          <SeedingField value={seeding} onChange={(value) => updateForm({ seeding: value })} />
         )}
         <ScoringFields fields={fields} onChange={(value) => updateForm({ scoring: value })} />
       </ScrollContent>

@@ -48,16 +48,18 @@ function suggestAction(
       onPress: () => handlers.onPlayFixture(fixture),
     };
   }
-  const number = progress.draw?.dueRoundNumber;
-  if (number) {
+  const roundNumber = progress.draw?.dueRoundNumber;
+  if (roundNumber) {
     return {
       icon: 'shuffle-variant',
-      label: translate('championships.draw.action', { number }),
+      label: translate('championships.draw.action', { number: roundNumber }),
       caption:
-        number > 1 ? translate('championships.draw.caption', { number: number - 1 }) : undefined,
+        roundNumber > 1
+          ? translate('championships.draw.caption', { number: roundNumber - 1 })
+          : undefined,
       onPress() {
         handlers.onDraw();
-        startDraw(number);
+        startDraw(roundNumber);
       },
     };
   }
@@ -70,17 +72,26 @@ function suggestAction(
     };
   }
   if (progress.podium.length > 0) {
-    const onPress = handlers.onShowChampion;
-    return { icon: 'trophy-outline', label: translate('championships.champion.show'), onPress };
+    return {
+      icon: 'trophy-outline',
+      label: translate('championships.champion.show'),
+      onPress: handlers.onShowChampion,
+    };
   }
   if (!progress.series) return null;
   const [activeMatch] = progress.series.activeMatches;
   if (activeMatch && championship.decisions.isSeriesEnded) {
-    const onPress = (): void => handlers.onResumeMatch(activeMatch.id);
-    return { icon: 'play', label: translate('championships.fixture.resumeNext'), onPress };
+    return {
+      icon: 'play',
+      label: translate('championships.fixture.resumeNext'),
+      onPress: () => handlers.onResumeMatch(activeMatch.id),
+    };
   }
-  const onPress = handlers.onAddSeriesMatch;
-  return { icon: 'plus', label: translate('championships.series.newMatch'), onPress };
+  return {
+    icon: 'plus',
+    label: translate('championships.series.newMatch'),
+    onPress: handlers.onAddSeriesMatch,
+  };
 }
 
 /** The suggested next step, styled for the header in a short window and otherwise for the footer. */

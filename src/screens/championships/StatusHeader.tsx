@@ -34,7 +34,7 @@ interface StatusHeaderProps {
   onShowChampion: () => void;
 }
 
-/** What needs the organiser's decision, then the champion. */
+/** The notices that need a decision, followed by the champion. */
 export function StatusHeader({
   view,
   onReviewConflict,
@@ -42,7 +42,7 @@ export function StatusHeader({
   onShowChampion,
 }: StatusHeaderProps): ReactElement {
   const { championship, progress, roster } = view;
-  const label = translate('championships.conflicts.review');
+  const reviewLabel = translate('championships.conflicts.review');
   const hiddenConflictCount = progress.conflicts.length - MAX_CONFLICT_COUNT;
   const seriesEnding = describeSeriesEnding(view);
   const championIds = getChampionIds(progress);
@@ -55,7 +55,7 @@ export function StatusHeader({
         <Notice
           tone="warning"
           message={describeQualifierChange(progress)}
-          action={{ label, onPress: onReviewQualifiers }}
+          action={{ label: reviewLabel, onPress: onReviewQualifiers }}
         />
       )}
       {progress.conflicts.slice(0, MAX_CONFLICT_COUNT).map((conflict, index) => (
@@ -63,7 +63,7 @@ export function StatusHeader({
           key={index}
           tone={conflict.kind === 'on_hold' ? 'neutral' : 'warning'}
           message={describeConflict(roster, conflict)}
-          action={{ label, onPress: () => onReviewConflict(conflict) }}
+          action={{ label: reviewLabel, onPress: () => onReviewConflict(conflict) }}
         />
       ))}
       {hiddenConflictCount > 0 && (

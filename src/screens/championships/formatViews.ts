@@ -7,8 +7,8 @@ interface FormatView {
   icon: IconName;
   panelNames: [PanelName, ...PanelName[]];
   isSeeded: boolean;
-  /** What the form asks about standing points. */
-  scoring: 'byResult' | 'byRank' | null;
+  /** Which fields the form shows for standing points. */
+  scoringKind: 'byResult' | 'byRank' | null;
 }
 
 export const FORMAT_VIEWS: Record<ChampionshipFormat['kind'], FormatView> = {
@@ -16,36 +16,36 @@ export const FORMAT_VIEWS: Record<ChampionshipFormat['kind'], FormatView> = {
     icon: 'format-list-numbered',
     panelNames: ['standings', 'fixtures'],
     isSeeded: true,
-    scoring: 'byResult',
+    scoringKind: 'byResult',
   },
   knockout: {
     icon: 'tournament',
     panelNames: ['bracket', 'fixtures'],
     isSeeded: true,
-    scoring: null,
+    scoringKind: null,
   },
   groups_knockout: {
     icon: 'view-grid-outline',
     panelNames: ['groups', 'bracket', 'fixtures'],
     isSeeded: true,
-    scoring: 'byResult',
+    scoringKind: 'byResult',
   },
   swiss: {
     icon: 'swap-vertical',
     panelNames: ['fixtures', 'standings'],
     isSeeded: true,
-    scoring: 'byResult',
+    scoringKind: 'byResult',
   },
   rotation: {
     icon: 'account-switch-outline',
     panelNames: ['fixtures', 'standings'],
     isSeeded: false,
-    scoring: null,
+    scoringKind: null,
   },
   series: {
     icon: 'podium',
     panelNames: ['standings', 'matches'],
     isSeeded: false,
-    scoring: 'byRank',
+    scoringKind: 'byRank',
   },
 };

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { computeProgress, type ChampionshipView } from '../../domain/championship/progress';
+import { useFocusedSelector } from '../../containers/useFocusedSelector';
+import { type ChampionshipView } from '../../domain/championship/progress';
 import type { Championship } from '../../domain/records/championship';
 import { selectMatchesByChampionshipId } from '../../store/championships/championshipSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectGamesById, selectRoster } from '../../store/records/recordSelectors';
-import { translate } from '../../translations/translate';
-import { useFocusedSelector } from '../../containers/useFocusedSelector';
+import { createChampionshipView } from './championshipView';
 
 /** Changes to matches take effect on focus, so a round saved in Live Match recomputes nothing. */
 export function useChampionshipViews(championships: readonly Championship[]): ChampionshipView[] {
@@ -14,13 +14,10 @@ export function useChampionshipViews(championships: readonly Championship[]): Ch
   const matchesById = useFocusedSelector(selectMatchesByChampionshipId);
   return useMemo(
     () =>
-      championships.map((championship) => ({
-        championship,
-        roster,
-        progress: computeProgress(championship, matchesById.get(championship.id) ?? [], roster),
-        game: gamesById.get(championship.gameId),
-        gameName: gamesById.get(championship.gameId)?.name ?? translate('matches.unknownGame'),
-      })),
+      championships.map((championship) => {
+        const matches = matchesById.get(championship.id) ?? [];
+        return createChampionshipView(championship, matches, roster, gamesById);
+      }),
     [championships, gamesById, matchesById, roster],
   );
 }

@@ -14,17 +14,17 @@ import type { PictureContent, PictureFact, PictureRow } from './pictureContent';
 const MAX_ROW_COUNT = 12;
 const MAX_LARGE_ROW_COUNT = 5;
 const MAX_LARGE_NAME_LENGTH = 22;
-const GROUND_STYLE = { padding: 20, gap: 14, minHeight: 480 };
-// The picture is for other people's screens, so it ignores this phone's text size.
+const PICTURE_STYLE = { padding: 20, gap: 14, minHeight: 480 };
+// The picture is viewed on other devices, so it ignores this one's font scale.
 const TEXT_PROPS = { allowFontScaling: false, color: 'onColor' } as const;
 
-const Plate = styled(Row)<{ $isHighlighted: boolean; $isLarge: boolean }>`
+const RowContainer = styled(Row)<{ $isHighlighted: boolean; $isLarge: boolean }>`
   padding: ${({ $isLarge }) => ($isLarge ? 9 : 3)}px 12px;
   border-radius: ${({ theme }) => theme.radii.card}px;
   background-color: ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'lightFill' : 'onColorShade']};
 `;
 
-const Top = styled(Row)`
+const Header = styled(Row)`
   align-items: stretch;
   margin-bottom: -10px;
 `;
@@ -49,13 +49,13 @@ function getTitleSize({ length }: string): number {
   return length <= 40 ? 28 : 21;
 }
 
-function RankedPlate({ row, isLarge }: { row: PictureRow; isLarge: boolean }): ReactElement {
+function RankedRow({ row, isLarge }: { row: PictureRow; isLarge: boolean }): ReactElement {
   const { rank, name, members, value, isHighlighted } = row;
   const textProps = { ...TEXT_PROPS, color: isHighlighted ? 'onLightFill' : 'onColor' } as const;
   return (
-    <Plate $isHighlighted={isHighlighted} $isLarge={isLarge}>
+    <RowContainer $isHighlighted={isHighlighted} $isLarge={isLarge}>
       <Rank {...textProps} variant="label" isNumeric>
-        {rank}
+        {formatNumber(rank)}
       </Rank>
       <AvatarStack members={members} size={isLarge ? 30 : 22} maxCount={3} isOnColor />
       <Fill>
@@ -70,13 +70,13 @@ function RankedPlate({ row, isLarge }: { row: PictureRow; isLarge: boolean }): R
       <AppText {...textProps} variant={isLarge ? 'display' : 'heading'} isNumeric>
         {value}
       </AppText>
-    </Plate>
+    </RowContainer>
   );
 }
 
-function FactPlate({ icon, label, value, detail }: PictureFact): ReactElement {
+function FactRow({ icon, label, value, detail }: PictureFact): ReactElement {
   return (
-    <Plate $isHighlighted={false} $isLarge $gap={12}>
+    <RowContainer $isHighlighted={false} $isLarge $gap={12}>
       <Icon name={icon} size={28} color="trophy" />
       <Fill>
         <AppText {...TEXT_PROPS} variant="caption">
@@ -89,7 +89,7 @@ function FactPlate({ icon, label, value, detail }: PictureFact): ReactElement {
           {detail}
         </AppText>
       </Fill>
-    </Plate>
+    </RowContainer>
   );
 }
 
@@ -107,8 +107,8 @@ export function Picture({
   return (
     // Android captures only a view that is not flattened.
     <View ref={ref} collapsable={false}>
-      <GameCoverGround game={game} style={GROUND_STYLE}>
-        <Top>
+      <GameCoverGround game={game} style={PICTURE_STYLE}>
+        <Header>
           <Heading>
             <AppText {...TEXT_PROPS} variant="label">
               {heading}
@@ -116,7 +116,7 @@ export function Picture({
             {hasTrophy && <Icon name="trophy" size={40} color="trophy" />}
           </Heading>
           <GameArtwork game={game} size={isLarge ? 112 : 84} />
-        </Top>
+        </Header>
         <Column $gap={2}>
           <AppText {...TEXT_PROPS} role="heading" variant="display" size={getTitleSize(title)}>
             {title}
@@ -125,10 +125,10 @@ export function Picture({
         </Column>
         <Column $gap={isLarge ? 8 : 4}>
           {rows.slice(0, MAX_ROW_COUNT).map((row, index) => (
-            <RankedPlate key={index} row={row} isLarge={isLarge} />
+            <RankedRow key={index} row={row} isLarge={isLarge} />
           ))}
           {facts.map((fact) => (
-            <FactPlate key={fact.icon} {...fact} />
+            <FactRow key={fact.icon} {...fact} />
           ))}
           {rows.length > MAX_ROW_COUNT && (
             <AppText {...TEXT_PROPS} variant="small" align="center">

@@ -38,7 +38,7 @@ export function SharePreview({ title, content, actions }: SharePreviewProps): Re
     setIsSharing(true);
     share()
       .catch((error: unknown) => {
-        logger.error('Sharing failed', error);
+        logger.error('sharePicture or shareText failed', error);
         const action = { label: translate('common.tryAgain'), onPress: () => runShare(share) };
         showToast({ message: translate('share.failed'), action });
       })

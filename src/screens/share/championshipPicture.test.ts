@@ -13,9 +13,10 @@ function listRows(format, fixtureCount) {
     championship,
     progress: getProgress(builder, championship),
     roster: createRoster(entrants, []),
+    game,
     gameName: game.name,
   };
-  return createChampionshipPicture(view, game).rows.map(({ rank, name, value }) =>
+  return createChampionshipPicture(view).rows.map(({ rank, name, value }) =>
     `${rank} ${name} ${value}`.trim(),
   );
 }
@@ -37,6 +38,6 @@ test('a finished knockout shows its podium', () => {
   ]);
 });
 
-test('nobody is ranked before the first result', () => {
+test('has no rows before the first result', () => {
   expect(listRows({ kind: 'round_robin', isDouble: false }, 0)).toEqual([]);
 });

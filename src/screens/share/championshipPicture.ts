@@ -1,5 +1,4 @@
 import { getChampionIds, type ChampionshipView } from '../../domain/championship/progress';
-import type { PlayableGame } from '../../domain/games/templates';
 import { getProfile } from '../../domain/roster/profiles';
 import {
   describeFormat,
@@ -41,11 +40,8 @@ function listEntrantRows(view: ChampionshipView): EntrantRow[] {
     .sort((first, second) => first.rank - second.rank);
 }
 
-export function createChampionshipPicture(
-  view: ChampionshipView,
-  game: PlayableGame | undefined,
-): PictureContent {
-  const { championship, progress, roster, gameName } = view;
+export function createChampionshipPicture(view: ChampionshipView): PictureContent {
+  const { championship, progress, roster, game, gameName } = view;
   const isDecided = getChampionIds(progress).length > 0;
   return {
     game,

@@ -1,12 +1,7 @@
+import type { IconName } from '../../components/Icon';
 import type { PlayableGame } from '../../domain/games/templates';
 import type { PlayerProfile } from '../../domain/roster/profiles';
-import type { IconName } from '../../components/Icon';
-import { sumBy } from '../../domain/sumBy';
-import { formatNameList, formatNumber } from '../../formatters/format';
-import { getSubjectValues } from '../../formatters/profileText';
 import { translate } from '../../translations/translate';
-
-const MAX_LEADER_NAME_COUNT = 3;
 
 export interface PictureRow {
   rank: number;
@@ -23,7 +18,7 @@ export interface PictureFact {
   detail: string;
 }
 
-/** What a picture shows, and what its text says. */
+/** The content of a shared picture, and of its text version. */
 export interface PictureContent {
   /** Gives the picture its cover. */
   game: PlayableGame | undefined;
@@ -32,16 +27,6 @@ export interface PictureContent {
   subtitle: string;
   rows: PictureRow[];
   facts?: PictureFact[];
-}
-
-/** For example "Ana leads". */
-export function describeLeaders(rows: readonly PictureRow[]): string {
-  const leaders = rows.filter(({ rank }) => rank === 1);
-  const names = leaders.map(({ name }) => name);
-  const count = sumBy(leaders, (leader) => getSubjectValues(leader).count);
-  return names.length > MAX_LEADER_NAME_COUNT
-    ? translate('share.tiedLead', { total: formatNumber(names.length) })
-    : translate('share.leads', { count, names: formatNameList(names) });
 }
 
 export function createShareText({

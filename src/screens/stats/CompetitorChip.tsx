@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { AvatarStack } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
+import { createCompetitorOption } from '../../containers/competitorOption';
 import { sortByName } from '../../domain/names';
 import { getCompetitorId } from '../../domain/records/match';
 import { getProfile, type Profile } from '../../domain/roster/profiles';
@@ -40,11 +41,7 @@ function CompetitorSheet({
   return (
     <PickerSheet
       title={translate('stats.filters.pickCompetitor')}
-      options={competitors.map(({ id, name, members }) => ({
-        value: id,
-        label: name,
-        leading: <AvatarStack members={members} maxCount={3} />,
-      }))}
+      options={competitors.map(createCompetitorOption)}
       selectedValue={profile.id}
       onSelect={onChange}
       onClose={onClose}

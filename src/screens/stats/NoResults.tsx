@@ -25,11 +25,15 @@ export function NoResults({
     return (
       <EmptyState
         icon="podium"
-        title={translate(`stats.noResults.${isTeams ? 'onlyIndividualTitle' : 'onlyTeamsTitle'}`)}
+        title={translate(
+          isTeams ? 'stats.noResults.onlyIndividualTitle' : 'stats.noResults.onlyTeamsTitle',
+        )}
         message={translate('stats.noResults.otherRanking')}
       >
         <Button
-          label={translate(`stats.noResults.${isTeams ? 'showIndividual' : 'showTeams'}`)}
+          label={translate(
+            isTeams ? 'stats.noResults.showIndividual' : 'stats.noResults.showTeams',
+          )}
           onPress={() => onChange({ mode: isTeams ? 'individual' : 'teams' })}
         />
       </EmptyState>

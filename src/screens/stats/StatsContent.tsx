@@ -2,14 +2,14 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { CONTENT_PADDING } from '../../components/ScrollContent';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
+import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { useAppNavigation } from '../../navigation/routes';
 import { describeFilters } from '../../reports/stats/statsReport';
 import { translate } from '../../translations/translate';
-import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { NoResults } from './NoResults';
 import { OverviewCards } from './overview/OverviewCards';
 import { Rankings } from './rankings/Rankings';
-import { chooseCompetitor, type ChangeSelection } from './selection';
+import { getCompetitorSelection, type ChangeSelection } from './selection';
 import { StatsFilters } from './StatsFilters';
 import type { Stats } from './useStats';
 import { YearInReviewRow } from './YearInReviewRow';
@@ -51,7 +51,7 @@ export function StatsContent({ stats, onChange }: StatsContentProps): ReactEleme
   }
 
   function openOverview(id: string): void {
-    onChange({ view: 'overview', ...chooseCompetitor(source.roster, id) });
+    onChange({ view: 'overview', ...getCompetitorSelection(source.roster, id) });
   }
 
   return (

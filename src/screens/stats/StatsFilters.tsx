@@ -5,16 +5,16 @@ import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { WrappingRow } from '../../components/layout';
 import type { SegmentOption } from '../../components/SegmentedControl';
+import { FilterChip } from '../../containers/FilterChip';
+import { PeriodChip } from '../../containers/PeriodChip';
 import { sortByName } from '../../domain/names';
 import { shortenGameName } from '../../formatters/statsText';
 import { translate } from '../../translations/translate';
-import { FilterChip } from '../../containers/FilterChip';
-import { PeriodChip } from '../../containers/PeriodChip';
 import { CompetitorChip } from './CompetitorChip';
-import { chooseCompetitor, type ChangeSelection } from './selection';
+import { getCompetitorSelection, type ChangeSelection } from './selection';
 import type { Stats } from './useStats';
 
-function listModeOptions(): SegmentOption<'individual' | 'teams'>[] {
+function listRankingModeOptions(): SegmentOption<'individual' | 'teams'>[] {
   return [
     { value: 'individual', label: translate('stats.rankings.individual') },
     { value: 'teams', label: translate('stats.rankings.teams') },
@@ -39,12 +39,12 @@ export function StatsFilters({ stats, onChange }: StatsFiltersProps): ReactEleme
         <CompetitorChip
           source={source}
           profile={profile}
-          onChange={(id) => onChange(chooseCompetitor(roster, id))}
+          onChange={(id) => onChange(getCompetitorSelection(roster, id))}
         />
       ) : (
         <FilterChip
           title={translate('stats.rankings.show')}
-          options={listModeOptions()}
+          options={listRankingModeOptions()}
           value={selection.mode}
           onChange={(mode) => onChange({ mode })}
         />

@@ -30,7 +30,7 @@ export function hasFilter({ gameId, championshipId, period }: StatsSelection): b
 }
 
 /** The rankings open on the kind of competitor that the overview shows. */
-export function chooseCompetitor(
+export function getCompetitorSelection(
   roster: Roster,
   competitorId: string,
 ): Pick<StatsSelection, 'competitorId' | 'mode'> {
@@ -77,7 +77,7 @@ export function createSelection(
 ): StatsSelection {
   return {
     ...CLEARED_FILTERS,
-    ...chooseCompetitor(
+    ...getCompetitorSelection(
       source.roster,
       competitorId ?? findLeaderId(source, championshipId ?? null),
     ),
@@ -88,7 +88,7 @@ export function createSelection(
   };
 }
 
-/** Returns what is on screen: `selection` after merges and deletions, without what its view ignores. */
+/** Applies merges and deletions to `selection`, and resets the options that its view ignores. */
 export function resolveSelection(
   selection: StatsSelection,
   source: StatisticsSource,
@@ -108,7 +108,7 @@ export function resolveSelection(
     ...selection,
     competitorId,
     championshipId,
-    ...(isOverview && chooseCompetitor(roster, competitorId)),
+    ...(isOverview && getCompetitorSelection(roster, competitorId)),
     includesTeamMatches: includesTeamMatches && !isOverview && selection.mode === 'individual',
   };
 }

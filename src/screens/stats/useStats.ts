@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
+import { useNow } from '../../containers/useNow';
 import { getPeriodRange, type TimeRange } from '../../domain/periods';
 import { getProfile } from '../../domain/roster/profiles';
 import { rankByRating, rankWithTeamMatches } from '../../domain/statistics/rankings';
 import { computeRatings } from '../../domain/statistics/ratings';
 import { computeStatistics } from '../../domain/statistics/statistics';
 import { computeTeamPlay } from '../../domain/statistics/teamPlay';
+import { getGameTitle } from '../../formatters/gameTitle';
 import type { TabParams } from '../../navigation/routes';
 import type { StatsReportData } from '../../reports/stats/reportData';
 import type { StatisticsSource } from '../../store/stats/statsSelectors';
-import { translate } from '../../translations/translate';
-import { useNow } from '../../containers/useNow';
 import {
   createSelection,
   resolveSelection,
@@ -17,13 +17,13 @@ import {
   type StatsSelection,
 } from './selection';
 
-/** What the Stats tab and its report show. */
+/** The data of the Stats tab and its report. */
 export interface Stats extends StatsReportData {
   source: StatisticsSource;
   selection: StatsSelection;
 }
 
-/** Starts again from `params` each time another screen navigates here with new ones. */
+/** Resets to `params` each time another screen navigates here with new ones. */
 function useSelection(
   source: StatisticsSource,
   params: TabParams['Stats'],
@@ -90,7 +90,7 @@ export function useStats(
     championshipName: source.championships.find(({ id }) => id === championshipId)?.name,
     now,
     profile: getProfile(roster, competitorId),
-    getGameName: (id) => gamesById.get(id)?.name ?? translate('matches.unknownGame'),
+    getGameName: (id) => getGameTitle(gamesById.get(id)),
   };
   return [stats, changeSelection];
 }

@@ -29,11 +29,11 @@ const Frame = styled(Card)<{ $isPlayable: boolean }>`
   border-color: ${({ theme, $isPlayable }) => theme.colors[$isPlayable ? 'accent' : 'border']};
 `;
 
-const Control = styled(Touchable)`
+const FixtureButton = styled(Touchable)`
   flex: 1;
 `;
 
-const Line = styled(Row)<{ $isWinner?: boolean }>`
+const SideRow = styled(Row)<{ $isWinner?: boolean }>`
   flex: 1;
   padding: 0 8px 0 4px;
   background-color: ${({ theme, $isWinner }) => theme.colors[$isWinner ? 'accentTint' : 'surface']};
@@ -44,7 +44,7 @@ const Seed = styled(AppText)`
 `;
 
 // Centered on the top border, so that the card keeps its fixed height.
-const Note = styled.View`
+const NoteBadge = styled.View`
   position: absolute;
   top: -8px;
   right: 10px;
@@ -53,25 +53,26 @@ const Note = styled.View`
   background-color: ${({ theme }) => theme.colors.accentTint};
 `;
 
-interface EntrantLineProps {
+interface EntrantRowProps {
   view: ChampionshipView;
   entrantId: string | null;
-  /** Who played, if the entrant has replaced them since. */
+  /** The competitor that played the match, if `entrantId` has replaced it since. */
   playedId?: string;
   total?: number | null;
   outcome?: 'won' | 'lost';
 }
 
-function EntrantLine({
+function EntrantRow({
   view,
   entrantId,
   playedId,
   total = null,
   outcome,
-}: EntrantLineProps): ReactElement {
-  const shownId = playedId ?? entrantId;
+}: EntrantRowProps): ReactElement {
+  const displayedId = playedId ?? entrantId;
   const { roster, progress } = view;
-  const seedIndex = entrantId === null ? -1 : (progress.bracket?.seedIds.indexOf(entrantId) ?? -1);
+  const seedIds = progress.bracket?.seedIds ?? [];
+  const isSeeded = entrantId !== null && seedIds.includes(entrantId);
   const isMuted = entrantId === null || outcome === 'lost';
   const textProps = {
     ...TEXT_PROPS,
@@ -79,14 +80,14 @@ function EntrantLine({
     weight: isMuted ? 'regular' : 'semibold',
   } as const;
   return (
-    <Line $gap={5} $isWinner={outcome === 'won'}>
+    <SideRow $gap={5} $isWinner={outcome === 'won'}>
       <Seed {...TEXT_PROPS} size={12} color="textMuted" align="right" isNumeric>
-        {seedIndex >= 0 ? seedIndex + 1 : ''}
+        {isSeeded && formatNumber(seedIds.indexOf(entrantId) + 1)}
       </Seed>
-      {shownId !== null && <ColorDot $color={getProfile(roster, shownId).color} />}
+      {displayedId !== null && <ColorDot $color={getProfile(roster, displayedId).color} />}
       <Fill>
         <AppText {...textProps} numberOfLines={2}>
-          {getEntrantName(roster, shownId)}
+          {getEntrantName(roster, displayedId)}
         </AppText>
       </Fill>
       {total !== null && (
@@ -95,7 +96,7 @@ function EntrantLine({
         </AppText>
       )}
       {total === null && outcome === 'won' && <Icon name="crown" size={16} color="accent" />}
-    </Line>
+    </SideRow>
   );
 }
 
@@ -108,29 +109,29 @@ interface BracketCardProps {
 /** Fills its parent. */
 export function BracketCard({ view, node, onPress }: BracketCardProps): ReactElement {
   if (node.kind === 'bye') {
-    const bye = translate('championships.bye');
+    const byeLabel = translate('championships.bye');
     const name = getEntrantName(view.roster, node.entrantId);
     return (
-      <Frame $isPlayable={false} accessible aria-label={`${name}, ${bye}`}>
-        <EntrantLine view={view} entrantId={node.entrantId} />
+      <Frame $isPlayable={false} accessible aria-label={`${name}, ${byeLabel}`}>
+        <EntrantRow view={view} entrantId={node.entrantId} />
         <Divider />
-        <Line $gap={5}>
+        <SideRow $gap={5}>
           <Seed />
           <AppText {...TEXT_PROPS} color="textMuted">
-            {bye}
+            {byeLabel}
           </AppText>
-        </Line>
+        </SideRow>
       </Frame>
     );
   }
 
   const { fixture } = node;
   const note = joinDetails(isPlayable(fixture) && describeTable(fixture), getFixtureNote(fixture));
-  const renderLine = (index: 0 | 1): ReactElement => {
+  const renderSide = (index: 0 | 1): ReactElement => {
     const entrantId = fixture.entrantIds[index];
     const outcome = fixture.winnerIds.some((id) => id === entrantId) ? 'won' : 'lost';
     return (
-      <EntrantLine
+      <EntrantRow
         view={view}
         entrantId={entrantId}
         playedId={fixture.lineups[index][0]}
@@ -140,23 +141,23 @@ export function BracketCard({ view, node, onPress }: BracketCardProps): ReactEle
     );
   };
   return (
-    <Control
+    <FixtureButton
       aria-label={`${describeStage(fixture.stage)}: ${describeFixture(view.roster, fixture)}`}
       aria-disabled={fixture.status === 'waiting'}
       onPress={() => onPress(fixture)}
     >
       <Frame $isPlayable={isPlayable(fixture)}>
-        {renderLine(0)}
+        {renderSide(0)}
         <Divider />
-        {renderLine(1)}
+        {renderSide(1)}
       </Frame>
       {!!note && (
-        <Note>
+        <NoteBadge>
           <AppText variant="caption" weight="semibold" color="accent" maxFontSizeMultiplier={1.2}>
             {note}
           </AppText>
-        </Note>
+        </NoteBadge>
       )}
-    </Control>
+    </FixtureButton>
   );
 }

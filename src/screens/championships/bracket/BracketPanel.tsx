@@ -8,10 +8,10 @@ import { Row } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
+import { useSyncRefreshControl } from '../../../containers/sync/useSyncRefreshControl';
 import type { Bracket, BracketColumn } from '../../../domain/championship/bracket';
 import { describeStage } from '../../../formatters/championshipText';
 import { translate } from '../../../translations/translate';
-import { useSyncRefreshControl } from '../../../containers/sync/useSyncRefreshControl';
 import { FixtureCard } from '../fixtures/FixtureCard';
 import type { PanelProps } from '../panelProps';
 import { BracketCard, MAX_BRACKET_FONT_SCALE } from './BracketCard';
@@ -57,6 +57,13 @@ function hasUnplayedFixture({ nodes }: BracketColumn): boolean {
   return nodes.some((node) => node.kind === 'fixture' && node.fixture.status !== 'finished');
 }
 
+/** The first column with an unplayed fixture, or an earlier one if the rest would not fill the screen. */
+function getDefaultColumnIndex(columns: readonly BracketColumn[], visibleCount: number): number {
+  const maxIndex = columns.length - visibleCount;
+  const unplayedIndex = columns.findIndex(hasUnplayedFixture);
+  return unplayedIndex === -1 ? maxIndex : Math.min(unplayedIndex, maxIndex);
+}
+
 /** Sizes the cards so that a whole number of columns fills the screen. */
 function useBracketLayout(columnCount: number): {
   visibleCount: number;
@@ -87,10 +94,7 @@ export function BracketPanel({
   const { visibleCount, cardSize } = useBracketLayout(columns.length);
   const refreshControl = useSyncRefreshControl();
   const [chosenIndex, setChosenIndex] = useState<number>();
-  const currentIndex = columns.findIndex(hasUnplayedFixture);
-  const firstIndex =
-    chosenIndex ??
-    Math.min(currentIndex < 0 ? Infinity : currentIndex, columns.length - visibleCount);
+  const firstIndex = chosenIndex ?? getDefaultColumnIndex(columns, visibleCount);
   const isAbbreviated = columns.length - visibleCount > 1;
 
   return (

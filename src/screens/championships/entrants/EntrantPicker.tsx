@@ -1,15 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { AvatarStack } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
+import { createCompetitorOption } from '../../../containers/competitorOption';
+import { useSelectableCompetitors } from '../../../containers/useSelectableCompetitors';
 import { canEnter } from '../../../domain/championship/entrantEdits';
 import type { ChampionshipView } from '../../../domain/championship/progress';
 import { getProfile } from '../../../domain/roster/profiles';
 import { PickerSheet } from '../../../modals/PickerSheet';
-import { useAppSelector } from '../../../store/hooks';
-import {
-  selectSelectablePlayers,
-  selectSelectableTeams,
-} from '../../../store/records/recordSelectors';
 import { translate } from '../../../translations/translate';
 import { NameListSheet } from './NameListSheet';
 
@@ -17,14 +13,14 @@ interface EntrantPickerProps {
   view: ChampionshipView;
   title: string;
   maxCount: number;
-  /** The entrant that leaves, whose players may be in the team that comes. */
+  /** The entrant to replace, whose players may be in the replacing team. */
   replacedId?: string;
   onPick: (entrantIds: string[]) => void;
   /** Also called before `onPick`. */
   onClose: () => void;
 }
 
-/** Picks someone who can still enter, or takes new names. */
+/** Picks a competitor that is not entered yet, or takes a list of new names. */
 export function EntrantPicker({
   view: { championship, progress, roster },
   title,
@@ -35,10 +31,9 @@ export function EntrantPicker({
 }: EntrantPickerProps): ReactElement {
   const { mode } = championship;
   const { activeIds, holderIdById } = progress.entrants;
-  const records = useAppSelector((state) =>
-    mode === 'teams' ? selectSelectableTeams(state) : selectSelectablePlayers(state),
+  const candidates = useSelectableCompetitors(mode).filter(({ id }) =>
+    canEnter(progress, id, replacedId),
   );
-  const candidates = records.filter(({ id }) => canEnter(progress, id, replacedId));
   const [isTyping, setIsTyping] = useState(candidates.length === 0);
 
   if (isTyping) {
@@ -56,11 +51,7 @@ export function EntrantPicker({
   return (
     <PickerSheet
       title={title}
-      options={candidates.map(({ id, name }) => ({
-        value: id,
-        label: name,
-        leading: <AvatarStack members={getProfile(roster, id).members} maxCount={3} />,
-      }))}
+      options={candidates.map(({ id }) => createCompetitorOption(getProfile(roster, id)))}
       footer={
         <Button
           variant="secondary"

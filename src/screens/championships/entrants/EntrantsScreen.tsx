@@ -1,18 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { AvatarStack } from '../../../components/Avatar';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useShowToast } from '../../../components/Toast';
 import { AppScreen } from '../../../containers/AppScreen';
 import { countOpenSlots, hasEnteredPlayer } from '../../../domain/championship/entrantEdits';
-import type { EntrantSlot } from '../../../domain/championship/entrants';
 import type { ChampionshipView } from '../../../domain/championship/progress';
-import { getProfile } from '../../../domain/roster/profiles';
-import type { Roster } from '../../../domain/roster/roster';
 import { getEntrantName } from '../../../formatters/championshipText';
 import { joinDetails } from '../../../formatters/format';
 import { MenuSheet, type MenuItem } from '../../../modals/MenuSheet';
@@ -25,47 +18,15 @@ import {
 import { useAppDispatch } from '../../../store/hooks';
 import { translate } from '../../../translations/translate';
 import { ChampionshipLoader } from '../ChampionshipLoader';
-import { ReplaceSheet, WithdrawSheet } from './EntrantChangeSheets';
 import { EntrantPicker } from './EntrantPicker';
+import { EntrantRow } from './EntrantRow';
+import { ReplaceSheet } from './ReplaceSheet';
+import { WithdrawSheet } from './WithdrawSheet';
 
 type OpenSheet =
   | { kind: 'add' }
   | { kind: 'menu' | 'withdraw' | 'pickReplacement'; entrantId: string }
   | { kind: 'replace'; entrantId: string; replacementId: string };
-
-interface EntrantRowProps {
-  slot: EntrantSlot;
-  roster: Roster;
-  onPress: () => void;
-}
-
-function EntrantRow({ slot, roster, onPress }: EntrantRowProps): ReactElement {
-  const { name, members } = getProfile(roster, slot.holderId);
-  const withdrawnLabel = slot.isWithdrawn && translate('championships.entrants.withdrawn');
-  const subtitle = joinDetails(
-    slot.isLate && translate('championships.entrants.late'),
-    slot.replacedId &&
-      translate('championships.entrants.replaced', {
-        name: getEntrantName(roster, slot.replacedId),
-      }),
-  );
-  return (
-    <ListRow
-      title={name}
-      titleColor={slot.isWithdrawn ? 'textSecondary' : undefined}
-      subtitle={subtitle}
-      accessibilityLabel={[name, subtitle, withdrawnLabel].filter(Boolean).join(', ')}
-      leading={<AvatarStack members={members} maxCount={2} />}
-      trailing={
-        <>
-          {withdrawnLabel && <Badge tone="neutral" label={withdrawnLabel} />}
-          <Icon name="dots-vertical" color="textMuted" />
-        </>
-      }
-      onPress={onPress}
-    />
-  );
-}
 
 function LoadedEntrants({ view }: { view: ChampionshipView }): ReactElement {
   const { championship, progress, roster } = view;
@@ -100,7 +61,9 @@ function LoadedEntrants({ view }: { view: ChampionshipView }): ReactElement {
       icon: 'account-arrow-left-outline',
       label: translate('championships.entrants.reinstate'),
       description: translate(
-        `championships.entrants.${progress.draw ? 'reinstateDrawn' : 'reinstate'}Description`,
+        progress.draw
+          ? 'championships.entrants.reinstateDrawnDescription'
+          : 'championships.entrants.reinstateDescription',
       ),
       onPress: () => dispatch(reinstateInChampionship(championship.id, entrantId)),
     };
@@ -172,10 +135,10 @@ function LoadedEntrants({ view }: { view: ChampionshipView }): ReactElement {
           })}
           maxCount={1}
           replacedId={sheet.entrantId}
-          onPick={([replacementId]) =>
-            replacementId &&
-            setSheet({ kind: 'replace', entrantId: sheet.entrantId, replacementId })
-          }
+          onPick={([replacementId]) => {
+            if (replacementId)
+              setSheet({ kind: 'replace', entrantId: sheet.entrantId, replacementId });
+          }}
           onClose={closeSheet}
         />
       )}

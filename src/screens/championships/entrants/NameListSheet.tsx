@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -61,9 +61,9 @@ interface NameListSheetProps {
   /** Lets a list of pairs switch from players to teams. */
   canSwitchToTeams?: boolean;
   enteredIds: readonly string[];
-  /** Those of `enteredIds` whose players cannot be in another team. All of them by default. */
+  /** The subset of `enteredIds` whose players cannot be in another team. Defaults to all. */
   playingIds?: readonly string[];
-  /** How many more entrants fit. */
+  /** The maximum number of entrants to add. */
   maxCount: number;
   onAdd: (entrantIds: string[], mode: MatchMode) => void;
   /** Also called before `onAdd`. */
@@ -72,24 +72,24 @@ interface NameListSheetProps {
 
 /** Takes one entrant per line, previews which are new, and creates those. */
 export function NameListSheet({
+  mode: initialMode,
   canSwitchToTeams = false,
   enteredIds,
   playingIds,
   maxCount,
   onAdd,
   onClose,
-  ...props
 }: NameListSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const roster = useAppSelector(selectResolvedRoster);
   const [text, setText] = useState('');
   const [hasTriedToAdd, setHasTriedToAdd] = useState(false);
-  const mode = canSwitchToTeams && hasTeamLine(text, roster) ? 'teams' : props.mode;
+  const mode = canSwitchToTeams && hasTeamLine(text, roster) ? 'teams' : initialMode;
   const lines = parseEntrantLines(text, mode, roster, enteredIds, playingIds);
   const invalidLines = lines.filter(({ problem }) => problem);
   const validLines = lines.filter(({ problem }) => !problem);
   const addedLines = validLines.filter(({ isEntered }) => !isEntered);
-  const newCounts = joinDetails(
+  const newCountsText = joinDetails(
     mode === 'teams' &&
       translate('championships.names.newTeamCount', {
         count: addedLines.filter(({ id }) => id === undefined).length,
@@ -99,7 +99,7 @@ export function NameListSheet({
     }),
   );
 
-  function getError(): string | undefined {
+  function findError(): string | undefined {
     if (invalidLines.length > 0) return translate('championships.names.fixLines');
     if (addedLines.length === 0) return translate('championships.names.empty');
     if (addedLines.length <= maxCount) return undefined;
@@ -113,7 +113,7 @@ export function NameListSheet({
 
   function submitLines(): void {
     setHasTriedToAdd(true);
-    if (!getError()) addEntrants();
+    if (!findError()) addEntrants();
   }
 
   return (
@@ -123,7 +123,7 @@ export function NameListSheet({
       onClose={onClose}
       footer={
         <>
-          <FieldError message={hasTriedToAdd ? getError() : undefined} />
+          <FieldError message={hasTriedToAdd ? findError() : undefined} />
           <Button
             label={
               addedLines.length > 0
@@ -151,7 +151,7 @@ export function NameListSheet({
       {lines.length > 0 && (
         <>
           <AppText role="heading" variant="label">
-            {newCounts}
+            {newCountsText}
           </AppText>
           <ListCard>
             {[...invalidLines, ...validLines]

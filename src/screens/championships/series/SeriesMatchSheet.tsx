@@ -11,6 +11,7 @@ import { MIN_SERIES_PARTICIPANT_COUNT } from '../../../domain/championship/serie
 import { MAX_PARTICIPANT_COUNT } from '../../../domain/limits';
 import { getCompetitorId } from '../../../domain/records/match';
 import { getProfile } from '../../../domain/roster/profiles';
+import { toggleId } from '../../../domain/toggleId';
 import { Sheet } from '../../../modals/Sheet';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -18,7 +19,6 @@ import { addChampionshipMatch } from '../../../store/championships/championshipT
 import { useAppDispatch } from '../../../store/hooks';
 import { translate } from '../../../translations/translate';
 import { CheckboxIcon } from '../CheckboxIcon';
-import { toggleId } from '../toggleId';
 
 interface SeriesMatchSheetProps {
   view: ChampionshipView;
@@ -37,7 +37,7 @@ export function SeriesMatchSheet({
     ...new Set(ids.map((id) => getEntrantKey(progress.entrants, id))),
   ];
   const entrantIds = resolveUniqueIds(progress.entrants.activeIds);
-  // The same people usually play several matches in an evening.
+  // Defaults to the previous match's participants, who usually play the next one too.
   const [seatedIds, setSeatedIds] = useState(() => {
     const lastSeating = progress.series?.matches[0]?.participants.map(getCompetitorId);
     if (lastSeating) return resolveUniqueIds(lastSeating).filter((id) => entrantIds.includes(id));

@@ -27,7 +27,8 @@ export function EditChampionshipSheet({
   const dispatch = useAppDispatch();
   // Holds only what the user changed, so that saving keeps another device's edits.
   const [changes, setChanges] = useState<ChampionshipSettings>({});
-  const addChanges = (added: ChampionshipSettings): void => setChanges({ ...changes, ...added });
+  const addChanges = (newChanges: ChampionshipSettings): void =>
+    setChanges({ ...changes, ...newChanges });
   const { name, scoring, format } = { ...championship, ...changes };
   const parsedName = championshipNameSchema.safeParse(name);
 

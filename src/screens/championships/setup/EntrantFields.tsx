@@ -3,26 +3,23 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { CompetitorPicker } from '../../../containers/CompetitorPicker';
+import { listModeOptions } from '../../../containers/modeOptions';
+import { useSelectableCompetitors } from '../../../containers/useSelectableCompetitors';
 import type { IntegerRange } from '../../../domain/championship/setup';
 import { hasCommonPlayer } from '../../../domain/match/seating';
 import { MAX_STORED_ENTRANT_COUNT } from '../../../domain/records/championship';
 import type { MatchMode } from '../../../domain/records/match';
 import { useAppSelector } from '../../../store/hooks';
-import {
-  selectRoster,
-  selectSelectablePlayers,
-  selectSelectableTeams,
-} from '../../../store/records/recordSelectors';
+import { selectRoster } from '../../../store/records/recordSelectors';
 import { translate } from '../../../translations/translate';
-import { CompetitorPicker } from '../../../containers/CompetitorPicker';
-import { listModeOptions } from '../../../containers/modeOptions';
 import { NameListSheet } from '../entrants/NameListSheet';
 
 interface EntrantFieldsProps {
   mode: MatchMode;
   allowsTeams: boolean;
   entrantIds: readonly string[];
-  /** The limits of the chosen format. The list itself takes as many as any format does. */
+  /** The limits of the chosen format. The list itself takes up to `MAX_STORED_ENTRANT_COUNT`. */
   range: IntegerRange;
   onChangeMode: (mode: MatchMode) => void;
   onChange: (entrantIds: string[], mode: MatchMode) => void;
@@ -37,9 +34,7 @@ export function EntrantFields({
   onChange,
 }: EntrantFieldsProps): ReactElement {
   const roster = useAppSelector(selectRoster);
-  const candidates = useAppSelector((state) =>
-    mode === 'teams' ? selectSelectableTeams(state) : selectSelectablePlayers(state),
-  );
+  const candidates = useSelectableCompetitors(mode);
   const [isTyping, setIsTyping] = useState(false);
   const canAddEveryone =
     candidates.length > entrantIds.length && candidates.length <= MAX_STORED_ENTRANT_COUNT;

@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { RadioMark } from '../../../components/RadioMark';
 import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
-import {
-  countBracketEntrants,
-  getGroupCountRange,
-  getQualifierRange,
-  getRoundCountRange,
-  type FormatOptions,
-} from '../../../domain/championship/setup';
 import { MIN_THIRD_PLACE_ENTRANT_COUNT } from '../../../domain/championship/bracket';
 import {
   countFixtures,
@@ -21,6 +14,13 @@ import {
   FORMAT_KINDS,
   getFormatModule,
 } from '../../../domain/championship/formats';
+import {
+  countBracketEntrants,
+  getGroupCountRange,
+  getQualifierRange,
+  getRoundCountRange,
+  type FormatOptions,
+} from '../../../domain/championship/setup';
 import { translate } from '../../../translations/translate';
 import { FORMAT_VIEWS } from '../formatViews';
 import { StepperRow } from './StepperRow';
@@ -42,7 +42,7 @@ export function FormatFields({
   const format = createFormat(options, entrantCount);
   const updateOptions = (changes: Partial<FormatOptions>): void =>
     onChange({ ...options, ...changes });
-  const offersThirdPlace =
+  const canHaveThirdPlaceMatch =
     countBracketEntrants(format, entrantCount) >= MIN_THIRD_PLACE_ENTRANT_COUNT;
 
   return (
@@ -67,12 +67,7 @@ export function FormatFields({
                 disabled={isUnavailable}
                 accessibilityLabel={title}
                 leading={<IconTile name={FORMAT_VIEWS[kind].icon} />}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                    color={isSelected ? 'accent' : 'textMuted'}
-                  />
-                }
+                trailing={<RadioMark isChecked={isSelected} />}
                 onPress={() => updateOptions({ kind, roundCount: null })}
               />
             );
@@ -114,7 +109,7 @@ export function FormatFields({
           />
         </ListCard>
       )}
-      {offersThirdPlace && (
+      {canHaveThirdPlaceMatch && (
         <ListCard>
           <SwitchRow
             title={translate('championships.form.thirdPlace')}

@@ -5,6 +5,7 @@ import { announceMessage } from '../../../components/feedback';
 import { IconButton } from '../../../components/IconButton';
 import { Fill, Row } from '../../../components/layout';
 import type { IntegerRange } from '../../../domain/championship/setup';
+import { formatNumber } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 
 export const ControlRow = styled(Row)`
@@ -31,7 +32,7 @@ interface StepperRowProps {
 export function StepperRow({ label, value, range, onChange }: StepperRowProps): ReactElement {
   function changeValue(nextValue: number): void {
     onChange(nextValue);
-    announceMessage(`${label}, ${nextValue}`);
+    announceMessage(`${label}, ${formatNumber(nextValue)}`);
   }
 
   return (
@@ -48,7 +49,7 @@ export function StepperRow({ label, value, range, onChange }: StepperRowProps): 
           onPress={() => changeValue(value - 1)}
         />
         <Value variant="heading" align="center" isNumeric>
-          {value}
+          {formatNumber(value)}
         </Value>
         <IconButton
           icon="plus"

@@ -20,14 +20,14 @@ import type { ChampionshipView } from '../../../domain/championship/progress';
 import type { Championship } from '../../../domain/records/championship';
 import { getProfile } from '../../../domain/roster/profiles';
 import type { Roster } from '../../../domain/roster/roster';
+import { toggleId } from '../../../domain/toggleId';
+import { describeGroup, listEntrantNames } from '../../../formatters/championshipText';
+import { formatOrdinal, joinDetails } from '../../../formatters/format';
 import { Sheet } from '../../../modals/Sheet';
 import { updateDecisions } from '../../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../../store/hooks';
-import { describeGroup, listEntrantNames } from '../../../formatters/championshipText';
-import { formatOrdinal, joinDetails } from '../../../formatters/format';
 import { translate } from '../../../translations/translate';
 import { CheckboxIcon } from '../CheckboxIcon';
-import { toggleId } from '../toggleId';
 
 function describeTie(roster: Roster, { tiedIds, openSlotCount }: Qualification): string {
   const names = listEntrantNames(roster, tiedIds);
@@ -39,7 +39,7 @@ interface GroupSectionProps {
   qualification: Qualification;
   roster: Roster;
   pickedIds: readonly string[];
-  /** Empty while a tie is open. */
+  /** Empty while a tie is unresolved. */
   seedIds: readonly string[];
   onToggle: (entrantId: string) => void;
 }
@@ -121,11 +121,11 @@ export function QualifiersSheet({
     table,
     qualification: getQualification(table, qualifiersPerGroup),
   }));
-  const openTie = groups.find(
+  const unresolvedTie = groups.find(
     ({ qualification: { tiedIds, openSlotCount } }) =>
       tiedIds.filter((id) => pickedIds.includes(id)).length !== openSlotCount,
   )?.qualification;
-  const decisions = openTie ? null : decideQualifiers(tables, qualifiersPerGroup, pickedIds);
+  const decisions = unresolvedTie ? null : decideQualifiers(tables, qualifiersPerGroup, pickedIds);
 
   function saveDecisions(changes: Partial<Championship['decisions']>): void {
     onClose();
@@ -149,7 +149,9 @@ export function QualifiersSheet({
       footer={
         <>
           <FieldError
-            message={hasTriedToConfirm && openTie ? describeTie(roster, openTie) : undefined}
+            message={
+              hasTriedToConfirm && unresolvedTie ? describeTie(roster, unresolvedTie) : undefined
+            }
           />
           <Button
             label={translate(`championships.qualifiers.${isCorrection ? 'update' : 'confirm'}`)}

@@ -21,8 +21,15 @@ const MAX_FONT_SCALE = 1.4;
 const DIGIT_WIDTH = 10.4;
 const CELL_PADDING = 4;
 const COLLAPSED_NOTE_COUNT = 2;
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE };
+const HEADER_PROPS = {
+  ...TEXT_PROPS,
+  variant: 'small',
+  weight: 'semibold',
+  color: 'textSecondary',
+} as const;
 
-const Line = styled(Row)<{ $isHighlighted: boolean }>`
+const BodyRow = styled(Row)<{ $isHighlighted: boolean }>`
   min-height: 54px;
   padding: 6px 12px 6px 8px;
   border-top-width: 1px;
@@ -30,7 +37,7 @@ const Line = styled(Row)<{ $isHighlighted: boolean }>`
   background-color: ${({ theme, $isHighlighted }) => theme.colors[$isHighlighted ? 'accentTint' : 'surface']};
 `;
 
-const HeaderLine = styled(Row)`
+const HeaderRow = styled(Row)`
   padding: 10px 12px 10px 8px;
   background-color: ${({ theme }) => theme.colors.surfaceMuted};
 `;
@@ -42,7 +49,7 @@ const Notes = styled(Row)`
   border-color: ${({ theme }) => theme.colors.divider};
 `;
 
-const RecordRow = styled.View`
+const ResultSummaryRow = styled.View`
   flex-flow: row wrap;
   column-gap: 8px;
 `;
@@ -77,14 +84,14 @@ function TableNotes({ notes }: { notes: readonly string[] }): ReactElement {
 }
 
 /** The metrics that a narrow table shows under the name: "2W 0D 1L" and "210–139". */
-function RecordLine({ row }: { row: TableRow }): ReactElement {
+function ResultSummary({ row }: { row: TableRow }): ReactElement {
   const { winCount = 0, drawCount = 0, lossCount = 0, pointsFor = 0, pointsAgainst = 0 } = row;
   const texts = [
     translate('championships.table.record', { winCount, drawCount, lossCount }),
     formatScore([pointsFor, pointsAgainst]),
   ];
   return (
-    <RecordRow>
+    <ResultSummaryRow>
       {texts.map((text) => (
         <AppText
           key={text}
@@ -95,7 +102,7 @@ function RecordLine({ row }: { row: TableRow }): ReactElement {
           {text}
         </AppText>
       ))}
-    </RecordRow>
+    </ResultSummaryRow>
   );
 }
 
@@ -113,16 +120,9 @@ export function StandingsTable({
   const isCompact =
     compactColumns.length < columns.length && width / textScale < MIN_WIDTH_FOR_ALL_COLUMNS;
   const hasAvatars = width / textScale >= MIN_WIDTH_FOR_AVATARS;
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE };
-  const headerProps = {
-    ...textProps,
-    variant: 'small',
-    weight: 'semibold',
-    color: 'textSecondary',
-  } as const;
   const rankStyle = { width: 2.1 * DIGIT_WIDTH * textScale };
 
-  const cells = (isCompact ? compactColumns : columns).map((column) => {
+  const visibleColumns = (isCompact ? compactColumns : columns).map((column) => {
     const title = translate(`championships.table.short.${column}`);
     const texts = [title, ...rows.map((row) => formatCell(row, column))];
     const length = Math.max(isCompact ? 1 : 3, ...texts.map((text) => text.length));
@@ -131,28 +131,28 @@ export function StandingsTable({
 
   return (
     <Card>
-      <HeaderLine aria-hidden>
-        <AppText {...headerProps} align="center" isNumeric style={rankStyle}>
+      <HeaderRow aria-hidden>
+        <AppText {...HEADER_PROPS} align="center" isNumeric style={rankStyle}>
           {translate('championships.table.rank')}
         </AppText>
         <Fill>
-          <AppText {...headerProps}>
+          <AppText {...HEADER_PROPS}>
             {translate(`championships.entrant.${championship.mode}`)}
           </AppText>
         </Fill>
-        {cells.map(({ column, title, style }) => (
-          <AppText key={column} {...headerProps} align="right" isNumeric style={style}>
+        {visibleColumns.map(({ column, title, style }) => (
+          <AppText key={column} {...HEADER_PROPS} align="right" isNumeric style={style}>
             {title}
           </AppText>
         ))}
-      </HeaderLine>
+      </HeaderRow>
       {rows.map((row) => {
         const { name, members } = getProfile(roster, row.entrantId);
         const metrics = columns.map((column) =>
           translate(`championships.table.long.${column}`, { value: formatCell(row, column) }),
         );
         return (
-          <Line
+          <BodyRow
             key={row.entrantId}
             $isHighlighted={row.isHighlighted}
             accessible
@@ -165,18 +165,18 @@ export function StandingsTable({
               .filter(Boolean)
               .join(', ')}
           >
-            <AppText {...textProps} weight="bold" align="center" isNumeric style={rankStyle}>
+            <AppText {...TEXT_PROPS} weight="bold" align="center" isNumeric style={rankStyle}>
               {row.rankText}
             </AppText>
             {hasAvatars && <AvatarStack members={members} size={26} maxCount={2} />}
             <Fill>
-              <AppText {...textProps} variant="label" numberOfLines={2}>
+              <AppText {...TEXT_PROPS} variant="label" numberOfLines={2}>
                 {name}
               </AppText>
-              {isCompact && row.playedCount > 0 && <RecordLine row={row} />}
+              {isCompact && row.playedCount > 0 && <ResultSummary row={row} />}
               {!!row.statusText && (
                 <AppText
-                  {...textProps}
+                  {...TEXT_PROPS}
                   variant="caption"
                   weight="semibold"
                   color={row.isHighlighted ? 'accent' : 'textMuted'}
@@ -185,10 +185,10 @@ export function StandingsTable({
                 </AppText>
               )}
             </Fill>
-            {cells.map(({ column, style }) => (
+            {visibleColumns.map(({ column, style }) => (
               <AppText
                 key={column}
-                {...textProps}
+                {...TEXT_PROPS}
                 weight={column === columns.at(-1) ? 'bold' : 'regular'}
                 align="right"
                 isNumeric
@@ -197,7 +197,7 @@ export function StandingsTable({
                 {formatCell(row, column)}
               </AppText>
             ))}
-          </Line>
+          </BodyRow>
         );
       })}
       {notes.length > 0 && <TableNotes notes={notes} />}

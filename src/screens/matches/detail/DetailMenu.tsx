@@ -26,7 +26,7 @@ export function DetailMenu({
   const showToast = useShowToast();
 
   function reopenAndScore(): void {
-    // An earlier toast would undo a result that is gone.
+    // The Undo of an earlier toast would apply to a result that no longer exists.
     showToast(null);
     dispatch(updateMatch(match.id, (current, context) => reopenMatch(current, context.now)));
     navigation.replace('LiveMatch', { matchId: match.id });

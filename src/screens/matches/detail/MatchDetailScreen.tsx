@@ -11,18 +11,14 @@ import { AppScreen } from '../../../containers/AppScreen';
 import { ChampionshipLink } from '../../../containers/ChampionshipLink';
 import { useNow } from '../../../containers/useNow';
 import { changeMatchStart } from '../../../domain/match/edits';
-import { getEveningTally, isFromThisEvening } from '../../../domain/match/eveningTally';
 import { getParticipantCompetitor, isUnnamed } from '../../../domain/match/seating';
 import { moveToDay } from '../../../domain/periods';
 import { getPlayedRounds } from '../../../domain/records/match';
 import { formatDate, formatDuration, joinDetails } from '../../../formatters/format';
-import { describeEveningTally } from '../../../formatters/matchText';
-import { listResultRows } from '../../../formatters/resultRows';
 import { DateSheet } from '../../../modals/CalendarSheets';
 import { useAppNavigation, type StackScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { updateMatch, updateMatchFields } from '../../../store/matches/matchThunks';
-import { selectHistoryMatches } from '../../../store/records/matchSelectors';
 import { selectGamesById } from '../../../store/records/recordSelectors';
 import { getLanguageTag, translate } from '../../../translations/translate';
 import { MatchLoader, type MatchView } from '../MatchLoader';
@@ -32,24 +28,7 @@ import { DetailMenu } from './DetailMenu';
 import { NotesSheet } from './NotesSheet';
 import { ResultCard } from './ResultCard';
 import { ScoresSection } from './ScoresSection';
-
-/** The evening's tally in the order of the result's rows, if the match is part of it. */
-function useTallyText({ match, profiles }: MatchView, now: number): string | undefined {
-  const historyMatches = useAppSelector(selectHistoryMatches);
-  if (!isFromThisEvening(match, now)) return undefined;
-  const rows = listResultRows(match, profiles);
-  const participants = rows.flatMap((row) =>
-    match.participants.filter(({ key }) => key === row.key),
-  );
-  const tally = getEveningTally({ gameId: match.gameId, participants }, historyMatches, now);
-  const winCount = tally?.winCounts.reduce((sum, count) => sum + count) ?? 0;
-  // A tally of this match alone repeats the headline.
-  if (!tally || winCount <= match.winnerParticipantIds.length) return undefined;
-  return describeEveningTally(
-    tally,
-    rows.map(({ profile }) => profile),
-  );
-}
+import { useTallyText } from './useTallyText';
 
 function MatchDetail({ view }: { view: MatchView }): ReactElement {
   const { match, gameName, profiles } = view;
@@ -61,8 +40,10 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
   const [sheet, setSheet] = useState<'menu' | 'notes' | 'date' | 'result' | null>(null);
   const closeSheet = (): void => setSheet(null);
   const playedRounds = getPlayedRounds(match);
-  const scoredCount = playedRounds.filter(({ scores }) => Object.keys(scores).length > 0).length;
-  const hasChart = scoredCount > 1 && match.ruleSnapshot.scoreSheet.kind !== 'categories';
+  const scoredRoundCount = playedRounds.filter(
+    ({ scores }) => Object.keys(scores).length > 0,
+  ).length;
+  const hasChart = scoredRoundCount > 1 && match.ruleSnapshot.scoreSheet.kind !== 'categories';
   const hasUnnamedSide = match.participants.some((participant) =>
     isUnnamed(getParticipantCompetitor(participant, match.mode)),
   );
@@ -70,13 +51,10 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
 
   function changeDay(day: number): void {
     dispatch(
-      updateMatch(match.id, (current, context) =>
-        changeMatchStart(
-          current,
-          Math.min(moveToDay(current.startedAt, day), context.now),
-          context.now,
-        ),
-      ),
+      updateMatch(match.id, (current, context) => {
+        const startedAt = Math.min(moveToDay(current.startedAt, day), context.now);
+        return changeMatchStart(current, startedAt, context.now);
+      }),
     );
   }
 
@@ -113,7 +91,7 @@ function MatchDetail({ view }: { view: MatchView }): ReactElement {
       <MatchNotice match={match} />
       <ScrollContent>
         <ChampionshipLink match={match} />
-        <ResultCard game={game} match={match} profiles={profiles} remark={tallyText} />
+        <ResultCard game={game} match={match} profiles={profiles} tallyText={tallyText} />
         {hasUnnamedSide && (
           <Notice
             tone="info"

@@ -5,8 +5,9 @@ import { pressButton } from '../../../../tests/support/app';
 import { lightTheme } from '../../../theme/themes';
 import { NotesSheet } from './NotesSheet';
 
-test('saving untouched notes keeps what a sync has changed since', async () => {
-  const [onSave, onClose] = [jest.fn(), jest.fn()];
+test('saving unedited notes does not overwrite notes changed by a sync', async () => {
+  const onSave = jest.fn();
+  const onClose = jest.fn();
   const createSheet = (notes) => (
     <SafeAreaProvider>
       <ThemeProvider theme={lightTheme}>

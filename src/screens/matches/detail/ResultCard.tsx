@@ -15,7 +15,7 @@ import { describeWinners, describeWinningScore } from '../../../formatters/match
 import { listResultRows, type ResultRow } from '../../../formatters/resultRows';
 import { summarizeRules } from '../../../formatters/ruleText';
 
-const GROUND_STYLE = { padding: 16, gap: 14, borderRadius: 18, overflow: 'hidden' } as const;
+const CARD_STYLE = { padding: 16, gap: 14, borderRadius: 18, overflow: 'hidden' } as const;
 const MAX_LARGE_HEADLINE_LENGTH = 20;
 const MAX_HEADLINE_LENGTH = 40;
 // Above these, a word of the name would break in a narrow window.
@@ -28,7 +28,7 @@ const TopRow = styled.View`
   gap: 8px;
 `;
 
-const Corner = styled(Fill)`
+const RulesColumn = styled(Fill)`
   justify-content: space-between;
   gap: 4px;
 `;
@@ -40,7 +40,7 @@ const RowContainer = styled(Row)`
   overflow: hidden;
 `;
 
-const RowFill = styled.View<{ $isWinner: boolean }>`
+const RowBackground = styled.View<{ $isWinner: boolean }>`
   position: absolute;
   top: 0;
   right: 0;
@@ -61,7 +61,7 @@ function RankedRow({ row, isDense }: { row: ResultRow; isDense: boolean }): Reac
   const color = isWinner ? 'onLightFill' : 'onColor';
   return (
     <RowContainer accessible aria-label={row.accessibilityLabel}>
-      <RowFill $isWinner={isWinner} />
+      <RowBackground $isWinner={isWinner} />
       <Rank variant="label" color={color} align="center" isNumeric maxFontSizeMultiplier={1.3}>
         {formatNumber(row.rank)}
       </Rank>
@@ -92,16 +92,16 @@ interface ResultCardProps {
   game: PlayableGame | undefined;
   match: Match;
   profiles: readonly Profile[];
-  /** A further detail under the headline, such as the evening's tally. */
-  remark?: string;
+  /** The evening's tally, shown under the headline. */
+  tallyText?: string;
 }
 
 /** The outcome and the final totals, on the game's cover. */
-export function ResultCard({ game, match, profiles, remark }: ResultCardProps): ReactElement {
+export function ResultCard({ game, match, profiles, tallyText }: ResultCardProps): ReactElement {
   const isShort = useIsShortWindow();
   const hasWinner = match.winnerParticipantIds.length > 0;
   const headline = describeWinners(match, profiles);
-  const details = joinDetails(describeWinningScore(match), remark);
+  const details = joinDetails(describeWinningScore(match), tallyText);
   const rows = listResultRows(match, profiles);
   const isDense = rows.some(
     ({ profile, totalText }) =>
@@ -109,10 +109,10 @@ export function ResultCard({ game, match, profiles, remark }: ResultCardProps): 
       profile.name.split(' ').some((word) => word.length > MAX_LARGE_WORD_LENGTH),
   );
   return (
-    <GameCoverGround game={game} style={GROUND_STYLE}>
+    <GameCoverGround game={game} style={CARD_STYLE}>
       <Column $gap={2}>
         <TopRow>
-          <Corner>
+          <RulesColumn>
             <AppText variant="label" color="onColor" maxFontSizeMultiplier={1.4}>
               {summarizeRules(match.ruleSnapshot)}
             </AppText>
@@ -121,7 +121,7 @@ export function ResultCard({ game, match, profiles, remark }: ResultCardProps): 
               size={isShort ? 28 : 42}
               color={hasWinner ? 'trophy' : 'onColorSecondary'}
             />
-          </Corner>
+          </RulesColumn>
           <GameArtwork game={game} size={isShort ? 56 : 104} />
         </TopRow>
         <AppText

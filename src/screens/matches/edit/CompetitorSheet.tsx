@@ -23,7 +23,7 @@ import { usePlayerName } from '../new/usePlayerName';
 interface CompetitorSheetProps {
   title: string;
   match: Match;
-  /** The participant to replace, whose players are free to be picked. */
+  /** The participant to replace, whose players can be picked again. */
   replacedKey?: string;
   onPick: (competitor: Competitor) => void;
   /** Also called before `onPick`. */
@@ -42,26 +42,30 @@ export function CompetitorSheet({
   const roster = useAppSelector(selectRoster);
   const championship = useAppSelector((state) => selectMatchChampionship(state, match));
   const [hasConflict, setHasConflict] = useState(false);
-  const others = match.participants
+  const otherSides = match.participants
     .filter(({ key }) => key !== replacedKey)
     .map((participant) => getParticipantCompetitor(participant, match.mode));
-  const typedName = usePlayerName(others.flatMap(listPlayerIds).map((id) => resolveId(roster, id)));
+  const nameInput = usePlayerName(
+    otherSides.flatMap(listPlayerIds).map((id) => resolveId(roster, id)),
+  );
   const entrantIds =
     championship && listAllEntrantIds(championship).map((id) => resolveId(roster, id));
-  const isFree = (competitor: Competitor): boolean =>
-    !others.some((other) => hasPlayerOverlap(roster, other, competitor));
+  const isAvailable = (competitor: Competitor): boolean =>
+    !otherSides.some((other) => hasPlayerOverlap(roster, other, competitor));
 
   function isCandidate(id: string): boolean {
     const isReplaced = match.participants.some(
       ({ key, playerId }) => key === replacedKey && playerId === id,
     );
-    return !isReplaced && (entrantIds?.includes(id) ?? true) && isFree(getCompetitor(roster, id));
+    return (
+      !isReplaced && (entrantIds?.includes(id) ?? true) && isAvailable(getCompetitor(roster, id))
+    );
   }
 
   function pickCompetitor(id: string): void {
     // Read again, because `id` may have been created after this render.
     const competitor = getCompetitor(selectRoster(store.getState()), id);
-    if (!isFree(competitor)) {
+    if (!isAvailable(competitor)) {
       setHasConflict(true);
       return;
     }
@@ -71,9 +75,9 @@ export function CompetitorSheet({
 
   const hasCandidate = entrantIds?.some(isCandidate) ?? true;
   return (
-    <FormSheet title={title} isDirty={typedName.text.trim() !== ''} onClose={onClose}>
+    <FormSheet title={title} isDirty={nameInput.text.trim() !== ''} onClose={onClose}>
       {match.mode === 'individual' && !entrantIds && (
-        <PlayerNameField name={typedName} onAdd={pickCompetitor} />
+        <PlayerNameField input={nameInput} onAdd={pickCompetitor} />
       )}
       <FieldError message={hasConflict ? translate('matches.edit.playerOnTwoSides') : undefined} />
       {!hasCandidate && <Notice tone="neutral" message={translate('matches.edit.noEntrants')} />}

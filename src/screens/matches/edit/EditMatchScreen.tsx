@@ -26,8 +26,9 @@ function EditMatch({ view: { match, gameName } }: { view: MatchView }): ReactEle
   const isActive = match.status === 'active';
   const { winRule } = match.ruleSnapshot;
   const roundCount = countNamedRounds(match);
+  const isErrorVisible = status === 'rejected' && !draft.isValid;
 
-  // Leaves after the render in which `DiscardGuard` has let go.
+  // Navigates after the render that disables `DiscardGuard`, which would block `goBack`.
   useEffect(() => {
     if (status === 'saved') navigation.goBack();
   }, [navigation, status]);
@@ -55,13 +56,7 @@ function EditMatch({ view: { match, gameName } }: { view: MatchView }): ReactEle
       }
       footer={
         <>
-          <FieldError
-            message={
-              status === 'rejected' && !draft.isValid
-                ? translate('matches.edit.invalid')
-                : undefined
-            }
-          />
+          <FieldError message={isErrorVisible ? translate('matches.edit.invalid') : undefined} />
           <Button
             label={translate('matches.edit.save')}
             onPress={() => (draft.isValid ? saveDraft() : setStatus('rejected'))}

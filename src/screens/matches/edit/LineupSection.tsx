@@ -4,6 +4,7 @@ import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout';
 import { Section } from '../../../components/Section';
+import { useServices } from '../../../containers/ServicesContext';
 import type { Competitor } from '../../../domain/match/create';
 import {
   canAddParticipant,
@@ -16,9 +17,8 @@ import { getInitialTotal } from '../../../domain/match/startingTotals';
 import { getPlayedRounds, type Match } from '../../../domain/records/match';
 import { getCompetitorProfiles } from '../../../formatters/matchText';
 import { getTranslatedProfiles } from '../../../formatters/profileText';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
 import { selectRoster } from '../../../store/records/recordSelectors';
-import { createEditContext } from '../../../store/records/recordThunks';
 import { translate } from '../../../translations/translate';
 import { CompetitorSheet } from './CompetitorSheet';
 import { ParticipantMenu } from './ParticipantMenu';
@@ -37,7 +37,7 @@ interface LineupSectionProps {
 }
 
 export function LineupSection({ match, onEdit }: LineupSectionProps): ReactElement {
-  const dispatch = useAppDispatch();
+  const { createId } = useServices();
   const roster = useAppSelector(selectRoster);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -46,7 +46,8 @@ export function LineupSection({ match, onEdit }: LineupSectionProps): ReactEleme
   const keys = participants.map(({ key }) => key);
   const profiles = getTranslatedProfiles(roster, match);
   const dealer = getCurrentDealer(match);
-  const selected = participants.find(({ key }) => sheet && 'key' in sheet && key === sheet.key);
+  const selectedKey = sheet && 'key' in sheet ? sheet.key : undefined;
+  const selected = participants.find(({ key }) => key === selectedKey);
   const selectedProfile = selected && profiles[selected.seat];
 
   function moveSeat(fromSeat: number, toSeat: number): void {
@@ -54,18 +55,18 @@ export function LineupSection({ match, onEdit }: LineupSectionProps): ReactEleme
   }
 
   function addCompetitor(competitor: Competitor, startingTotal: number): void {
-    const id = dispatch(createEditContext()).createId();
-    onEdit({ kind: 'add', id, competitor, startingTotal });
+    onEdit({ kind: 'add', id: createId(), competitor, startingTotal });
   }
 
   function pickAddedCompetitor(competitor: Competitor): void {
-    const hasBegun = match.status !== 'active' || getPlayedRounds(match).length > 0;
-    if (hasBegun) setSheet({ kind: 'join', competitor });
+    const hasStarted = match.status !== 'active' || getPlayedRounds(match).length > 0;
+    if (hasStarted) setSheet({ kind: 'join', competitor });
     else addCompetitor(competitor, getInitialTotal(match.ruleSnapshot));
   }
 
   function renderRow(seat: number): ReactElement | null {
-    const [participant, profile] = [participants[seat], profiles[seat]];
+    const participant = participants[seat];
+    const profile = profiles[seat];
     if (!participant || !profile) return null;
     return (
       <ParticipantRow
@@ -126,14 +127,16 @@ export function LineupSection({ match, onEdit }: LineupSectionProps): ReactEleme
           onEdit={onEdit}
           onMove={(toSeat) => moveSeat(selected.seat, toSeat)}
           onReplace={() => setSheet({ kind: 'replace', key: selected.key })}
-          onChangeStart={() => setSheet({ kind: 'start', key: selected.key })}
+          onChangeStartingTotal={() => setSheet({ kind: 'start', key: selected.key })}
           onClose={closeSheet}
         />
       )}
       {selected && selectedProfile && sheet?.kind === 'replace' && (
         <CompetitorSheet
           title={translate(
-            `matches.edit.${isUnnamed(getParticipantCompetitor(selected, mode)) ? 'name' : 'replace'}Title`,
+            isUnnamed(getParticipantCompetitor(selected, mode))
+              ? 'matches.edit.nameTitle'
+              : 'matches.edit.replaceTitle',
             { name: selectedProfile.name },
           )}
           match={match}

@@ -20,7 +20,7 @@ interface ParticipantMenuProps {
   onEdit: (edit: LineupEdit) => void;
   onMove: (toSeat: number) => void;
   onReplace: () => void;
-  onChangeStart: () => void;
+  onChangeStartingTotal: () => void;
   onClose: () => void;
 }
 
@@ -31,7 +31,7 @@ export function ParticipantMenu({
   onEdit,
   onMove,
   onReplace,
-  onChangeStart,
+  onChangeStartingTotal,
   onClose,
 }: ParticipantMenuProps): ReactElement {
   const { key, seat } = participant;
@@ -41,16 +41,17 @@ export function ParticipantMenu({
     ? 'name'
     : 'replace';
 
-  const dealerItems = profile.members.map(
-    ({ name }, memberIndex): MenuItem | false =>
-      !!dealer &&
-      !hasLeft &&
-      (dealer.seat !== seat || dealer.memberIndex !== memberIndex) && {
+  const dealerItems = profile.members.flatMap(({ name }, memberIndex): MenuItem[] => {
+    const isDealer = dealer?.seat === seat && dealer.memberIndex === memberIndex;
+    if (!dealer || hasLeft || isDealer) return [];
+    return [
+      {
         icon: 'cards-outline',
         label: translate('matches.edit.makeDealer', getSubjectValues({ name })),
         onPress: () => onEdit({ kind: 'dealer', key, memberIndex }),
       },
-  );
+    ];
+  });
   const items: (MenuItem | false)[] = [
     !hasFixedSides(match) && {
       icon: 'account-switch-outline',
@@ -71,7 +72,11 @@ export function ParticipantMenu({
         onPress: () => onEdit({ kind: 'leave', key }),
       },
     ...dealerItems,
-    { icon: 'counter', label: translate('matches.edit.changeStart'), onPress: onChangeStart },
+    {
+      icon: 'counter',
+      label: translate('matches.edit.changeStart'),
+      onPress: onChangeStartingTotal,
+    },
     seat > 0 && {
       icon: 'arrow-up',
       label: translate('matches.edit.moveUp'),

@@ -22,7 +22,7 @@ const Summary = styled(WrappingRow)`
   justify-content: space-between;
 `;
 
-const Texts = styled.View`
+const TextColumn = styled.View`
   flex-shrink: 1;
 `;
 
@@ -55,6 +55,14 @@ function describeStatus(match: Match, { key, finalTotal, leftAt }: Participant):
     : joinDetails(total, translate('matches.edit.startedWith', values));
 }
 
+function describeDealer({ members }: Profile, { memberIndex }: DealerPosition): string | undefined {
+  const member = members[memberIndex % members.length];
+  if (!member) return undefined;
+  return members.length > 1
+    ? translate('matches.edit.memberDeals', { name: member.name })
+    : translate('matches.edit.deals');
+}
+
 interface ParticipantRowProps {
   match: Match;
   participant: Participant;
@@ -73,13 +81,7 @@ export function ParticipantRow({
   const { name, members } = profile;
   const hasLeft = participant.leftAt !== undefined;
   const details = joinDetails(describeStatus(match, participant), describeMembers(profile));
-  const dealerName =
-    dealer?.seat === participant.seat && members[dealer.memberIndex % members.length]?.name;
-  const dealerLabel =
-    dealerName &&
-    (members.length > 1
-      ? translate('matches.edit.memberDeals', { name: dealerName })
-      : translate('matches.edit.deals'));
+  const dealerLabel = dealer?.seat === participant.seat && describeDealer(profile, dealer);
 
   return (
     <Container
@@ -90,14 +92,14 @@ export function ParticipantRow({
         <AvatarStack members={members} size={30} maxCount={2} />
       </View>
       <Summary $gap={4}>
-        <Texts>
+        <TextColumn>
           <AppText variant="label" color={hasLeft ? 'textMuted' : 'textPrimary'}>
             {name}
           </AppText>
           <AppText variant="small" color={hasLeft ? 'textMuted' : 'textSecondary'}>
             {details}
           </AppText>
-        </Texts>
+        </TextColumn>
         {!!dealerLabel && <Badge label={dealerLabel} />}
       </Summary>
       <Icon name="dots-vertical" />

@@ -47,7 +47,7 @@ export function ReorderableList({ keys, renderRow, onMove }: ReorderableListProp
   return (
     <Card testID="seats" onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
       {keys.map((key, index) => {
-        // It activates on touch, before the surrounding ScrollView can take the movement.
+        // It activates on touch, before the surrounding ScrollView can claim the gesture.
         const dragGesture = Gesture.Pan()
           .runOnJS(true)
           .minDistance(0)

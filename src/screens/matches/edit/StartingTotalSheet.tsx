@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { SIGNED_NUMBER_KEYBOARD } from '../../../components/keyboards';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
-import { parseOptionalInteger } from '../../../domain/integers';
-import { MAX_RECORDED_TOTAL } from '../../../domain/limits';
 import { getInitialTotal, getLastPlacedTotal } from '../../../domain/match/startingTotals';
 import type { Match } from '../../../domain/records/match';
 import { formatNumber } from '../../../formatters/format';
 import { FormSheet } from '../../../modals/FormSheet';
+import { getTotalInput } from '../../../modals/totalInput';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import { translate } from '../../../translations/translate';
 
@@ -38,18 +36,15 @@ export function StartingTotalSheet({
     onSelect(total);
   });
 
-  const minimum = match.ruleSnapshot.allowNegative ? -MAX_RECORDED_TOTAL : 0;
-  const typedTotal = parseOptionalInteger(text, minimum, MAX_RECORDED_TOTAL) ?? NaN;
+  const { keyboardType, parseTotal, rangeError } = getTotalInput(match.ruleSnapshot);
+  const typedTotal = parseTotal(text);
+  const isValid = typedTotal !== null && !Number.isNaN(typedTotal);
   const initialTotal = getInitialTotal(match.ruleSnapshot);
-  const lastTotal = getLastPlacedTotal(match, participantKey) ?? initialTotal;
-  const rangeError = translate('validation.wholeNumberRange', {
-    minimum: formatNumber(minimum),
-    maximum: formatNumber(MAX_RECORDED_TOTAL),
-  });
+  const lastRankedTotal = getLastPlacedTotal(match, participantKey) ?? initialTotal;
 
   function submitTypedTotal(): void {
     setHasTriedToSave(true);
-    if (!Number.isNaN(typedTotal)) selectTotal(typedTotal);
+    if (isValid) selectTotal(typedTotal);
   }
 
   function renderOption(total: number, description: string): ReactElement {
@@ -76,14 +71,15 @@ export function StartingTotalSheet({
     >
       <ListCard>
         {renderOption(initialTotal, translate('matches.edit.startInitial'))}
-        {lastTotal !== initialTotal && renderOption(lastTotal, translate('matches.edit.startLast'))}
+        {lastRankedTotal !== initialTotal &&
+          renderOption(lastRankedTotal, translate('matches.edit.startLast'))}
       </ListCard>
       <TextField
         label={translate('matches.edit.startTyped')}
-        keyboardType={minimum < 0 ? SIGNED_NUMBER_KEYBOARD : 'number-pad'}
+        keyboardType={keyboardType}
         returnKeyType="done"
         value={text}
-        error={hasTriedToSave && Number.isNaN(typedTotal) ? rangeError : undefined}
+        error={hasTriedToSave && !isValid ? rangeError : undefined}
         onChangeText={setText}
         onSubmitEditing={submitTypedTotal}
       />

@@ -32,7 +32,7 @@ export function MatchLimits({
 }: MatchLimitsProps): ReactElement | null {
   const { game, limitTexts } = form;
   const previousRules = rematchOf?.gameId === game.id ? rematchOf.ruleSnapshot : undefined;
-  const offersPreviousLimits =
+  const canUsePreviousLimits =
     previousRules?.winRule === game.winRule &&
     isEqual(limitTexts, getLimitTexts(game)) &&
     !isEqual(limitTexts, getLimitTexts(previousRules));
@@ -48,7 +48,7 @@ export function MatchLimits({
           errors={errors}
           onChange={(texts) => onChange({ limitTexts: { ...limitTexts, ...texts } })}
         />
-        {offersPreviousLimits ? (
+        {canUsePreviousLimits ? (
           <Button
             variant="link"
             icon="history"

@@ -63,24 +63,24 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
   const [joinsSeries, setJoinsSeries] = useState(true);
 
   const { game } = form;
-  // A bids sheet takes an unnamed side for two partners, who each bid.
+  // A bids sheet treats an unnamed side as two partners, so it allows one only between teams.
   const allowsUnnamed = mode === 'teams' || form.isPlainSheet || game.scoreSheet.kind !== 'bids';
   const seated = form.seating[mode]
     .filter((side) => allowsUnnamed || !isUnnamed(side))
     .map((side) => resolveTeam(roster, side));
   const profiles = getCompetitorProfiles(roster, seated);
-  const typedName = usePlayerName(seated.flatMap(listPlayerIds));
+  const nameInput = usePlayerName(seated.flatMap(listPlayerIds));
   const series = useAppSelector(
     (state) =>
       rematchOf && selectRematchSeries(state, rematchOf, { gameId: game.id, competitors: seated }),
   );
   const joinedSeries = joinsSeries ? series : undefined;
-  const overridden = overrideLimits(
+  const limitOverride = overrideLimits(
     form.isPlainSheet ? getPlainRules(game) : game,
     form.limitTexts,
   );
-  const rules = joinedSeries?.ruleSnapshot ?? overridden.rules;
-  const hasValidRules = !!joinedSeries || Object.keys(overridden.errors).length === 0;
+  const rules = joinedSeries?.ruleSnapshot ?? limitOverride.rules;
+  const hasValidRules = !!joinedSeries || Object.keys(limitOverride.errors).length === 0;
   const tally = getEveningTally(
     {
       gameId: game.id,
@@ -94,7 +94,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
   );
 
   const saveMatch = useSingleCall((sides: readonly Competitor[], result?: RecordedResult) => {
-    // A pair becomes a team only now, so that trying out partners leaves no teams behind.
+    // A pair becomes a team only now, so that swapping partners creates no unused teams.
     const competitors = sides.map((side) =>
       side.id === undefined && !isUnnamed(side)
         ? { ...side, id: dispatch(ensureTeam([...listPlayerIds(side)])) }
@@ -106,23 +106,27 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
   });
 
   const maxPlayerCount = getMaxPlayerCount(rules);
-  const exceedsDeck = (sides: readonly Competitor[]): boolean =>
+  const hasTooManyPlayers = (sides: readonly Competitor[]): boolean =>
     sides.flatMap(listPlayerIds).length > maxPlayerCount;
 
-  /** A name that is still in the field is seated first, and never dropped. */
+  /** First seats a name that is still in the field, so that it is not lost. */
   function runIfValid(action: (sides: readonly Competitor[]) => void): void {
-    const typedId = typedName.text.trim() === '' ? undefined : typedName.submitName();
-    if (typedId === null) return;
-    const sides = typedId ? seatPlayer(seated, typedId, mode) : seated;
-    if (typedId) changeSeating(sides);
+    let sides = seated;
+    const hasTypedName = nameInput.text.trim() !== '';
+    if (hasTypedName) {
+      const playerId = nameInput.submitName();
+      if (playerId === null) return;
+      sides = seatPlayer(seated, playerId, mode);
+      changeSeating(sides);
+    }
     setHasTriedToSubmit(true);
-    if (exceedsDeck(sides)) return;
-    // One more player can take the match out of the series, which the user should see first.
-    if (hasValidRules && isComplete(sides) && !(typedId && joinedSeries)) action(sides);
+    // The added player can take the match out of the series, which the user must see first.
+    if (hasTypedName && joinedSeries) return;
+    if (hasValidRules && isComplete(sides) && !hasTooManyPlayers(sides)) action(sides);
   }
 
   function describeSeatingError(): string | undefined {
-    if (exceedsDeck(seated))
+    if (hasTooManyPlayers(seated))
       return translate('bids.notice.deckTooSmall', { limit: maxPlayerCount });
     if (!hasTriedToSubmit || isComplete(seated)) return undefined;
     const name = profiles[seated.findIndex(needsPartner)]?.name;
@@ -164,7 +168,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
           {!joinedSeries && (
             <MatchLimits
               form={form}
-              errors={overridden.errors}
+              errors={limitOverride.errors}
               rematchOf={rematchOf}
               onChange={updateForm}
             />
@@ -176,7 +180,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
           seated={seated}
           profiles={profiles}
           allowsUnnamed={allowsUnnamed}
-          typedName={typedName}
+          nameInput={nameInput}
           onChangeMode={changeMode}
           onChange={changeSeating}
         />
@@ -190,7 +194,6 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
       </ScrollContent>
       {isRecording && (
         <RecordResultSheet
-          hasDateField
           now={now}
           rules={rules}
           profiles={profiles}

@@ -3,19 +3,19 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
 import { translate } from '../../../translations/translate';
-import type { PlayerName } from './usePlayerName';
+import type { PlayerNameInput } from './usePlayerName';
 
 interface PlayerNameFieldProps {
-  name: PlayerName;
+  input: PlayerNameInput;
   onAdd: (playerId: string) => void;
 }
 
 /** Takes names one after another: the keyboard stays open between them. */
-export function PlayerNameField({ name, onAdd }: PlayerNameFieldProps): ReactElement {
-  const hasText = name.text.trim() !== '';
+export function PlayerNameField({ input, onAdd }: PlayerNameFieldProps): ReactElement {
+  const hasText = input.text.trim() !== '';
 
   function addTypedPlayer(): void {
-    const playerId = hasText ? name.submitName() : null;
+    const playerId = hasText ? input.submitName() : null;
     if (playerId !== null) onAdd(playerId);
   }
 
@@ -28,8 +28,8 @@ export function PlayerNameField({ name, onAdd }: PlayerNameFieldProps): ReactEle
       autoCorrect={false}
       returnKeyType="next"
       submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
-      value={name.text}
-      error={name.error}
+      value={input.text}
+      error={input.error}
       leading={<Icon name="account-plus-outline" />}
       trailing={
         hasText && (
@@ -41,7 +41,7 @@ export function PlayerNameField({ name, onAdd }: PlayerNameFieldProps): ReactEle
           />
         )
       }
-      onChangeText={name.changeText}
+      onChangeText={input.changeText}
       onSubmitEditing={addTypedPlayer}
     />
   );

@@ -26,7 +26,7 @@ import { getNextPairing } from '../../../domain/roster/teamLineup';
 import { getGameName } from '../../../formatters/gameText';
 import { translate } from '../../../translations/translate';
 import { PlayerNameField } from './PlayerNameField';
-import type { PlayerName } from './usePlayerName';
+import type { PlayerNameInput } from './usePlayerName';
 
 function describeSide(side: Competitor): string | undefined {
   if (isUnnamed(side)) return translate('matches.new.unnamedDetail');
@@ -52,7 +52,7 @@ interface SeatingSectionProps {
   seated: readonly Competitor[];
   profiles: readonly Profile[];
   allowsUnnamed: boolean;
-  typedName: PlayerName;
+  nameInput: PlayerNameInput;
   onChangeMode: (mode: MatchMode) => void;
   onChange: (seated: Competitor[]) => void;
 }
@@ -63,11 +63,11 @@ export function SeatingSection({
   seated,
   profiles,
   allowsUnnamed,
-  typedName,
+  nameInput,
   onChangeMode,
   onChange,
 }: SeatingSectionProps): ReactElement {
-  const freeSeats = useSeatConflicts();
+  const resolveSeatConflicts = useSeatConflicts();
   const playerIds = seated.flatMap(listPlayerIds);
   const nextPairing = getNextPairing(seated.map(listPlayerIds));
   const isIncomplete = seated.length < MIN_PARTICIPANT_COUNT;
@@ -76,7 +76,7 @@ export function SeatingSection({
   const addPlayer = (id: string): void => onChange(seatPlayer(seated, id, mode));
 
   function addCompetitor(id: string): void {
-    const { added, remaining } = freeSeats(seated, id);
+    const { added, remaining } = resolveSeatConflicts(seated, id);
     if (remaining.length < MAX_PARTICIPANT_COUNT) onChange(seatCompetitor(remaining, added));
   }
 
@@ -101,7 +101,7 @@ export function SeatingSection({
         </AppText>
       )}
       {/* Above the list, so that each added name does not push it under the keyboard. */}
-      {!isFull && <PlayerNameField name={typedName} onAdd={addPlayer} />}
+      {!isFull && <PlayerNameField input={nameInput} onAdd={addPlayer} />}
       <SeatList
         items={seated}
         profiles={profiles}

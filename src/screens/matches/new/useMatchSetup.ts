@@ -22,8 +22,8 @@ export interface SetupForm {
   /** Applies only while the game allows teams. */
   preferredMode: MatchMode;
   seating: Record<MatchMode, Competitor[]>;
-  /** The user changed the players since the sides were last set. */
-  hasNewPlayers: boolean;
+  /** True if the individual seating was edited after the team seating. */
+  hasEditedPlayers: boolean;
 }
 
 export interface MatchSetupState {
@@ -35,16 +35,16 @@ export interface MatchSetupState {
   changeSeating: (seated: Competitor[]) => void;
 }
 
-/** Seated players become the sides, unless there are sides already and the players are not newer. */
+/** Switching to teams pairs the seated players, unless the team seating is the more recent one. */
 function applyMode(form: SetupForm, preferredMode: MatchMode): SetupForm {
   const { individual, teams } = form.seating;
-  const becomeSides =
+  const shouldPairPlayers =
     preferredMode === 'teams' &&
     individual.length >= MIN_PARTICIPANT_COUNT * MIN_TEAM_SIZE &&
-    (form.hasNewPlayers || teams.length === 0);
-  if (!becomeSides) return { ...form, preferredMode };
+    (form.hasEditedPlayers || teams.length === 0);
+  if (!shouldPairPlayers) return { ...form, preferredMode };
   const seating = { individual, teams: pairPlayers(individual) };
-  return { ...form, preferredMode, seating, hasNewPlayers: false };
+  return { ...form, preferredMode, seating, hasEditedPlayers: false };
 }
 
 /** The line-up comes from the match being replayed, or else the latest. The rules are the game's. */
@@ -63,16 +63,19 @@ function selectInitialForm(state: RootState, rematchOf?: Match, gameId?: string)
     const match = matches.find((candidate) => candidate.mode === mode);
     return match ? getRematchSeating(selectRoster(state), match) : [];
   };
-  const lastOfGame = rematchOf ?? matches.find((match) => match.gameId === game.id);
+  const lastMatchOfGame = rematchOf ?? matches.find((match) => match.gameId === game.id);
   const form: SetupForm = {
     game,
     limitTexts: getLimitTexts(game),
     isPlainSheet: false,
     preferredMode: 'individual',
     seating: { individual: getLastSeating('individual'), teams: getLastSeating('teams') },
-    hasNewPlayers: false,
+    hasEditedPlayers: false,
   };
-  return applyMode(form, lastOfGame?.mode ?? game.defaultMode ?? matches[0]?.mode ?? 'individual');
+  return applyMode(
+    form,
+    lastMatchOfGame?.mode ?? game.defaultMode ?? matches[0]?.mode ?? 'individual',
+  );
 }
 
 export function useMatchSetup(rematchOf?: Match, gameId?: string): MatchSetupState {
@@ -96,7 +99,7 @@ export function useMatchSetup(rematchOf?: Match, gameId?: string): MatchSetupSta
     changeSeating: (seated) =>
       updateForm({
         seating: { ...form.seating, [mode]: seated },
-        hasNewPlayers: mode === 'individual',
+        hasEditedPlayers: mode === 'individual',
       }),
   };
 }

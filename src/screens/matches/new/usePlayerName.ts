@@ -8,7 +8,7 @@ import { selectResolvedRoster } from '../../../store/roster/rosterSelectors';
 import { addPlayer } from '../../../store/roster/rosterThunks';
 import { translate, translateFormError } from '../../../translations/translate';
 
-export interface PlayerName {
+export interface PlayerNameInput {
   text: string;
   error: string | undefined;
   changeText: (text: string) => void;
@@ -16,7 +16,7 @@ export interface PlayerName {
   submitName: () => string | null;
 }
 
-export function usePlayerName(seatedPlayerIds: readonly string[]): PlayerName {
+export function usePlayerName(seatedPlayerIds: readonly string[]): PlayerNameInput {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const [{ text, error }, setField] = useState<{ text: string; error?: string }>({ text: '' });

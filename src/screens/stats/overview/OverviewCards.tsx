@@ -3,11 +3,11 @@ import { Column } from '../../../components/layout';
 import { SectionHeader } from '../../../components/Section';
 import { translate } from '../../../translations/translate';
 import type { Stats } from '../useStats';
-import { RecentResultsCard } from './RecentResultsCard';
 import { GameMetricsCard } from './GameMetricsCard';
 import { HeadlineCard } from './HeadlineCard';
 import { HeadToHeadCard } from './HeadToHeadCard';
-import { InputStatisticsCard } from './InputStatisticsCard';
+import { InputStatisticsCards } from './InputStatisticsCards';
+import { RecentResultsCard } from './RecentResultsCard';
 import { ScoresCard } from './ScoresCard';
 import { TeamPlayCard } from './TeamPlayCard';
 import { WinsByGameCard } from './WinsByGameCard';
@@ -28,12 +28,12 @@ export function OverviewCards({
   const teamPlayCard = teamPlay.playedCount > 0 && (
     <TeamPlayCard stats={stats} onOpenOverview={onOpenOverview} />
   );
-  const inputCard = !isAllGames && <InputStatisticsCard stats={stats} />;
+  const inputCards = !isAllGames && <InputStatisticsCards stats={stats} />;
   if (overview.playedCount === 0)
     return (
       <Column $gap={12}>
         {teamPlayCard}
-        {inputCard}
+        {inputCards}
       </Column>
     );
 
@@ -41,7 +41,7 @@ export function OverviewCards({
     <Column $gap={12}>
       <HeadlineCard stats={stats} />
       <ScoresCard stats={stats} />
-      {inputCard}
+      {inputCards}
       <WinsByGameCard stats={stats} />
       {isAllGames && <GameMetricsCard stats={stats} onSelectGame={onSelectGame} />}
       <SectionHeader title={translate('stats.beyond')} />

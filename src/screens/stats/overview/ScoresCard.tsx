@@ -86,7 +86,7 @@ function ScorePlot({ gameId, stats }: { gameId: string; stats: Stats }): ReactEl
   );
 }
 
-/** Charts one game at a time, at first the one that the headline's average is of. */
+/** Charts one game at a time, by default the game of the headline's average. */
 export function ScoresCard({ stats }: { stats: Stats }): ReactElement {
   const { overview, source, getGameName } = stats;
   const [pickedGameId, setPickedGameId] = useState<string>();

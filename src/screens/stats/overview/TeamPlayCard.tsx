@@ -11,12 +11,12 @@ import {
   TALLY_METRICS,
 } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
+import { useCollapsedRows } from '../useCollapsedRows';
 import type { Stats } from '../useStats';
 import { MetricRow } from './MetricRow';
 import { StatsCard } from './StatsCard';
-import { useCollapsedRows } from '../useCollapsedRows';
 
-// The rows bring their own padding.
+// Cancels the card's padding, because each row has its own.
 const Rows = styled.View`
   margin: 0 -16px -12px;
 `;

@@ -7,8 +7,8 @@ import { ListRow } from '../../../components/ListRow';
 import { isTopThree, type RankingRow } from '../../../domain/statistics/rankings';
 import { formatNumber, formatOrdinal, joinDetails } from '../../../formatters/format';
 import { describeTally, formatWinRate } from '../../../formatters/statsText';
-import { translate } from '../../../translations/translate';
 import { describeMatchCount } from '../../../formatters/usageText';
+import { translate } from '../../../translations/translate';
 
 const RankBadge = styled.View<{ $isTopThree: boolean }>`
   min-width: 26px;
@@ -36,14 +36,14 @@ export function RankingListRow({ row, onPress }: RankingListRowProps): ReactElem
       ? translate('stats.rankings.winUnit', { count: winCount })
       : translate('stats.rankings.ratingUnit');
   const metricText = formatNumber(rating ?? winCount);
-  const details = rating === undefined ? [] : [`${unit} ${metricText}`];
+  const ratingLabel = rating !== undefined && `${unit} ${metricText}`;
   return (
     <ListRow
       title={name}
       subtitle={joinDetails(describeMatchCount(playedCount), winRate)}
-      accessibilityLabel={[formatOrdinal(rank), name, ...details, describeTally(row), winRate].join(
-        ', ',
-      )}
+      accessibilityLabel={[formatOrdinal(rank), name, ratingLabel, describeTally(row), winRate]
+        .filter(Boolean)
+        .join(', ')}
       leading={
         <Row>
           <RankBadge $isTopThree={isTopThree(row)}>
@@ -54,7 +54,7 @@ export function RankingListRow({ row, onPress }: RankingListRowProps): ReactElem
               maxFontSizeMultiplier={1.3}
               isNumeric
             >
-              {rank}
+              {formatNumber(rank)}
             </AppText>
           </RankBadge>
           <AvatarStack members={members} maxCount={2} />

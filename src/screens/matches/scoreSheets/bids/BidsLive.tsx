@@ -37,10 +37,10 @@ export function BidsLive({ view }: ScoreSheetLiveProps): ReactElement {
   const editor = useHandEditor(view, history, actions);
 
   const { currentHand, handCount } = history;
-  const isPlayedOut =
-    currentHand.index >= (handCount ?? Infinity) && bidsModule.isEndRuleMet(match);
-  const limitMessage = isPlayedOut ? null : describeExceededLimit(match, currentHand);
-  const players = isPlayedOut || limitMessage ? [] : listHandPlayers(match, currentHand);
+  const areAllHandsPlayed =
+    handCount !== null && currentHand.index >= handCount && bidsModule.isEndRuleMet(match);
+  const limitMessage = areAllHandsPlayed ? null : describeExceededLimit(match, currentHand);
+  const players = areAllHandsPlayed || limitMessage ? [] : listHandPlayers(match, currentHand);
   const isBidding = players.some(({ memberKey }) => !currentHand.round?.bids?.[memberKey]);
 
   function openCurrentHand(seat?: number): void {

@@ -27,19 +27,19 @@ function listCounts(handSize: number): number[] {
 
 function getBidKeys({ entry, formula, handSize }: HandKeysProps): KeySet {
   const { players, selectedPlayer } = entry;
-  const others = players.filter((player) => player !== selectedPlayer);
+  const otherPlayers = players.filter((player) => player !== selectedPlayer);
   const isRestricted =
     forbidsExactBidSum(formula) &&
     selectedPlayer === players.at(-1) &&
-    others.every(({ bid }) => bid !== undefined);
-  const forbiddenBid = isRestricted ? handSize - sumBy(others, ({ bid = 0 }) => bid) : -1;
+    otherPlayers.every(({ bid }) => bid !== undefined);
+  const forbiddenBid = isRestricted ? handSize - sumBy(otherPlayers, ({ bid = 0 }) => bid) : null;
   const bids: Bid[] = listCounts(handSize).map((bid) => ({ bid }));
   if (formula.kind === 'contract') bids.push({ bid: 0, isBlind: true });
   const sum = sumBy(players, ({ bid = 0 }) => bid);
 
   return {
     status:
-      forbiddenBid >= 0
+      forbiddenBid !== null && forbiddenBid >= 0
         ? translate('bids.status.avoidBid', { bid: forbiddenBid })
         : translate('bids.status.bidSoFar', { sum, count: handSize }),
     keys: bids.map((bid) => ({
@@ -52,7 +52,7 @@ function getBidKeys({ entry, formula, handSize }: HandKeysProps): KeySet {
   };
 }
 
-function describeTricksLeft(remainingCount: number, handSize: number): string {
+function describeRemainingTricks(remainingCount: number, handSize: number): string {
   if (remainingCount === 0) return translate('bids.status.allTaken');
   if (remainingCount < 0) return translate('bids.status.tooMany', { count: -remainingCount });
   return translate('bids.status.tricksLeft', { remaining: remainingCount, count: handSize });
@@ -60,13 +60,16 @@ function describeTricksLeft(remainingCount: number, handSize: number): string {
 
 function getTrickKeys({ entry, handSize }: HandKeysProps): KeySet {
   const { players, selectedPlayer } = entry;
-  const others = players.filter((player) => player !== selectedPlayer && !player.isSuggested);
-  const availableCount = handSize - sumBy(others, ({ tricks = 0 }) => tricks);
+  const otherPlayers = players.filter((player) => player !== selectedPlayer && !player.isSuggested);
+  const availableCount = handSize - sumBy(otherPlayers, ({ tricks = 0 }) => tricks);
   return {
-    status: describeTricksLeft(handSize - sumBy(players, ({ tricks = 0 }) => tricks), handSize),
+    status: describeRemainingTricks(
+      handSize - sumBy(players, ({ tricks = 0 }) => tricks),
+      handSize,
+    ),
     keys: listCounts(handSize).map((tricks) => ({
       label: formatNumber(tricks),
-      // Until tricks are entered, the key that makes the bid stands out.
+      // Until tricks are entered, the key that equals the bid is selected.
       isSelected: tricks === (selectedPlayer?.tricks ?? selectedPlayer?.bid),
       isDimmed: tricks > availableCount,
       onPress: () => entry.enterTricks(tricks),

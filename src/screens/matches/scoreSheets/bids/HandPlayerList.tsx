@@ -4,16 +4,17 @@ import type { Match } from '../../../../domain/records/match';
 import type { BidFormula } from '../../../../domain/records/scoreSheet';
 import { listChangedInputs, type PlayerInputs } from '../../../../domain/scoreSheets/bidsDraft';
 import { saveHandInputs } from '../../../../domain/scoreSheets/bidsEdits';
-import { isBidMade } from '../../../../domain/scoreSheets/bidsFormulas';
 import { getHandId, listBidEntries, type Hand } from '../../../../domain/scoreSheets/bidsHands';
 import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import { formatNumber, joinDetails } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
 import { fitNames } from '../../scoring/fitNames';
+import { areBidsMade } from './bidsMade';
 import { describeBid, describeHandError, formatBid, getPlayerName } from './bidText';
 import { HandPlayerRow, type HandOutcome } from './HandPlayerRow';
-import type { HandEntry, HandStep } from './useHandEntry';
+import type { HandStep } from './handSelection';
+import type { HandEntry } from './useHandEntry';
 
 // Keeps part of the previous row in view.
 const SCROLL_MARGIN = 28;
@@ -31,7 +32,7 @@ function findOutcome(preview: Match, handIndex: number, key: string): HandOutcom
   if (!score || !entries) return undefined;
   return {
     points: score.points,
-    isMade: entries.every((entry) => isBidMade(formula, entry, entries)),
+    isMade: areBidsMade(formula, entries),
   };
 }
 
@@ -70,14 +71,17 @@ export function HandPlayerList({ view, hand, entry }: HandPlayerListProps): Reac
   const names = players.map((player) => ({ name: getPlayerName(profiles, player) }));
   const shortNames = fitNames(names, textWidth, NAME_FONT_SIZE * fontScale);
   const { formula } = getBidsSettings(match.ruleSnapshot);
-  const preview = saveHandInputs(match, hand.index, listChangedInputs(players, draft), 0);
+  const preview = saveHandInputs(
+    match,
+    hand.index,
+    listChangedInputs(players, draft),
+    match.updatedAt,
+  );
 
   const scrollView = useRef<ScrollView>(null);
   const [rowOffsets, setRowOffsets] = useState<Record<string, number>>({});
-  const scrollOffset = Math.max(
-    0,
-    (rowOffsets[selectedPlayer?.memberKey ?? ''] ?? 0) - SCROLL_MARGIN,
-  );
+  const selectedOffset = selectedPlayer && rowOffsets[selectedPlayer.memberKey];
+  const scrollOffset = Math.max(0, (selectedOffset ?? 0) - SCROLL_MARGIN);
   useEffect(() => {
     scrollView.current?.scrollTo({ y: scrollOffset });
   }, [scrollOffset]);

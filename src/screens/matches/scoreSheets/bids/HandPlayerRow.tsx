@@ -11,18 +11,23 @@ import { Touchable } from '../../../../components/Touchable';
 import type { PlayerProfile } from '../../../../domain/roster/profiles';
 import { formatNumber, formatSignedNumber } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
-import type { HandStep } from './useHandEntry';
+import type { HandStep } from './handSelection';
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
-const Container = styled(Touchable)<{ $isSelected: boolean; $hasError: boolean }>`
+const STATE_COLORS = {
+  selected: { border: 'accent', fill: 'accentTint' },
+  invalid: { border: 'errorText', fill: 'errorFill' },
+} as const;
+
+const Container = styled(Touchable)<{ $state: keyof typeof STATE_COLORS | undefined }>`
   min-height: 52px;
   justify-content: center;
   padding: 3px 10px;
   border-width: 2px;
   border-radius: ${({ theme }) => theme.radii.card}px;
-  border-color: ${({ theme, $isSelected, $hasError }) => ($isSelected ? theme.colors[$hasError ? 'errorText' : 'accent'] : 'transparent')};
-  background-color: ${({ theme, $isSelected, $hasError }) => ($isSelected ? theme.colors[$hasError ? 'errorFill' : 'accentTint'] : 'transparent')};
+  border-color: ${({ theme, $state }) => ($state ? theme.colors[STATE_COLORS[$state].border] : 'transparent')};
+  background-color: ${({ theme, $state }) => ($state ? theme.colors[STATE_COLORS[$state].fill] : 'transparent')};
 `;
 
 const Pill = styled(Row)<{ $tone: Tone }>`
@@ -89,11 +94,13 @@ export function HandPlayerRow({
     translate(outcome.isMade ? 'bids.made' : 'bids.missed', {
       points: formatSignedNumber(outcome.points),
     });
+  const selectedState = error ? 'invalid' : 'selected';
+  // A word such as "Blind nil" takes a smaller font than a number.
+  const isWord = value !== undefined && !/\d/.test(value);
   const enteredColor = isSuggested ? 'accent' : 'textPrimary';
   return (
     <Container
-      $isSelected={isSelected}
-      $hasError={!!error}
+      $state={isSelected ? selectedState : undefined}
       role="radio"
       aria-checked={isSelected}
       aria-label={translate(`bids.rowLabels.${step}`, {
@@ -118,7 +125,7 @@ export function HandPlayerRow({
         <Value>
           <AppText
             {...TEXT_PROPS}
-            variant={/\d/.test(value ?? '0') ? 'display' : 'heading'}
+            variant={isWord ? 'heading' : 'display'}
             color={value === undefined ? 'textMuted' : enteredColor}
             isNumeric
           >

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../../components/Button';
-import { IconButton } from '../../../../components/IconButton';
-import { Row } from '../../../../components/layout';
 import { Notice } from '../../../../components/Notice';
 import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { useIsShortWindow } from '../../../../components/useIsShortWindow';
@@ -9,11 +7,13 @@ import { hasTypedBonus } from '../../../../domain/scoreSheets/bidsFormulas';
 import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import { Sheet } from '../../../../modals/Sheet';
 import { translate } from '../../../../translations/translate';
+import { TitleActions } from '../../entry/TitleActions';
 import { KeySheetBody } from '../KeySheetBody';
 import { getHandTerm } from './bidText';
 import { HandKeys } from './HandKeys';
 import { HandPlayerList } from './HandPlayerList';
-import { useHandEntry, type HandEntryProps, type HandStep } from './useHandEntry';
+import type { HandStep } from './handSelection';
+import { useHandEntry, type HandEntryProps } from './useHandEntry';
 
 /** Enters or corrects the bids and tricks of one hand. */
 export function HandSheet(props: HandEntryProps): ReactElement {
@@ -35,21 +35,13 @@ export function HandSheet(props: HandEntryProps): ReactElement {
       isScrollable={false}
       onClose={onClose}
       titleAction={
-        <Row>
-          {hand.round && (
-            <IconButton
-              icon="trash-can-outline"
-              color="errorText"
-              accessibilityLabel={translate(`bids.${term}.clear`)}
-              onPress={entry.removeHand}
-            />
-          )}
-          <Button
-            variant="link"
-            label={translate(isBidding ? 'bids.done' : 'common.cancel')}
-            onPress={() => (isBidding ? onClose() : entry.discardDraft())}
-          />
-        </Row>
+        <TitleActions
+          deleteAction={
+            hand.round && { label: translate(`bids.${term}.clear`), onPress: entry.removeHand }
+          }
+          closeLabel={isBidding ? translate('bids.done') : undefined}
+          onClose={isBidding ? onClose : entry.discardDraft}
+        />
       }
     >
       <KeySheetBody

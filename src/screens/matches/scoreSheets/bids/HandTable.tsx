@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Match, Participant } from '../../../../domain/records/match';
 import type { Round } from '../../../../domain/records/round';
-import { BAG_LIMIT, isBidMade } from '../../../../domain/scoreSheets/bidsFormulas';
+import { BAG_LIMIT } from '../../../../domain/scoreSheets/bidsFormulas';
 import {
   getHandId,
   listBidEntries,
@@ -15,6 +15,7 @@ import type { MatchView } from '../../MatchLoader';
 import { RoundTable } from '../../scoring/RoundTable';
 import { MAX_TABLE_FONT_SCALE } from '../../scoring/RoundTableRow';
 import type { TableCell } from '../../scoring/tableRows';
+import { areBidsMade } from './bidsMade';
 import { describeEntries, getHandTerm } from './bidText';
 
 /** The gutters and the first column. */
@@ -50,8 +51,8 @@ export function HandTable({
   const tableWidth = width > height ? width * LANDSCAPE_WIDTH_SHARE : width;
   const columnWidth =
     (tableWidth - RESERVED_WIDTH) / profiles.length / Math.min(fontScale, MAX_TABLE_FONT_SCALE);
-  const isShort = columnWidth < MIN_COLUMN_WIDTHS.longCaption;
-  const shortFit = columnWidth < MIN_COLUMN_WIDTHS.fitted ? 'scrolling' : 'fitted';
+  const hasShortCaptions = columnWidth < MIN_COLUMN_WIDTHS.longCaption;
+  const shortCaptionLayout = columnWidth < MIN_COLUMN_WIDTHS.fitted ? 'scrolling' : 'fitted';
   const handsByRound = new Map(history.hands.map((hand) => [hand.round, hand]));
 
   function describeCell(round: Round, { key }: Participant): Partial<TableCell> {
@@ -59,16 +60,14 @@ export function HandTable({
     const entries = listBidEntries(round, key);
     if (!score || !entries) return {};
     const points = formatSignedNumber(score.points);
-    const madeTone = entries.every((entry) => isBidMade(formula, entry, entries))
-      ? 'best'
-      : undefined;
+    const madeTone = areBidsMade(formula, entries) ? 'best' : undefined;
     const cell: TableCell = {
       text: points,
-      caption: describeEntries(formula, entries, isShort),
+      caption: describeEntries(formula, entries, hasShortCaptions),
       tone: score.points < 0 ? 'loss' : madeTone,
     };
     if (score.bagPenalty === 0) return cell;
-    return isShort
+    return hasShortCaptions
       ? { ...cell, caption: translate('bids.bagCount', { count: BAG_LIMIT }) }
       : { ...cell, text: translate('bids.cell.withPenalty', { points }) };
   }
@@ -79,7 +78,7 @@ export function HandTable({
       match={{ ...match, rounds: listTableRounds(match, history) }}
       profiles={profiles}
       title={translate(`bids.${term}.column`)}
-      minColumnWidth={MIN_COLUMN_WIDTHS[isShort ? shortFit : 'longCaption']}
+      minColumnWidth={MIN_COLUMN_WIDTHS[hasShortCaptions ? shortCaptionLayout : 'longCaption']}
       describeCell={describeCell}
       getRoundCaption={(number) =>
         term === 'round'

@@ -3,7 +3,7 @@ import type { Match } from '../../../../domain/records/match';
 import type { BidFormula } from '../../../../domain/records/scoreSheet';
 import type { Profile } from '../../../../domain/roster/profiles';
 import type { HandError } from '../../../../domain/scoreSheets/bidsDraft';
-import { type BidEntry } from '../../../../domain/scoreSheets/bidsFormulas';
+import type { BidEntry } from '../../../../domain/scoreSheets/bidsFormulas';
 import { countMembers, type HandHistory } from '../../../../domain/scoreSheets/bidsHands';
 import { getBidsSettings } from '../../../../domain/scoreSheets/bidsHandSizes';
 import type { HandPlayer } from '../../../../domain/scoreSheets/bidsPlayers';
@@ -17,7 +17,7 @@ export interface Bid {
   isBlind?: boolean;
 }
 
-/** Games that deal the same number of cards each time speak of hands, and the others of rounds. */
+/** The user-facing term: "hand" if every deal has the same size, and otherwise "round". */
 export function getHandTerm({ ruleSnapshot }: Match): 'hand' | 'round' {
   return getBidsSettings(ruleSnapshot).hands.sequence === 'fixed' ? 'hand' : 'round';
 }

@@ -5,8 +5,8 @@ import { useRoundDrafts } from '../../entry/useRoundDrafts';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
 import { RoundEditor } from '../rounds/RoundEditor';
+import type { HandTarget } from './handSelection';
 import { HandSheet } from './HandSheet';
-import type { HandTarget } from './useHandEntry';
 
 interface HandEditor {
   openHand: (target: HandTarget) => void;

@@ -29,16 +29,13 @@ import type { DraftStore } from '../../entry/useRoundDrafts';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
 import { describeBid, getHandTerm, getPlayerName, type Bid } from './bidText';
-
-export type HandStep = 'bids' | 'tricks' | 'bonus';
-
-/** Where the sheet opens. By default, at the first input that is missing. */
-export interface HandTarget {
-  handIndex: number;
-  step?: HandStep;
-  seat?: number;
-  memberKey?: string;
-}
+import {
+  getFirstPendingSelection,
+  getInitialSelection,
+  isPending,
+  type HandStep,
+  type HandTarget,
+} from './handSelection';
 
 export interface HandEntryProps {
   view: MatchView;
@@ -71,13 +68,6 @@ export interface HandEntry {
   discardDraft: () => void;
 }
 
-interface Selection {
-  step: HandStep;
-  memberKey: string | undefined;
-  /** The bonus being typed. Absent until the first key, which replaces the stored bonus. */
-  bonusField?: EntryField;
-}
-
 const ERROR_STEPS: Record<HandError['kind'], HandStep> = {
   missingBid: 'bids',
   bidTooHigh: 'bids',
@@ -85,26 +75,6 @@ const ERROR_STEPS: Record<HandError['kind'], HandStep> = {
   tricksTooHigh: 'tricks',
   bonusTooLarge: 'bonus',
 };
-
-/** A bonus is asked of those who made their bid. */
-function isPending({ bid, tricks, isSuggested }: PlayerInputs, step: HandStep): boolean {
-  if (step === 'bonus') return bid === tricks;
-  return step === 'bids' ? bid === undefined : tricks === undefined || isSuggested;
-}
-
-function selectFirstPending(players: PlayerInputs[], step: HandStep): Selection {
-  const player = players.find((other) => isPending(other, step)) ?? players[0];
-  return { step, memberKey: player?.memberKey };
-}
-
-function getInitialSelection(players: PlayerInputs[], target: HandTarget): Selection {
-  const { step = players.some(({ bid }) => bid === undefined) ? 'bids' : 'tricks' } = target;
-  const seatPlayers = players.filter(
-    ({ participant, memberKey }) =>
-      participant.seat === target.seat || memberKey === target.memberKey,
-  );
-  return selectFirstPending(seatPlayers.length > 0 ? seatPlayers : players, step);
-}
 
 /** The bids of the hand in play are saved one by one. Everything else is saved with the hand. */
 export function useHandEntry(props: HandEntryProps): HandEntry {
@@ -120,14 +90,17 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
   const [warnedSum, setWarnedSum] = useState<number | null>(null);
 
   const { step } = selection;
-  const index = Math.max(
+  const selectedIndex = Math.max(
     0,
     players.findIndex(({ memberKey }) => memberKey === selection.memberKey),
   );
-  const selectedPlayer = players[index];
-  const laterPlayers = [...players.slice(index + 1), ...players.slice(0, index)];
-  const nextPending = laterPlayers.find((player) => isPending(player, step));
-  const nextPlayer = nextPending ?? players[index + 1];
+  const selectedPlayer = players[selectedIndex];
+  const followingPlayers = [
+    ...players.slice(selectedIndex + 1),
+    ...players.slice(0, selectedIndex),
+  ];
+  const nextPending = followingPlayers.find((player) => isPending(player, step));
+  const nextPlayer = nextPending ?? players[selectedIndex + 1];
   const error = findHandError(players, hand.size);
   const trickSum = sumBy(players, ({ tricks = 0 }) => tricks);
   const textValues = { number: hand.index + 1 };
@@ -183,7 +156,7 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
   function pressBonusKey(key: KeypadKey): void {
     if (!selectedPlayer) return;
     if (key === 'action') {
-      selectPlayer((nextPending ?? laterPlayers[0])?.memberKey);
+      selectPlayer((nextPending ?? followingPlayers[0])?.memberKey);
       return;
     }
     const { memberKey, bonus } = selectedPlayer;
@@ -224,9 +197,9 @@ export function useHandEntry(props: HandEntryProps): HandEntry {
     error: hasTriedToSave ? error : null,
     unexpectedSum: !error && trickSum === warnedSum ? trickSum : null,
     selectStep(nextStep) {
-      // A correction stays with its player.
+      // A correction keeps the selected player.
       const isCorrection = hand.isComplete && nextStep !== 'bonus';
-      const { memberKey } = isCorrection ? selection : selectFirstPending(players, nextStep);
+      const { memberKey } = isCorrection ? selection : getFirstPendingSelection(players, nextStep);
       setSelection({ step: nextStep, memberKey });
     },
     selectPlayer,

@@ -37,11 +37,11 @@ function getGridWidths(
   columnCount: number,
   textScale: number,
 ): { labelWidth: number; columnWidth: number } {
-  const getSpareWidth = (columnWidth: number): number => width - columnCount * columnWidth;
+  const getRemainingWidth = (columnWidth: number): number => width - columnCount * columnWidth;
   const labelWidth = Math.max(
     LABEL_WIDTHS.minimum * textScale,
-    Math.min(LABEL_WIDTHS.preferred, getSpareWidth(COLUMN_WIDTHS.minimum)),
-    Math.min(LABEL_WIDTHS.maximum, getSpareWidth(COLUMN_WIDTHS.preferred)),
+    Math.min(LABEL_WIDTHS.preferred, getRemainingWidth(COLUMN_WIDTHS.minimum)),
+    Math.min(LABEL_WIDTHS.maximum, getRemainingWidth(COLUMN_WIDTHS.preferred)),
   );
   const cellsWidth = width - labelWidth;
   const visibleCount =
@@ -67,11 +67,12 @@ export const CategoryGrid = memo(function CategoryGrid({
   activeSeat,
   onPressCell,
 }: CategoryGridProps): ReactElement {
+  // Subscribes this memoized component to language changes.
   useLocale();
   const { gutter } = useTheme();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * gutter);
-  const cellScroller = useRef<ScrollView>(null);
+  const cellScrollRef = useRef<ScrollView>(null);
   const { offsetX, onScroll } = useScrollOffset();
   const headerStyle = {
     transform: [{ translateX: offsetX.interpolate({ inputRange: [0, 1], outputRange: [0, -1] }) }],
@@ -90,8 +91,8 @@ export const CategoryGrid = memo(function CategoryGrid({
 
   useEffect(() => {
     if (activeSeat !== undefined)
-      cellScroller.current?.scrollTo({ x: Math.max(0, activeSeat - 1) * columnWidth });
-  }, [activeSeat, cellScroller, columnWidth]);
+      cellScrollRef.current?.scrollTo({ x: Math.max(0, activeSeat - 1) * columnWidth });
+  }, [activeSeat, columnWidth]);
 
   const body = (
     <Row $gap={0}>
@@ -102,7 +103,7 @@ export const CategoryGrid = memo(function CategoryGrid({
       </View>
       <Fill>
         <Animated.ScrollView
-          ref={cellScroller}
+          ref={cellScrollRef}
           horizontal
           bounces={false}
           onScroll={onScroll}

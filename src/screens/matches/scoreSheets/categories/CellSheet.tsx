@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
-import { IconButton } from '../../../../components/IconButton';
 import { Keypad, type KeypadKey } from '../../../../components/Keypad';
-import { Column, Row } from '../../../../components/layout';
+import { Column } from '../../../../components/layout';
 import { useIsShortWindow } from '../../../../components/useIsShortWindow';
 import {
   applyFieldKey,
@@ -28,6 +27,7 @@ import { getLabelText } from '../../../../formatters/gameText';
 import { Sheet } from '../../../../modals/Sheet';
 import { translate } from '../../../../translations/translate';
 import { EntryRow } from '../../entry/EntryRow';
+import { TitleActions } from '../../entry/TitleActions';
 import type { MatchView } from '../../MatchLoader';
 import { KeySheetBody } from '../KeySheetBody';
 import { useKeyHeight, ValueKeys } from '../ValueKeys';
@@ -43,7 +43,11 @@ function describeRow(match: Match, { row, key }: CategoryCell): string | undefin
 }
 
 /** The participant's category total if the cell held `value`, with its effect on the bonus. */
-function computeTotalWith(match: Match, { row, key }: CategoryCell, value: number | null): number {
+function computeTotalWithValue(
+  match: Match,
+  { row, key }: CategoryCell,
+  value: number | null,
+): number {
   const rules = match.ruleSnapshot;
   const rowIndex = getCategoriesSettings(rules).rows.indexOf(row);
   const values = listCategoryValues(match, key).map((other, index) =>
@@ -56,7 +60,7 @@ interface CellSheetProps {
   view: MatchView;
   cell: CategoryCell;
   participant: Participant;
-  /** What was typed. Absent until the first key. */
+  /** The typed entry. Absent until the first key. */
   draft: EntryField | undefined;
   onChangeDraft: (draft: EntryField | undefined) => void;
   /** `null` empties the cell. */
@@ -66,10 +70,18 @@ interface CellSheetProps {
   onClose: () => void;
 }
 
-/** Offers the row's legal values, or the keypad if it has no list of them. */
-export function CellSheet(props: CellSheetProps): ReactElement {
-  const { view, cell, participant, draft, onChangeDraft, onSave, onSaveAndContinue, onClose } =
-    props;
+/** Offers the row's allowed values, or the keypad if it has no list of them. */
+export function CellSheet({
+  view,
+  cell,
+  participant,
+  draft,
+  onChangeDraft,
+  onSave,
+  onSaveAndContinue,
+  continuesAfterValueKey,
+  onClose,
+}: CellSheetProps): ReactElement {
   const { match, profiles } = view;
   const { row } = cell;
   const keyHeight = useKeyHeight();
@@ -81,9 +93,9 @@ export function CellSheet(props: CellSheetProps): ReactElement {
   const entry = field.text;
   const { points: value, expression } = createEntryScore(entry);
   const error = validateCategoryValue(row, value);
-  const emptyTotal = computeTotalWith(match, cell, null);
+  const totalWithoutCell = computeTotalWithValue(match, cell, null);
   const storedPoints =
-    computeTotalWith(match, cell, score?.value ?? score?.points ?? null) - emptyTotal;
+    computeTotalWithValue(match, cell, score?.value ?? score?.points ?? null) - totalWithoutCell;
   const profile = profiles[participant.seat];
   const note = describeRow(match, cell);
   const dieFace = findDieFace(row);
@@ -98,6 +110,12 @@ export function CellSheet(props: CellSheetProps): ReactElement {
     else onChangeDraft(applyFieldKey(field, key));
   }
 
+  function discardDraft(): void {
+    onChangeDraft(undefined);
+    onClose();
+  }
+
+  const saveValueKey = continuesAfterValueKey ? onSaveAndContinue : onSave;
   const options = [...new Set(row.values)].filter((option) => !validateCategoryValue(row, option));
   const keys = row.values?.length ? (
     <ValueKeys
@@ -107,8 +125,7 @@ export function CellSheet(props: CellSheetProps): ReactElement {
           ? translate('categories.diceCount', { count: option / dieFace })
           : undefined,
         isSelected: !!score && option === value,
-        onPress: () =>
-          (props.continuesAfterValueKey ? onSaveAndContinue : onSave)({ value: option }),
+        onPress: () => saveValueKey({ value: option }),
       }))}
     />
   ) : (
@@ -134,24 +151,12 @@ export function CellSheet(props: CellSheetProps): ReactElement {
       isScrollable={false}
       onClose={onClose}
       titleAction={
-        <Row>
-          {score && (
-            <IconButton
-              icon="trash-can-outline"
-              color="errorText"
-              accessibilityLabel={translate('categories.clear')}
-              onPress={() => onSave(null)}
-            />
-          )}
-          <Button
-            variant="link"
-            label={translate('common.cancel')}
-            onPress={() => {
-              onChangeDraft(undefined);
-              onClose();
-            }}
-          />
-        </Row>
+        <TitleActions
+          deleteAction={
+            score && { label: translate('categories.clear'), onPress: () => onSave(null) }
+          }
+          onClose={discardDraft}
+        />
       }
     >
       <KeySheetBody keys={keys}>
@@ -163,7 +168,7 @@ export function CellSheet(props: CellSheetProps): ReactElement {
                 profile={profile}
                 title={profile.name}
                 baseTotal={(participant.finalTotal ?? 0) - storedPoints}
-                points={computeTotalWith(match, cell, value) - emptyTotal}
+                points={computeTotalWithValue(match, cell, value) - totalWithoutCell}
                 isSelected
                 entry={entry}
                 error={

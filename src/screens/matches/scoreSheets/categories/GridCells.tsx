@@ -8,7 +8,7 @@ import { Row } from '../../../../components/layout';
 import { useLocale } from '../../../../components/LocaleContext';
 import { Touchable } from '../../../../components/Touchable';
 import { formatNumber } from '../../../../formatters/format';
-import type { ColorName } from '../../../../theme/themes';
+import type { AppTheme, ColorName } from '../../../../theme/themes';
 import type { GridCell, GridRow } from './gridRows';
 
 export const MAX_GRID_FONT_SCALE = 1.3;
@@ -31,7 +31,7 @@ const TONE_COLORS: Record<NonNullable<GridCell['tone']>, ColorName> = {
   note: 'textSecondary',
 };
 
-const Line = styled(Row)<{ $height: number; $isDerived: boolean }>`
+const RowContainer = styled(Row)<{ $height: number; $isDerived: boolean }>`
   align-items: stretch;
   height: ${({ $height }) => $height}px;
   border-bottom-width: 1px;
@@ -44,7 +44,13 @@ const Label = styled(Row)`
   padding: 0 2px 0 10px;
 `;
 
-// In the dark theme a player's color is too dim for an outline, so it fills the box.
+/** In the dark theme a player's color is too dim for an outline, so its fill is more opaque. */
+function getEmptyBoxFill(theme: AppTheme, color: string | undefined): string {
+  if (!color) return theme.colors.surfaceMuted;
+  const hexAlpha = theme.isDark ? '66' : '14';
+  return `${color}${hexAlpha}`;
+}
+
 const EmptyBox = styled.View<{ $color?: string }>`
   width: 76%;
   max-width: 48px;
@@ -53,7 +59,7 @@ const EmptyBox = styled.View<{ $color?: string }>`
   justify-content: center;
   border: 1.5px solid ${({ $color }) => $color ?? 'transparent'};
   border-radius: 8px;
-  background-color: ${({ theme, $color }) => ($color ? `${$color}${theme.isDark ? '66' : '14'}` : theme.colors.surfaceMuted)};
+  background-color: ${({ theme, $color }) => getEmptyBoxFill(theme, $color)};
 `;
 
 interface RowProps {
@@ -64,9 +70,9 @@ interface RowProps {
 /** Hidden from screen readers, since each cell's label names its row. */
 export function GridRowLabel({ row, height, width }: RowProps & { width: number }): ReactElement {
   const isDerived = row.rowKey === null;
-  const dieIcon = DIE_ICONS[(row.dieFace ?? 0) - 1];
+  const dieIcon = row.dieFace ? DIE_ICONS[row.dieFace - 1] : undefined;
   return (
-    <Line $height={height} $isDerived={isDerived} aria-hidden>
+    <RowContainer $height={height} $isDerived={isDerived} aria-hidden>
       <Label $gap={6}>
         {dieIcon && <Icon name={dieIcon} size={18} color="textSecondary" />}
         <AppText
@@ -78,7 +84,7 @@ export function GridRowLabel({ row, height, width }: RowProps & { width: number 
           {row.label}
         </AppText>
       </Label>
-    </Line>
+    </RowContainer>
   );
 }
 
@@ -107,7 +113,7 @@ function renderCellContent(
 }
 
 interface GridRowCellsProps extends RowProps {
-  /** Keep its identity, or every row renders again. */
+  /** Must keep its identity between renders, or every row renders again. */
   onPressCell?: (rowKey: string, participantKey: string) => void;
 }
 
@@ -116,9 +122,10 @@ export const GridRowCells = memo(function GridRowCells({
   height,
   onPressCell,
 }: GridRowCellsProps): ReactElement {
+  // Subscribes this memoized component to language changes.
   useLocale();
   return (
-    <Line $height={height} $isDerived={rowKey === null} $gap={0}>
+    <RowContainer $height={height} $isDerived={rowKey === null} $gap={0}>
       {cells.map((cell) => {
         const { participantKey, accessibilityLabel } = cell;
         const cellProps = { style: CELL_STYLE, 'aria-label': accessibilityLabel };
@@ -136,6 +143,6 @@ export const GridRowCells = memo(function GridRowCells({
           </View>
         );
       })}
-    </Line>
+    </RowContainer>
   );
 }, isEqual);

@@ -24,7 +24,7 @@ const PANEL_MARGIN = 2;
 const PANEL_PADDING = 4;
 const NAME_FONT_SIZE = 13;
 /** A small tile needs less padding than `fitTotalFontSize` leaves. */
-const SPARED_TILE_PADDING = 8;
+const TILE_PADDING_REDUCTION = 8;
 const CROWN_SIZE = 13;
 const MAX_COVER_SIZE = 52;
 const HINT_WIDTH = 60;
@@ -86,7 +86,7 @@ export function TotalPanels({ view, columnWidth, activeSeat }: TotalPanelsProps)
   const standings = getStandings(view);
   const tileWidth = columnWidth - 2 * (PANEL_MARGIN + PANEL_PADDING);
   const fontSize = fitTotalFontSize(
-    tileWidth + SPARED_TILE_PADDING,
+    tileWidth + TILE_PADDING_REDUCTION,
     tileHeight,
     getTotalLength(standings),
   );

@@ -35,8 +35,9 @@ type CellContent = Pick<GridCell, 'text' | 'tone' | 'activeColor'>;
 
 function describePoints(points: number | null): CellContent {
   if (points === null) return {};
-  const nonPositiveTone = points < 0 ? 'loss' : 'muted';
-  return { text: formatNumber(points), tone: points > 0 ? undefined : nonPositiveTone };
+  const text = formatNumber(points);
+  if (points > 0) return { text };
+  return { text, tone: points < 0 ? 'loss' : 'muted' };
 }
 
 function describeBonus(bonus: BonusState | null): CellContent {

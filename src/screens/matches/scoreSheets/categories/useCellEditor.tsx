@@ -22,7 +22,7 @@ interface CellEditor {
   sheet: ReactElement | null;
 }
 
-/** Keeps what was typed for each cell, so that a sheet that was dismissed by accident loses nothing. */
+/** Keeps a draft for each cell, so that dismissing the sheet loses no typed entry. */
 export function useCellEditor(view: MatchView, actions: ScoreActions): CellEditor {
   const { match, profiles } = view;
   const [target, setTarget] = useState<{ rowKey: string; key: string } | null>(null);
@@ -43,16 +43,16 @@ export function useCellEditor(view: MatchView, actions: ScoreActions): CellEdito
     setDrafts({ ...drafts, [draftKey]: draft });
   }
 
-  function getCellTexts({ row, key }: CategoryCell): { row: string; name: string } {
+  function getCellMessageValues({ row, key }: CategoryCell): { row: string; name: string } {
     const seat = match.participants.findIndex((other) => other.key === key);
     return { row: getLabelText(row), name: profiles[seat]?.name ?? '' };
   }
 
   function saveInput(input: CategoryInput | null, nextCell: CategoryCell | null): void {
-    const nextText = nextCell && translate('categories.next', getCellTexts(nextCell));
+    const nextText = nextCell && translate('categories.next', getCellMessageValues(nextCell));
     function describeSave(result: string, editedMatch: Match): string {
       const points = formatNumber(findRowScore(editedMatch, cell.row, cell.key)?.points ?? null);
-      const values = { ...getCellTexts(cell), points, result: nextText ?? result };
+      const values = { ...getCellMessageValues(cell), points, result: nextText ?? result };
       return translate(input ? 'categories.saved' : 'categories.cleared', values);
     }
 

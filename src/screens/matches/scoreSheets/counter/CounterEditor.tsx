@@ -14,7 +14,7 @@ import { LabelledRowEditor } from '../../entry/LabelledRowEditor';
 import type { OpenRound } from '../../entry/useOpenRound';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
-import { describeCounterTotal } from './useCounterTaps';
+import { describeCounterTotal } from './counterText';
 
 interface CounterEditorProps {
   view: MatchView;

@@ -14,8 +14,10 @@ import { StepButtons } from './StepButtons';
 
 /** The header and the footer, as an estimate until the first layout. */
 const FRAME_HEIGHT = 128;
-/** What a panel holds beside the name. */
+/** The width of a panel's content other than the name. */
 const NAME_INSETS = { compact: 80, tall: 180 };
+/** The subtract button and the keypad button. */
+const EXTRA_BUTTON_COUNT = 2;
 
 interface CounterGridProps {
   view: MatchView;
@@ -44,7 +46,7 @@ export function CounterGrid({
   const layout = getCounterLayout({
     ...area,
     participantCount: standings.length,
-    buttonCount: steps.length + 2,
+    buttonCount: steps.length + EXTRA_BUTTON_COUNT,
     totalLength: getTotalLength(standings),
   });
   const nameWidth = layout.isCompact

@@ -32,7 +32,7 @@ export function CounterLive({ view }: ScoreSheetLiveProps): ReactElement {
   const [isLogOpen, setIsLogOpen] = useState(false);
   const entries = getPlayedRounds(match);
   const canScore = entries.length < MAX_ENTRY_COUNT;
-  // Between teams one entry is one hand. Elsewhere an entry says nothing about the deal.
+  // Between teams one entry is one hand. Between individuals, entries do not track the deal.
   const dealer = match.mode === 'teams' ? getDealerMark(view, entries.length) : undefined;
   const closeLog = (): void => setIsLogOpen(false);
 

@@ -14,7 +14,7 @@ import { fitNames } from '../../scoring/fitNames';
 
 const ROW_HEIGHT = 52;
 const MAX_VISIBLE_ROW_COUNT = 8.5;
-/** What a row holds beside the name. */
+/** The width of a row's content other than the name. */
 const ROW_DETAIL_WIDTH = 210;
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 

@@ -21,7 +21,7 @@ import { describeStanding, getPanelColor, type Standing } from '../../scoring/st
 import type { CounterLayout } from './counterLayout';
 
 const MAX_SEGMENT_COUNT = 15;
-const MIN_SPARE_WIDTH_FOR_LATEST = 44;
+const MIN_FREE_WIDTH_FOR_LATEST_POINTS = 44;
 
 const Panel = styled.View<{ $color: string; $layout: CounterLayout }>`
   width: ${({ $layout }) => $layout.panelWidth}px;
@@ -31,13 +31,13 @@ const Panel = styled.View<{ $color: string; $layout: CounterLayout }>`
   background-color: ${({ $color }) => $color};
 `;
 
-const Corner = styled.View`
+const LatestPointsArea = styled.View`
   position: absolute;
   top: 5px;
   right: 8px;
 `;
 
-/** One segment per point up to a small target, as on a peg board. */
+/** One segment per point for a `target` up to `MAX_SEGMENT_COUNT`, and otherwise a plain bar. */
 function TargetBar({
   fraction,
   target,
@@ -68,7 +68,7 @@ interface CounterPanelProps {
   /** The newest entry, if it is this participant's. */
   latestPoints: number | undefined;
   layout: CounterLayout;
-  /** What a tap on the total adds. */
+  /** The points that a tap on the total adds. */
   tilePoints: number;
   /** Absent while the participant cannot score. */
   onPressTile: (() => void) | undefined;
@@ -91,8 +91,8 @@ export function CounterPanel({
   const { profile, total, rank, hasLeft, progress } = standing;
   const { isCompact, tileWidth, tileHeight, fontSize } = layout;
   const latestText = latestPoints !== undefined && formatSignedNumber(latestPoints);
-  const spareWidth = tileWidth - getTileWidth(fontSize, formatNumber(total).length);
-  const hasRoomForLatest = !isCompact || spareWidth >= MIN_SPARE_WIDTH_FOR_LATEST;
+  const freeWidth = tileWidth - getTileWidth(fontSize, formatNumber(total).length);
+  const showsLatestPoints = !isCompact || freeWidth >= MIN_FREE_WIDTH_FOR_LATEST_POINTS;
   const statusText = hasLeft ? translate('matches.live.hasLeft') : progress?.label;
   const bar = progress && <TargetBar fraction={progress.fraction} target={target} />;
   const name = (
@@ -109,8 +109,8 @@ export function CounterPanel({
   const tile = (
     <ScoreTile style={{ width: tileWidth, height: tileHeight }}>
       <FittedTotal total={total} size={fontSize} />
-      {hasRoomForLatest && (
-        <Corner>
+      {showsLatestPoints && (
+        <LatestPointsArea>
           <AppText
             variant={isCompact ? 'small' : 'title'}
             weight="bold"
@@ -120,7 +120,7 @@ export function CounterPanel({
           >
             {latestText}
           </AppText>
-        </Corner>
+        </LatestPointsArea>
       )}
     </ScoreTile>
   );

@@ -8,6 +8,10 @@ import { formatNumber, formatSignedNumber } from '../../../../formatters/format'
 import { translate } from '../../../../translations/translate';
 import { STEP_GAP } from './counterLayout';
 
+const MAX_FONT_SIZE = 20;
+/** The width of a bold digit, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.68;
+
 const Step = styled(Touchable)<{ $width: number; $height: number; $isPrimary: boolean }>`
   flex-grow: 1;
   width: ${({ $width }) => $width}px;
@@ -22,7 +26,7 @@ const Step = styled(Touchable)<{ $width: number; $height: number; $isPrimary: bo
 
 interface StepButtonsProps {
   name: string;
-  /** The first is negative: it takes back a point. */
+  /** The first is negative, for the subtract button. */
   steps: readonly number[];
   canSubtract: boolean;
   width: number;
@@ -42,7 +46,10 @@ export function StepButtons({
 }: StepButtonsProps): ReactElement {
   const labels = steps.map(formatSignedNumber);
   const longestLength = Math.max(...labels.map((label) => label.length));
-  const fontSize = Math.min(20, Math.floor((width - 4) / (longestLength * 0.68)));
+  const fontSize = Math.min(
+    MAX_FONT_SIZE,
+    Math.floor((width - 4) / (longestLength * DIGIT_WIDTH_RATIO)),
+  );
   return (
     <WrappingRow $gap={STEP_GAP}>
       {steps.map((points, index) => (

@@ -2,10 +2,13 @@ import { divideLength, fitTotalFontSize, getTileWidth, PANEL_GAP } from '../../s
 
 export const STEP_GAP = 4;
 const MIN_STEP_SIZE = 44;
+const TALL_STEP_HEIGHT = 56;
+const MIN_HEIGHT_FOR_TALL_STEPS = 240;
 
 const MIN_PANEL_WIDTH = 300;
 const NARROW_WIDTH = 360;
 const MIN_TALL_TILE_HEIGHT = 72;
+const COMPACT_TILE_WIDTH_SHARE = 0.42;
 const COMPACT_TILE_HEIGHTS = { minimum: 44, maximum: 96 };
 /** The name row, the progress bar and the spacing of a tall panel. */
 const TALL_DETAIL_HEIGHT = 66;
@@ -45,23 +48,22 @@ export function getCounterLayout(input: CounterLayoutInput): CounterLayout {
   const innerHeight =
     divideLength(height - PANEL_GAP, Math.ceil(participantCount / columnCount)) - 2 * padding;
 
-  const stepRowCount = Math.ceil(
-    buttonCount / Math.floor((innerWidth + STEP_GAP) / (MIN_STEP_SIZE + STEP_GAP)),
-  );
+  const maxStepsPerRow = Math.floor((innerWidth + STEP_GAP) / (MIN_STEP_SIZE + STEP_GAP));
+  const stepRowCount = Math.ceil(buttonCount / maxStepsPerRow);
   const stepsPerRow = Math.ceil(buttonCount / stepRowCount);
   const stepWidth = Math.floor((innerWidth + STEP_GAP) / stepsPerRow) - STEP_GAP;
-  const stepHeight = innerHeight > 240 ? 56 : MIN_STEP_SIZE;
+  const stepHeight = innerHeight > MIN_HEIGHT_FOR_TALL_STEPS ? TALL_STEP_HEIGHT : MIN_STEP_SIZE;
   const freeHeight = innerHeight - stepRowCount * (stepHeight + STEP_GAP);
-  const shared = { gutter, padding, panelWidth, stepWidth, stepHeight };
+  const baseLayout = { gutter, padding, panelWidth, stepWidth, stepHeight };
 
   if (freeHeight - TALL_DETAIL_HEIGHT >= MIN_TALL_TILE_HEIGHT) {
     const tileHeight = freeHeight - TALL_DETAIL_HEIGHT;
     const fontSize = Math.min(MAX_FONT_SIZE, fitTotalFontSize(innerWidth, tileHeight, totalLength));
-    return { ...shared, isCompact: false, tileWidth: innerWidth, tileHeight, fontSize };
+    return { ...baseLayout, isCompact: false, tileWidth: innerWidth, tileHeight, fontSize };
   }
   const { minimum, maximum } = COMPACT_TILE_HEIGHTS;
   const tileHeight = Math.max(minimum, Math.min(maximum, freeHeight - STEP_GAP));
-  const fontSize = fitTotalFontSize(innerWidth * 0.42, tileHeight, totalLength);
+  const fontSize = fitTotalFontSize(innerWidth * COMPACT_TILE_WIDTH_SHARE, tileHeight, totalLength);
   const tileWidth = Math.max(getTileWidth(fontSize, totalLength), 2 * stepWidth + STEP_GAP);
-  return { ...shared, isCompact: true, tileWidth, tileHeight, fontSize };
+  return { ...baseLayout, isCompact: true, tileWidth, tileHeight, fontSize };
 }

@@ -4,8 +4,7 @@ import { getSavedEntries, type Entries } from '../../../../domain/match/roundDra
 import { saveClosingAdjustment } from '../../../../domain/scoreSheets/turnEdits';
 import { computeClosingPoints, findClosingRound } from '../../../../domain/scoreSheets/turns';
 import { translate } from '../../../../translations/translate';
-import { listEntryRows } from '../../entry/entryRows';
-import { EntrySheet } from '../../entry/EntrySheet';
+import { RowSheet } from '../../entry/RowSheet';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
 
@@ -19,7 +18,8 @@ interface ClosingEditorProps {
 }
 
 /** Takes the points that each participant was left with, such as Scrabble's tiles. */
-export function ClosingEditor({ view, seat, actions, onClose }: ClosingEditorProps): ReactElement {
+export function ClosingEditor(props: ClosingEditorProps): ReactElement {
+  const { view, actions } = props;
   const round = findClosingRound(view.match);
   const title = translate('matches.live.kindTitles.closing');
 
@@ -28,7 +28,6 @@ export function ClosingEditor({ view, seat, actions, onClose }: ClosingEditorPro
       const { points, ...typed } = createEntryScore(text);
       return [key, { ...typed, value: points }] as const;
     });
-    onClose();
     actions.saveScores(
       (match, { now }) => saveClosingAdjustment(match, Object.fromEntries(leftovers), now),
       (result) => translate('matches.live.rowSaved', { title, result }),
@@ -36,26 +35,16 @@ export function ClosingEditor({ view, seat, actions, onClose }: ClosingEditorPro
   }
 
   return (
-    <EntrySheet
+    <RowSheet
+      {...props}
+      round={round}
       title={title}
       hint={translate('matches.turns.closingHint')}
-      rows={listEntryRows(view, round)}
-      initialKey={view.match.participants[seat]?.key}
       savedEntries={round && getSavedEntries(round)}
       limits={LIMITS}
       computePoints={computeClosingPoints}
-      saveLabel={translate('matches.entry.saveRow')}
-      deleteAction={
-        round && {
-          label: translate('matches.entry.deleteRow'),
-          onPress: () => {
-            onClose();
-            actions.deleteRound(round.id, translate('matches.live.rowDeleted', { title }));
-          },
-        }
-      }
+      deletedMessage={translate('matches.live.rowDeleted', { title })}
       onSave={saveEntries}
-      onCancel={onClose}
     />
   );
 }

@@ -4,9 +4,8 @@ import { getSavedEntries, type Entries } from '../../../../domain/match/roundDra
 import { getPlayedRounds } from '../../../../domain/records/match';
 import { saveTurns } from '../../../../domain/scoreSheets/turnEdits';
 import { translate } from '../../../../translations/translate';
-import { listEntryRows } from '../../entry/entryRows';
-import { EntrySheet } from '../../entry/EntrySheet';
 import { LabelledRowEditor } from '../../entry/LabelledRowEditor';
+import { RowSheet } from '../../entry/RowSheet';
 import type { OpenRound } from '../../entry/useOpenRound';
 import type { ScoreActions } from '../../live/useScoreActions';
 import type { MatchView } from '../../MatchLoader';
@@ -22,8 +21,8 @@ interface TurnEditorProps {
 
 /** Corrects the turns of one row, or enters one out of order. Erasing a score clears its turn. */
 export function TurnEditor({ target, ...props }: TurnEditorProps): ReactElement {
-  const { view, actions, onClose } = props;
-  const { rounds, participants, ruleSnapshot } = view.match;
+  const { view, actions } = props;
+  const { rounds, ruleSnapshot } = view.match;
   const round = rounds.find(({ id }) => id === target.roundId);
   // An imported closing adjustment holds points, and not the leftovers that they came from.
   const hasLeftovers = Object.values(round?.scores ?? {}).some(({ value }) => value !== undefined);
@@ -38,7 +37,6 @@ export function TurnEditor({ target, ...props }: TurnEditorProps): ReactElement 
     const scores = Object.entries(entries).map(
       ([key, { text }]) => [key, text === '' ? undefined : createEntryScore(text)] as const,
     );
-    onClose();
     if (scores.length === 0) return;
     actions.saveScores(
       (match, { now }) => saveTurns(match, round?.id ?? null, Object.fromEntries(scores), now),
@@ -47,24 +45,15 @@ export function TurnEditor({ target, ...props }: TurnEditorProps): ReactElement 
   }
 
   return (
-    <EntrySheet
+    <RowSheet
+      {...props}
+      round={round}
+      seat={target.seat}
       title={translate('matches.turns.number', { number })}
-      rows={listEntryRows(view, round)}
-      initialKey={participants[target.seat]?.key}
       savedEntries={getSavedEntries(round)}
       limits={ruleSnapshot}
-      saveLabel={translate('matches.entry.saveRow')}
-      deleteAction={
-        round && {
-          label: translate('matches.entry.deleteRow'),
-          onPress: () => {
-            onClose();
-            actions.deleteRound(round.id, translate('matches.turns.deleted', { number }));
-          },
-        }
-      }
+      deletedMessage={translate('matches.turns.deleted', { number })}
       onSave={saveEntries}
-      onCancel={onClose}
     />
   );
 }

@@ -21,7 +21,7 @@ import { fitNames } from '../../scoring/fitNames';
 import { useTurnDraft } from './useTurnDraft';
 
 const MIN_HEIGHT_FOR_TALL_KEYS = 760;
-/** The room for a name inside "Ben's turn" and "Save · Ben is next", on the narrowest phone. */
+/** The width available for a name inside "Ben's turn" and "Save · Ben is next", on the narrowest phone. */
 const NAME_WIDTH = 110;
 const PASS: Score = { points: 0, isPass: true };
 
@@ -31,7 +31,7 @@ interface TurnKeypadProps {
   actions: ScoreActions;
 }
 
-/** The keypad that stays open for whoever is to play. */
+/** The keypad that stays open for the participant whose turn it is. */
 export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactElement | null {
   const { match, profiles } = view;
   const { width, height, fontScale } = useWindowDimensions();
@@ -42,13 +42,13 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
   const row = getPlayedRounds(match)[turn.rowIndex];
   const participants = getPresentParticipants(match);
   const participant = participants.find(({ key }) => key === turn.key);
-  const following =
+  const nextParticipant =
     participants.find(({ key }) => key !== turn.key && !row?.scores[key]) ?? participants[0];
   const profile = participant && profiles[participant.seat];
-  if (!profile || !following) return null;
+  if (!profile || !nextParticipant) return null;
 
   const { name } = profile;
-  const followingSubject = getSubjectValues(profiles[following.seat] ?? profile);
+  const nextSubject = getSubjectValues(profiles[nextParticipant.seat] ?? profile);
   const shortNames = fitNames(profiles, NAME_WIDTH, 15 * Math.min(fontScale, 1.3));
   const score = createEntryScore(draft.text);
   const error = validatePoints(match.ruleSnapshot, score.points);
@@ -61,7 +61,11 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
       (result) =>
         turnScore.isPass
           ? translate('matches.turns.passed', { name, result })
-          : translate('matches.turns.saved', { name, points: formatNumber(score.points), result }),
+          : translate('matches.turns.saved', {
+              name,
+              points: formatNumber(turnScore.points),
+              result,
+            }),
     );
   }
 
@@ -77,7 +81,7 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
       error={draft.text === rejectedText ? describePointsError(error) : undefined}
     />
   );
-  // The labels name a player, so that the rest of a double tap does not take the next one's turn.
+  // The labels name a player, so that the second tap of a double tap does not save the next turn.
   const saveButton = (
     <Button
       variant="action"
@@ -86,11 +90,11 @@ export function TurnKeypad({ view, turn, actions }: TurnKeypadProps): ReactEleme
         isLandscape
           ? translate('matches.turns.saveShort')
           : translate('matches.turns.save', {
-              ...followingSubject,
-              name: shortNames[following.seat] ?? '',
+              ...nextSubject,
+              name: shortNames[nextParticipant.seat] ?? '',
             })
       }
-      accessibilityLabel={translate('matches.turns.saveLabel', followingSubject)}
+      accessibilityLabel={translate('matches.turns.saveLabel', nextSubject)}
       onPress={() => (error ? setRejectedText(draft.text) : submitTurn(score))}
     />
   );

@@ -6,7 +6,7 @@ import { Fill, Row } from '../../../../components/layout';
 import { useReducedMotion } from '../../../../components/motion';
 import { ProgressBar } from '../../../../components/ProgressBar';
 import { Touchable } from '../../../../components/Touchable';
-import { formatSignedNumber } from '../../../../formatters/format';
+import { formatNumber, formatSignedNumber } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
 import type { MatchView } from '../../MatchLoader';
 import { fitNames } from '../../scoring/fitNames';
@@ -26,7 +26,7 @@ const MIN_PANEL_WIDTH = 64;
 const MIN_TOTAL_FONT_SIZE = 15;
 const MIN_WIDTH_FOR_DETAILS = 100;
 const MIN_HEIGHT_FOR_TALL_PANELS = 760;
-const STRIP_STYLE = { flexGrow: 0, flexShrink: 0 };
+const SCROLL_VIEW_STYLE = { flexGrow: 0, flexShrink: 0 };
 // The vertical padding leaves room for the ring.
 const CONTENT_STYLE = { gap: PANEL_GAP, paddingHorizontal: 16, paddingVertical: 5 };
 
@@ -39,12 +39,12 @@ const Panel = styled(Touchable)<{ $color: string; $width: number }>`
 `;
 
 /** When the panels overflow, the last visible one is cut in half to show that they scroll. */
-function getPanelWidth(stripWidth: number, panelCount: number, totalLength: number): number {
+function getPanelWidth(rowWidth: number, panelCount: number, totalLength: number): number {
   const minWidth = getTileWidth(MIN_TOTAL_FONT_SIZE, totalLength) + 2 * PADDING;
-  if (divideLength(stripWidth, panelCount) >= Math.max(MIN_PANEL_WIDTH, minWidth))
-    return divideLength(stripWidth, panelCount);
-  const fittingCount = Math.floor(stripWidth / Math.max(MIN_WIDTH_FOR_DETAILS, minWidth));
-  return Math.max(minWidth, divideLength(stripWidth, fittingCount + 0.5));
+  const equalWidth = divideLength(rowWidth, panelCount);
+  if (equalWidth >= Math.max(MIN_PANEL_WIDTH, minWidth)) return equalWidth;
+  const fittingCount = Math.floor(rowWidth / Math.max(MIN_WIDTH_FOR_DETAILS, minWidth));
+  return Math.max(minWidth, divideLength(rowWidth, fittingCount + 0.5));
 }
 
 interface TurnPanelsProps {
@@ -55,7 +55,7 @@ interface TurnPanelsProps {
   onPressSeat: (seat: number) => void;
 }
 
-/** One line of panels above the keypad. It scrolls to whoever is to play. */
+/** One line of panels above the keypad. It scrolls to the panel of `activeKey`. */
 export function TurnPanels({ view, width, activeKey, onPressSeat }: TurnPanelsProps): ReactElement {
   const theme = useTheme();
   const { height, fontScale } = useWindowDimensions();
@@ -91,7 +91,7 @@ export function TurnPanels({ view, width, activeKey, onPressSeat }: TurnPanelsPr
           {hasDetails && <AppText {...textProps}>{translate('matches.turns.last')}</AppText>}
         </Fill>
         <AppText {...textProps} weight="bold" isNumeric>
-          {lastPoints === null ? '–' : formatSignedNumber(lastPoints)}
+          {lastPoints === null ? formatNumber(null) : formatSignedNumber(lastPoints)}
         </AppText>
       </Row>
     );
@@ -102,7 +102,7 @@ export function TurnPanels({ view, width, activeKey, onPressSeat }: TurnPanelsPr
       ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={STRIP_STYLE}
+      style={SCROLL_VIEW_STYLE}
       contentContainerStyle={CONTENT_STYLE}
     >
       {standings.map((standing, seat) => (

@@ -8,7 +8,7 @@ import type { MatchView } from '../../MatchLoader';
 import { RoundTable } from '../../scoring/RoundTable';
 import type { TableCell } from '../../scoring/tableRows';
 
-/** Stands for the row that the next turn starts. No match holds a round with its id. */
+/** A placeholder for the row that the next turn starts. No stored round has its id. */
 const NEXT_ROW: Round = { id: '', createdAt: 0, scores: {} };
 
 function describeTurn(score: Score | undefined): Partial<TableCell> {

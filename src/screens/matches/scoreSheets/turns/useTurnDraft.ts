@@ -19,7 +19,7 @@ function getDraftId(rowIndex: number): string {
   return `turn-${rowIndex}`;
 }
 
-/** What was typed for `turn` and not saved, kept on the device. */
+/** The unsaved entry of `turn`, persisted in device storage. */
 export function useTurnDraft({ id, ownerId, status }: Match, turn: TurnPosition): TurnDraft {
   const dispatch = useAppDispatch();
   const [draft, setDraft] = useState<DraftState>(turn);

@@ -1,7 +1,7 @@
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { createRoster } from '../../domain/roster/roster';
+import { createMatchPicture } from './matchPicture';
 import { createShareText } from './pictureContent';
-import { createMatchPicture } from './pictureContents';
 
 const builder = new RecordBuilder();
 const competitors = builder.addPlayers('Ana', 'Ben', 'Carla');
@@ -34,7 +34,7 @@ test('tied winners share the first rank and the highlight', () => {
   ]);
 });
 
-test('an abandoned match highlights nobody', () => {
+test('an abandoned match highlights no row', () => {
   const { rows } = createPicture({ rounds: [[10, 20, 30]], status: 'abandoned' });
   expect(rows.map(({ isHighlighted }) => isHighlighted)).toEqual([false, false, false]);
 });

@@ -106,8 +106,8 @@ function TurnsCard({
   );
 }
 
-/** What the score sheets of the selected game recorded. Renders nothing if they hold points alone. */
-export function InputStatisticsCard({ stats }: { stats: Stats }): ReactElement {
+/** The selected game's bid, category and turn statistics. Renders nothing if it has only points. */
+export function InputStatisticsCards({ stats }: { stats: Stats }): ReactElement {
   const { countedMatches } = stats;
   const { roster } = stats.source;
   const { competitorId } = stats.selection;

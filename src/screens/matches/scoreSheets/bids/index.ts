@@ -1,7 +1,6 @@
 import { getCountedRounds, type Match } from '../../../../domain/records/match';
 import { hasBidInputs } from '../../../../domain/scoreSheets/bidsHands';
-import { roundsView } from '../rounds';
-import type { ScoreSheetView } from '../types';
+import { addRoundsFallback } from '../roundsFallback';
 import { BidsDetail } from './BidsDetail';
 import { BidsLive } from './BidsLive';
 
@@ -11,9 +10,4 @@ function hasOnlyPoints(match: Match): boolean {
   return rounds.length > 0 && !rounds.some(hasBidInputs);
 }
 
-export const bidsView: ScoreSheetView = {
-  Live: (props) =>
-    hasOnlyPoints(props.view.match) ? <roundsView.Live {...props} /> : <BidsLive {...props} />,
-  Detail: (props) =>
-    hasOnlyPoints(props.view.match) ? <roundsView.Detail {...props} /> : <BidsDetail {...props} />,
-};
+export const bidsView = addRoundsFallback({ Live: BidsLive, Detail: BidsDetail }, hasOnlyPoints);

@@ -1,0 +1,26 @@
+import { getEveningTally, isFromThisEvening } from '../../../domain/match/eveningTally';
+import { sumBy } from '../../../domain/sumBy';
+import { describeEveningTally } from '../../../formatters/matchText';
+import { listResultRows } from '../../../formatters/resultRows';
+import { useAppSelector } from '../../../store/hooks';
+import { selectHistoryMatches } from '../../../store/records/matchSelectors';
+import { type MatchView } from '../MatchLoader';
+
+/** The evening's tally in the order of the result's rows, if the match is part of it. */
+export function useTallyText({ match, profiles }: MatchView, now: number): string | undefined {
+  const historyMatches = useAppSelector(selectHistoryMatches);
+  if (!isFromThisEvening(match, now)) return undefined;
+  const rows = listResultRows(match, profiles);
+  const participants = rows.flatMap((row) =>
+    match.participants.filter(({ key }) => key === row.key),
+  );
+  const tally = getEveningTally({ gameId: match.gameId, participants }, historyMatches, now);
+  if (!tally) return undefined;
+  const winCount = sumBy(tally.winCounts, (count) => count);
+  // A tally of this match alone repeats the headline.
+  if (winCount <= match.winnerParticipantIds.length) return undefined;
+  return describeEveningTally(
+    tally,
+    rows.map(({ profile }) => profile),
+  );
+}
