@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
   heading: { paddingTop: 12, paddingBottom: 8 },
   row: { flexDirection: 'row', gap: 8, paddingBottom: 8 },
   emptyCell: { flex: 1 },
+  emptyState: { paddingTop: 32 },
 });
 
 type GridEntry =
@@ -148,7 +149,9 @@ export function GameGrid({
           <KindFilter value={kind} onChange={setKind} />
         </View>
       }
-      ListEmptyComponent={entries.length === 0 ? renderEmptyState() : null}
+      ListEmptyComponent={
+        entries.length === 0 ? <View style={styles.emptyState}>{renderEmptyState()}</View> : null
+      }
     />
   );
 }

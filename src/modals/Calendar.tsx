@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
@@ -16,6 +17,7 @@ const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
 // Timestamps are not negative, and this day starts after the epoch in every time zone.
 const MIN_DAY = '1970-01-02';
+const MIN_WIDTH_FOR_PADDING = 360;
 
 const MONTH_STEPS = [
   { name: 'previousYear', icon: 'chevron-double-left', monthCount: -12 },
@@ -24,9 +26,9 @@ const MONTH_STEPS = [
   { name: 'nextYear', icon: 'chevron-double-right', monthCount: 12 },
 ] as const satisfies readonly { name: string; icon: IconName; monthCount: number }[];
 
-// Overlaps the sheet's padding, so that a day is 44 points wide on a 320-point screen.
-const Container = styled.View`
-  margin: 0 -12px;
+// In a narrow window it overlaps the sheet's padding, so that a day stays 44 points wide.
+const Container = styled.View<{ $isNarrow: boolean }>`
+  margin: 0 ${({ $isNarrow }) => ($isNarrow ? -12 : 0)}px;
 `;
 
 const GridRow = styled.View`
@@ -93,6 +95,7 @@ function CalendarDay({
 /** One month at a time, starting with that of `selection`. */
 export function Calendar(props: CalendarProps): ReactElement {
   const { selection, now } = props;
+  const { width } = useWindowDimensions();
   const { firstWeekday } = useLocale().region;
   const [month, setMonth] = useState(() => dayjs(selection?.start ?? now).startOf('month'));
   const firstDay = month.subtract((month.day() - firstWeekday + 7) % 7, 'day');
@@ -112,7 +115,7 @@ export function Calendar(props: CalendarProps): ReactElement {
   });
 
   return (
-    <Container>
+    <Container $isNarrow={width < MIN_WIDTH_FOR_PADDING}>
       <GridRow>
         {stepButtons.slice(0, 2)}
         <Fill>

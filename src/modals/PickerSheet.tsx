@@ -11,6 +11,8 @@ import { Sheet } from './Sheet';
 
 const MAX_COUNT_WITHOUT_SEARCH = 8;
 const MAX_VISIBLE_COUNT = 40;
+// Added to a row's own padding, it aligns the options with the sheet's title.
+const LIST_STYLE = { paddingHorizontal: 2 };
 
 const PaddedRow = styled.View`
   padding: 4px 16px 8px;
@@ -52,7 +54,11 @@ export function PickerSheet<Value extends string | null>({
           <SearchField value={searchText} onChange={setSearchText} />
         </PaddedRow>
       )}
-      <ScrollView role="radiogroup" keyboardShouldPersistTaps="handled">
+      <ScrollView
+        role="radiogroup"
+        contentContainerStyle={LIST_STYLE}
+        keyboardShouldPersistTaps="handled"
+      >
         {matchingOptions
           .slice(0, MAX_VISIBLE_COUNT)
           .map(({ value, label, description, leading }) => (

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { GameCoverTile } from '../../../components/covers/GameCover';
 import { Icon } from '../../../components/Icon';
-import { Column, Fill, Row, WrappingRow } from '../../../components/layout';
+import { Column, Fill, Row } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { isLowestWins } from '../../../domain/scoring';
-import { SCORE_METRICS, listMetrics } from '../../../formatters/statsText';
+import { listMetrics, SCORE_METRICS } from '../../../formatters/statsText';
 import { translate } from '../../../translations/translate';
+import { useCollapsedRows } from '../useCollapsedRows';
 import type { Stats } from '../useStats';
 import { StatsCard } from './StatsCard';
-import { useCollapsedRows } from '../useCollapsedRows';
 
-const MIN_CELL_WIDTH = 44;
+/** In a narrower window, the tally metrics take one line and the score metrics the next. */
+const MIN_WIDTH_FOR_ONE_LINE = 360;
 
 const GameRow = styled(Touchable)`
   gap: 6px;
@@ -22,11 +23,12 @@ const GameRow = styled(Touchable)`
   border-top-color: ${({ theme }) => theme.colors.divider};
 `;
 
-// Equal columns where the metrics fit. With long metrics or large text, the cells wrap.
-const Cell = styled.View<{ $minWidth: number }>`
-  flex-grow: 1;
-  min-width: ${({ $minWidth }) => $minWidth}px;
-`;
+// The text sets a cell's minimum width, so a long value wraps to the next line and is never cut off.
+const styles = StyleSheet.create({
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  lineCell: { flexGrow: 1, minWidth: 48, paddingRight: 4 },
+  gridCell: { minWidth: '33%', paddingRight: 4 },
+});
 
 const Rows = styled(Column)`
   margin-bottom: -10px;
@@ -42,7 +44,8 @@ export function GameMetricsCard({
   onSelectGame,
 }: GameMetricsCardProps): ReactElement {
   const title = translate('stats.byGame.title');
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
   const [games, showMoreButton] = useCollapsedRows(overview.games, title);
   return (
     <StatsCard title={title}>
@@ -71,18 +74,18 @@ export function GameMetricsCard({
                 )}
                 <Icon name="chevron-right" size={18} />
               </Row>
-              <WrappingRow $gap={4}>
+              <View style={styles.metrics}>
                 {metrics.map(({ label, value }) => (
-                  <Cell key={label} $minWidth={MIN_CELL_WIDTH * fontScale}>
+                  <View key={label} style={isNarrow ? styles.gridCell : styles.lineCell}>
                     <AppText variant="label" isNumeric>
                       {value}
                     </AppText>
                     <AppText variant="caption" color="textSecondary">
                       {label}
                     </AppText>
-                  </Cell>
+                  </View>
                 ))}
-              </WrappingRow>
+              </View>
             </GameRow>
           );
         })}

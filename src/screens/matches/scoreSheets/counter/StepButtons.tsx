@@ -20,8 +20,8 @@ const Step = styled(Touchable)<{ $width: number; $height: number; $isPrimary: bo
   justify-content: center;
   border-radius: ${({ theme }) => theme.radii.card}px;
   border: 1px solid
-    ${({ theme, $isPrimary }) => theme.colors[$isPrimary ? 'onColorBorder' : 'onColorFill']};
-  background-color: ${({ theme, $isPrimary }) => ($isPrimary ? theme.colors.onColorFill : 'transparent')};
+    ${({ theme, $isPrimary }) => ($isPrimary ? theme.colors.onColorBorder : 'transparent')};
+  background-color: ${({ theme, $isPrimary }) => theme.colors[$isPrimary ? 'onColorFill' : 'onColorShade']};
 `;
 
 interface StepButtonsProps {
