@@ -8,14 +8,17 @@ import {
 import { translateFormError } from '../translations/translate';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+export interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
-  name: FieldPathByValue<Input, string>;
+  name: FieldPathByValue<Input, string | null>;
+  /** Shown while the value is `null`, which stands for a translated text that has not been edited. */
+  translatedValue?: string;
 }
 
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
+  translatedValue,
   ...fieldProps
 }: FormTextFieldProps<Input, Output>): ReactElement {
   const {
@@ -25,7 +28,7 @@ export function FormTextField<Input extends FieldValues, Output>({
   return (
     <TextField
       ref={ref}
-      value={value}
+      value={value ?? translatedValue}
       onChangeText={onChange}
       onBlur={onBlur}
       error={translateFormError(fieldState.error)}

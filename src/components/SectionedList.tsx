@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from './AppText';
 import { Column, Fill, Row } from './layout';
 import { ListCardSegment } from './ListCard';
-import { SCREEN_LIST_PROPS } from './ScrollContent';
+import { CONTENT_PADDING } from './ScrollContent';
 import { SwipeableGroup } from './SwipeableRow';
+import { VirtualList } from './VirtualList';
 
 const HeaderArea = styled(Column)`
   padding-bottom: 12px;
@@ -65,8 +65,8 @@ export function SectionedList<Item extends { id: string }>({
 
   return (
     <SwipeableGroup>
-      <FlashList
-        {...SCREEN_LIST_PROPS}
+      <VirtualList
+        contentContainerStyle={CONTENT_PADDING}
         data={entries}
         keyExtractor={(entry) => (isHeading(entry) ? entry.title : entry.id)}
         getItemType={(entry) => (isHeading(entry) ? 'heading' : 'row')}

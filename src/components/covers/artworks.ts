@@ -23,7 +23,7 @@ const DOMINO = drawRoundedRectangle(37, 72, 7);
 const DIE = drawRoundedRectangle(48, 48, 10);
 const TILE = drawRoundedRectangle(47, 47, 7);
 
-const position = (x: number, y: number, angle: number): string =>
+const createTransform = (x: number, y: number, angle: number): string =>
   `translate(${x} ${y}) rotate(${angle})`;
 
 /** Without `symbol`, the front card shows its rank large. */
@@ -32,14 +32,14 @@ function drawCards(backRank: string, frontRank: string, symbol?: keyof typeof SY
   const corner = { x: -16, y: -21, size: 13 };
   return [
     {
-      transform: position(35, 52, -14),
+      transform: createTransform(35, 52, -14),
       outline: CARD,
       fill: backFace,
       ink,
       label: { ...corner, text: backRank },
     },
     {
-      transform: position(65, 49, 9),
+      transform: createTransform(65, 49, 9),
       outline: CARD,
       fill: face,
       ink,
@@ -56,13 +56,13 @@ function drawDominoes(
     `${drawPips(top, 9, -18)}M-13-.7h26v1.4h-26z${drawPips(bottom, 9, 18)}`;
   return [
     {
-      transform: position(30, 51, -15),
+      transform: createTransform(30, 51, -15),
       outline: DOMINO,
       fill: backFace,
       marks: drawHalves(first, second),
     },
     {
-      transform: position(69, 50, 11),
+      transform: createTransform(69, 50, 11),
       outline: DOMINO,
       fill: face,
       marks: drawHalves(third, fourth),
@@ -72,13 +72,23 @@ function drawDominoes(
 
 function drawDice(first: PipCount, second: PipCount): Piece[] {
   return [
-    { transform: position(33, 35, -14), outline: DIE, fill: backFace, marks: drawPips(first, 12) },
-    { transform: position(67, 64, 13), outline: DIE, fill: face, marks: drawPips(second, 12) },
+    {
+      transform: createTransform(33, 35, -14),
+      outline: DIE,
+      fill: backFace,
+      marks: drawPips(first, 12),
+    },
+    {
+      transform: createTransform(67, 64, 13),
+      outline: DIE,
+      fill: face,
+      marks: drawPips(second, 12),
+    },
   ];
 }
 
-const BACK_TILE = { transform: position(30, 39, -10), outline: TILE, fill: tileFace };
-const FRONT_TILE = { transform: position(70, 61, 9), outline: TILE, fill: tileFace };
+const BACK_TILE = { transform: createTransform(30, 39, -10), outline: TILE, fill: tileFace };
+const FRONT_TILE = { transform: createTransform(70, 61, 9), outline: TILE, fill: tileFace };
 const LETTER = { x: 0, y: 10.5, size: 29 };
 
 // A key is stored in `game.cover.artwork`, so it must never change.

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPathByValue } from 'react-hook-form';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
+import { FormTextField, type FormTextFieldProps } from '../../../components/FormTextField';
 import { SIGNED_NUMBER_KEYBOARD } from '../../../components/keyboards';
 import { ListRow } from '../../../components/ListRow';
 import { RadioMark } from '../../../components/RadioMark';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { TextField, type TextFieldProps } from '../../../components/TextField';
 import type { GameForm } from '../../../domain/games/gameForm';
 import type { GameFields } from '../../../domain/records/game';
 import type { en } from '../../../translations/en';
-import { translate, translateFormError } from '../../../translations/translate';
+import { translate } from '../../../translations/translate';
 
 type EditorMessages = typeof en.games.editor;
 
@@ -39,34 +39,10 @@ const GroupTitle = styled.View`
   padding: 12px 14px 0;
 `;
 
-interface ControlledFieldProps extends TextFieldProps {
-  control: GameFormControl;
-  name: FieldPathByValue<GameForm, string | null>;
-  /** Shown while the value is `null`, which stands for a translated text that has not been edited. */
-  translatedValue?: string;
-}
+type ControlledFieldProps = FormTextFieldProps<GameForm, GameFields>;
 
-export function ControlledField({
-  control,
-  name,
-  translatedValue,
-  ...fieldProps
-}: ControlledFieldProps): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <TextField
-      ref={ref}
-      value={value ?? translatedValue}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={translateFormError(fieldState.error)}
-      returnKeyType="done"
-      {...fieldProps}
-    />
-  );
+export function ControlledField(props: ControlledFieldProps): ReactElement {
+  return <FormTextField returnKeyType="done" {...props} />;
 }
 
 interface SettingFieldProps extends Omit<ControlledFieldProps, 'label' | 'hint'> {

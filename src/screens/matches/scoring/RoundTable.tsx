@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, type ScrollView, useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 import { useScrollOffset } from '../../../components/motion';
+import { VirtualList } from '../../../components/VirtualList';
 import type { Match } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
 import { Card } from '../../../components/layout';
@@ -26,8 +26,6 @@ const DETAIL_ROW_COUNT = 12;
 /** The screen's gutters and the card's border, as an estimate until the first layout. */
 const HORIZONTAL_MARGIN = 34;
 const BORDER_WIDTH = 2;
-// New rounds are inserted at the top and must come into view, which the default prevents.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 function getTableHeight(rowCount: number): number {
   return (rowCount + 1) * ROW_HEIGHT + BORDER_WIDTH;
@@ -137,12 +135,10 @@ export function RoundTable({
               }))}
               columns={columns}
             />
-            <FlashList
+            <VirtualList
               data={rounds}
               keyExtractor={({ round }) => round.id}
-              drawDistance={ROW_HEIGHT}
               nestedScrollEnabled
-              maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
               renderItem={({ item }) => (
                 <RoundTableRow
                   row={createTableRow(match, names, item, wording, !!onPressRound)}
