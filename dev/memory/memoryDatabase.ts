@@ -1,6 +1,7 @@
 import { getJsonBytes } from '../../src/domain/jsonBytes';
 import type { CollectionName } from '../../src/domain/records/collections';
 import {
+  isCommitBase,
   RemoteError,
   type ChangePage,
   type ChangeQuery,
@@ -17,9 +18,9 @@ interface StoredAccount extends AccountHead {
 }
 
 function compareDocuments(first: RemoteDocument, second: RemoteDocument): number {
-  return (
-    first.revision - second.revision || Number(first.id > second.id) - Number(first.id < second.id)
-  );
+  if (first.revision !== second.revision) return first.revision - second.revision;
+  if (first.id === second.id) return 0;
+  return first.id < second.id ? -1 : 1;
 }
 
 /** The server of several simulated devices. A contract test holds it to Firestore's behaviour. */
@@ -45,9 +46,10 @@ export class MemoryDatabase {
       countDocuments: (ownerId, collectionName) =>
         handleRequest(ownerId, () => this.listDocuments(ownerId, collectionName).length),
       listChanges: (ownerId, query) => handleRequest(ownerId, () => this.getPage(ownerId, query)),
-      commitRecords: (ownerId, { baseRevision, writerId, writes }) =>
+      commitRecords: (ownerId, commit) =>
         handleRequest(ownerId, () => {
-          if (this.getAccount(ownerId).revision !== baseRevision) return 'conflict';
+          const { writerId, writes } = commit;
+          if (!isCommitBase(this.getAccount(ownerId), commit)) return 'conflict';
           if (writes.some(({ record }) => getJsonBytes(record) > MAX_DOCUMENT_BYTES))
             return 'rejected';
           this.writeRecords(ownerId, writes, writerId);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { computeRestoreChanges } from '../../src/domain/backup/restore';
@@ -27,21 +28,21 @@ class RevisionConflictError extends HttpsError {
 
 function splitIntoBatches(changes: RecordSet): Batch[] {
   const batches: Batch[] = [];
-  let batchBytes = Infinity;
+  let batch: Batch = [];
+  let batchBytes = 0;
   for (const name of COLLECTION_NAMES) {
     for (const record of changes[name]) {
       const recordBytes = Buffer.byteLength(JSON.stringify(record));
-      if (
-        batchBytes + recordBytes > MAX_BATCH_BYTES ||
-        batches.at(-1)?.length === MAX_BATCH_LENGTH
-      ) {
-        batches.push([]);
+      if (batchBytes + recordBytes > MAX_BATCH_BYTES || batch.length === MAX_BATCH_LENGTH) {
+        batches.push(batch);
+        batch = [];
         batchBytes = 0;
       }
-      batches.at(-1)?.push({ name, record });
+      batch.push({ name, record });
       batchBytes += recordBytes;
     }
   }
+  if (batch.length > 0) batches.push(batch);
   return batches;
 }
 
@@ -86,6 +87,8 @@ async function attemptRestore(
   const state = await readAccountState(account);
   const batches = splitIntoBatches(computeRestoreChanges(backupRecords, state.records, now));
   let { revision } = state;
+  // Not `requestId`: a retry under it would hide a rollback of the earlier attempt from the devices.
+  const writerId = randomUUID();
 
   let preRestoreId = await findReusableBackupId(account, requestId, revision);
   if (preRestoreId === undefined) {
@@ -98,7 +101,7 @@ async function attemptRestore(
       protectedId: backupId,
       extraFields: { requestId, lastRevision: revision },
       extendTransaction: (transaction) =>
-        writeBatch(transaction, account, firstBatch, revision, requestId),
+        writeBatch(transaction, account, firstBatch, revision, writerId),
     });
   }
 
@@ -106,7 +109,7 @@ async function attemptRestore(
   for (const batch of batches) {
     revision++;
     await account.firestore.runTransaction(async (transaction) => {
-      await writeBatch(transaction, account, batch, revision, requestId);
+      await writeBatch(transaction, account, batch, revision, writerId);
       transaction.update(preRestoreBackup, { lastRevision: revision });
     });
   }

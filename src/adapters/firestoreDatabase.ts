@@ -17,6 +17,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 import {
+  isCommitBase,
   RemoteError,
   type ChangePage,
   type RemoteDatabase,
@@ -106,14 +107,15 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
       return getPage(changes, pageSize);
     },
 
-    async commitRecords(ownerId, { baseRevision, writerId, writes }) {
+    async commitRecords(ownerId, commit) {
+      const { baseRevision, writerId, writes } = commit;
       const account = doc(firestore, 'users', ownerId);
       const revision = baseRevision + 1;
       try {
         return await runTransaction(
           firestore,
           async (transaction) => {
-            if (readRevision(await transaction.get(account)) !== baseRevision) return 'conflict';
+            if (!isCommitBase(readHead(await transaction.get(account)), commit)) return 'conflict';
             for (const { collectionName, record } of writes)
               transaction.set(doc(account, collectionName, record.id), { ...record, revision });
             transaction.set(
@@ -131,7 +133,7 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
         if (CONTENTION_CODES.includes(code)) return 'conflict';
         if (!AMBIGUOUS_CODES.includes(code)) return rethrowAsRemoteError(error);
         const head = await getHead(ownerId);
-        return head.revision === baseRevision && !head.isDeleting ? 'rejected' : 'conflict';
+        return isCommitBase(head, commit) && !head.isDeleting ? 'rejected' : 'conflict';
       }
     },
   };

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { CollectionName, SyncedRecord } from '../domain/records/collections';
 
 export type RemoteErrorCode = 'unauthorized' | 'unreachable' | 'timeout' | 'server';
@@ -47,8 +48,16 @@ export interface AccountHead {
 
 export interface Commit {
   baseRevision: number;
+  /** The expected `lastCommits`: after a rollback, other commits can reach `baseRevision` again. */
+  baseCommits?: AccountHead['lastCommits'];
   writerId: string;
   writes: readonly RecordWrite[];
+}
+
+export type CommitResult = 'committed' | 'conflict' | 'rejected';
+
+export function isCommitBase(head: AccountHead, { baseRevision, baseCommits }: Commit): boolean {
+  return head.revision === baseRevision && (!baseCommits || isEqual(head.lastCommits, baseCommits));
 }
 
 /** An account's records on the server. Requests reject with a `RemoteError` and have no timeout. */
@@ -57,11 +66,8 @@ export interface RemoteDatabase {
   countDocuments: (ownerId: string, collectionName: CollectionName) => Promise<number>;
   listChanges: (ownerId: string, query: ChangeQuery) => Promise<ChangePage>;
   /**
-   * Stores all `writes` as revision `baseRevision + 1`, or none: `conflict` if the revision has
-   * moved, and `rejected` if the server rejects one of the records.
+   * Stores all `writes` as revision `baseRevision + 1`, or none: `conflict` if the account is not
+   * at the commit's base, and `rejected` if the server rejects one of the records.
    */
-  commitRecords: (
-    ownerId: string,
-    commit: Commit,
-  ) => Promise<'committed' | 'conflict' | 'rejected'>;
+  commitRecords: (ownerId: string, commit: Commit) => Promise<CommitResult>;
 }

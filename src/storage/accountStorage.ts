@@ -14,11 +14,12 @@ import { mergeDuplicates, upsertEntries, type EntryBatch } from './upsertEntries
 import { ShardedTable, type UnreadableShard } from './shardedTable';
 import { getStorageKey } from './shardFormat';
 
-/** The cursor vouches for the shards that it lists, as `{table}/{index}`. */
+/** `shards` lists the shards that must exist, as `{table}/{index}`. */
 const storedCursorSchema = syncCursorSchema.extend({ shards: z.array(z.string()).default([]) });
 
 export interface LoadedTable {
   batch: EntryBatch;
+  hasPendingEntry: boolean;
   /** A shard was missing or unreadable, so only a full pull restores what had been synced. */
   hasUnreadableShard: boolean;
   /** A shard is on the device without being loaded, and may hold changes that no server has. */
@@ -94,6 +95,7 @@ export class AccountStorage {
     for (const shard of unreadableShards) await this.releaseShard(table, shard);
     return {
       batch: { [getCollectionName(tableName)]: entries },
+      hasPendingEntry: entries.some(({ isPending }) => isPending),
       hasUnreadableShard: unreadableShards.length > 0,
       hasUnloadedShard: unreadableShards.some(({ reason }) => reason !== 'missing'),
     };

@@ -10,6 +10,8 @@ import type { Match } from '../domain/records/match';
 export interface Entry<T extends SyncedRecord = SyncedRecord> {
   record: T;
   isPending: boolean;
+  /** The commit that holds this version on the server. A pending entry has none. */
+  revision?: number;
 }
 
 export type Table<T extends SyncedRecord = SyncedRecord> = Readonly<Record<string, Entry<T>>>;

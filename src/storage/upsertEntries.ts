@@ -22,10 +22,12 @@ export type ConflictResolver = <T extends SyncedRecord>(
 ) => Entry<T>;
 
 /** An interrupted move leaves two copies of a record in storage. */
-export const mergeDuplicates: ConflictResolver = (existing, incoming) => ({
-  record: mergeRecords(existing.record, incoming.record),
-  isPending: existing.isPending || incoming.isPending,
-});
+export const mergeDuplicates: ConflictResolver = (existing, incoming) => {
+  const record = mergeRecords(existing.record, incoming.record);
+  if (existing.isPending || incoming.isPending) return { record, isPending: true };
+  const revision = Math.max(existing.revision ?? 0, incoming.revision ?? 0);
+  return { record, isPending: false, revision };
+};
 
 function getMatchTableName(match: Match): string {
   if (match.status === 'active' && !match.deleted) return 'activeMatches';

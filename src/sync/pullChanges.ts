@@ -7,32 +7,32 @@ import { parseRecord } from '../domain/records/migrations';
 import {
   getDocumentPath,
   indexByPath,
-  INITIAL_SYNC_CURSOR,
   type SkippedDocument,
   type SyncCursor,
 } from '../domain/syncCursor';
-import {
-  type ChangePage,
-  type RecordWrite,
-  type RemoteDocument,
-  type AccountHead,
-} from '../services/remoteDatabase';
+import type { AccountHead, ChangePage, RemoteDocument } from '../services/remoteDatabase';
 import { REQUEST_TIMEOUT_MS, sendRequest, TRANSFER_TIMEOUT_MS } from './requests';
-import { yieldPeriodically, type SyncContext } from './syncContext';
+import { hasLostCommits, resetAfterRollback } from './rollback';
+import { yieldPeriodically, type PulledWrite, type SyncContext } from './syncContext';
 
 export const PULL_PAGE_SIZE = 500;
 /** Each store update is rendered and stored in one task, so a page is applied in parts. */
 const RECORDS_PER_UPDATE = 100;
 
+interface PullState {
+  skippedByPath: Map<string, SkippedDocument>;
+  /**
+   * Documents that the device has from commits after its cursor, and that this pull has not met yet.
+   * An interrupted sync leaves such, and so does a commit during a pull. Only a rollback removes them
+   * from the server's changes.
+   */
+  expectedPaths: Set<string>;
+}
+
 export class DeletionPendingError extends Error {
   constructor() {
     super('The account document has isDeleting set');
   }
-}
-
-/** Rejects if the Auth user has been disabled or deleted, which its ID token outlives by an hour. */
-export function verifyAuthUser({ services, signal }: SyncContext): Promise<void> {
-  return sendRequest(services.auth.refreshToken, REQUEST_TIMEOUT_MS, signal);
 }
 
 function parseDocument(
@@ -58,20 +58,21 @@ async function applyDocuments(
   context: SyncContext,
   collectionName: CollectionName,
   documents: readonly RemoteDocument[],
-  skippedByPath: Map<string, SkippedDocument>,
+  { skippedByPath, expectedPaths }: PullState,
 ): Promise<void> {
   const { appVersion } = context.services;
-  const writes: RecordWrite[] = [];
+  const writes: PulledWrite[] = [];
   for (const [index, remoteDocument] of documents.entries()) {
     await yieldPeriodically(context, index);
     const { id, revision } = remoteDocument;
     const path = getDocumentPath(collectionName, id);
+    expectedPaths.delete(path);
     const result = parseDocument(remoteDocument, collectionName, context.ownerId);
     if (typeof result === 'string') {
       skippedByPath.set(path, { collectionName, id, revision, reason: result, appVersion });
     } else {
       skippedByPath.delete(path);
-      writes.push({ collectionName, record: result });
+      writes.push({ collectionName, record: result, revision });
     }
   }
   context.replica.applyPulled(writes);
@@ -81,7 +82,7 @@ async function pullCollection(
   context: SyncContext,
   collectionName: CollectionName,
   afterRevision: number,
-  skippedByPath: Map<string, SkippedDocument>,
+  pull: PullState,
 ): Promise<void> {
   const { ownerId, replica, services, signal } = context;
   const { remoteDatabase } = services;
@@ -103,7 +104,7 @@ async function pullCollection(
     const page: ChangePage = await sendRequest(getPage, TRANSFER_TIMEOUT_MS, signal);
     for (let startIndex = 0; startIndex < page.documents.length; startIndex += RECORDS_PER_UPDATE) {
       const documents = page.documents.slice(startIndex, startIndex + RECORDS_PER_UPDATE);
-      await applyDocuments(context, collectionName, documents, skippedByPath);
+      await applyDocuments(context, collectionName, documents, pull);
       pulledCount += documents.length;
       if (totalCount > 0) replica.reportFirstPullProgress(Math.min(1, pulledCount / totalCount));
     }
@@ -111,55 +112,43 @@ async function pullCollection(
   }
 }
 
-/** True if the server no longer has a commit that `cursor` has seen, even under a later revision. */
-function hasLostCommits(cursor: SyncCursor, head: AccountHead): boolean {
-  const { lastPulledRevision, lastCommits } = cursor;
-  // Each writer's last commit is the one that the cursor has seen, or one made after the cursor.
-  const isConsistent = (writerId: string): boolean => {
-    const revision = head.lastCommits[writerId] ?? 0;
-    return revision === lastCommits[writerId] || revision > lastPulledRevision;
-  };
-  return (
-    head.revision < lastPulledRevision ||
-    !Object.keys({ ...lastCommits, ...head.lastCommits }).every(isConsistent)
-  );
+async function fetchHead({ ownerId, services, signal }: SyncContext): Promise<AccountHead> {
+  const getHead = (): Promise<AccountHead> => services.remoteDatabase.getHead(ownerId);
+  const head = await sendRequest(getHead, REQUEST_TIMEOUT_MS, signal);
+  if (head.isDeleting) throw new DeletionPendingError();
+  return head;
 }
 
 /** Applies every commit after the cursor, then advances the cursor. */
 export async function pullChanges(context: SyncContext): Promise<void> {
-  const { ownerId, replica, services, signal } = context;
-  const head = await sendRequest(
-    () => services.remoteDatabase.getHead(ownerId),
-    REQUEST_TIMEOUT_MS,
-    signal,
-  );
-  const { revision, lastCommits } = head;
-  if (head.isDeleting) throw new DeletionPendingError();
-
-  if (hasLostCommits(replica.getCursor(), head)) {
-    await verifyAuthUser(context);
-    // The account still exists, so the server has lost commits that this device can supply.
-    replica.markAllPending();
-    // This also drops `writerId`, whose stale entry lets the other devices notice the loss too.
-    replica.setCursor({ ...INITIAL_SYNC_CURSOR, lastPulledAt: replica.getCursor().lastPulledAt });
-  }
+  const { replica, services } = context;
+  const head = await fetchHead(context);
+  if (hasLostCommits(replica.getCursor(), head)) await resetAfterRollback(context);
 
   const cursor = replica.getCursor();
   const startRevision = getStartRevision(cursor, services.appVersion);
-  // Documents after `startRevision` are judged again below.
-  const skippedByPath = indexByPath(
-    cursor.skippedDocuments.filter((skipped) => skipped.revision <= startRevision),
-  );
-  if (revision > startRevision) {
+  const pull: PullState = {
+    // Documents after `startRevision` are parsed again below.
+    skippedByPath: indexByPath(
+      cursor.skippedDocuments.filter((skipped) => skipped.revision <= startRevision),
+    ),
+    expectedPaths: new Set(replica.listPathsAfter(cursor.lastPulledRevision)),
+  };
+  if (head.revision > startRevision) {
     for (const collectionName of COLLECTION_NAMES)
-      await pullCollection(context, collectionName, startRevision, skippedByPath);
+      await pullCollection(context, collectionName, startRevision, pull);
   }
+  if (pull.expectedPaths.size > 0) {
+    await resetAfterRollback(context);
+    return pullChanges(context);
+  }
+
   replica.setCursor({
     ...cursor,
-    lastPulledRevision: revision,
-    lastCommits,
+    lastPulledRevision: head.revision,
+    lastCommits: head.lastCommits,
     needsFullPull: false,
     lastPulledAt: services.getNow(),
-    skippedDocuments: [...skippedByPath.values()],
+    skippedDocuments: [...pull.skippedByPath.values()],
   });
 }

@@ -1,8 +1,8 @@
 import { getJsonBytes } from '../domain/jsonBytes';
 import { RECORD_SCHEMAS, type SyncedRecord } from '../domain/records/collections';
 import { getDocumentPath, indexByPath } from '../domain/syncCursor';
-import type { RecordWrite } from '../services/remoteDatabase';
-import { verifyAuthUser } from './pullChanges';
+import type { CommitResult, RecordWrite } from '../services/remoteDatabase';
+import { verifyAuthUser } from './accountCheck';
 import { sendRequest, TRANSFER_TIMEOUT_MS } from './requests';
 import { yieldPeriodically, type SyncContext } from './syncContext';
 
@@ -38,7 +38,7 @@ interface Batch {
   validatedWrites: RecordWrite[];
 }
 
-/** The records that this sync has given up on. */
+/** The records that this sync does not send again. */
 type RejectedWrites = Map<SyncedRecord, RecordWrite>;
 
 function listUploads({ replica }: SyncContext, rejectedWrites: RejectedWrites): RecordWrite[] {
@@ -53,8 +53,10 @@ function listUploads({ replica }: SyncContext, rejectedWrites: RejectedWrites): 
 
 // Polling would otherwise upload a rejected record every few seconds.
 function isAwaitingRetry({ services, isFullCheck }: SyncContext, record: SyncedRecord): boolean {
-  const elapsedMs = Math.abs(services.getNow() - (rejectionTimes.get(record) ?? -Infinity));
-  return !isFullCheck && elapsedMs < REJECTION_RETRY_DELAY_MS;
+  const rejectionTime = rejectionTimes.get(record);
+  if (isFullCheck || rejectionTime === undefined) return false;
+  // The clock may have been set back since.
+  return Math.abs(services.getNow() - rejectionTime) < REJECTION_RETRY_DELAY_MS;
 }
 
 /** Enters the records that fail their schema or await a retry in `rejectedWrites`. */
@@ -86,30 +88,40 @@ async function createBatch(
 async function commitBatch(
   context: SyncContext,
   { pendingWrites, validatedWrites: writes }: Batch,
-): Promise<'committed' | 'conflict' | 'rejected'> {
+): Promise<CommitResult> {
   const { ownerId, replica, services, signal } = context;
   const cursor = replica.getCursor();
-  const baseRevision = cursor.lastPulledRevision;
-  const writerId = cursor.writerId ?? services.createId().slice(0, WRITER_ID_LENGTH);
+  const { lastPulledRevision: baseRevision, lastCommits: baseCommits } = cursor;
+  // The pull has met a commit after `baseRevision`.
+  if (replica.listPathsAfter(baseRevision).length > 0) return 'conflict';
   // A deleted account also has revision 0.
   if (baseRevision === 0) await verifyAuthUser(context);
 
+  const writerId = cursor.writerId ?? services.createId().slice(0, WRITER_ID_LENGTH);
+  const commit = { baseRevision, baseCommits, writerId, writes };
+  // Without a response, this device cannot notice a rollback of the commit. Its next commit under the
+  // same `writerId` would then hide the rollback from the devices that pulled this one.
+  replica.setCursor({ ...cursor, writerId: null });
   const result = await sendRequest(
-    () => services.remoteDatabase.commitRecords(ownerId, { baseRevision, writerId, writes }),
+    () => services.remoteDatabase.commitRecords(ownerId, commit),
     TRANSFER_TIMEOUT_MS,
     signal,
   );
-  if (result !== 'committed') return result;
+  if (result !== 'committed') {
+    replica.setCursor(cursor);
+    return result;
+  }
 
+  const revision = baseRevision + 1;
   const skippedByPath = indexByPath(cursor.skippedDocuments);
   for (const { collectionName, record } of pendingWrites)
     skippedByPath.delete(getDocumentPath(collectionName, record.id));
-  replica.markPushed(pendingWrites);
+  replica.markPushed(pendingWrites, revision);
   replica.setCursor({
     ...cursor,
     writerId,
-    lastPulledRevision: baseRevision + 1,
-    lastCommits: { ...cursor.lastCommits, [writerId]: baseRevision + 1 },
+    lastPulledRevision: revision,
+    lastCommits: { ...baseCommits, [writerId]: revision },
     skippedDocuments: [...skippedByPath.values()],
   });
   return result;

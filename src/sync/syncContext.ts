@@ -2,6 +2,10 @@ import type { SyncCursor } from '../domain/syncCursor';
 import type { Services } from '../services';
 import type { RecordWrite } from '../services/remoteDatabase';
 
+export interface PulledWrite extends RecordWrite {
+  revision: number;
+}
+
 /** One account's records on the device. Every method throws once the sync has been aborted. */
 export interface LocalReplica {
   getCursor: () => SyncCursor;
@@ -9,11 +13,14 @@ export interface LocalReplica {
   setCursor: (cursor: SyncCursor) => void;
   /** Referenced records first. */
   listPending: () => RecordWrite[];
-  applyPulled: (writes: readonly RecordWrite[]) => void;
+  /** The paths of the synced records whose version stems from a commit after `revision`. */
+  listPathsAfter: (revision: number) => string[];
+  /** Takes records of one collection. */
+  applyPulled: (writes: readonly PulledWrite[]) => void;
   /** Takes entries of `listPending`. A record that was edited since then stays pending. */
-  markPushed: (writes: readonly RecordWrite[]) => void;
+  markPushed: (writes: readonly RecordWrite[], revision: number) => void;
   markAllPending: () => void;
-  /** Receives the part of the matches, from 0 to 1, that the first pull has fetched. */
+  /** Receives the fraction of the matches, from 0 to 1, that the first pull has fetched. */
   reportFirstPullProgress: (fraction: number) => void;
 }
 

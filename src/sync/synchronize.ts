@@ -1,6 +1,7 @@
 import { AuthError, type AuthErrorCode } from '../services/auth';
 import { RemoteError, type RemoteErrorCode } from '../services/remoteDatabase';
-import { DeletionPendingError, pullChanges, verifyAuthUser } from './pullChanges';
+import { verifyAuthUser } from './accountCheck';
+import { DeletionPendingError, pullChanges } from './pullChanges';
 import { RejectedRecordsError, pushChanges } from './pushChanges';
 import type { SyncContext } from './syncContext';
 

@@ -87,6 +87,16 @@ describe.each([
     expect(listVersions(await listPlayers(0))).toEqual(['a@1']);
   });
 
+  test.each([
+    [{ phone: 1 }, 'committed'],
+    [{ tablet: 1 }, 'conflict'],
+  ])('a commit with the baseCommits %j has the result %s', async (baseCommits, expectedResult) => {
+    await commitPlayers(0, 'a');
+    const commit = { baseRevision: 1, baseCommits, writerId: 'tablet', writes: [] };
+
+    expect(await database.commitRecords(ownerId, commit)).toBe(expectedResult);
+  });
+
   test.each([0, 1])('of two simultaneous commits on revision %i, one conflicts', async (base) => {
     if (base === 1) await commitPlayers(0, 'a');
 

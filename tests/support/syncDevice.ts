@@ -48,6 +48,15 @@ export async function openDevice(services, ownerId = OWNER_ID) {
   };
 }
 
+/** Syncs each device twice, so that every device receives the others' changes. */
+export async function syncInTurn(...devices) {
+  for (const device of [...devices, ...devices]) expect(await device.syncNow()).toBe('synced');
+}
+
+export function findRecord(device, collectionName, { id }) {
+  return device.getRecords()[collectionName].find((record) => record.id === id);
+}
+
 export async function readServerRecords(remoteDatabase, ownerId = OWNER_ID) {
   const records = {};
   for (const collectionName of COLLECTION_NAMES) {

@@ -17,14 +17,16 @@ export interface RecordsState {
   cursor: SyncCursor;
 }
 
+type PulledBatch = RecordBatch & { revisionsById?: ReadonlyMap<string, number> };
+
 const INITIAL_STATE: RecordsState = { tables: EMPTY_TABLES, cursor: INITIAL_SYNC_CURSOR };
 
 /** Local edits. The records replace their stored versions and become pending. */
 export const recordsEdited = createAction<RecordBatch>('records/edited');
 /** Remote versions. Each is merged, and is pending afterwards if the server lacks any part. */
-export const recordsPulled = createAction<RecordBatch>('records/pulled');
+export const recordsPulled = createAction<PulledBatch>('records/pulled');
 /** The very record objects that were sent. A record edited since then stays pending. */
-export const recordsPushed = createAction<RecordBatch>('records/pushed');
+export const recordsPushed = createAction<RecordBatch & { revision: number }>('records/pushed');
 export const cursorUpdated = createAction<SyncCursor>('records/cursorUpdated');
 export const tableLoaded = createAction<LoadedTable>('records/tableLoaded');
 export const accountClosed = createAction('records/accountClosed');
@@ -35,15 +37,18 @@ const resolveEdit: ConflictResolver = (_existing, incoming) => incoming;
 const resolvePull: ConflictResolver = (existing, incoming) => {
   const record = mergeRecords(existing.record, incoming.record);
   if (!isEqual(record, incoming.record)) return { record, isPending: true };
-  return !existing.isPending && isEqual(record, existing.record) ? existing : incoming;
+  return isEqual(existing, incoming) ? existing : incoming;
 };
 
 const resolvePush: ConflictResolver = (existing, incoming) =>
   existing.record === incoming.record ? incoming : existing;
 
-function createEntryBatch(batch: RecordBatch, isPending: boolean): EntryBatch {
+function createEntryBatch(
+  batch: RecordBatch,
+  getSyncFields: (recordId: string) => Omit<Entry, 'record'>,
+): EntryBatch {
   const createEntries = <T extends SyncedRecord>(records: readonly T[] = []): Entry<T>[] =>
-    records.map((record) => ({ record, isPending }));
+    records.map((record) => ({ record, ...getSyncFields(record.id) }));
   return {
     players: createEntries(batch.players),
     teams: createEntries(batch.teams),
@@ -51,6 +56,15 @@ function createEntryBatch(batch: RecordBatch, isPending: boolean): EntryBatch {
     championships: createEntries(batch.championships),
     matches: createEntries(batch.matches),
   };
+}
+
+function applyLoadedTable(state: RecordsState, loadedTable: LoadedTable): RecordsState {
+  let { cursor } = state;
+  if (loadedTable.hasUnreadableShard) cursor = { ...cursor, needsFullPull: true };
+  // The app may have been killed while it committed these entries; see `commitBatch`.
+  if (loadedTable.hasPendingEntry && cursor.writerId !== null)
+    cursor = { ...cursor, writerId: null };
+  return { tables: upsertEntries(state.tables, loadedTable.batch, mergeDuplicates), cursor };
 }
 
 // Not a slice: Immer would traverse and freeze every record that is loaded or pulled.
@@ -63,18 +77,24 @@ export function recordsReducer(
     tables: upsertEntries(state.tables, batch, resolveConflict),
   });
 
-  if (recordsEdited.match(action))
-    return upsert(createEntryBatch(action.payload, true), resolveEdit);
-  if (recordsPulled.match(action))
-    return upsert(createEntryBatch(action.payload, false), resolvePull);
-  if (recordsPushed.match(action))
-    return upsert(createEntryBatch(action.payload, false), resolvePush);
-  if (cursorUpdated.match(action)) return { ...state, cursor: action.payload };
-  if (tableLoaded.match(action)) {
-    const cursor = action.payload.hasUnreadableShard
-      ? { ...state.cursor, needsFullPull: true }
-      : state.cursor;
-    return { ...upsert(action.payload.batch, mergeDuplicates), cursor };
+  if (recordsEdited.match(action)) {
+    const entries = createEntryBatch(action.payload, () => ({ isPending: true }));
+    return upsert(entries, resolveEdit);
   }
+  if (recordsPulled.match(action)) {
+    const { revisionsById, ...batch } = action.payload;
+    const entries = createEntryBatch(batch, (id) => ({
+      isPending: false,
+      revision: revisionsById?.get(id),
+    }));
+    return upsert(entries, resolvePull);
+  }
+  if (recordsPushed.match(action)) {
+    const { revision, ...batch } = action.payload;
+    const entries = createEntryBatch(batch, () => ({ isPending: false, revision }));
+    return upsert(entries, resolvePush);
+  }
+  if (cursorUpdated.match(action)) return { ...state, cursor: action.payload };
+  if (tableLoaded.match(action)) return applyLoadedTable(state, action.payload);
   return accountClosed.match(action) ? INITIAL_STATE : state;
 }

@@ -4,8 +4,14 @@ import {
   type CollectionName,
   type RecordBatch,
 } from '../../domain/records/collections';
+import { getDocumentPath } from '../../domain/syncCursor';
 import type { RecordWrite } from '../../services/remoteDatabase';
-import { listTables, type Table, getCollectionName } from '../../storage/recordTables';
+import {
+  getCollectionName,
+  listTables,
+  type RecordTables,
+  type Table,
+} from '../../storage/recordTables';
 import { throwIfAborted } from '../../sync/requests';
 import type { LocalReplica } from '../../sync/syncContext';
 import { selectAllRecords } from '../records/recordSelectors';
@@ -27,6 +33,21 @@ const listPendingWrites = weakMapMemoize(
       .filter(({ isPending }) => isPending)
       .map(({ record }) => ({ collectionName, record })),
 );
+
+// Memoized per table, so that an idle sync does not scan the history.
+const getLatestRevision = weakMapMemoize((table: Table): number =>
+  Object.values(table).reduce((latest, { revision = 0 }) => Math.max(latest, revision), 0),
+);
+
+function listPathsAfter(tables: RecordTables, afterRevision: number): string[] {
+  return listTables(tables)
+    .filter(([, table]) => getLatestRevision(table) > afterRevision)
+    .flatMap(([tableName, table]) =>
+      Object.values(table)
+        .filter(({ revision = 0 }) => revision > afterRevision)
+        .map(({ record }) => getDocumentPath(getCollectionName(tableName), record.id)),
+    );
+}
 
 function groupByCollection(writes: readonly RecordWrite[]): RecordBatch {
   return Object.fromEntries(
@@ -51,8 +72,13 @@ export function createStoreReplica(store: StoreAccess, signal: AbortSignal): Loc
       listTables(getStore().getState().records.tables).flatMap(([tableName, table]) =>
         listPendingWrites(table, getCollectionName(tableName)),
       ),
-    applyPulled: (writes) => getStore().dispatch(recordsPulled(groupByCollection(writes))),
-    markPushed: (writes) => getStore().dispatch(recordsPushed(groupByCollection(writes))),
+    listPathsAfter: (revision) => listPathsAfter(getStore().getState().records.tables, revision),
+    applyPulled(writes) {
+      const revisionsById = new Map(writes.map(({ record, revision }) => [record.id, revision]));
+      getStore().dispatch(recordsPulled({ ...groupByCollection(writes), revisionsById }));
+    },
+    markPushed: (writes, revision) =>
+      getStore().dispatch(recordsPushed({ ...groupByCollection(writes), revision })),
     markAllPending: () => getStore().dispatch(recordsEdited(selectAllRecords(store.getState()))),
     reportFirstPullProgress: (fraction) => getStore().dispatch(firstPullProgressed(fraction)),
   };
