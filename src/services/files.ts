@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  /** Rejects with an `ImportError` if the file is not UTF-8. */
+  /** Can be called once. Rejects with an `ImportError` if the file is not UTF-8. */
   readText: () => Promise<string>;
 }
 
@@ -17,6 +17,6 @@ export interface FileService {
   /** Shares the mounted view as a PNG file. */
   sharePicture: (file: { viewRef: RefObject<View | null>; fileName: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;
-  /** Deletes the copies that sharing has left on the device. */
+  /** Deletes the copies that sharing, printing and picking have left on the device. */
   removeSharedFiles: () => void;
 }

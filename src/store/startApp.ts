@@ -1,4 +1,5 @@
 import { loadPreferences, refreshLocale } from './preferences/preferencesThunks';
+import { clearTemporaryFiles } from './session/temporaryFiles';
 import { watchSession } from './session/watchSession';
 import { startSync } from './sync/syncThunks';
 import type { AppThunk } from './types';
@@ -9,6 +10,8 @@ export function startApp(): AppThunk<() => void> {
     void dispatch(loadPreferences());
     const stopSync = dispatch(startSync());
     const stopWatchingSession = dispatch(watchSession());
+    // Not after each share: on Android, the receiving app reads the file after the sheet has closed.
+    dispatch(clearTemporaryFiles());
     // The phone's settings can change while the app is in the background.
     const stopWatchingLocale = services.subscribeToForeground(() => dispatch(refreshLocale()));
     return () => {

@@ -10,6 +10,7 @@ import {
   signedIn,
   signedOut,
 } from './sessionSlice';
+import { clearTemporaryFiles } from './temporaryFiles';
 
 /** Stores the session for the next start. Never rejects: that start also works without it. */
 export function storeSession(): AppThunk<Promise<void>> {
@@ -69,19 +70,19 @@ export function closeSession({
       dispatch(storeSession()),
       keepsLocalData ? persistence.close() : persistence.clear(ownerId),
     ]).finally(services.auth.signOut);
-    if (!keepsLocalData) services.files.removeSharedFiles();
+    if (!keepsLocalData) dispatch(clearTemporaryFiles());
   };
 }
 
 /** Removes the records of `ownerId` from the device, and ends that owner's session if it is open. */
 export function removeLocalData(ownerId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services, persistence }) => {
+  return async (dispatch, getState, { persistence }) => {
     if (selectSessionOwnerId(getState()) === ownerId)
       return dispatch(closeSession({ keepsLocalData: false }));
     await persistence.clear(ownerId);
     if (getState().session.expiredAccount?.id === ownerId) dispatch(expiredAccountChanged(null));
     await dispatch(storeSession());
-    services.files.removeSharedFiles();
+    dispatch(clearTemporaryFiles());
   };
 }
 
