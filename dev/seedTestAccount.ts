@@ -12,7 +12,7 @@ import { TEST_CREDENTIALS } from './project';
 import { addFamilyYear } from './sample/familyYear';
 import { RecordBuilder } from './sample/recordBuilder';
 
-/** Creates the test login with a year of matches, unless it is there from an earlier run. */
+/** Creates the test account with a year of matches, unless it is there from an earlier run. */
 export async function seedTestAccount(credentials = TEST_CREDENTIALS): Promise<void> {
   const clients = connectToEmulators({ persistence: inMemoryPersistence, appName: randomUUID() });
   const services = createOfflineServices(createFirebaseServices(clients));

@@ -31,10 +31,10 @@ export class MemoryDatabase {
   connect(signedInId: string): RemoteDatabase {
     const handleRequest = <Response>(
       ownerId: string,
-      respond: () => Response,
+      createResponse: () => Response,
     ): Promise<Response> =>
       ownerId === signedInId
-        ? Promise.resolve().then(respond)
+        ? Promise.resolve().then(createResponse)
         : Promise.reject(new RemoteError('unauthorized'));
 
     return {

@@ -18,10 +18,9 @@ export function createFirebaseAccountFunctions(
     try {
       await httpsCallable(functions, name, { timeout: CALL_TIMEOUT_MS })(data);
     } catch (error) {
-      const errorDetails = functionErrorSchema.safeParse(
-        error instanceof FunctionsError && error.details,
-      );
-      throw new AccountError(errorDetails.data?.reason ?? 'unknown', { cause: error });
+      const details = error instanceof FunctionsError ? error.details : undefined;
+      const reason = functionErrorSchema.safeParse(details).data?.reason;
+      throw new AccountError(reason ?? 'unknown', { cause: error });
     }
   }
 

@@ -1,7 +1,8 @@
 import type { BackupSummary, FunctionErrorReason, RestoreRequest } from '../domain/backup/schemas';
 
 /** With `unknown`, the request may or may not have taken effect. */
-export type AccountErrorCode = FunctionErrorReason | 'offline' | 'syncFailed' | 'unknown';
+export type AccountErrorCode =
+  FunctionErrorReason | 'offline' | 'syncFailed' | 'rejectedRecords' | 'unknown';
 
 export class AccountError extends Error {
   readonly code: AccountErrorCode;

@@ -12,7 +12,7 @@ import {
 } from './recordTables';
 import { mergeDuplicates, upsertEntries, type EntryBatch } from './upsertEntries';
 import { ShardedTable, type UnreadableShard } from './shardedTable';
-import { getStorageKey } from './shardFormat';
+import { getStorageKey } from './storageKeys';
 
 /** `shards` lists the shards that must exist, as `{table}/{index}`. */
 const storedCursorSchema = syncCursorSchema.extend({ shards: z.array(z.string()).default([]) });
@@ -39,7 +39,7 @@ interface StorageIndex {
   cursor: SyncCursor;
   /** The names of the history tables, newest first. */
   months: string[];
-  /** An earlier start has set a shard aside. */
+  /** An earlier start has quarantined a shard. */
   hasUnloadedShard: boolean;
 }
 
@@ -92,7 +92,7 @@ export class AccountStorage {
     const table = this.getShardedTable(tableName);
     const { entries, unreadableShards } = await table.load();
     this.writtenTables.delete(tableName);
-    for (const shard of unreadableShards) await this.releaseShard(table, shard);
+    for (const shard of unreadableShards) await this.handleUnreadableShard(table, shard);
     return {
       batch: { [getCollectionName(tableName)]: entries },
       hasPendingEntry: entries.some(({ isPending }) => isPending),
@@ -122,6 +122,9 @@ export class AccountStorage {
 
   /** Every prefix of these writes is a valid state: a moved record is copied before it is removed. */
   async write(tables: RecordTables, cursor: SyncCursor): Promise<void> {
+    // Written first: a removed record would otherwise never be pulled again.
+    if (cursor.needsFullPull && !this.writtenCursor.needsFullPull)
+      await this.writeCursor({ ...this.writtenCursor, needsFullPull: true });
     const changedTables = listTables(tables).filter(
       ([name, table]) => this.writtenTables.get(name) !== table,
     );
@@ -163,8 +166,8 @@ export class AccountStorage {
     return table;
   }
 
-  /** Sets a corrupt shard aside. One that cannot be read or moved stays, and is never overwritten. */
-  private async releaseShard(table: ShardedTable, shard: UnreadableShard): Promise<void> {
+  /** Quarantines a corrupt shard. One that cannot be read or moved stays, and is never overwritten. */
+  private async handleUnreadableShard(table: ShardedTable, shard: UnreadableShard): Promise<void> {
     const { storage, logger } = this.services;
     if (shard.reason === 'readFailed') return;
     try {
@@ -175,7 +178,7 @@ export class AccountStorage {
       }
       table.unregisterShard(shard.key);
     } catch (error) {
-      logger.error(`Could not set storage key "${shard.key}" aside`, error);
+      logger.error(`Could not quarantine storage key "${shard.key}"`, error);
     }
   }
 }

@@ -14,6 +14,11 @@ export interface Entry<T extends SyncedRecord = SyncedRecord> {
   revision?: number;
 }
 
+export interface RecordReference {
+  collectionName: CollectionName;
+  id: string;
+}
+
 export type Table<T extends SyncedRecord = SyncedRecord> = Readonly<Record<string, Entry<T>>>;
 
 /** An account's records, grouped as they are in storage so that an edit copies one small table. */

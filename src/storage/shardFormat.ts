@@ -2,18 +2,12 @@ import { getJsonBytes } from '../domain/jsonBytes';
 import type { Entry } from './recordTables';
 
 const FORMAT_VERSION = 2;
-// The layout of the keys has a version of its own, so that a shard is upgraded in one write.
-const KEY_PREFIX = 'tallycup/v1';
 
 /** Android cannot read a value of more than about 2 MB. */
 export const MAX_SHARD_BYTES = 512_000;
 
 /** A shard's entries by record id. */
 export type ShardEntries = ReadonlyMap<string, Entry>;
-
-export function getStorageKey(...segments: string[]): string {
-  return [KEY_PREFIX, ...segments].join('/');
-}
 
 export function serializeShard(entries: ShardEntries): string {
   return JSON.stringify({ formatVersion: FORMAT_VERSION, entries: [...entries.values()] });
@@ -25,7 +19,7 @@ export function parseShard(value: string): ShardEntries {
     formatVersion: number;
     entries: Entry[];
   };
-  if (!(formatVersion <= FORMAT_VERSION))
+  if (!Number.isInteger(formatVersion) || formatVersion > FORMAT_VERSION)
     throw new Error(`formatVersion is ${formatVersion}; the maximum is ${FORMAT_VERSION}`);
   return new Map(entries.map((entry) => [entry.record.id, entry]));
 }
@@ -44,10 +38,10 @@ export function fillShard(entries: ShardEntries, candidates: Iterable<Entry>): S
   for (const entry of entries.values()) shardBytes += getEntryBytes(entry);
 
   for (const candidate of candidates) {
-    const growth = getEntryBytes(candidate) - getEntryBytes(entries.get(candidate.record.id));
-    if (shardBytes + growth > MAX_SHARD_BYTES && filledEntries.size > 0) continue;
+    const addedBytes = getEntryBytes(candidate) - getEntryBytes(entries.get(candidate.record.id));
+    if (shardBytes + addedBytes > MAX_SHARD_BYTES && filledEntries.size > 0) continue;
     filledEntries.set(candidate.record.id, candidate);
-    shardBytes += growth;
+    shardBytes += addedBytes;
   }
   return filledEntries;
 }

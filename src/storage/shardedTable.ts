@@ -6,6 +6,8 @@ import { fillShard, parseShard, serializeShard, type ShardEntries } from './shar
 
 const READ_ATTEMPT_COUNT = 3;
 
+type ReadResult = { isRead: true; value: string | null } | { isRead: false };
+
 export type UnreadableShard = { key: string } & (
   { reason: 'missing' | 'readFailed' } | { reason: 'corrupt'; value: string }
 );
@@ -84,8 +86,9 @@ export class ShardedTable {
   }
 
   private async loadShard(key: string): Promise<Entry[] | UnreadableShard> {
-    const value = await this.readValue(key);
-    if (value === undefined) return { key, reason: 'readFailed' };
+    const result = await this.readValue(key);
+    if (!result.isRead) return { key, reason: 'readFailed' };
+    const { value } = result;
     if (value === null) return { key, reason: 'missing' };
     try {
       const shard = parseShard(value);
@@ -102,16 +105,15 @@ export class ShardedTable {
     }
   }
 
-  /** Resolves to `undefined` if every attempt fails. */
-  private async readValue(key: string): Promise<string | null | undefined> {
+  private async readValue(key: string): Promise<ReadResult> {
     for (let attemptCount = 0; attemptCount < READ_ATTEMPT_COUNT; attemptCount++) {
       try {
-        return await this.services.storage.getItem(key);
+        return { isRead: true, value: await this.services.storage.getItem(key) };
       } catch (error) {
         this.services.logger.error(`Could not read storage key "${key}"`, error);
       }
     }
-    return undefined;
+    return { isRead: false };
   }
 
   private filterUnstored(entries: Entry[]): Entry[] {

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { LANGUAGES, type LanguagePreference } from '../domain/locale';
-import type { KeyValueStorage } from '../services/keyValueStorage';
-import { readJsonValue, type StorageServices } from './jsonValues';
-import { getStorageKey } from './shardFormat';
+import { readJsonValue, writeJsonValue, type StorageServices } from './jsonValues';
+import { getStorageKey } from './storageKeys';
 
 const THEME_KEY = getStorageKey('theme');
 const LANGUAGE_KEY = getStorageKey('language');
@@ -16,10 +15,10 @@ export async function readThemePreference(services: StorageServices): Promise<Th
 }
 
 export function writeThemePreference(
-  storage: KeyValueStorage,
+  services: StorageServices,
   theme: ThemePreference,
 ): Promise<void> {
-  return storage.setItem(THEME_KEY, JSON.stringify(theme));
+  return writeJsonValue(services, THEME_KEY, theme);
 }
 
 export async function readLanguagePreference(
@@ -29,8 +28,8 @@ export async function readLanguagePreference(
 }
 
 export function writeLanguagePreference(
-  storage: KeyValueStorage,
+  services: StorageServices,
   language: LanguagePreference,
 ): Promise<void> {
-  return storage.setItem(LANGUAGE_KEY, JSON.stringify(language));
+  return writeJsonValue(services, LANGUAGE_KEY, language);
 }

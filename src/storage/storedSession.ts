@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { accountSchema, GUEST_OWNER_ID, type Account } from '../domain/account';
 import { readJsonValue, writeJsonValue, type StorageServices } from './jsonValues';
-import { getStorageKey } from './shardFormat';
+import { getStorageKey } from './storageKeys';
 
 // Firebase reports its stored Auth user only after a network request, which can hang on a bad
 // connection. This copy lets the app open the account's data at once.

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { readJsonValue, writeJsonValue, type StorageServices } from './jsonValues';
-import { getStorageKey } from './shardFormat';
+import { getStorageKey } from './storageKeys';
 
 const DECISION_KEY = getStorageKey('guestTransfer');
 

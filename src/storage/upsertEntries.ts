@@ -32,8 +32,8 @@ export const mergeDuplicates: ConflictResolver = (existing, incoming) => {
 function getMatchTableName(match: Match): string {
   if (match.status === 'active' && !match.deleted) return 'activeMatches';
   const start = new Date(match.startedAt);
-  const month = start.getUTCMonth() + 1;
-  return `${start.getUTCFullYear()}-${month < 10 ? '0' : ''}${month}`;
+  const month = String(start.getUTCMonth() + 1).padStart(2, '0');
+  return `${start.getUTCFullYear()}-${month}`;
 }
 
 function upsertIntoTable<T extends SyncedRecord>(

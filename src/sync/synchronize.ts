@@ -31,7 +31,7 @@ async function exchangeChanges(context: SyncContext): Promise<void> {
 }
 
 /** After the database has rejected the ID token, this gets a new one and tries once more. */
-export async function synchronize(context: SyncContext): Promise<void> {
+export async function synchronizeRecords(context: SyncContext): Promise<void> {
   try {
     await exchangeChanges(context);
   } catch (error) {

@@ -42,12 +42,19 @@ test('createBackup includes changes that were still pending', async () => {
 });
 
 describe('signOut', () => {
-  test('pushes pending changes, then clears the device', async () => {
+  test('clears the device', async () => {
     await addPlayer(device, 'Ana');
 
     await device.store.dispatch(signOut());
 
     expect(await device.services.storage.getAllKeys()).toEqual([]);
+  });
+
+  test('pushes pending changes first', async () => {
+    await addPlayer(device, 'Ana');
+
+    await device.store.dispatch(signOut());
+
     expect(await listRemotePaths()).toContainEqual(expect.stringContaining('/players/'));
   });
 

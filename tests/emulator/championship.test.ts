@@ -22,17 +22,13 @@ import { addPlayer, addTeam } from '../../src/store/roster/rosterThunks';
 import { connectivityChanged } from '../../src/store/sync/syncSlice';
 import { signInToEmulators } from '../support/emulatorAccount';
 import { registerAuthUser } from '../support/authUsers';
-import { createOnlineServices, openDevice } from '../support/syncDevice';
+import { createOnlineServices, openDevice, syncInTurn } from '../support/syncDevice';
 
 const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: true };
 const GROUPS = { ...KNOCKOUT, kind: 'groups_knockout', groupCount: 2, qualifiersPerGroup: 2 };
 
 const getChampionship = (device) => selectChampionships(device.getState())[0];
 const getProgress = (device) => selectProgress(device.getState(), getChampionship(device));
-
-async function syncDevices(...devices) {
-  for (const device of [...devices, ...devices]) expect(await device.syncNow()).toBe('synced');
-}
 
 /** Creates a dominoes championship of eight teams in an empty account, and syncs it to a second device. */
 async function createScenario(format) {
@@ -56,7 +52,7 @@ async function createScenario(format) {
   first.dispatch(
     addChampionship({ ...fields, entrantIds, format, scoring: DEFAULT_SCORING }, 'shuffled'),
   );
-  await syncDevices(first, second);
+  await syncInTurn(first, second);
   return { first, second, seedIds: getChampionship(first).entrantIds };
 }
 
@@ -90,19 +86,19 @@ test('two devices run a championship from the draw to the champion, one of them 
   await runOffline(second, async () => {
     playReadyFixtures(second, ({ groupIndex }) => groupIndex === 1);
     playReadyFixtures(first, ({ groupIndex }) => groupIndex === 0);
-    await syncDevices(first);
+    await syncInTurn(first);
   });
-  await syncDevices(second, first);
+  await syncInTurn(second, first);
   const decisions = decideQualifiers(getProgress(first).league.tables, 2, []);
   first.dispatch(updateDecisions(getChampionship(first).id, decisions));
   playReadyFixtures(first);
-  await syncDevices(first, second);
+  await syncInTurn(first, second);
   await runOffline(second, async () => {
     playReadyFixtures(second, ({ stage }) => stage.kind === 'bracket');
     playReadyFixtures(first, ({ stage }) => stage.kind === 'third_place');
-    await syncDevices(first);
+    await syncInTurn(first);
   });
-  await syncDevices(second, first);
+  await syncInTurn(second, first);
 
   for (const device of [first, second]) {
     const progress = getProgress(device);
@@ -111,13 +107,13 @@ test('two devices run a championship from the draw to the champion, one of them 
   }
 });
 
-test('the rules accept a pairing and a withdrawal from their owner, and both reach the other device', async () => {
+test('a pairing and a withdrawal from different devices merge', async () => {
   const { first, second, seedIds } = await createScenario({ kind: 'swiss', roundCount: 3 });
   const { id } = getChampionship(first);
 
   await first.dispatch(drawRound(id, 1));
   second.dispatch(withdrawFromChampionship(id, seedIds[0]));
-  await syncDevices(first, second);
+  await syncInTurn(first, second);
 
   for (const device of [first, second])
     expect(getProgress(device).fixtures.map(({ isForfeit }) => isForfeit)).toEqual([
@@ -135,13 +131,13 @@ describe('a quarter-final that an offline device finished first, with the other 
     await runOffline(second, async () => {
       playFixture(second, getProgress(second).fixtures[0], seedIds[7]);
       for (let roundIndex = 0; roundIndex < 3; roundIndex++) playReadyFixtures(first);
-      await syncDevices(first);
+      await syncInTurn(first);
     });
-    await syncDevices(second, first);
+    await syncInTurn(second, first);
     return { devices: [first, second], seedIds };
   }
 
-  test('counts on both devices, which report the duplicate and the later matches', async () => {
+  test('gives both devices the same conflicts', async () => {
     const { devices, seedIds } = await createConflict();
 
     for (const device of devices) {
@@ -159,7 +155,7 @@ describe('a quarter-final that an offline device finished first, with the other 
     const [fixture] = getProgress(devices[0]).fixtures;
 
     devices[0].dispatch(keepFixtureMatch(fixture, fixture.matches[1]));
-    await syncDevices(...devices);
+    await syncInTurn(...devices);
 
     for (const device of devices) expect(getChampionIds(getProgress(device))).toEqual([seedIds[0]]);
   });

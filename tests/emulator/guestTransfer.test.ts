@@ -94,23 +94,23 @@ describe.each([
   {
     title: 'signing up',
     expectedCounts: GUEST_COUNTS,
-    prepare: (storage) => startDevice(storage),
+    prepareDevice: (storage) => startDevice(storage),
     startMove: () => signUp(createCredentials()),
   },
   {
     title: 'accepting after a sign-in',
     expectedCounts: JOINED_COUNTS,
-    prepare: signInAsGuest,
+    prepareDevice: signInAsGuest,
     startMove: () => decideGuestTransfer('accepted'),
   },
-])('$title', ({ expectedCounts, prepare, startMove }) => {
+])('$title', ({ expectedCounts, prepareDevice, startMove }) => {
   test('moves each record once, at whichever write the app is killed', async () => {
     const guestValues = (await createGuestStorage()).values;
     let writeCount = 0;
     for (let wasKilled = true; wasKilled; writeCount++) {
       const storage = createMemoryStorage(guestValues);
       const killable = createKillableStorage(storage);
-      const device = await prepare(killable);
+      const device = await prepareDevice(killable);
       killable.remainingWriteCount = writeCount;
       void device.dispatch(startMove());
       const isMoved = ({ getState }) =>
@@ -144,19 +144,32 @@ test('nothing reaches the account before the question is answered', async () => 
   expect(await device.countServerRecords()).toEqual(ACCOUNT_COUNTS);
 });
 
-test('declined records stay out of the account after a restart, and remain the guest’s', async () => {
-  const storage = await createGuestStorage();
-  const device = await signInAsGuest(storage);
-  await device.dispatch(decideGuestTransfer('declined'));
-  device.stopApp();
+describe('declined records', () => {
+  async function restartAfterDeclining() {
+    const storage = await createGuestStorage();
+    const device = await signInAsGuest(storage);
+    await device.dispatch(decideGuestTransfer('declined'));
+    device.stopApp();
+    const restartedDevice = await startDevice(storage, device.firebase);
+    await restartedDevice.waitForStatus('declined');
+    return restartedDevice;
+  }
 
-  const restarted = await startDevice(storage, device.firebase);
-  await restarted.waitForStatus('declined');
-  expect(await restarted.countServerRecords()).toEqual(ACCOUNT_COUNTS);
+  test('stay out of the account after a restart', async () => {
+    const device = await restartAfterDeclining();
 
-  await restarted.dispatch(signOut());
-  await restarted.dispatch(openGuestSession());
-  expect(countRecords(selectAllRecords(restarted.getState()))).toEqual(GUEST_COUNTS);
+    expect(await device.countServerRecords()).toEqual(ACCOUNT_COUNTS);
+  });
+
+  test('are in the next guest session', async () => {
+    const device = await restartAfterDeclining();
+    await device.dispatch(syncNow());
+
+    await device.dispatch(signOut());
+    await device.dispatch(openGuestSession());
+
+    expect(countRecords(selectAllRecords(device.getState()))).toEqual(GUEST_COUNTS);
+  });
 });
 
 test('one account’s consent does not apply to the next account', async () => {

@@ -24,13 +24,13 @@ async function connectToFirestore() {
 describe.each([
   ['the in-memory database', connectToMemory],
   ['the Firestore adapter', connectToFirestore],
-])('%s', (_title, connect) => {
+])('%s', (_title, connectToDatabase) => {
   let ownerId;
   let database;
   let sample;
 
   beforeEach(async () => {
-    ({ ownerId, database } = await connect());
+    ({ ownerId, database } = await connectToDatabase());
     sample = buildActiveMatch(ownerId);
   });
 
@@ -54,10 +54,15 @@ describe.each([
     expect(await listPlayers(0)).toEqual({ documents: [], getNextPage: null });
   });
 
-  test('a commit stores its records unchanged and increments the revision', async () => {
+  test('a commit increments the revision', async () => {
     expect(await commitRecords(0, sample.records)).toBe('committed');
 
     expect((await database.getHead(ownerId)).revision).toBe(1);
+  });
+
+  test('a commit stores its records unchanged', async () => {
+    await commitRecords(0, sample.records);
+
     expect(await readServerRecords(database, ownerId)).toEqual(sortRecords(sample.records));
   });
 
@@ -124,7 +129,7 @@ describe.each([
     expect(secondPage.getNextPage).toBeNull();
   });
 
-  test('a document that changes between pages is listed again, and hides no other', async () => {
+  test('a document that changes between pages is listed again after the remaining ones', async () => {
     await commitPlayers(0, 'a', 'b', 'c');
     const firstPage = await listPlayers(0, 2);
 

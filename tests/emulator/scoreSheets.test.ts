@@ -10,7 +10,7 @@ import { selectMatch } from '../../src/store/records/matchSelectors';
 import { signInToEmulators } from '../support/emulatorAccount';
 import { registerAuthUser } from '../support/authUsers';
 import { addSheetMatch, fillCell } from '../support/sheetMatches';
-import { createOnlineServices, openDevice } from '../support/syncDevice';
+import { createOnlineServices, openDevice, syncInTurn } from '../support/syncDevice';
 
 // Each device enters the inputs of one seat. The index of an input is that seat.
 const HAND_INPUTS = [
@@ -40,10 +40,6 @@ async function openEmulatorDevice(credentials) {
   );
 }
 
-async function syncDevices(...devices) {
-  for (const device of [...devices, ...devices]) expect(await device.syncNow()).toBe('synced');
-}
-
 function readMatches(device, matchIds) {
   return matchIds.map((id) => {
     const { participants, rounds } = selectMatch(device.getState(), id);
@@ -71,14 +67,14 @@ test('the inputs that two devices entered on each sheet survive sync, backup and
     (game) => addSheetMatch(builder, { game, competitors }).id,
   );
   first.editRecords(builder.records);
-  await syncDevices(first, second);
+  await syncInTurn(first, second);
 
   Object.values(EDITS_BY_GAME).forEach((edit, index) =>
     devices.forEach((device, seat) =>
       device.dispatch(updateMatch(matchIds[index], (match, context) => edit(match, seat, context))),
     ),
   );
-  await syncDevices(first, second);
+  await syncInTurn(first, second);
   const syncedMatches = readMatches(first, matchIds);
   expect(syncedMatches.map(({ totals }) => totals)).toEqual(EXPECTED_TOTALS);
   expect(readMatches(second, matchIds)).toEqual(syncedMatches);
@@ -87,7 +83,7 @@ test('the inputs that two devices entered on each sheet survive sync, backup and
   const [backup] = await first.services.accountFunctions.listBackups(credentials.ownerId);
   for (const id of matchIds) first.dispatch(updateMatch(id, deleteRounds));
   await first.dispatch(restoreBackup({ backupId: backup.id, requestId: randomUUID() }, () => {}));
-  await syncDevices(second);
+  await syncInTurn(second);
 
   expect(readMatches(second, matchIds)).toEqual(syncedMatches);
 });

@@ -22,7 +22,7 @@ async function openEmulatorDevice(credentials) {
   return openDevice(createOnlineServices(services.remoteDatabase, services), credentials.ownerId);
 }
 
-test('three devices and Firestore end equal, and no saved round or edit is lost', async () => {
+test('three devices and Firestore converge on every saved edit', async () => {
   await fc.assert(
     fc.asyncProperty(commandSequences, async (commands) => {
       const credentials = await registerAuthUser();
@@ -81,7 +81,7 @@ test.each([
   expect(await device.syncNow()).toBe('synced');
 });
 
-test('a disabled Auth user leads to sign-in, and its queue is uploaded afterwards', async () => {
+test('the queue of a disabled Auth user is uploaded after the next sign-in', async () => {
   const credentials = await registerAuthUser();
   const device = await openEmulatorDevice(credentials);
   const { account } = device.getState().session;
@@ -121,7 +121,7 @@ test('a second device uploads nothing after the account is deleted', async () =>
   expect(listWrites(serverRecords)).toEqual([]);
 });
 
-test('the test login is seeded once, however often the emulators start', async () => {
+test('the test account is seeded once, however often the emulators start', async () => {
   const credentials = createCredentials();
   await seedTestAccount(credentials);
   const { auth, remoteDatabase } = await signInToEmulators(credentials);

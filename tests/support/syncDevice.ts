@@ -100,6 +100,17 @@ export function createServer() {
   };
 }
 
+/** Makes the server reject each commit with a record that satisfies `isRejected`. Returns a spy on that. */
+export function rejectRecords(remoteDatabase, isRejected) {
+  const { commitRecords } = remoteDatabase;
+  const rejectCommit = jest.fn(async () => 'rejected');
+  remoteDatabase.commitRecords = (ownerId, commit) =>
+    commit.writes.some(({ record }) => isRejected(record))
+      ? rejectCommit()
+      : commitRecords(ownerId, commit);
+  return rejectCommit;
+}
+
 /** Lets the next call of `methodName` reach the server, and withholds its response until `release`. */
 export function delayNextResponse(remoteDatabase, methodName) {
   const sendRequest = remoteDatabase[methodName];

@@ -11,7 +11,7 @@ import { translate } from '../../translations/translate';
 import { SignInBanner } from './SignInBanner';
 import { STATUS_ICONS } from './statusIcons';
 
-const Strip = styled(Row)<{ $tone: Tone }>`
+const BannerRow = styled(Row)<{ $tone: Tone }>`
   justify-content: center;
   padding: 3px 16px;
   background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].fill]};
@@ -26,11 +26,11 @@ export function PollingBanner(): ReactElement | null {
 
   const tone = problem === 'offline' ? 'neutral' : 'warning';
   return (
-    <Strip $tone={tone} $gap={6}>
+    <BannerRow $tone={tone} $gap={6}>
       <Icon name={STATUS_ICONS[problem]} size={14} color={TONES[tone].text} />
       <AppText variant="caption" color={TONES[tone].text} maxFontSizeMultiplier={1.3}>
         {translate(`sync.polling.${problem}`)}
       </AppText>
-    </Strip>
+    </BannerRow>
   );
 }

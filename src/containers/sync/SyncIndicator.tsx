@@ -26,18 +26,18 @@ export function SyncIndicator(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const status = useAppSelector(selectSyncStatus);
-  const waitingCount = useAppSelector((state) =>
+  const pendingCount = useAppSelector((state) =>
     status === 'offline' ? selectPendingCount(state) : 0,
   );
   const statusText = translate(`sync.indicator.${status}`);
-  const spokenStatus =
-    waitingCount > 0
-      ? `${statusText}, ${translate('sync.pendingCount', { count: waitingCount })}`
+  const accessibleStatus =
+    pendingCount > 0
+      ? `${statusText}, ${translate('sync.pendingCount', { count: pendingCount })}`
       : statusText;
 
   return (
     <Container
-      aria-label={translate('sync.indicator.label', { status: spokenStatus })}
+      aria-label={translate('sync.indicator.label', { status: accessibleStatus })}
       accessibilityHint={translate(status === 'guest' ? 'auth.signUp' : 'sync.syncNow')}
       onPress={() =>
         status === 'guest' ? navigation.navigate('SignUp') : void dispatch(syncNow())
@@ -46,9 +46,9 @@ export function SyncIndicator(): ReactElement {
       <Icon name={STATUS_ICONS[status]} size={18} color="onColor" />
       <View>
         <AppText {...TEXT_PROPS}>{statusText}</AppText>
-        {waitingCount > 0 && (
+        {pendingCount > 0 && (
           <AppText {...TEXT_PROPS} color="onColorSecondary">
-            {translate('sync.indicator.waitingCount', { count: waitingCount })}
+            {translate('sync.indicator.waitingCount', { count: pendingCount })}
           </AppText>
         )}
       </View>

@@ -15,14 +15,13 @@ import { syncNow } from '../../store/sync/syncThunks';
 import { formatDateTime } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { STATUS_ICONS } from './statusIcons';
-import { useSyncErrorMessage } from './useSyncErrorMessage';
+import { SyncErrorNotice } from './SyncErrorNotice';
 
 export function SyncStatusCard(): ReactElement {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectSyncStatus);
   const lastSyncTime = useAppSelector(selectLastSyncTime);
   const pendingCount = useAppSelector(selectPendingCount);
-  const errorMessage = useSyncErrorMessage();
   const invalidCount = useAppSelector((state) => selectSkippedCount(state, 'invalid'));
   const isOffline = status === 'offline';
 
@@ -45,7 +44,7 @@ export function SyncStatusCard(): ReactElement {
         </Fill>
       </Row>
       {isOffline && <Notice tone="neutral" message={translate('sync.offlineHint')} />}
-      {!isOffline && errorMessage !== null && <Notice tone="warning" message={errorMessage} />}
+      {!isOffline && <SyncErrorNotice />}
       {invalidCount > 0 && (
         <Notice tone="info" message={translate('sync.invalidDocuments', { count: invalidCount })} />
       )}

@@ -10,6 +10,10 @@ interface Restorer<T> {
   markDeleted: (record: T) => T;
 }
 
+function createRecordRestorer<T extends BaseRecord>(): Restorer<T> {
+  return { replaceContent: replaceRecord, markDeleted: (record) => ({ ...record, deleted: true }) };
+}
+
 const MATCH_RESTORER: Restorer<Match> = {
   replaceContent: replaceMatch,
   markDeleted: (match) => ({ ...match, deleted: true, deletedBy: 'restore' }),
@@ -19,10 +23,7 @@ function computeChanges<T extends BaseRecord>(
   backupRecords: readonly T[],
   currentRecords: readonly T[],
   now: number,
-  { replaceContent, markDeleted }: Restorer<T> = {
-    replaceContent: replaceRecord,
-    markDeleted: (record) => ({ ...record, deleted: true }),
-  },
+  { replaceContent, markDeleted }: Restorer<T>,
 ): T[] {
   const remainingById = new Map(currentRecords.map((record) => [record.id, record]));
   const changes: T[] = [];
@@ -48,10 +49,15 @@ export function computeRestoreChanges(
   now: number,
 ): RecordSet {
   return {
-    players: computeChanges(backup.players, current.players, now),
-    teams: computeChanges(backup.teams, current.teams, now),
-    games: computeChanges(backup.games, current.games, now),
-    championships: computeChanges(backup.championships, current.championships, now),
+    players: computeChanges(backup.players, current.players, now, createRecordRestorer()),
+    teams: computeChanges(backup.teams, current.teams, now, createRecordRestorer()),
+    games: computeChanges(backup.games, current.games, now, createRecordRestorer()),
+    championships: computeChanges(
+      backup.championships,
+      current.championships,
+      now,
+      createRecordRestorer(),
+    ),
     matches: computeChanges(backup.matches, current.matches, now, MATCH_RESTORER),
   };
 }

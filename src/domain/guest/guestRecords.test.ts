@@ -4,7 +4,7 @@ import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { addLateEntrants } from '../championship/entrantEdits';
 import { COLLECTION_NAMES, RECORD_SCHEMAS } from '../records/collections';
 import { createRoster, resolveId } from '../roster/roster';
-import { adoptGuestRecords, countRecords } from './guestRecords';
+import { computeTransferEdits, countRecords } from './guestRecords';
 
 const CONTEXT = { ownerId: 'owner', now: Date.now(), createId: () => 'unused' };
 
@@ -17,7 +17,7 @@ function createBuilders() {
 
 /** The account's records after the move. */
 function moveRecords(guestRecords, accountRecords) {
-  const edits = adoptGuestRecords(guestRecords, accountRecords, CONTEXT);
+  const edits = computeTransferEdits(guestRecords, accountRecords, CONTEXT);
   return Object.fromEntries(
     COLLECTION_NAMES.map((name) => {
       const entries = [...accountRecords[name], ...edits[name]].map((record) => [
@@ -41,7 +41,7 @@ test('an empty account gets every record unchanged, apart from its owner', () =>
 
   for (const name of COLLECTION_NAMES)
     expect(records[name]).toEqual(
-      guest.records[name].map((each) => ({ ...each, ownerId: 'owner' })),
+      guest.records[name].map((record) => ({ ...record, ownerId: 'owner' })),
     );
 });
 
@@ -163,25 +163,30 @@ test('a championship keeps its draw, its late entrant and its results when they 
   const records = moveRecords(guest.records, account.records);
 
   const { fixtures, league } = getProgress({ records }, records.championships[0]);
-  const summarize = ({ id, status, entrantIds }) => ({ id, status, entrantIds });
-  expect(fixtures.map(summarize)).toEqual(expected.fixtures.map(summarize));
+  const summarizeFixture = ({ id, status, entrantIds }) => ({ id, status, entrantIds });
+  expect(fixtures.map(summarizeFixture)).toEqual(expected.fixtures.map(summarizeFixture));
   expect(fixtures.map(({ status }) => status)).toEqual(['finished', 'ready']);
   expect(league.tables[0].rows).toEqual(expected.league.tables[0].rows);
 });
 
-test('an ad hoc pair counts for the account’s players, and an unnamed side stays unnamed', () => {
+describe('a match of an ad hoc pair and an unnamed side', () => {
   const { guest, account } = createBuilders();
   const accountIds = account.addPlayers('Ana', 'Ben').map(({ id }) => id);
   const memberIds = guest.addPlayers('Ana', 'Ben').map(({ id }) => id);
   const label = { key: 'them' };
   const competitors = [{ memberIds }, { label, memberIds: [] }];
   guest.addMatch({ game: guest.addGame('dominoes'), competitors, rounds: [[101, 20]] });
-
   const { players, matches } = moveRecords(guest.records, account.records);
-
   const [pair, unnamedSide] = matches[0].participants;
-  expect(pair.memberIds.map((id) => resolveId(createRoster(players, []), id))).toEqual(accountIds);
-  expect(unnamedSide).toMatchObject({ label, finalTotal: 20 });
+
+  test('counts for the account’s players', () => {
+    const roster = createRoster(players, []);
+    expect(pair.memberIds.map((id) => resolveId(roster, id))).toEqual(accountIds);
+  });
+
+  test('keeps the side unnamed', () => {
+    expect(unnamedSide).toMatchObject({ label, finalTotal: 20 });
+  });
 });
 
 describe('two full histories', () => {

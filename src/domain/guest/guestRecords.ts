@@ -54,31 +54,31 @@ function findCanonicalRecords<T extends NamedRecord>(
   return canonicalById;
 }
 
-/** Marks each joining record as merged, and brings an archived canonical record back into use. */
-function joinRecords<T extends NamedRecord>(
+/** Sets `mergedIntoId` on each guest record that has a canonical record, and unarchives that one. */
+function markAsMerged<T extends NamedRecord>(
   guestRecords: readonly T[],
   canonicalById: ReadonlyMap<string, T>,
   now: number,
-): { joined: T[]; unarchived: T[] } {
+): { merged: T[]; unarchived: T[] } {
   const unarchived: T[] = [];
-  const joined = guestRecords.map((record) => {
+  const merged = guestRecords.map((record) => {
     const canonical = canonicalById.get(record.id);
     if (!canonical) return record;
     if (canonical.archived && !record.archived)
       unarchived.push(editRecord(canonical, { archived: false } as Partial<T>, now));
     return editRecord(record, { mergedIntoId: canonical.id } as Partial<T>, now);
   });
-  return { joined, unarchived };
+  return { merged, unarchived };
 }
 
 /** Numbers a team whose name the account uses for other players. */
 function renameCollidingTeams(teams: Team[], accountTeams: readonly Team[], now: number): Team[] {
   const listedTeams = accountTeams.filter(isListed);
-  const takenKeys = new Set([...listedTeams, ...teams].map(({ name }) => getDuplicateKey(name)));
+  const usedNameKeys = new Set([...listedTeams, ...teams].map(({ name }) => getDuplicateKey(name)));
   return teams.map((team) => {
     if (!isListed(team) || !listedTeams.some((other) => hasSameName(team, other))) return team;
-    const name = createUniqueName(collapseWhitespace(team.name), takenKeys, MAX_NAME_LENGTH);
-    takenKeys.add(getDuplicateKey(name));
+    const name = createUniqueName(collapseWhitespace(team.name), usedNameKeys, MAX_NAME_LENGTH);
+    usedNameKeys.add(getDuplicateKey(name));
     return editRecord(team, { name }, now);
   });
 }
@@ -111,16 +111,16 @@ function changeOwner<T extends SyncedRecord>(
  * Returns the edits that add `guest` to `account`. Players, teams and games of the same name join
  * the account's. Ids are kept, so repeating it on any part of its result adds nothing twice.
  */
-export function adoptGuestRecords(
+export function computeTransferEdits(
   guest: RecordSet,
   account: RecordSet,
   context: EditContext,
 ): RecordSet {
   const { now } = context;
   const canonicalPlayers = findCanonicalRecords(guest.players, account.players);
-  const players = joinRecords(guest.players, canonicalPlayers, now);
+  const players = markAsMerged(guest.players, canonicalPlayers, now);
 
-  const roster = createRoster([...players.joined, ...account.players], []);
+  const roster = createRoster([...players.merged, ...account.players], []);
   const canonicalTeams = findCanonicalRecords(
     guest.teams,
     account.teams,
@@ -128,11 +128,11 @@ export function adoptGuestRecords(
       (team.hasSuggestedName === true || hasSameName(team, other)) &&
       getLineupKey(roster, team.memberIds) === getLineupKey(roster, other.memberIds),
   );
-  const teams = joinRecords(guest.teams, canonicalTeams, now);
-  const renamedTeams = renameCollidingTeams(teams.joined, account.teams, now);
+  const teams = markAsMerged(guest.teams, canonicalTeams, now);
+  const renamedTeams = renameCollidingTeams(teams.merged, account.teams, now);
 
   const canonicalGames = findCanonicalRecords(guest.games, account.games);
-  const games = joinRecords(guest.games, canonicalGames, now);
+  const games = markAsMerged(guest.games, canonicalGames, now);
   const replaceGameId = <T extends { gameId: string }>(record: T): T => ({
     ...record,
     gameId: canonicalGames.get(record.gameId)?.id ?? record.gameId,
@@ -141,9 +141,9 @@ export function adoptGuestRecords(
   const matches = guest.matches.filter(isListed).map(replaceGameId);
 
   return {
-    players: [...changeOwner(players.joined, account.players, context), ...players.unarchived],
+    players: [...changeOwner(players.merged, account.players, context), ...players.unarchived],
     teams: [...changeOwner(renamedTeams, account.teams, context), ...teams.unarchived],
-    games: [...changeOwner(games.joined, account.games, context), ...games.unarchived],
+    games: [...changeOwner(games.merged, account.games, context), ...games.unarchived],
     championships: changeOwner(championships, account.championships, context),
     matches: changeOwner(matches, account.matches, context),
   };

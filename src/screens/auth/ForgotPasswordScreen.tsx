@@ -18,7 +18,7 @@ export function ForgotPasswordScreen({
   navigation,
   route,
 }: StackScreenProps<'ForgotPassword'>): ReactElement {
-  const { auth } = useServices();
+  const { auth, logger } = useServices();
   const [outcome, setOutcome] = useState<'sent' | 'offline' | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -27,11 +27,14 @@ export function ForgotPasswordScreen({
 
   async function sendLink({ email }: { email: string }): Promise<void> {
     setOutcome(null);
-    const errorCode = await auth
-      .sendPasswordReset(email, getLanguageTag())
-      .then(() => null, getAuthErrorCode);
-    // Every answer from the server gets the same message, so that none reveals who has an account.
-    setOutcome(errorCode === 'network' ? 'offline' : 'sent');
+    try {
+      await auth.sendPasswordReset(email, getLanguageTag());
+      setOutcome('sent');
+    } catch (error) {
+      logger.error('sendPasswordReset failed', error);
+      // Every response of the server gets the same message, so that none reveals who has an account.
+      setOutcome(getAuthErrorCode(error) === 'network' ? 'offline' : 'sent');
+    }
   }
   const submitForm = (): void => void handleSubmit(sendLink)();
 

@@ -39,18 +39,18 @@ const Headline = styled.View`
   padding: 0 20px 20px;
 `;
 
-function Glow(): ReactElement {
+function RadialBackground(): ReactElement {
   const [darkest, , navy, blue] = useTheme().gradients.action;
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
-        <RadialGradient id="glow" cx="75%" cy="10%" r="100%">
+        <RadialGradient id="background" cx="75%" cy="10%" r="100%">
           <Stop offset={0} stopColor={blue} />
           <Stop offset={0.6} stopColor={navy} />
           <Stop offset={1} stopColor={darkest} />
         </RadialGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill="url(#glow)" />
+      <Rect width="100%" height="100%" fill="url(#background)" />
     </Svg>
   );
 }
@@ -77,14 +77,14 @@ function Tiles({ area }: { area: LayoutRectangle }): ReactElement {
   );
 }
 
-/** Takes the space that the form leaves. With `isBeside`, it also meets the left and bottom edges. */
-export function WelcomeHero({ isBeside }: { isBeside: boolean }): ReactElement {
+/** Takes the space that the form leaves. With `isBesideForm`, it also meets the left and bottom edges. */
+export function WelcomeHero({ isBesideForm }: { isBesideForm: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
-  const edgePadding = isBeside && { paddingLeft: insets.left, paddingBottom: insets.bottom };
+  const edgePadding = isBesideForm && { paddingLeft: insets.left, paddingBottom: insets.bottom };
   return (
     <Container>
-      <Glow />
+      <RadialBackground />
       <View style={[{ flexGrow: 1, paddingTop: insets.top + 8 }, edgePadding]}>
         <TileArea onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
           {area && <Tiles area={area} />}

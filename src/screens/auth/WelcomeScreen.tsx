@@ -29,7 +29,7 @@ const Footer = styled(WrappingRow)`
   justify-content: center;
 `;
 
-const Rule = styled(Fill)`
+const DividerLine = styled(Fill)`
   height: 1px;
   background-color: ${({ theme }) => theme.colors.border};
 `;
@@ -65,7 +65,7 @@ export function WelcomeScreen(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={SCREEN_STYLE}>
       {isLandscape && (
         <Fill>
-          <WelcomeHero isBeside />
+          <WelcomeHero isBesideForm />
         </Fill>
       )}
       <Fill>
@@ -79,7 +79,7 @@ export function WelcomeScreen(): ReactElement {
             isLandscape && { paddingTop: insets.top, paddingRight: insets.right },
           ]}
         >
-          {!isLandscape && <WelcomeHero isBeside={false} />}
+          {!isLandscape && <WelcomeHero isBesideForm={false} />}
           <Actions>
             {hasDeletedAccount && (
               <Notice tone="success" message={translate('settings.deletion.done')} />
@@ -94,11 +94,11 @@ export function WelcomeScreen(): ReactElement {
               {translate('auth.noAccountNeeded')}
             </AppText>
             <Row>
-              <Rule />
+              <DividerLine />
               <AppText variant="small" color="textSecondary">
                 {translate('auth.orSignIn')}
               </AppText>
-              <Rule />
+              <DividerLine />
             </Row>
             <ExpiredAccountNotice />
             <Column $gap={0}>

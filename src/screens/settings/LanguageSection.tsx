@@ -11,14 +11,14 @@ import { LANGUAGE_NAMES, translate } from '../../translations/translate';
 
 export function LanguageSection(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const followsPhone = useAppSelector((state) => state.preferences.language === 'system');
+  const usesSystemLanguage = useAppSelector((state) => state.preferences.language === 'system');
   const language = LANGUAGE_NAMES[useLocale().language];
   return (
     <Section title={translate('settings.language.title')}>
       <ListCard>
         <ListRow
           title={language}
-          subtitle={followsPhone ? translate('settings.language.system') : undefined}
+          subtitle={usesSystemLanguage ? translate('settings.language.system') : undefined}
           accessibilityLabel={translate('settings.language.current', { language })}
           leading={<IconTile name="translate" />}
           trailing={<Icon name="chevron-right" />}

@@ -37,6 +37,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
       showToast({ message: translate('settings.password.changed') });
       onClose();
     } catch (error) {
+      logger.error('The password change failed', error);
       const code = getAuthErrorCode(error);
       if (code === 'invalidCredentials') {
         setError('currentPassword', { message: 'settings.password.incorrect' });

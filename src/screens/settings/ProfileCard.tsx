@@ -16,7 +16,7 @@ const Container = styled(Touchable)`
   padding: 14px;
 `;
 
-const Portrait = styled.View`
+const AvatarCircle = styled.View`
   width: 56px;
   height: 56px;
   align-items: center;
@@ -40,12 +40,12 @@ export function ProfileCard({ account, onPress }: ProfileCardProps): ReactElemen
         aria-label={translate('settings.name.editLabel', { name, email })}
         onPress={() => onPress()}
       >
-        <Portrait>
+        <AvatarCircle>
           <GradientFill name="action" />
           <AppText variant="display" color="onColor" allowFontScaling={false}>
             {getInitial(displayName || email)}
           </AppText>
-        </Portrait>
+        </AvatarCircle>
         <Fill>
           <AppText variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {name}

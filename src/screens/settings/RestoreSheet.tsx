@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
+import { useRejectedRecordNames } from '../../containers/sync/useRejectedRecordNames';
 import type { BackupSummary } from '../../domain/backup/schemas';
 import { Sheet, type SheetProps } from '../../modals/Sheet';
 import type { AccountErrorCode } from '../../services/accountFunctions';
@@ -13,7 +14,7 @@ import { BackupRow } from './BackupRow';
 import { RestoreProgress } from './RestoreProgress';
 import { useRestore } from './useRestore';
 
-const RETRYABLE_CODES: AccountErrorCode[] = ['offline', 'syncFailed', 'unknown'];
+const RETRYABLE_CODES: AccountErrorCode[] = ['offline', 'syncFailed', 'rejectedRecords', 'unknown'];
 
 interface RestoreSheetProps {
   backup: BackupSummary;
@@ -21,8 +22,17 @@ interface RestoreSheetProps {
   onClose: () => void;
 }
 
+function formatRestoreError(code: AccountErrorCode, rejectedNames: string | null): string {
+  if (code === 'unknown') return translate('settings.restore.unfinished');
+  if (code !== 'rejectedRecords') return translate(`settings.errors.${code}`);
+  return rejectedNames === null
+    ? translate('settings.errors.syncFailed')
+    : translate('settings.restore.rejectedRecords', { names: rejectedNames });
+}
+
 export function RestoreSheet({ backup, onAttemptEnded, onClose }: RestoreSheetProps): ReactElement {
   const { state, startRestore } = useRestore(backup.id, onAttemptEnded);
+  const rejectedNames = useRejectedRecordNames();
   const [typedText, setTypedText] = useState('');
   const isConfirmed = typedText.trim().toUpperCase() === translate('settings.restore.word');
   const closeButton = <Button variant="link" label={translate('common.close')} onPress={onClose} />;
@@ -86,14 +96,7 @@ export function RestoreSheet({ backup, onAttemptEnded, onClose }: RestoreSheetPr
             <Button label={translate('common.tryAgain')} onPress={startRestore} />
           ),
         },
-        <Notice
-          tone="error"
-          message={translate(
-            state.errorCode === 'unknown'
-              ? 'settings.restore.unfinished'
-              : `settings.errors.${state.errorCode}`,
-          )}
-        />,
+        <Notice tone="error" message={formatRestoreError(state.errorCode, rejectedNames)} />,
       );
     case 'done':
       return renderSheet(

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useShowToast } from '../../components/Toast';
 import { useServices } from '../../containers/ServicesContext';
-import { getAccountErrorCode } from '../../services/accountFunctions';
+import { useRejectedRecordNames } from '../../containers/sync/useRejectedRecordNames';
+import { getAccountErrorCode, type AccountErrorCode } from '../../services/accountFunctions';
 import { createBackup } from '../../store/account/backupThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { translate } from '../../translations/translate';
@@ -13,34 +14,40 @@ interface BackupCreation {
   dismissError: () => void;
 }
 
+function formatBackupError(code: AccountErrorCode, rejectedNames: string | null): string | null {
+  if (code === 'unknown') return translate('settings.backups.createFailed');
+  if (code !== 'rejectedRecords') return translate(`settings.errors.${code}`);
+  // The records have been uploaded or discarded since.
+  if (rejectedNames === null) return null;
+  return translate('settings.backups.rejectedRecords', { names: rejectedNames });
+}
+
 export function useBackupCreation(onCreated?: () => void): BackupCreation {
   const dispatch = useAppDispatch();
   const { logger } = useServices();
   const showToast = useShowToast();
   const [isCreating, setIsCreating] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorCode, setErrorCode] = useState<AccountErrorCode | null>(null);
+  const rejectedNames = useRejectedRecordNames();
 
   async function runBackup(): Promise<void> {
     setIsCreating(true);
-    setErrorMessage(null);
+    setErrorCode(null);
     try {
       await dispatch(createBackup());
       showToast({ message: translate('settings.backups.created') });
       onCreated?.();
     } catch (error) {
       logger.error('createBackup failed', error);
-      const code = getAccountErrorCode(error);
-      setErrorMessage(
-        translate(code === 'unknown' ? 'settings.backups.createFailed' : `settings.errors.${code}`),
-      );
+      setErrorCode(getAccountErrorCode(error));
     }
     setIsCreating(false);
   }
 
   return {
     isCreating,
-    errorMessage,
+    errorMessage: errorCode && formatBackupError(errorCode, rejectedNames),
     startBackup: () => void runBackup(),
-    dismissError: () => setErrorMessage(null),
+    dismissError: () => setErrorCode(null),
   };
 }

@@ -31,9 +31,9 @@ export function useRestore(
 
   async function runRestore(): Promise<void> {
     const signal = getUnmountSignal();
-    const startedSteps: RestoreStep[] = [];
+    const startedSteps = new Set<RestoreStep>();
     function showStep(step: RestoreStep): void {
-      startedSteps.push(step);
+      startedSteps.add(step);
       setState({ status: 'running', step });
     }
 
@@ -44,7 +44,7 @@ export function useRestore(
     } catch (error) {
       logger.error('restoreBackup failed', error);
       setState({ status: 'failed', errorCode: getAccountErrorCode(error) });
-      if (signal.aborted && startedSteps.includes('restoring'))
+      if (signal.aborted && startedSteps.has('restoring'))
         showToast({ message: translate('settings.restore.unfinished') });
     }
     onAttemptEnded();

@@ -59,7 +59,7 @@ export function signUp({ displayName, ...credentials }: SignUpFields): AppThunk<
 
 /**
  * Removes the account's data from the device, unless some of it is on no server yet. Data that could
- * not be loaded may be such, and goes only with `removesUnloadedData`. Aborting `signal` during the
+ * not be loaded is removed only with `removesUnloadedData`. Aborting `signal` during the
  * last sync keeps the user signed in.
  */
 export function signOut({
@@ -77,13 +77,15 @@ export function signOut({
   };
 }
 
-/** The function deletes the Auth user after all records, so its rejection replaces the reply. */
+/** The function deletes the Auth user after all records, so its rejection replaces the response. */
 function checkIsAuthUserDeleted(accountId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
-    const isRejected =
-      getState().session.account?.id === accountId &&
-      (await services.auth.refreshToken().then(() => false, isAuthRejection));
-    if (isRejected) await dispatch(expireSession());
+    try {
+      if (getState().session.account?.id === accountId) await services.auth.refreshToken();
+    } catch (error) {
+      if (isAuthRejection(error)) await dispatch(expireSession());
+      else services.logger.error('refreshToken failed', error);
+    }
     return getState().session.expiredAccount?.id === accountId;
   };
 }
@@ -96,8 +98,8 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     try {
       await services.accountFunctions.deleteAccount();
     } catch (error) {
-      const isReplyMissing = getAccountErrorCode(error) === 'unknown';
-      if (!isReplyMissing || !(await dispatch(checkIsAuthUserDeleted(accountId)))) throw error;
+      const isResponseMissing = getAccountErrorCode(error) === 'unknown';
+      if (!isResponseMissing || !(await dispatch(checkIsAuthUserDeleted(accountId)))) throw error;
     }
     await dispatch(removeLocalData(accountId));
     dispatch(accountDeleted());

@@ -17,8 +17,10 @@ const SYNC_ERROR_CODES = {
 
 // A backup is made from the server's records, so this device's changes have to be there first.
 function requireSync(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const outcome = await dispatch(syncNow());
+    if (outcome === 'failed' && getState().sync.lastError === 'invalidRecord')
+      throw new AccountError('rejectedRecords');
     if (outcome !== 'synced') throw new AccountError(SYNC_ERROR_CODES[outcome]);
   };
 }

@@ -1,5 +1,5 @@
 import { GUEST_OWNER_ID } from '../../domain/account';
-import { adoptGuestRecords, countRecords } from '../../domain/guest/guestRecords';
+import { computeTransferEdits, countRecords } from '../../domain/guest/guestRecords';
 import type { Match } from '../../domain/records/match';
 import {
   readTransferDecision,
@@ -41,7 +41,7 @@ function moveGuestRecords(accountId: string): AppThunk<Promise<void>> {
     if (!isAccountOpen()) return;
 
     const context = dispatch(createEditContext());
-    dispatch(recordsEdited(adoptGuestRecords(records, selectAllRecords(getState()), context)));
+    dispatch(recordsEdited(computeTransferEdits(records, selectAllRecords(getState()), context)));
     await persistence.flush();
     if (!isAccountOpen()) return;
 

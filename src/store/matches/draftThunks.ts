@@ -1,7 +1,7 @@
 import { roundDraftsSchema, type RoundDrafts } from '../../domain/match/roundDraft';
 import type { Match } from '../../domain/records/match';
-import { readJsonValue } from '../../storage/jsonValues';
-import { getStorageKey } from '../../storage/shardFormat';
+import { readJsonValue, writeJsonValue } from '../../storage/jsonValues';
+import { getStorageKey } from '../../storage/storageKeys';
 import type { AppThunk } from '../types';
 
 type MatchReference = Pick<Match, 'id' | 'ownerId'>;
@@ -17,12 +17,11 @@ export function loadRoundDrafts({ ownerId, id }: MatchReference): AppThunk<Promi
 }
 
 export function storeRoundDrafts({ ownerId, id }: MatchReference, drafts: RoundDrafts): AppThunk {
-  return (_dispatch, _getState, { services: { storage, logger } }) => {
+  return (_dispatch, _getState, { services }) => {
     const key = getDraftsKey(ownerId, id);
-    const write =
-      Object.keys(drafts).length > 0
-        ? storage.setItem(key, JSON.stringify(drafts))
-        : storage.removeItem(key);
-    write.catch((error: unknown) => logger.error(`Could not write storage key "${key}"`, error));
+    const isEmpty = Object.keys(drafts).length === 0;
+    writeJsonValue(services, key, isEmpty ? null : drafts).catch((error: unknown) =>
+      services.logger.error(`Could not write storage key "${key}"`, error),
+    );
   };
 }

@@ -33,7 +33,7 @@ test.each([
   expect(selectMatch(device.getState(), match.id)).toEqual(match);
 });
 
-test('a full match takes a correction that frees bytes', async () => {
+test('a full match accepts a correction that frees bytes', async () => {
   const { device, match } = await openFullMatch();
 
   device.dispatch(updateRound(match.id, 'round-0', { scores: { a: { points: 5 } } }));
@@ -41,7 +41,7 @@ test('a full match takes a correction that frees bytes', async () => {
   expect(selectMatch(device.getState(), match.id).rounds[0].scores.a).toEqual({ points: 5 });
 });
 
-test('a full match takes the deletion of a round', async () => {
+test('a full match accepts the deletion of a round', async () => {
   const { device, match } = await openFullMatch();
 
   device.dispatch(updateRound(match.id, 'round-0', { deleted: true }));

@@ -6,12 +6,18 @@ import {
 } from '../../domain/match/create';
 import { editMatch } from '../../domain/match/edits';
 import { isGrowingFullMatch } from '../../domain/match/roundEdits';
-import { type EditContext } from '../../domain/records/base';
+import type { EditContext } from '../../domain/records/base';
 import type { Match } from '../../domain/records/match';
 import { selectMatch } from '../records/matchSelectors';
 import { recordsEdited } from '../records/recordsReducer';
 import { createEditContext, ensureGameRecord } from '../records/recordThunks';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
+
+function requireMatch(state: RootState, matchId: string): Match {
+  const match = selectMatch(state, matchId);
+  if (!match) throw new Error(`No match has matchId "${matchId}"`);
+  return match;
+}
 
 /** Starts a match, or stores a finished one if `result` is given. */
 export function addMatch(setup: MatchSetup, result?: RecordedResult): AppThunk<Match> {
@@ -32,8 +38,7 @@ export function updateMatch(
   edit: (match: Match, context: EditContext) => Match,
 ): AppThunk<Match> {
   return (dispatch, getState) => {
-    const match = selectMatch(getState(), matchId);
-    if (!match) throw new Error(`No match has matchId "${matchId}"`);
+    const match = requireMatch(getState(), matchId);
     const editedMatch = edit(match, dispatch(createEditContext()));
     if (editedMatch !== match) dispatch(recordsEdited({ matches: [editedMatch] }));
     return editedMatch;
@@ -50,17 +55,12 @@ export function updateScores(
   matchId: string,
   edit: (match: Match, context: EditContext) => Match,
 ): AppThunk<ScoreUpdate | null> {
-  return (dispatch) => {
-    let update: ScoreUpdate | null = null;
-    dispatch(
-      updateMatch(matchId, (previousMatch, context) => {
-        const match = edit(previousMatch, context);
-        if (isGrowingFullMatch(previousMatch, match)) return previousMatch;
-        update = { previousMatch, match };
-        return match;
-      }),
-    );
-    return update;
+  return (dispatch, getState) => {
+    const previousMatch = requireMatch(getState(), matchId);
+    const match = edit(previousMatch, dispatch(createEditContext()));
+    if (isGrowingFullMatch(previousMatch, match)) return null;
+    if (match !== previousMatch) dispatch(recordsEdited({ matches: [match] }));
+    return { previousMatch, match };
   };
 }
 

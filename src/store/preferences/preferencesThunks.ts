@@ -37,7 +37,7 @@ export function loadPreferences(): AppThunk<Promise<void>> {
 export function changeTheme(theme: ThemePreference): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     dispatch(themeChanged(theme));
-    await writeThemePreference(services.storage, theme);
+    await writeThemePreference(services, theme);
   };
 }
 
@@ -45,6 +45,6 @@ export function changeLanguage(language: LanguagePreference): AppThunk<Promise<v
   return async (dispatch, _getState, { services }) => {
     dispatch(languageChanged(language));
     dispatch(refreshLocale());
-    await writeLanguagePreference(services.storage, language);
+    await writeLanguagePreference(services, language);
   };
 }

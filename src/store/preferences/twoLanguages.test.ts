@@ -17,7 +17,7 @@ import { changeLanguage, refreshLocale } from './preferencesThunks';
 const DOMINOES = getTemplate('dominoes');
 
 /** The process has one locale, which is that of the device that was opened last. */
-async function openPhone(tag, database = new MemoryDatabase()) {
+async function openDeviceWithLocale(tag, database = new MemoryDatabase()) {
   const files = { ...createMemoryFiles(), shareCsv: jest.fn(async () => {}) };
   const getDeviceLocale = () => DEVICE_LOCALES[tag];
   const device = await openDevice(
@@ -46,14 +46,14 @@ async function importText(device, text) {
 
 test('two devices in different languages share one Dominoes game', async () => {
   const database = new MemoryDatabase();
-  const brazilianPhone = await openPhone('pt-BR', database);
-  playDominoes(brazilianPhone, ['Ana', 'Ben']);
-  const americanPhone = await openPhone('en-US', database);
-  playDominoes(americanPhone, ['Carla', 'Diego']);
-  for (const device of [brazilianPhone, americanPhone, brazilianPhone]) await device.syncNow();
+  const portugueseDevice = await openDeviceWithLocale('pt-BR', database);
+  playDominoes(portugueseDevice, ['Ana', 'Ben']);
+  const englishDevice = await openDeviceWithLocale('en-US', database);
+  playDominoes(englishDevice, ['Carla', 'Diego']);
+  for (const device of [portugueseDevice, englishDevice, portugueseDevice]) await device.syncNow();
 
-  expect(brazilianPhone.getRecords()).toEqual(americanPhone.getRecords());
-  expect(brazilianPhone.getRecords()).toMatchObject({
+  expect(portugueseDevice.getRecords()).toEqual(englishDevice.getRecords());
+  expect(portugueseDevice.getRecords()).toMatchObject({
     games: [{ id: DOMINOES.id, name: 'Dominoes' }],
     matches: [{ gameId: DOMINOES.id }, { gameId: DOMINOES.id }],
   });
@@ -63,10 +63,10 @@ test.each([
   ['pt-BR', 'en-US'],
   ['en-US', 'es-ES'],
 ])('an export from %s imports on %s', async (sourceTag, targetTag) => {
-  const source = await openPhone(sourceTag);
+  const source = await openDeviceWithLocale(sourceTag);
   const { id } = playDominoes(source, ['Ana', 'Ben']);
   const text = await exportText(source);
-  const target = await openPhone(targetTag);
+  const target = await openDeviceWithLocale(targetTag);
   await importText(target, text);
 
   expect(target.getRecords()).toMatchObject({
@@ -81,19 +81,19 @@ test.each([
   ['en-US', 'Date,'],
   ['pt-BR', 'Date;'],
 ])('an export from %s has the delimiter that its spreadsheets expect', async (tag, expected) => {
-  const device = await openPhone(tag);
+  const device = await openDeviceWithLocale(tag);
   playDominoes(device, ['Ana', 'Ben']);
   expect(await exportText(device)).toContain(expected);
 });
 
 test.each(['Dominó', 'Dominoes'])('a sheet’s “%s” is the ready-made game', async (gameName) => {
-  const device = await openPhone('es-ES');
+  const device = await openDeviceWithLocale('es-ES');
   await importText(device, `Fecha;Juego;Ana;Ben\n2026-01-03;${gameName};104;60\n`);
   expect(device.getRecords().games).toMatchObject([{ id: DOMINOES.id, name: 'Dominoes' }]);
 });
 
 test('memoized names follow a change of language', async () => {
-  const device = await openPhone('en-GB');
+  const device = await openDeviceWithLocale('en-GB');
   const listNames = () => [
     selectGamesById(device.getState()).get(DOMINOES.id).name,
     getProfile(selectRoster(device.getState()), 'missing').name,
@@ -104,7 +104,7 @@ test('memoized names follow a change of language', async () => {
 });
 
 test('a ready-made game that gets its translated name back stores the template’s name', async () => {
-  const device = await openPhone('es-ES');
+  const device = await openDeviceWithLocale('es-ES');
   const renamedGame = { ...DOMINOES, name: 'Fichas' };
   device.dispatch(saveGameEdit(DOMINOES.id, DOMINOES, renamedGame));
   device.dispatch(saveGameEdit(DOMINOES.id, renamedGame, { ...DOMINOES, name: 'Dominó' }));
@@ -115,7 +115,7 @@ test.each([
   ['selectable', selectSelectableGames],
   ['listed', (state) => selectListedRecords(state).games],
 ])('the %s games are sorted by their names in the current language', async (_kind, selectGames) => {
-  const device = await openPhone('en-GB');
+  const device = await openDeviceWithLocale('en-GB');
   const heartsId = getTemplate('hearts').id;
   for (const id of [DOMINOES.id, heartsId]) device.dispatch(ensureGameRecord(id));
   expect(selectGames(device.getState())[0].id).toBe(DOMINOES.id);

@@ -119,19 +119,23 @@ describe('an unreadable shard', () => {
     return { storage, state: (await openLoadedStore(storage)).getState() };
   }
 
-  test('is copied aside', async () => {
+  test('is quarantined', async () => {
     const { storage } = await loadDamagedDevice();
     const [key] = [...storage.values].find(([, value]) => value === '{"truncated');
     expect(key).toContain('/unreadable/');
   });
 
-  test('is reported while the other shards load', async () => {
+  test('is reported', async () => {
     const { state } = await loadDamagedDevice();
     expect(state.storage.hasUnreadableData).toBe(true);
+  });
+
+  test('does not keep the other shards from loading', async () => {
+    const { state } = await loadDamagedDevice();
     expect(selectHistoryMatches(state)).toHaveLength(200);
   });
 
-  test('asks for a full pull, also across a restart', async () => {
+  test('sets needsFullPull for the next start too', async () => {
     const { storage } = await loadDamagedDevice();
     expect((await openLoadedStore(storage)).getState().records.cursor.needsFullPull).toBe(true);
   });
@@ -147,19 +151,32 @@ test('a shard whose read fails is left in place', async () => {
   expect(selectHistoryMatches((await openLoadedStore(storage)).getState())).toHaveLength(300);
 });
 
-test('a failed write is reported and retried', async () => {
-  const { storage, activeMatch } = await createDevice(0);
-  const store = await openLoadedStore(storage);
-  jest.useFakeTimers();
-  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+describe('a failed write', () => {
+  afterEach(() => jest.useRealTimers());
 
-  store.dispatch(saveRound(activeMatch.id, [1, 2, 3, 4]));
-  await jest.advanceTimersByTimeAsync(0);
-  expect(store.getState().storage.hasWriteFailed).toBe(true);
-  await jest.advanceTimersByTimeAsync(5_000);
-  jest.useRealTimers();
+  async function failNextWrite() {
+    const { storage, activeMatch } = await createDevice(0);
+    const store = await openLoadedStore(storage);
+    jest.useFakeTimers();
+    jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+    store.dispatch(saveRound(activeMatch.id, [1, 2, 3, 4]));
+    await jest.advanceTimersByTimeAsync(0);
+    return { storage, store };
+  }
 
-  expect(store.getState().storage.hasWriteFailed).toBe(false);
-  const reloadedStore = await openLoadedStore(createMemoryStorage(storage.values));
-  expect(selectActiveMatches(reloadedStore.getState())[0].rounds).toHaveLength(12);
+  test('is reported', async () => {
+    const { store } = await failNextWrite();
+    expect(store.getState().storage.hasWriteFailed).toBe(true);
+  });
+
+  test('is retried after 5 seconds', async () => {
+    const { storage, store } = await failNextWrite();
+
+    await jest.advanceTimersByTimeAsync(5_000);
+    jest.useRealTimers();
+
+    expect(store.getState().storage.hasWriteFailed).toBe(false);
+    const reloadedStore = await openLoadedStore(createMemoryStorage(storage.values));
+    expect(selectActiveMatches(reloadedStore.getState())[0].rounds).toHaveLength(12);
+  });
 });

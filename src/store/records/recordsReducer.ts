@@ -4,7 +4,13 @@ import { mergeRecords } from '../../domain/merge';
 import type { RecordBatch, SyncedRecord } from '../../domain/records/collections';
 import { INITIAL_SYNC_CURSOR, type SyncCursor } from '../../domain/syncCursor';
 import type { LoadedTable } from '../../storage/accountStorage';
-import { EMPTY_TABLES, type Entry, type RecordTables } from '../../storage/recordTables';
+import {
+  EMPTY_TABLES,
+  type Entry,
+  type RecordReference,
+  type RecordTables,
+} from '../../storage/recordTables';
+import { removePendingEntries } from '../../storage/removePendingEntries';
 import {
   mergeDuplicates,
   upsertEntries,
@@ -27,6 +33,8 @@ export const recordsEdited = createAction<RecordBatch>('records/edited');
 export const recordsPulled = createAction<PulledBatch>('records/pulled');
 /** The very record objects that were sent. A record edited since then stays pending. */
 export const recordsPushed = createAction<RecordBatch & { revision: number }>('records/pushed');
+/** Removes these pending records. The next pull fetches the server's versions, if it has any. */
+export const recordsDiscarded = createAction<readonly RecordReference[]>('records/discarded');
 export const cursorUpdated = createAction<SyncCursor>('records/cursorUpdated');
 export const tableLoaded = createAction<LoadedTable>('records/tableLoaded');
 export const accountClosed = createAction('records/accountClosed');
@@ -72,14 +80,14 @@ export function recordsReducer(
   state: RecordsState = INITIAL_STATE,
   action: UnknownAction,
 ): RecordsState {
-  const upsert = (batch: EntryBatch, resolveConflict: ConflictResolver): RecordsState => ({
+  const upsertBatch = (batch: EntryBatch, resolveConflict: ConflictResolver): RecordsState => ({
     ...state,
     tables: upsertEntries(state.tables, batch, resolveConflict),
   });
 
   if (recordsEdited.match(action)) {
     const entries = createEntryBatch(action.payload, () => ({ isPending: true }));
-    return upsert(entries, resolveEdit);
+    return upsertBatch(entries, resolveEdit);
   }
   if (recordsPulled.match(action)) {
     const { revisionsById, ...batch } = action.payload;
@@ -87,12 +95,16 @@ export function recordsReducer(
       isPending: false,
       revision: revisionsById?.get(id),
     }));
-    return upsert(entries, resolvePull);
+    return upsertBatch(entries, resolvePull);
   }
   if (recordsPushed.match(action)) {
     const { revision, ...batch } = action.payload;
     const entries = createEntryBatch(batch, () => ({ isPending: false, revision }));
-    return upsert(entries, resolvePush);
+    return upsertBatch(entries, resolvePush);
+  }
+  if (recordsDiscarded.match(action)) {
+    const tables = removePendingEntries(state.tables, action.payload);
+    return { tables, cursor: { ...state.cursor, needsFullPull: true } };
   }
   if (cursorUpdated.match(action)) return { ...state, cursor: action.payload };
   if (tableLoaded.match(action)) return applyLoadedTable(state, action.payload);

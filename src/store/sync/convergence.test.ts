@@ -3,7 +3,7 @@ import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
 import { OWNER_ID } from '../../../tests/support/syncDevice';
 import { commandSequences, expectConvergence } from '../../../tests/support/syncSimulation';
 
-test('three devices and the server end equal, and no saved round or edit is lost', async () => {
+test('three devices and the server converge on every saved edit', async () => {
   await fc.assert(
     fc.asyncProperty(commandSequences, (commands) => {
       const database = new MemoryDatabase();

@@ -1,7 +1,12 @@
 import { createMemoryNetwork } from '../../../dev/memory/memoryNetwork';
 import { saveRound } from '../../../dev/sample/roundThunks';
 import { createGuestStorage } from '../../../tests/support/guestDevice';
-import { createServer, delayNextResponse, openDevice } from '../../../tests/support/syncDevice';
+import {
+  createServer,
+  delayNextResponse,
+  openDevice,
+  rejectRecords,
+} from '../../../tests/support/syncDevice';
 import { AuthError } from '../../services/auth';
 import { RemoteError } from '../../services/remoteDatabase';
 import { REQUEST_TIMEOUT_MS, TRANSFER_TIMEOUT_MS } from '../../sync/requests';
@@ -128,7 +133,7 @@ describe('triggers', () => {
     expect(device.syncTimes).toEqual([0, 15 * SECOND_MS, 45 * SECOND_MS]);
   });
 
-  test('sends nothing while offline, and syncs on reconnect', async () => {
+  test('an offline device first syncs on reconnect', async () => {
     const device = await startDevice({ network: createMemoryNetwork(false) });
 
     await advanceTime(20 * MINUTE_MS);
@@ -140,13 +145,13 @@ describe('triggers', () => {
 
   test('calls during a sync share one further sync, which starts after it', async () => {
     const device = await startDevice();
-    const revisionRead = delayNextResponse(device.services.remoteDatabase, 'getHead');
+    const headRead = delayNextResponse(device.services.remoteDatabase, 'getHead');
     void device.syncNow();
-    await revisionRead.received;
+    await headRead.received;
 
     const outcomes = Promise.all([device.syncNow(), device.syncNow()]);
     await advanceTime(SECOND_MS);
-    revisionRead.release();
+    headRead.release();
 
     expect(await outcomes).toEqual(['synced', 'synced']);
     expect(device.syncTimes).toEqual([0, 0, SECOND_MS]);
@@ -154,9 +159,9 @@ describe('triggers', () => {
 
   test('stopping during a request leaves no timer', async () => {
     const device = await startDevice();
-    const revisionRead = delayNextResponse(device.services.remoteDatabase, 'getHead');
+    const headRead = delayNextResponse(device.services.remoteDatabase, 'getHead');
     void device.syncNow();
-    await revisionRead.received;
+    await headRead.received;
     device.saveRound();
 
     device.stopSync();
@@ -215,22 +220,34 @@ describe('failures', () => {
     expect(device.syncTimes).toEqual([0, 0, 30 * SECOND_MS]);
   });
 
-  test.each([
+  describe.each([
     ['getHead', REQUEST_TIMEOUT_MS],
     ['commitRecords', TRANSFER_TIMEOUT_MS],
-  ])('a %s request that never answers times out, and is retried', async (methodName, timeoutMs) => {
-    const device = await startDevice();
-    delayNextResponse(device.services.remoteDatabase, methodName);
-    device.saveRound();
+  ])('a %s request without a response', (methodName, timeoutMs) => {
+    async function runUntilTimeout() {
+      const device = await startDevice();
+      delayNextResponse(device.services.remoteDatabase, methodName);
+      device.saveRound();
+      const outcome = device.syncNow();
+      await advanceTime(timeoutMs);
+      return { device, outcome: await outcome };
+    }
 
-    const outcome = device.syncNow();
-    await advanceTime(timeoutMs);
-    expect(await outcome).toBe('failed');
-    expect(device.getState().sync.lastError).toBe('timeout');
+    test('times out', async () => {
+      const { device, outcome } = await runUntilTimeout();
 
-    await advanceTime(30 * SECOND_MS);
-    expect(device.getStatus()).toBe('synced');
-    expect((await device.server.readRecords()).matches[0].rounds).toHaveLength(2);
+      expect(outcome).toBe('failed');
+      expect(device.getState().sync.lastError).toBe('timeout');
+    });
+
+    test('is retried', async () => {
+      const { device } = await runUntilTimeout();
+
+      await advanceTime(30 * SECOND_MS);
+
+      expect(device.getStatus()).toBe('synced');
+      expect((await device.server.readRecords()).matches[0].rounds).toHaveLength(2);
+    });
   });
 
   test('losing the connection during a sync is not a failure', async () => {
@@ -248,13 +265,10 @@ describe('failures', () => {
 describe('after the server has rejected a record', () => {
   async function startDeviceWithRejections(rejectedCount = 1, overrides = {}) {
     const device = await startDevice(overrides);
-    const { remoteDatabase } = device.services;
-    const { commitRecords } = remoteDatabase;
-    const rejectCommit = jest.fn(async () => 'rejected');
-    remoteDatabase.commitRecords = (ownerId, commit) =>
-      commit.writes.some(({ record }) => record.name === 'Rejected')
-        ? rejectCommit()
-        : commitRecords(ownerId, commit);
+    const rejectCommit = rejectRecords(
+      device.services.remoteDatabase,
+      ({ name }) => name === 'Rejected',
+    );
     const players = device.server.builder.addPlayers(...Array(rejectedCount).fill('Rejected'));
     device.editRecords({ players });
     await advanceTime(3 * SECOND_MS);
@@ -272,15 +286,26 @@ describe('after the server has rejected a record', () => {
     expect((await device.server.readRecords()).matches[0].rounds).toHaveLength(2);
   });
 
-  test('polling goes on and reports the record, without sending it', async () => {
-    const device = await startDeviceWithRejections();
+  describe('polling', () => {
+    let device;
 
-    device.dispatch(startPolling(15 * SECOND_MS));
-    await advanceTime(MINUTE_MS);
+    beforeEach(async () => {
+      device = await startDeviceWithRejections();
+      device.dispatch(startPolling(15 * SECOND_MS));
+      await advanceTime(MINUTE_MS);
+    });
 
-    expect(device.syncTimes).toHaveLength(4);
-    expect(device.getState().sync.rejectedRecords).toHaveLength(1);
-    expect(device.rejectCommit).not.toHaveBeenCalled();
+    test('keeps its interval', () => {
+      expect(device.syncTimes).toHaveLength(4);
+    });
+
+    test('keeps reporting the record', () => {
+      expect(device.getState().sync.rejectedRecords).toHaveLength(1);
+    });
+
+    test('does not send the record', () => {
+      expect(device.rejectCommit).not.toHaveBeenCalled();
+    });
   });
 
   test('it is sent again after 5 minutes', async () => {

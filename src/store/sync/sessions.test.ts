@@ -15,12 +15,11 @@ import {
 import { INITIAL_SYNC_CURSOR } from '../../domain/syncCursor';
 import { AuthError } from '../../services/auth';
 import { RemoteError } from '../../services/remoteDatabase';
+import { yieldToEventLoop } from '../scheduling';
 import { closeSession, expireSession, openSession } from '../session/sessionThunks';
 import { startSync } from './syncThunks';
 
 const OTHER_ACCOUNT = { id: 'other', email: 'ben@example.test', displayName: 'Ben' };
-
-const waitForMicrotasks = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 describe('a user that Auth rejects', () => {
   async function openRejectedDevice() {
@@ -55,7 +54,7 @@ describe('a user that Auth rejects', () => {
     expect((await server.readRecords()).matches[0].rounds).toHaveLength(2);
   });
 
-  test('neither shows nor uploads its records when someone else signs in', async () => {
+  test('passes no record to the next account that signs in', async () => {
     const { server, device } = await openRejectedDevice();
     device.services.remoteDatabase = server.database.connect(OTHER_ACCOUNT.id);
 
@@ -116,7 +115,7 @@ describe.each(['getHead', 'listChanges', 'commitRecords'])('a late %s response',
     await device.dispatch(expireSession());
     await device.dispatch(openSession(OTHER_ACCOUNT));
     request.release();
-    await waitForMicrotasks();
+    await yieldToEventLoop();
 
     expect(await outcome).toBe('signedOut');
     expect(listWrites(device.getRecords())).toEqual([]);
@@ -129,7 +128,7 @@ describe.each(['getHead', 'listChanges', 'commitRecords'])('a late %s response',
 
     request.release();
     await device.dispatch(closeSession({ keepsLocalData: false }));
-    await waitForMicrotasks();
+    await yieldToEventLoop();
 
     expect(listWrites(device.getRecords())).toEqual([]);
     expect([...device.services.storage.values]).toEqual([]);

@@ -1,13 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { CollectionName } from '../../domain/records/collections';
+import type { RecordReference } from '../../storage/recordTables';
 import type { SyncErrorCode } from '../../sync/synchronize';
 import { accountClosed } from '../records/recordsReducer';
 import { sessionExpired, signedOut } from '../session/sessionSlice';
-
-export interface RecordReference {
-  collectionName: CollectionName;
-  id: string;
-}
 
 export interface SyncState {
   isOnline: boolean;

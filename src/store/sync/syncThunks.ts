@@ -2,10 +2,11 @@ import { isAuthRejection } from '../../services/auth';
 import { checkAccount } from '../../sync/accountCheck';
 import { RejectedRecordsError } from '../../sync/pushChanges';
 import { throwIfAborted } from '../../sync/requests';
-import { getSyncErrorCode, synchronize } from '../../sync/synchronize';
+import { getSyncErrorCode, synchronizeRecords } from '../../sync/synchronize';
 import type { RunOutcome, SyncOutcome, SyncRequest } from '../../sync/syncScheduler';
 import { resumeGuestTransfer } from '../guest/guestTransferThunks';
 import { selectPendingCount } from '../records/recordSelectors';
+import { recordsDiscarded } from '../records/recordsReducer';
 import { yieldToEventLoop } from '../scheduling';
 import { selectOpenAccountId } from '../session/sessionSelectors';
 import { expireSession } from '../session/sessionThunks';
@@ -28,7 +29,17 @@ export function syncNow(): AppThunk<Promise<SyncOutcome>> {
   return (_dispatch, _getState, { syncScheduler }) => syncScheduler.syncNow({ isFullCheck: true });
 }
 
-function failSync(error: unknown): AppThunk<Promise<RunOutcome>> {
+/** Replaces the records that the latest sync could not upload with the server's versions. */
+export function discardRejectedRecords(): AppThunk {
+  return (dispatch, getState, { syncScheduler }) => {
+    // A running sync would store a cursor without `needsFullPull`.
+    syncScheduler.reset();
+    dispatch(recordsDiscarded(getState().sync.rejectedRecords));
+    dispatch(syncEnded({ error: null, rejectedRecords: [] }));
+  };
+}
+
+function handleSyncError(error: unknown): AppThunk<Promise<RunOutcome>> {
   return async (dispatch, getState, { services }) => {
     services.logger.error('The sync failed', error);
     if (isAuthRejection(error)) {
@@ -71,11 +82,11 @@ export function runSync({ signal, isFullCheck }: SyncRequest): AppThunk<Promise<
     let outcome: RunOutcome = 'synced';
     try {
       await checkAccount(context, account);
-      await synchronize(context);
+      await synchronizeRecords(context);
       throwIfAborted(signal);
       dispatch(syncEnded({ error: null, rejectedRecords: [] }));
     } catch (error) {
-      outcome = isAborted() ? 'signedOut' : await dispatch(failSync(error));
+      outcome = isAborted() ? 'signedOut' : await dispatch(handleSyncError(error));
     }
     const isPulled = outcome === 'synced' || outcome === 'partial';
     if (isPulled && getState().guestTransfer.status === 'accepted')
