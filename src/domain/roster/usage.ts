@@ -23,30 +23,22 @@ export interface RecordUsage {
 /** Has an entry for each player, team and game that is in use, and for no other. */
 export type UsageById = ReadonlyMap<string, RecordUsage>;
 
+interface UsageCounter extends RecordUsage {
+  /** Keeps a competitor whom a merge left with two seats in one match from counting twice. */
+  lastCountedMatch: Match | null;
+}
+
 const UNPLAYED = { playedCount: 0, lastPlayedAt: 0 };
 
 function addUsage(usageById: Map<string, RecordUsage>, id: string, usage: RecordUsage): void {
+  const { referencedBy, playedCount, lastPlayedAt } = usage;
   const total = usageById.get(id);
   if (total) {
-    total.playedCount += usage.playedCount;
-    total.lastPlayedAt = Math.max(total.lastPlayedAt, usage.lastPlayedAt);
+    total.playedCount += playedCount;
+    total.lastPlayedAt = Math.max(total.lastPlayedAt, lastPlayedAt);
   } else {
-    usageById.set(id, { ...usage });
+    usageById.set(id, { referencedBy, playedCount, lastPlayedAt });
   }
-}
-
-/** A merge can leave a competitor with two seats in one match, whose id is still listed once. */
-function listReferencedIds({ gameId, participants }: Match, aliases: RosterAliases): string[] {
-  const ids = [gameId];
-  function addId(storedId: string): void {
-    const id = aliases[storedId] ?? storedId;
-    if (!ids.includes(id)) ids.push(id);
-  }
-  for (const participant of participants) {
-    if (isCompetitor(participant)) addId(getCompetitorId(participant));
-    participant.memberIds.forEach(addId);
-  }
-  return ids;
 }
 
 /**
@@ -58,18 +50,36 @@ export function countMatchUsage(
   duplicateMatches: readonly Match[] = [],
   aliases: RosterAliases = {},
 ): UsageById {
-  const usageById = new Map<string, RecordUsage>();
+  const countersById = new Map<string, UsageCounter>();
+  function ensureCounter(storedId: string): UsageCounter {
+    const id = aliases[storedId] ?? storedId;
+    const counter = countersById.get(id) ?? {
+      referencedBy: 'match',
+      ...UNPLAYED,
+      lastCountedMatch: null,
+    };
+    countersById.set(id, counter);
+    return counter;
+  }
+
+  function addReference(id: string, match: Match, isPlayed: boolean): void {
+    const counter = countersById.get(id) ?? ensureCounter(id);
+    if (!isPlayed || counter.lastCountedMatch === match) return;
+    counter.playedCount++;
+    counter.lastPlayedAt = Math.max(counter.lastPlayedAt, match.startedAt);
+    counter.lastCountedMatch = match;
+  }
+
   const duplicates = new Set(duplicateMatches);
   for (const match of matches) {
     const isPlayed = hasCountedResult(match) && !duplicates.has(match);
-    const usage: RecordUsage = {
-      referencedBy: 'match',
-      playedCount: isPlayed ? 1 : 0,
-      lastPlayedAt: isPlayed ? match.startedAt : 0,
-    };
-    for (const id of listReferencedIds(match, aliases)) addUsage(usageById, id, usage);
+    addReference(match.gameId, match, isPlayed);
+    for (const participant of match.participants) {
+      if (isCompetitor(participant)) addReference(getCompetitorId(participant), match, isPlayed);
+      for (const memberId of participant.memberIds) addReference(memberId, match, isPlayed);
+    }
   }
-  return usageById;
+  return countersById;
 }
 
 /** Sums results of `countMatchUsage` after merges, and adds championships and team memberships. */
