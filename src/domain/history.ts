@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { TimeRange } from './periods';
+import { isInRange, type TimeRange } from './periods';
 import type { Match } from './records/match';
 import { getAliasIds, hasCompetitor } from './roster/aliases';
 import type { Roster } from './roster/roster';
@@ -30,7 +30,7 @@ export function listHistoryMonths(
   const isSelected = (match: Match): boolean =>
     (!gameId || match.gameId === gameId) &&
     (!championshipId || match.championshipId === championshipId) &&
-    (!range || (match.startedAt >= range.start && match.startedAt < range.end)) &&
+    isInRange(match.startedAt, range) &&
     aliasSets.every((aliasIds) => hasCompetitor(match, aliasIds));
 
   const months: HistoryMonth[] = [];

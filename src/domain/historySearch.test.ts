@@ -7,7 +7,8 @@ let builder, ana, ben, jose, team, dominoesMatch, unoMatch, teamMatch;
 beforeEach(() => {
   builder = new RecordBuilder();
   [ana, ben, jose] = builder.addPlayers('Ana', 'Ben', 'José');
-  const [dominoes, uno] = [builder.addGame('dominoes'), builder.addGame('uno')];
+  const dominoes = builder.addGame('dominoes');
+  const uno = builder.addGame('uno');
   const sides = builder.addPlayers('Carla', 'Diego', 'Eva', 'Femi');
   team = Object.assign(builder.addTeam(sides.slice(0, 2)), { hasSuggestedName: true });
   dominoesMatch = builder.addMatch({ game: dominoes, competitors: [ana, ben] });

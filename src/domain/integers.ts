@@ -22,3 +22,8 @@ export function parseOptionalInteger(
   const value = /^[+-]?\d+$/.test(digits) ? Number(digits) + 0 : NaN;
   return value >= minimum && value <= maximum ? value : NaN;
 }
+
+/** Unlike `-value`, never returns -0, which would not compare equal to a stored 0. */
+export function negateInteger(value: number): number {
+  return value === 0 ? 0 : -value;
+}

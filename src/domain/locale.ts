@@ -41,17 +41,17 @@ export const DEFAULT_LOCALE: Locale = {
 };
 
 // The ISO 3166 codes of the regions that write the month before the day.
-const MONTH_FIRST_REGIONS = /^(US|AS|GU|MP|PR|VI|CA|PH|FM|MH|PW|CN|JP|KR|TW|MN|HU|LT)$/;
+const MONTH_FIRST_REGIONS = 'US AS GU MP PR VI CA PH FM MH PW CN JP KR TW MN HU LT'.split(' ');
 
 export function isMonthFirstRegion(regionCode: string): boolean {
-  return MONTH_FIRST_REGIONS.test(regionCode);
+  return MONTH_FIRST_REGIONS.includes(regionCode);
 }
 
 function isLanguage(code: string): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
 
-/** `system` gives the first of the phone's languages that the app speaks, or else English. */
+/** `system` gives the first of the phone's languages that the app supports, or else English. */
 export function resolveLocale(preference: LanguagePreference, device: DeviceLocale): Locale {
   const language = preference === 'system' ? device.languageCodes.find(isLanguage) : preference;
   return { language: language ?? 'en', region: device.region };

@@ -24,11 +24,16 @@ test('the remote version wins a tie', () => {
   expect(mergeRecords({ ...ana, name: 'Local' }, { ...ana, name: 'Remote' }).name).toBe('Remote');
 });
 
-test('rounds that were added on two devices are both kept, in order of creation', () => {
+describe('rounds that were added on two devices', () => {
   const merged = mergeRecords(addRoundAt(NOW + 2, [2, 0]), addRoundAt(NOW + 1, [1, 0]));
 
-  expect(merged.rounds.map(({ scores }) => scores.a.points)).toEqual([10, 1, 2]);
-  expect(getFinalTotals(merged)).toEqual([13, 5]);
+  test('are ordered by creation', () => {
+    expect(merged.rounds.map(({ scores }) => scores.a.points)).toEqual([10, 1, 2]);
+  });
+
+  test('all count in the totals', () => {
+    expect(getFinalTotals(merged)).toEqual([13, 5]);
+  });
 });
 
 test('a deleted round stays deleted when the other device adds a round', () => {
@@ -37,11 +42,16 @@ test('a deleted round stays deleted when the other device adds a round', () => {
   expect(getFinalTotals(mergeRecords(local, addRoundAt(NOW + 2, [1, 2])))).toEqual([1, 2]);
 });
 
-test('a later round keeps a finish, and changes its computed winner', () => {
+describe('a round that was added after the other device finished the match', () => {
   const merged = mergeRecords(addRoundAt(NOW + 2, [0, 50]), finishMatch(match, {}, NOW + 1));
 
-  expect(merged.status).toBe('finished');
-  expect(getWinnerSeats(merged)).toEqual([1]);
+  test('does not reopen it', () => {
+    expect(merged.status).toBe('finished');
+  });
+
+  test('changes its computed winner', () => {
+    expect(getWinnerSeats(merged)).toEqual([1]);
+  });
 });
 
 test('a later round keeps a winner who was chosen by hand', () => {

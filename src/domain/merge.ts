@@ -6,6 +6,9 @@ import { getEntryPartName } from './records/partNames';
 import { getPartTimestamp, mergeParts, stampParts, touchRecord } from './records/parts';
 import { compareRounds, ENTRY_FIELDS, type Round } from './records/round';
 
+/** As `now`, it makes a part's timestamp one more than its last, and so equal on every device. */
+const DETERMINISTIC_TIME = 0;
+
 function indexRounds({ rounds }: Match): Map<string, Round> {
   return new Map(rounds.map((round) => [round.id, round]));
 }
@@ -32,7 +35,8 @@ function hasUnseenEntry(round: Round, seenRound: Round | undefined): boolean {
 }
 
 function reviveRounds(merged: Match, local: Match, remote: Match): Round[] {
-  const [localRounds, remoteRounds] = [indexRounds(local), indexRounds(remote)];
+  const localRounds = indexRounds(local);
+  const remoteRounds = indexRounds(remote);
   return merged.rounds.map((round) => {
     const seenRound = findDeletedVersion(
       round,
@@ -41,7 +45,7 @@ function reviveRounds(merged: Match, local: Match, remote: Match): Round[] {
     );
     if (!seenRound || !hasUnseenEntry(round, seenRound)) return round;
     const { deleted, ...revivedRound } = round;
-    return stampParts(revivedRound, ['deleted'], 0);
+    return stampParts(revivedRound, ['deleted'], DETERMINISTIC_TIME);
   });
 }
 
@@ -49,7 +53,7 @@ function hasSameResult(first: Match, second: Match): boolean {
   return getPartTimestamp(first, 'result') === getPartTimestamp(second, 'result');
 }
 
-function hasUnseenPlay(merged: Match, seenMatch: Match): boolean {
+function hasUnseenScoreOrResult(merged: Match, seenMatch: Match): boolean {
   const seenRounds = indexRounds(seenMatch);
   return (
     (merged.status === 'finished' && !hasSameResult(merged, seenMatch)) ||
@@ -69,19 +73,21 @@ function hasNewWinners(merged: Match, versions: Match[]): boolean {
   );
 }
 
-// The time 0 makes the timestamp one more than the part's last, and so equal on every device.
 function addNotice(match: Match, notice: Match['notice']): Match {
-  return touchRecord({ ...match, notice }, 'notice', 0);
+  return touchRecord({ ...match, notice }, 'notice', DETERMINISTIC_TIME);
 }
 
 function mergeMatches(local: Match, remote: Match): Match {
-  const parts = mergeParts(includeRemovedParticipants(local), includeRemovedParticipants(remote));
-  const rounds = reviveRounds(parts, local, remote).sort(compareRounds);
-  const merged = recomputeMatch({ ...parts, rounds });
+  const mergedParts = mergeParts(
+    includeRemovedParticipants(local),
+    includeRemovedParticipants(remote),
+  );
+  const rounds = reviveRounds(mergedParts, local, remote).sort(compareRounds);
+  const merged = recomputeMatch({ ...mergedParts, rounds });
 
   const seenMatch = findDeletedVersion(merged, local, remote);
-  if (seenMatch && hasUnseenPlay(merged, seenMatch)) {
-    const revivedMatch = stampParts({ ...merged, deleted: false }, ['deleted'], 0);
+  if (seenMatch && hasUnseenScoreOrResult(merged, seenMatch)) {
+    const revivedMatch = stampParts({ ...merged, deleted: false }, ['deleted'], DETERMINISTIC_TIME);
     return addNotice(recomputeMatch(revivedMatch), 'revived');
   }
   return hasNewWinners(merged, [local, remote]) ? addNotice(merged, 'winnerChanged') : merged;

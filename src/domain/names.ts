@@ -1,3 +1,5 @@
+import { groupByKey } from './groupByKey';
+
 /** Returns the form in which a name is stored. */
 export function cleanName(name: string): string {
   return name.trim().normalize('NFC');
@@ -21,6 +23,16 @@ export function getDuplicateKey(name: string): string {
   return getNameKey(collapseWhitespace(name));
 }
 
+/** Returns the first two items with duplicate names, as two offline devices can create them. */
+export function findDuplicateNames<Item extends { name: string }>(
+  items: readonly Item[],
+  getName: (item: Item) => string = ({ name }) => name,
+): [Item, Item] | null {
+  const groups = groupByKey(items, (item) => getDuplicateKey(getName(item)));
+  for (const [first, second] of groups.values()) if (first && second) return [first, second];
+  return null;
+}
+
 /** Also ignores accents, so that "jose" finds "José". */
 export function getSearchKey(text: string): string {
   return getDuplicateKey(text)
@@ -32,6 +44,11 @@ export function matchesSearch(name: string, searchText: string): boolean {
   return getSearchKey(name).includes(getSearchKey(searchText));
 }
 
+function compareTexts(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 // Hermes implements localeCompare through a native call per comparison, which is slow on Android.
 export function sortByName<T extends { name: string }>(
   items: readonly T[],
@@ -39,7 +56,7 @@ export function sortByName<T extends { name: string }>(
 ): T[] {
   return items
     .map((item) => ({ item, key: getSearchKey(getName(item)) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => compareTexts(first.key, second.key))
     .map(({ item }) => item);
 }
 

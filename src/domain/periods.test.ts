@@ -39,7 +39,7 @@ describe.each([
       expect(getPeriodRange(preset, Date.parse(`2027-02-10T${time}${offset}`))).toEqual(expected);
   });
 
-  test('a period includes its first millisecond and excludes the one after its last', () => {
+  test('the bounds of a period are exact to the millisecond', () => {
     const now = `2027-02-10T12:00${offset}`;
     const starts = [
       '2026-12-31T23:59:59.999',
@@ -54,7 +54,8 @@ describe.each([
 
 test('a match on 30 November at 23:30, UTC-8, counts in November', () => {
   setTimeZone('America/Los_Angeles');
-  const [startedAt, now] = ['2026-11-30T23:30-08:00', '2026-12-15T12:00-08:00'];
+  const startedAt = '2026-11-30T23:30-08:00';
+  const now = '2026-12-15T12:00-08:00';
   expect(isCounted(startedAt, 'lastMonth', now)).toBe(true);
   expect(isCounted(startedAt, 'thisMonth', now)).toBe(false);
 });

@@ -6,6 +6,11 @@ export interface TimeRange {
   end: number;
 }
 
+/** A `null` range contains every time. */
+export function isInRange(time: number, range: TimeRange | null): boolean {
+  return range === null || (time >= range.start && time < range.end);
+}
+
 /** Returns the range that covers both days whole, in the device's time zone. */
 export function createDayRange(firstDay: number, lastDay: number): TimeRange {
   return {

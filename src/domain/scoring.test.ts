@@ -102,7 +102,7 @@ describe('getMatchOutcome', () => {
 });
 
 describe('computeRanks', () => {
-  test('lets tied seats share a rank and skips the next', () => {
+  test('skips a rank after tied seats', () => {
     expect(computeRanks(DEFAULT_RULES, [50, 50, 40])).toEqual([1, 1, 3]);
   });
 

@@ -76,7 +76,7 @@ export function getMatchOutcome(
   };
 }
 
-/** Ranks by seat. Winners come first, seats without a score last, and ties share a rank: 1, 1, 3. */
+/** Returns each seat's rank. Winners come first, seats without a score last, and ties share a rank: 1, 1, 3. */
 export function computeRanks(
   rules: GameRules,
   totals: readonly (number | null)[],

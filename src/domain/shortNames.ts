@@ -1,4 +1,4 @@
-// A longer shared start is not worth the space: "Grandpa" and "Grandma" read alike at a glance.
+// A longer common prefix is not worth the space: "Grandpa" and "Grandma" read alike at a glance.
 const MAX_DISTINGUISHING_LENGTH = 4;
 const MIN_TAIL_LENGTH = 3;
 
@@ -9,7 +9,7 @@ function listWordSuffixes(name: string): string[] {
 }
 
 function countCommonCharacters(first: string[], second: string[]): number {
-  const index = first.findIndex((character, position) => character !== second[position]);
+  const index = first.findIndex((character, offset) => character !== second[offset]);
   return index === -1 ? first.length : index;
 }
 
@@ -17,13 +17,14 @@ function shortenName(name: string, otherNames: string[], maxLength: number): str
   const characters = Array.from(name);
   if (characters.length <= maxLength) return name;
 
-  const getStart = (text: string): string =>
+  const getPrefix = (text: string): string =>
     Array.from(text)
       .slice(0, Math.min(MAX_DISTINGUISHING_LENGTH, maxLength - 1))
       .join('');
-  const otherStarts = new Set(otherNames.flatMap(listWordSuffixes).map(getStart));
+  const otherPrefixes = new Set(otherNames.flatMap(listWordSuffixes).map(getPrefix));
   const suffix = listWordSuffixes(name).find(
-    (candidate) => /^[^&]/.test(candidate) && !otherStarts.has(getStart(candidate)),
+    (candidate) =>
+      candidate !== '' && !candidate.startsWith('&') && !otherPrefixes.has(getPrefix(candidate)),
   );
   if (suffix) return suffix;
 
@@ -36,8 +37,8 @@ function shortenName(name: string, otherNames: string[], maxLength: number): str
 }
 
 /**
- * Returns each name from the part that tells it from the others, so that an ellipsis after
- * `maxLength` characters leaves no two alike.
+ * Returns each name from the part that distinguishes it from the others, so that an ellipsis after
+ * `maxLength` characters leaves no two equal.
  */
 export function shortenNames(names: readonly string[], maxLength: number): string[] {
   return names.map((name, index) =>

@@ -11,7 +11,7 @@ const storedRecords = readFormat1Records();
 describe.each(COLLECTION_NAMES)('%s of format 1', (name) => {
   const records = storedRecords[name].map((fields) => migrateRecord(name, fields));
 
-  test('become valid records without a field left over', () => {
+  test('become records that the schema parses unchanged', () => {
     expect(records.map((record) => RECORD_SCHEMAS[name].parse(record))).toStrictEqual(records);
   });
 

@@ -1,4 +1,4 @@
-// A migration must give the same result for ever, so it calls no code that can change.
+// A migration must give the same result in every release, so it calls no code that can change.
 import { SCHEMA_VERSION } from './base';
 import { RECORD_SCHEMAS, type CollectionName, type RecordByCollection } from './collections';
 

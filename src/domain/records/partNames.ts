@@ -5,16 +5,33 @@ const FIELDS_BY_PART: Record<string, readonly string[]> = {
   deleted: ['deletedBy'],
   appearance: ['color', 'icon', 'kind', 'cover'],
   rules: [
-    ...['ruleSnapshot', 'winRule', 'targetScore', 'roundLimit', 'allowNegative', 'roundMin'],
-    ...['roundMax', 'lossThreshold', 'requiresSingleWinner', 'expectedRoundSums', 'scoreSheet'],
-    ...['tieBreakHint', 'teamsAllowed', 'defaultMode', 'playerCount'],
+    'ruleSnapshot',
+    'winRule',
+    'targetScore',
+    'roundLimit',
+    'allowNegative',
+    'roundMin',
+    'roundMax',
+    'lossThreshold',
+    'requiresSingleWinner',
+    'expectedRoundSums',
+    'scoreSheet',
+    'tieBreakHint',
+    'teamsAllowed',
+    'defaultMode',
+    'playerCount',
   ],
   members: ['memberIds', 'playerId', 'teamId', 'label'],
   draw: ['format', 'entrantIds'],
   championshipLink: ['championshipId', 'fixtureId'],
   result: [
-    ...['status', 'durationMs', 'reopenedAt', 'winnerParticipantIds', 'isWinnerManual'],
-    ...['isForfeit', 'manualRanks'],
+    'status',
+    'durationMs',
+    'reopenedAt',
+    'winnerParticipantIds',
+    'isWinnerManual',
+    'isForfeit',
+    'manualRanks',
   ],
 };
 
@@ -24,8 +41,12 @@ const PART_BY_FIELD = new Map(
 
 /** Each entry of these maps is a part. */
 export const MAP_FIELDS = new Set([
-  ...['scores', 'bids', 'tricks'],
-  ...['decisions', 'entrantChanges', 'pairings'],
+  'scores',
+  'bids',
+  'tricks',
+  'decisions',
+  'entrantChanges',
+  'pairings',
 ]);
 
 /** Each item of these lists has an `id`, and parts of its own. */
@@ -33,8 +54,13 @@ export const LIST_FIELDS = new Set(['rounds', 'participants', 'removedParticipan
 
 /** Timestamps, and values that `recomputeMatch` derives. They belong to no part. */
 export const UNVERSIONED_FIELDS = new Set([
-  ...['createdAt', 'updatedAt', 'editedAt', 'baseUpdatedAt'],
-  ...['endedAt', 'seat', 'finalTotal'],
+  'createdAt',
+  'updatedAt',
+  'editedAt',
+  'baseUpdatedAt',
+  'endedAt',
+  'seat',
+  'finalTotal',
 ]);
 
 export function getFieldPartName(field: string): string {

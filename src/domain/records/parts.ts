@@ -38,7 +38,8 @@ export function stampParts<T extends Versioned>(node: T, partNames: string[], no
 function listChangedParts(field: string, previousValue: unknown, nextValue: unknown): string[] {
   if (!MAP_FIELDS.has(field))
     return isEqual(previousValue, nextValue) ? [] : [getFieldPartName(field)];
-  const [previousMap = {}, nextMap = {}] = [previousValue, nextValue] as (Fields | undefined)[];
+  const previousMap = (previousValue ?? {}) as Fields;
+  const nextMap = (nextValue ?? {}) as Fields;
   return listKeys(previousMap, nextMap)
     .filter((key) => !isEqual(previousMap[key], nextMap[key]))
     .map((key) => getEntryPartName(field, key));
@@ -118,9 +119,10 @@ function mergeTimestamps(local: Node, remote: Node): Omit<Node, 'id'> {
       Math.max(getPartTimestamp(local, name), getPartTimestamp(remote, name)),
     ]),
   );
+  const baseUpdatedAt = Math.max(local.baseUpdatedAt ?? 0, remote.baseUpdatedAt ?? 0);
   return {
     editedAt: partNames.length > 0 ? editedAt : undefined,
-    baseUpdatedAt: Math.max(local.baseUpdatedAt ?? 0, remote.baseUpdatedAt ?? 0) || undefined,
+    baseUpdatedAt: baseUpdatedAt > 0 ? baseUpdatedAt : undefined,
     // Two devices can create the same round or record, each at its own time.
     createdAt: remote.createdAt && Math.min(local.createdAt ?? Infinity, remote.createdAt),
   };
@@ -128,9 +130,12 @@ function mergeTimestamps(local: Node, remote: Node): Omit<Node, 'id'> {
 
 function mergeNodes<T extends Node>(local: T, remote: T): T {
   // An edit of the part outranks `baseUpdatedAt`, which may stem from an edit of any other part.
-  const isLocalLater = (partName: string): boolean =>
-    (getPartTimestamp(local, partName) - getPartTimestamp(remote, partName) ||
-      (local.baseUpdatedAt ?? 0) - (remote.baseUpdatedAt ?? 0)) > 0;
+  function isLocalLater(partName: string): boolean {
+    const localTimestamp = getPartTimestamp(local, partName);
+    const remoteTimestamp = getPartTimestamp(remote, partName);
+    if (localTimestamp !== remoteTimestamp) return localTimestamp > remoteTimestamp;
+    return (local.baseUpdatedAt ?? 0) > (remote.baseUpdatedAt ?? 0);
+  }
 
   function mergeMaps(field: string, localMap: Fields = {}, remoteMap: Fields = {}): Fields {
     const entries = listKeys(remoteMap, localMap).map((key): [string, unknown] => [
@@ -142,7 +147,8 @@ function mergeNodes<T extends Node>(local: T, remote: T): T {
 
   const fields: Fields = {};
   for (const field of listKeys(remote, local)) {
-    const [localValue, remoteValue] = [(local as Fields)[field], (remote as Fields)[field]];
+    const localValue = (local as Fields)[field];
+    const remoteValue = (remote as Fields)[field];
     if (LIST_FIELDS.has(field))
       fields[field] = mergeLists(localValue as Node[], remoteValue as Node[]);
     else if (MAP_FIELDS.has(field))

@@ -78,6 +78,9 @@ export const scoreSheetSchema = z.discriminatedUnion('kind', [
   categoriesSheetSchema,
 ]);
 
+export type RoundsSettings = z.infer<typeof roundsSheetSchema>;
+export type TurnsSettings = z.infer<typeof turnsSheetSchema>;
+export type CounterSettings = z.infer<typeof counterSheetSchema>;
 export type BidsSettings = z.infer<typeof bidsSheetSchema>;
 export type BidFormula = BidsSettings['formula'];
 export type CategoriesSettings = z.infer<typeof categoriesSheetSchema>;
