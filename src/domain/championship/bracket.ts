@@ -1,3 +1,4 @@
+import { PODIUM_RANK_COUNT } from '../ranks';
 import type { Fixture, FixtureResolver, FixtureRound, FixtureStage } from './fixtures';
 
 /** Fewer entrants leave at most one losing semi-finalist. */
@@ -10,7 +11,7 @@ export type BracketNode =
 
 export interface BracketColumn {
   stage: FixtureStage;
-  /** Nodes 2i and 2i + 1 feed node i of the next column. */
+  /** Nodes 2i and 2i + 1 lead to node i of the next column. */
   nodes: BracketNode[];
 }
 
@@ -67,21 +68,22 @@ function resolveColumns(
 
   while (slotIds.length > 1) {
     const stage = { kind: 'bracket', slotCount: slotIds.length } as const;
-    const feeders = columns.at(-1)?.nodes ?? [];
-    let tableNumber = 0;
+    const previousNodes = columns.at(-1)?.nodes ?? [];
+    let tableCount = 0;
     const nodes = Array.from({ length: slotIds.length / 2 }, (_, index): BracketNode => {
       const [firstId = null, secondId = null] = slotIds.slice(2 * index);
       const isBye = columns.length === 0 && (seedOrder[2 * index + 1] ?? 0) >= seedIds.length;
       if (isBye) return { kind: 'bye', entrantId: firstId };
+      tableCount++;
       const fixture = resolveFixture({
         id: `bracket-${stage.slotCount}-${index}`,
         stage,
         groupIndex: null,
-        tableNumber: ++tableNumber,
+        tableNumber: tableCount,
         entrantIds: [firstId, secondId],
         candidateIds: [
-          listCandidateIds(feeders[2 * index], firstId),
-          listCandidateIds(feeders[2 * index + 1], secondId),
+          listCandidateIds(previousNodes[2 * index], firstId),
+          listCandidateIds(previousNodes[2 * index + 1], secondId),
         ],
       });
       return { kind: 'fixture', fixture };
@@ -92,7 +94,7 @@ function resolveColumns(
   return columns;
 }
 
-function getRound({ stage, nodes }: BracketColumn): FixtureRound {
+function createFixtureRound({ stage, nodes }: BracketColumn): FixtureRound {
   return {
     stage,
     fixtures: nodes.flatMap((node) => (node.kind === 'fixture' ? [node.fixture] : [])),
@@ -100,10 +102,13 @@ function getRound({ stage, nodes }: BracketColumn): FixtureRound {
   };
 }
 
-function getPodium(final: BracketNode | undefined, thirdIds: (string | null)[]): RankedEntrant[] {
+function getPodium(
+  final: BracketNode | undefined,
+  thirdPlaceIds: (string | null)[],
+): RankedEntrant[] {
   if (getWinnerId(final) === null) return [];
-  return [getWinnerId(final), getLoserId(final), ...thirdIds].flatMap((entrantId, index) =>
-    entrantId === null ? [] : [{ entrantId, rank: Math.min(index + 1, 3) }],
+  return [getWinnerId(final), getLoserId(final), ...thirdPlaceIds].flatMap((entrantId, index) =>
+    entrantId === null ? [] : [{ entrantId, rank: Math.min(index + 1, PODIUM_RANK_COUNT) }],
   );
 }
 
@@ -114,7 +119,7 @@ export function resolveBracket(
   resolveFixture: FixtureResolver,
 ): Bracket {
   const columns = resolveColumns(seedIds, resolveFixture);
-  const rounds = columns.map(getRound);
+  const rounds = columns.map(createFixtureRound);
   const final = columns.at(-1)?.nodes[0];
   const semiFinals = columns.at(-2)?.nodes ?? [];
   const [firstLoserId = null, secondLoserId = null] = semiFinals.map(getLoserId);
@@ -137,6 +142,7 @@ export function resolveBracket(
       listCandidateIds(semiFinals[1], secondLoserId),
     ],
   });
+  // It is played before the final.
   rounds.splice(-1, 0, { stage, fixtures: [fixture], byeIds: [] });
   const podium = getPodium(final, [getWinnerId({ kind: 'fixture', fixture })]);
   return { seedIds, columns, rounds, thirdPlaceFixture: fixture, podium };
@@ -144,5 +150,5 @@ export function resolveBracket(
 
 export function countBracketFixtures(entrantCount: number, hasThirdPlaceMatch: boolean): number {
   const isThirdPlacePlayed = hasThirdPlaceMatch && entrantCount >= MIN_THIRD_PLACE_ENTRANT_COUNT;
-  return entrantCount - 1 + Number(isThirdPlacePlayed);
+  return entrantCount - 1 + (isThirdPlacePlayed ? 1 : 0);
 }

@@ -21,10 +21,9 @@ export type FixtureConflict =
 function canCountAgain(fixture: Fixture, match: Match, entrants: Entrants): boolean {
   const getKey = (id: string): string => getEntrantKey(entrants, id);
   const playedKeys = match.participants.flatMap(listLineupIds).map(getKey);
-  return (
-    fixture.status === 'waiting' &&
-    !!fixture.candidateIds?.every((ids) => ids.some((id) => playedKeys.includes(getKey(id))))
-  );
+  const { status, candidateIds } = fixture;
+  if (status !== 'waiting' || !candidateIds) return false;
+  return candidateIds.every((ids) => ids.some((id) => playedKeys.includes(getKey(id))));
 }
 
 function getStaleConflict(fixture: Fixture, match: Match, entrants: Entrants): FixtureConflict {
@@ -39,10 +38,10 @@ export function findConflicts(fixtures: readonly Fixture[], entrants: Entrants):
   const conflicts: FixtureConflict[] = [];
   for (const fixture of fixtures) {
     const [match] = fixture.matches;
+    const lacksWinner =
+      match?.status === 'finished' && isElimination(fixture) && fixture.winnerIds.length !== 1;
     if (fixture.matches.length > 1) conflicts.push({ kind: 'duplicate', fixture });
-    else if (match?.status === 'finished' && isElimination(fixture)) {
-      if (fixture.winnerIds.length !== 1) conflicts.push({ kind: 'no_winner', fixture, match });
-    }
+    else if (lacksWinner) conflicts.push({ kind: 'no_winner', fixture, match });
     for (const staleMatch of fixture.staleMatches)
       conflicts.push(getStaleConflict(fixture, staleMatch, entrants));
   }

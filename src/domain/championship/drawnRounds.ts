@@ -13,7 +13,7 @@ import {
 import type { DrawState, FormatContext } from './formats/formatModule';
 
 interface Table {
-  /** The first side, then the second. Empty once the table is dissolved. */
+  /** The first side, then the second. Empty once its entrants are unseated. */
   ids: string[];
   matches: Match[];
 }
@@ -32,12 +32,13 @@ export function getDrawnRoundPrefix(fixtureId: string): string | undefined {
   return /^round-\d+-/.exec(fixtureId)?.[0];
 }
 
-/** Puts `id` on a seat of `table`. Whoever had that seat moves to the one that `id` leaves. */
+/** Puts `id` on a seat of `table`. The entrant on that seat moves to the previous seat of `id`. */
 function swapIntoSeat(seating: Seating, table: Table, seat: number, id: string): void {
-  const lists = [...seating.tables.map(({ ids }) => ids), seating.byeIds];
-  const sourceIds = lists.find((ids) => ids.includes(id)) ?? seating.byeIds;
-  const sourceIndex = sourceIds.includes(id) ? sourceIds.indexOf(id) : sourceIds.length;
-  sourceIds.splice(sourceIndex, 1, ...table.ids.slice(seat, seat + 1));
+  const sourceIds = seating.tables.find(({ ids }) => ids.includes(id))?.ids ?? seating.byeIds;
+  // Empty if `table` is new.
+  const displacedIds = table.ids.slice(seat, seat + 1);
+  if (sourceIds.includes(id)) sourceIds.splice(sourceIds.indexOf(id), 1, ...displacedIds);
+  else seating.byeIds.push(...displacedIds);
   table.ids[seat] = id;
 }
 
@@ -46,12 +47,13 @@ function swapIntoSeat(seating: Seating, table: Table, seat: number, id: string):
  * entrants move to one table, and those they displace take their seats.
  */
 function seatMatch(seating: Seating, match: Match, ids: string[], seatCount: number): void {
-  const countCommon = (table: Table): number => table.ids.filter((id) => ids.includes(id)).length;
-  const commonTables = seating.tables
-    .filter((table) => countCommon(table) > 0)
-    .sort((first, second) => countCommon(second) - countCommon(first));
-  const playedTable = commonTables.find(({ matches }) => matches.length > 0);
-  const table = playedTable ?? commonTables[0] ?? { ids: [], matches: [] };
+  const countCommonIds = (table: Table): number =>
+    table.ids.filter((id) => ids.includes(id)).length;
+  const overlappingTables = seating.tables
+    .filter((table) => countCommonIds(table) > 0)
+    .sort((first, second) => countCommonIds(second) - countCommonIds(first));
+  const playedTable = overlappingTables.find(({ matches }) => matches.length > 0);
+  const table = playedTable ?? overlappingTables[0] ?? { ids: [], matches: [] };
   table.matches.push(match);
   if (playedTable || new Set(ids).size !== seatCount) return;
 
@@ -165,11 +167,11 @@ export function getDrawState(
   { activeIds }: Entrants,
   seatCount: number,
 ): DrawState {
-  const isIdle = rounds.every(isRoundFinished);
+  const areRoundsFinished = rounds.every(isRoundFinished);
   const hasNextRound = rounds.length < roundCount && activeIds.length >= seatCount;
   return {
     roundCount: Math.max(roundCount, rounds.length),
-    dueRoundNumber: isIdle && hasNextRound ? rounds.length + 1 : null,
-    isComplete: isIdle && !hasNextRound,
+    dueRoundNumber: areRoundsFinished && hasNextRound ? rounds.length + 1 : null,
+    isComplete: areRoundsFinished && !hasNextRound,
   };
 }

@@ -17,7 +17,8 @@ export function countOpenSlots(championship: Championship, progress: Championshi
   const { entrants, draw, rounds } = progress;
   if (!allowsLateEntry || (draw && rounds.length >= draw.roundCount)) return 0;
   // A withdrawn entrant keeps its fixtures in a schedule, but is in no later draw.
-  return Math.max(0, entrantRange.maximum - (draw ? entrants.activeIds : entrants.allIds).length);
+  const countedIds = draw ? entrants.activeIds : entrants.allIds;
+  return Math.max(0, entrantRange.maximum - countedIds.length);
 }
 
 /** True if a player of `id` plays for an active entrant other than `replacedId`. */
@@ -110,9 +111,8 @@ export function withdrawEntrant(
   );
   // The confirmation covers the withdrawal's effect on the groups, but no earlier change.
   const { league } = computeProgress({ ...championship, entrantChanges }, matches, roster);
-  const review =
-    league?.isComplete &&
-    progress.qualifierStatus === 'confirmed' &&
-    acceptGroups(league.tables, format.qualifiersPerGroup);
+  if (!league?.isComplete || progress.qualifierStatus !== 'confirmed')
+    return { entrantChanges, decisions: { ...decisions, qualifierIds } };
+  const review = acceptGroups(league.tables, format.qualifiersPerGroup);
   return { entrantChanges, decisions: { ...decisions, qualifierIds, ...review } };
 }

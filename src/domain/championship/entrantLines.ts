@@ -5,20 +5,27 @@ import type { Player } from '../records/player';
 import type { Team } from '../records/team';
 import { listCanonicalRecords, resolveId, type Roster } from '../roster/roster';
 import { findTeamByMembers } from '../roster/teamLineup';
+import { isWithinLength } from '../textLength';
 
 const LIST_MARKER_PATTERN = /^\s*(?:\d+[.)]|[-–•*])\s+/;
 
-export type LineProblem = 'nameTooLong' | 'needsPair' | 'needsPlayer' | 'teamTooLarge' | 'repeated';
+type LineError = 'nameTooLong' | 'needsPair' | 'needsPlayer' | 'teamTooLarge' | 'repeated';
+
+/** `id` is absent for a player who is new. */
+export interface LineMember {
+  name: string;
+  id?: string;
+}
 
 export interface EntrantLine {
   text: string;
-  /** One for a player. `id` is absent for a player who is new. */
-  members: { name: string; id?: string }[];
+  /** One for a player. */
+  members: LineMember[];
   /** The known player or team. */
   id?: string;
   /** True if `id` is in the championship already, so that the line adds nothing. */
   isEntered: boolean;
-  problem?: LineProblem;
+  problem?: LineError;
 }
 
 /** Prefers a record in use to an archived one of the same name. */
@@ -38,17 +45,18 @@ function splitLines(text: string): string[] {
 
 /** True if a line of `text` is a pair or a known team, and not the name of a player. */
 export function hasTeamLine(text: string, roster: Roster): boolean {
-  const [players, teams] = [indexByName(roster.playersById), indexByName(roster.teamsById)];
+  const playersByName = indexByName(roster.playersById);
+  const teamsByName = indexByName(roster.teamsById);
   return splitLines(text)
     .map(getDuplicateKey)
-    .some((key) => !players.has(key) && (key.includes('&') || teams.has(key)));
+    .some((key) => !playersByName.has(key) && (key.includes('&') || teamsByName.has(key)));
 }
 
-function findProblem(members: EntrantLine['members'], mode: MatchMode): LineProblem | undefined {
+function findLineError(members: LineMember[], mode: MatchMode): LineError | undefined {
   if (mode === 'individual' && members.length !== 1) return 'needsPlayer';
   if (mode === 'teams' && members.length < 2) return 'needsPair';
   if (members.length > MAX_TEAM_SIZE) return 'teamTooLarge';
-  const isTooLong = members.some(({ name }) => Array.from(name).length > MAX_NAME_LENGTH);
+  const isTooLong = members.some(({ name }) => !isWithinLength(name, MAX_NAME_LENGTH));
   return isTooLong ? 'nameTooLong' : undefined;
 }
 
@@ -63,7 +71,8 @@ export function parseEntrantLines(
   enteredIds: readonly string[],
   playingIds = enteredIds,
 ): EntrantLine[] {
-  const [players, teams] = [indexByName(roster.playersById), indexByName(roster.teamsById)];
+  const playersByName = indexByName(roster.playersById);
+  const teamsByName = indexByName(roster.teamsById);
   const enteredKeys = enteredIds.map((id) => resolveId(roster, id));
   const usedKeys = new Set(
     playingIds
@@ -71,16 +80,16 @@ export function parseEntrantLines(
       .map((id) => resolveId(roster, id)),
   );
 
-  function readLine(line: string): Pick<EntrantLine, 'members' | 'id'> {
+  function parseLine(line: string): Pick<EntrantLine, 'members' | 'id'> {
     const key = getDuplicateKey(line);
-    const namedTeam = mode === 'teams' ? teams.get(key) : undefined;
+    const namedTeam = mode === 'teams' ? teamsByName.get(key) : undefined;
     if (namedTeam) {
       const members = namedTeam.memberIds.flatMap((id) => roster.playersById.get(id) ?? []);
       return { members, id: namedTeam.id };
     }
-    const names = players.has(key) ? [line] : line.split('&').map(cleanName).filter(Boolean);
+    const names = playersByName.has(key) ? [line] : line.split('&').map(cleanName).filter(Boolean);
     const members = names.map(
-      (name): EntrantLine['members'][0] => players.get(getDuplicateKey(name)) ?? { name },
+      (name): LineMember => playersByName.get(getDuplicateKey(name)) ?? { name },
     );
     if (mode === 'individual')
       return { members, id: members.length === 1 ? members[0]?.id : undefined };
@@ -90,11 +99,11 @@ export function parseEntrantLines(
   }
 
   return splitLines(text).map((line): EntrantLine => {
-    const { members, id } = readLine(line);
+    const { members, id } = parseLine(line);
     if (id && enteredKeys.includes(id)) return { text: line, members, id, isEntered: true };
     const keys = members.map((member) => member.id ?? getDuplicateKey(member.name));
     const isRepeated = keys.some((key, index) => usedKeys.has(key) || keys.indexOf(key) < index);
-    const problem = findProblem(members, mode) ?? (isRepeated ? 'repeated' : undefined);
+    const problem = findLineError(members, mode) ?? (isRepeated ? 'repeated' : undefined);
     if (!problem) for (const key of keys) usedKeys.add(key);
     return { text: line, members, id, isEntered: false, problem };
   });

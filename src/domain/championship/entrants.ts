@@ -54,12 +54,12 @@ export function resolveEntrants(championship: EntrantFields, roster: Roster): En
   const slots = slotIds.map((id, index): EntrantSlot => {
     const pastIds: string[] = [];
     let holderId = id;
-    for (;;) {
-      const nextId = entrantChanges[holderId]?.replacedById;
-      if (!nextId || claimedIds.has(nextId)) break;
+    let nextId = entrantChanges[holderId]?.replacedById;
+    while (nextId && !claimedIds.has(nextId)) {
       claimedIds.add(nextId);
       pastIds.push(holderId);
       holderId = nextId;
+      nextId = entrantChanges[holderId]?.replacedById;
     }
     for (const aliasId of [...pastIds, holderId]) {
       const canonicalId = resolveId(roster, aliasId);

@@ -23,7 +23,8 @@ function alignParticipants(
   const playedKeys = [getKey(listLineupIds(first)), getKey(listLineupIds(second))];
   const [firstKey, secondKey] = lineups.map(getKey);
   if (playedKeys[0] === firstKey && playedKeys[1] === secondKey) return [first, second];
-  return playedKeys[1] === firstKey && playedKeys[0] === secondKey ? [second, first] : null;
+  if (playedKeys[0] === secondKey && playedKeys[1] === firstKey) return [second, first];
+  return null;
 }
 
 /** Copies the state of the match that counts. `participants` are in the order of `entrantIds`. */
@@ -59,7 +60,7 @@ export function createFixtureResolver(
   matches: readonly Match[],
   entrants: Entrants,
 ): FixtureResolver {
-  const matchesByFixtureId = groupByKey(matches, ({ fixtureId }) => fixtureId ?? '');
+  const matchesByFixtureId = groupByKey(matches, ({ fixtureId }) => fixtureId);
 
   return (scheduled, fixtureMatches = matchesByFixtureId.get(scheduled.id) ?? []) => {
     const { id, stage, groupIndex, tableNumber, entrantIds, partnerIds, candidateIds } = scheduled;
@@ -82,8 +83,12 @@ export function createFixtureResolver(
     };
     for (const match of [...fixtureMatches].sort(compareFirstFinished)) {
       const participants = alignParticipants(entrants, match, fixture);
-      if (participants && fixture.matches.length === 0) applyMatch(fixture, match, participants);
-      (participants ? fixture.matches : fixture.staleMatches).push(match);
+      if (!participants) {
+        fixture.staleMatches.push(match);
+        continue;
+      }
+      if (fixture.matches.length === 0) applyMatch(fixture, match, participants);
+      fixture.matches.push(match);
     }
     if (fixture.status === 'ready') applyWithdrawals(fixture, entrants);
     return fixture;

@@ -1,4 +1,5 @@
 import type { MatchSetup } from '../match/create';
+import { hasEntries } from '../match/roundEdits';
 import { getCompetitor } from '../match/seating';
 import type { Championship } from '../records/championship';
 import {
@@ -8,7 +9,6 @@ import {
   type Match,
   type Participant,
 } from '../records/match';
-import { ENTRY_FIELDS } from '../records/round';
 import { resolveId, type Roster } from '../roster/roster';
 
 export type FixtureStage =
@@ -133,10 +133,5 @@ export function createMatchSetup(
  * ready again. If another device scores it meanwhile, the merge brings it back.
  */
 export function isUnscored(match: Match): boolean {
-  return (
-    match.status === 'active' &&
-    getCountedRounds(match).every((round) =>
-      ENTRY_FIELDS.every((field) => Object.keys(round[field] ?? {}).length === 0),
-    )
-  );
+  return match.status === 'active' && !getCountedRounds(match).some(hasEntries);
 }

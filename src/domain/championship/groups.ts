@@ -1,4 +1,5 @@
 import type { Championship } from '../records/championship';
+import { rotateItems } from '../rotateItems';
 import { getSeedOrder, type RankedEntrant } from './bracket';
 import type { LeagueTable } from './league';
 
@@ -49,6 +50,9 @@ interface Qualifier {
   groupIndex: number;
 }
 
+/** The cost of a rematch, divided by that of a rematch one round later. */
+const REMATCH_COST_RATIO = 100;
+
 /** Sums a cost per pair from one group. A meeting one round earlier costs more than any later ones. */
 function computeRematchCost(seeds: readonly Qualifier[], seedOrder: readonly number[]): number {
   let cost = 0;
@@ -59,7 +63,7 @@ function computeRematchCost(seeds: readonly Qualifier[], seedOrder: readonly num
       const roundIndex = Math.floor(
         Math.log2(seedOrder.indexOf(seed) ^ seedOrder.indexOf(otherSeed)),
       );
-      cost += 100 ** -roundIndex;
+      cost += REMATCH_COST_RATIO ** -roundIndex;
     }
   }
   return cost;
@@ -76,13 +80,15 @@ export function seedQualifiers(qualifierIdsByGroup: readonly (readonly string[])
     const qualifiers = qualifierIdsByGroup.flatMap((ids, groupIndex) =>
       ids.slice(rankIndex, rankIndex + 1).map((entrantId) => ({ entrantId, groupIndex })),
     );
-    seeds = qualifiers
-      .map((_, offset) => [...seeds, ...qualifiers.slice(offset), ...qualifiers.slice(0, offset)])
-      .reduce((best, candidate) =>
-        computeRematchCost(candidate, seedOrder) < computeRematchCost(best, seedOrder)
-          ? candidate
-          : best,
-      );
+    const candidates = qualifiers.map((_, offset) => [
+      ...seeds,
+      ...rotateItems(qualifiers, offset),
+    ]);
+    seeds = candidates.reduce((best, candidate) =>
+      computeRematchCost(candidate, seedOrder) < computeRematchCost(best, seedOrder)
+        ? candidate
+        : best,
+    );
   }
   return seeds.map(({ entrantId }) => entrantId);
 }

@@ -17,18 +17,21 @@ export interface League {
 }
 
 /** A forfeit, or a result that lacks a score, counts as 0–0. */
-function getResults({ status, entrantIds, totals, winnerIds }: Fixture): FixtureResult[] {
+function getFixtureResult({
+  status,
+  entrantIds,
+  totals,
+  winnerIds,
+}: Fixture): FixtureResult | null {
   const [firstId, secondId] = entrantIds;
   const [firstTotal, secondTotal] = totals;
-  if (status !== 'finished' || firstId === null || secondId === null) return [];
+  if (status !== 'finished' || firstId === null || secondId === null) return null;
   const hasScores = firstTotal !== null && secondTotal !== null;
-  return [
-    {
-      entrantIds: [firstId, secondId],
-      totals: hasScores ? [firstTotal, secondTotal] : [0, 0],
-      winnerIds,
-    },
-  ];
+  return {
+    entrantIds: [firstId, secondId],
+    totals: hasScores ? [firstTotal, secondTotal] : [0, 0],
+    winnerIds,
+  };
 }
 
 /** Each of `byeIds` is worth a win. */
@@ -38,7 +41,7 @@ export function computeTable(
   fixtures: readonly Fixture[],
   byeIds: readonly string[] = [],
 ): LeagueTable {
-  const results = fixtures.flatMap(getResults);
+  const results = fixtures.map(getFixtureResult).filter((result) => result !== null);
   const rows = computeStandings({
     ...championship.scoring,
     entrantIds,
@@ -58,12 +61,11 @@ export function resolveLeagueRounds(
 ): FixtureRound[] {
   const rounds: FixtureRound[] = [];
   for (const [tableIndex, entrantIds] of groups.entries()) {
-    for (const [roundIndex, { pairs, byeId }] of scheduleRoundRobin(
-      entrantIds,
-      isDouble,
-    ).entries()) {
+    const schedule = scheduleRoundRobin(entrantIds, isDouble);
+    for (const [roundIndex, { pairs, byeId }] of schedule.entries()) {
       const stage = { kind: 'league', roundNumber: roundIndex + 1 } as const;
-      const { fixtures, byeIds } = (rounds[roundIndex] ??= { stage, fixtures: [], byeIds: [] });
+      rounds[roundIndex] ??= { stage, fixtures: [], byeIds: [] };
+      const { fixtures, byeIds } = rounds[roundIndex];
       for (const [pairIndex, pair] of pairs.entries()) {
         fixtures.push(
           resolveFixture({

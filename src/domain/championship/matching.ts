@@ -6,8 +6,13 @@ export const UNMATCHED = -1;
 
 type EdgeFunction<Result> = (first: number, second: number) => Result;
 
-function getAt(values: readonly number[], index: number): number {
+function getValueAt(values: readonly number[], index: number): number {
   return values[index] ?? UNMATCHED;
+}
+
+export function setMates(mates: number[], [first, second]: [number, number]): void {
+  mates[first] = second;
+  mates[second] = first;
 }
 
 /** Edmonds' blossom search: matches `root` along an augmenting path, if there is one. */
@@ -18,18 +23,22 @@ function augmentFrom(root: number, mates: number[], hasEdge: EdgeFunction<boolea
   const outerVertices = new Set([root]);
 
   function listBasesToRoot(vertex: number): number[] {
-    const base = getAt(bases, vertex);
-    return base === root ? [root] : [base, ...listBasesToRoot(getAt(parents, getAt(mates, base)))];
+    const base = getValueAt(bases, vertex);
+    return base === root
+      ? [root]
+      : [base, ...listBasesToRoot(getValueAt(parents, getValueAt(mates, base)))];
   }
 
   /** Links the path from `start` to `base` backwards, and returns the bases on it. */
   function linkBlossomPath(start: number, neighbor: number, base: number): number[] {
     const pathBases: number[] = [];
-    for (let vertex = start, parent = neighbor; bases[vertex] !== base;) {
+    let vertex = start;
+    let parent = neighbor;
+    while (bases[vertex] !== base) {
       parents[vertex] = parent;
-      parent = getAt(mates, vertex);
-      pathBases.push(getAt(bases, vertex), getAt(bases, parent));
-      vertex = getAt(parents, parent);
+      parent = getValueAt(mates, vertex);
+      pathBases.push(getValueAt(bases, vertex), getValueAt(bases, parent));
+      vertex = getValueAt(parents, parent);
     }
     return pathBases;
   }
@@ -46,11 +55,11 @@ function augmentFrom(root: number, mates: number[], hasEdge: EdgeFunction<boolea
   }
 
   function flipPath(end: number): void {
-    for (let vertex = end; vertex !== UNMATCHED;) {
-      const parent = getAt(parents, vertex);
-      const nextVertex = getAt(mates, parent);
-      mates[vertex] = parent;
-      mates[parent] = vertex;
+    let vertex = end;
+    while (vertex !== UNMATCHED) {
+      const parent = getValueAt(parents, vertex);
+      const nextVertex = getValueAt(mates, parent);
+      setMates(mates, [vertex, parent]);
       vertex = nextVertex;
     }
   }
@@ -88,14 +97,14 @@ function findCheaperPairs(
   getCost: EdgeFunction<number>,
 ): [number, number][] | null {
   const bestGains = mates.map(() => 0);
-  const usedVertices = new Set([start, getAt(mates, start)]);
+  const usedVertices = new Set([start, getValueAt(mates, start)]);
 
   // `vertex` has lost its partner, and `gain` is the cost saved so far.
   function extendPath(vertex: number, gain: number): [number, number][] | null {
     if (gain > getCost(vertex, start)) return [[vertex, start]];
     for (const [other, otherMate] of mates.entries()) {
       const remainingGain = gain - getCost(vertex, other);
-      if (usedVertices.has(other) || remainingGain <= getAt(bestGains, other)) continue;
+      if (usedVertices.has(other) || remainingGain <= getValueAt(bestGains, other)) continue;
       bestGains[other] = remainingGain;
       usedVertices.add(other).add(otherMate);
       const pairs = extendPath(otherMate, remainingGain + getCost(other, otherMate));
@@ -106,16 +115,17 @@ function findCheaperPairs(
     return null;
   }
 
-  return extendPath(getAt(mates, start), getCost(start, getAt(mates, start)));
+  return extendPath(getValueAt(mates, start), getCost(start, getValueAt(mates, start)));
 }
 
 /** Lowers the total cost of the perfect matching `mates` until no exchange is found. */
 export function* reduceMatchingCost(mates: number[], getCost: EdgeFunction<number>): Task<void> {
-  for (let start = 0; start < mates.length; start++) {
+  let start = 0;
+  while (start < mates.length) {
     yield start / mates.length;
     const pairs = findCheaperPairs(start, mates, getCost);
-    if (!pairs) continue;
-    for (const [first, second] of pairs) [mates[first], mates[second]] = [second, first];
-    start = -1;
+    for (const pair of pairs ?? []) setMates(mates, pair);
+    // An exchange can make another one possible for a vertex that was already checked.
+    start = pairs ? 0 : start + 1;
   }
 }

@@ -66,27 +66,24 @@ export function countResults(
   { series, rotationRows, fixtures }: ChampionshipProgress,
   entrantId: string,
 ): { playedCount: number; winCount: number } {
+  const row = (series?.rows ?? rotationRows)?.find((other) => other.entrantId === entrantId);
+  if (row) return row;
   const playedFixtures = fixtures.filter(
     ({ status, entrantIds }) => status === 'finished' && entrantIds.includes(entrantId),
   );
   const wonFixtures = playedFixtures.filter(
     ({ winnerIds }) => winnerIds.length === 1 && winnerIds.includes(entrantId),
   );
-  return (
-    (series?.rows ?? rotationRows)?.find((row) => row.entrantId === entrantId) ?? {
-      playedCount: playedFixtures.length,
-      winCount: wonFixtures.length,
-    }
-  );
+  return { playedCount: playedFixtures.length, winCount: wonFixtures.length };
 }
 
 /** Prefers a fixture that can start now: one whose entrants are not at another table. */
 export function getNextFixture({ fixtures }: ChampionshipProgress): Fixture | undefined {
   const activeFixtures = fixtures.filter(({ status }) => status === 'active');
-  const busyIds = activeFixtures.flatMap(listSeatedIds);
+  const playingIds = activeFixtures.flatMap(listSeatedIds);
   const startableFixture = fixtures.find(
     (fixture) =>
-      fixture.status === 'ready' && !listSeatedIds(fixture).some((id) => busyIds.includes(id)),
+      fixture.status === 'ready' && !listSeatedIds(fixture).some((id) => playingIds.includes(id)),
   );
   return startableFixture ?? activeFixtures[0];
 }

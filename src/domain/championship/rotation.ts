@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { runTask, type Task } from '../task';
 import {
   createRandomSource,
@@ -44,8 +45,10 @@ function createInitialRounds(
   const seatCount = playerIds.length - (playerIds.length % ROTATION_SEAT_COUNT);
   const playedCounts = new Map<string, number>();
   const getPlayedCount = (id: string): number => playedCounts.get(id) ?? 0;
-  const countPlayed = (id: string): unknown => playedCounts.set(id, getPlayedCount(id) + 1);
-  pastRounds.flat(3).forEach(countPlayed);
+  function countSeatedIds(seatedIds: readonly string[]): void {
+    for (const id of seatedIds) playedCounts.set(id, getPlayedCount(id) + 1);
+  }
+  countSeatedIds(pastRounds.flat(3));
 
   return Array.from({ length: roundCount }, (_, roundIndex) => {
     const { pairs = [], byeId = null } = circleRounds[roundIndex % circleRounds.length] ?? {};
@@ -57,7 +60,7 @@ function createInitialRounds(
       .sort((first, second) => getPlayedCount(first) - getPlayedCount(second))
       .slice(seatCount);
     const seatedIds = orderedIds.filter((id) => !sittingOutIds.includes(id));
-    seatedIds.forEach(countPlayed);
+    countSeatedIds(seatedIds);
     return seatedIds;
   });
 }
@@ -68,11 +71,12 @@ function* planRounds(
   roundCount: number,
   pastRounds: RotationRounds,
 ): Task<RotationTable[][]> {
-  const plannedCount = roundCount - pastRounds.length;
+  const plannedRoundCount = roundCount - pastRounds.length;
   const allIds = [...new Set([...playerIds, ...pastRounds.flat(3)])];
   const listIndexes = (ids: readonly string[]): number[] => ids.map((id) => allIds.indexOf(id));
   const tableCount =
-    pastRounds.flat().length + plannedCount * Math.floor(playerIds.length / ROTATION_SEAT_COUNT);
+    pastRounds.flat().length +
+    plannedRoundCount * Math.floor(playerIds.length / ROTATION_SEAT_COUNT);
   // Each table makes four pairs of opponents.
   const meanOpponentCount = (4 * tableCount) / countPairs(allIds.length);
   const problem: SearchProblem = {
@@ -84,7 +88,7 @@ function* planRounds(
   const getRandom = createRandomSource(SEED);
   let bestResult: SearchResult = { rounds: [], cost: Infinity };
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && bestResult.cost > 0; attempt++) {
-    const rounds = createInitialRounds(playerIds, plannedCount, pastRounds, getRandom);
+    const rounds = createInitialRounds(playerIds, plannedRoundCount, pastRounds, getRandom);
     const result = yield* searchSeats(problem, rounds.map(listIndexes), getRandom);
     if (result.cost < bestResult.cost) bestResult = result;
   }
@@ -111,10 +115,9 @@ export function scheduleRotation(
   return runTask(planRounds(playerIds, roundCount, []));
 }
 
-function getRoundsKey(rounds: RotationRounds): string {
-  return JSON.stringify(
-    rounds.map((tables) => tables.map((sides) => sides.map((ids) => [...ids].sort()).sort())),
-  );
+/** Orders the partners and the sides of each table, so that equal pairings compare equal. */
+function normalizeRounds(rounds: RotationRounds): string[][][][] {
+  return rounds.map((tables) => tables.map((sides) => sides.map((ids) => [...ids].sort()).sort()));
 }
 
 /**
@@ -129,8 +132,10 @@ export function* drawRotationRound(
   // After a withdrawal the past rounds cannot match the schedule, whose search can take seconds.
   const hasWithdrawal = pastRounds.flat(3).some((id) => !playerIds.includes(id));
   const schedule = hasWithdrawal ? [] : yield* planRounds(playerIds, roundCount, []);
-  const isOnSchedule =
-    getRoundsKey(schedule.slice(0, pastRounds.length)) === getRoundsKey(pastRounds);
+  const isOnSchedule = isEqual(
+    normalizeRounds(schedule.slice(0, pastRounds.length)),
+    normalizeRounds(pastRounds),
+  );
   const [nextRound = []] = isOnSchedule
     ? schedule.slice(pastRounds.length)
     : yield* planRounds(playerIds, roundCount, pastRounds);

@@ -1,5 +1,6 @@
 // Simulated annealing over the seats of rotating partners. A player is an index, and a round is a
 // list of players: seats 4t and 4t + 1 play seats 4t + 2 and 4t + 3.
+import { sumBy } from '../sumBy';
 import type { Task } from '../task';
 
 export const ROTATION_SEAT_COUNT = 4;
@@ -11,8 +12,9 @@ const STEPS_PER_YIELD = 250;
 const REPEATED_PARTNER_COST = 2;
 /** The probability of accepting a move that raises the cost by 1. */
 const UPHILL_PROBABILITY = 0.06;
+const PROBABILITY_RESOLUTION = 1_000_000;
 
-/** Returns an integer from 0 up to, and without, `limit`. */
+/** Returns an integer from 0, inclusive, to `limit`, exclusive. */
 export type RandomSource = (limit: number) => number;
 
 /** Park and Miller's generator. It is seeded, so that every device draws the same rounds. */
@@ -44,6 +46,7 @@ function createTableCounter({ playerCount, maxOpponentCount }: SearchProblem): T
   const partnerCounts = new Uint8Array(playerCount ** 2);
   const opponentCounts = new Uint8Array(playerCount ** 2);
 
+  /** Adds `change` to the count of a pair, and returns the change of its excess over `limit`. */
   function countPair(
     counts: Uint8Array,
     limit: number,
@@ -61,7 +64,8 @@ function createTableCounter({ playerCount, maxOpponentCount }: SearchProblem): T
     const start = tableIndex * ROTATION_SEAT_COUNT;
     let cost = 0;
     for (let side = 0; side < 2; side++) {
-      const [seat, partnerSeat] = [start + 2 * side, start + 2 * side + 1];
+      const seat = start + 2 * side;
+      const partnerSeat = start + 2 * side + 1;
       cost +=
         REPEATED_PARTNER_COST *
         countPair(partnerCounts, 1, change, seats[seat], seats[partnerSeat]);
@@ -93,11 +97,11 @@ function swapSeats(
   secondSeat: number,
   length: number,
 ): number {
-  const firstTable = Math.floor(firstSeat / ROTATION_SEAT_COUNT);
-  const secondTable = Math.floor(secondSeat / ROTATION_SEAT_COUNT);
+  const firstTableIndex = Math.floor(firstSeat / ROTATION_SEAT_COUNT);
+  const secondTableIndex = Math.floor(secondSeat / ROTATION_SEAT_COUNT);
   const countTables = (change: 1 | -1): number =>
-    countTable(seats, firstTable, change) +
-    (firstTable === secondTable ? 0 : countTable(seats, secondTable, change));
+    countTable(seats, firstTableIndex, change) +
+    (firstTableIndex === secondTableIndex ? 0 : countTable(seats, secondTableIndex, change));
 
   const removedCost = countTables(-1);
   for (let offset = 0; offset < length; offset++) {
@@ -108,6 +112,12 @@ function swapSeats(
   return removedCost + countTables(1);
 }
 
+function isMoveAccepted(costChange: number, getRandom: RandomSource): boolean {
+  if (costChange <= 0) return true;
+  const probability = UPHILL_PROBABILITY ** costChange;
+  return getRandom(PROBABILITY_RESOLUTION) < PROBABILITY_RESOLUTION * probability;
+}
+
 /** Reorders the seats within each of `rounds`, so who sits out stays the same. */
 export function* searchSeats(
   problem: SearchProblem,
@@ -116,7 +126,7 @@ export function* searchSeats(
 ): Task<SearchResult> {
   const countTable = createTableCounter(problem);
   for (const seats of problem.pastRounds) countRound(countTable, seats);
-  let cost = rounds.reduce((sum, seats) => sum + countRound(countTable, seats), 0);
+  let cost = sumBy(rounds, (seats) => countRound(countTable, seats));
   const copyResult = (): SearchResult => ({ rounds: rounds.map((seats) => [...seats]), cost });
   let bestResult = copyResult();
 
@@ -129,7 +139,7 @@ export function* searchSeats(
     const firstSeat = getRandom(seats.length / length) * length;
     const secondSeat = getRandom(seats.length / length) * length;
     const costChange = swapSeats(countTable, seats, firstSeat, secondSeat, length);
-    if (costChange > 0 && getRandom(1e6) >= 1e6 * UPHILL_PROBABILITY ** costChange) {
+    if (!isMoveAccepted(costChange, getRandom)) {
       swapSeats(countTable, seats, firstSeat, secondSeat, length);
       continue;
     }

@@ -1,6 +1,7 @@
+import { rankRows } from '../ranks';
+import { sumBy } from '../sumBy';
 import type { Entrants } from './entrants';
 import { isRoundFinished, isSoleWinner, listSideIds, type FixtureRound } from './fixtures';
-import { rankRows } from './standings';
 
 export interface RotationRow {
   entrantId: string;
@@ -53,8 +54,7 @@ export function computeRotationRows(
       entrantId,
       playedCount: results.length,
       winCount: results.filter(({ isWin }) => isWin).length,
-      averagePoints:
-        totals.length > 0 ? totals.reduce((sum, total) => sum + total) / totals.length : null,
+      averagePoints: totals.length > 0 ? sumBy(totals, (total) => total) / totals.length : null,
       hasTooFewMatches: 2 * results.length < finishedRoundCount,
       isWithdrawn: withdrawnIds.includes(entrantId),
     };

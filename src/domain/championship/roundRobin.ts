@@ -7,9 +7,11 @@ interface RoundRobinRound {
 /** The circle method: slot 0 is fixed, the others rotate, and opposite slots meet. */
 function createRound(slots: readonly (string | null)[], roundIndex: number): RoundRobinRound {
   const rotatingCount = slots.length - 1;
-  const getSlot = (position: number): string | null =>
-    slots[position === 0 ? 0 : 1 + ((position - 1 - roundIndex + rotatingCount) % rotatingCount)] ??
-    null;
+  function getSlot(position: number): string | null {
+    if (position === 0) return slots[0] ?? null;
+    const rotatedIndex = (position - 1 - roundIndex + rotatingCount) % rotatingCount;
+    return slots[1 + rotatedIndex] ?? null;
+  }
 
   const round: RoundRobinRound = { pairs: [], byeId: null };
   for (let position = 0; position < slots.length / 2; position++) {

@@ -94,17 +94,20 @@ describe.each(ENTRANT_COUNTS)('%i entrants', (entrantCount) => {
     }
   });
 
-  test.each(['round_robin', 'knockout', 'groups_knockout'])(
-    'a valid %s has the announced number of fixtures, each with its own id',
-    (kind) => {
-      const options = { kind, isDouble: true, hasThirdPlaceMatch: true, qualifiersPerGroup: 9 };
-      const { championship, progress } = createChampionship(entrantCount, options);
+  describe.each(['round_robin', 'knockout', 'groups_knockout'])('the format %s', (kind) => {
+    const options = { kind, isDouble: true, hasThirdPlaceMatch: true, qualifiersPerGroup: 9 };
+    const { championship, progress } = createChampionship(entrantCount, options);
+
+    test('gives a valid championship', () => {
+      expect(championshipSchema.parse(championship)).toEqual(championship);
+    });
+
+    test('has as many distinct fixture ids as countFixtures returns', () => {
       const fixtureIds = new Set(progress.fixtures.map(({ id }) => idSchema.parse(id)));
 
-      expect(championshipSchema.parse(championship)).toEqual(championship);
       expect(fixtureIds.size).toBe(countFixtures(championship.format, championship.entrantIds));
-    },
-  );
+    });
+  });
 });
 
 test('the schedule that stored fixture ids refer to stays the same', () => {
@@ -137,7 +140,9 @@ describe.each(listRange({ minimum: 2, maximum: 8 }))('%i groups', (groupCount) =
     (qualifiersPerGroup) => {
       const groups = getSlotGroups(qualifiersPerGroup);
 
-      expect(groups.filter((group, slot) => group === groups[slot ^ 1])).toEqual([]);
+      expect(
+        groups.filter((group, slot) => group === groups[slot % 2 === 0 ? slot + 1 : slot - 1]),
+      ).toEqual([]);
     },
   );
 });

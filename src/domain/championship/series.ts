@@ -1,10 +1,10 @@
 import type { MatchSetup } from '../match/create';
-import { getMatchRanks } from '../match/results';
+import { listRankedParticipants } from '../match/results';
+import { rankRows } from '../ranks';
 import type { Championship } from '../records/championship';
 import { getCompetitorId, type Match } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
 import { getEntrantKey, resolveEntrants, type Entrants } from './entrants';
-import { rankRows } from './standings';
 
 export const MIN_SERIES_PARTICIPANT_COUNT = 3;
 
@@ -27,12 +27,6 @@ export interface Series {
   activeMatches: Match[];
 }
 
-/** Returns the standing points of each seat. A match that nobody won awards none. */
-function getSeriesPoints(match: Match, pointsByRank: readonly number[]): number[] {
-  const hasWinner = match.winnerParticipantIds.length > 0;
-  return getMatchRanks(match).map((rank) => (hasWinner ? (pointsByRank[rank - 1] ?? 0) : 0));
-}
-
 function compareTallies(first: SeriesTally, second: SeriesTally): number {
   return (
     Number(first.isWithdrawn) - Number(second.isWithdrawn) ||
@@ -50,7 +44,10 @@ function compareLatestStarted(first: Match, second: Match): number {
   );
 }
 
-/** Orders by points, then by wins. Entrants that were merged into one share a row. */
+/**
+ * Orders by points, then by wins. A match that nobody won awards no points. Entrants that were merged
+ * into one share a row.
+ */
 export function resolveSeries(
   { scoring }: Championship,
   matches: readonly Match[],
@@ -66,12 +63,15 @@ export function resolveSeries(
     }),
   );
   for (const match of matches.filter(({ status }) => status === 'finished')) {
-    const points = getSeriesPoints(match, scoring.pointsByRank);
-    for (const participant of match.participants) {
+    const hasWinner = match.winnerParticipantIds.length > 0;
+    // A merge can leave an entrant with two seats, of which the better one counts.
+    const countedTallies = new Set<SeriesTally>();
+    for (const participant of listRankedParticipants(match)) {
       const tally = talliesById.get(getEntrantKey(entrants, getCompetitorId(participant)));
-      if (!tally) continue;
+      if (!tally || countedTallies.has(tally)) continue;
+      countedTallies.add(tally);
       tally.playedCount++;
-      tally.standingPoints += points[participant.seat] ?? 0;
+      if (hasWinner) tally.standingPoints += scoring.pointsByRank[participant.rank - 1] ?? 0;
       if (match.winnerParticipantIds.includes(participant.id)) tally.winCount++;
     }
   }

@@ -32,14 +32,14 @@ const CIRCULAR_RESULTS = [
 ];
 
 // a and b win twice. a beat b, and b has the better score difference.
-const LEVEL_PAIR_RESULTS = [
+const TIED_PAIR_RESULTS = [
   createResult('a', 100, 'b', 99),
   createResult('a', 100, 'c', 99),
   createResult('b', 100, 'c', 0),
   createResult('b', 100, 'd', 0),
 ];
 
-test('counts results and points for and against', () => {
+test('sums an entrant’s results into its row', () => {
   const results = [
     createResult('a', 100, 'b', 60),
     createResult('c', 70, 'a', 70),
@@ -74,7 +74,7 @@ test('counts a result without a winner as a loss for both', () => {
 });
 
 test('puts head to head before score difference by default', () => {
-  const rows = computeRows('badc', LEVEL_PAIR_RESULTS);
+  const rows = computeRows('badc', TIED_PAIR_RESULTS);
 
   expect(rows[0]).toMatchObject({ entrantId: 'a', decidingTieBreak: 'head_to_head' });
 });
@@ -82,7 +82,7 @@ test('puts head to head before score difference by default', () => {
 test('applies the tie-breaks in the given order', () => {
   const tieBreaks = ['score_difference', 'head_to_head'];
 
-  const rows = computeRows('abcd', LEVEL_PAIR_RESULTS, { tieBreaks });
+  const rows = computeRows('abcd', TIED_PAIR_RESULTS, { tieBreaks });
 
   expect(rows[0]).toMatchObject({ entrantId: 'b', decidingTieBreak: 'score_difference' });
 });

@@ -1,7 +1,6 @@
+import { PODIUM_RANK_COUNT } from '../ranks';
 import type { TieBreak } from '../records/championship';
 import type { RankedEntrant } from './bracket';
-
-const PODIUM_RANK_COUNT = 3;
 
 export interface FixtureResult {
   entrantIds: readonly [string, string];
@@ -69,11 +68,16 @@ function computeTallies(entrantIds: readonly string[], input: StandingsInput): M
     entrantIds.map((entrantId) => [entrantId, { ...EMPTY_TALLY, entrantId }]),
   );
 
-  function addSide(tally: Tally, scored: number, conceded: number, result: FixtureResult): void {
+  function addSide(
+    tally: Tally,
+    pointsFor: number,
+    pointsAgainst: number,
+    result: FixtureResult,
+  ): void {
     tally.playedCount++;
-    tally.pointsFor += scored;
-    tally.pointsAgainst += conceded;
-    tally.scoreDifference += scored - conceded;
+    tally.pointsFor += pointsFor;
+    tally.pointsAgainst += pointsAgainst;
+    tally.scoreDifference += pointsFor - pointsAgainst;
     if (!result.winnerIds.includes(tally.entrantId)) tally.lossCount++;
     else if (result.winnerIds.length === 1) tally.winCount++;
     else tally.drawCount++;
@@ -83,8 +87,9 @@ function computeTallies(entrantIds: readonly string[], input: StandingsInput): M
 
   for (const result of input.results) {
     const first = tallies.get(result.entrantIds[0]);
-    const second = first && tallies.get(result.entrantIds[1]);
-    if (!first || !second) continue;
+    if (!first) continue;
+    const second = tallies.get(result.entrantIds[1]);
+    if (!second) continue;
     addSide(first, result.totals[0], result.totals[1], result);
     addSide(second, result.totals[1], result.totals[0], result);
   }
@@ -99,7 +104,8 @@ function computeOverallTallies(input: StandingsInput): Tally[] {
     tally.standingPoints += input.pointsForWin;
   }
   for (const { entrantIds } of input.results) {
-    const [first, second] = [tallies.get(entrantIds[0]), tallies.get(entrantIds[1])];
+    const first = tallies.get(entrantIds[0]);
+    const second = tallies.get(entrantIds[1]);
     if (!first || !second) continue;
     first.buchholz += second.standingPoints;
     second.buchholz += first.standingPoints;
@@ -114,41 +120,52 @@ function partitionByValue(tallies: Tally[], getValue: (tally: Tally) => number):
     .map((value) => tallies.filter((tally) => getValue(tally) === value));
 }
 
-/** Like `partitionByValue`, but counts only the results among `tied`. */
+/** Like `partitionByValue`, but counts only the results among `tiedTallies`. */
 function partitionByMutualValue(
-  tied: Tally[],
+  tiedTallies: Tally[],
   input: StandingsInput,
   getValue: (tally: Tally) => number,
 ): Tally[][] {
-  const tiedIds = tied.map(({ entrantId }) => entrantId);
+  const tiedIds = tiedTallies.map(({ entrantId }) => entrantId);
   const mutualTallies = computeTallies(tiedIds, input);
-  return partitionByValue(tied, (tally) => getValue(mutualTallies.get(tally.entrantId) ?? tally));
+  return partitionByValue(tiedTallies, (tally) =>
+    getValue(mutualTallies.get(tally.entrantId) ?? tally),
+  );
 }
 
-function applyTieBreak(tied: Tally[], tieBreak: TieBreak, input: StandingsInput): Tally[][] {
+function applyTieBreak(tiedTallies: Tally[], tieBreak: TieBreak, input: StandingsInput): Tally[][] {
   const direction = input.isLowestWins ? -1 : 1;
   switch (tieBreak) {
     case 'score_difference':
-      return partitionByValue(tied, ({ scoreDifference }) => scoreDifference * direction);
+      return partitionByValue(tiedTallies, ({ scoreDifference }) => scoreDifference * direction);
     case 'points_scored':
-      return partitionByValue(tied, ({ pointsFor }) => pointsFor * direction);
+      return partitionByValue(tiedTallies, ({ pointsFor }) => pointsFor * direction);
     case 'most_wins':
-      return partitionByValue(tied, ({ winCount }) => winCount);
+      return partitionByValue(tiedTallies, ({ winCount }) => winCount);
     case 'buchholz':
-      return partitionByValue(tied, ({ buchholz }) => buchholz);
+      return partitionByValue(tiedTallies, ({ buchholz }) => buchholz);
     case 'head_to_head':
-      return partitionByMutualValue(tied, input, ({ standingPoints }) => standingPoints);
+      return partitionByMutualValue(tiedTallies, input, ({ standingPoints }) => standingPoints);
     case 'tied_score_difference':
-      return partitionByMutualValue(tied, input, (tally) => tally.scoreDifference * direction);
+      return partitionByMutualValue(
+        tiedTallies,
+        input,
+        (tally) => tally.scoreDifference * direction,
+      );
   }
 }
 
-function breakTie(tied: Tally[], tieBreaks: readonly TieBreak[], input: StandingsInput): Tier[] {
+function breakTie(
+  tiedTallies: Tally[],
+  tieBreaks: readonly TieBreak[],
+  input: StandingsInput,
+): Tier[] {
   const [tieBreak, ...laterTieBreaks] = tieBreaks;
-  if (tied.length === 1 || !tieBreak) return [{ tallies: tied, decidingTieBreak: null }];
+  if (tiedTallies.length === 1 || !tieBreak)
+    return [{ tallies: tiedTallies, decidingTieBreak: null }];
 
-  const partitions = applyTieBreak(tied, tieBreak, input);
-  if (partitions.length === 1) return breakTie(tied, laterTieBreaks, input);
+  const partitions = applyTieBreak(tiedTallies, tieBreak, input);
+  if (partitions.length === 1) return breakTie(tiedTallies, laterTieBreaks, input);
   return partitions.flatMap((partition, index) => {
     // `tieBreak` applies again, because head to head among fewer entrants can separate them.
     const tiers = breakTie(partition, tieBreaks, input);
@@ -160,12 +177,13 @@ function breakTie(tied: Tally[], tieBreaks: readonly TieBreak[], input: Standing
 
 /** Orders by standing points, then by `tieBreaks`. Entrants that remain tied share a rank: 1, 1, 3. */
 export function computeStandings(input: StandingsInput): StandingsRow[] {
-  const isWithdrawn = ({ entrantId }: Tally): boolean => !!input.withdrawnIds?.includes(entrantId);
-  const tiers = partitionByValue(computeOverallTallies(input), (tally) =>
-    isWithdrawn(tally) ? 0 : 1,
-  )
+  const { withdrawnIds = [] } = input;
+  const isWithdrawn = ({ entrantId }: Tally): boolean => withdrawnIds.includes(entrantId);
+  const allTallies = computeOverallTallies(input);
+  const activeTallies = allTallies.filter((tally) => !isWithdrawn(tally));
+  const tiers = [activeTallies, allTallies.filter(isWithdrawn)]
     .flatMap((tallies) => partitionByValue(tallies, ({ standingPoints }) => standingPoints))
-    .flatMap((tied) => breakTie(tied, input.tieBreaks, input));
+    .flatMap((tiedTallies) => breakTie(tiedTallies, input.tieBreaks, input));
 
   const rows: StandingsRow[] = [];
   for (const { tallies, decidingTieBreak } of tiers) {
@@ -181,18 +199,6 @@ export function computeStandings(input: StandingsInput): StandingsRow[] {
     }
   }
   return rows;
-}
-
-/** Sorts by `compare`. Rows that compare equal share a rank: 1, 1, 3. */
-export function rankRows<Row>(
-  rows: readonly Row[],
-  compare: (first: Row, second: Row) => number,
-): (Row & { rank: number })[] {
-  const sortedRows = [...rows].sort(compare);
-  return sortedRows.map((row) => ({
-    ...row,
-    rank: 1 + sortedRows.findIndex((other) => compare(other, row) === 0),
-  }));
 }
 
 /** Ranks 1 to 3 of a final table, among those who played and did not withdraw. */

@@ -72,30 +72,41 @@ test('the bye moves up if that avoids a rematch', () => {
   expect(pairRound([2, 2, 0], [['e1', 'e2']]).byeEntrantId).toBe('e2');
 });
 
-test.each([
+describe.each([
   ['no change', (ids) => ids],
   ['a late entry', (ids) => [...ids, 'late']],
   ['a withdrawal', (ids) => (ids.length > 4 ? ids.slice(1) : ids)],
-])(
-  'with %s, 4 to 64 entrants play once a round, with no rematch or second bye',
-  (_title, changeIds) => {
-    const random = createSeededRandom(15);
-    for (let entrantCount = 4; entrantCount <= 64; entrantCount++) {
-      const ids = createIds(entrantCount);
-      const roundCount = Math.ceil(Math.log2(entrantCount));
-      const rounds = playRounds(roundCount, (index) => (index < 1 ? ids : changeIds(ids)), random);
+])('4 to 64 entrants with %s', (_title, changeIds) => {
+  const random = createSeededRandom(15);
+  const roundsByChampionship = Array.from({ length: 61 }, (_, countIndex) => {
+    const ids = createIds(4 + countIndex);
+    const roundCount = Math.ceil(Math.log2(ids.length));
+    return playRounds(roundCount, (index) => (index < 1 ? ids : changeIds(ids)), random);
+  });
+  const listEntrantIds = ({ standings }) => standings.map(({ entrantId }) => entrantId);
 
+  test('have no rematch', () => {
+    for (const rounds of roundsByChampionship) {
       const pairKeys = rounds.flatMap(({ pairs }) => pairs.map(getPairKey));
       expect(new Set(pairKeys).size).toBe(pairKeys.length);
-      for (const { input, pairs, byeEntrantId } of rounds) {
-        const entrantIds = input.standings.map(({ entrantId }) => entrantId);
-        const lowestId = entrantIds.filter((id) => !input.byeEntrantIds.includes(id)).at(-1);
-        expect(byeEntrantId).toBe(entrantIds.length % 2 === 1 ? lowestId : null);
-        expect([...pairs.flat(), byeEntrantId].filter(Boolean).sort()).toEqual(entrantIds.sort());
-      }
     }
-  },
-);
+  });
+
+  test('give each bye to the lowest entrant that has had none', () => {
+    for (const { input, byeEntrantId } of roundsByChampionship.flat()) {
+      const entrantIds = listEntrantIds(input);
+      const lowestId = entrantIds.filter((id) => !input.byeEntrantIds.includes(id)).at(-1);
+      expect(byeEntrantId).toBe(entrantIds.length % 2 === 1 ? lowestId : null);
+    }
+  });
+
+  test('each occur once in every round', () => {
+    for (const { input, pairs, byeEntrantId } of roundsByChampionship.flat()) {
+      const drawnIds = [...pairs.flat(), byeEntrantId].filter(Boolean);
+      expect(drawnIds.sort()).toEqual(listEntrantIds(input).sort());
+    }
+  });
+});
 
 test('no other pairing has fewer rematches, or as few with closer points', () => {
   const random = createSeededRandom(15);

@@ -1,5 +1,5 @@
 import { runTask, type Task } from '../task';
-import { maximizeMatching, reduceMatchingCost, UNMATCHED } from './matching';
+import { maximizeMatching, reduceMatchingCost, setMates, UNMATCHED } from './matching';
 
 interface SwissEntrant {
   entrantId: string;
@@ -23,6 +23,11 @@ interface SwissRound {
 /** Above the sum of any squared differences in points. */
 const REMATCH_COST = 1e9;
 
+/** Equal for both orders of the ids. */
+function getPairKey([firstId, secondId]: readonly [string, string]): string {
+  return firstId < secondId ? `${firstId} ${secondId}` : `${secondId} ${firstId}`;
+}
+
 /** Within each group of equal points, the top half meets the bottom half. An odd one moves down. */
 function pairHalves(
   entrants: readonly SwissEntrant[],
@@ -45,7 +50,7 @@ function* pairEntrants(
   const costs = entrants.map((first) =>
     entrants.map(
       (second) =>
-        (playedKeys.has(`${first.entrantId} ${second.entrantId}`) ? REMATCH_COST : 0) +
+        (playedKeys.has(getPairKey([first.entrantId, second.entrantId])) ? REMATCH_COST : 0) +
         (first.standingPoints - second.standingPoints) ** 2,
     ),
   );
@@ -53,25 +58,20 @@ function* pairEntrants(
   const isNewPair = (first: number, second: number): boolean =>
     getCost(first, second) < REMATCH_COST;
   const mates = entrants.map(() => UNMATCHED);
-  const addPair = ([first, second]: [number, number]): void => {
-    mates[first] = second;
-    mates[second] = first;
-  };
 
   const indexes = [...entrants.keys()];
-  pairHalves(entrants, indexes)
-    .filter((pair) => isNewPair(...pair))
-    .forEach(addPair);
+  for (const pair of pairHalves(entrants, indexes)) if (isNewPair(...pair)) setMates(mates, pair);
   yield* maximizeMatching(mates, isNewPair);
   const rematches = pairHalves(
     entrants,
     indexes.filter((index) => mates[index] === UNMATCHED),
   );
-  rematches.forEach(addPair);
+  for (const pair of rematches) setMates(mates, pair);
   yield* reduceMatchingCost(mates, getCost);
 
   const pairs = mates.flatMap((mate, index): [string, string][] => {
-    const [first, second] = [entrants[index], entrants[mate]];
+    const first = entrants[index];
+    const second = entrants[mate];
     return first && second && index < mate ? [[first.entrantId, second.entrantId]] : [];
   });
   return { pairs, rematchCount: rematches.length };
@@ -91,12 +91,11 @@ function listByeCandidateIds({ standings, byeEntrantIds }: SwissInput): string[]
  */
 export function* drawSwissRound(input: SwissInput): Task<SwissRound> {
   const { standings, playedPairs } = input;
-  const playedKeys = new Set(
-    playedPairs.flatMap(([first, second]) => [`${first} ${second}`, `${second} ${first}`]),
-  );
+  const playedKeys = new Set(playedPairs.map(getPairKey));
+  const byeCandidateIds = standings.length % 2 === 0 ? [null] : listByeCandidateIds(input);
   let bestRound: SwissRound = { pairs: [], byeEntrantId: null };
   let bestRematchCount = Infinity;
-  for (const byeEntrantId of standings.length % 2 === 0 ? [null] : listByeCandidateIds(input)) {
+  for (const byeEntrantId of byeCandidateIds) {
     const entrants = standings.filter(({ entrantId }) => entrantId !== byeEntrantId);
     const { pairs, rematchCount } = yield* pairEntrants(entrants, playedKeys);
     if (rematchCount < bestRematchCount) {

@@ -15,10 +15,13 @@ export function unlinkUncountedMatches(
   roster: Roster,
 ): Match[] {
   const fixtureMatches = matches.filter(({ fixtureId }) => fixtureId !== null);
-  const matchesById = groupByKey(fixtureMatches, ({ championshipId }) => championshipId);
+  const matchesByChampionshipId = groupByKey(
+    fixtureMatches,
+    ({ championshipId }) => championshipId,
+  );
   const replacementsByMatch = new Map<Match, Match[]>();
   for (const championship of championships) {
-    const linkedMatches = matchesById.get(championship.id) ?? [];
+    const linkedMatches = matchesByChampionshipId.get(championship.id) ?? [];
     const { fixtures } = computeProgress(championship, linkedMatches, roster);
     const fittingMatches = new Set(fixtures.flatMap((fixture) => fixture.matches));
     for (const match of linkedMatches.filter((linked) => !fittingMatches.has(linked)))

@@ -1,10 +1,12 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { computeProgress, type ChampionshipProgress } from '../../domain/championship/progress';
 import { canJoinSeries } from '../../domain/championship/series';
+import { groupByKey } from '../../domain/groupByKey';
 import type { MatchSetup } from '../../domain/match/create';
 import type { Championship } from '../../domain/records/championship';
 import type { Match } from '../../domain/records/match';
 import type { Table } from '../../storage/recordTables';
+import { selectGameAliases } from '../games/gameAliases';
 import { selectAllChampionships, selectRoster } from '../records/recordSelectors';
 import type { RootState } from '../types';
 
@@ -43,15 +45,9 @@ export const selectMatchesByChampionshipId = createSelector(
     (state: RootState) => state.records.tables.history,
   ],
   (activeMatches, history): ReadonlyMap<string | null, Match[]> => {
-    const matchesById = new Map<string | null, Match[]>();
-    for (const table of [activeMatches, ...Object.values(history)]) {
-      for (const match of listLinkedMatches(table)) {
-        const matches = matchesById.get(match.championshipId) ?? [];
-        matches.push(match);
-        matchesById.set(match.championshipId, matches);
-      }
-    }
-    return matchesById;
+    const tables = [activeMatches, ...Object.values(history)];
+    const matches = tables.flatMap((table) => listLinkedMatches(table));
+    return groupByKey(matches, ({ championshipId }) => championshipId);
   },
 );
 
@@ -81,7 +77,13 @@ export function selectRematchSeries(
   setup: Pick<MatchSetup, 'gameId' | 'competitors'>,
 ): Championship | undefined {
   const championship = selectMatchChampionship(state, match);
-  return championship && canJoinSeries(championship, setup, selectRoster(state))
-    ? championship
-    : undefined;
+  if (!championship) return undefined;
+  const aliases = selectGameAliases(state);
+  const resolveGameId = (gameId: string): string => aliases[gameId] ?? gameId;
+  const canJoin = canJoinSeries(
+    { ...championship, gameId: resolveGameId(championship.gameId) },
+    { ...setup, gameId: resolveGameId(setup.gameId) },
+    selectRoster(state),
+  );
+  return canJoin ? championship : undefined;
 }

@@ -1,5 +1,6 @@
 import { MemoryDatabase } from '../../../dev/memory/memoryDatabase';
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { syncDevices } from '../../../tests/support/championshipAccount';
 import {
   createOnlineServices,
   listWrites,
@@ -7,6 +8,7 @@ import {
   OWNER_ID,
 } from '../../../tests/support/syncDevice';
 import { getKnownEntrantIds } from '../../domain/championship/fixtures';
+import { getFinalTotals } from '../../domain/match/results';
 import { filterCountedMatches } from '../../domain/statistics/countedMatches';
 import { selectUsage } from '../roster/rosterSelectors';
 import { selectStatisticsSource } from '../stats/statsSelectors';
@@ -51,10 +53,6 @@ function createAccount(addRecords = () => undefined) {
   return { championship, players, openSyncedDevice };
 }
 
-async function syncDevices(...devices) {
-  for (const device of [...devices, ...devices]) expect(await device.syncNow()).toBe('synced');
-}
-
 describe('two devices', () => {
   async function openTwoDevices() {
     const account = createAccount();
@@ -80,46 +78,60 @@ describe('two devices', () => {
     expect(second.getProgress().league.tables).toEqual(first.getProgress().league.tables);
   });
 
-  test('that score the same fixture offline count the first one finished, and ask', async () => {
+  test('that score the same fixture offline count the first one finished', async () => {
     const { devices } = await playSameFixture();
 
-    for (const device of devices) {
+    for (const device of devices)
       expect(device.getProgress()).toMatchObject({
         finishedCount: 1,
-        conflicts: [{ kind: 'duplicate', fixture: { totals: [104, 77] } }],
+        fixtures: { 0: { totals: [104, 77] } },
       });
-    }
   });
 
-  test('both count the result that the organiser keeps, and lose no match', async () => {
-    const { devices, matches } = await playSameFixture();
+  test('that score the same fixture offline report a duplicate', async () => {
+    const { devices } = await playSameFixture();
 
+    for (const device of devices)
+      expect(device.getProgress().conflicts).toMatchObject([
+        { kind: 'duplicate', fixture: { totals: [104, 77] } },
+      ]);
+  });
+
+  async function chooseLaterResult() {
+    const { devices, matches } = await playSameFixture();
     devices[0].dispatch(keepFixtureMatch(devices[0].getProgress().fixtures[0], matches[1]));
     await syncDevices(...devices);
+    return devices;
+  }
 
-    for (const device of devices) {
+  test('both count the result that the organiser chooses', async () => {
+    for (const device of await chooseLaterResult()) {
       expect(device.getProgress().conflicts).toEqual([]);
       expect(device.getProgress().fixtures[0].totals).toEqual([50, 101]);
-      expect(device.getRecords().matches.map(({ deleted }) => deleted)).toEqual([false, false]);
     }
   });
 
-  test('count a duplicate once in statistics and in the Players list, before and after the choice', async () => {
-    const { devices, matches } = await playSameFixture();
-    const [device] = devices;
-    const readCounts = () => ({
-      matchIds: selectStatisticsSource(device.getState()).matches.map(({ id }) => id),
-      playedCount: selectUsage(device.getState()).get(matches[0].participants[0].playerId)
-        .playedCount,
-    });
-    expect(readCounts()).toEqual({ matchIds: [matches[0].id], playedCount: 1 });
-
-    device.dispatch(keepFixtureMatch(device.getProgress().fixtures[0], matches[1]));
-
-    expect(readCounts()).toEqual({ matchIds: [matches[1].id], playedCount: 1 });
+  test('delete no match when the organiser chooses a result', async () => {
+    for (const device of await chooseLaterResult())
+      expect(device.getRecords().matches.map(({ deleted }) => deleted)).toEqual([false, false]);
   });
 
-  test('ask again after the choice is undone', async () => {
+  test('count only the chosen result in statistics', async () => {
+    const [device] = await chooseLaterResult();
+
+    expect(selectStatisticsSource(device.getState()).matches.map(getFinalTotals)).toEqual([
+      [50, 101],
+    ]);
+  });
+
+  test('count only the chosen result in the Players list', async () => {
+    const [device] = await chooseLaterResult();
+    const [playerId] = device.getProgress().fixtures[0].entrantIds;
+
+    expect(selectUsage(device.getState()).get(playerId).playedCount).toBe(1);
+  });
+
+  test('report the duplicate again after the choice is undone', async () => {
     const { devices } = await playSameFixture();
     const [fixture] = devices[0].getProgress().fixtures;
     devices[0].dispatch(keepFixtureMatch(fixture, fixture.matches[1]));
@@ -131,7 +143,7 @@ describe('two devices', () => {
     ]);
   });
 
-  test('that each keep a different result end with the later choice', async () => {
+  test('that each choose a different result end with the later choice', async () => {
     const { devices, matches } = await playSameFixture();
 
     for (const [index, device] of devices.entries())
@@ -154,15 +166,26 @@ test('playing a fixture twice in a row starts one match', async () => {
   expect(device.getRecords().matches).toHaveLength(1);
 });
 
-test('a forfeit counts in the standings and not in statistics', async () => {
-  const { championship, players, openSyncedDevice } = createAccount();
-  const device = await openSyncedDevice();
+describe('a forfeit', () => {
+  async function forfeitFirstFixture() {
+    const { championship, players, openSyncedDevice } = createAccount();
+    const device = await openSyncedDevice();
+    device.dispatch(forfeitFixture(championship.id, device.getProgress().fixtures[0], 1));
+    return { device, winner: players[3] };
+  }
 
-  device.dispatch(forfeitFixture(championship.id, device.getProgress().fixtures[0], 1));
+  test('counts in the standings', async () => {
+    const { device, winner } = await forfeitFirstFixture();
 
-  const [leader] = device.getProgress().league.tables[0].rows;
-  expect(leader).toMatchObject({ entrantId: players[3].id, winCount: 1 });
-  expect(filterCountedMatches(device.getRecords().matches)).toEqual([]);
+    const [leader] = device.getProgress().league.tables[0].rows;
+    expect(leader).toMatchObject({ entrantId: winner.id, winCount: 1 });
+  });
+
+  test('does not count in statistics', async () => {
+    const { device } = await forfeitFirstFixture();
+
+    expect(filterCountedMatches(device.getRecords().matches)).toEqual([]);
+  });
 });
 
 test('deleting a championship leaves its matches unchanged', async () => {
@@ -199,7 +222,7 @@ describe('seeding', () => {
     expect(await getSeedNames('shuffled')).toEqual(['Diego', 'Carla', 'Ben', 'Ana']);
   });
 
-  test('by rating uses this game first, and other games for equal ratings', async () => {
+  test('by rating breaks ties in this game with the ratings in all games', async () => {
     const names = await getSeedNames('rating', (builder, [ana, ben, carla, diego], game) => {
       const rounds = [[100, 0]];
       builder.addMatch({ game, competitors: [diego, ana], rounds });

@@ -28,11 +28,18 @@ import { runInSlices } from '../transfer/runInSlices';
 import { requireChampionship, selectProgress } from './championshipSelectors';
 import { selectDistinctMatches } from './duplicateSelectors';
 
-/** What settling a conflict can change in a match. */
+/** The fields of a match that resolving a conflict can change. */
 const RESTORED_FIELDS = [
-  ...(['championshipId', 'fixtureId', 'status', 'durationMs', 'reopenedAt'] as const),
-  ...(['winnerParticipantIds', 'isWinnerManual', 'isForfeit', 'manualRanks'] as const),
-];
+  'championshipId',
+  'fixtureId',
+  'status',
+  'durationMs',
+  'reopenedAt',
+  'winnerParticipantIds',
+  'isWinnerManual',
+  'isForfeit',
+  'manualRanks',
+] as const;
 
 /** Uses the ratings in the championship's game, then those in all games for equal ratings. */
 function sortByRating(state: RootState, { entrantIds, gameId }: ChampionshipFields): string[] {
@@ -84,7 +91,7 @@ export type ChampionshipSettings = Partial<Pick<Championship, 'name' | 'scoring'
 export function updateSettings(championshipId: string, changes: ChampionshipSettings): AppThunk {
   return (dispatch, getState) => {
     const { scoring, decisions } = requireChampionship(getState(), championshipId);
-    const isScoringChanged = !!changes.scoring && !isEqual(changes.scoring, scoring);
+    const isScoringChanged = changes.scoring !== undefined && !isEqual(changes.scoring, scoring);
     if (isScoringChanged && decisions.qualifierIds && !decisions.reviewedScoring)
       dispatch(updateDecisions(championshipId, { reviewedScoring: scoring }));
     dispatch(updateChampionship(championshipId, changes));
@@ -100,13 +107,13 @@ export function drawRound(championshipId: string, roundNumber: number): AppThunk
     const task = getFormatModule(championship.format).drawRound?.(progress, progress.entrants);
     if (!task) throw new Error(`The format "${championship.format.kind}" draws no rounds`);
     const { tables, byeIds } = await runInSlices(task, {});
-    const listIds = (ids: string[]): string[] => listSlotIds(progress.entrants, ids);
+    const getSlotIds = (ids: string[]): string[] => listSlotIds(progress.entrants, ids);
     const pairing = {
       tables: tables.map(({ firstIds, secondIds }) => ({
-        firstIds: listIds(firstIds),
-        secondIds: listIds(secondIds),
+        firstIds: getSlotIds(firstIds),
+        secondIds: getSlotIds(secondIds),
       })),
-      byeIds: listIds(byeIds),
+      byeIds: getSlotIds(byeIds),
     };
     // A pairing that a sync brought during the search has been announced already, and stays.
     const { pairings } = requireChampionship(getState(), championshipId);

@@ -50,33 +50,44 @@ describe.each([SWISS, ROTATION])('two offline devices that draw the same $kind r
     expect(devices[0].listPairings()).toEqual(devices[1].listPairings());
   });
 
-  test.each(
+  describe.each(
     [8, 9, 10, 11, 12].flatMap((count) => [
       [count, 0],
       [count, 1],
     ]),
-  )(
-    'differently among %i, device %i first, end with one pairing in which the played matches count',
-    async (entrantCount, firstIndex) => {
+  )('differently among %i, device %i first,', (entrantCount, firstIndex) => {
+    let earlierDevice, laterDevice, matches;
+
+    beforeAll(async () => {
       const { id, ids, devices } = await openTwoDevices(entrantCount, format);
       devices[0].dispatch(joinChampionship(id, [ids.Malik, ids.Noor]));
-      const [losingDevice, winningDevice] = firstIndex === 0 ? devices : [...devices].reverse();
-      await losingDevice.drawRound();
-      await winningDevice.drawRound();
-      const playedFixtures = losingDevice.listReadyFixtures().slice(-2);
-      const matches = playedFixtures.map((fixture) => losingDevice.recordResult(fixture));
-
+      [earlierDevice, laterDevice] = firstIndex === 0 ? devices : [...devices].reverse();
+      await earlierDevice.drawRound();
+      await laterDevice.drawRound();
+      const playedFixtures = earlierDevice.listReadyFixtures().slice(-2);
+      matches = playedFixtures.map((fixture) => earlierDevice.recordResult(fixture));
       await syncDevices(...devices);
+    });
 
-      const { rounds, fixtures, conflicts } = winningDevice.getProgress();
-      const seatedIds = [...fixtures.flatMap(listSeatedIds), ...rounds[0].byeIds];
-      expect(winningDevice.listPairings()).toEqual(losingDevice.listPairings());
+    test('end with the same pairing', () => {
+      expect(laterDevice.listPairings()).toEqual(earlierDevice.listPairings());
+    });
+
+    test('count the played matches without a conflict', () => {
+      const { fixtures, conflicts } = laterDevice.getProgress();
+
       expect(new Set(fixtures.flatMap((fixture) => fixture.matches))).toEqual(new Set(matches));
       expect(conflicts).toEqual([]);
+    });
+
+    test('seat each entrant once', () => {
+      const { rounds, fixtures } = laterDevice.getProgress();
+      const seatedIds = [...fixtures.flatMap(listSeatedIds), ...rounds[0].byeIds];
+
       expect(new Set(seatedIds).size).toBe(seatedIds.length);
-      expect(seatedIds).toEqual(expect.arrayContaining(winningDevice.getChampionship().entrantIds));
-    },
-  );
+      expect(seatedIds).toEqual(expect.arrayContaining(laterDevice.getChampionship().entrantIds));
+    });
+  });
 });
 
 describe('an entrant with a match in each of two draws of a round', () => {
@@ -92,16 +103,21 @@ describe('an entrant with a match in each of two draws of a round', () => {
     return { id, device: devices[0], matches };
   }
 
-  test('keeps the first in the table, and gets a notice about the second', async () => {
-    const { device, matches } = await playBothDraws();
+  test('has only one of them in the table', async () => {
+    const { device } = await playBothDraws();
 
-    expect(device.getProgress()).toMatchObject({
-      finishedCount: 1,
-      conflicts: [{ kind: 'other_draw', match: matches[1] }],
-    });
+    expect(device.getProgress().finishedCount).toBe(1);
   });
 
-  test("has only the first in the championship's statistics, and both in the overall ones", async () => {
+  test('has the second reported as a conflict', async () => {
+    const { device, matches } = await playBothDraws();
+
+    expect(device.getProgress().conflicts).toMatchObject([
+      { kind: 'other_draw', match: matches[1] },
+    ]);
+  });
+
+  test("has only the first in the championship's statistics", async () => {
     const { id, device, matches } = await playBothDraws();
 
     const countedMatches = selectStatisticsSource(device.getState()).matches;
@@ -109,7 +125,12 @@ describe('an entrant with a match in each of two draws of a round', () => {
     expect(filterCountedMatches(countedMatches, { ...NO_FILTER, championshipId: id })).toEqual([
       matches[0],
     ]);
-    expect(countedMatches).toHaveLength(2);
+  });
+
+  test('has both in the overall statistics', async () => {
+    const { device } = await playBothDraws();
+
+    expect(selectStatisticsSource(device.getState()).matches).toHaveLength(2);
   });
 });
 

@@ -3,13 +3,7 @@ import { decideQualifiers } from '../../domain/championship/groups';
 import { championshipSchema, DEFAULT_SCORING } from '../../domain/records/championship';
 import { describeWithdrawal } from '../../formatters/entrantText';
 import { selectUsage } from '../roster/rosterSelectors';
-import { selectRematchSeries } from './championshipSelectors';
-import {
-  addChampionshipMatch,
-  ensureFixtureMatch,
-  updateDecisions,
-  updateSettings,
-} from './championshipThunks';
+import { ensureFixtureMatch, updateDecisions, updateSettings } from './championshipThunks';
 import {
   joinChampionship,
   reinstateInChampionship,
@@ -25,7 +19,7 @@ const GROUPS = { ...KNOCKOUT, kind: 'groups_knockout', groupCount: 2, qualifiers
 async function openChampionship(entrantCount, format) {
   const account = createChampionshipAccount(entrantCount, format);
   const device = await account.openSyncedDevice();
-  const withdraw = (name) =>
+  const withdrawEntrant = (name) =>
     device.dispatch(withdrawFromChampionship(account.id, account.ids[name]));
   const listRows = () =>
     device
@@ -33,17 +27,31 @@ async function openChampionship(entrantCount, format) {
       .league.tables[0].rows.map(
         (row) => `${account.getName(row.entrantId)} ${row.standingPoints}`,
       );
-  return { ...account, device, withdraw, listRows };
+  return { ...account, device, withdrawEntrant, listRows };
 }
 
 describe('a withdrawal', () => {
-  test('from a round robin keeps played results, forfeits the rest, and is listed last', async () => {
-    const { device, withdraw, listRows } = await openChampionship(4, ROUND_ROBIN);
-    device.recordResult(device.getProgress().fixtures[0]);
+  describe('from a round robin after one win', () => {
+    let rows;
 
-    withdraw('Ana');
+    beforeAll(async () => {
+      const { device, withdrawEntrant, listRows } = await openChampionship(4, ROUND_ROBIN);
+      device.recordResult(device.getProgress().fixtures[0]);
+      withdrawEntrant('Ana');
+      rows = listRows();
+    });
 
-    expect(listRows()).toEqual(['Ben 2', 'Carla 2', 'Diego 0', 'Ana 2']);
+    test('keeps the played result', () => {
+      expect(rows).toEqual(expect.arrayContaining(['Ana 2', 'Diego 0']));
+    });
+
+    test('gives the remaining opponents a win', () => {
+      expect(rows.slice(0, 2)).toEqual(['Ben 2', 'Carla 2']);
+    });
+
+    test('lists the entrant last', () => {
+      expect(rows.at(-1)).toBe('Ana 2');
+    });
   });
 
   test('says how many fixtures it forfeits', async () => {
@@ -56,17 +64,17 @@ describe('a withdrawal', () => {
   });
 
   test('cancels a match that was started and never scored', async () => {
-    const { id, device, withdraw } = await openChampionship(4, ROUND_ROBIN);
+    const { id, device, withdrawEntrant } = await openChampionship(4, ROUND_ROBIN);
     device.dispatch(ensureFixtureMatch(id, device.getProgress().fixtures[0]));
 
-    withdraw('Ana');
+    withdrawEntrant('Ana');
 
     expect(device.getProgress().fixtures[0]).toMatchObject({ isForfeit: true, matches: [] });
   });
 
-  test('can be taken back, which opens the fixtures again', async () => {
-    const { id, ids, device, withdraw } = await openChampionship(4, ROUND_ROBIN);
-    withdraw('Ana');
+  test('that is reverted reopens the fixtures', async () => {
+    const { id, ids, device, withdrawEntrant } = await openChampionship(4, ROUND_ROBIN);
+    withdrawEntrant('Ana');
 
     device.dispatch(reinstateInChampionship(id, ids.Ana));
 
@@ -74,10 +82,13 @@ describe('a withdrawal', () => {
   });
 
   test('does not hide a result that another device entered offline', async () => {
-    const { device, withdraw, openSyncedDevice, ids } = await openChampionship(4, ROUND_ROBIN);
+    const { device, withdrawEntrant, openSyncedDevice, ids } = await openChampionship(
+      4,
+      ROUND_ROBIN,
+    );
     const otherDevice = await openSyncedDevice();
     otherDevice.recordResult(otherDevice.getProgress().fixtures[0]);
-    withdraw('Ana');
+    withdrawEntrant('Ana');
 
     await syncDevices(device, otherDevice);
 
@@ -87,10 +98,10 @@ describe('a withdrawal', () => {
     });
   });
 
-  test('of both sides of a knockout fixture lets the next opponent through', async () => {
-    const { device, withdraw, ids } = await openChampionship(4, KNOCKOUT);
-    withdraw('Ana');
-    withdraw('Diego');
+  test('of both sides of a knockout fixture advances the next opponent', async () => {
+    const { device, withdrawEntrant, ids } = await openChampionship(4, KNOCKOUT);
+    withdrawEntrant('Ana');
+    withdrawEntrant('Diego');
 
     device.playReadyFixtures();
 
@@ -98,14 +109,14 @@ describe('a withdrawal', () => {
   });
 
   test('of a rotating partner gives the seat to a player who sits out', async () => {
-    const { device, withdraw, getName } = await openChampionship(5, {
+    const { device, withdrawEntrant, getName } = await openChampionship(5, {
       kind: 'rotation',
       roundCount: 4,
     });
     await device.drawRound();
     const { fixtures, byeIds } = device.getProgress().rounds[0];
 
-    withdraw(getName(fixtures[0].entrantIds[0]));
+    withdrawEntrant(getName(fixtures[0].entrantIds[0]));
 
     expect(device.getProgress().rounds[0]).toMatchObject({
       fixtures: [{ status: 'ready', entrantIds: [byeIds[0], fixtures[0].entrantIds[1]] }],
@@ -114,10 +125,13 @@ describe('a withdrawal', () => {
   });
 
   test('of a rotating partner makes the table sit out if nobody can take the seat', async () => {
-    const { device, withdraw } = await openChampionship(8, { kind: 'rotation', roundCount: 4 });
+    const { device, withdrawEntrant } = await openChampionship(8, {
+      kind: 'rotation',
+      roundCount: 4,
+    });
     await device.drawRound();
 
-    withdraw('Ana');
+    withdrawEntrant('Ana');
 
     const { fixtures, byeIds } = device.getProgress().rounds[0];
     expect([fixtures.length, byeIds.length]).toEqual([1, 3]);
@@ -143,9 +157,9 @@ describe('after the groups', () => {
   }
 
   test('the next in the group takes the slot of a withdrawn qualifier', async () => {
-    const { device, withdraw } = await confirmGroups();
+    const { device, withdrawEntrant } = await confirmGroups();
 
-    withdraw('Diego');
+    withdrawEntrant('Diego');
 
     expect(device.listReadyFixtures().map(device.describeFixture)).toEqual([
       'Ana v Carla',
@@ -155,10 +169,10 @@ describe('after the groups', () => {
   });
 
   test('a qualifier who withdraws after a knockout match forfeits the next one', async () => {
-    const { device, withdraw, ids } = await confirmGroups();
+    const { device, withdrawEntrant, ids } = await confirmGroups();
     device.playReadyFixtures();
 
-    withdraw('Ana');
+    withdrawEntrant('Ana');
 
     expect(device.getProgress()).toMatchObject({
       conflicts: [],
@@ -187,7 +201,7 @@ describe('a replacement', () => {
     return { ...championship, previous };
   }
 
-  test('gets the unplayed fixtures, and no played one', async () => {
+  test('gets only the unplayed fixtures', async () => {
     const { device } = await replaceAfterFirstFixture();
 
     expect(device.listPairings().filter((pairing) => /Ana|Noor/.test(pairing))).toEqual([
@@ -230,32 +244,40 @@ describe('a replacement', () => {
 });
 
 describe('late entrants', () => {
-  test.each(
+  describe.each(
     [3, 4, 5, 6].flatMap((count) => [
       [count, false],
       [count, true],
     ]),
-  )(
-    'of a round robin of %i (double: %s) meet everyone, and move no fixture',
-    async (entrantCount, isDouble) => {
-      const { id, ids, device } = await openChampionship(entrantCount, {
-        ...ROUND_ROBIN,
-        isDouble,
-      });
+  )('of a round robin of %i (double: %s)', (entrantCount, isDouble) => {
+    let device, playedFixtures;
+
+    beforeAll(async () => {
+      const account = await openChampionship(entrantCount, { ...ROUND_ROBIN, isDouble });
+      device = account.device;
       device.playReadyFixtures();
-      const { fixtures: playedFixtures } = device.getProgress();
+      playedFixtures = device.getProgress().fixtures;
+      device.dispatch(joinChampionship(account.id, [account.ids.Malik, account.ids.Noor]));
+    });
 
-      device.dispatch(joinChampionship(id, [ids.Malik, ids.Noor]));
+    test('move no fixture', () => {
+      expect(device.getProgress().fixtures).toEqual(expect.arrayContaining(playedFixtures));
+    });
 
-      const { fixtures } = device.getProgress();
+    test('meet everyone once per leg', () => {
       const legCount = isDouble ? 2 : 1;
-      expect(fixtures).toEqual(expect.arrayContaining(playedFixtures));
+
       expect(new Set(device.listPairings()).size).toBe(
         (legCount * (entrantCount + 2) * (entrantCount + 1)) / 2,
       );
-      expect(new Set(fixtures.map((fixture) => fixture.id)).size).toBe(fixtures.length);
-    },
-  );
+    });
+
+    test('get fixtures with distinct ids', () => {
+      const { fixtures } = device.getProgress();
+
+      expect(new Set(fixtures.map(({ id }) => id)).size).toBe(fixtures.length);
+    });
+  });
 
   test.each([
     [4, [3, 3, 3, 3, 4, 4, 4, 4, 4]],
@@ -277,13 +299,15 @@ describe('late entrants', () => {
   test('that two devices add offline keep the matches played on each', async () => {
     const { id, ids, device, openSyncedDevice } = await openChampionship(3, ROUND_ROBIN);
     const otherDevice = await openSyncedDevice();
-    for (const [each, entrantId] of [
+    for (const [currentDevice, entrantId] of [
       [device, ids.Malik],
       [otherDevice, ids.Noor],
     ]) {
-      each.dispatch(joinChampionship(id, [entrantId]));
-      each.recordResult(
-        each.getProgress().fixtures.find(({ entrantIds }) => entrantIds.includes(entrantId)),
+      currentDevice.dispatch(joinChampionship(id, [entrantId]));
+      currentDevice.recordResult(
+        currentDevice
+          .getProgress()
+          .fixtures.find(({ entrantIds }) => entrantIds.includes(entrantId)),
       );
     }
 
@@ -309,16 +333,4 @@ describe('late entrants', () => {
 
     expect(device.dispatch(joinChampionship(id, [ids.Noor]))).toEqual([]);
   });
-});
-
-test.each([
-  [['Ana', 'Ben', 'Diego'], true],
-  [['Ana', 'Ben', 'Noor'], false],
-  [['Ana', 'Ben'], false],
-])('a rematch among %j joins the series: %s', async (names, expectedToJoin) => {
-  const { id, ids, device } = await openChampionship(4, { kind: 'series' });
-  const match = device.dispatch(addChampionshipMatch(id, [ids.Ana, ids.Ben, ids.Carla]));
-  const setup = { gameId: match.gameId, competitors: names.map((name) => ({ id: ids[name] })) };
-
-  expect(selectRematchSeries(device.getState(), match, setup)?.id === id).toBe(expectedToJoin);
 });

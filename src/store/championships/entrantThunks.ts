@@ -7,7 +7,7 @@ import {
   replaceEntrant,
   withdrawEntrant,
 } from '../../domain/championship/entrantEdits';
-import type { EntrantLine } from '../../domain/championship/entrantLines';
+import type { EntrantLine, LineMember } from '../../domain/championship/entrantLines';
 import { getDuplicateKey } from '../../domain/names';
 import type { Championship } from '../../domain/records/championship';
 import { getLeastUsedColor } from '../../domain/roster/colors';
@@ -26,7 +26,7 @@ import { updateChampionship } from './championshipThunks';
 /** Returns the player or team of each line, which is created or unarchived if necessary. */
 export function ensureEntrants(lines: readonly EntrantLine[]): AppThunk<string[]> {
   return (dispatch, getState) => {
-    function ensurePlayer({ id, name }: EntrantLine['members'][0]): string {
+    function ensurePlayer({ id, name }: LineMember): string {
       const players = selectSelectablePlayers(getState());
       if (id === undefined) {
         const color = getLeastUsedColor(players.map((player) => player.color));

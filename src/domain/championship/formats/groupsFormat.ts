@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { sumBy } from '../../sumBy';
 import { countBracketFixtures, resolveBracket, type RankedEntrant } from '../bracket';
 import { getHolderId } from '../entrants';
 import type { FixtureRound } from '../fixtures';
@@ -14,6 +15,10 @@ import {
 import type { FormatContext, FormatModule, FormatOf, Stages } from './formatModule';
 
 type GroupsFormat = FormatOf<'groups_knockout'>;
+
+function hasEntrant(ranks: readonly RankedEntrant[], id: string): boolean {
+  return ranks.some(({ entrantId }) => entrantId === id);
+}
 
 /** Compares the groups with what the organiser last accepted, and finds why they differ. */
 function reviewQualifiers(
@@ -42,10 +47,8 @@ function reviewQualifiers(
     if (isEqual(getQualifyingRanks(tables, qualifiersPerGroup), reviewedRanks))
       return { qualifierStatus: 'changed', qualifierChangeCause: 'scoring' };
   }
-  const isIn = (list: RankedEntrant[], id: string): boolean =>
-    list.some(({ entrantId }) => entrantId === id);
   const hasEntrantChanged = Object.keys(championship.entrantChanges).some(
-    (id) => isIn(ranks, id) !== isIn(reviewedRanks, id),
+    (id) => hasEntrant(ranks, id) !== hasEntrant(reviewedRanks, id),
   );
   return {
     qualifierStatus: 'changed',
@@ -71,10 +74,8 @@ export const groupsFormat: FormatModule<GroupsFormat> = {
   },
 
   countFixtures: ({ groupCount, qualifiersPerGroup, hasThirdPlaceMatch }, entrantIds) =>
-    assignGroups(entrantIds, groupCount).reduce(
-      (sum, group) => sum + countPairs(group.length),
-      countBracketFixtures(groupCount * qualifiersPerGroup, hasThirdPlaceMatch),
-    ),
+    sumBy(assignGroups(entrantIds, groupCount), (group) => countPairs(group.length)) +
+    countBracketFixtures(groupCount * qualifiersPerGroup, hasThirdPlaceMatch),
 
   resolveStages(format, context) {
     const { groupCount, qualifiersPerGroup, hasThirdPlaceMatch } = format;
