@@ -17,10 +17,8 @@ export function correctResult(
   now: number,
 ): Match {
   if (storedMatch.status !== 'finished') return storedMatch;
-  const match = [...totals].reduce(
-    (current, [key, total]) => setRecordedTotal(current, key, total, now),
-    storedMatch,
-  );
+  let match = storedMatch;
+  for (const [key, total] of totals) match = setRecordedTotal(match, key, total, now);
   if (!choice) return match;
   const isForfeit = match.isForfeit && choice.kind === 'single' && totals.size === 0;
   return finishMatch(match, { ...getFinishOptions(choice, getRuleResult(match)), isForfeit }, now);

@@ -47,7 +47,7 @@ test('a round edit changes the computed winner of a finished match', () => {
   ).toEqual([1]);
 });
 
-test('a round edit leaves a manual winner alone', () => {
+test('a round edit keeps a manual winner', () => {
   const match = finishMatch(activeMatch, { winnerSeats: [0] }, context.now);
   expect(
     getWinnerSeats(
@@ -69,7 +69,7 @@ test('changing the start keeps the duration', () => {
   expect(endedAt - startedAt).toBe(finishedMatch.endedAt - finishedMatch.startedAt);
 });
 
-test('a recorded total beyond the round limit keeps its value in a valid match', () => {
+test('a recorded total above MAX_ROUND_POINTS is stored unchanged', () => {
   const match = createRecordedMatch(
     { gameId: game.id, rules: game, competitors },
     { totals: [25_000, -3] },

@@ -41,7 +41,10 @@ test.each([
   expect(field.text).toBe(expected);
 });
 
-test('a score keeps its calculation, and a plain number none', () => {
+test('the score of a calculation keeps its expression', () => {
   expect(createEntryScore('12*3+')).toEqual({ points: 36, expression: '12*3' });
+});
+
+test('the score of a single number has no expression', () => {
   expect(createEntryScore('-12+')).toEqual({ points: -12 });
 });

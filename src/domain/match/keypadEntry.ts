@@ -1,5 +1,6 @@
 import { MAX_EXPRESSION_LENGTH } from '../limits';
 import type { Score } from '../records/round';
+import { sumBy } from '../sumBy';
 
 type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 export type EntryKey = Digit | '+' | '-' | '*' | 'sign' | 'backspace';
@@ -43,9 +44,9 @@ export function applyEntryKey(
 /** Multiplies before it adds. A blank entry counts as 0, and a trailing operator is ignored. */
 export function evaluateEntry(entry: string): number {
   const terms: string[] = entry.match(/-?\d+(?:\*\d+)*/g) ?? [];
-  return terms
-    .map((term) => term.split('*').reduce((product, factor) => product * Number(factor), 1))
-    .reduce((sum, term) => sum + term, 0);
+  return sumBy(terms, (term) =>
+    term.split('*').reduce((product, factor) => product * Number(factor), 1),
+  );
 }
 
 export function hasOperator(entry: string): boolean {

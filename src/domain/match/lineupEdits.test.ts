@@ -33,7 +33,7 @@ test('a participant joins with a starting total', () => {
   expect(getFinalTotals(match)).toEqual([50, 30, 20, 20]);
 });
 
-test('the last-placed total is the highest where the lowest wins', () => {
+test('the last-ranked total is the highest where the lowest wins', () => {
   expect(getLastPlacedTotal(createMatch({}, { winRule: 'lowest_at_end' }))).toBe(50);
 });
 
@@ -47,13 +47,20 @@ test('a replacement keeps the scores', () => {
   expect(match.participants[1]).toMatchObject({ playerId: eva.id, finalTotal: 30 });
 });
 
-test('a leader who left keeps the score, does not win and ranks last', () => {
+describe('a leader who left', () => {
   const match = finishMatch(applyEdits(createMatch(), { kind: 'leave', key: 'a' }), {}, NOW + 2);
-  expect([getFinalTotals(match), getWinnerSeats(match), getMatchRanks(match)]).toEqual([
-    [50, 30, 20],
-    [1],
-    [3, 1, 2],
-  ]);
+
+  test('keeps the total', () => {
+    expect(getFinalTotals(match)).toEqual([50, 30, 20]);
+  });
+
+  test('does not win', () => {
+    expect(getWinnerSeats(match)).toEqual([1]);
+  });
+
+  test('ranks last', () => {
+    expect(getMatchRanks(match)).toEqual([3, 1, 2]);
+  });
 });
 
 test('someone who has played a round is not removed', () => {

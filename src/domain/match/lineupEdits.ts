@@ -42,7 +42,7 @@ function setDealer(match: Match, key: string, memberIndex: number, now: number):
 }
 
 /** Keeps the deal where it is while the seats change. Before the first round, the first seat deals. */
-function pinDealer(match: Match, now: number): Match {
+function storeCurrentDealer(match: Match, now: number): Match {
   const position = getCurrentDealer(match);
   const dealer = position && match.participants[position.seat];
   if (!dealer || getCurrentRoundIndex(match) === 0) return match;
@@ -50,7 +50,7 @@ function pinDealer(match: Match, now: number): Match {
 }
 
 /** Another device can have seated the same player since the step was made. */
-function isSeatedElsewhere(match: Match, competitor: Competitor, ownKey?: string): boolean {
+function hasOtherSeat(match: Match, competitor: Competitor, ownKey?: string): boolean {
   const seatedIds = match.participants
     .filter(({ key }) => key !== ownKey)
     .flatMap((participant) => listPlayerIds(getParticipantCompetitor(participant, match.mode)));
@@ -67,10 +67,10 @@ export function canAddParticipant(match: Match): boolean {
 }
 
 export function canLeave(match: Match, { key }: Participant): boolean {
-  const hasOtherPlaying = match.participants.some(
+  const hasOtherPresent = match.participants.some(
     (other) => other.key !== key && other.leftAt === undefined,
   );
-  return !hasFixedSides(match) && hasOtherPlaying;
+  return !hasFixedSides(match) && hasOtherPresent;
 }
 
 /** Someone who has played a round can only leave, so that no score is hidden. */
@@ -83,42 +83,43 @@ export function canRemove(match: Match, { id, key }: Participant): boolean {
 
 /** Returns the number of the last played round in which the participant scored, or 0. */
 export function getLastRoundNumber(match: Match, key: string): number {
-  return getPlayedRounds(match).reduce(
-    (number, { scores }, index) => (scores[key] ? index + 1 : number),
-    0,
-  );
+  const hasScoreByRound = getPlayedRounds(match).map(({ scores }) => key in scores);
+  return hasScoreByRound.lastIndexOf(true) + 1;
 }
 
 function applyLineupEdit(match: Match, edit: LineupEdit, now: number): Match {
   switch (edit.kind) {
     case 'add': {
       const { id, competitor, startingTotal } = edit;
-      if (!canAddParticipant(match) || isSeatedElsewhere(match, competitor)) return match;
-      const added = addParticipant(pinDealer(match, now), competitor, { now, createId: () => id });
-      return setStartingTotal(added, getAddedKey(id), startingTotal, now);
+      if (!canAddParticipant(match) || hasOtherSeat(match, competitor)) return match;
+      const editedMatch = addParticipant(storeCurrentDealer(match, now), competitor, {
+        now,
+        createId: () => id,
+      });
+      return setStartingTotal(editedMatch, getAddedKey(id), startingTotal, now);
     }
     case 'replace': {
       const { key, competitor } = edit;
-      if (hasFixedSides(match) || isSeatedElsewhere(match, competitor, key)) return match;
+      if (hasFixedSides(match) || hasOtherSeat(match, competitor, key)) return match;
       const changes = { ...getParticipantReferences(competitor), label: competitor.label };
       return editParticipant(match, key, changes, now);
     }
     case 'leave': {
       const leftAt = getNextTimestamp(match.rounds.at(-1)?.createdAt ?? 0, now);
-      return editParticipant(pinDealer(match, now), edit.key, { leftAt }, now);
+      return editParticipant(storeCurrentDealer(match, now), edit.key, { leftAt }, now);
     }
     case 'return':
-      return editParticipant(pinDealer(match, now), edit.key, { leftAt: undefined }, now);
+      return editParticipant(storeCurrentDealer(match, now), edit.key, { leftAt: undefined }, now);
     case 'remove': {
       const participant = match.participants.find(({ key }) => key === edit.key);
       if (!participant || !canRemove(match, participant)) return match;
-      const cleared = clearUnplayedScores(pinDealer(match, now), edit.key, now);
-      return editParticipant(cleared, edit.key, { isRemoved: true }, now);
+      const clearedMatch = clearUnplayedScores(storeCurrentDealer(match, now), edit.key, now);
+      return editParticipant(clearedMatch, edit.key, { isRemoved: true }, now);
     }
     case 'start':
       return setStartingTotal(match, edit.key, edit.startingTotal, now);
     case 'reorder':
-      return editMatch(pinDealer(match, now), { seatOrder: edit.keys }, now);
+      return editMatch(storeCurrentDealer(match, now), { seatOrder: edit.keys }, now);
     case 'dealer':
       return setDealer(match, edit.key, edit.memberIndex, now);
   }

@@ -21,7 +21,7 @@ const emptyMatch = builder.addMatch({
   notes: '🎲'.repeat(MAX_NOTES_LENGTH),
 });
 
-function scoreEveryone(score) {
+function createEqualScores(score) {
   return Object.fromEntries(emptyMatch.participants.map(({ key }) => [key, score]));
 }
 
@@ -33,7 +33,7 @@ test('a match of 4 players and 12 rounds takes at most 3.5 kB', () => {
 });
 
 test(`${MAX_ROUND_COUNT} rounds of ${MAX_PARTICIPANT_COUNT} corrected scores do not fill a match`, () => {
-  const scores = scoreEveryone({ points: -9_999, isPhaseMade: true });
+  const scores = createEqualScores({ points: -9_999, isPhaseMade: true });
   let match = emptyMatch;
   for (let index = 0; index < MAX_ROUND_COUNT; index++)
     match = upsertRound(match, { id: createId() }, { scores }, now);
@@ -42,7 +42,10 @@ test(`${MAX_ROUND_COUNT} rounds of ${MAX_PARTICIPANT_COUNT} corrected scores do 
 });
 
 test('a match that is filled with the longest calculations fits one shard', () => {
-  const scores = scoreEveryone({ points: -9_999, expression: '×'.repeat(MAX_EXPRESSION_LENGTH) });
+  const scores = createEqualScores({
+    points: -9_999,
+    expression: '×'.repeat(MAX_EXPRESSION_LENGTH),
+  });
   let match = emptyMatch;
   while (!isMatchFull(match)) match = appendRound(match, { id: createId(), scores }, now);
 

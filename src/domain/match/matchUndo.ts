@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import type { Match } from '../records/match';
+import type { Match, Participant } from '../records/match';
 import { editMatch } from './edits';
 import { editParticipant } from './participantEdits';
 import { includeRemovedParticipants } from './recompute';
@@ -22,7 +22,7 @@ const PARTICIPANT_FIELD_GROUPS = [
 /** Returns the values from `before`, for each group that is still as `after` left it. */
 function getRevertedFields<Node, Field extends keyof Node>(
   fieldGroups: readonly (readonly Field[])[],
-  [before, after, current]: [Node, Node, Node],
+  { before, after, current }: Record<'before' | 'after' | 'current', Node>,
 ): Partial<Pick<Node, Field>> {
   const fields = fieldGroups
     .filter((group) => group.every((field) => isEqual(current[field], after[field])))
@@ -30,18 +30,26 @@ function getRevertedFields<Node, Field extends keyof Node>(
   return Object.fromEntries(fields.map((field) => [field, before[field]])) as Pick<Node, Field>;
 }
 
+/** Also finds a removed participant. */
+function findParticipant(match: Match, participantId: string): Participant | undefined {
+  return includeRemovedParticipants(match).participants.find(({ id }) => id === participantId);
+}
+
 /** Reverts the edit from `before` to `after`, and keeps whatever has changed in `match` since. */
 export function undoMatchEdit(match: Match, before: Match, after: Match, now: number): Match {
-  const fields = getRevertedFields(MATCH_FIELD_GROUPS, [before, after, match]);
-  let reverted = undoRoundEdits(editMatch(match, fields, now), listRoundEdits(before, after), now);
+  const fields = getRevertedFields(MATCH_FIELD_GROUPS, { before, after, current: match });
+  let revertedMatch = undoRoundEdits(
+    editMatch(match, fields, now),
+    listRoundEdits(before, after),
+    now,
+  );
   for (const edited of includeRemovedParticipants(after).participants) {
-    const [previous, current = edited] = [before, match].map((version) =>
-      includeRemovedParticipants(version).participants.find(({ id }) => id === edited.id),
-    );
+    const previous = findParticipant(before, edited.id);
+    const current = findParticipant(match, edited.id) ?? edited;
     const changes = previous
-      ? getRevertedFields(PARTICIPANT_FIELD_GROUPS, [previous, edited, current])
+      ? getRevertedFields(PARTICIPANT_FIELD_GROUPS, { before: previous, after: edited, current })
       : { isRemoved: true };
-    reverted = editParticipant(reverted, edited.key, changes, now);
+    revertedMatch = editParticipant(revertedMatch, edited.key, changes, now);
   }
-  return reverted;
+  return revertedMatch;
 }

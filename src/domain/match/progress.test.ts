@@ -17,12 +17,12 @@ function listDealers(participants, firstDealer, kind = 'rounds') {
   });
 }
 
-test('the deal alternates between teams and rotates within each', () => {
+test('teammates deal in turn, with the other team between them', () => {
   const teams = [{ memberIds: ['ana', 'ben'] }, { memberIds: ['carla', 'diego'] }];
   expect(listDealers(teams)).toEqual(['a0', 'b0', 'a1', 'b1', 'a0']);
 });
 
-test('the deal passes on from the player and the round of firstDealer', () => {
+test('the deal passes on from firstDealer at its roundIndex', () => {
   const firstDealer = { key: 'a', memberIndex: 0, roundIndex: 2 };
   expect(listDealers([{}, {}, {}], firstDealer)).toEqual(['b0', 'c0', 'a0', 'b0', 'c0']);
 });

@@ -1,5 +1,6 @@
 import type { Match } from '../records/match';
 import { countMembers } from '../scoreSheets/bidsHands';
+import { getPresentParticipants } from '../scoreSheets/shared';
 
 export interface DealerPosition {
   seat: number;
@@ -14,21 +15,21 @@ function getModulo(value: number, divisor: number): number {
  * The deal passes seat by seat from `firstDealer`, and skips those who left. Teammates sit apart, so
  * a side's members take it in turn.
  */
-export function getDealerPosition(
-  { participants, firstDealer, ruleSnapshot }: Match,
-  roundIndex: number,
-): DealerPosition | undefined {
-  const remaining = participants.filter(({ leftAt }) => leftAt === undefined);
+export function getDealerPosition(match: Match, roundIndex: number): DealerPosition | undefined {
+  const { participants, firstDealer, ruleSnapshot } = match;
+  const presentParticipants = getPresentParticipants(match);
   const firstSeat = participants.find(({ key }) => key === firstDealer?.key)?.seat ?? 0;
   const turnIndex =
-    remaining.filter(({ seat }) => seat < firstSeat).length +
-    (firstDealer?.memberIndex ?? 0) * remaining.length +
+    presentParticipants.filter(({ seat }) => seat < firstSeat).length +
+    (firstDealer?.memberIndex ?? 0) * presentParticipants.length +
     (roundIndex - (firstDealer?.roundIndex ?? 0));
-  const dealer = remaining[getModulo(turnIndex, remaining.length)];
+  const dealer = presentParticipants[getModulo(turnIndex, presentParticipants.length)];
   if (!dealer) return undefined;
-  const lapIndex = Math.floor(turnIndex / remaining.length);
-  // Only a bids sheet tells the players of an unnamed side apart.
+  const cycleIndex = Math.floor(turnIndex / presentParticipants.length);
+  // Only a bids sheet distinguishes the players of an unnamed side.
   const memberCount =
-    ruleSnapshot.scoreSheet.kind === 'bids' ? countMembers(dealer) : dealer.memberIds.length || 1;
-  return { seat: dealer.seat, memberIndex: getModulo(lapIndex, memberCount) };
+    ruleSnapshot.scoreSheet.kind === 'bids'
+      ? countMembers(dealer)
+      : Math.max(1, dealer.memberIds.length);
+  return { seat: dealer.seat, memberIndex: getModulo(cycleIndex, memberCount) };
 }

@@ -22,7 +22,7 @@ function createResult(...totals) {
   };
 }
 
-function choose(result, kind, keys) {
+function createChoice(result, kind, keys) {
   const choice = changeChoiceKind(RULE_CHOICE, kind, result);
   return [...keys].reduce((current, key) => pickParticipant(current, key, result), choice);
 }
@@ -43,13 +43,13 @@ test.each([
   ],
 ])('a tap on %s', (_, totals, kind, keys, expected) => {
   const result = createResult(...totals);
-  expect(getFinishOptions(choose(result, kind, keys), result)).toEqual(expected);
+  expect(getFinishOptions(createChoice(result, kind, keys), result)).toEqual(expected);
 });
 
 test('a required order is incomplete while two participants have neither score nor rank', () => {
   const result = createResult(null, null, null);
   const errors = ['a', 'ab'].map((keys) =>
-    findResultError(choose(result, 'order', keys), result, { requiresOrder: true }),
+    findResultError(createChoice(result, 'order', keys), result, { requiresOrder: true }),
   );
   expect(errors).toEqual(['orderRequired', null]);
 });
@@ -74,7 +74,7 @@ describe('correctResult', () => {
     expect([getFinalTotals(match), getWinnerSeats(match)]).toEqual([[400, 500], [1]]);
   });
 
-  test('keeps the date and the duration', () => {
+  test('keeps the time span of the match', () => {
     const played = builder.addMatch({ game, competitors, rounds: [[60, 20]] });
     const choice = { kind: 'single', keys: ['b'] };
 

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
+import { listRanks } from '../ranks';
 import type { Match } from '../records/match';
-import { rankSortKeys } from '../scoring';
 import { finishMatch, type FinishOptions } from './edits';
 import { getFinalTotals, getMatchRanks, getWinnerSeats, listRankedParticipants } from './results';
 
@@ -42,7 +42,8 @@ export function getStoredChoice(match: Match): ResultChoice {
   const keys = participants
     .filter(({ id }) => winnerParticipantIds.includes(id))
     .map(({ key }) => key);
-  return { kind: (['none', 'single'] as const)[keys.length] ?? 'shared', keys };
+  if (keys.length === 0) return { kind: 'none', keys };
+  return { kind: keys.length === 1 ? 'single' : 'shared', keys };
 }
 
 function listSeats({ keys }: RuleResult, chosenKeys: readonly string[]): number[] {
@@ -85,10 +86,14 @@ export function pickParticipant(
 /** Those who were not ranked by hand follow in the order of their scores. */
 function getChosenRanks(choice: ResultChoice, result: RuleResult): number[] {
   const rankedSeats = listSeats(result, choice.keys);
-  const sortKeys = result.ranks.map((rank, seat) =>
-    rankedSeats.includes(seat) ? rankedSeats.indexOf(seat) : rankedSeats.length + rank,
+  const entries = result.ranks.map((ruleRank, seat) => ({
+    chosenIndex: rankedSeats.includes(seat) ? rankedSeats.indexOf(seat) : rankedSeats.length,
+    ruleRank,
+  }));
+  return listRanks(
+    entries,
+    (first, second) => first.chosenIndex - second.chosenIndex || first.ruleRank - second.ruleRank,
   );
-  return rankSortKeys(sortKeys);
 }
 
 /** Picking the one whom the scores name leaves the result to them, so it follows a correction. */

@@ -1,3 +1,4 @@
+import { listRanks, sortByRank } from '../ranks';
 import type { Match, Participant } from '../records/match';
 import { computeSheetRanks } from '../scoreSheets';
 import { rankSortKeys } from '../scoring';
@@ -23,19 +24,26 @@ export function getMatchRanks(match: Match): number[] {
 
   const ranks = computeSheetRanks(match, getWinnerSeats(match));
   if (participants.every(({ leftAt }) => leftAt === undefined)) return ranks;
-  const sortKeys = participants.map(({ id, seat, leftAt }) => {
-    const isRankedLast = leftAt !== undefined && !match.winnerParticipantIds.includes(id);
-    return (ranks[seat] ?? 0) + (isRankedLast ? participants.length : 0);
-  });
-  return rankSortKeys(sortKeys);
+  const entries = participants.map(({ id, seat, leftAt }) => ({
+    isRankedLast: leftAt !== undefined && !match.winnerParticipantIds.includes(id),
+    rank: ranks[seat] ?? 0,
+  }));
+  return listRanks(
+    entries,
+    (first, second) =>
+      Number(first.isRankedLast) - Number(second.isRankedLast) || first.rank - second.rank,
+  );
 }
 
 /** Best first. Participants of equal rank keep their seat order. */
 export function listRankedParticipants(match: Match): (Participant & { rank: number })[] {
   const ranks = getMatchRanks(match);
-  return match.participants
-    .map((participant) => ({ ...participant, rank: ranks[participant.seat] ?? 0 }))
-    .sort((first, second) => first.rank - second.rank);
+  return sortByRank(
+    match.participants.map((participant) => ({
+      ...participant,
+      rank: ranks[participant.seat] ?? 0,
+    })),
+  );
 }
 
 export function compareNewestFirst(first: Match, second: Match): number {

@@ -2,10 +2,12 @@ import { getJsonBytes } from '../jsonBytes';
 import { getNextTimestamp, type EditContext } from '../records/base';
 import type { Match } from '../records/match';
 import { ENTRY_FIELDS, type Round } from '../records/round';
+import { sumBy } from '../sumBy';
 import { editMatch } from './edits';
 
 // The rest of a 512 kB shard holds one more round, the notes, the rules and the participants.
 const MAX_ROUNDS_BYTES = 460_000;
+const SEPARATOR_BYTES = 1;
 
 type EntryField = (typeof ENTRY_FIELDS)[number];
 
@@ -15,7 +17,7 @@ export type RoundChanges = Pick<Round, 'deleted'> & {
 };
 
 function getRoundsBytes({ rounds }: Match): number {
-  return rounds.reduce((sum, round) => sum + getJsonBytes(round) + 1, 0);
+  return sumBy(rounds, (round) => getJsonBytes(round) + SEPARATOR_BYTES);
 }
 
 /** Limits the deleted rounds and typed calculations that the round count alone does not. */
@@ -55,7 +57,7 @@ export function createScores(
 
 export function appendRound(match: Match, round: Omit<Round, 'createdAt'>, now: number): Match {
   const createdAt = getNextTimestamp(match.rounds.at(-1)?.createdAt ?? 0, now);
-  // A deletion removes only what was there to see, so a new score brings the match back.
+  // A deletion covers only the scores that existed then, so a new score restores the match.
   const changes = { rounds: [...match.rounds, { ...round, createdAt }], deleted: false };
   return editMatch(match, changes, now);
 }
@@ -90,7 +92,7 @@ export function editRound(
 }
 
 /**
- * Edits a round whose `id` every device derives alike, such as a hand or a category row. It is
+ * Edits a round whose `id` is the same on every device, such as a hand or a category row. It is
  * created empty if missing, so that each entry gets a timestamp and merges with the other devices'.
  * Unless `changes` says otherwise, a deleted round comes back, as one does after an undo.
  */

@@ -38,13 +38,16 @@ function invertEntries({ before, after }: RoundVersions, current: Round): RoundC
 function undoRoundEdit(match: Match, versions: RoundVersions, now: number): Match {
   const { before, after } = versions;
   const findRound = ({ rounds }: Match): Round => rounds.find(({ id }) => id === after.id) ?? after;
-  const reverted = editRound(match, after.id, invertEntries(versions, findRound(match)), now);
+  const revertedMatch = editRound(match, after.id, invertEntries(versions, findRound(match)), now);
   if (before && !before.deleted)
-    return after.deleted ? editRound(reverted, after.id, { deleted: false }, now) : reverted;
+    return after.deleted
+      ? editRound(revertedMatch, after.id, { deleted: false }, now)
+      : revertedMatch;
 
   // A shared row stays while it holds another device's entries.
-  const isDeleted = (before && hasEntries(before)) === true || !hasEntries(findRound(reverted));
-  return editRound(reverted, after.id, { deleted: isDeleted }, now);
+  const wasDeletedWithEntries = before !== undefined && hasEntries(before);
+  const isDeleted = wasDeletedWithEntries || !hasEntries(findRound(revertedMatch));
+  return editRound(revertedMatch, after.id, { deleted: isDeleted }, now);
 }
 
 export function undoRoundEdits(match: Match, edits: readonly RoundVersions[], now: number): Match {

@@ -1,5 +1,6 @@
 import { MAX_ROUND_POINTS } from '../limits';
 import type { GameRules } from '../records/game';
+import { sumBy } from '../sumBy';
 
 export type PointsError =
   | { kind: 'negative' }
@@ -22,7 +23,7 @@ export function findUnexpectedSum(
   expectedSums: readonly number[],
   points: readonly number[],
 ): number | null {
-  const sum = points.reduce((total, value) => total + value, 0);
+  const sum = sumBy(points, (value) => value);
   const isExpected = expectedSums.length === 0 || expectedSums.includes(sum);
   return isExpected ? null : sum;
 }

@@ -62,12 +62,12 @@ export function resolveTeam(roster: Roster, competitor: Competitor): Competitor 
 
 /** `competitor` takes the seat of the first unnamed side, or else a new one. */
 export function seatCompetitor(
-  seated: readonly Competitor[],
+  seatedCompetitors: readonly Competitor[],
   competitor: Competitor,
 ): Competitor[] {
-  const unnamedSide = seated.find(isUnnamed);
-  if (!unnamedSide) return [...seated, competitor];
-  return seated.map((other) => (other === unnamedSide ? competitor : other));
+  const unnamedSide = seatedCompetitors.find(isUnnamed);
+  if (!unnamedSide) return [...seatedCompetitors, competitor];
+  return seatedCompetitors.map((other) => (other === unnamedSide ? competitor : other));
 }
 
 /** Among teams, the player joins the side that needs a partner, or else begins a side. */
@@ -94,24 +94,27 @@ export function pairPlayers(players: readonly Competitor[]): Competitor[] {
 }
 
 /** Seats "Us" and "Them" where a match still lacks a side. The first seat is "Us". */
-export function addUnnamedSides(seated: readonly Competitor[], mode: MatchMode): Competitor[] {
-  const freeKeys = UNNAMED_SIDE_KEYS.filter(
-    (key) => !seated.some(({ label }) => label?.key === key),
+export function addUnnamedSides(
+  seatedCompetitors: readonly Competitor[],
+  mode: MatchMode,
+): Competitor[] {
+  const unusedKeys = UNNAMED_SIDE_KEYS.filter(
+    (key) => !seatedCompetitors.some(({ label }) => label?.key === key),
   );
-  const missingCount = Math.max(0, MIN_PARTICIPANT_COUNT - seated.length);
-  const sides = freeKeys
-    .slice(freeKeys.length - missingCount)
+  const missingCount = Math.max(0, MIN_PARTICIPANT_COUNT - seatedCompetitors.length);
+  const sides = unusedKeys
+    .slice(unusedKeys.length - missingCount)
     .map((key) => ({ label: { key }, memberIds: mode === 'teams' ? [] : undefined }));
-  return [...seated, ...sides];
+  return [...seatedCompetitors, ...sides];
 }
 
 function isInUse(record: Player | Team | undefined): boolean {
   return record !== undefined && !record.deleted && !record.archived;
 }
 
-/** Returns the participants of `match` that can sit down together again, in seat order. */
+/** Returns the participants of `match` that are still available, in seat order. */
 export function getRematchSeating(roster: Roster, match: Match): Competitor[] {
-  const seated: Competitor[] = [];
+  const seatedCompetitors: Competitor[] = [];
   for (const participant of match.participants) {
     const { playerId, teamId } = participant;
     const id = teamId ?? playerId;
@@ -120,10 +123,13 @@ export function getRematchSeating(roster: Roster, match: Match): Competitor[] {
     const isAvailable =
       (teamId === null || isInUse(roster.teamsById.get(teamId))) &&
       listPlayerIds(competitor).every((memberId) => isInUse(roster.playersById.get(memberId)));
-    if (isAvailable && !seated.some((other) => hasPlayerOverlap(roster, other, competitor)))
-      seated.push(competitor);
+    if (
+      isAvailable &&
+      !seatedCompetitors.some((other) => hasPlayerOverlap(roster, other, competitor))
+    )
+      seatedCompetitors.push(competitor);
   }
-  return seated;
+  return seatedCompetitors;
 }
 
 export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {

@@ -1,10 +1,11 @@
 import type { GameRules } from '../records/game';
 import { getCountedRounds, type Match } from '../records/match';
+import { getPresentParticipants } from '../scoreSheets/shared';
 import { isLowestWins } from '../scoring';
 import { editRound, upsertRound } from './roundEdits';
 
 // Fixed ids, so that two devices that each create the round write the same one.
-const START_ROUND = { id: 'start', kind: 'start' } as const;
+export const START_ROUND = { id: 'start', kind: 'start' } as const;
 const TOTAL_ROUND = { id: 'total', kind: 'total' } as const;
 
 /** What every participant has before the first entry. */
@@ -25,14 +26,14 @@ export function setStartingTotal(match: Match, key: string, total: number, now: 
   const points = total === 0 && getInitialTotal(match.ruleSnapshot) === 0 ? undefined : total;
   if (points === findStartingPoints(match, key)) return match;
   const scores = { [key]: points === undefined ? undefined : { points } };
-  return upsertRound(match, START_ROUND, { scores, deleted: false }, now);
+  return upsertRound(match, START_ROUND, { scores }, now);
 }
 
 /** Leaves out those who left, and the participant with `ownKey`. */
 export function getLastPlacedTotal(match: Match, ownKey?: string): number | null {
-  const totals = match.participants.flatMap(({ key, leftAt, finalTotal }) =>
-    key === ownKey || leftAt !== undefined ? [] : (finalTotal ?? []),
-  );
+  const totals = getPresentParticipants(match)
+    .filter(({ key }) => key !== ownKey)
+    .flatMap(({ finalTotal }) => finalTotal ?? []);
   if (totals.length === 0) return null;
   return isLowestWins(match.ruleSnapshot) ? Math.max(...totals) : Math.min(...totals);
 }
@@ -57,10 +58,5 @@ export function setRecordedTotal(
   const clearedMatch = clearUnplayedScores(match, key, now);
   if (points === null) return clearedMatch;
   const totalRound = getCountedRounds(match).find(({ kind }) => kind === 'total') ?? TOTAL_ROUND;
-  return upsertRound(
-    clearedMatch,
-    totalRound,
-    { scores: { [key]: { points } }, deleted: false },
-    now,
-  );
+  return upsertRound(clearedMatch, totalRound, { scores: { [key]: { points } } }, now);
 }

@@ -93,7 +93,7 @@ describe('computeBidPoints', () => {
     ]);
   });
 
-  test('the nil value and the bag penalty are settings', () => {
+  test('a contract is scored with the settings of its formula', () => {
     const formula = { kind: 'contract', nilValue: 50, bagPenalty: 30 };
     const rules = { ...spades, scoreSheet: { ...spades.scoreSheet, formula } };
 
@@ -175,7 +175,7 @@ describe('a Spades match', () => {
 });
 
 describe('the end of a match', () => {
-  const zeroBids = (playerCount) => Array(playerCount).fill('0/0').join('|');
+  const createZeroBids = (playerCount) => Array(playerCount).fill('0/0').join('|');
 
   test.each([
     ['wizard', 3, 20],
@@ -184,15 +184,15 @@ describe('the end of a match', () => {
     ['ohHell', 7, 13],
     ['skullKing', 8, 10],
   ])('%s with %i players ends after %i hands', (game, playerCount, handCount) => {
-    const hands = Array(handCount - 1).fill(zeroBids(playerCount));
+    const hands = Array(handCount - 1).fill(createZeroBids(playerCount));
     const { match } = buildSheetMatch(game, playerCount, { hands });
-    const finalMatch = playHand(match, handCount - 1, zeroBids(playerCount));
+    const finalMatch = playHand(match, handCount - 1, createZeroBids(playerCount));
 
     expect([match, finalMatch].map(bidsModule.isEndRuleMet)).toEqual([false, true]);
   });
 
   test('the bids of the last hand do not end it', () => {
-    const hands = [...Array(9).fill(zeroBids(2)), '1 | 2'];
+    const hands = [...Array(9).fill(createZeroBids(2)), '1 | 2'];
 
     expect(bidsModule.isEndRuleMet(buildSheetMatch('skullKing', 2, { hands }).match)).toBe(false);
   });
@@ -218,7 +218,7 @@ describe('changing the participants', () => {
     expect(getHandHistory(addPlayer(match)).handCount).toBe(15);
   });
 
-  test('a player who leaves after bidding does not hold up the hand', () => {
+  test('a player who leaves after bidding does not block the hand', () => {
     const left = editParticipant(playHand(match, 2, '1 | 1 | 1'), 'c', { leftAt: 1 }, Date.now());
 
     expect(getHandHistory(playHand(left, 2, '1/1 | 1/2')).completedCount).toBe(3);
@@ -230,7 +230,7 @@ describe('changing the participants', () => {
     expect(getFinalTotals(left)).toEqual([50, 60, 10]);
   });
 
-  test('a replacement takes over the points and the bid of the seat', () => {
+  describe('a replacement', () => {
     const replaced = editParticipant(
       playHand(match, 2, '1'),
       'a',
@@ -238,8 +238,13 @@ describe('changing the participants', () => {
       Date.now(),
     );
 
-    expect(getFinalTotals(replaced)).toEqual([50, 60, 10]);
-    expect(getHandHistory(replaced).currentHand.round.bids).toEqual({ 'a-0': { bid: 1 } });
+    test('takes over the points of the seat', () => {
+      expect(getFinalTotals(replaced)).toEqual([50, 60, 10]);
+    });
+
+    test('takes over the bid of the seat', () => {
+      expect(getHandHistory(replaced).currentHand.round.bids).toEqual({ 'a-0': { bid: 1 } });
+    });
   });
 
   test('reordered players keep their points', () => {

@@ -39,21 +39,21 @@ describe('the players of a hand', () => {
     expect(listMemberKeys(match, 0)).toEqual(['b-0', 'a-1', 'b-1', 'a-0']);
   });
 
-  test('an unnamed side has two players, who deal in turn', () => {
+  test('the two players of an unnamed side deal in turn', () => {
     const competitors = ['us', 'them'].map((key) => ({ label: { key }, memberIds: [] }));
     const match = addSheetMatch(new RecordBuilder(), { game: 'spades', competitors });
 
     expect(listMemberKeys(match, 2)).toEqual(['b-1', 'a-0', 'b-0', 'a-1']);
   });
 
-  test('a player who joins is in the next hand, and not in a complete one', () => {
+  test('a player who joins is only in the hands that are not complete', () => {
     const { builder, match } = buildSheetMatch('wizard', 2, { hands: ['1/1 | 0/0'] });
     const joined = addParticipant(match, { id: 'late' }, builder.context);
 
     expect([0, 1].map((index) => listMemberKeys(joined, index).length)).toEqual([2, 3]);
   });
 
-  test('a player who left is in a complete hand, and not in the next one', () => {
+  test('a player who left is only in the complete hands', () => {
     const { match } = buildSheetMatch('wizard', 3, { hands: ['1/1 | 0/0 | 0/0'] });
     const left = editParticipant(match, 'c', { leftAt: 1 }, Date.now());
 

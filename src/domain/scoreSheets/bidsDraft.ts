@@ -1,8 +1,8 @@
 // The state of the entry sheet: the stored inputs of a hand, under the changes that are not saved.
 import { MAX_ROUND_POINTS } from '../limits';
 import type { Round } from '../records/round';
-import type { HandInputs } from './bidsEdits';
 import { sumBy } from '../sumBy';
+import type { HandInputs } from './bidsEdits';
 import type { Hand } from './bidsHands';
 import type { HandPlayer } from './bidsPlayers';
 
@@ -35,9 +35,9 @@ export function listPlayerInputs(
   const inputs = players.map((player) => {
     const { memberKey } = player;
     const { bid, isBlind = false } = draft.bids[memberKey] ?? round?.bids?.[memberKey] ?? {};
-    const stored = round?.tricks?.[memberKey];
-    const tricks = draft.tricks[memberKey] ?? stored?.tricks;
-    const bonus = draft.bonuses[memberKey] ?? stored?.bonus ?? 0;
+    const storedTricks = round?.tricks?.[memberKey];
+    const tricks = draft.tricks[memberKey] ?? storedTricks?.tricks;
+    const bonus = draft.bonuses[memberKey] ?? storedTricks?.bonus ?? 0;
     return { ...player, bid, isBlind, tricks, isSuggested: false, bonus };
   });
   const remainingCount = Math.max(0, size - sumBy(inputs, ({ tricks = 0 }) => tricks));

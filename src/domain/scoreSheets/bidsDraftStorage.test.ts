@@ -6,7 +6,7 @@ const DRAFT = {
   bonuses: { 'a-1': -10 },
 };
 
-test('a stored draft keeps its bids, tricks and bonuses', () => {
+test('parseHandDraft is the inverse of serializeHandDraft', () => {
   expect(parseHandDraft(serializeHandDraft(DRAFT, undefined), undefined)).toEqual(DRAFT);
 });
 

@@ -49,12 +49,13 @@ export function getMemberKey(participantKey: string, memberIndex: number): strin
 }
 
 export function countMembers({ playerId, memberIds }: Participant): number {
-  return playerId === null ? memberIds.length || UNNAMED_SIDE_SIZE : 1;
+  if (playerId !== null) return 1;
+  return memberIds.length > 0 ? memberIds.length : UNNAMED_SIDE_SIZE;
 }
 
 /** False for a round that holds points alone, such as an imported one. */
 export function hasBidInputs({ bids, tricks }: Round): boolean {
-  return (bids ?? tricks) !== undefined;
+  return bids !== undefined || tricks !== undefined;
 }
 
 /** Returns the keys of the participant's players who have a bid or tricks in `round`. */
@@ -65,11 +66,10 @@ export function listEnteredMemberKeys(round: Round | undefined, participantKey: 
 }
 
 export function getBidEntry(round: Round | undefined, memberKey: string): BidEntry | undefined {
-  const [bid, tricks] = [round?.bids?.[memberKey], round?.tricks?.[memberKey]];
-  return (
-    bid &&
-    tricks && { bid: bid.bid, isBlind: bid.isBlind, tricks: tricks.tricks, bonus: tricks.bonus }
-  );
+  const bid = round?.bids?.[memberKey];
+  const tricks = round?.tricks?.[memberKey];
+  if (!bid || !tricks) return undefined;
+  return { bid: bid.bid, isBlind: bid.isBlind, tricks: tricks.tricks, bonus: tricks.bonus };
 }
 
 /** Empty if the participant has no input in `round`, and `null` if one of its inputs is missing. */
@@ -84,32 +84,34 @@ function isHandComplete(match: Match, round: Round): boolean {
   if (!hasBidInputs(round)) return Object.keys(round.scores).length > 0;
   return (
     Object.keys(round.tricks ?? {}).length > 0 &&
-    getPresentParticipants(match).every(({ key }) => listBidEntries(round, key))
+    getPresentParticipants(match).every(({ key }) => listBidEntries(round, key) !== null)
   );
 }
 
-function indexHandRounds(match: Match): [number, Round][] {
+function listHandRounds(match: Match): { index: number; round: Round }[] {
   return getPlayedRounds(match)
-    .map((round, position): [number, Round] => [parseHandIndex(round.id) ?? position, round])
-    .filter(([, round]) => Object.keys({ ...round.scores, ...round.bids, ...round.tricks }).length)
-    .sort(([firstIndex], [secondIndex]) => firstIndex - secondIndex);
+    .map((round, roundIndex) => ({ index: parseHandIndex(round.id) ?? roundIndex, round }))
+    .filter(
+      ({ round }) => Object.keys({ ...round.scores, ...round.bids, ...round.tricks }).length > 0,
+    )
+    .sort((first, second) => first.index - second.index);
 }
 
 export function getHandHistory(match: Match): HandHistory {
   const rules = match.ruleSnapshot;
   const { formula } = getBidsSettings(rules);
-  const handRounds = indexHandRounds(match);
+  const handRounds = listHandRounds(match);
   const presentCount = sumBy(getPresentParticipants(match), countMembers);
   function countPlayers(round: Round): number {
     const enteredCount = Object.keys({ ...round.bids, ...round.tricks }).length;
     const isFinal = enteredCount > 0 && isHandComplete(match, round);
     return isFinal ? enteredCount : Math.max(enteredCount, presentCount);
   }
-  const initial = handRounds[0] ? countPlayers(handRounds[0][1]) : presentCount;
+  const initial = handRounds[0] ? countPlayers(handRounds[0].round) : presentCount;
   const currentCounts: PlayerCounts = { initial, current: presentCount };
   const bagCounts = new Map<string, number>();
 
-  const hands = handRounds.map(([index, round]): Hand => {
+  const hands = handRounds.map(({ index, round }): Hand => {
     const size = getHandSize(rules, index, { initial, current: countPlayers(round) });
     const scores = new Map<string, HandScore>();
     for (const { key } of match.participants) {

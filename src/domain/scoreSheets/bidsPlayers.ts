@@ -1,5 +1,6 @@
 import { getDealerPosition } from '../match/progress';
 import type { Match, Participant } from '../records/match';
+import { rotateItems } from '../rotateItems';
 import { countMembers, getMemberKey, listEnteredMemberKeys, type Hand } from './bidsHands';
 
 export interface HandPlayer {
@@ -40,5 +41,5 @@ export function listHandPlayers(match: Match, hand: Hand): HandPlayer[] {
         first.memberIndex - second.memberIndex || first.participant.seat - second.participant.seat,
     );
   const firstIndex = players.findIndex(({ isDealer }) => isDealer) + 1;
-  return [...players.slice(firstIndex), ...players.slice(0, firstIndex)];
+  return rotateItems(players, firstIndex);
 }

@@ -21,7 +21,8 @@ function getRow(game, rowKey) {
 
 describe('computeCategoryTotal', () => {
   test.each([
-    ['adds the bonus at 63, and an extra Yahtzee', 'yahtzee', YAHTZEE_VALUES, 385],
+    ['adds the bonus at 63', 'yahtzee', replaceValue(13, null), 285],
+    ['adds 100 for an extra Yahtzee', 'yahtzee', YAHTZEE_VALUES, 385],
     ['adds no bonus at 62', 'yahtzee', replaceValue(0, 2), 349],
     ['ignores extra Yahtzees without the first', 'yahtzee', replaceValue(11, 0), 235],
     ['adds the bonus before every row is filled', 'yahtzee', [null, null, null, 20, 20, 24], 99],
@@ -36,7 +37,7 @@ describe('computeCategoryTotal', () => {
 describe('the totals of a match', () => {
   const { match } = buildSheetMatch('yahtzee', 2, { columns: [YAHTZEE_VALUES, [1]] });
 
-  test('include the bonus and the extra Yahtzees', () => {
+  test('include the derived points', () => {
     expect(getFinalTotals(matchSchema.parse(match))).toEqual([385, 1]);
   });
 
@@ -76,7 +77,8 @@ describe('two devices', () => {
   });
 
   test('that reach the threshold only together get the bonus once', () => {
-    const [local, remote] = [fillCell(match, 'fives', 0, 15), fillCell(match, 'sixes', 0, 18)];
+    const local = fillCell(match, 'fives', 0, 15);
+    const remote = fillCell(match, 'sixes', 0, 18);
     const merged = mergeRecords(local, remote);
 
     expect(getFinalTotals(mergeRecords(merged, mergeRecords(remote, local)))).toEqual([98, null]);
@@ -90,7 +92,7 @@ describe('two devices', () => {
   });
 });
 
-describe('impossible values', () => {
+describe('invalid values', () => {
   test.each([
     ['yahtzee', 'twos', 7, 'notAllowed'],
     ['yahtzee', 'chance', 0, 'notAllowed'],
@@ -123,7 +125,7 @@ describe('progress', () => {
     expect(categoriesModule.isEndRuleMet(fillCell(match, 'chance', 1, null))).toBe(false);
   });
 
-  test('the empty cells of a player who left do not', () => {
+  test('an empty cell of a player who left does not keep the match open', () => {
     const left = editParticipant(
       fillCell(match, 'chance', 1, null),
       'b',
@@ -140,7 +142,7 @@ describe('progress', () => {
     expect(findNextTurn(joined)).toEqual({ key: joined.participants[2].key, turnIndex: 0 });
   });
 
-  test('the next empty cell is found row by row, and then from the top', () => {
+  test('the next empty cell wraps around from the last row to the first', () => {
     const { match: birds } = buildSheetMatch('wingspan', 2, {
       columns: [
         [null, 1, 1, 1, 1, 1],

@@ -1,4 +1,5 @@
 // A row is a round whose id holds the row's key, so that two devices fill the same one.
+import { negateInteger } from '../integers';
 import { MAX_RECORDED_TOTAL, MAX_ROUND_POINTS } from '../limits';
 import type { GameRules } from '../records/game';
 import type { Match } from '../records/match';
@@ -61,7 +62,7 @@ export function computeRowPoints(
     const value = values[index] ?? null;
     if (value === null) return null;
     const points = isRowUnlocked(settings, row, values) ? value * (row.perItem?.points ?? 1) : 0;
-    return row.operation === 'subtract' ? 0 - points : points;
+    return row.operation === 'subtract' ? negateInteger(points) : points;
   });
 }
 

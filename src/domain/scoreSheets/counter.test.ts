@@ -111,18 +111,32 @@ test('a reopened totals-only result gains no starting score', () => {
   expect(getFinalTotals(applyTaps(match, [['a', 1]]))).toEqual([10, 7]);
 });
 
-test('two devices that tap one counter lose no tap, and add the starting score once', () => {
-  const match = createActiveMatch('catan');
-  const local = applyTaps(match, [
-    ['a', 1],
-    ['a', 2],
-  ]);
-  const remote = applyTaps(match, [
-    ['a', 1],
-    ['a', 1],
-    ['b', 2],
-  ]);
+describe('two devices that tap one counter', () => {
+  function listMergedTotals(gameKey) {
+    const match = createActiveMatch(gameKey);
+    const local = applyTaps(match, [
+      ['a', 1],
+      ['a', 2],
+    ]);
+    const remote = applyTaps(match, [
+      ['a', 1],
+      ['a', 1],
+      ['b', 2],
+    ]);
+    return [mergeRecords(local, remote), mergeRecords(remote, local)].map(getFinalTotals);
+  }
 
-  expect(getFinalTotals(mergeRecords(local, remote))).toEqual([7, 4]);
-  expect(getFinalTotals(mergeRecords(remote, local))).toEqual([7, 4]);
+  test('lose no tap', () => {
+    expect(listMergedTotals('carcassonne')).toEqual([
+      [5, 2],
+      [5, 2],
+    ]);
+  });
+
+  test('add the starting score once', () => {
+    expect(listMergedTotals('catan')).toEqual([
+      [7, 4],
+      [7, 4],
+    ]);
+  });
 });

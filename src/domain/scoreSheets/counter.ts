@@ -1,9 +1,8 @@
 import { getCountedRounds, getPlayedRounds, type Match } from '../records/match';
 import type { Round } from '../records/round';
+import type { CounterSettings } from '../records/scoreSheet';
 import { getPresentParticipants, isGameRuleMet } from './shared';
 import type { ScoreSheetModule } from './types';
-
-type CounterSettings = Extract<Match['ruleSnapshot']['scoreSheet'], { kind: 'counter' }>;
 
 export function getCounterSettings({ ruleSnapshot: { scoreSheet } }: Match): CounterSettings {
   if (scoreSheet.kind !== 'counter')

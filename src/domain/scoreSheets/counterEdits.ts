@@ -1,5 +1,6 @@
 import { appendRound, editRound, upsertRound } from '../match/roundEdits';
 import { validatePoints } from '../match/roundValidation';
+import { START_ROUND } from '../match/startingTotals';
 import type { EditContext } from '../records/base';
 import type { Match } from '../records/match';
 import type { Score } from '../records/round';
@@ -23,8 +24,7 @@ function addStartingScores(match: Match, now: number): Match {
     .filter(({ finalTotal }) => finalTotal === null)
     .map(({ key }) => [key, { points: startingScore }] as const);
   if (startingScore === 0 || scores.length === 0) return match;
-  const row = { id: 'start', kind: 'start' } as const;
-  return upsertRound(match, row, { scores: Object.fromEntries(scores) }, now);
+  return upsertRound(match, START_ROUND, { scores: Object.fromEntries(scores) }, now);
 }
 
 export function addCounterEntry(match: Match, key: string, score: Score, context: Context): Match {
@@ -43,8 +43,11 @@ export function addCounterTap(
   context: Context,
 ): { match: Match; tap: CounterTap } {
   const { now } = context;
-  const isQuick = lastTap?.key === key && Math.abs(now - lastTap.time) <= TAP_JOIN_INTERVAL_MS;
-  const entry = isQuick ? match.rounds.find(({ id }) => id === lastTap.roundId) : undefined;
+  const isWithinInterval =
+    lastTap?.key === key && Math.abs(now - lastTap.time) <= TAP_JOIN_INTERVAL_MS;
+  const entry = isWithinInterval
+    ? match.rounds.find(({ id }) => id === lastTap.roundId)
+    : undefined;
   const joinedPoints = (entry?.scores[key]?.points ?? 0) + points;
   const limits = { ...match.ruleSnapshot, allowNegative: true, roundMin: null };
 

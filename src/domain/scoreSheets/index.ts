@@ -1,5 +1,6 @@
+import { listRanks } from '../ranks';
 import type { Match } from '../records/match';
-import { computeRanks, getLeaderSeats, rankSortKeys } from '../scoring';
+import { computeRanks, getLeaderSeats } from '../scoring';
 import { bidsModule } from './bids';
 import { categoriesModule } from './categories';
 import { counterModule } from './counter';
@@ -38,8 +39,13 @@ export function computeSheetRanks(match: Match, winnerSeats: readonly number[] =
   const ranks = computeRanks(match.ruleSnapshot, totals, winnerSeats);
   const priorities = getScoreSheetModule(match).getRankPriorities?.(match);
   if (!priorities) return ranks;
-  const sortKeys = ranks.map((rank, seat) =>
-    winnerSeats.includes(seat) ? -Infinity : rank - (priorities[seat] ?? 0) * ranks.length,
+  const entries = ranks.map((rank, seat) => ({
+    rank,
+    // The winners share rank 1, whatever their priorities.
+    priority: winnerSeats.includes(seat) ? Number.MAX_SAFE_INTEGER : (priorities[seat] ?? 0),
+  }));
+  return listRanks(
+    entries,
+    (first, second) => second.priority - first.priority || first.rank - second.rank,
   );
-  return rankSortKeys(sortKeys);
 }

@@ -30,30 +30,34 @@ function playPhases(phaseKeysByRound) {
   }, createActiveMatch('phase10'));
 }
 
-const repeat = (keys, count) => Array(count).fill(keys);
+const repeatKeys = (keys, count) => Array(count).fill(keys);
 const isEndRuleMet = (match) => getScoreSheetModule(match).isEndRuleMet(match);
 const finishByRule = (match) => finishMatch(match, {}, Date.now());
 
 describe('phases', () => {
   test('the match ends with the tenth phase', () => {
-    expect(isEndRuleMet(playPhases(repeat('a', 9)))).toBe(false);
-    expect(isEndRuleMet(playPhases(repeat('a', 10)))).toBe(true);
+    expect(isEndRuleMet(playPhases(repeatKeys('a', 9)))).toBe(false);
+    expect(isEndRuleMet(playPhases(repeatKeys('a', 10)))).toBe(true);
   });
 
   test('the first to complete the last phase wins despite a higher total', () => {
-    expect(getWinnerSeats(finishByRule(playPhases([...repeat('ab', 9), 'a'])))).toEqual([0]);
+    expect(getWinnerSeats(finishByRule(playPhases([...repeatKeys('ab', 9), 'a'])))).toEqual([0]);
   });
 
   test('among several who complete it in one round, the lowest total wins', () => {
-    expect(getWinnerSeats(finishByRule(playPhases(repeat('ab', 10))))).toEqual([1]);
+    expect(getWinnerSeats(finishByRule(playPhases(repeatKeys('ab', 10))))).toEqual([1]);
   });
 
   test('completing the last phase a round later does not win', () => {
-    expect(getWinnerSeats(finishByRule(playPhases([...repeat('ab', 9), 'a', 'b'])))).toEqual([0]);
+    expect(getWinnerSeats(finishByRule(playPhases([...repeatKeys('ab', 9), 'a', 'b'])))).toEqual([
+      0,
+    ]);
   });
 
   test('the others rank by phase before total', () => {
-    expect(getMatchRanks(finishByRule(playPhases([...repeat('ab', 9), 'a'])))).toEqual([1, 2, 3]);
+    expect(getMatchRanks(finishByRule(playPhases([...repeatKeys('ab', 9), 'a'])))).toEqual([
+      1, 2, 3,
+    ]);
   });
 });
 

@@ -1,14 +1,12 @@
 import { getPlayedRounds, type Match } from '../records/match';
+import type { RoundsSettings } from '../records/scoreSheet';
 import { getPresentParticipants, isGameRuleMet } from './shared';
 import type { ScoreSheetModule } from './types';
 
-type RoundsSettings = Omit<
-  Extract<Match['ruleSnapshot']['scoreSheet'], { kind: 'rounds' }>,
-  'kind'
->;
-
 /** Empty for a match on another kind of score sheet. */
-export function getRoundsSettings({ ruleSnapshot: { scoreSheet } }: Match): RoundsSettings {
+export function getRoundsSettings({
+  ruleSnapshot: { scoreSheet },
+}: Match): Partial<RoundsSettings> {
   return scoreSheet.kind === 'rounds' ? scoreSheet : {};
 }
 
@@ -26,9 +24,9 @@ function getRankPriorities(match: Match): number[] | null {
   return match.participants.map(({ key }) => {
     const roundIndexes = listPhaseRoundIndexes(match, key);
     const lastPhaseIndex = roundIndexes[phaseCount - 1];
-    return lastPhaseIndex === undefined
-      ? roundIndexes.length
-      : phaseCount + match.rounds.length - lastPhaseIndex;
+    if (lastPhaseIndex === undefined) return roundIndexes.length;
+    const laterRoundCount = match.rounds.length - lastPhaseIndex;
+    return phaseCount + laterRoundCount;
   });
 }
 

@@ -1,3 +1,4 @@
+import { negateInteger } from '../integers';
 import { editRound, hasEntries, upsertRound, type RoundChanges } from '../match/roundEdits';
 import { getPlayedRounds, type Match } from '../records/match';
 import type { Score } from '../records/round';
@@ -40,7 +41,7 @@ export function saveClosingAdjustment(
   now: number,
 ): Match {
   const scores = Object.entries(leftovers).map(
-    ([key, leftover]) => [key, { ...leftover, points: 0 - leftover.value }] as const,
+    ([key, leftover]) => [key, { ...leftover, points: negateInteger(leftover.value) }] as const,
   );
   const row = { id: 'closing', kind: 'closing' } as const;
   return upsertRound(match, row, { scores: Object.fromEntries(scores) }, now);

@@ -17,7 +17,7 @@ function playMatch(gameSource, turns) {
   return playTurns(builder, builder.addMatch({ game, competitors, status: 'active' }), turns);
 }
 
-function describeRace(ending, rules = {}) {
+function createRaceFields(ending, rules = {}) {
   return {
     name: 'Race',
     ...rules,
@@ -28,7 +28,7 @@ function describeRace(ending, rules = {}) {
 const listRows = (match) => getPlayedRounds(match).map((row) => getRoundPoints(match, row));
 
 describe('turn order', () => {
-  test('four turns of three players fill one row and start the next', () => {
+  test('the fourth turn of three players starts the second row', () => {
     expect(listRows(playMatch('scrabble', [12, 8, null, 30]))).toEqual([
       [12, 8, 0],
       [30, null, null],
@@ -77,19 +77,19 @@ describe('endings', () => {
     ['lastTurnEach', 4],
   ])('%s ends after %i turns', (ending, expectedTurnCount) => {
     const hasEnded = (turnCount) =>
-      turnsModule.isEndRuleMet(playMatch(describeRace(ending), turns.slice(0, turnCount)));
+      turnsModule.isEndRuleMet(playMatch(createRaceFields(ending), turns.slice(0, turnCount)));
 
     expect([1, 2, 3, 4, 5].find(hasEnded)).toBe(expectedTurnCount);
   });
 
   test('overtaking during the last turns grants no further ones', () => {
-    const match = playMatch(describeRace('lastTurnEach'), [10, 100, 150, 10]);
+    const match = playMatch(createRaceFields('lastTurnEach'), [10, 100, 150, 10]);
 
     expect(turnsModule.isEndRuleMet(match)).toBe(true);
   });
 
   test('a round limit counts completed rows', () => {
-    const game = describeRace('immediate', { roundLimit: 2 });
+    const game = createRaceFields('immediate', { roundLimit: 2 });
 
     expect(turnsModule.isEndRuleMet(playMatch(game, [1, 2, 3, 4, 5]))).toBe(false);
     expect(turnsModule.isEndRuleMet(playMatch(game, [1, 2, 3, 4, 5, 6]))).toBe(true);

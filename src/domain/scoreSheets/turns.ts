@@ -1,10 +1,11 @@
+import { negateInteger } from '../integers';
 import { getCountedRounds, getPlayedRounds, type Match } from '../records/match';
 import type { Round } from '../records/round';
+import type { TurnsSettings } from '../records/scoreSheet';
 import { getEndLimits } from '../scoring';
+import { sumBy } from '../sumBy';
 import { getPresentParticipants, isGameRuleMet, replaceScores } from './shared';
 import type { ScoreSheetModule } from './types';
-
-type TurnsSettings = Extract<Match['ruleSnapshot']['scoreSheet'], { kind: 'turns' }>;
 
 export interface TurnPosition {
   /** An index into `getPlayedRounds`. Their count is the index of a new row. */
@@ -23,8 +24,8 @@ export function getNextTurn(match: Match): TurnPosition | null {
   const rows = getPlayedRounds(match);
   const participants = getPresentParticipants(match);
   const lastRow = rows.at(-1);
-  const waiting = lastRow && participants.find(({ key }) => !lastRow.scores[key]);
-  if (waiting) return { rowIndex: rows.length - 1, key: waiting.key };
+  const nextParticipant = lastRow && participants.find(({ key }) => !lastRow.scores[key]);
+  if (nextParticipant) return { rowIndex: rows.length - 1, key: nextParticipant.key };
   return participants[0] ? { rowIndex: rows.length, key: participants[0].key } : null;
 }
 
@@ -34,9 +35,11 @@ export function findClosingRound(match: Match): Round | undefined {
 
 /** Each subtracts their leftover points. The only one without any went out, and adds them all. */
 export function computeClosingPoints(leftovers: readonly number[]): number[] {
-  const sum = leftovers.reduce((total, leftover) => total + leftover, 0);
+  const sum = sumBy(leftovers, (leftover) => leftover);
   const hasOneGoneOut = leftovers.filter((leftover) => leftover === 0).length === 1;
-  return leftovers.map((leftover) => (leftover === 0 && hasOneGoneOut ? sum : 0 - leftover));
+  return leftovers.map((leftover) =>
+    leftover === 0 && hasOneGoneOut ? sum : negateInteger(leftover),
+  );
 }
 
 function deriveClosingRound(round: Round): Round {
@@ -60,7 +63,9 @@ function deriveRounds(match: Match): Round[] {
     if (openingMinimum === 0) return round;
     const scores = Object.entries(round.scores).map(([key, { value, ...score }]) => {
       const points = value ?? score.points;
-      if (points >= (round.kind ? 1 : openingMinimum)) openedKeys.add(key);
+      // Any positive starting total counts as having opened.
+      const opensScoring = round.kind ? points > 0 : points >= openingMinimum;
+      if (opensScoring) openedKeys.add(key);
       const isCounted = openedKeys.has(key) || points <= 0;
       return [
         key,
@@ -71,7 +76,7 @@ function deriveRounds(match: Match): Round[] {
   });
 }
 
-/** Returns the turn that first took a participant to the target, while anyone is still there. */
+/** Returns the turn that first took a participant to the target, among those whose total still reaches it. */
 export function findTargetTurn(match: Match): TurnPosition | null {
   const { targetScore } = getEndLimits(match.ruleSnapshot);
   if (targetScore === null) return null;
@@ -129,5 +134,5 @@ export function getOpeningRequirement(match: Match, key: string): number {
 }
 
 export function countTurns(match: Match): number {
-  return getPlayedRounds(match).reduce((sum, { scores }) => sum + Object.keys(scores).length, 0);
+  return sumBy(getPlayedRounds(match), ({ scores }) => Object.keys(scores).length);
 }
