@@ -33,13 +33,13 @@ const ROUND_GENERATORS = {
   scrabble: (random, seats) => seats.map(() => random.getInteger(6, 48)),
   hearts(random, seats) {
     // One queen of 13 points, and 13 hearts of 1.
-    const takerSeats = Array.from({ length: 14 }, () => random.getInteger(0, seats.length - 1));
-    return seats.map((seat) =>
-      takerSeats.reduce(
-        (sum, taker, card) => sum + (taker === seat ? (card === 0 ? 13 : 1) : 0),
-        0,
-      ),
+    const [queenSeat, ...heartSeats] = Array.from({ length: 14 }, () =>
+      random.getInteger(0, seats.length - 1),
     );
+    return seats.map((seat) => {
+      const heartCount = heartSeats.filter((heartSeat) => heartSeat === seat).length;
+      return heartCount + (seat === queenSeat ? 13 : 0);
+    });
   },
 } satisfies Partial<Record<TemplateKey, RoundGenerator>>;
 
@@ -113,8 +113,8 @@ export function addFamilyYear(builder: RecordBuilder): void {
 
   function pickCompetitors(key: SampleGameKey): MatchOptions['competitors'] {
     if (key === 'partnerDominoes') return random.pickItems(teams, 2);
-    const regulars = players.slice(0, random.getInteger(5, players.length));
-    return random.pickItems(regulars, key === 'hearts' ? 4 : random.getInteger(2, 4));
+    const availablePlayers = players.slice(0, random.getInteger(5, players.length));
+    return random.pickItems(availablePlayers, key === 'hearts' ? 4 : random.getInteger(2, 4));
   }
 
   for (let weekIndex = WEEK_COUNT - 1; weekIndex >= 0; weekIndex--) {
@@ -122,9 +122,8 @@ export function addFamilyYear(builder: RecordBuilder): void {
       .subtract(weekIndex * 7 + random.getInteger(1, 3), 'day')
       .hour(18)
       .minute(random.getInteger(0, 40));
-    for (const [index, { key, game }] of random
-      .pickItems(games, random.getInteger(2, 3))
-      .entries()) {
+    const eveningGames = random.pickItems(games, random.getInteger(2, 3));
+    for (const [index, { key, game }] of eveningGames.entries()) {
       const competitors = pickCompetitors(key);
       const rounds = playRounds(random, key, game, competitors.length);
       const isAbandoned = random.getInteger(1, 30) === 1;
@@ -134,6 +133,7 @@ export function addFamilyYear(builder: RecordBuilder): void {
         rounds: isAbandoned ? rounds.slice(0, 2) : rounds,
         status: isAbandoned ? 'abandoned' : 'finished',
         startedAt: evening.add(index * 80, 'minute').valueOf(),
+        // Most indexes are past the end, which gives no note.
         notes: NOTES[random.getInteger(0, 40)],
       });
     }

@@ -25,15 +25,13 @@ export function addLargeHistory(
       .startOf('month')
       .subtract(1 + Math.floor(index / MATCHES_PER_MONTH), 'month');
     const competitors = random.pickItems(players, PARTICIPANT_COUNT);
-    for (const game of random.pickItems(games, 1)) {
-      builder.addMatch({
-        game,
-        competitors,
-        rounds: Array.from({ length: ROUND_COUNT }, () =>
-          competitors.map(() => random.getInteger(0, 60)),
-        ),
-        startedAt: month.add(1, 'day').valueOf() + (index % MATCHES_PER_MONTH) * MATCH_INTERVAL_MS,
-      });
-    }
+    builder.addMatch({
+      game: random.pickItem(games),
+      competitors,
+      rounds: Array.from({ length: ROUND_COUNT }, () =>
+        competitors.map(() => random.getInteger(0, 60)),
+      ),
+      startedAt: month.add(1, 'day').valueOf() + (index % MATCHES_PER_MONTH) * MATCH_INTERVAL_MS,
+    });
   }
 }

@@ -4,6 +4,8 @@ import { v4 as createRandomUuid } from 'uuid';
 export interface SeededRandom {
   /** Both bounds are inclusive. */
   getInteger: (minimum: number, maximum: number) => number;
+  /** Throws if `items` is empty. */
+  pickItem: <T>(items: readonly T[]) => T;
   pickItems: <T>(items: readonly T[], count: number) => T[];
   createId: () => string;
 }
@@ -14,6 +16,11 @@ export function createSeededRandom(seed: number): SeededRandom {
     minimum + Math.floor(getFraction() * (maximum - minimum + 1));
   return {
     getInteger,
+    pickItem(items) {
+      const item = items[getInteger(0, items.length - 1)];
+      if (item === undefined) throw new RangeError('items must not be empty');
+      return item;
+    },
     pickItems(items, count) {
       const remainingItems = [...items];
       return Array.from({ length: count }).flatMap(() =>

@@ -38,7 +38,7 @@ export interface ChampionshipOptions extends Partial<
   Pick<Championship, 'name' | 'format' | 'createdAt'>
 > {
   game: Game;
-  /** 3 to 32, in seed order. */
+  /** In seed order. */
   entrants: readonly (Player | Team)[];
   scoring?: Partial<Championship['scoring']>;
 }

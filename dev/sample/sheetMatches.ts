@@ -2,7 +2,7 @@
 import { createMatch, type MatchSetup } from '../../src/domain/match/create';
 import { finishMatch } from '../../src/domain/match/edits';
 import type { Game } from '../../src/domain/records/game';
-import { getPlayedRounds, type Match } from '../../src/domain/records/match';
+import type { Match } from '../../src/domain/records/match';
 import { getScoreSheetModule } from '../../src/domain/scoreSheets';
 import { saveHandInputs } from '../../src/domain/scoreSheets/bidsEdits';
 import { getHandHistory } from '../../src/domain/scoreSheets/bidsHands';
@@ -10,7 +10,7 @@ import { listHandPlayers } from '../../src/domain/scoreSheets/bidsPlayers';
 import { findNextEmptyCell, saveCategoryInput } from '../../src/domain/scoreSheets/categoriesEdits';
 import { getCounterSettings } from '../../src/domain/scoreSheets/counter';
 import { addCounterEntry } from '../../src/domain/scoreSheets/counterEdits';
-import { saveTurns } from '../../src/domain/scoreSheets/turnEdits';
+import { saveTurn } from '../../src/domain/scoreSheets/turnEdits';
 import { getNextTurn } from '../../src/domain/scoreSheets/turns';
 import type { SeededRandom } from './random';
 import type { RecordBuilder } from './recordBuilder';
@@ -21,10 +21,6 @@ const BID_ERRORS = [0, 0, 0, 0, -1, -1, 1];
 
 type EntryGenerator = (match: Match, random: SeededRandom, now: number) => Match;
 
-function pickNumber(random: SeededRandom, values: readonly number[]): number {
-  return random.pickItems(values, 1)[0] ?? 0;
-}
-
 const playHand: EntryGenerator = (match, random, now) => {
   const hand = getHandHistory(match).currentHand;
   const players = listHandPlayers(match, hand);
@@ -33,7 +29,7 @@ const playHand: EntryGenerator = (match, random, now) => {
   );
   const entries = players.map(({ memberKey }, index) => {
     const tricks = takerIndexes.filter((takerIndex) => takerIndex === index).length;
-    const bid = Math.min(hand.size, Math.max(0, tricks + pickNumber(random, BID_ERRORS)));
+    const bid = Math.min(hand.size, Math.max(0, tricks + random.pickItem(BID_ERRORS)));
     return { memberKey, bid, tricks };
   });
   const bids = Object.fromEntries(entries.map(({ memberKey, bid }) => [memberKey, { bid }]));
@@ -61,21 +57,16 @@ const playTurn: EntryGenerator = (match, random, now) => {
     random.getInteger(1, 4) === 1
       ? { points: 0, isPass: true }
       : { points: 50 * random.getInteger(10, 34) };
-  return saveTurns(
-    match,
-    getPlayedRounds(match)[turn.rowIndex]?.id ?? null,
-    { [turn.key]: score },
-    now,
-  );
+  return saveTurn(match, turn, score, now);
 };
 
 const tapCounter: EntryGenerator = (match, random, now) => {
-  const key = random.pickItems(match.participants, 1)[0]?.key ?? '';
-  const points = pickNumber(random, getCounterSettings(match).steps.slice(0, 2));
+  const key = random.pickItem(match.participants).key;
+  const points = random.pickItem(getCounterSettings(match).steps.slice(0, 2));
   return addCounterEntry(match, key, { points }, { now, createId: random.createId });
 };
 
-const SHEET_PLAYS = {
+const ENTRY_GENERATORS = {
   bids: { addEntry: playHand, entryDurationMs: 240_000 },
   categories: { addEntry: fillCell, entryDurationMs: 50_000 },
   turns: { addEntry: playTurn, entryDurationMs: 45_000 },
@@ -91,7 +82,7 @@ interface SheetMatchOptions extends Pick<MatchSetup, 'competitors'> {
 export function addSheetMatch(builder: RecordBuilder, { game, ...setup }: SheetMatchOptions): void {
   const { kind } = game.scoreSheet;
   if (kind === 'rounds') throw new Error('Use RecordBuilder.addMatch for scoreSheet.kind "rounds"');
-  const { addEntry, entryDurationMs } = SHEET_PLAYS[kind];
+  const { addEntry, entryDurationMs } = ENTRY_GENERATORS[kind];
   let now = setup.startedAt;
   let match = createMatch({ ...setup, gameId: game.id, rules: game }, { ...builder.context, now });
   for (let entryCount = 0; !getScoreSheetModule(match).isEndRuleMet(match); entryCount++) {

@@ -19,7 +19,7 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 }
 
 /** Returns the smallest of 1, 2, 5, 10, 20, 50… that is at least `minimumStep`. */
-export function getRoundStep(minimumStep: number): number {
+export function getTickStep(minimumStep: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, minimumStep)));
   return magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= minimumStep) ?? 10);
 }
@@ -40,7 +40,7 @@ export function createTickValues(
   const countIntervals = (step: number): number =>
     Math.ceil(maximum / step) - Math.floor(minimum / step);
   let step = 1;
-  while (countIntervals(step) > Math.max(2, maxIntervalCount)) step = getRoundStep(step + 1);
+  while (countIntervals(step) > Math.max(2, maxIntervalCount)) step = getTickStep(step + 1);
   return Array.from(
     { length: countIntervals(step) + 1 },
     (_, index) => (Math.floor(minimum / step) + index) * step,
@@ -87,11 +87,11 @@ export function spreadPositions(
     .map((position, index) => ({ position, index }))
     .sort((first, second) => first.position - second.position);
   const spreadValues = [...positions];
-  let previous = -Infinity;
+  let previousPosition = -Infinity;
   entries.forEach(({ position, index }, order) => {
     const limit = maximum - (entries.length - 1 - order) * spacing;
-    previous = Math.min(Math.max(position, previous + spacing), limit);
-    spreadValues[index] = previous;
+    previousPosition = Math.min(Math.max(position, previousPosition + spacing), limit);
+    spreadValues[index] = previousPosition;
   });
   return spreadValues;
 }

@@ -1,11 +1,7 @@
 import fc from 'fast-check';
-import { buildSheetMatch } from '../../../tests/support/sheetMatches';
-import { createStatisticsHistory } from '../../../tests/support/statisticsHistory';
-import { saveClosingAdjustment, saveTurns } from '../scoreSheets/turnEdits';
 import { createTickValues, estimateTextWidth, spreadPositions } from './axis';
 import { layOutBarChart } from './barChart';
 import { averagePoints, downsamplePoints, findNearestPoint, layOutLineChart } from './lineChart';
-import { computeRunningTotals } from './runningTotals';
 
 const RUN_OPTIONS = { seed: 5, numRuns: 200 };
 const sizeArbitrary = fc.record({
@@ -58,7 +54,7 @@ describe('line chart', () => {
     expect(series[0][0].x).toBe((plot.left + plot.right) / 2);
   });
 
-  test('draws equal values level with their axis value', () => {
+  test('draws equal values at the position of their tick', () => {
     const { series, valueTicks } = layOutValues([100, 100]);
     const { position } = valueTicks.find(({ label }) => label === '100');
     expect(series[0].map(({ y }) => y)).toEqual([position, position]);
@@ -79,10 +75,16 @@ describe('line chart', () => {
     fc.assert(property, RUN_OPTIONS);
   });
 
-  test('keeps the labels of both axes apart', () => {
+  test('keeps the labels of the index axis apart', () => {
     const property = fc.property(valuesArbitrary, sizeArbitrary, (values, size) => {
-      const { indexTicks, valueTicks } = layOutValues(values, size);
-      expectLabelsApart(indexTicks, size);
+      expectLabelsApart(layOutValues(values, size).indexTicks, size);
+    });
+    fc.assert(property, RUN_OPTIONS);
+  });
+
+  test('keeps the labels of the value axis apart', () => {
+    const property = fc.property(valuesArbitrary, sizeArbitrary, (values, size) => {
+      const { valueTicks } = layOutValues(values, size);
       expect(valueTicks[0].position - valueTicks[1].position).toBeGreaterThan(size.fontSize);
     });
     fc.assert(property, RUN_OPTIONS);
@@ -115,9 +117,12 @@ describe('line chart', () => {
       expect(downsamplePoints(points).length).toBeLessThan(320);
     });
 
-    test('keeps both ends and every spike', () => {
+    test.each([
+      ['both ends', [0, 4999]],
+      ['every spike', [1234, 4321]],
+    ])('keeps %s', (_title, expectedIndexes) => {
       expect(downsamplePoints(points).map(({ index }) => index)).toEqual(
-        expect.arrayContaining([0, 1234, 4321, 4999]),
+        expect.arrayContaining(expectedIndexes),
       );
     });
 
@@ -146,50 +151,6 @@ describe('bar chart', () => {
   });
 });
 
-test('close positions are spread apart, in order and within the maximum', () => {
+test('close positions are spread apart without passing the maximum', () => {
   expect(spreadPositions([100, 10, 98, 12], 20, 100)).toEqual([100, 10, 80, 30]);
-});
-
-function listRunningTotals(match) {
-  return computeRunningTotals(match).map((series) => series.map(({ value }) => value));
-}
-
-test('running totals start at 0 and skip a deleted round', () => {
-  const { ana, ben, addResult } = createStatisticsHistory();
-  const match = addResult([ana, ben], [], {
-    rounds: [
-      [10, -5],
-      [99, 99],
-      [20, null],
-    ],
-  });
-  match.rounds[1].deleted = true;
-  expect(listRunningTotals(match)).toEqual([
-    [0, 10, 30],
-    [0, -5, -5],
-  ]);
-});
-
-test('running totals have no point for a hand with bids alone', () => {
-  const { match } = buildSheetMatch('wizard', 2, { hands: ['1/1 | 0/0', '2 | 1'] });
-
-  expect(listRunningTotals(match)).toEqual([
-    [0, 30],
-    [0, 20],
-  ]);
-});
-
-test('running totals end with the closing adjustment', () => {
-  const { match } = buildSheetMatch('scrabble', 2);
-  const played = saveTurns(match, null, { a: { points: 30 }, b: { points: 25 } }, match.updatedAt);
-  const closed = saveClosingAdjustment(
-    played,
-    { a: { value: 4 }, b: { value: 0 } },
-    match.updatedAt,
-  );
-
-  expect(listRunningTotals(closed)).toEqual([
-    [0, 30, 26],
-    [0, 25, 29],
-  ]);
 });

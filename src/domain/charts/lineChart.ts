@@ -1,10 +1,11 @@
 import { groupByKey } from '../groupByKey';
+import { sumBy } from '../sumBy';
 import {
   createScale,
   createTickValues,
   estimateTextWidth,
   fitHorizontalTicks,
-  getRoundStep,
+  getTickStep,
   LABEL_GAP,
   type Bounds,
   type Tick,
@@ -15,8 +16,8 @@ const MAX_VALUE_INTERVAL_COUNT = 6;
 const EDGE_PADDING = 10;
 /** The last label needs extra room, because it is moved left to stay inside the chart. */
 const LAST_TICK_CLEARANCE = 1.25;
-const BUCKET_WIDTH = 2;
-const AVERAGE_BUCKET_WIDTH = 16;
+const DOWNSAMPLING_COLUMN_WIDTH = 2;
+const AVERAGING_COLUMN_WIDTH = 16;
 
 export interface DataPoint {
   /** Indexes are evenly spaced along the horizontal axis, from 0. */
@@ -77,7 +78,7 @@ function listTickIndexes(
   const getLabelSpan = (index: number): number =>
     (lastIndex * (estimateTextWidth(formatIndex(index), fontSize) + 2 * LABEL_GAP)) /
     Math.max(1, plotWidth);
-  const step = getRoundStep(Math.max(getLabelSpan(0), getLabelSpan(lastIndex)));
+  const step = getTickStep(Math.max(getLabelSpan(0), getLabelSpan(lastIndex)));
   const maxInnerIndex = lastIndex - LAST_TICK_CLEARANCE * getLabelSpan(lastIndex);
   const indexes = [0];
   for (let index = step; index <= maxInnerIndex; index += step) indexes.push(index);
@@ -121,14 +122,14 @@ export function layOutLineChart(options: LineChartOptions): LineChartLayout {
   };
 }
 
-/** Groups `points` into columns of `bucketWidth`, from left to right. No group is empty. */
-function groupByColumn(points: readonly PlottedPoint[], bucketWidth: number): PlottedPoint[][] {
-  return [...groupByKey(points, ({ x }) => Math.floor(x / bucketWidth)).values()];
+/** Groups `points` into columns of `columnWidth`, from left to right. No group is empty. */
+function groupByColumn(points: readonly PlottedPoint[], columnWidth: number): PlottedPoint[][] {
+  return [...groupByKey(points, ({ x }) => Math.floor(x / columnWidth)).values()];
 }
 
 /** Keeps both ends, and the lowest and highest point of each narrow column, so no peak is lost. */
 export function downsamplePoints(points: readonly PlottedPoint[]): PlottedPoint[] {
-  const extremes = groupByColumn(points, BUCKET_WIDTH).flatMap((column) => [
+  const extremes = groupByColumn(points, DOWNSAMPLING_COLUMN_WIDTH).flatMap((column) => [
     column.reduce((lowest, point) => (point.value < lowest.value ? point : lowest)),
     column.reduce((highest, point) => (point.value > highest.value ? point : highest)),
   ]);
@@ -138,9 +139,9 @@ export function downsamplePoints(points: readonly PlottedPoint[]): PlottedPoint[
 
 /** Returns the mean position of each wide column, which shows the trend of a dense line. */
 export function averagePoints(points: readonly PlottedPoint[]): Position[] {
-  return groupByColumn(points, AVERAGE_BUCKET_WIDTH).map((column) => ({
-    x: column.reduce((sum, { x }) => sum + x, 0) / column.length,
-    y: column.reduce((sum, { y }) => sum + y, 0) / column.length,
+  return groupByColumn(points, AVERAGING_COLUMN_WIDTH).map((column) => ({
+    x: sumBy(column, ({ x }) => x) / column.length,
+    y: sumBy(column, ({ y }) => y) / column.length,
   }));
 }
 

@@ -1,5 +1,6 @@
 import type { Match } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
+import { isWinner } from '../statistics/countedMatches';
 
 export interface GameActivity {
   matchCount: number;
@@ -20,11 +21,12 @@ export type GameTallies = Readonly<Record<string, GameTally>>;
 export function tallyGames(countedMatches: readonly Match[]): GameTallies {
   const tallies: Record<string, GameTally> = {};
   for (const match of countedMatches) {
-    const tally = (tallies[match.gameId] ??= { matchCount: 0, individual: {}, teams: {} });
+    const tally = tallies[match.gameId] ?? { matchCount: 0, individual: {}, teams: {} };
+    tallies[match.gameId] = tally;
     const winCounts = tally[match.mode];
     tally.matchCount++;
     for (const participant of match.participants) {
-      if (!match.winnerParticipantIds.includes(participant.id)) continue;
+      if (!isWinner(match, participant)) continue;
       const { playerId, memberIds } = participant;
       if (playerId !== null) winCounts[playerId] = (winCounts[playerId] ?? 0) + 1;
       else for (const id of memberIds) winCounts[id] = (winCounts[id] ?? 0) + 1;

@@ -11,7 +11,7 @@ test('an edit holds only the fields that the user changed', () => {
   });
 });
 
-test('an edit that contradicts the current rules brings all its rules', () => {
+test('an edit that contradicts the current rules includes all its rules', () => {
   const current = { ...DOMINOES, lossThreshold: 80 };
 
   expect(getGameChanges(DOMINOES, { ...DOMINOES, targetScore: 50 }, current)).toMatchObject({

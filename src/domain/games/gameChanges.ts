@@ -8,7 +8,9 @@ type FieldName = keyof GameFields;
 const FIELD_NAMES = gameFieldsSchema.keyof().options;
 const RULE_NAMES: FieldName[] = [
   ...gameRulesSchema.keyof().options,
-  ...(['teamsAllowed', 'defaultMode', 'playerCount'] as const),
+  'teamsAllowed',
+  'defaultMode',
+  'playerCount',
 ];
 
 /** An absent field is `undefined` in the result, so that an edit removes it. */

@@ -88,7 +88,7 @@ test.each([
   expect(listErrors(changes)).toEqual([]);
 });
 
-test('reports the name and the rules at once', () => {
+test('reports several invalid fields at once', () => {
   expect(listErrors({ name: '', targetScore: '' })).toHaveLength(2);
 });
 
@@ -96,7 +96,7 @@ test('rejects a name that differs from a taken one only in case and spaces', () 
   expect(listErrors({ name: ' gin  RUMMY' }, [{ name: 'Gin Rummy' }])).toEqual(['name: nameTaken']);
 });
 
-test('says that the game with the same name is archived', () => {
+test('rejects the name of an archived game as nameArchived', () => {
   expect(listErrors({ name: 'Uno' }, [{ name: 'Uno', archived: true }])).toEqual([
     'name: nameArchived',
   ]);
@@ -115,7 +115,7 @@ test('drops the fields that the winning rule does not use, even invalid ones', (
   });
 });
 
-test.each(['categories', 'bids'])('a target does not cut the %s sheet short', (kind) => {
+test.each(['categories', 'bids'])('a target does not end the %s sheet early', (kind) => {
   expect(parseForm({ sheet: { kind } })).toMatchObject({
     winRule: 'highest_open_ended',
     targetScore: null,

@@ -98,7 +98,7 @@ export function takesPoints({ kind }: SheetForm): boolean {
   return kind !== 'bids' && kind !== 'categories';
 }
 
-/** The rule that is saved. A sequence of hands can still be cut short by a round limit. */
+/** The rule that is saved. A sequence of hands can still be ended early by a round limit. */
 function getWinRule({ winRule, isOpenEnded, sheet, roundLimit }: GameForm): WinRule {
   const isLowest = isLowestWins({ winRule });
   const openEndedRule = isLowest ? 'lowest_open_ended' : 'highest_open_ended';
@@ -112,9 +112,10 @@ function parseSignedInteger(text: string, maxMagnitude: number): number | null {
 }
 
 function parsePlayerCount(form: GameForm): GameFields['playerCount'] {
-  const [minimum = null, maximum = null] = [form.minPlayerCount, form.maxPlayerCount].map((text) =>
-    parseOptionalInteger(text, MIN_PARTICIPANT_COUNT, MAX_PARTICIPANT_COUNT),
-  );
+  const parseCount = (text: string): number | null =>
+    parseOptionalInteger(text, MIN_PARTICIPANT_COUNT, MAX_PARTICIPANT_COUNT);
+  const minimum = parseCount(form.minPlayerCount);
+  const maximum = parseCount(form.maxPlayerCount);
   if (minimum === null && maximum === null) return undefined;
   return { minimum: minimum ?? MIN_PARTICIPANT_COUNT, maximum: maximum ?? MAX_PARTICIPANT_COUNT };
 }
@@ -164,7 +165,8 @@ function findNameError(name: string, takenNames: readonly TakenName[]): string |
   const duplicate = takenNames.find(
     (other) => getDuplicateKey(other.name) === getDuplicateKey(name),
   );
-  return duplicate && (duplicate.archived ? 'nameArchived' : 'nameTaken');
+  if (!duplicate) return undefined;
+  return duplicate.archived ? 'nameArchived' : 'nameTaken';
 }
 
 /** Returns the error of each invalid field by its path, as a key under `games.validation`. */

@@ -1,6 +1,5 @@
-import { groupByKey } from '../groupByKey';
 import { findCanonicalId } from '../mergeChain';
-import { getDuplicateKey } from '../names';
+import { findDuplicateNames } from '../names';
 import type { Game } from '../records/game';
 
 /** The id of each merged game, mapped to the id of the game that it counts for. */
@@ -35,9 +34,7 @@ export function resolveGameIds<T extends { gameId: string }>(
 /** Returns the first two games whose names collide, as they can after a sync. */
 export function findDuplicateGames(
   games: readonly Game[],
-  getName: (game: Game) => string = ({ name }) => name,
+  getName?: (game: Game) => string,
 ): [Game, Game] | null {
-  const groups = groupByKey(games, (game) => getDuplicateKey(getName(game))).values();
-  for (const [first, second] of groups) if (first && second) return [first, second];
-  return null;
+  return findDuplicateNames(games, getName);
 }

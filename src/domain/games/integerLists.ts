@@ -13,11 +13,14 @@ export function parseInteger(text: string): number | undefined {
   return parseOptionalInteger(text, -Infinity, Infinity) ?? undefined;
 }
 
-function parseItem(text: string): number[] {
+function parseListItem(text: string): number[] {
+  if (text === '') return [];
   // The rest of a mistyped thousand, as in "1, 000".
   if (/^0\d/.test(text)) return [NaN];
-  const [, first, last] = /^(\d+)[-–](\d+)$/.exec(text)?.map(Number) ?? [];
-  if (first === undefined || last === undefined) return [parseInteger(text) ?? []].flat();
+  const range = /^(\d+)[-–](\d+)$/.exec(text);
+  if (!range) return [parseInteger(text) ?? NaN];
+  const first = Number(range[1]);
+  const last = Number(range[2]);
   return first <= last && last - first < MAX_RANGE_LENGTH ? listIntegers(first, last) : [NaN];
 }
 
@@ -29,7 +32,7 @@ export function parseIntegerList(text: string): number[] {
   const items = text
     .split(/,?[\s;]+|,$/)
     .flatMap((word) => (Number.isNaN(parseInteger(word)) ? word.split(',') : [word]));
-  return [...new Set(items.flatMap(parseItem))];
+  return [...new Set(items.flatMap(parseListItem))];
 }
 
 /** The inverse of `parseIntegerList`. */

@@ -3,10 +3,10 @@
 import { cleanName } from '../names';
 import { omitUndefined } from '../omitUndefined';
 import type { Label } from '../records/label';
-import { scoreSheetSchema, type BidsSettings } from '../records/scoreSheet';
+import { scoreSheetSchema, type BidsSettings, type TurnsSettings } from '../records/scoreSheet';
 import type { CategoryRow } from '../scoreSheets/categoriesRows';
 import { formatIntegerList, parseInteger, parseIntegerList } from './integerLists';
-import type { ScoreSheet, SheetOfKind } from './templateSheets';
+import type { ScoreSheet } from './templateSheets';
 
 /** `text` is `null` while the label is the message that `key` names. */
 export interface LabelForm {
@@ -29,7 +29,7 @@ export interface SheetForm {
   storedRoundLabels: Label[];
   phaseCount: string;
   moonPoints: string;
-  ending: SheetOfKind<'turns'>['ending'];
+  ending: TurnsSettings['ending'];
   openingMinimum: string;
   hasClosingAdjustment: boolean;
   steps: string;
@@ -109,12 +109,9 @@ export function parseLabel({ key, text }: LabelForm): Label {
 }
 
 function parseRoundLabels({ roundLabels, storedRoundLabels }: SheetForm): Label[] | undefined {
+  const texts = roundLabels?.split(',').map(cleanName).filter(Boolean);
   const labels =
-    roundLabels
-      ?.split(',')
-      .map(cleanName)
-      .filter(Boolean)
-      .map((text, index) => ({ key: `round${index + 1}`, text })) ?? storedRoundLabels;
+    texts?.map((text, index) => ({ key: `round${index + 1}`, text })) ?? storedRoundLabels;
   return labels.length > 0 ? labels : undefined;
 }
 
@@ -122,12 +119,13 @@ function parseRow(row: RowForm, rows: readonly RowForm[]): CategoryRow {
   const values = parseIntegerList(row.values);
   const points = parseInteger(row.perItem.points);
   const requiredRowKey = rows.find(({ key }) => key === row.perItem.requiredRowKey)?.key;
+  const allowsNegative = row.allowsNegative || values.some((value) => value < 0);
   return omitUndefined({
     ...parseLabel(row),
     operation: row.operation,
     values: values.length > 0 ? values : undefined,
-    allowsNegative: row.allowsNegative || values.some((value) => value < 0) || undefined,
-    isOptional: row.isOptional || undefined,
+    allowsNegative: allowsNegative ? true : undefined,
+    isOptional: row.isOptional ? true : undefined,
     perItem: points === undefined ? undefined : omitUndefined({ points, requiredRowKey }),
   });
 }

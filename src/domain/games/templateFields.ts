@@ -7,16 +7,16 @@ import {
   YAHTZEE_SHEET,
 } from './templateSheets';
 
-const SIGNED = { allowNegative: true };
+const ALLOWS_NEGATIVE = { allowNegative: true };
 const TEAMS = { teamsAllowed: true };
 const PAIRS = { teamsAllowed: true, defaultMode: 'teams' } as const;
-const LOWEST = { winRule: 'lowest_at_end' } as const;
+const LOWEST_AT_END = { winRule: 'lowest_at_end' } as const;
 /** Ended by the user, or by the sheet: its last hand or its last empty cell. */
-const HIGHEST = { winRule: 'highest_open_ended' } as const;
+const OPEN_ENDED = { winRule: 'highest_open_ended' } as const;
 const BOARD = { kind: 'board' } as const;
 const DOMINOES = { kind: 'dominoes' } as const;
 
-function suggestPlayers(minimum: number, maximum: number): Pick<GameFields, 'playerCount'> {
+function suggestPlayerCount(minimum: number, maximum: number): Pick<GameFields, 'playerCount'> {
   return { playerCount: { minimum, maximum } };
 }
 
@@ -24,31 +24,31 @@ function suggestPlayers(minimum: number, maximum: number): Pick<GameFields, 'pla
 // `name` is what a copy stores; the displayed name is a message under `templates.names`.
 // prettier-ignore
 export const TEMPLATE_FIELDS = {
-  card: { name: 'Card game', targetScore: 100, ...SIGNED, ...TEAMS },
-  board: { name: 'Board game', targetScore: 100, ...BOARD, ...SIGNED, ...TEAMS },
+  card: { name: 'Card game', targetScore: 100, ...ALLOWS_NEGATIVE, ...TEAMS },
+  board: { name: 'Board game', targetScore: 100, ...BOARD, ...ALLOWS_NEGATIVE, ...TEAMS },
   dominoes: { name: 'Dominoes', targetScore: 100, ...DOMINOES, ...TEAMS },
 
   hearts: {
-    name: 'Hearts', targetScore: 100, ...LOWEST, ...SIGNED, ...suggestPlayers(3, 6),
+    name: 'Hearts', targetScore: 100, ...LOWEST_AT_END, ...ALLOWS_NEGATIVE, ...suggestPlayerCount(3, 6),
     scoreSheet: { kind: 'rounds', moonPoints: 26 },
   },
   spades: {
     name: 'Spades', targetScore: 500, lossThreshold: -200, requiresSingleWinner: true,
-    ...SIGNED, ...PAIRS,
+    ...ALLOWS_NEGATIVE, ...PAIRS,
     scoreSheet: {
       kind: 'bids',
       formula: { kind: 'contract', nilValue: 100, bagPenalty: 100 },
       hands: { sequence: 'fixed', maxHandSize: 13 },
     },
   },
-  yahtzee: { name: 'Yahtzee', kind: 'custom', ...HIGHEST, scoreSheet: YAHTZEE_SHEET },
+  yahtzee: { name: 'Yahtzee', kind: 'custom', ...OPEN_ENDED, scoreSheet: YAHTZEE_SHEET },
   scrabble: {
-    name: 'Scrabble', ...BOARD, ...HIGHEST, ...SIGNED, ...TEAMS, ...suggestPlayers(2, 4),
+    name: 'Scrabble', ...BOARD, ...OPEN_ENDED, ...ALLOWS_NEGATIVE, ...TEAMS, ...suggestPlayerCount(2, 4),
     scoreSheet: { kind: 'turns', ending: 'immediate', hasClosingAdjustment: true },
     tieBreakHint: { key: 'scoreBeforeTiles' },
   },
   wizard: {
-    name: 'Wizard', ...HIGHEST, ...SIGNED, ...suggestPlayers(3, 6),
+    name: 'Wizard', ...OPEN_ENDED, ...ALLOWS_NEGATIVE, ...suggestPlayerCount(3, 6),
     scoreSheet: {
       kind: 'bids',
       formula: { kind: 'exactOrPenalty' },
@@ -56,7 +56,7 @@ export const TEMPLATE_FIELDS = {
     },
   },
   wingspan: {
-    name: 'Wingspan', ...BOARD, ...HIGHEST, ...suggestPlayers(2, 5),
+    name: 'Wingspan', ...BOARD, ...OPEN_ENDED, ...suggestPlayerCount(2, 5),
     scoreSheet: createCategorySheet('birds', 'bonusCards', 'roundGoals', 'eggs', 'cachedFood', 'tuckedCards'),
     tieBreakHint: { key: 'mostUnusedFood' },
   },
@@ -64,16 +64,16 @@ export const TEMPLATE_FIELDS = {
   partnerDominoes: { name: 'Partner dominoes', targetScore: 200, ...DOMINOES, ...PAIRS },
   uno: { name: 'Uno', targetScore: 500, ...TEAMS },
   catan: {
-    name: 'Catan', targetScore: 10, ...BOARD, ...SIGNED, ...suggestPlayers(3, 6),
+    name: 'Catan', targetScore: 10, ...BOARD, ...ALLOWS_NEGATIVE, ...suggestPlayerCount(3, 6),
     scoreSheet: createCounterSheet([1, 2], 2),
   },
-  rummy500: { name: 'Rummy 500', targetScore: 500, ...SIGNED, ...TEAMS },
+  rummy500: { name: 'Rummy 500', targetScore: 500, ...ALLOWS_NEGATIVE, ...TEAMS },
   mexicanTrain: {
-    name: 'Mexican Train', roundLimit: 13, ...DOMINOES, ...LOWEST,
+    name: 'Mexican Train', roundLimit: 13, ...DOMINOES, ...LOWEST_AT_END,
     scoreSheet: createLabelledSheet(listIntegers(0, 12).reverse().map((pipCount) => `double${pipCount}`)),
   },
   skullKing: {
-    name: 'Skull King', winRule: 'highest_after_rounds', roundLimit: 10, ...SIGNED, ...suggestPlayers(2, 8),
+    name: 'Skull King', winRule: 'highest_after_rounds', roundLimit: 10, ...ALLOWS_NEGATIVE, ...suggestPlayerCount(2, 8),
     scoreSheet: {
       kind: 'bids',
       formula: { kind: 'exactWithZeroBid' },
@@ -81,7 +81,7 @@ export const TEMPLATE_FIELDS = {
     },
   },
   ticketToRide: {
-    name: 'Ticket to Ride', ...BOARD, ...HIGHEST, ...SIGNED, ...suggestPlayers(2, 5),
+    name: 'Ticket to Ride', ...BOARD, ...OPEN_ENDED, ...ALLOWS_NEGATIVE, ...suggestPlayerCount(2, 5),
     scoreSheet: createCategorySheet(
       'routes', 'completedTickets', { key: 'failedTickets', operation: 'subtract' },
       { key: 'longestPath', values: [0, 10] },
@@ -89,7 +89,7 @@ export const TEMPLATE_FIELDS = {
     tieBreakHint: { key: 'mostTickets' },
   },
   cribbage: {
-    name: 'Cribbage', targetScore: 121, ...TEAMS, ...suggestPlayers(2, 4),
+    name: 'Cribbage', targetScore: 121, ...TEAMS, ...suggestPlayerCount(2, 4),
     scoreSheet: createCounterSheet([1, 2, 3, 4]),
   },
   farkle: {
@@ -97,16 +97,16 @@ export const TEMPLATE_FIELDS = {
     scoreSheet: { kind: 'turns', ending: 'lastTurnEach', openingMinimum: 500, hasClosingAdjustment: false },
   },
   phase10: {
-    name: 'Phase 10', winRule: 'lowest_open_ended', ...suggestPlayers(2, 6),
+    name: 'Phase 10', winRule: 'lowest_open_ended', ...suggestPlayerCount(2, 6),
     scoreSheet: { kind: 'rounds', phaseCount: 10 },
   },
   carcassonne: {
-    name: 'Carcassonne', ...BOARD, ...HIGHEST, ...suggestPlayers(2, 5),
+    name: 'Carcassonne', ...BOARD, ...OPEN_ENDED, ...suggestPlayerCount(2, 5),
     scoreSheet: createCounterSheet([1, 2, 5, 10]),
   },
   euchre: { name: 'Euchre', targetScore: 10, ...PAIRS, scoreSheet: createCounterSheet([1, 2, 4]) },
   ohHell: {
-    name: 'Oh Hell', ...HIGHEST, ...suggestPlayers(3, 7),
+    name: 'Oh Hell', ...OPEN_ENDED, ...suggestPlayerCount(3, 7),
     scoreSheet: {
       kind: 'bids',
       formula: { kind: 'tricksAndBonus' },
@@ -114,7 +114,7 @@ export const TEMPLATE_FIELDS = {
     },
   },
   sevenWonders: {
-    name: '7 Wonders', ...BOARD, ...HIGHEST, ...SIGNED, ...suggestPlayers(3, 7),
+    name: '7 Wonders', ...BOARD, ...OPEN_ENDED, ...ALLOWS_NEGATIVE, ...suggestPlayerCount(3, 7),
     scoreSheet: createCategorySheet(
       { key: 'military', allowsNegative: true },
       'treasury', 'wonder', 'civilian', 'science', 'commerce', 'guilds',
@@ -122,23 +122,23 @@ export const TEMPLATE_FIELDS = {
     tieBreakHint: { key: 'mostCoins' },
   },
   allFives: {
-    name: 'All Fives', targetScore: 150, ...DOMINOES, ...TEAMS, ...suggestPlayers(2, 4),
+    name: 'All Fives', targetScore: 150, ...DOMINOES, ...TEAMS, ...suggestPlayerCount(2, 4),
     scoreSheet: createCounterSheet([5, 10, 15, 20]),
   },
   ginRummy: { name: 'Gin Rummy', targetScore: 100 },
   fiveCrowns: {
-    name: 'Five Crowns', roundLimit: 11, ...LOWEST, ...suggestPlayers(2, 7),
+    name: 'Five Crowns', roundLimit: 11, ...LOWEST_AT_END, ...suggestPlayerCount(2, 7),
     scoreSheet: createLabelledSheet([...listIntegers(3, 10), 'Jack', 'Queen', 'King'].map((rank) => `wild${rank}`)),
   },
-  canasta: { name: 'Canasta', targetScore: 5_000, ...SIGNED, ...PAIRS },
+  canasta: { name: 'Canasta', targetScore: 5_000, ...ALLOWS_NEGATIVE, ...PAIRS },
   cascadia: {
-    name: 'Cascadia', ...BOARD, ...HIGHEST, ...suggestPlayers(2, 4),
+    name: 'Cascadia', ...BOARD, ...OPEN_ENDED, ...suggestPlayerCount(2, 4),
     scoreSheet: createCategorySheet('bear', 'elk', 'salmon', 'hawk', 'fox', 'habitats', 'majorities', 'natureTokens'),
     tieBreakHint: { key: 'mostNatureTokens' },
   },
-  buraco: { name: 'Buraco', targetScore: 3_000, ...SIGNED, ...PAIRS },
+  buraco: { name: 'Buraco', targetScore: 3_000, ...ALLOWS_NEGATIVE, ...PAIRS },
   terraformingMars: {
-    name: 'Terraforming Mars', ...BOARD, ...HIGHEST, ...SIGNED, ...suggestPlayers(2, 5),
+    name: 'Terraforming Mars', ...BOARD, ...OPEN_ENDED, ...ALLOWS_NEGATIVE, ...suggestPlayerCount(2, 5),
     scoreSheet: createCategorySheet(
       'rating', 'awards', 'milestones', 'greenery', 'cities', { key: 'cards', allowsNegative: true },
     ),
@@ -146,10 +146,10 @@ export const TEMPLATE_FIELDS = {
   },
   belote: { name: 'Belote', targetScore: 1_000, ...PAIRS },
   qwirkle: {
-    name: 'Qwirkle', ...BOARD, ...HIGHEST, ...suggestPlayers(2, 4),
+    name: 'Qwirkle', ...BOARD, ...OPEN_ENDED, ...suggestPlayerCount(2, 4),
     scoreSheet: { kind: 'turns', ending: 'immediate', hasClosingAdjustment: false },
   },
-  skyjo: { name: 'Skyjo', targetScore: 100, ...LOWEST, ...SIGNED },
+  skyjo: { name: 'Skyjo', targetScore: 100, ...LOWEST_AT_END, ...ALLOWS_NEGATIVE },
   flip7: { name: 'Flip 7', targetScore: 200, requiresSingleWinner: true },
-  golf: { name: 'Golf', roundLimit: 9, ...LOWEST, ...SIGNED },
+  golf: { name: 'Golf', roundLimit: 9, ...LOWEST_AT_END, ...ALLOWS_NEGATIVE },
 } satisfies Record<string, Partial<GameFields> & { name: string }>;

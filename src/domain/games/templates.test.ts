@@ -1,4 +1,5 @@
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { hasOwnSheet } from '../match/plainSheet';
 import { getWinnerSeats } from '../match/results';
 import { validatePoints } from '../match/roundValidation';
 import { mergeRecords } from '../merge';
@@ -17,6 +18,7 @@ const MATCHES = {
   dominoes: { rounds: [[99, 0], [1, 0]], winnerSeat: 0 },
   partnerDominoes: { rounds: [[0, 199], [0, 1]], winnerSeat: 1 },
   mexicanTrain: { rounds: repeatRound(13, [20, 3]), winnerSeat: 1 },
+  spades: { rounds: [[120, -110], [60, -100]], winnerSeat: 0 },
   hearts: { rounds: [[13, 99], [25, 1]], winnerSeat: 0 },
   rummy500: { rounds: [[-20, 499], [80, 1]], winnerSeat: 1 },
   ginRummy: { rounds: [[99, 0], [1, 0]], winnerSeat: 0 },
@@ -49,14 +51,20 @@ describe.each(GAME_TEMPLATES.filter(({ key }) => key in MATCHES))('$name', (temp
     expect(rounds.flat().filter((points) => validatePoints(template, points))).toEqual([]);
   });
 
-  test('ends with the last round, and not before', () => {
+  test('first meets its end rule in the last round', () => {
     expect(isEndRuleMet(template.key, rounds.slice(0, -1))).toBe(false);
     expect(isEndRuleMet(template.key, rounds)).toBe(true);
   });
 
-  test('names the right winner', () => {
+  test('names the winner by its rule', () => {
     expect(getWinnerSeats(playMatch(template.key, rounds))).toEqual([winnerSeat]);
   });
+});
+
+test('MATCHES covers every template that points alone end on the rounds sheet', () => {
+  const keys = GAME_TEMPLATES.filter((template) => !hasOwnSheet(template)).map(({ key }) => key);
+
+  expect(Object.keys(MATCHES)).toEqual(expect.arrayContaining(keys));
 });
 
 test('every template passes the schema of a game', () => {

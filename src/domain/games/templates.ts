@@ -1,5 +1,5 @@
 import { v5 as createNameBasedUuid } from 'uuid';
-import { type EditContext } from '../records/base';
+import type { EditContext } from '../records/base';
 import { createGame, DEFAULT_RULES, type Game, type GameFields } from '../records/game';
 import { editRecord } from '../records/parts';
 import { TEMPLATE_FIELDS } from './templateFields';

@@ -1,5 +1,5 @@
 import { listAllEntrantIds } from '../championship/entrants';
-import { getDuplicateKey } from '../names';
+import { findDuplicateNames } from '../names';
 import type { Championship } from '../records/championship';
 import type { Match } from '../records/match';
 import type { Player } from '../records/player';
@@ -22,14 +22,7 @@ interface MergeContext {
 
 /** Returns the first two records whose names collide. */
 export function findNameCollision<T extends Player | Team>(records: readonly T[]): [T, T] | null {
-  const recordsByKey = new Map<string, T>();
-  for (const record of records) {
-    const key = getDuplicateKey(record.name);
-    const earlierRecord = recordsByKey.get(key);
-    if (earlierRecord) return [earlierRecord, record];
-    recordsByKey.set(key, record);
-  }
-  return null;
+  return findDuplicateNames(records);
 }
 
 /** Returns the reason why two players, or two teams, cannot be the same one. */

@@ -23,10 +23,9 @@ function createNameSchema(
       const duplicate = listCanonicalRecords(recordsById).find(
         (record) => !record.deleted && getDuplicateKey(record.name) === getDuplicateKey(name),
       );
-      if (duplicate)
-        context.addIssue(
-          `roster.validation.${kind}Name${duplicate.archived ? 'Archived' : 'Taken'}`,
-        );
+      if (!duplicate) return;
+      const state = duplicate.archived ? 'Archived' : 'Taken';
+      context.addIssue(`roster.validation.${kind}Name${state}`);
     });
 }
 

@@ -22,16 +22,16 @@ export function chooseInitials(name: string, takenInitials: ReadonlySet<string>)
   return candidates.find((initials) => !takenInitials.has(initials)) ?? candidates[0] ?? '';
 }
 
-/** Returns initials by player id. The older player chooses first, so a new one changes no avatar. */
+/** Returns initials by player id. The older player has priority, so a new one changes no avatar. */
 export function assignInitials(
   players: readonly Pick<Player, 'id' | 'name' | 'icon' | 'createdAt' | 'deleted'>[],
 ): Map<string, string> {
   const takenInitials = new Set<string>();
-  const oldestFirst = [...players].sort(
+  const sortedPlayers = [...players].sort(
     (first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1),
   );
   const initialsById = new Map<string, string>();
-  for (const { id, name, deleted, icon } of oldestFirst) {
+  for (const { id, name, deleted, icon } of sortedPlayers) {
     const initials = chooseInitials(name, takenInitials);
     initialsById.set(id, initials);
     if (!deleted && !icon) takenInitials.add(initials);
@@ -46,7 +46,6 @@ export function previewInitials(
   players: readonly Player[],
 ): string {
   const draft = { id: '', createdAt: Number.MAX_SAFE_INTEGER, deleted: false, ...player, name };
-  return (
-    assignInitials([...players.filter(({ id }) => id !== draft.id), draft]).get(draft.id) ?? ''
-  );
+  const otherPlayers = players.filter(({ id }) => id !== draft.id);
+  return assignInitials([...otherPlayers, draft]).get(draft.id) ?? '';
 }

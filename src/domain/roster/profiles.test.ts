@@ -39,7 +39,7 @@ describe('initials', () => {
     expect(listPlayerInitials(...names)).toEqual(expectedInitials);
   });
 
-  test('of a deleted player are free for another', () => {
+  test('of a deleted player are available to another', () => {
     Object.assign(builder.addPlayer('Ana'), { deleted: true, createdAt: -1 });
 
     expect(listPlayerInitials('Andy')).toEqual(['An']);
@@ -122,4 +122,8 @@ describe('unnamed sides', () => {
   test('have avatars in different colors', () => {
     expect(new Set(getSideProfiles().map(({ members }) => members[0].color)).size).toBe(2);
   });
+});
+
+test('a player without a record takes the missingPlayerName of the roster', () => {
+  expect(getProfile(createRoster([], [], 'Desconocido'), 'unsynced').name).toBe('Desconocido');
 });

@@ -50,10 +50,12 @@ function createSideProfile(id: string, name: string, members: PlayerProfile[]): 
 
 function getTeamProfile(roster: Roster, team: Team, lineupIds: readonly string[]): Profile {
   const members = lineupIds.map((id) => getPlayerProfile(roster, id));
-  const namesOtherPlayers =
+  const isNamedAfterOtherPlayers =
     roster.suggestedNameTeamIds.has(team.id) &&
     getLineupKey(roster, lineupIds) !== getLineupKey(roster, team.memberIds);
-  const name = namesOtherPlayers ? joinMemberNames(members.map(({ name }) => name)) : team.name;
+  const name = isNamedAfterOtherPlayers
+    ? joinMemberNames(members.map(({ name }) => name))
+    : team.name;
   return createSideProfile(team.id, name, members);
 }
 

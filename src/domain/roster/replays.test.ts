@@ -29,7 +29,7 @@ test('offers the latest line-up of a game, in seat order', () => {
   expect(listLineups()).toEqual([[{ id: carla.id }, { id: ana.id }]]);
 });
 
-test('repeats ad hoc pairs and unnamed sides', () => {
+test('repeats sides that have no record', () => {
   const competitors = [{ memberIds: [ana.id, ben.id] }, { memberIds: [], label: { key: 'them' } }];
   addMatch({ competitors });
 

@@ -3,6 +3,7 @@ import { MIN_PARTICIPANT_COUNT } from '../limits';
 import type { Competitor } from '../match/create';
 import { getRematchSeating, listPlayerIds } from '../match/seating';
 import type { Match } from '../records/match';
+import { getPresentParticipants } from '../scoreSheets/shared';
 import type { Roster } from './roster';
 
 const MAX_REPLAY_COUNT = 6;
@@ -21,7 +22,7 @@ interface ReplayContext {
 
 /** `null` unless everyone who finished `match` can play it again. */
 function getLineup(roster: Roster, match: Match): Competitor[] | null {
-  const participants = match.participants.filter(({ leftAt }) => leftAt === undefined);
+  const participants = getPresentParticipants(match);
   const competitors = getRematchSeating(roster, { ...match, participants });
   const isComplete = competitors.length === participants.length;
   return isComplete && competitors.length >= MIN_PARTICIPANT_COUNT ? competitors : null;

@@ -21,10 +21,10 @@ export function findTeamByMembers(roster: Roster, memberIds: readonly string[]):
 export function getNextPairing(sides: readonly (readonly string[])[]): string[][] | null {
   if (sides.length !== 2 || sides.some((memberIds) => memberIds.length !== 2)) return null;
   const playerIds = sides.flat();
-  const [anchorId = '', ...otherIds] = [...playerIds].sort();
-  const anchorSide = sides.find((memberIds) => memberIds.includes(anchorId));
-  const partnerIndex = otherIds.findIndex((id) => anchorSide?.includes(id));
-  const pairIds = [anchorId, otherIds[(partnerIndex + 1) % otherIds.length]];
+  const [lowestId = '', ...otherIds] = [...playerIds].sort();
+  const lowestIdSide = sides.find((memberIds) => memberIds.includes(lowestId));
+  const partnerIndex = otherIds.findIndex((id) => lowestIdSide?.includes(id));
+  const pairIds = [lowestId, otherIds[(partnerIndex + 1) % otherIds.length]];
   return [
     playerIds.filter((id) => pairIds.includes(id)),
     playerIds.filter((id) => !pairIds.includes(id)),

@@ -68,7 +68,8 @@ describe('computeCompetitorSummary', () => {
   });
 
   test('ranks a team among the teams only', () => {
-    const [winner, loser] = [builder.addTeam([ana, ben]), builder.addTeam([carla, diego])];
+    const winner = builder.addTeam([ana, ben]);
+    const loser = builder.addTeam([carla, diego]);
     addWins(ana, ben, 3);
     addWins(winner, loser, 1);
 

@@ -1,6 +1,6 @@
 import type { Match } from '../records/match';
 import type { Roster } from '../roster/roster';
-import { computeHeadToHead, type HeadToHeadRow } from './headToHead';
+import { computeHeadToHead, countMeetings, type HeadToHeadRow } from './headToHead';
 import { scanMatches } from './matchScan';
 import { computeOverview, type CompetitorResult, type Overview } from './overview';
 import { rankByWins, type RankingRow } from './rankings';
@@ -31,7 +31,7 @@ function getGapRatio({ aheadCount, behindCount, meetingCount }: Rival): number {
 
 function findClosestRival(results: readonly CompetitorResult[], roster: Roster): Rival | undefined {
   return computeHeadToHead(results, roster)
-    .map((row) => ({ ...row, meetingCount: row.aheadCount + row.behindCount + row.tieCount }))
+    .map((row) => ({ ...row, meetingCount: countMeetings(row) }))
     .filter(({ meetingCount }) => meetingCount >= MIN_RIVAL_MEETING_COUNT)
     .sort((first, second) => getGapRatio(first) - getGapRatio(second))[0];
 }

@@ -1,6 +1,6 @@
 import { findDuplicateMatches } from '../championship/duplicateMatches';
-import type { TimeRange } from '../periods';
-import { getCompetitorId, type Match, type Participant, isCompetitor } from '../records/match';
+import { isInRange, type TimeRange } from '../periods';
+import { getCompetitorId, isCompetitor, type Match, type Participant } from '../records/match';
 import { createRoster, resolveId, type Roster } from '../roster/roster';
 
 /** A `null` field does not restrict the matches. */
@@ -29,7 +29,7 @@ export function filterCountedMatches(
       !duplicates.has(match) &&
       (gameId === null || match.gameId === gameId) &&
       (championshipId === null || match.championshipId === championshipId) &&
-      (range === null || (match.startedAt >= range.start && match.startedAt < range.end)),
+      isInRange(match.startedAt, range),
   );
 }
 

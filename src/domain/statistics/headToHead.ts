@@ -12,7 +12,7 @@ export interface HeadToHeadRow extends Profile {
   tieCount: number;
 }
 
-function countMeetings({ aheadCount, behindCount, tieCount }: HeadToHeadRow): number {
+export function countMeetings({ aheadCount, behindCount, tieCount }: HeadToHeadRow): number {
   return aheadCount + behindCount + tieCount;
 }
 

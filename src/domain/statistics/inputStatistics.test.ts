@@ -3,7 +3,7 @@ import { addSheetMatch, buildSheetMatch } from '../../../tests/support/sheetMatc
 import { createRoster } from '../roster/roster';
 import { computeInputStatistics } from './inputStatistics';
 
-function computeFor({ records }, { id }) {
+function computeCompetitorInputs({ records }, { id }) {
   return computeInputStatistics(records.matches, createRoster(records.players, records.teams), id);
 }
 
@@ -13,7 +13,7 @@ describe('bids', () => {
       hands: ['1/1 | 0/0', '1/2 | 0/0', '0/1 | 2/2'],
     });
 
-    expect(computeFor(builder, builder.records.players[0])).toMatchObject({
+    expect(computeCompetitorInputs(builder, builder.records.players[0])).toMatchObject({
       bids: { bidCount: 3, madeCount: 1 },
       zeroBids: { bidCount: 1, madeCount: 0 },
     });
@@ -22,31 +22,40 @@ describe('bids', () => {
   test('a bid without tricks is not counted', () => {
     const { builder } = buildSheetMatch('wizard', 2, { hands: ['1/1 | 0/0', '1 | 0'] });
 
-    expect(computeFor(builder, builder.records.players[0]).bids.bidCount).toBe(1);
+    expect(computeCompetitorInputs(builder, builder.records.players[0]).bids.bidCount).toBe(1);
   });
 
-  const { builder: spades } = buildSheetMatch('spades', 'pairs', {
-    hands: ['4/2 3/5 | 3/3 3/3', 'nil/1 4/6 | 3/3 3/3'],
-  });
+  test.each([
+    ['a bid is made together with the contract', '4/2 3/5 | 3/3 3/3', 1],
+    ['a nil is lost although the contract is made', 'nil/1 4/6 | 3/3 3/3', 0],
+  ])('in a pair, %s', (_title, hand, madeCount) => {
+    const { builder } = buildSheetMatch('spades', 'pairs', { hands: [hand] });
 
-  test('a partner makes a bid with the contract, and a nil alone', () => {
-    expect(computeFor(spades, spades.records.players[0]).bids).toEqual({
-      bidCount: 2,
-      madeCount: 1,
+    expect(computeCompetitorInputs(builder, builder.records.players[0]).bids).toEqual({
+      bidCount: 1,
+      madeCount,
     });
   });
 
   test('a team has the bids of both its players', () => {
-    expect(computeFor(spades, spades.records.teams[0]).bids).toEqual({ bidCount: 4, madeCount: 3 });
+    const { builder } = buildSheetMatch('spades', 'pairs', {
+      hands: ['4/2 3/5 | 3/3 3/3', 'nil/1 4/6 | 3/3 3/3'],
+    });
+
+    expect(computeCompetitorInputs(builder, builder.records.teams[0]).bids).toEqual({
+      bidCount: 4,
+      madeCount: 3,
+    });
   });
 });
 
 describe('categories', () => {
   function listAverages(gameKey, ...columns) {
     const builder = new RecordBuilder();
-    const [game, competitors] = [builder.addGame(gameKey), builder.addPlayers('Ana', 'Ben')];
+    const game = builder.addGame(gameKey);
+    const competitors = builder.addPlayers('Ana', 'Ben');
     for (const values of columns) addSheetMatch(builder, { game, competitors, columns: [values] });
-    return computeFor(builder, competitors[0]).categories.map(({ row, average }) => [
+    return computeCompetitorInputs(builder, competitors[0]).categories.map(({ row, average }) => [
       row.key,
       average,
     ]);
@@ -70,7 +79,8 @@ describe('categories', () => {
 describe('turns', () => {
   function computeTurns(gameKey) {
     const builder = new RecordBuilder();
-    const [game, competitors] = [builder.addGame(gameKey), builder.addPlayers('Ana', 'Ben')];
+    const game = builder.addGame(gameKey);
+    const competitors = builder.addPlayers('Ana', 'Ben');
     builder.addMatch({
       game,
       competitors,
@@ -87,7 +97,7 @@ describe('turns', () => {
         [null, 9],
       ],
     });
-    return { match, turns: computeFor(builder, competitors[0]).turns };
+    return { match, turns: computeCompetitorInputs(builder, competitors[0]).turns };
   }
 
   test('the best turn is the highest of the competitor’s own', () => {

@@ -35,8 +35,8 @@ export interface InputStatistics {
 interface Appearance {
   match: Match;
   participant: Participant;
-  /** -1 if the competitor is the participant itself, and not one of its players. */
-  memberIndex: number;
+  /** `null` if the competitor is the participant itself, and not one of its players. */
+  memberIndex: number | null;
 }
 
 function listAppearances(matches: readonly Match[], roster: Roster, id: string): Appearance[] {
@@ -47,7 +47,8 @@ function listAppearances(matches: readonly Match[], roster: Roster, id: string):
       [playerId, teamId, ...memberIds].some(isSelected),
     );
     if (!participant) return [];
-    return { match, participant, memberIndex: participant.memberIds.findIndex(isSelected) };
+    const index = participant.memberIds.findIndex(isSelected);
+    return { match, participant, memberIndex: index === -1 ? null : index };
   });
 }
 
@@ -68,7 +69,7 @@ function tallyBids(appearances: Appearance[]): Pick<InputStatistics, 'bids' | 'z
     for (const round of getPlayedRounds(match)) {
       const entries = memberKeys.map((memberKey) => getBidEntry(round, memberKey));
       const sideEntries = entries.filter((entry) => entry !== undefined);
-      for (const entry of memberIndex === -1 ? entries : [entries[memberIndex]]) {
+      for (const entry of memberIndex === null ? entries : [entries[memberIndex]]) {
         if (!entry) continue;
         const isMade = isBidMade(scoreSheet.formula, entry, sideEntries);
         countBid(bids, isMade);
@@ -93,7 +94,7 @@ function averageCategories(appearances: Appearance[]): CategoryAverage[] {
       const sums = sumsByRowKey.get(row.key) ?? { row, sum: 0, count: 0 };
       sums.sum += scores[index]?.points ?? 0;
       // An optional row that stayed empty scored nothing.
-      if (scores[index] ?? row.isOptional) sums.count++;
+      if (scores[index] !== undefined || row.isOptional) sums.count++;
       sumsByRowKey.set(row.key, sums);
     });
   }
@@ -114,7 +115,7 @@ function summarizeTurns(appearances: Appearance[]): TurnStatistics | null {
       if (points === undefined) continue;
       sum += points;
       turnCount++;
-      // Of equal turns, the oldest holds the record.
+      // Of equal turns, the oldest is the best.
       if (!best || direction * (points - best.points) >= 0) best = { points, match };
     }
   }
@@ -131,7 +132,7 @@ export function computeInputStatistics(
   competitorId: string,
 ): InputStatistics {
   const appearances = listAppearances(countedMatches, roster, competitorId);
-  const ownAppearances = appearances.filter(({ memberIndex }) => memberIndex === -1);
+  const ownAppearances = appearances.filter(({ memberIndex }) => memberIndex === null);
   return {
     ...tallyBids(appearances),
     categories: averageCategories(ownAppearances),

@@ -1,9 +1,9 @@
 import {
   getCompetitorId,
+  isCompetitor,
   type Match,
   type MatchMode,
   type Participant,
-  isCompetitor,
 } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
 import { chooseParticipant, isWinner } from './countedMatches';
@@ -21,8 +21,8 @@ interface WinCounter extends IdentifiedTally {
   mode: MatchMode;
   isSelected: boolean;
   /** These keep a competitor whom a merge left with two seats from counting twice. */
-  lastPlayed: Match | null;
-  lastWon: Match | null;
+  lastPlayedMatch: Match | null;
+  lastWonMatch: Match | null;
 }
 
 /**
@@ -36,7 +36,7 @@ export function scanMatches(
 ): MatchScan {
   // A merged id and its canonical id share one counter.
   const countersById = new Map<string, WinCounter>();
-  function addCounter(id: string, mode: MatchMode): WinCounter {
+  function ensureCounter(id: string, mode: MatchMode): WinCounter {
     const canonicalId = resolveId(roster, id);
     const counter = countersById.get(canonicalId) ?? {
       id: canonicalId,
@@ -44,8 +44,8 @@ export function scanMatches(
       isSelected: canonicalId === competitorId,
       playedCount: 0,
       winCount: 0,
-      lastPlayed: null,
-      lastWon: null,
+      lastPlayedMatch: null,
+      lastWonMatch: null,
     };
     countersById.set(id, counter).set(canonicalId, counter);
     return counter;
@@ -57,15 +57,15 @@ export function scanMatches(
     for (const participant of match.participants) {
       if (!isCompetitor(participant)) continue;
       const id = getCompetitorId(participant);
-      const counter = countersById.get(id) ?? addCounter(id, match.mode);
+      const counter = countersById.get(id) ?? ensureCounter(id, match.mode);
       if (counter.isSelected) selected = chooseParticipant(match, selected, participant);
-      if (counter.lastPlayed !== match) {
+      if (counter.lastPlayedMatch !== match) {
         counter.playedCount++;
-        counter.lastPlayed = match;
+        counter.lastPlayedMatch = match;
       }
-      if (counter.lastWon !== match && isWinner(match, participant)) {
+      if (counter.lastWonMatch !== match && isWinner(match, participant)) {
         counter.winCount++;
-        counter.lastWon = match;
+        counter.lastWonMatch = match;
       }
     }
     if (!selected) continue;

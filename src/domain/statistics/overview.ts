@@ -35,7 +35,10 @@ export function hasScore(result: CompetitorResult): result is ScoredResult {
 }
 
 /** Compares only the results whose match has the given direction. The first of equal ones is kept. */
-function findBest(results: readonly ScoredResult[], isLowestBest: boolean): ScoredResult | null {
+function findBestResult(
+  results: readonly ScoredResult[],
+  isLowestBest: boolean,
+): ScoredResult | null {
   const direction = isLowestBest ? -1 : 1;
   let best: ScoredResult | null = null;
   for (const result of results) {
@@ -64,8 +67,10 @@ function summarizeGames(results: readonly CompetitorResult[]): GameMetrics[] {
   return Array.from(resultsByGameId, ([gameId, gameResults]) => {
     const scores = gameResults.filter(hasScore);
     // A game's win rule can be edited between matches. The latest one decides what "best" means.
-    const latest = scores.at(-1);
-    const best = latest ? findBest(scores, isLowestWins(latest.match.ruleSnapshot)) : null;
+    const latestResult = scores.at(-1);
+    const best = latestResult
+      ? findBestResult(scores, isLowestWins(latestResult.match.ruleSnapshot))
+      : null;
     return { gameId, best, ...summarizeResults(gameResults) };
   }).sort(compareByWins);
 }
@@ -76,8 +81,8 @@ function summarizeGames(results: readonly CompetitorResult[]): GameMetrics[] {
  */
 export function computeOverview(results: CompetitorResult[]): Overview {
   const games = summarizeGames(results);
-  const gameBests = games.flatMap(({ best }) => best ?? []);
-  const best = findBest(gameBests, false) ?? findBest(gameBests, true);
+  const bestResults = games.flatMap(({ best }) => best ?? []);
+  const best = findBestResult(bestResults, false) ?? findBestResult(bestResults, true);
   return { ...summarizeResults(results), best, results, games };
 }
 

@@ -1,12 +1,13 @@
 import { sortByName } from '../names';
-import { type MatchMode, type Match } from '../records/match';
+import { PODIUM_RANK_COUNT, rankRows } from '../ranks';
+import type { Match, MatchMode } from '../records/match';
 import { getProfile, type Profile } from '../roster/profiles';
 import type { Roster } from '../roster/roster';
 import { isWinner } from './countedMatches';
 import type { MatchScan } from './matchScan';
 import { indexPlayers } from './playerIndex';
 import { INITIAL_RATING } from './ratings';
-import { compareByWins, type IdentifiedTally, type WinTally, countResult } from './tallies';
+import { compareByWins, countResult, type IdentifiedTally, type WinTally } from './tallies';
 
 export interface RankingRow extends Profile, WinTally {
   /** Equal rows share a rank: 1, 1, 3. */
@@ -16,17 +17,11 @@ export interface RankingRow extends Profile, WinTally {
 }
 
 /** Rows that `compare` finds equal are listed by name. */
-function assignRanks<Row extends Profile>(
+function rankProfiles<Row extends Profile>(
   rows: readonly Row[],
   compare: (first: Row, second: Row) => number,
 ): (Row & { rank: number })[] {
-  const sortedRows = sortByName(rows).sort(compare);
-  let rank = 0;
-  return sortedRows.map((row, index) => {
-    const previousRow = sortedRows[index - 1];
-    if (!previousRow || compare(previousRow, row) !== 0) rank = index + 1;
-    return { ...row, rank };
-  });
+  return rankRows(sortByName(rows), compare);
 }
 
 export function rankTallies(tallies: Iterable<IdentifiedTally>, roster: Roster): RankingRow[] {
@@ -35,7 +30,7 @@ export function rankTallies(tallies: Iterable<IdentifiedTally>, roster: Roster):
     playedCount,
     winCount,
   }));
-  return assignRanks(rows, compareByWins);
+  return rankProfiles(rows, compareByWins);
 }
 
 /** Ranks the players or the teams of a scan, by wins and then by win rate. */
@@ -64,12 +59,12 @@ export function rankByRating(
   rows: readonly RankingRow[],
   ratings: ReadonlyMap<string, number>,
 ): RankingRow[] {
-  return assignRanks(
+  return rankProfiles(
     rows.map((row) => ({ ...row, rating: Math.round(ratings.get(row.id) ?? INITIAL_RATING) })),
     (first, second) => second.rating - first.rating,
   );
 }
 
 export function isTopThree({ rank }: RankingRow): boolean {
-  return rank <= 3;
+  return rank <= PODIUM_RANK_COUNT;
 }

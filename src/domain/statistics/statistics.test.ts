@@ -6,27 +6,40 @@ import { getWinPercent } from './tallies';
 import { computeTeamPlay } from './teamPlay';
 
 describe('overview', () => {
-  test('36 beats 109 and is the best score where the lowest wins', () => {
+  describe('where the lowest wins', () => {
     const { ana, ben, hearts, addResult, getStatistics } = createStatisticsHistory();
     addResult([ana, ben], [36, 109], { game: hearts });
     addResult([ana, ben], [101, 70], { game: hearts });
-    expect(getStatistics(ana).overview).toMatchObject({
-      best: { total: 36 },
-      results: [{ isWin: true }, { isWin: false }],
+    const { overview } = getStatistics(ana);
+
+    test('the lower total is a win', () => {
+      expect(overview.results).toMatchObject([{ isWin: true }, { isWin: false }]);
+    });
+
+    test('the lowest total is the best score', () => {
+      expect(overview.best.total).toBe(36);
     });
   });
 
-  test('a lost co-operative game adds a match and no win', () => {
+  test('a match that no one won counts as played without a win', () => {
     const { ana, ben, addResult, getStatistics } = createStatisticsHistory();
     addResult([ana, ben], [40, 10], { winnerSeats: [] });
     expect(getStatistics(ana).overview).toMatchObject({ playedCount: 1, winCount: 0 });
   });
 
-  test('a match without scores is played, and stays out of the average', () => {
+  describe('a match without scores', () => {
     const { ana, ben, addResult, getStatistics } = createStatisticsHistory();
     addResult([ana, ben], [], { winnerSeats: [0] });
     addResult([ana, ben], [80, 90]);
-    expect(getStatistics(ana).overview).toMatchObject({ playedCount: 2, averageScore: 80 });
+    const { overview } = getStatistics(ana);
+
+    test('counts as played', () => {
+      expect(overview.playedCount).toBe(2);
+    });
+
+    test('is excluded from the average', () => {
+      expect(overview.averageScore).toBe(80);
+    });
   });
 
   test('the best score follows the latest win rule of an edited game', () => {
@@ -55,9 +68,10 @@ describe('overview', () => {
   });
 });
 
-test('the metrics by year keep the years and the games apart', () => {
+test('the metrics by year have one row per year and game', () => {
   const { ana, ben, hearts, rummy, addResult, getStatistics } = createStatisticsHistory();
-  const [lastEvening, firstMorning] = [new Date(2024, 11, 31, 23), new Date(2025, 0, 1, 1)];
+  const lastEvening = new Date(2024, 11, 31, 23);
+  const firstMorning = new Date(2025, 0, 1, 1);
   addResult([ana, ben], [500, 90], { startedAt: lastEvening.getTime() });
   addResult([ana, ben], [520, 90], { startedAt: firstMorning.getTime() });
   addResult([ana, ben], [104, 90], { startedAt: firstMorning.getTime(), game: hearts });
@@ -150,7 +164,7 @@ describe('in teams', () => {
     expect([ana, ben, carla].map((player) => getTeamPlay(player).winCount)).toEqual([1, 1, 0]);
   });
 
-  test('a team match stays out of the individual metrics', () => {
+  test('a team match is excluded from the individual metrics', () => {
     const { ana, ben, addTeamResult, getStatistics } = createTeamHistory();
     addTeamResult([ana, ben], [500, 90]);
     expect(getStatistics(ana).overview.playedCount).toBe(0);

@@ -1,9 +1,9 @@
-import { type Match, type Participant } from '../records/match';
+import type { Match, Participant } from '../records/match';
 import { resolveId, type Roster } from '../roster/roster';
 import { chooseParticipant, isWinner } from './countedMatches';
 import type { CompetitorResult } from './overview';
 import { rankTallies, type RankingRow } from './rankings';
-import { type IdentifiedTally, type WinTally, countResult } from './tallies';
+import { countResult, type IdentifiedTally, type WinTally } from './tallies';
 
 /** A player's results as a member of teams and ad hoc pairs. */
 export interface TeamPlay extends WinTally {

@@ -3,7 +3,7 @@ import type { Roster } from '../roster/roster';
 import { indexParticipants, isWinner } from './countedMatches';
 
 /**
- * Counts the wins in a row of the single winner of `match`, up to and including it. 0 without such a
+ * Counts the consecutive wins of the single winner of `match`, up to and including it. 0 without such a
  * winner. `countedMatches` must be ordered newest first.
  */
 export function countWinStreak(
@@ -17,11 +17,13 @@ export function countWinStreak(
   const startIndex = countedMatches.findIndex(({ id }) => id === match.id);
   if (!winner || match.winnerParticipantIds.length > 1 || startIndex < 0) return 0;
 
+  const [winnerId] = winner;
   let streak = 0;
   for (const earlierMatch of countedMatches.slice(startIndex)) {
-    const participant = indexParticipants(earlierMatch, roster).get(winner[0]);
-    if (participant && !isWinner(earlierMatch, participant)) break;
-    if (participant) streak++;
+    const participant = indexParticipants(earlierMatch, roster).get(winnerId);
+    if (!participant) continue;
+    if (!isWinner(earlierMatch, participant)) break;
+    streak++;
   }
   return streak;
 }

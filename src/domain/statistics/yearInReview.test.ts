@@ -7,7 +7,8 @@ import { computeYearInReview } from './yearInReview';
 
 const builder = new RecordBuilder();
 const [ana, ben, carla, diego] = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
-const [dominoes, rummy] = [builder.addGame('dominoes'), builder.addGame('rummy500')];
+const dominoes = builder.addGame('dominoes');
+const rummy = builder.addGame('rummy500');
 const sides = [builder.addTeam([ana, carla]), { memberIds: [ben.id, diego.id] }];
 const addMatch = (year, month, game, competitors, totals) =>
   builder.addMatch({
@@ -61,7 +62,7 @@ describe('with team matches included', () => {
     expect(rows).toEqual(['1 Ana', '1 Carla', '3 Ben', '3 Diego']);
   });
 
-  test('members are rated against their opponents, and not against their partners', () => {
+  test('members are rated only against their opponents', () => {
     const ratings = computeRatings([teamMatch], roster, { includesTeamMatches: true });
 
     expect([ana, carla, ben, diego].map(({ id }) => ratings.get(id))).toEqual([

@@ -1,5 +1,6 @@
 import { groupByKey } from '../groupByKey';
 import { getFinalTotals, getMatchRanks } from '../match/results';
+import { isInRange } from '../periods';
 import type { Match } from '../records/match';
 import { getProfile, type Profile } from '../roster/profiles';
 import type { Roster } from '../roster/roster';
@@ -35,15 +36,24 @@ function findLongestStreak(
   return winCount > 1 ? { players: ids.map((id) => getProfile(roster, id)), winCount } : undefined;
 }
 
-/** The single winner's lead over the runner-up, and that lead as a share of their totals. */
-function measureFinish(match: Match): { match: Match; margin: number; share: number }[] {
-  if (match.winnerParticipantIds.length !== 1 || match.isWinnerManual) return [];
-  const [ranks, totals] = [getMatchRanks(match), getFinalTotals(match)];
-  const [first, second] = [totals[ranks.indexOf(1)] ?? null, totals[ranks.indexOf(2)] ?? null];
-  if (first === null || second === null || first === second) return [];
-  const margin = Math.abs(first - second);
-  // Relative, or a game to 10 would always be closer than one to 500.
-  return [{ match, margin, share: margin / Math.max(Math.abs(first), Math.abs(second)) }];
+interface Finish {
+  match: Match;
+  /** The single winner's lead over the runner-up. */
+  margin: number;
+  /** `margin` divided by the larger total, or a game to 10 would always be closer than one to 500. */
+  relativeMargin: number;
+}
+
+function measureFinish(match: Match): Finish | null {
+  if (match.winnerParticipantIds.length !== 1 || match.isWinnerManual) return null;
+  const ranks = getMatchRanks(match);
+  const totals = getFinalTotals(match);
+  const winnerTotal = totals[ranks.indexOf(1)] ?? null;
+  const runnerUpTotal = totals[ranks.indexOf(2)] ?? null;
+  if (winnerTotal === null || runnerUpTotal === null || winnerTotal === runnerUpTotal) return null;
+  const margin = Math.abs(winnerTotal - runnerUpTotal);
+  const largerTotal = Math.max(Math.abs(winnerTotal), Math.abs(runnerUpTotal));
+  return { match, margin, relativeMargin: margin / largerTotal };
 }
 
 /** `countedMatches` must be ordered newest first. `year` is in the device's time zone. */
@@ -52,8 +62,8 @@ export function computeYearInReview(
   roster: Roster,
   year: number,
 ): YearInReview {
-  const [start, end] = [new Date(year, 0).getTime(), new Date(year + 1, 0).getTime()];
-  const matches = countedMatches.filter(({ startedAt }) => startedAt >= start && startedAt < end);
+  const range = { start: new Date(year, 0).getTime(), end: new Date(year + 1, 0).getTime() };
+  const matches = countedMatches.filter(({ startedAt }) => isInRange(startedAt, range));
   const games = [...groupByKey(matches, ({ gameId }) => gameId)].map(([gameId, { length }]) => ({
     gameId,
     matchCount: length,
@@ -66,7 +76,8 @@ export function computeYearInReview(
     ),
     longestStreak: findLongestStreak(matches, roster),
     closestFinish: matches
-      .flatMap(measureFinish)
-      .sort((first, second) => first.share - second.share)[0],
+      .map(measureFinish)
+      .filter((finish) => finish !== null)
+      .sort((first, second) => first.relativeMargin - second.relativeMargin)[0],
   };
 }
