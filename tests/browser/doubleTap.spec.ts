@@ -1,27 +1,18 @@
 import { expect, test } from '@playwright/test';
-import { getControl, openPreview, tapButton, tapControl, tapKeys } from '../support/preview';
-
-// Longer than a sheet's slide and than the app's double tap interval.
-const SETTLE_TIME_MS = 450;
+import {
+  doubleTapLocator,
+  getButton,
+  getControl,
+  openPreview,
+  tapButton,
+  tapControl,
+  tapKeys,
+} from '../support/preview';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-/** Taps one point of the control twice. The events carry their times, so a busy CPU changes no interval. */
-async function doubleTap(page, name, intervalMs) {
-  const control = getControl(page, 'button', name);
-  await control.scrollIntoViewIfNeeded();
-  await page.waitForTimeout(SETTLE_TIME_MS);
-  const { x, y, width, height } = await control.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  // Right of the center, where the gap between a sheet's two buttons would take the second tap.
-  const point = { x: x + width * 0.75, y: y + height / 2, button: 'left', clickCount: 1 };
-  const startTime = Date.now();
-  for (const time of [startTime, startTime + intervalMs]) {
-    await page.waitForTimeout(Math.max(0, time - Date.now()));
-    for (const type of ['mousePressed', 'mouseReleased'])
-      await session.send('Input.dispatchMouseEvent', { ...point, type, timestamp: time / 1_000 });
-  }
-  await page.waitForTimeout(SETTLE_TIME_MS);
+function doubleTapButton(page, name, intervalMs) {
+  return doubleTapLocator(getButton(page, name), intervalMs);
 }
 
 async function openMatch(page, templateKey, { names = ['Ana', 'Ben'], rounds = [] } = {}) {
@@ -37,7 +28,7 @@ for (const intervalMs of [150, 250]) {
     test('on Add round only opens the keypad', async ({ page }) => {
       await openMatch(page, 'dominoes');
 
-      await doubleTap(page, 'Add round 1', intervalMs);
+      await doubleTapButton(page, 'Add round 1', intervalMs);
 
       await expect(getControl(page, 'radio', 'Points for Ana: 0')).toBeVisible();
     });
@@ -47,9 +38,9 @@ for (const intervalMs of [150, 250]) {
       await tapButton(page, 'Add round 1');
       await tapKeys(page, '5');
 
-      await doubleTap(page, 'Save round', intervalMs);
+      await doubleTapButton(page, 'Save round', intervalMs);
 
-      await expect(getControl(page, 'button', 'Save anyway')).toBeVisible();
+      await expect(getButton(page, 'Save anyway')).toBeVisible();
     });
 
     test('on the last Save round leaves the Finish prompt untouched', async ({ page }) => {
@@ -57,9 +48,9 @@ for (const intervalMs of [150, 250]) {
       await tapButton(page, 'Add round 2');
       await tapKeys(page, '5');
 
-      await doubleTap(page, 'Save round', intervalMs);
+      await doubleTapButton(page, 'Save round', intervalMs);
 
-      await expect(getControl(page, 'button', 'Change winner')).toBeVisible();
+      await expect(getButton(page, 'Change winner')).toBeVisible();
     });
 
     test('on Create championship starts no fixture', async ({ page }) => {
@@ -68,9 +59,9 @@ for (const intervalMs of [150, 250]) {
       await tapButton(page, 'New championship');
       await tapButton(page, 'Add everyone');
 
-      await doubleTap(page, 'Create championship', intervalMs);
+      await doubleTapButton(page, 'Create championship', intervalMs);
 
-      await expect(getControl(page, 'button', 'Play next fixture')).toBeVisible();
+      await expect(getButton(page, 'Play next fixture')).toBeVisible();
     });
 
     test('on Save result starts no other fixture', async ({ page }) => {
@@ -85,10 +76,10 @@ for (const intervalMs of [150, 250]) {
       await tapButton(page, 'Enter the result');
       await tapControl(page, 'checkbox', / won$/);
 
-      await doubleTap(page, 'Save result', intervalMs);
+      await doubleTapButton(page, 'Save result', intervalMs);
 
       await expect(page.getByTestId('sheet')).toHaveCount(0);
-      await expect(getControl(page, 'button', 'Play next fixture')).toBeVisible();
+      await expect(getButton(page, 'Play next fixture')).toBeVisible();
     });
 
     test('on Merge only merges', async ({ page }) => {
@@ -96,7 +87,7 @@ for (const intervalMs of [150, 250]) {
       await tapControl(page, 'tab', 'Players & Teams');
       await tapButton(page, 'Merge');
 
-      await doubleTap(page, /^Merge and keep/, intervalMs);
+      await doubleTapButton(page, /^Merge and keep/, intervalMs);
 
       await expect(page.getByRole('button', { name: /^ana, /i })).toHaveCount(1);
       await expect(getControl(page, 'tab', 'Players & Teams')).toHaveAttribute(
@@ -115,7 +106,7 @@ test.describe('two quick taps both count', () => {
     await openMatch(page, 'dominoes');
     await tapButton(page, 'Add round 1');
 
-    await doubleTap(page, '5', INTERVAL_MS);
+    await doubleTapButton(page, '5', INTERVAL_MS);
 
     await expect(getControl(page, 'radio', 'Points for Ana: 55')).toBeVisible();
   });
@@ -124,9 +115,9 @@ test.describe('two quick taps both count', () => {
     test(`on the counter's button ${name}`, async ({ page }) => {
       await openMatch(page, 'truco');
 
-      await doubleTap(page, name, INTERVAL_MS);
+      await doubleTapButton(page, name, INTERVAL_MS);
 
-      await expect(getControl(page, 'button', /^Ana, total 2\b/)).toBeVisible();
+      await expect(getButton(page, /^Ana, total 2\b/)).toBeVisible();
     });
   }
 
@@ -134,7 +125,7 @@ test.describe('two quick taps both count', () => {
     await openMatch(page, 'wizard', { names: ['Ana', 'Ben', 'Carla'] });
     await tapButton(page, 'Enter bids');
 
-    await doubleTap(page, '1', INTERVAL_MS);
+    await doubleTapButton(page, '1', INTERVAL_MS);
 
     await expect(page.getByRole('radio', { name: /^Bid of \w+: 1/ })).toHaveCount(2);
   });

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { getControl, tapButton, tapControl } from '../support/preview';
+import { getButton, tapButton, tapControl } from '../support/preview';
 
 test.use({ locale: 'es-MX', viewport: { width: 320, height: 640 } });
 
@@ -7,5 +7,5 @@ test('Welcome follows the device’s language until another is picked', async ({
   await page.goto('/');
   await tapButton(page, 'Idioma: Español');
   await tapControl(page, 'radio', 'Português (Brasil)');
-  await expect(getControl(page, 'button', 'Entrar')).toBeVisible();
+  await expect(getButton(page, 'Entrar')).toBeVisible();
 });

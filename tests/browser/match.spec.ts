@@ -1,28 +1,32 @@
 import { expect, test } from '@playwright/test';
 import { createCredentials } from '../support/authUsers';
 import { addOpenEndedMatch } from '../support/openEndedMatch';
-import { getControl, openPreview, tapButton, tapControl, tapKeys } from '../support/preview';
+import {
+  fillSignUpForm,
+  getButton,
+  getControl,
+  getField,
+  openPreview,
+  tapButton,
+  tapControl,
+  tapKeys,
+} from '../support/preview';
 
-test('a new user plays a match and finds it after a reload, with no console error', async ({
-  page,
-}) => {
+test('a new user’s first match survives a reload without a console error', async ({ page }) => {
   const errors = [];
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   page.on('pageerror', (error) => errors.push(error.message));
-  const { displayName, email, password } = createCredentials();
 
   await page.goto('/');
   await tapButton(page, 'Sign up');
-  await getControl(page, 'textbox', 'Name').fill(displayName);
-  await getControl(page, 'textbox', 'E-mail').fill(email);
-  await getControl(page, 'textbox', 'Password').fill(password);
+  await fillSignUpForm(page, createCredentials());
   await tapButton(page, 'Create account');
   await tapButton(page, 'New match');
   await tapButton(page, /Change game$/);
   await tapControl(page, 'radio', 'Dominoes');
   for (const name of ['Ana', 'Ben']) {
     await tapButton(page, 'New player');
-    await getControl(page, 'textbox', 'Name').fill(name);
+    await getField(page, 'Name').fill(name);
     await tapButton(page, 'Save player');
   }
   await tapButton(page, 'Start match');
@@ -35,7 +39,7 @@ test('a new user plays a match and finds it after a reload, with no console erro
   await tapButton(page, 'Back');
   await page.reload();
 
-  await expect(getControl(page, 'button', /^Dominoes, Ana won with 105/)).toBeVisible();
+  await expect(getButton(page, /^Dominoes, Ana won with 105/)).toBeVisible();
   expect(errors).toEqual([]);
 });
 
@@ -50,21 +54,11 @@ for (const participantCount of [2, 6, 12]) {
         (_, seat) => `${'W'.repeat(27)} ${seat}`,
       );
       const rounds = [names.map((_, seat) => (seat === 0 ? -1250 : 9))];
-      builder.addMatch({
-        game: builder.addGame({
-          name: 'Marathon',
-          winRule: 'highest_open_ended',
-          targetScore: null,
-          allowNegative: true,
-        }),
-        competitors: builder.addPlayers(...names),
-        rounds,
-        status: 'active',
-      });
+      addOpenEndedMatch(builder, builder.addPlayers(...names), rounds);
     });
     await tapButton(page, /^Marathon/);
 
-    const total = getControl(page, 'button', /total −1,250/)
+    const total = getButton(page, /total −1,250/)
       .getByText('−1,250')
       .first();
     await expect(total).toBeInViewport({ ratio: 1 });
@@ -82,7 +76,7 @@ test('the round numbers stay in view while the table scrolls sideways', async ({
     addOpenEndedMatch(builder, competitors, rounds);
   });
   await tapButton(page, /^Marathon/);
-  const row = getControl(page, 'button', /^Edit round 1/);
+  const row = getButton(page, /^Edit round 1/);
 
   await row.getByText('111').scrollIntoViewIfNeeded();
 
@@ -107,7 +101,7 @@ test('the sum warning leaves the selected row in view at 320 by 568', async ({ p
 });
 
 test.describe('12 players at 320 dp, two of whose names start alike', () => {
-  const isCutOff = (text) => text.scrollWidth > text.clientWidth;
+  const isTruncated = (element) => element.scrollWidth > element.clientWidth;
 
   test.beforeEach(async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
@@ -140,6 +134,6 @@ test.describe('12 players at 320 dp, two of whose names start alike', () => {
     await tapKeys(page, '20+20+20+20+20+20');
 
     const name = page.getByTestId('sheet').getByText(/Wilhelmina$/);
-    expect(await name.evaluate(isCutOff)).toBe(false);
+    expect(await name.evaluate(isTruncated)).toBe(false);
   });
 });

@@ -26,35 +26,41 @@ async function printReport(page) {
 function addThreeMatches(builder) {
   const competitors = builder.addPlayers(MARKUP_NAME, 'Ben');
   const [hearts, rummy] = [builder.addGame('hearts'), builder.addGame('rummy500')];
-  const getStart = (day) => new Date(2024, 2, day, 12).getTime();
-  builder.addMatch({ game: hearts, competitors, rounds: [[36, 109]], startedAt: getStart(1) });
-  builder.addMatch({ game: hearts, competitors, rounds: [[104, 58]], startedAt: getStart(2) });
+  const getStartTime = (day) => new Date(2024, 2, day, 12).getTime();
+  builder.addMatch({ game: hearts, competitors, rounds: [[36, 109]], startedAt: getStartTime(1) });
+  builder.addMatch({ game: hearts, competitors, rounds: [[104, 58]], startedAt: getStartTime(2) });
   builder.addMatch({
     game: rummy,
     competitors,
     rounds: [[515, -20]],
-    startedAt: getStart(3),
+    startedAt: getStartTime(3),
     notes: MARKUP_NOTES,
   });
 }
 
-test('the PDF holds the metrics of both charts, and user text literally', async ({ page }) => {
+test('the PDF holds the metrics of both charts', async ({ page }) => {
+  await openPreview(page, addThreeMatches);
+  await tapControl(page, 'tab', 'Stats');
+
+  const text = (await printReport(page)).join(' ');
+
+  expect(text).toContain('3 Played 2 Wins 67% Win rate 70 Average 36 Best');
+  expect(text).toContain('Rummy 500 1 1 100% 515 515 Hearts 2 1 50% 70 36');
+  expect(text).toContain('1 Mar 2024 Hearts 36 Won 2 Mar 2024 Hearts 104 Lost');
+});
+
+test('the PDF prints markup in user text literally', async ({ page }) => {
   await openPreview(page, addThreeMatches);
   await tapControl(page, 'tab', 'Stats');
 
   const text = (await printReport(page)).join(' ');
 
   expect(text).toContain(`${MARKUP_NAME} All games · All time`);
-  expect(text).toContain('3 Played 2 Wins 67% Win rate 70 Average 36 Best');
-  expect(text).toContain('Rummy 500 1 1 100% 515 515 Hearts 2 1 50% 70 36');
-  expect(text).toContain('1 Mar 2024 Hearts 36 Won 2 Mar 2024 Hearts 104 Lost');
   expect(text).toContain(`3 Mar 2024 Rummy 500 ${MARKUP_NOTES} 515 Won`);
   expect(text).toContain(`1 ${MARKUP_NAME} 3 2 67% 2 Ben 3 1 33%`);
 });
 
-test('a table that runs over several pages repeats its header and loses no row', async ({
-  page,
-}) => {
+test('a table that runs over several pages continues intact on each', async ({ page }) => {
   await openPreview(page, addFamilyYear);
   await tapControl(page, 'tab', 'Stats');
   const playedTiles = page.getByLabel(/^Played( in teams)?: /);

@@ -1,95 +1,81 @@
 import { expect, test } from '@playwright/test';
-import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
 import { addFamilyYear } from '../../dev/sample/familyYear';
-import { getTemplate } from '../../src/domain/games/templates';
-import { getGameName } from '../../src/formatters/gameText';
-import { MESSAGES, translate } from '../../src/translations/translate';
-import { getLocale } from '../../src/domain/currentLocale';
-import { findTruncatedTexts } from '../support/accessibility';
+import { translate } from '../../src/translations/translate';
+import {
+  getMessage,
+  saveScreen,
+  saveScreenPages,
+  tapGame,
+  tapMessage,
+} from '../support/languagePreview';
 import { applyLocale, createMessagePattern } from '../support/locales';
 import {
-  getControl,
+  chooseFile,
+  getChecked,
+  getText,
+  loadPreview,
   openPreview,
-  saveScreenshot,
   tapButton,
-  tapControl,
   tapKeys,
   tapLocator,
 } from '../support/preview';
+import { KNOCKOUT_WITH_THIRD_PLACE, playConflictingKnockout } from '../support/sampleRecords';
 import { addPairs, addSheetMatch } from '../support/sheetMatches';
 
 const SHEET_CSV = 'Fecha;Mia;Noé;Omar\n04/03/2025;1.250;860;\n11/03/2025;940;1.115;705\n';
 
 test.beforeEach(({ locale }) => applyLocale(locale));
 
-function tapMessage(page, key, role = 'button') {
-  return tapControl(page, role, new RegExp(`${createMessagePattern(key).source}$`));
-}
-
-function tapGame(page, key) {
-  return tapButton(page, new RegExp(`^${getGameName(getTemplate(key))},`));
-}
-
-/** Fails if a message without placeholders is cut off. A user's own text may be. */
-async function saveScreen(page, name) {
-  await saveScreenshot(page, name);
-  const messages = JSON.stringify(MESSAGES[getLocale().language]);
-  const texts = await page.evaluate(findTruncatedTexts);
-  expect
-    .soft(
-      texts.filter((text) => messages.includes(JSON.stringify(text))),
-      name,
-    )
-    .toEqual([]);
-}
-
-async function saveScrolled(page, name, pageCount) {
-  await page.mouse.move(160, 400);
-  for (let number = 1; number <= pageCount; number++) {
-    await saveScreen(page, `${name}-${number}`);
-    await page.mouse.wheel(0, 440);
-  }
-}
-
-async function saveAfterTap(page, key, name, role) {
-  await tapMessage(page, key, role);
-  await saveScreen(page, name);
-}
-
-test('welcome and the empty tabs', async ({ page }) => {
-  await page.goto('/');
+test('a first launch', async ({ page }) => {
+  await loadPreview(page);
   await tapMessage(page, 'auth.signIn');
-  await saveScrolled(page, 'welcome', 2);
-  await saveAfterTap(page, 'settings.language.current', 'welcome-language');
+  await saveScreenPages('welcome', page.getByRole('alert').first(), 2);
+  await tapMessage(page, 'settings.language.current');
+  await saveScreen('welcome-language', getMessage(page, 'settings.language.system', 'radio'));
   await tapMessage(page, 'settings.language.system', 'radio');
-  await saveAfterTap(page, 'auth.signUp', 'sign-up');
+  await tapMessage(page, 'auth.signUp');
+  await saveScreen('sign-up', getMessage(page, 'auth.createAccount'));
   await tapMessage(page, 'common.back');
-  await saveAfterTap(page, 'auth.startScoring', 'empty-matches');
-  for (const tab of ['Players', 'Stats', 'Settings'])
-    await saveAfterTap(page, `common.tabs.${tab}`, `empty-${tab.toLowerCase()}`, 'tab');
+  await tapMessage(page, 'auth.startScoring');
+  await saveScreen('empty-matches', getMessage(page, 'matches.tab.emptyTitle'));
+  for (const [tab, key] of [
+    ['Players', 'players.players.emptyTitle'],
+    ['Stats', 'stats.emptyTitle'],
+    ['Settings', 'settings.guest.message'],
+  ]) {
+    await tapMessage(page, `common.tabs.${tab}`, 'tab');
+    await saveScreen(`empty-${tab.toLowerCase()}`, getMessage(page, key));
+  }
 });
 
 test('a match from its setup to its picture', async ({ page }) => {
   await openPreview(page, addFamilyYear);
-  await saveScrolled(page, 'matches', 2);
+  await saveScreenPages('matches', getMessage(page, 'matches.tab.recent'), 2);
   await tapMessage(page, 'matches.tab.newMatch');
-  await saveScrolled(page, 'new-match', 2);
-  await saveAfterTap(page, 'matches.new.recordResult', 'new-match-result');
+  await saveScreenPages('new-match', getMessage(page, 'matches.new.seats'), 2);
+  await tapMessage(page, 'matches.new.recordResult');
+  await saveScreen('new-match-result', getMessage(page, 'matches.record.save'));
   await tapButton(page, createMessagePattern('matches.record.date'));
-  await saveScreen(page, 'new-match-calendar');
+  await saveScreen('new-match-calendar', getMessage(page, 'common.calendar.pickDate'));
   await page.reload();
   await tapButton(page, new RegExp(`${translate('matches.roundNumber', { number: 6 })}$`));
-  await saveAfterTap(page, 'common.moreActions', 'live-menu');
-  await saveAfterTap(page, 'matches.live.editMatch', 'edit-match');
-  await saveAfterTap(page, 'common.back', 'live');
+  await tapMessage(page, 'common.moreActions');
+  await saveScreen('live-menu', getMessage(page, 'matches.live.abandon'));
+  await tapMessage(page, 'matches.live.editMatch');
+  await saveScreen('edit-match', getMessage(page, 'matches.edit.save'));
+  await tapMessage(page, 'common.back');
+  await saveScreen('live', getMessage(page, 'matches.live.addRound', 'button'));
   await tapMessage(page, 'matches.live.addRound');
   await tapKeys(page, '45');
-  await saveScreen(page, 'live-entry');
-  await saveAfterTap(page, 'matches.entry.save', 'live-finish');
-  await saveAfterTap(page, 'matches.finish.changeWinner', 'live-winner');
+  await saveScreen('live-entry', getChecked(page, 'radio', /: 45$/));
+  await tapMessage(page, 'matches.entry.save');
+  await saveScreen('live-finish', getMessage(page, 'matches.finish.changeWinner'));
+  await tapMessage(page, 'matches.finish.changeWinner');
+  await saveScreen('live-winner', getMessage(page, 'matches.choice.pickWinner'));
   await tapMessage(page, 'matches.live.finish');
-  await saveScrolled(page, 'detail', 2);
-  await saveAfterTap(page, 'matches.detail.share', 'share-match');
+  await saveScreenPages('detail', getMessage(page, 'matches.detail.rematch'), 2);
+  await tapMessage(page, 'matches.detail.share');
+  await saveScreen('share-match', getMessage(page, 'share.sharePicture'));
 });
 
 test('the score sheets', async ({ page }) => {
@@ -100,32 +86,45 @@ test('the score sheets', async ({ page }) => {
     for (const key of ['yahtzee', 'scrabble', 'catan', 'hearts'])
       builder.addMatch({ game: builder.addGame(key), competitors, status: 'active' });
   });
-  for (const key of ['yahtzee', 'scrabble', 'catan', 'hearts']) {
-    await tapGame(page, key);
-    if (key === 'hearts') await tapMessage(page, 'matches.live.addRound');
-    await saveScreen(page, `sheet-${key}`);
+  for (const [gameKey, buttonKey] of [
+    ['yahtzee', 'categories.cell'],
+    ['scrabble', 'matches.entry.keys.backspace'],
+    ['catan', 'matches.counter.otherAmount'],
+  ]) {
+    await tapGame(page, gameKey);
+    await saveScreen(`sheet-${gameKey}`, getMessage(page, buttonKey, 'button'));
     await page.reload();
   }
+  await tapGame(page, 'hearts');
+  await tapMessage(page, 'matches.live.addRound');
+  await saveScreen('sheet-hearts', getMessage(page, 'matches.entry.moonLabel', 'button'));
+  await page.reload();
   await tapGame(page, 'spades');
-  await saveScreen(page, 'sheet-spades');
-  await saveAfterTap(page, 'bids.enterBids', 'sheet-spades-bids');
+  await saveScreen('sheet-spades', getMessage(page, 'bids.enterBids', 'button'));
+  await tapMessage(page, 'bids.enterBids');
+  await saveScreen('sheet-spades-bids', getMessage(page, 'bids.blindNil', 'button'));
 });
 
 test('championships', async ({ page }) => {
   await openPreview(page, addFamilyYear);
-  await saveAfterTap(page, 'matches.tab.championships', 'championships', 'radio');
+  await tapMessage(page, 'matches.tab.championships', 'radio');
+  await saveScreen('championships', getMessage(page, 'championships.list.underWay'));
   await tapButton(page, /^Family Cup/);
-  await saveScreen(page, 'championship-standings');
-  await saveAfterTap(page, 'championships.views.fixtures', 'championship-fixtures', 'radio');
-  await saveAfterTap(page, 'common.moreActions', 'championship-menu');
-  await saveAfterTap(page, 'championships.board.open', 'championship-board');
+  const getView = (view) => getChecked(page, 'radio', translate(`championships.views.${view}`));
+  await saveScreen('championship-standings', getView('standings'));
+  await tapMessage(page, 'championships.views.fixtures', 'radio');
+  await saveScreen('championship-fixtures', getView('fixtures'));
+  await tapMessage(page, 'common.moreActions');
+  await saveScreen('championship-menu', getMessage(page, 'championships.menu.delete'));
+  await tapMessage(page, 'championships.board.open');
+  await saveScreen('championship-board', getMessage(page, 'championships.board.close', 'button'));
   await tapMessage(page, 'championships.board.close');
   await tapMessage(page, 'common.back');
   await tapButton(page, /^Holiday Knockout/);
-  await saveScreen(page, 'championship-bracket');
+  await saveScreen('championship-bracket', getView('bracket'));
   await tapMessage(page, 'common.back');
   await tapMessage(page, 'matches.tab.newChampionship');
-  await saveScrolled(page, 'championship-new', 4);
+  await saveScreenPages('championship-new', getMessage(page, 'championships.form.create'), 4);
 });
 
 test('the conflicts of a championship', async ({ page }) => {
@@ -133,88 +132,97 @@ test('the conflicts of a championship', async ({ page }) => {
     const championship = builder.addChampionship({
       game: builder.addGame('dominoes'),
       entrants: builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego'),
-      format: { kind: 'knockout', hasThirdPlaceMatch: true },
+      format: KNOCKOUT_WITH_THIRD_PLACE,
     });
-    const [semiFinal] = playFixtures(builder, championship);
-    semiFinal.deleted = true;
-    const [firstFixture, secondFixture] = getProgress(builder, championship).fixtures;
-    addFixtureMatch(builder, championship, firstFixture, { rounds: [[88, 102]] });
-    const startedAt = builder.context.now;
-    addFixtureMatch(builder, championship, secondFixture, { rounds: [[110, 95]], startedAt });
+    playConflictingKnockout(builder, championship);
   });
+  const getConflictText = (key) => getMessage(page, `championships.conflicts.${key}`);
   await tapMessage(page, 'matches.tab.championships', 'radio');
   await tapButton(page, /^Family Cup/);
-  await saveScreen(page, 'conflicts');
+  await saveScreen('conflicts', getConflictText('duplicate.notice'));
   const name = translate('championships.conflicts.review');
   await tapLocator(page.getByRole('button', { name }).first());
-  await saveScreen(page, 'conflict-duplicate');
+  await saveScreen('conflict-duplicate', getConflictText('duplicate.title'));
   await tapMessage(page, 'championships.conflicts.duplicate.keepLabel');
-  await saveAfterTap(page, 'championships.conflicts.review', 'conflict-entrants');
+  await tapMessage(page, 'championships.conflicts.review');
+  await saveScreen('conflict-entrants', getConflictText('wrong_entrants.title'));
 });
 
-test('history, players and games', async ({ page }) => {
+test('the history of a family', async ({ page }) => {
   await openPreview(page, addFamilyYear);
-  await saveAfterTap(page, 'matches.tab.seeAll', 'history');
-  await tapMessage(page, 'common.back');
-  await saveAfterTap(page, 'common.tabs.Players', 'players', 'tab');
+  await tapMessage(page, 'matches.tab.seeAll');
+  await saveScreen('history', getMessage(page, 'history.search', 'textbox'));
+});
+
+test('players', async ({ page }) => {
+  await openPreview(page, addFamilyYear);
+  await tapMessage(page, 'common.tabs.Players', 'tab');
+  await saveScreen('players', getMessage(page, 'players.players.search', 'textbox'));
   await tapButton(page, /^Ana,/);
-  await saveScrolled(page, 'player', 4);
+  await saveScreenPages('player', getMessage(page, 'players.page.ratingOverTime'), 4);
   await tapMessage(page, 'common.back');
-  await saveAfterTap(page, 'players.players.add', 'player-form');
-  await tapMessage(page, 'common.cancel');
-  await saveAfterTap(page, 'common.tabs.Games', 'games', 'tab');
+  await tapMessage(page, 'players.players.add');
+  await saveScreen('player-form', page.getByTestId('sheet').getByRole('textbox'));
+});
+
+test('games', async ({ page }) => {
+  await openPreview(page, addFamilyYear);
+  await tapMessage(page, 'common.tabs.Games', 'tab');
+  await saveScreen('games', getMessage(page, 'games.sections.own'));
   await tapGame(page, 'spades');
-  await saveScreen(page, 'game');
+  await saveScreen('game', getMessage(page, 'games.howScored'));
   await tapMessage(page, 'games.edit');
-  await saveScrolled(page, 'game-editor', 4);
+  await saveScreenPages('game-editor', getMessage(page, 'games.editor.save'), 4);
   const [firstTile, lastTile] = await Promise.all(
     ['rounds', 'categories'].map((kind) =>
-      getControl(page, 'radio', translate(`games.editor.sheets.${kind}`)).boundingBox(),
+      getMessage(page, `games.editor.sheets.${kind}`, 'radio').boundingBox(),
     ),
   );
-  expect(lastTile.y).toBe(firstTile.y);
+  expect(lastTile.y, 'the score sheets fit one row').toBe(firstTile.y);
 });
 
 test('stats', async ({ page }) => {
   await openPreview(page, addFamilyYear);
   await tapMessage(page, 'common.tabs.Stats', 'tab');
-  await saveScrolled(page, 'stats', 6);
-  await saveAfterTap(page, 'stats.yearInReview', 'share-year');
+  await saveScreenPages('stats', getMessage(page, 'stats.scores.title'), 6);
+  await tapMessage(page, 'stats.yearInReview');
+  await saveScreen('share-year', getMessage(page, 'share.titles.year', 'heading'));
   await tapMessage(page, 'common.back');
-  await saveAfterTap(page, 'stats.rankings.title', 'rankings', 'radio');
-  await saveAfterTap(page, 'stats.rankings.share', 'share-rankings');
+  await tapMessage(page, 'stats.rankings.title', 'radio');
+  await saveScreen('rankings', getMessage(page, 'stats.rankings.byRating', 'radio'));
+  await tapMessage(page, 'stats.rankings.share');
+  await saveScreen('share-rankings', getMessage(page, 'share.titles.rankings', 'heading'));
 });
 
-test('settings and import', async ({ page }) => {
+test('from Settings to an import', async ({ page }) => {
   await openPreview(page);
   await tapMessage(page, 'common.tabs.Settings', 'tab');
-  await saveScrolled(page, 'settings', 3);
-  await saveAfterTap(page, 'settings.deletion.action', 'settings-deletion');
+  await saveScreenPages('settings', getMessage(page, 'settings.signOut.action'), 3);
+  await tapMessage(page, 'settings.deletion.action');
+  await saveScreen('settings-deletion', getMessage(page, 'settings.deletion.title'));
   await tapMessage(page, 'common.cancel');
-  await saveAfterTap(page, 'transfer.import.title', 'import');
-  const chooser = page.waitForEvent('filechooser');
-  await tapMessage(page, 'transfer.choose');
-  await (
-    await chooser
-  ).setFiles({ name: 'a.csv', mimeType: 'text/csv', buffer: Buffer.from(SHEET_CSV) });
-  await saveScrolled(page, 'import-preview', 3);
+  await tapMessage(page, 'transfer.import.title');
+  await saveScreen('import', getMessage(page, 'transfer.start.title'));
+  await chooseFile(getMessage(page, 'transfer.choose', 'button'), 'a.csv', SHEET_CSV);
+  await saveScreenPages(
+    'import-preview',
+    getText(page, translate('transfer.preview.found', { count: 2 })),
+    3,
+  );
 });
 
-test('backups and a restore', async ({ page }) => {
+test('from no backup to a restore', async ({ page }) => {
   await openPreview(page, (builder) => builder.addPlayers('Ana', 'Ben'));
   await tapMessage(page, 'common.tabs.Settings', 'tab');
   await tapButton(page, createMessagePattern('settings.backups.restore'));
-  await page.getByText(translate('settings.backups.emptyTitle')).waitFor();
-  await saveScreen(page, 'backups-empty');
+  await saveScreen('backups-empty', getMessage(page, 'settings.backups.emptyTitle'));
   await tapMessage(page, 'settings.backups.create');
   await tapButton(page, /kB$/);
-  const field = page.getByLabel(translate('settings.restore.field'));
+  const field = getMessage(page, 'settings.restore.field', 'textbox');
   await field.fill(translate('settings.restore.word'));
-  await saveScreen(page, 'restore-confirm');
+  await saveScreen('restore-confirm', field);
   await tapMessage(page, 'settings.restore.confirm');
-  await page.getByText(translate('settings.restore.doneTitle')).waitFor();
-  await saveScreen(page, 'restore-done');
+  await saveScreen('restore-done', getMessage(page, 'settings.restore.doneTitle'));
   await tapMessage(page, 'common.done');
-  await page.getByText(translate('settings.backups.preRestore'), { exact: true }).waitFor();
-  await saveScreen(page, 'backups');
+  await saveScreen('backups', getMessage(page, 'settings.backups.preRestore'));
 });

@@ -1,5 +1,16 @@
 import { expect, test } from '@playwright/test';
-import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getButton,
+  getControl,
+  getHeading,
+  getText,
+  openPreview,
+  pickMenuItem,
+  pickOption,
+  tapButton,
+  tapControl,
+} from '../support/preview';
+import { saveScreenshot, saveScrolledScreenshot } from '../support/screenshots';
 import { addPairs, addSheetMatch, PLAYER_NAMES } from '../support/sheetMatches';
 
 const MANY_NAMES = [
@@ -34,103 +45,92 @@ function openMatch(page, game, addCompetitors, options) {
   );
 }
 
-function addNamed(names) {
+function createPlayerAdder(names) {
   return (builder) => builder.addPlayers(...names);
-}
-
-async function saveState(page, name, role, label) {
-  await expect(getControl(page, role, label)).toBeAttached();
-  await saveScreenshot(page, name);
 }
 
 async function openGameStats(page, gameName) {
   await tapControl(page, 'tab', 'Stats');
-  await tapButton(page, /^Game:/);
-  await tapControl(page, 'radio', gameName);
+  await pickOption(page, /^Game:/, gameName);
 }
 
 test('Spades for two pairs', async ({ page }) => {
   await openMatch(page, 'spades', addPairs, { hands: SPADES_HANDS });
   await tapButton(page, /^Spades/);
   await tapButton(page, 'Enter bids');
-  await saveState(page, 'bids-2-bidding', 'radio', 'Bid of Diego: not entered');
+  await saveScreenshot('bids-2-bidding', getControl(page, 'radio', 'Bid of Diego: not entered'));
   await tapButton(page, '4');
-  await saveState(page, 'bids-2', 'button', 'Enter tricks');
+  await saveScreenshot('bids-2', getButton(page, 'Enter tricks'));
   await tapButton(page, 'Enter tricks');
   for (const tricks of ['3', '0', '5', '6']) await tapButton(page, tricks);
   await tapButton(page, 'Save hand');
-  await saveState(page, 'bids-2-warning', 'button', 'Save anyway');
+  await saveScreenshot('bids-2-warning', getButton(page, 'Save anyway'));
   await tapButton(page, 'Cancel');
-  await tapButton(page, 'More actions');
+  await pickMenuItem(page, 'Finish match');
+  await expect(getHeading(page, 'Finish?')).toBeVisible();
   await tapButton(page, 'Finish match');
-  await expect(getControl(page, 'heading', 'Finish?')).toBeVisible();
-  await tapButton(page, 'Finish match');
-  await page.getByLabel(/^Hand 1: /).scrollIntoViewIfNeeded();
-  await saveState(page, 'bids-2-detail', 'button', 'Correct scores');
+  await saveScrolledScreenshot('bids-2-detail', page.getByLabel(/^Hand 1: /));
   await tapButton(page, 'Back');
   await openGameStats(page, 'Spades');
-  await page.getByLabel(/^Bids made/).scrollIntoViewIfNeeded();
-  await saveState(page, 'stats-bids', 'heading', 'Bids');
+  await saveScrolledScreenshot('stats-bids', page.getByLabel(/^Bids made/));
 });
 
 test('Wizard for four', async ({ page }) => {
-  await openMatch(page, 'wizard', addNamed(PLAYER_NAMES), { hands: WIZARD_HANDS });
+  await openMatch(page, 'wizard', createPlayerAdder(PLAYER_NAMES), { hands: WIZARD_HANDS });
   await tapButton(page, /^Wizard/);
-  await saveState(page, 'bids-4', 'button', 'Enter tricks');
+  await saveScreenshot('bids-4', getButton(page, 'Enter tricks'));
   await tapButton(page, 'Enter tricks');
   for (const tricks of ['0', '3']) await tapButton(page, tricks);
-  await saveState(page, 'bids-4-tricks', 'radio', 'Tricks of Diego: 3');
+  await saveScreenshot('bids-4-tricks', getControl(page, 'radio', 'Tricks of Diego: 3'));
 });
 
 test('Skull King for eight', async ({ page }) => {
   const hands = [...Array(6).fill('1/1|0/0|0/1|1/0|0/0|0/0|1/0|0/0'), '2|0|1|3|0|1|1|0'];
-  await openMatch(page, 'skullKing', addNamed(MANY_NAMES.slice(0, 8)), { hands });
+  await openMatch(page, 'skullKing', createPlayerAdder(MANY_NAMES.slice(0, 8)), { hands });
   await tapButton(page, /^Skull King/);
-  await saveState(page, 'bids-8', 'button', 'Enter tricks');
+  await saveScreenshot('bids-8', getButton(page, 'Enter tricks'));
   await tapButton(page, 'Enter tricks');
   for (const tricks of ['0', '2', '1', '4']) await tapButton(page, tricks);
   await tapControl(page, 'radio', 'Bonus');
   for (const digit of ['3', '0']) await tapButton(page, digit);
-  await saveState(page, 'bids-8-bonus', 'radio', 'Bonus of Grandpa Joe: 30');
+  await saveScreenshot('bids-8-bonus', getControl(page, 'radio', 'Bonus of Grandpa Joe: 30'));
 });
 
 test('Ticket to Ride for two, to its statistics', async ({ page }) => {
-  await openMatch(page, 'ticketToRide', addNamed(['Ana', 'Ben']), {
+  await openMatch(page, 'ticketToRide', createPlayerAdder(['Ana', 'Ben']), {
     columns: [
       [64, 31, null, 10],
       [71, 22, 0, 0],
     ],
   });
   await tapButton(page, /^Ticket to Ride/);
-  await saveState(page, 'categories-2', 'button', 'Enter scores');
+  await saveScreenshot('categories-2', getButton(page, 'Enter scores'));
   await tapButton(page, 'Enter scores');
   for (const key of ['4', 'Plus', '5']) await tapButton(page, key);
-  await saveState(page, 'categories-2-keypad', 'radio', 'Points for Ana: 9');
+  await saveScreenshot('categories-2-keypad', getControl(page, 'radio', 'Points for Ana: 9'));
   await tapButton(page, 'Save');
   await tapButton(page, 'Finish match');
   await tapButton(page, 'Correct scores');
-  await getControl(page, 'button', 'Failed tickets, Ana: −9').scrollIntoViewIfNeeded();
-  await saveState(page, 'categories-2-detail', 'button', 'Failed tickets, Ana: −9');
+  await saveScrolledScreenshot('categories-2-detail', getButton(page, 'Failed tickets, Ana: −9'));
   await tapButton(page, 'Back');
   await openGameStats(page, 'Ticket to Ride');
-  await page.getByLabel('Longest path: 10').scrollIntoViewIfNeeded();
-  await saveState(page, 'stats-categories', 'heading', 'Average per category');
+  await saveScrolledScreenshot('stats-categories', page.getByLabel('Longest path: 10'));
 });
 
 test('Yahtzee for four', async ({ page }) => {
-  await openMatch(page, 'yahtzee', addNamed(PLAYER_NAMES), { columns: YAHTZEE_COLUMNS });
+  await openMatch(page, 'yahtzee', createPlayerAdder(PLAYER_NAMES), { columns: YAHTZEE_COLUMNS });
   await tapButton(page, /^Yahtzee/);
-  await saveState(page, 'categories-4', 'button', 'Threes, Ben: empty');
+  await saveScreenshot('categories-4', getButton(page, 'Threes, Ben: empty'));
   await tapButton(page, 'Threes, Ben: empty');
-  await saveState(page, 'categories-4-dice', 'button', '15');
+  await saveScreenshot('categories-4-dice', getText(page, '5 dice'));
   await tapButton(page, '9');
   await tapButton(page, 'Four of a kind, Carla: 0');
-  await saveState(page, 'categories-4-sums', 'button', 'Empty this box');
+  await saveScreenshot('categories-4-sums', getButton(page, 'Empty this box'));
 });
 
 test('Yahtzee for twelve', async ({ page }) => {
   const columns = MANY_NAMES.map((_, seat) => YAHTZEE_COLUMNS[seat < 5 ? 0 : 1 + (seat % 3)]);
-  await openMatch(page, 'yahtzee', addNamed(MANY_NAMES), { columns });
+  await openMatch(page, 'yahtzee', createPlayerAdder(MANY_NAMES), { columns });
   await tapButton(page, /^Yahtzee/);
-  await saveState(page, 'categories-12', 'button', 'Ones, Femi: 1');
+  await saveScreenshot('categories-12', getButton(page, 'Ones, Femi: 1'));
 });

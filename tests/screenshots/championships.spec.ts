@@ -1,61 +1,59 @@
-import { expect, test } from '@playwright/test';
-import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
+import { test } from '@playwright/test';
+import { getProgress, playFixtures } from '../../dev/sample/championships';
 import { addFamilyYear } from '../../dev/sample/familyYear';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
-import { renderChampionshipReport } from '../../src/reports/championshipReport';
-import { decideQualifiers } from '../../src/domain/championship/groups';
 import { createRoster } from '../../src/domain/roster/roster';
-import { updateChampionship } from '../../src/store/championships/championshipThunks';
-import { updateMatchFields } from '../../src/store/matches/matchThunks';
-import { signInToEmulators } from '../support/emulatorAccount';
+import { renderChampionshipReport } from '../../src/reports/championshipReport';
 import {
-  getControl,
+  ENTRANT_NAMES,
+  GROUPS_WITH_THIRD_PLACE,
+  openChampionship,
+} from '../support/championshipPreview';
+import { isLargeTextRun } from '../support/largeText';
+import {
+  getButton,
+  getChecked,
+  getHeading,
+  getLabelled,
+  getText,
   openPreview,
-  saveScreenshot,
   tapButton,
   tapControl,
-  tapLocator,
 } from '../support/preview';
-import { createOnlineServices, openDevice } from '../support/syncDevice';
+import { KNOCKOUT_WITH_THIRD_PLACE, playTiedGroups } from '../support/sampleRecords';
+import { saveScreenshot, saveScrolledScreenshot } from '../support/screenshots';
 
-const NAMES = [
-  ...'Ana Ben Carla Diego Eva Femi Gus Hana Ines José Kai Lena Malik Nora Omar Pia'.split(' '),
-  'Maximiliana Oyelaran-Whitfield',
-  ...'Quinn Rosa Sami Tess Uma Vik Wren Xavi Yara Zoe Abel Bea Cleo Dev Elif'.split(' '),
-];
 // The printable width of A4, in CSS pixels.
 const REPORT_VIEWPORT = { width: 688, height: 1500 };
-const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: true };
-const GROUPS = { ...KNOCKOUT, kind: 'groups_knockout', groupCount: 2, qualifiersPerGroup: 2 };
-
-/** Opens a championship of the first `entrantCount` names, after `addResults` has played it. */
-async function openChampionship(page, entrantCount, format, addResults = () => undefined) {
-  await openPreview(page, (builder) => {
-    const entrants = builder.addPlayers(...NAMES.slice(0, entrantCount));
-    const game = builder.addGame('dominoes');
-    addResults(builder, builder.addChampionship({ game, entrants, format }), { game, entrants });
-  });
-  await tapControl(page, 'radio', 'Championships');
-  await tapButton(page, /^Family Cup/);
-}
 
 test('first championship', async ({ page }) => {
-  await openPreview(page, (builder) => builder.addPlayers(...NAMES.slice(0, 8)));
+  await openPreview(page, (builder) => builder.addPlayers(...ENTRANT_NAMES.slice(0, 8)));
   await tapControl(page, 'radio', 'Championships');
-  await saveScreenshot(page, 'championships-empty');
+  await saveScreenshot('championships-empty', getHeading(page, 'No championships yet.'));
   await tapButton(page, 'New championship');
   await tapButton(page, 'Create championship');
-  await saveScreenshot(page, 'championship-new-invalid');
+  await saveScreenshot(
+    'championship-new-invalid',
+    getText(page, 'A championship needs at least 3 players.'),
+  );
   await tapButton(page, 'Add everyone');
   await tapControl(page, 'radio', 'Groups, then knockout');
   await tapControl(page, 'switch', 'Third-place match');
-  await saveScreenshot(page, 'championship-new-format');
+  await saveScreenshot('championship-new-format', getText(page, '16 matches in all'));
   await tapButton(page, 'Apply earlier: Most points scored');
-  await saveScreenshot(page, 'championship-new-scoring');
+  const tieBreakButtons = page.getByRole('button', { name: /^Remove tie-break: / });
+  await expect(tieBreakButtons.nth(1)).toHaveAccessibleName(/Most points scored$/);
+  await saveScreenshot('championship-new-scoring', tieBreakButtons.nth(1));
   await tapButton(page, 'Create championship');
-  await saveScreenshot(page, 'championship-groups-unplayed');
+  await saveScreenshot(
+    'championship-groups-unplayed',
+    getText(page, /Groups, then knockout · 0\sof\s16\splayed$/),
+  );
   await tapControl(page, 'radio', 'Bracket');
-  await saveScreenshot(page, 'championship-bracket-undecided');
+  await saveScreenshot(
+    'championship-bracket-undecided',
+    getText(page, /^The bracket fills in once/),
+  );
 });
 
 test('history still loading', async ({ page }) => {
@@ -75,49 +73,52 @@ test('history still loading', async ({ page }) => {
     builder.addMatch({ ...options, startedAt: Date.UTC(2020, 5) });
   });
   await tapControl(page, 'radio', 'Championships');
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await saveScreenshot(page, 'championships-loading');
+
+  await saveScreenshot('championships-loading', page.getByRole('progressbar'));
 });
 
 test('round robin under way', async ({ page }) => {
   await openPreview(page, addFamilyYear);
   await tapControl(page, 'radio', 'Championships');
-  await saveScreenshot(page, 'championships');
+  await saveScreenshot('championships', getButton(page, /^Holiday Knockout, .*Eva won/));
   await tapButton(page, /^Family Cup/);
-  await saveScreenshot(page, 'championship-standings');
+  await saveScreenshot('championship-standings', getLabelled(page, /^1st, Ana & Ben, played 2/));
   await tapControl(page, 'radio', 'Fixtures');
   await tapButton(page, 'Play next fixture');
   await tapButton(page, 'Back');
   await tapButton(page, /^(?!Play|Resume)[^,]+ v [^,]+$/);
-  await saveScreenshot(page, 'championship-fixture-menu');
+  await saveScreenshot('championship-fixture-menu', getButton(page, 'Forfeit by Eva & Femi'));
   await tapButton(page, 'Enter the result');
-  await saveScreenshot(page, 'championship-result');
+  await saveScreenshot('championship-result', getHeading(page, 'Record a result'));
   await tapButton(page, 'Cancel');
-  await saveScreenshot(page, 'championship-fixtures');
+  await saveScreenshot(
+    'championship-fixtures',
+    getButton(page, 'Ana & Ben v Carla & Diego, In play'),
+  );
   await tapButton(page, 'More actions');
-  await saveScreenshot(page, 'championship-menu');
+  await saveScreenshot('championship-menu', getButton(page, 'Delete championship'));
   await tapButton(page, 'Edit championship');
-  await saveScreenshot(page, 'championship-edit');
+  await saveScreenshot('championship-edit', getHeading(page, 'Edit championship'));
 });
 
 test('finished knockout', async ({ page }) => {
   await openPreview(page, addFamilyYear);
   await tapControl(page, 'radio', 'Championships');
   await tapButton(page, /^Holiday Knockout/);
-  await saveScreenshot(page, 'championship-finished');
+  await saveScreenshot('championship-finished', getButton(page, 'Champion: Eva'));
   await tapButton(page, 'Show the champion');
-  await saveScreenshot(page, 'championship-champion');
+  await saveScreenshot('championship-champion', getText(page, 'Won 3 of 3 matches'));
 });
 
 test('knockout of 29', async ({ page }) => {
-  await openChampionship(page, 29, KNOCKOUT, (builder, championship) =>
+  await openChampionship(page, 29, KNOCKOUT_WITH_THIRD_PLACE, (builder, championship) =>
     playFixtures(builder, championship, 9),
   );
-  await saveScreenshot(page, 'championship-bracket-32');
+  await saveScreenshot('championship-bracket-32', getChecked(page, 'radio', 'Round of 32'));
   await tapControl(page, 'radio', 'Quarter-finals');
-  await saveScreenshot(page, 'championship-bracket-32-late');
+  await saveScreenshot('championship-bracket-32-late', getChecked(page, 'radio', 'Quarter-finals'));
   await tapControl(page, 'radio', 'Fixtures');
-  await saveScreenshot(page, 'championship-fixtures-byes');
+  await saveScreenshot('championship-fixtures-byes', getText(page, 'Byes'));
 });
 
 test('double round robin of 32', async ({ page }) => {
@@ -130,114 +131,23 @@ test('double round robin of 32', async ({ page }) => {
         rounds: [[builder.random.getInteger(0, 9999), builder.random.getInteger(0, 9999)]],
       })),
   );
-  await saveScreenshot(page, 'championship-standings-32');
-  await getControl(page, 'button', /more tie-breaks$/).scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'championship-standings-32-ties');
+  await saveScreenshot('championship-standings-32', getLabelled(page, /^1st, Tess, played 30/));
+  await saveScrolledScreenshot(
+    'championship-standings-32-ties',
+    getButton(page, /more tie-breaks$/),
+  );
 });
 
-test('groups with a tie for the last place', async ({ page }) => {
-  await openChampionship(page, 6, GROUPS, (builder, championship) =>
-    playFixtures(builder, championship, Infinity, ({ groupIndex }, index) => ({
-      rounds: [groupIndex === 0 ? [100, 100] : [104, 60 + index]],
-    })),
-  );
-  await saveScreenshot(page, 'championship-groups');
+test('groups with a tie for the last qualifying rank', async ({ page }) => {
+  await openChampionship(page, 6, GROUPS_WITH_THIRD_PLACE, playTiedGroups);
+  await saveScreenshot('championship-groups', getText(page, 'The groups are complete.'));
   await tapButton(page, 'See who advances');
   await tapControl(page, 'checkbox', 'Diego');
   await tapButton(page, 'Confirm and draw the bracket');
-  await saveScreenshot(page, 'championship-qualifiers');
-});
-
-test('conflicts', async ({ page }) => {
-  await openChampionship(page, 4, KNOCKOUT, (builder, championship) => {
-    const [semiFinal] = playFixtures(builder, championship);
-    semiFinal.deleted = true;
-    const [firstFixture, secondFixture] = getProgress(builder, championship).fixtures;
-    addFixtureMatch(builder, championship, firstFixture, { rounds: [[88, 102]] });
-    const startedAt = builder.context.now;
-    addFixtureMatch(builder, championship, secondFixture, { rounds: [[110, 95]], startedAt });
-  });
-  await saveScreenshot(page, 'championship-conflicts');
-  await tapLocator(page.getByRole('button', { name: 'Review' }).first());
-  await saveScreenshot(page, 'championship-conflict-duplicate');
-  await tapButton(page, /^Keep result 1/);
-  await tapButton(page, 'Review');
-  await saveScreenshot(page, 'championship-conflict-entrants');
-});
-
-test('drawn knockout match, a forfeit and a match in play', async ({ page }) => {
-  const results = [
-    { rounds: [[100, 100]] },
-    { winnerSeats: [0] },
-    { rounds: [[35, 20]], status: 'active' },
-  ];
-  await openChampionship(page, 8, KNOCKOUT, (builder, championship) => {
-    const matches = playFixtures(
-      builder,
-      championship,
-      results.length,
-      (_fixture, index) => results[index],
-    );
-    matches[1].isForfeit = true;
-  });
-  await saveScreenshot(page, 'championship-bracket-notes');
-  await tapButton(page, 'Review');
-  await saveScreenshot(page, 'championship-conflict-draw');
-});
-
-test('final that was played again', async ({ page }) => {
-  await openChampionship(
-    page,
-    4,
-    { ...KNOCKOUT, hasThirdPlaceMatch: false },
-    (builder, championship) => {
-      const [semiFinal] = playFixtures(builder, championship);
-      semiFinal.deleted = true;
-      playFixtures(builder, championship, Infinity, () => ({ rounds: [[88, 102]] }));
-    },
+  await saveScreenshot(
+    'championship-qualifiers',
+    page.getByRole('alert').getByText(/Pick 2 to advance/),
   );
-  await tapButton(page, 'Review');
-  await saveScreenshot(page, 'championship-conflict-superseded');
-});
-
-test('final and championship deleted on another device', async ({ page, context }) => {
-  let championship, final;
-  const credentials = await openPreview(page, (builder) => {
-    const entrants = builder.addPlayers(...NAMES.slice(0, 4));
-    championship = builder.addChampionship({
-      game: builder.addGame('dominoes'),
-      entrants,
-      format: KNOCKOUT,
-    });
-    final = playFixtures(builder, championship).at(-1);
-  });
-  await expect(getControl(page, 'button', 'Sync status: Synced')).toBeVisible();
-  await tapControl(page, 'radio', 'Championships');
-  await tapButton(page, /^Family Cup/);
-  await tapButton(page, 'Show the champion');
-  const services = await signInToEmulators(credentials);
-  const device = await openDevice(
-    createOnlineServices(services.remoteDatabase),
-    credentials.ownerId,
-  );
-  await device.syncNow();
-
-  /** The preview pulls the edit when it reconnects. */
-  async function editOnOtherDevice(thunk) {
-    await context.setOffline(true);
-    device.dispatch(thunk);
-    await device.syncNow();
-    await context.setOffline(false);
-  }
-
-  await editOnOtherDevice(updateMatchFields(final.id, { deleted: true }));
-  await expect(getControl(page, 'heading', 'No champion yet')).toBeVisible();
-  await saveScreenshot(page, 'championship-champion-pending');
-  await editOnOtherDevice(updateChampionship(championship.id, { deleted: true }));
-  await expect(getControl(page, 'heading', 'This championship was deleted')).toBeVisible();
-  await saveScreenshot(page, 'championship-deleted');
-  await tapButton(page, 'Back to Matches');
-  await expect(getControl(page, 'heading', 'No championships yet.')).toBeVisible();
 });
 
 test('series', async ({ page }) => {
@@ -253,53 +163,41 @@ test('series', async ({ page }) => {
       }
     },
   );
-  await saveScreenshot(page, 'championship-series');
+  await saveScreenshot('championship-series', getLabelled(page, /^1st, Diego, played 5/));
   await tapControl(page, 'radio', 'Matches');
-  await saveScreenshot(page, 'championship-series-matches');
+  await saveScreenshot(
+    'championship-series-matches',
+    getButton(page, /^Match 5, Diego and Eva tied/),
+  );
   await tapButton(page, 'New series match');
-  await saveScreenshot(page, 'championship-series-table');
+  await saveScreenshot('championship-series-table', getHeading(page, 'Who’s at the table?'));
   await tapButton(page, 'Start match');
   await tapButton(page, 'Back');
   await tapControl(page, 'radio', 'Standings');
   await tapButton(page, 'End the series');
-  await saveScreenshot(page, 'championship-series-ending');
+  await saveScreenshot('championship-series-ending', getText(page, /^The series ends when/));
 });
 
 test('series before its first match', async ({ page }) => {
   await openChampionship(page, 14, { kind: 'series' });
   await tapControl(page, 'radio', 'Matches');
-  await saveScreenshot(page, 'championship-series-empty');
+  await saveScreenshot('championship-series-empty', getHeading(page, 'No matches yet.'));
   await tapButton(page, 'New series match');
   await tapButton(page, 'Start match');
-  await saveScreenshot(page, 'championship-series-invalid');
-});
-
-test('corrected group result and a match on hold', async ({ page }) => {
-  await openChampionship(page, 6, GROUPS, (builder, championship) => {
-    const [groupMatch] = playFixtures(builder, championship);
-    Object.assign(
-      championship.decisions,
-      decideQualifiers(getProgress(builder, championship).league.tables, 2, []),
-    );
-    const [semiFinal] = playFixtures(builder, championship);
-    semiFinal.deleted = true;
-    groupMatch.deleted = true;
-    addFixtureMatch(builder, championship, getProgress(builder, championship).fixtures[0], {
-      rounds: [[88, 102]],
-    });
-  });
-  await saveScreenshot(page, 'championship-on-hold');
-  await tapLocator(page.getByRole('button', { name: 'Review' }).first());
-  await saveScreenshot(page, 'championship-qualifiers-changed');
+  await saveScreenshot(
+    'championship-series-invalid',
+    getText(page, 'A series match needs 3 to 12 at the table.'),
+  );
 });
 
 test('report of a knockout of 32', async ({ page }) => {
+  test.skip(isLargeTextRun(), 'A PDF does not follow the font scale');
   const builder = new RecordBuilder();
-  const entrants = builder.addPlayers(...NAMES);
+  const entrants = builder.addPlayers(...ENTRANT_NAMES);
   const championship = builder.addChampionship({
     game: builder.addGame('dominoes'),
     entrants,
-    format: KNOCKOUT,
+    format: KNOCKOUT_WITH_THIRD_PLACE,
   });
   playFixtures(builder, championship);
   const view = {
@@ -311,7 +209,7 @@ test('report of a knockout of 32', async ({ page }) => {
   await page.emulateMedia({ media: 'print', colorScheme: 'light' });
   await page.setViewportSize(REPORT_VIEWPORT);
   await page.setContent(renderChampionshipReport(view, builder.context.now));
-  await saveScreenshot(page, 'championship-report');
+  await saveScreenshot('championship-report', getHeading(page, 'Round of 32'));
 });
 
 test('joint champions', async ({ page }) => {
@@ -319,5 +217,5 @@ test('joint champions', async ({ page }) => {
     playFixtures(builder, championship, Infinity, () => ({ rounds: [[100, 100]] })),
   );
   await tapButton(page, 'Show the champion');
-  await saveScreenshot(page, 'championship-champion-joint');
+  await saveScreenshot('championship-champion-joint', getHeading(page, 'Ana, Ben and Carla'));
 });

@@ -1,33 +1,34 @@
 import { expect, test } from '@playwright/test';
 import { drawNextRound, playDrawnRounds, playFixtures } from '../../dev/sample/championships';
-import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getButton,
+  getHeading,
+  getLabelled,
+  getText,
+  openPreview,
+  pickMenuItem,
+  tapButton,
+  tapControl,
+} from '../support/preview';
+import { saveScreenshot, saveScrolledScreenshot } from '../support/screenshots';
 
 const NAMES = 'Ana Ben Carla Diego Eva Femi Gus Hana Ines José Kai Lena Malik Noor'.split(' ');
 const ICONS = ['cat', 'dog', undefined, 'rocket-launch'];
 const TELEVISION_VIEWPORT = { width: 1180, height: 664 };
 
-function getHeading(page, name) {
-  return getControl(page, 'heading', name);
-}
-
-async function openChampionship(page, addChampionship) {
+async function openFridayChampionship(page, addChampionship) {
   await openPreview(page, addChampionship);
   await tapControl(page, 'radio', 'Championships');
   await tapButton(page, /^Friday/);
 }
 
-async function openMenuItem(page, name) {
-  await tapButton(page, 'More actions');
-  await tapButton(page, name);
-}
-
 /** Captures the big screen on the run's own display, and on a television. */
-async function saveBigScreen(page, name) {
-  await expect(getControl(page, 'button', 'Leave the big screen')).toBeVisible();
-  await saveScreenshot(page, name);
+async function saveBigScreen(page, name, stateLocator) {
+  await expect(getButton(page, 'Leave the big screen')).toBeVisible();
+  await saveScreenshot(name, stateLocator);
   const viewport = page.viewportSize();
   await page.setViewportSize(TELEVISION_VIEWPORT);
-  await saveScreenshot(page, `${name}-television`);
+  await saveScreenshot(`${name}-television`, stateLocator);
   await page.setViewportSize(viewport);
   await tapButton(page, 'Leave the big screen');
 }
@@ -41,27 +42,26 @@ test('pasted pairs become a Swiss championship', async ({ page }) => {
   const text = 'Ana & Ben\nAbel & Bia\nCaio & Dora\nEdu & Flor\nGil & Hugo';
   await field.fill(`${text}\nIris`);
   await tapButton(page, 'Add 5 teams');
-  await expect(page.getByText('Fix the marked lines first.')).toBeVisible();
-  await saveScreenshot(page, 'championship-names-invalid');
+  await saveScreenshot('championship-names-invalid', getText(page, 'Fix the marked lines first.'));
   await field.fill(text);
-  await expect(getHeading(page, '4 new teams · 8 new players')).toBeVisible();
-  await saveScreenshot(page, 'championship-names');
+  await expect(getText(page, /^A team needs two names/)).toBeHidden();
+  await saveScreenshot('championship-names', getHeading(page, '4 new teams · 8 new players'));
   await tapButton(page, 'Add 5 teams');
   await tapControl(page, 'radio', 'Swiss');
-  await page.getByText('6 matches in all').scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'championship-new-swiss');
+  await saveScrolledScreenshot('championship-new-swiss', getText(page, '6 matches in all'));
   await tapButton(page, 'Add tie-break: Most wins');
-  await saveScreenshot(page, 'championship-new-tie-breaks');
+  await saveScreenshot(
+    'championship-new-tie-breaks',
+    getButton(page, 'Remove tie-break: Most wins'),
+  );
   await tapButton(page, 'Create championship');
-  await expect(getHeading(page, 'No round is drawn yet.')).toBeVisible();
-  await saveScreenshot(page, 'championship-undrawn');
+  await saveScreenshot('championship-undrawn', getHeading(page, 'No round is drawn yet.'));
   await tapButton(page, 'Draw round 1');
-  await expect(page.getByText('Bye, worth a win')).toBeVisible();
-  await saveScreenshot(page, 'championship-swiss-round');
+  await saveScreenshot('championship-swiss-round', getText(page, 'Bye, worth a win'));
 });
 
 test('rotating partners with entrant changes', async ({ page }) => {
-  await openChampionship(page, (builder) => {
+  await openFridayChampionship(page, (builder) => {
     const entrants = builder.addPlayers(...NAMES);
     for (const [index, icon] of ICONS.entries()) if (icon) entrants[index].icon = icon;
     builder.addPlayers('Omar', 'Pia');
@@ -78,37 +78,35 @@ test('rotating partners with entrant changes', async ({ page }) => {
     const results = [{ rounds: [[10, 6]] }, { rounds: [[4, 7]], status: 'active' }];
     playFixtures(builder, championship, 2, (_fixture, index) => results[index]);
   });
-  await expect(getHeading(page, 'Up next · Round 4')).toBeVisible();
-  await saveScreenshot(page, 'championship-rotation');
-  await openMenuItem(page, 'Big screen');
-  await saveBigScreen(page, 'big-screen-rotation');
+  await saveScreenshot('championship-rotation', getHeading(page, 'Up next · Round 4'));
+  await pickMenuItem(page, 'Big screen');
+  await saveBigScreen(page, 'big-screen-rotation', getText(page, /1\sof\s3\stables\sfinished$/));
 
-  await openMenuItem(page, 'Entrants');
+  await pickMenuItem(page, 'Entrants');
   await tapButton(page, 'Add a late entrant');
-  await saveScreenshot(page, 'championship-late-entrant');
+  await saveScreenshot('championship-late-entrant', getHeading(page, 'Add a late entrant'));
   await tapControl(page, 'radio', 'Omar');
   await tapButton(page, 'Ben');
   await tapButton(page, 'Replace');
   await tapControl(page, 'radio', 'Pia');
-  await expect(getHeading(page, 'Replace Ben?')).toBeVisible();
-  await saveScreenshot(page, 'championship-replace');
+  await saveScreenshot('championship-replace', getHeading(page, 'Replace Ben?'));
   await tapButton(page, 'Replace with Pia');
   await tapButton(page, 'Carla');
-  await saveScreenshot(page, 'championship-entrant-menu');
+  await saveScreenshot('championship-entrant-menu', getButton(page, 'Withdraw'));
   await tapButton(page, 'Withdraw');
-  await expect(getHeading(page, 'Withdraw Carla?')).toBeVisible();
-  await saveScreenshot(page, 'championship-withdraw');
+  await saveScreenshot('championship-withdraw', getHeading(page, 'Withdraw Carla?'));
   await tapButton(page, 'Withdraw Carla');
-  await expect(getControl(page, 'button', 'Carla, Withdrawn')).toBeVisible();
-  await saveScreenshot(page, 'championship-entrants');
+  await saveScreenshot('championship-entrants', getButton(page, 'Carla, Withdrawn'));
   await tapButton(page, 'Back');
   await tapControl(page, 'radio', 'Standings');
-  await page.getByText(/^The highest average/).scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'championship-rotation-standings');
+  await saveScrolledScreenshot(
+    'championship-rotation-standings',
+    getText(page, /^The highest average/),
+  );
 });
 
 test('Swiss of 64 with long names', async ({ page }) => {
-  await openChampionship(page, (builder) => {
+  await openFridayChampionship(page, (builder) => {
     const names = Array.from(
       { length: 64 },
       (_, index) => `Maximiliana Oyelaran-White ${index + 1}`,
@@ -123,14 +121,17 @@ test('Swiss of 64 with long names', async ({ page }) => {
     playDrawnRounds(builder, championship, 2);
   });
   await tapControl(page, 'radio', 'Standings');
-  await expect(getControl(page, 'button', 'Draw round 3')).toBeVisible();
-  await saveScreenshot(page, 'championship-swiss-standings');
-  await openMenuItem(page, 'Big screen');
-  await saveBigScreen(page, 'big-screen-swiss-64');
+  await expect(getButton(page, 'Draw round 3')).toBeVisible();
+  await saveScreenshot(
+    'championship-swiss-standings',
+    getLabelled(page, /^1st, Maximiliana .*Buchholz/),
+  );
+  await pickMenuItem(page, 'Big screen');
+  await saveBigScreen(page, 'big-screen-swiss-64', getText(page, /32\sof\s32\stables\sfinished$/));
 });
 
-test('big screen of a series, during a match and after its end', async ({ page }) => {
-  await openChampionship(page, (builder) => {
+test('big screen of a series until its end', async ({ page }) => {
+  await openFridayChampionship(page, (builder) => {
     const [game, competitors] = [
       builder.addGame('dominoes'),
       builder.addPlayers(...NAMES.slice(0, 4)),
@@ -143,16 +144,16 @@ test('big screen of a series, during a match and after its end', async ({ page }
     });
     builder.addMatch({ game, competitors, championshipId: id, rounds: [[104, 61, 88, 12]] });
   });
-  await openMenuItem(page, 'Big screen');
-  await saveBigScreen(page, 'big-screen-series');
+  await pickMenuItem(page, 'Big screen');
+  await saveBigScreen(page, 'big-screen-series', getHeading(page, 'Standings'));
   await tapButton(page, 'End the series');
-  await openMenuItem(page, 'Big screen');
-  await expect(getHeading(page, 'Ana')).toBeVisible();
-  await saveBigScreen(page, 'big-screen-champion');
+  await pickMenuItem(page, 'Big screen');
+
+  await saveBigScreen(page, 'big-screen-champion', getHeading(page, 'Ana'));
 });
 
-test('big screen of a live match, and a match from another draw', async ({ page }) => {
-  await openChampionship(page, (builder) => {
+test('live fixture beside a match from another draw', async ({ page }) => {
+  await openFridayChampionship(page, (builder) => {
     const entrants = builder.addPlayers(...NAMES.slice(0, 4));
     const game = builder.addGame('dominoes');
     const format = { kind: 'swiss', roundCount: 2 };
@@ -178,10 +179,12 @@ test('big screen of a live match, and a match from another draw', async ({ page 
     });
   });
   await tapButton(page, 'Review');
-  await expect(getHeading(page, 'Keep it as an ordinary match?')).toBeVisible();
-  await saveScreenshot(page, 'championship-conflict-other-draw');
+  await saveScreenshot(
+    'championship-conflict-other-draw',
+    getHeading(page, 'Keep it as an ordinary match?'),
+  );
   await tapButton(page, 'Keep it in History');
   await tapButton(page, 'Resume match');
-  await openMenuItem(page, 'Big screen');
-  await saveBigScreen(page, 'big-screen-match');
+  await pickMenuItem(page, 'Big screen');
+  await saveBigScreen(page, 'big-screen-match', getText(page, /After\s1\sround$/));
 });

@@ -2,7 +2,16 @@ import { expect, test } from '@playwright/test';
 import { editMatch } from '../../src/domain/match/edits';
 import { getAdminClients } from '../support/adminClients';
 import { signInToEmulators } from '../support/emulatorAccount';
-import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getButton,
+  getHeading,
+  getText,
+  openPreview,
+  tapButton,
+  tapControl,
+  waitForSyncStatus,
+} from '../support/preview';
+import { saveScreenshot, saveScrolledScreenshot } from '../support/screenshots';
 
 const COMMIT = /documents:commit/;
 
@@ -16,14 +25,6 @@ function addMatches(builder) {
   };
 }
 
-function expectText(page, text) {
-  return expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-}
-
-function waitUntilSynced(page) {
-  return expect(getControl(page, 'button', 'Sync status: Synced')).toBeVisible();
-}
-
 async function reconnect(context) {
   await context.setOffline(true);
   await context.setOffline(false);
@@ -35,32 +36,32 @@ test('the notices that a merge leaves on a match', async ({ page }) => {
     activeMatch.notice = 'revived';
     finishedMatch.notice = 'winnerChanged';
   });
-  await expectText(page, /^Dominoes, .+ This match is back/);
-  await saveScreenshot(page, 'data-notices');
+  await saveScreenshot('data-notices', getText(page, /^Dominoes, .+ This match is back/));
 
   await tapButton(page, /^Dominoes/);
-  await expectText(page, /^This match is back/);
-  await saveScreenshot(page, 'data-notice-revived');
+  await saveScreenshot('data-notice-revived', getText(page, /^This match is back/));
 
   await tapButton(page, 'Back');
   await tapButton(page, /^Scrabble, Ben won/);
-  await expect(getControl(page, 'button', 'Dismiss')).toBeVisible();
-  await saveScreenshot(page, 'data-notice-winner-changed');
+  await expect(getButton(page, 'Dismiss')).toBeVisible();
+  await saveScreenshot(
+    'data-notice-winner-changed',
+    getText(page, /^Scores from another device arrived/),
+  );
 });
 
-test('an unreadable shard, and signing out with it', async ({ page }) => {
+test('an unreadable shard', async ({ page }) => {
   await openPreview(page, (builder) => {
-    // The migration throws on this record, so its shard is set aside.
+    // The migration throws on this record, so its shard is quarantined.
     addMatches(builder).activeMatch.schemaVersion = 1;
   });
-  await expectText(page, /^Some saved data couldn’t be read/);
-  await waitUntilSynced(page);
-  await saveScreenshot(page, 'data-unreadable');
+
+  await waitForSyncStatus(page, 'Synced');
+  await saveScreenshot('data-unreadable', getText(page, /^Some saved data couldn’t be read/));
 
   await tapControl(page, 'tab', 'Settings');
   await tapButton(page, 'Sign out');
-  await expect(getControl(page, 'button', 'Sign out and remove it')).toBeVisible();
-  await saveScreenshot(page, 'data-unreadable-sign-out');
+  await saveScreenshot('data-unreadable-sign-out', getButton(page, 'Sign out and remove it'));
 });
 
 test('a match that the server rejects', async ({ page }) => {
@@ -71,21 +72,21 @@ test('a match that the server rejects', async ({ page }) => {
   );
   await openPreview(page, addMatches);
   await tapControl(page, 'tab', 'Settings');
-  await page.getByText(/^Couldn’t upload: Scrabble of /).scrollIntoViewIfNeeded();
-  await expectText(page, '1 change waiting');
-  await saveScreenshot(page, 'data-rejected-record');
+
+  await expect(getText(page, '1 change waiting')).toBeVisible();
+  await saveScrolledScreenshot(
+    'data-rejected-record',
+    getText(page, /^Couldn’t upload: Scrabble of /),
+  );
 });
 
-test('a match that another device deletes, and an unfinished account deletion', async ({
-  page,
-  context,
-}) => {
+test('a match that another device deletes while it is open', async ({ page, context }) => {
   let match;
   const credentials = await openPreview(
     page,
     (builder) => (match = addMatches(builder).activeMatch),
   );
-  await waitUntilSynced(page);
+  await waitForSyncStatus(page, 'Synced');
   await tapButton(page, /^Dominoes/);
   const { remoteDatabase } = await signInToEmulators(credentials);
   await remoteDatabase.commitRecords(credentials.ownerId, {
@@ -96,14 +97,18 @@ test('a match that another device deletes, and an unfinished account deletion', 
     ],
   });
   await reconnect(context);
-  await expectText(page, 'This match was deleted');
-  await saveScreenshot(page, 'data-match-deleted');
+  await saveScreenshot('data-match-deleted', getHeading(page, 'This match was deleted'));
+});
 
-  await tapButton(page, 'Back');
-  await getAdminClients().firestore.doc(`users/${credentials.ownerId}`).set({ isDeleting: true });
+test('an unfinished account deletion', async ({ page, context }) => {
+  const { ownerId } = await openPreview(page, addMatches);
+  await waitForSyncStatus(page, 'Synced');
+  await getAdminClients().firestore.doc(`users/${ownerId}`).set({ isDeleting: true });
   await reconnect(context);
-  await expectText(page, /^Deleting this account didn’t finish/);
-  await saveScreenshot(page, 'data-deletion-unfinished');
+  await saveScreenshot(
+    'data-deletion-unfinished',
+    getText(page, /^Deleting this account didn’t finish/),
+  );
 });
 
 test('a screen that throws', async ({ page }) => {
@@ -112,9 +117,8 @@ test('a screen that throws', async ({ page }) => {
     builder.addChampionship({ game: builder.addGame('dominoes'), entrants }).format = null;
   });
   await tapControl(page, 'radio', 'Championships');
-  await expectText(page, 'Something went wrong');
-  await saveScreenshot(page, 'data-error-boundary');
+  await saveScreenshot('data-error-boundary', getHeading(page, 'Something went wrong'));
 
   await tapButton(page, 'Back to Matches');
-  await expect(getControl(page, 'button', 'New match')).toBeVisible();
+  await expect(getButton(page, 'New match')).toBeVisible();
 });

@@ -1,5 +1,13 @@
 import { expect, test } from '@playwright/test';
-import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getButton,
+  getText,
+  openPreview,
+  pickMenuItem,
+  tapButton,
+  tapControl,
+} from '../support/preview';
+import { saveScreenshot } from '../support/screenshots';
 
 const RUMMY_ROUNDS = [
   [130, 25, 85, 55],
@@ -8,16 +16,6 @@ const RUMMY_ROUNDS = [
   [90, 45, 0, 105],
   [65, -20, 110, null],
 ];
-
-async function pickMenuItem(page, label) {
-  await tapButton(page, 'More actions');
-  await tapButton(page, label);
-}
-
-async function saveWithText(page, name, text) {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await saveScreenshot(page, name);
-}
 
 async function dragSeat(page, fromSeat, toSeat) {
   const handles = page.getByTestId('dragHandle');
@@ -28,7 +26,7 @@ async function dragSeat(page, fromSeat, toSeat) {
   await page.mouse.up();
 }
 
-test('edit a match, finish it and correct its result', async ({ page }) => {
+test('a match from an edit of its line-up to its corrected result', async ({ page }) => {
   await openPreview(page, (builder) => {
     const players = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego', 'Eva', 'Femi');
     const setup = { game: builder.addGame('rummy500'), competitors: players.slice(0, 4) };
@@ -37,31 +35,31 @@ test('edit a match, finish it and correct its result', async ({ page }) => {
   await tapButton(page, /^Rummy 500,/);
   await pickMenuItem(page, 'Edit match');
   await tapButton(page, /^Diego, 260/);
-  await saveWithText(page, 'edit-menu', 'Mark as left');
+  await saveScreenshot('edit-menu', getText(page, 'Mark as left'));
   await tapButton(page, 'Mark as left');
   await tapButton(page, 'Add a player');
-  await saveWithText(page, 'edit-add', 'Femi');
+  await saveScreenshot('edit-add', getButton(page, 'Add Femi'));
   await tapButton(page, 'Add Eva');
-  await saveWithText(page, 'edit-starting-total', 'Starting total of Eva');
+  await saveScreenshot('edit-starting-total', getText(page, 'Starting total of Eva'));
   await tapButton(page, /^165, /);
   await page.getByLabel('Target score').fill('600');
-  await saveWithText(page, 'edit', 'Joins with 165');
+  await saveScreenshot('edit', getText(page, /Joins with 165/));
   await dragSeat(page, 0, 1);
   await expect(page.getByTestId('seats').getByRole('button').first()).toHaveAccessibleName(/^Ben/);
   await tapButton(page, 'Save changes');
-  await saveWithText(page, 'edit-saved', 'Match updated');
+  await saveScreenshot('edit-saved', getText(page, 'Match updated'));
 
   await pickMenuItem(page, 'Finish match');
   await tapButton(page, 'Change winner');
   await tapControl(page, 'checkbox', 'Ana won');
-  await saveWithText(page, 'result-winner', 'Ana wins');
+  await saveScreenshot('result-winner', getText(page, 'Ana wins'));
   await tapButton(page, 'Finish match');
-  await saveWithText(page, 'result-detail', 'Left early');
+  await saveScreenshot('result-detail', getText(page, 'Left early'));
   await pickMenuItem(page, 'Change result');
   await tapControl(page, 'radio', 'Order');
   await tapButton(page, 'Place Carla next');
   await tapButton(page, 'Place Eva next');
-  await saveWithText(page, 'result-order', 'Carla wins');
+  await saveScreenshot('result-order', getText(page, 'Carla wins'));
 });
 
 test('a rematch of partners, with an unnamed side', async ({ page }) => {
@@ -77,15 +75,15 @@ test('a rematch of partners, with an unnamed side', async ({ page }) => {
       builder.addMatch({ game, competitors, rounds: [points], startedAt: builder.context.now });
   });
   await tapButton(page, /^Euchre, The Aces won with 7/);
-  await saveWithText(page, 'result-teams', /2–1/);
+  await saveScreenshot('result-teams', getText(page, /2–1/));
   await tapButton(page, 'Rematch');
-  await saveWithText(page, 'new-match-rematch', /^Same as last time/);
+  await saveScreenshot('new-match-rematch', getText(page, /^Same as last time/));
   await tapButton(page, 'Remove The Aces');
   await tapButton(page, 'Us and Them');
   await page.getByLabel('Player name').fill('Eva');
-  await saveWithText(page, 'new-match-unnamed', 'You can name this side later');
+  await saveScreenshot('new-match-unnamed', getText(page, 'You can name this side later'));
   await tapButton(page, 'Start match');
-  await saveWithText(page, 'new-match-partner-missing', 'Eva needs a partner.');
+  await saveScreenshot('new-match-partner-missing', getText(page, 'Eva needs a partner.'));
 });
 
 test('a tied result of twelve with long names', async ({ page }) => {
@@ -98,17 +96,17 @@ test('a tied result of twelve with long names', async ({ page }) => {
     builder.addMatch({ game: builder.addGame('wingspan'), competitors, status: 'abandoned' });
   });
   await tapButton(page, 'New match');
-  await saveWithText(page, 'new-match-12', /usually played by 2 to 5/);
+  await saveScreenshot('new-match-12', getText(page, /usually played by 2 to 5/));
   await tapButton(page, 'Record a past result');
   for (const index of [0, 1])
     await page
       .getByLabel(/^Score of Maximilian/)
       .nth(index)
       .fill('125,400');
-  await saveWithText(page, 'result-tie', /^Tie-break/);
+  await saveScreenshot('result-tie', getText(page, /^Tie-break/));
   await tapButton(page, 'Save result');
-  await expect(getControl(page, 'button', 'Rematch')).toBeVisible();
-  await saveScreenshot(page, 'result-12');
+  await expect(getButton(page, 'Rematch')).toBeVisible();
+  await saveScreenshot('result-12', getText(page, '125,400 points'));
   await pickMenuItem(page, 'Edit match');
-  await saveWithText(page, 'edit-12', 'Who played');
+  await saveScreenshot('edit-12', getText(page, 'Who played'));
 });

@@ -1,12 +1,25 @@
 import { expect, test } from '@playwright/test';
 import { addFamilyYear } from '../../dev/sample/familyYear';
-import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getButton,
+  getChecked,
+  getField,
+  getHeading,
+  getText,
+  openPreview,
+  pickMenuItem,
+  pickOption,
+  tapButton,
+  tapControl,
+} from '../support/preview';
+import { LONG_NAME, UNNAMED_SIDES } from '../support/sampleRecords';
+import { saveScreenshot, saveScrolledScreenshot } from '../support/screenshots';
 
-const LONG_NAME = 'Maximiliana Oyelaran-Whitfield';
 const NOTE = 'New Year at the lake house. Kai went out on the very last tile.';
 
+/** Fails unless the row has moved aside. */
 async function swipeRow(page, name) {
-  const row = getControl(page, 'button', name);
+  const row = getButton(page, name);
   await row.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await row.boundingBox();
   const session = await page.context().newCDPSession(page);
@@ -23,7 +36,7 @@ async function swipeRow(page, name) {
 
 // Swipe actions are hidden from the accessibility tree, so this taps beside the displaced row.
 async function tapLastSwipeAction(page, name) {
-  const { x, y, width, height } = await getControl(page, 'button', name).boundingBox();
+  const { x, y, width, height } = await getButton(page, name).boundingBox();
   await page.touchscreen.tap(x + width + 200, y + height / 2);
 }
 
@@ -31,30 +44,25 @@ function addIcons({ records: { players } }) {
   ['owl', 'dog', 'cat', 'rocket-launch'].forEach((icon, index) => (players[index].icon = icon));
 }
 
-function fillField(page, label, text) {
-  return getControl(page, 'textbox', label).fill(text);
-}
-
 test('empty lists', async ({ page }) => {
   await openPreview(page);
   await tapControl(page, 'tab', 'Players & Teams');
-  await saveScreenshot(page, 'players-empty');
+  await saveScreenshot('players-empty', getHeading(page, 'Add your first player.'));
   await tapControl(page, 'radio', 'Teams');
-  await saveScreenshot(page, 'teams-empty');
+  await saveScreenshot('teams-empty', getHeading(page, 'Add your first team.'));
   await tapButton(page, 'Archived teams');
-  await saveScreenshot(page, 'archive-empty');
+  await saveScreenshot('archive-empty', getHeading(page, 'Nothing is archived'));
   await tapButton(page, 'Back');
   await tapControl(page, 'radio', 'Players');
   await tapButton(page, 'Add player');
-  await fillField(page, 'Name', 'Ana');
+  await getField(page, 'Name').fill('Ana');
   await tapButton(page, 'Save player');
   await tapButton(page, /^Ana, /);
   await tapButton(page, 'Match history');
-  await expect(page.getByText('No past matches yet')).toBeVisible();
-  await saveScreenshot(page, 'history-empty');
+  await saveScreenshot('history-empty', getHeading(page, 'No past matches yet'));
 });
 
-test('players and teams', async ({ page }) => {
+async function openFamilyRoster(page) {
   await openPreview(page, (builder) => {
     addFamilyYear(builder);
     addIcons(builder);
@@ -62,75 +70,83 @@ test('players and teams', async ({ page }) => {
     builder.addTeam(builder.records.players.slice(2, 8), 'The Tuesday Night Domino Kings');
   });
   await tapControl(page, 'tab', 'Players & Teams');
-  await saveScreenshot(page, 'players');
+}
+
+test('the list of players', async ({ page }) => {
+  await openFamilyRoster(page);
+  await saveScreenshot('players', getText(page, /^Two players are called “Ana”/));
   await swipeRow(page, /^Bea, /);
-  await saveScreenshot(page, 'players-swipe');
+  await saveScreenshot('players-swipe', getButton(page, /^Bea, /));
   await tapLastSwipeAction(page, /^Bea, /);
-  await expect(page.getByText('Bea deleted')).toBeVisible();
-  await saveScreenshot(page, 'players-deleted');
+  await saveScreenshot('players-deleted', getText(page, 'Bea deleted'));
   await tapButton(page, 'Merge');
-  await saveScreenshot(page, 'players-merge');
-  await tapButton(page, 'Merge and keep Ana');
-  await fillField(page, 'Search players', 'Max');
+  await saveScreenshot('players-merge', getButton(page, 'Merge and keep Ana'));
+});
+
+test('the page of a player', async ({ page }) => {
+  await openFamilyRoster(page);
+  await getField(page, 'Search players').fill('Max');
   await tapButton(page, /^Maximiliana/);
-  await expect(page.getByText('No results yet')).toBeVisible();
-  await saveScreenshot(page, 'player-page-empty');
+  await saveScreenshot('player-page-empty', getHeading(page, 'No results yet'));
   await tapButton(page, 'Back');
   await tapButton(page, 'Clear search');
   await tapButton(page, /^Ben, /);
-  await expect(page.getByText('Rating over time')).toBeVisible();
-  await saveScreenshot(page, 'player-page');
-  await getControl(page, 'button', 'Archive').scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'player-page-end');
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Merge');
-  await saveScreenshot(page, 'players-merge-picker');
+  await saveScreenshot('player-page', getHeading(page, 'Rating over time'));
+  await saveScrolledScreenshot('player-page-end', getButton(page, 'Archive'));
+  await pickMenuItem(page, 'Merge');
+  await saveScreenshot('players-merge-picker', getHeading(page, 'Merge Ben with…'));
   await tapControl(page, 'radio', 'Carla');
-  await saveScreenshot(page, 'players-merge-rejected');
-  await tapButton(page, 'Cancel');
-  await tapButton(page, 'Edit');
-  await saveScreenshot(page, 'players-form');
-  await tapButton(page, 'Archive');
-  await tapButton(page, 'Add player');
-  await fillField(page, 'Name', 'ben');
-  await tapButton(page, 'Save player');
-  await saveScreenshot(page, 'players-form-invalid');
-  await tapButton(page, 'Cancel');
-  await tapButton(page, 'Discard');
-  await fillField(page, 'Search players', 'Zoe');
-  await saveScreenshot(page, 'players-no-results');
-  await tapButton(page, 'Archived players');
-  await saveScreenshot(page, 'archive');
-  await tapButton(page, 'Back');
-  await tapControl(page, 'radio', 'Teams');
-  await saveScreenshot(page, 'teams');
-  await tapButton(page, /^Ana & Ben, /);
-  await expect(page.getByRole('heading', { name: 'Members' })).toBeAttached();
-  await saveScreenshot(page, 'team-page');
-  await tapButton(page, 'Back');
-  await fillField(page, 'Search teams', 'Tuesday');
-  await tapButton(page, /^The Tuesday/);
-  await tapButton(page, 'Edit');
-  await saveScreenshot(page, 'teams-form');
+  await saveScreenshot('players-merge-rejected', getText(page, /^Both played in the same match/));
 });
 
-test('the Matches tab', async ({ page }) => {
+test('archiving a player', async ({ page }) => {
+  await openFamilyRoster(page);
+  await tapButton(page, /^Ben, /);
+  await tapButton(page, 'Edit');
+  await saveScreenshot('players-form', getHeading(page, 'Edit player'));
+  await tapButton(page, 'Archive');
+  await tapButton(page, 'Add player');
+  await getField(page, 'Name').fill('ben');
+  await tapButton(page, 'Save player');
+  await saveScreenshot('players-form-invalid', getText(page, /^An archived player has this name/));
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Discard');
+  await getField(page, 'Search players').fill('Zoe');
+  await saveScreenshot('players-no-results', getHeading(page, 'Nothing matches “Zoe”.'));
+  await tapButton(page, 'Archived players');
+  await saveScreenshot('archive', getHeading(page, 'Archived players'));
+});
+
+test('teams', async ({ page }) => {
+  await openFamilyRoster(page);
+  await tapControl(page, 'radio', 'Teams');
+  await saveScreenshot('teams', getButton(page, /^Ana & Ben, \d+ matches/));
+  await tapButton(page, /^Ana & Ben, /);
+  await expect(getHeading(page, 'Members')).toBeAttached();
+  await saveScreenshot('team-page', getText(page, /^\w+ of 4 teams/));
+  await tapButton(page, 'Back');
+  await getField(page, 'Search teams').fill('Tuesday');
+  await tapButton(page, /^The Tuesday/);
+  await tapButton(page, 'Edit');
+  await saveScreenshot('teams-form', getText(page, 'Members · 6 picked'));
+});
+
+test('the tally on the Matches tab', async ({ page }) => {
   await openPreview(page, (builder) => {
     addFamilyYear(builder);
     addIcons(builder);
     const { players, matches } = builder.records;
-    const running = matches.find(({ status }) => status === 'active');
-    const competitors = running.participants.map(({ teamId, playerId, memberIds }) =>
+    const activeMatch = matches.find(({ status }) => status === 'active');
+    const competitors = activeMatch.participants.map(({ teamId, playerId, memberIds }) =>
       teamId ? { id: teamId, memberIds } : { id: playerId },
     );
-    const game = { ...running.ruleSnapshot, id: running.gameId };
+    const game = { ...activeMatch.ruleSnapshot, id: activeMatch.gameId };
     for (const winnerSeat of [0, 1, 0])
       builder.addMatch({ game, competitors, winnerSeats: [winnerSeat] });
     const forfeit = builder.addMatch({ game, competitors: players.slice(4, 6), winnerSeats: [1] });
     forfeit.isForfeit = true;
   });
-  await expect(page.getByText(/(Tonight|Today) \d–\d/)).toBeVisible();
-  await saveScreenshot(page, 'matches-tab-tally');
+  await saveScreenshot('matches-tab-tally', getText(page, /(Tonight|Today) \d–\d/));
 });
 
 test('running matches of every kind', async ({ page }) => {
@@ -145,12 +161,11 @@ test('running matches of every kind', async ({ page }) => {
     match.participants[2].leftAt = match.startedAt;
     builder.addMatch({
       game: builder.addGame('truco'),
-      competitors: ['us', 'them'].map((key) => ({ memberIds: [], label: { key } })),
+      competitors: UNNAMED_SIDES,
       status: 'active',
     });
   });
-  await expect(page.getByText('Alba (left)')).toBeVisible();
-  await saveScreenshot(page, 'matches-tab-running');
+  await saveScreenshot('matches-tab-running', getText(page, 'Alba (left)'));
 });
 
 test('history', async ({ page }) => {
@@ -164,22 +179,18 @@ test('history', async ({ page }) => {
     builder.addMatch({ game: games[0], competitors: players.slice(0, 3), status: 'abandoned' });
   });
   await tapButton(page, 'See all');
-  await saveScreenshot(page, 'history');
-  await fillField(page, 'Search games, players, notes', 'lake');
-  await expect(page.getByText(NOTE)).toBeVisible();
-  await saveScreenshot(page, 'history-search');
+  await saveScreenshot('history', getField(page, 'Search games, players, notes'));
+  await getField(page, 'Search games, players, notes').fill('lake');
+  await saveScreenshot('history-search', getText(page, NOTE));
   await tapButton(page, 'Clear search');
   await tapButton(page, 'Player: All players');
-  await saveScreenshot(page, 'history-player-picker');
+  await saveScreenshot('history-player-picker', getChecked(page, 'radio', 'All players'));
   await tapControl(page, 'radio', 'Ana');
-  await tapButton(page, 'Game: All games');
-  await tapControl(page, 'radio', 'Partner dominoes');
-  await saveScreenshot(page, 'history-filtered');
-  await tapButton(page, 'Period: All time');
-  await tapControl(page, 'radio', 'Pick dates…');
-  await saveScreenshot(page, 'history-dates');
+  await pickOption(page, 'Game: All games', 'Partner dominoes');
+  await saveScreenshot('history-filtered', getButton(page, 'Game: Partner dominoes'));
+  await pickOption(page, 'Period: All time', 'Pick dates…');
+  await saveScreenshot('history-dates', getHeading(page, 'Pick dates'));
   await tapButton(page, 'Cancel');
-  await tapButton(page, 'Period: All time');
-  await tapControl(page, 'radio', 'Today');
-  await saveScreenshot(page, 'history-no-results');
+  await pickOption(page, 'Period: All time', 'Today');
+  await saveScreenshot('history-no-results', getHeading(page, 'No matches for these filters'));
 });

@@ -1,13 +1,18 @@
 import { expect, test } from '@playwright/test';
 import { addCounterEntries, playTurns } from '../../dev/sample/scoreSheetMatches';
 import {
+  getButton,
+  getChecked,
   getControl,
+  getLabelled,
+  getText,
   openPreview,
-  saveScreenshot,
+  pickMenuItem,
   tapButton,
   tapControl,
   tapKeys,
 } from '../support/preview';
+import { saveScreenshot } from '../support/screenshots';
 
 const SIMILAR_NAMES = [
   ...['Grandpa Bartholomew', 'Grandma Wilhelmina', 'Grandpa Maximilian', 'Grandma Henrietta'],
@@ -26,8 +31,7 @@ function addActiveMatch(builder, gameKey, competitors, rounds = []) {
 
 async function captureMatch(page, gameName, panelName, screenshotName) {
   await tapButton(page, new RegExp(`^${gameName},`));
-  await expect(getControl(page, 'button', panelName)).toBeVisible();
-  await saveScreenshot(page, screenshotName);
+  await saveScreenshot(screenshotName, getButton(page, panelName));
 }
 
 test('turns', async ({ page }) => {
@@ -49,19 +53,15 @@ test('turns', async ({ page }) => {
   await tapKeys(page, '12');
   await tapButton(page, 'Times');
   await tapKeys(page, '3');
-  await expect(getControl(page, 'radio', 'Points for Ben: 36')).toBeVisible();
-  await saveScreenshot(page, 'turns-2');
+  await saveScreenshot('turns-2', getControl(page, 'radio', 'Points for Ben: 36'));
   await tapButton(page, /^Save turn/);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Finish match');
+  await pickMenuItem(page, 'Finish match');
   await tapKeys(page, '7');
-  await expect(page.getByText('153 → 160')).toBeVisible();
-  await saveScreenshot(page, 'turns-closing');
+  await saveScreenshot('turns-closing', getText(page, '153 → 160'));
   await tapButton(page, 'Save');
   await tapButton(page, 'Finish match');
-  await expect(page.getByText('Closing adjustment')).toBeAttached();
   await page.getByTestId('roundTable').last().scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'turns-detail');
+  await saveScreenshot('turns-detail', getLabelled(page, /Closing adjustment”?: /));
 });
 
 test('counter', async ({ page }) => {
@@ -83,8 +83,12 @@ test('counter', async ({ page }) => {
       ['b', 2],
       ['d', 2],
     ]);
-    const board = addActiveMatch(builder, 'carcassonne', builder.addPlayers(...SIMILAR_NAMES));
-    addCounterEntries(builder, board, [
+    const carcassonne = addActiveMatch(
+      builder,
+      'carcassonne',
+      builder.addPlayers(...SIMILAR_NAMES),
+    );
+    addCounterEntries(builder, carcassonne, [
       ['a', 12],
       ['b', 104],
       ['d', 9],
@@ -96,43 +100,47 @@ test('counter', async ({ page }) => {
   await tapButton(page, 'Back');
   await captureMatch(page, 'Catan', 'Ben, total 6, leading', 'counter-4');
   await tapButton(page, /^All \d+ scores/);
-  await expect(getControl(page, 'button', 'Edit score: Diego +2, total 4')).toBeVisible();
-  await saveScreenshot(page, 'counter-log');
+  await saveScreenshot('counter-log', getButton(page, 'Edit score: Diego +2, total 4'));
   await tapButton(page, 'Edit score: Diego +2, total 4');
-  await expect(getControl(page, 'radio', 'Points for Diego: 2')).toBeVisible();
-  await saveScreenshot(page, 'counter-edit');
+  await saveScreenshot('counter-edit', getControl(page, 'radio', 'Points for Diego: 2'));
 });
 
-test('rounds with phases, labels and similar names', async ({ page }) => {
-  await openPreview(page, (builder) => {
-    const players = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
-    addActiveMatch(builder, 'phase10', players);
-    addActiveMatch(builder, 'fiveCrowns', players.slice(0, 2), [
+test('rounds with labels', async ({ page }) => {
+  await openPreview(page, (builder) =>
+    addActiveMatch(builder, 'fiveCrowns', builder.addPlayers('Ana', 'Ben'), [
       [0, 12],
       [9, 0],
-    ]);
-    const crowd = builder.addPlayers(...SIMILAR_NAMES);
-    const rounds = [1, 2, 3].map((factor) => crowd.map((_, seat) => factor * 5 * seat));
-    addActiveMatch(builder, 'uno', crowd, rounds);
-  });
+    ]),
+  );
   await captureMatch(page, 'Five Crowns', 'Ana, total 9, leading', 'rounds-labels');
-  await tapButton(page, 'Back');
+});
 
+test('rounds with phases', async ({ page }) => {
+  await openPreview(page, (builder) =>
+    addActiveMatch(builder, 'phase10', builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego')),
+  );
   await tapButton(page, /^Phase 10,/);
   await tapButton(page, 'Add round 1');
   await tapKeys(page, '0/15/45/5');
   await tapControl(page, 'checkbox', 'Ana made phase 1');
   await tapControl(page, 'checkbox', 'Ben made phase 1');
-  await saveScreenshot(page, 'rounds-phases-entry');
+  await saveScreenshot('rounds-phases-entry', getChecked(page, 'checkbox', 'Ben made phase 1'));
   await tapButton(page, 'Save round');
-  await expect(getControl(page, 'button', 'Ana, total 0, leading, Phase 2')).toBeVisible();
-  await saveScreenshot(page, 'rounds-phases');
-  await tapButton(page, 'Back');
+  await saveScreenshot('rounds-phases', getButton(page, 'Ana, total 0, leading, Phase 2'));
+});
 
+test('rounds with similar names', async ({ page }) => {
+  await openPreview(page, (builder) => {
+    const competitors = builder.addPlayers(...SIMILAR_NAMES);
+    const rounds = [1, 2, 3].map((factor) => competitors.map((_, seat) => factor * 5 * seat));
+    addActiveMatch(builder, 'uno', competitors, rounds);
+  });
   await captureMatch(page, 'Uno', /^Grandma Wilhelmina, total 30/, 'rounds-similar-names');
   await expect(page.getByText(/Henrietta.deals/)).toBeVisible();
   await tapButton(page, /^Grandma Wilhelmina, total/);
   await tapKeys(page, '20+20+50+9+8+7+6');
-  await expect(getControl(page, 'radio', 'Points for Grandma Wilhelmina: 120')).toBeVisible();
-  await saveScreenshot(page, 'rounds-similar-names-entry');
+  await saveScreenshot(
+    'rounds-similar-names-entry',
+    getControl(page, 'radio', 'Points for Grandma Wilhelmina: 120'),
+  );
 });

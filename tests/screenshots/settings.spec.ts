@@ -1,6 +1,14 @@
 import { test } from '@playwright/test';
 import { addFamilyYear } from '../../dev/sample/familyYear';
-import { openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getButton,
+  getHeading,
+  getText,
+  openPreview,
+  tapButton,
+  tapControl,
+} from '../support/preview';
+import { saveScreenshot, saveScrolledScreenshot } from '../support/screenshots';
 
 async function openSettings(page, addRecords?) {
   const credentials = await openPreview(page, addRecords);
@@ -8,42 +16,50 @@ async function openSettings(page, addRecords?) {
   return credentials;
 }
 
-test('settings and its forms', async ({ page }) => {
-  const { password } = await openSettings(page);
-  await saveScreenshot(page, 'settings');
+test('editing the name', async ({ page }) => {
+  await openSettings(page);
+  await saveScreenshot('settings', getText(page, 'Everything is synced'));
   await tapButton(page, /Edit name$/);
   await page.getByLabel('Name', { exact: true }).fill('Maximiliana Oyelaran-Whitfield de Souza');
-  await saveScreenshot(page, 'settings-name');
+  await saveScreenshot('settings-name', getHeading(page, 'Edit name'));
   await tapButton(page, 'Save name');
-  await page.getByRole('button', { name: /^Maximiliana/ }).waitFor();
-  await saveScreenshot(page, 'settings-long-name');
+  await saveScreenshot('settings-long-name', getButton(page, /^Maximiliana/));
+});
 
+test('changing the password', async ({ page }) => {
+  await openSettings(page);
   await tapButton(page, 'Change password');
   await page.getByLabel('Current password').fill('incorrect');
   await page.getByLabel('New password').fill('new-password');
   await tapButton(page, 'Save password');
-  await page.getByText('That password is incorrect.').waitFor();
-  await saveScreenshot(page, 'settings-password-incorrect');
-  await tapButton(page, 'Cancel');
-  await tapButton(page, 'Discard');
-  await page.getByText(/^Tallycup \d/).scrollIntoViewIfNeeded();
-  await saveScreenshot(page, 'settings-end');
+  await saveScreenshot('settings-password-incorrect', getText(page, 'That password is incorrect.'));
+});
+
+test('signing out', async ({ page }) => {
+  await openSettings(page);
+  await saveScrolledScreenshot('settings-end', getText(page, /^Tallycup \d/));
 
   await tapButton(page, 'Sign out');
-  await saveScreenshot(page, 'settings-sign-out');
-  await tapButton(page, 'Cancel');
+  await saveScreenshot(
+    'settings-sign-out',
+    getText(page, /^Everything is synced\. Your data will be removed/),
+  );
+});
 
+test('deleting the account', async ({ page }) => {
+  const { password } = await openSettings(page);
   await tapButton(page, 'Delete account');
-  await saveScreenshot(page, 'settings-delete');
+  await saveScreenshot('settings-delete', getHeading(page, 'Delete account?'));
   await page.route('**/deleteAccount', (route) => route.abort());
   await page.getByLabel('Password', { exact: true }).fill(password);
   await tapButton(page, 'Delete my account for good');
-  await page.getByText(/^The deletion didn’t finish/).waitFor();
-  await saveScreenshot(page, 'settings-delete-failed');
+  await saveScreenshot('settings-delete-failed', getText(page, /^The deletion didn’t finish/));
   await page.unroute('**/deleteAccount');
   await tapButton(page, 'Delete my account for good');
-  await page.getByLabel('E-mail').waitFor();
-  await saveScreenshot(page, 'settings-deleted');
+  await saveScreenshot(
+    'settings-deleted',
+    getText(page, 'Your account and its data have been deleted.'),
+  );
 });
 
 test('settings without a connection', async ({ page, context }) => {
@@ -51,43 +67,38 @@ test('settings without a connection', async ({ page, context }) => {
   await openSettings(page, (builder) => builder.addPlayers('Ana', 'Ben', 'Carla'));
   await context.setOffline(true);
   await tapButton(page, /^Backup now/);
-  await saveScreenshot(page, 'settings-offline');
+  await saveScreenshot('settings-offline', getText(page, 'You’re offline. Connect and try again.'));
   await tapButton(page, /^Restore, /);
-  await saveScreenshot(page, 'backups-offline');
+  await saveScreenshot('backups-offline', getHeading(page, 'You’re offline'));
   await tapButton(page, 'Back');
   await tapButton(page, 'Sign out');
-  await saveScreenshot(page, 'settings-sign-out-pending');
+  await saveScreenshot('settings-sign-out-pending', getText(page, '3 changes haven’t synced yet.'));
 });
 
-test('backups and a restore', async ({ page }) => {
+test('from no backup to a restore', async ({ page }) => {
   await openSettings(page, addFamilyYear);
   await page.route('**/*:runQuery*', (route) => route.abort());
   await tapButton(page, /^Restore, /);
-  await page.getByText('Couldn’t load your backups').waitFor();
-  await saveScreenshot(page, 'backups-failed');
+  await saveScreenshot('backups-failed', getHeading(page, 'Couldn’t load your backups'));
   await page.unroute('**/*:runQuery*');
   await tapButton(page, 'Try again');
-  await page.getByText('No backups yet').waitFor();
-  await saveScreenshot(page, 'backups-empty');
+  await saveScreenshot('backups-empty', getHeading(page, 'No backups yet'));
 
   await tapButton(page, 'Backup now');
   await tapButton(page, /kB$/);
   await page.getByLabel('Type RESTORE to confirm').fill('RESTORE');
-  await saveScreenshot(page, 'restore-confirm');
+  await saveScreenshot('restore-confirm', getHeading(page, 'Restore this backup?'));
 
-  const heldRoute = new Promise((resolve) => void page.route('**/restoreBackup', resolve));
+  const pendingRoute = new Promise((resolve) => void page.route('**/restoreBackup', resolve));
   await tapButton(page, 'Restore backup');
-  const route = await heldRoute;
-  await saveScreenshot(page, 'restore-progress');
+  const route = await pendingRoute;
+  await saveScreenshot('restore-progress', getHeading(page, 'Restoring…'));
   await route.abort();
-  await page.getByText(/^The restore didn’t finish/).waitFor();
-  await saveScreenshot(page, 'restore-failed');
+  await saveScreenshot('restore-failed', getText(page, /^The restore didn’t finish/));
 
   await page.unroute('**/restoreBackup');
   await tapButton(page, 'Try again');
-  await page.getByText('Backup restored').waitFor();
-  await saveScreenshot(page, 'restore-done');
+  await saveScreenshot('restore-done', getHeading(page, 'Backup restored'));
   await tapButton(page, 'Done');
-  await page.getByText('Pre-restore').waitFor();
-  await saveScreenshot(page, 'backups');
+  await saveScreenshot('backups', getButton(page, /, Pre-restore, /));
 });

@@ -1,20 +1,23 @@
 import { expect, test } from '@playwright/test';
 import { addFamilyYear } from '../../dev/sample/familyYear';
-import { openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getButton,
+  getHeading,
+  openPreview,
+  pickMenuItem,
+  tapButton,
+  tapControl,
+} from '../support/preview';
+import { saveScreenshot } from '../support/screenshots';
 
 const LONG_NAMES = ['Grandpa Bartholomew Whitfield', 'Grandma Wilhelmina Whitfield'];
-
-async function savePicture(page, name, title) {
-  await expect(page.getByRole('heading', { name: title }).last()).toBeVisible();
-  await saveScreenshot(page, name);
-}
 
 async function saveMatchPicture(page, name, gameName, title) {
   await tapButton(page, 'See all');
   await tapButton(page, new RegExp(`^${gameName},`));
   await tapButton(page, 'Share result');
-  await expect(page.getByRole('button', { name: 'Share picture' })).toBeVisible();
-  await savePicture(page, name, title);
+  await expect(getButton(page, 'Share picture')).toBeVisible();
+  await saveScreenshot(name, getHeading(page, title));
 }
 
 test('the picture of a match', async ({ page }) => {
@@ -30,11 +33,11 @@ test('pictures of a family', async ({ page }) => {
   await openPreview(page, addFamilyYear);
   await tapControl(page, 'tab', 'Stats');
   await tapButton(page, /in review/);
-  await savePicture(page, 'share-year', /^\d+ match(es)?$/);
+  await saveScreenshot('share-year', getHeading(page, /^\d+ match(es)?$/));
   await tapButton(page, 'Back');
   await tapControl(page, 'radio', 'Rankings');
   await tapButton(page, 'Share as a picture');
-  await savePicture(page, 'share-rankings', / leads?$/);
+  await saveScreenshot('share-rankings', getHeading(page, / leads?$/));
 
   const download = page.waitForEvent('download');
   await tapButton(page, 'Share picture');
@@ -49,9 +52,8 @@ test('pictures of championships', async ({ page }) => {
     [/^Holiday Knockout/, 'share-champion', / won$/],
   ]) {
     await tapButton(page, name);
-    await tapButton(page, 'More actions');
-    await tapButton(page, 'Share standings');
-    await savePicture(page, screenshotName, title);
+    await pickMenuItem(page, 'Share standings');
+    await saveScreenshot(screenshotName, getHeading(page, title));
     await tapButton(page, 'Back');
     await tapButton(page, 'Back');
   }
@@ -73,7 +75,7 @@ test('pictures of 12 players with long names and a tie', async ({ page }) => {
   await tapControl(page, 'tab', 'Stats');
   await tapControl(page, 'radio', 'Rankings');
   await tapButton(page, 'Share as a picture');
-  await savePicture(page, 'share-rankings-full', / lead$/);
+  await saveScreenshot('share-rankings-full', getHeading(page, / lead$/));
   await tapButton(page, 'Back');
   await tapControl(page, 'tab', 'Matches');
   await saveMatchPicture(page, 'share-match-full', 'Canasta', / win$/);

@@ -1,69 +1,76 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { addFamilyYear } from '../../dev/sample/familyYear';
 import { addLargeHistory } from '../../dev/sample/largeHistory';
-import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  getButton,
+  getChecked,
+  getControl,
+  getHeading,
+  getLabelled,
+  getText,
+  openPreview,
+  pickOption,
+  tapButton,
+  tapControl,
+} from '../support/preview';
+import { saveScreenshot, saveScrolledScreenshot } from '../support/screenshots';
 
 const DAY_MS = 24 * 3_600_000;
 
 async function openStats(page, addRecords) {
   await openPreview(page, addRecords);
   await tapControl(page, 'tab', 'Stats');
-  await getControl(page, 'button', /^(Export report|Start a match)$/).waitFor();
 }
 
-async function pickOption(page, chipName, optionName) {
-  await tapButton(page, chipName);
-  await tapControl(page, 'radio', optionName);
-}
-
-function scrollToHeading(page, name) {
-  return page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
+/** Captures the section with its heading at the top of the screen. */
+async function saveSection(page, name, title) {
+  const heading = getHeading(page, title);
+  await heading.evaluate((element) => element.scrollIntoView());
+  await saveScrolledScreenshot(name, heading);
 }
 
 test('stats without a finished match', async ({ page }) => {
   await openStats(page);
-  await saveScreenshot(page, 'stats-empty');
+  await saveScreenshot('stats-empty', getHeading(page, 'Finish a match to see statistics.'));
 });
 
 test('stats of a family', async ({ page }) => {
   await openStats(page, addFamilyYear);
-  await saveScreenshot(page, 'stats-overview');
-  await scrollToHeading(page, 'Wins by game');
-  await saveScreenshot(page, 'stats-games');
-  await scrollToHeading(page, 'Form and rivals');
-  await saveScreenshot(page, 'stats-recent-results');
-  await scrollToHeading(page, 'In teams');
-  await saveScreenshot(page, 'stats-in-teams');
+  await saveScreenshot('stats-overview', getText(page, /^Average and best are of /));
+  await saveSection(page, 'stats-games', 'Wins by game');
+  await saveSection(page, 'stats-recent-results', 'Form and rivals');
+  await saveSection(page, 'stats-in-teams', 'In teams');
 
   await tapButton(page, /^Rummy 500, Played/);
   await page.getByRole('img', { name: /^Scores over time/ }).click({ position: { x: 120, y: 40 } });
-  await saveScreenshot(page, 'stats-one-game');
+  await expect(getButton(page, 'Game: Rummy 500')).toBeVisible();
+  await saveScreenshot('stats-one-game', getButton(page, /^Open match: .*, Rummy 500, /));
   await tapButton(page, /^Open match/);
-  await scrollToHeading(page, 'Running totals');
-  await saveScreenshot(page, 'stats-running-totals');
+  await saveSection(page, 'stats-running-totals', 'Running totals');
   await tapButton(page, 'Back');
 
   await tapButton(page, /^Player or team/);
-  await saveScreenshot(page, 'stats-pick-competitor');
+  await saveScreenshot('stats-pick-competitor', getHeading(page, 'Pick a player or team'));
   await tapControl(page, 'radio', 'Ana & Ben');
-  await saveScreenshot(page, 'stats-no-results');
+  await saveScreenshot('stats-no-results', getHeading(page, 'No matches for these filters'));
   await tapButton(page, 'Clear filters');
   await tapButton(page, /^Period/);
-  await saveScreenshot(page, 'stats-pick-period');
+  await saveScreenshot('stats-pick-period', getHeading(page, 'Period'));
   await tapControl(page, 'radio', 'Pick dates…');
-  await saveScreenshot(page, 'stats-pick-dates');
+  await saveScreenshot('stats-pick-dates', getHeading(page, 'Pick dates'));
   await tapButton(page, 'Cancel');
 
   await tapControl(page, 'radio', 'Rankings');
-  await saveScreenshot(page, 'stats-rankings-teams');
+  await saveScreenshot('stats-rankings-teams', getButton(page, /^1st, \w+ & \w+, \d+ wins/));
   await pickOption(page, /^Rank:/, 'Players');
-  await saveScreenshot(page, 'stats-rankings');
+  await saveScreenshot('stats-rankings', getButton(page, /^1st, \w+, \d+ wins/));
   await tapControl(page, 'radio', 'By rating');
-  await saveScreenshot(page, 'stats-rankings-rating');
+  await saveScreenshot('stats-rankings-rating', getButton(page, /^1st, \w+, rating /));
   await tapControl(page, 'checkbox', 'Include team matches');
-  await saveScreenshot(page, 'stats-rankings-with-teams');
+  await saveScreenshot(
+    'stats-rankings-with-teams',
+    getChecked(page, 'checkbox', 'Include team matches'),
+  );
 });
 
 test('stats with few matches', async ({ page }) => {
@@ -82,13 +89,16 @@ test('stats with few matches', async ({ page }) => {
     const competitors = [builder.addTeam([diego, eva]), builder.addTeam([ana, ben])];
     builder.addMatch({ game, competitors, rounds: [[110, 64]] });
   });
-  await saveScreenshot(page, 'stats-one-point');
+  await saveScreenshot('stats-one-point', getControl(page, 'img', /^Scores over time: 1 match,/));
   await pickOption(page, /^Player or team/, 'Carla');
-  await saveScreenshot(page, 'stats-no-scores');
+  await saveScreenshot(
+    'stats-no-scores',
+    getText(page, 'These matches were recorded without scores.'),
+  );
   await pickOption(page, /^Player or team/, 'Diego');
-  await saveScreenshot(page, 'stats-only-teams');
+  await saveScreenshot('stats-only-teams', getText(page, 'Diego has only team matches here.'));
   await pickOption(page, /^Player or team/, 'Femi');
-  await saveScreenshot(page, 'stats-no-matches');
+  await saveScreenshot('stats-no-matches', getHeading(page, 'No finished matches yet'));
 });
 
 test('stats with long names, ties and extreme totals', async ({ page }) => {
@@ -115,24 +125,31 @@ test('stats with long names, ties and extreme totals', async ({ page }) => {
       });
     }
   });
-  await saveScreenshot(page, 'stats-full');
-  await scrollToHeading(page, 'Figures by game');
-  await saveScreenshot(page, 'stats-full-games');
+  await saveScreenshot('stats-full', getLabelled(page, 'Best: 384,234'));
+  await saveSection(page, 'stats-full-games', 'Figures by game');
   await tapButton(page, /^Open match/);
-  await scrollToHeading(page, 'Running totals');
-  await saveScreenshot(page, 'stats-full-running-totals');
+  await saveSection(page, 'stats-full-running-totals', 'Running totals');
   await tapControl(page, 'checkbox', /^Highlight Kai/);
-  await saveScreenshot(page, 'stats-full-running-totals-highlight');
+  await saveScreenshot(
+    'stats-full-running-totals-highlight',
+    getChecked(page, 'checkbox', /^Highlight Kai/),
+  );
   await tapButton(page, 'Back');
   await tapControl(page, 'radio', 'Rankings');
-  await saveScreenshot(page, 'stats-full-rankings');
+  await saveScreenshot('stats-full-rankings', getText(page, '2 tied'));
   await pickOption(page, /^Rank:/, 'Teams');
-  await saveScreenshot(page, 'stats-no-team-rankings');
+  await saveScreenshot(
+    'stats-no-team-rankings',
+    getHeading(page, 'These matches were played without teams'),
+  );
 });
 
 test('stats with 5,000 points', async ({ page }) => {
   await openStats(page, (builder) => addLargeHistory(builder, 5_000, 4));
-  await saveScreenshot(page, 'stats-5000');
+  await saveScreenshot('stats-5000', getLabelled(page, 'Played: 5,000'));
   await pickOption(page, /^Game:/, 'Uno');
-  await saveScreenshot(page, 'stats-5000-one-game');
+  await saveScreenshot(
+    'stats-5000-one-game',
+    getControl(page, 'img', /^Wins by game: Uno, [\d,]+ wins$/),
+  );
 });

@@ -2,16 +2,19 @@ import { expect, test } from '@playwright/test';
 import { addFamilyYear } from '../../dev/sample/familyYear';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { PULL_PAGE_SIZE } from '../../src/sync/pullChanges';
-import { signInToEmulators } from '../support/emulatorAccount';
 import { registerAuthUser } from '../support/authUsers';
+import { signInToEmulators } from '../support/emulatorAccount';
 import {
-  getControl,
+  getButton,
+  getHeading,
+  getText,
+  loadPreview,
   openPreview,
-  saveScreenshot,
   signInPreview,
   tapButton,
   tapControl,
 } from '../support/preview';
+import { saveScreenshot } from '../support/screenshots';
 import { listWrites } from '../support/syncDevice';
 
 const REVISION_READ = /documents:batchGet/;
@@ -29,18 +32,16 @@ async function signInOnNewDevice(page, addRecords) {
     writerId: 'other',
     writes: listWrites(builder.records),
   });
-  await page.goto('/');
+  await loadPreview(page);
   await signInPreview(page, credentials);
 }
 
-function waitForSyncStatus(page, status) {
-  return expect(getControl(page, 'button', `Sync status: ${status}`)).toBeVisible();
-}
-
-async function saveMatchesAndSettings(page, name) {
-  await saveScreenshot(page, `sync-${name}`);
+/** Captures the status in the Matches tab's indicator, and in its longer form in Settings. */
+async function saveSyncStatus(page, name, indicatorLabel, settingsText) {
+  await saveScreenshot(`sync-${name}`, getButton(page, indicatorLabel));
   await tapControl(page, 'tab', 'Settings');
-  await saveScreenshot(page, `sync-${name}-settings`);
+  await expect(getButton(page, /Edit name$/)).toBeVisible();
+  await saveScreenshot(`sync-${name}-settings`, getText(page, settingsText));
   await tapControl(page, 'tab', 'Matches');
 }
 
@@ -57,27 +58,39 @@ test('first sync', async ({ page }) => {
     };
     for (let index = 0; index < 1.25 * PULL_PAGE_SIZE; index++) builder.addMatch(options);
   });
-  await expect(page.getByText('Your data isn’t here yet')).toBeVisible();
-  await saveScreenshot(page, 'sync-first-failed');
+  await saveScreenshot('sync-first-failed', getHeading(page, 'Your data isn’t here yet'));
 
   await tapButton(page, 'Try again');
   await expect(page.getByText('80%')).toBeVisible();
-  await saveMatchesAndSettings(page, 'first-progress');
+  await saveSyncStatus(
+    page,
+    'first-progress',
+    'Sync status: Syncing…',
+    'Not synced on this device yet',
+  );
 });
 
-test('failure, offline and recovery', async ({ page, context }) => {
+test('from a failure to a complete sync', async ({ page, context }) => {
   await page.route(COMMIT, (route) => route.abort());
   await openPreview(page, addFamilyYear);
-  await waitForSyncStatus(page, 'Not synced');
-  await saveMatchesAndSettings(page, 'failed');
+  await saveSyncStatus(
+    page,
+    'failed',
+    'Sync status: Not synced',
+    /^The server couldn’t be reached/,
+  );
 
   await context.setOffline(true);
-  await saveMatchesAndSettings(page, 'offline');
+  await saveSyncStatus(
+    page,
+    'offline',
+    /^Sync status: Offline, \d+ changes waiting$/,
+    /^Keep playing/,
+  );
 
   await page.unroute(COMMIT);
   await context.setOffline(false);
-  await waitForSyncStatus(page, 'Synced');
-  await saveMatchesAndSettings(page, 'complete');
+  await saveSyncStatus(page, 'complete', 'Sync status: Synced', 'Everything is synced');
 });
 
 test('documents that this version cannot read', async ({ page }) => {
@@ -91,6 +104,10 @@ test('documents that this version cannot read', async ({ page }) => {
     await route.fulfill({ response, json: results });
   });
   await signInOnNewDevice(page, addFamilyYear);
-  await waitForSyncStatus(page, 'Update needed');
-  await saveMatchesAndSettings(page, 'needs-update');
+  await saveSyncStatus(
+    page,
+    'needs-update',
+    'Sync status: Update needed',
+    /^1 item in your account couldn’t be read/,
+  );
 });

@@ -3,7 +3,17 @@ import { createSpreadsheetFile } from '../../dev/sample/importFiles';
 import { addLargeHistory } from '../../dev/sample/largeHistory';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { BG_STATS_JSON, MATCH_ROWS_CSV } from '../support/importFiles';
-import { getControl, openPreview, saveScreenshot, tapButton, tapControl } from '../support/preview';
+import {
+  chooseFile,
+  getButton,
+  getHeading,
+  getText,
+  openPreview,
+  pickMenuItem,
+  tapButton,
+  tapControl,
+} from '../support/preview';
+import { saveScreenshot, saveScrolledScreenshot } from '../support/screenshots';
 
 const AMBIGUOUS_CSV = `Date;Mia;Noé;Omar;Table;Notes
 04/03/2025;1.250;860;;2;
@@ -33,109 +43,117 @@ async function openImport(page, addRecords) {
   await tapButton(page, 'Import');
 }
 
-async function chooseFile(page, name, content) {
-  const chooser = page.waitForEvent('filechooser');
-  await tapButton(page, /^Choose (a|another) file$/);
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+function previewFile(page, name, content) {
+  return chooseFile(getButton(page, /^Choose (a|another) file$/), name, content);
 }
 
-async function saveWhenVisible(page, text, name) {
-  await page.getByText(text).filter({ visible: true }).last().scrollIntoViewIfNeeded();
-  await saveScreenshot(page, name);
-}
-
-async function reopenImport(page) {
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Import');
-}
-
-test('BG Stats import, undo and second import', async ({ page }) => {
+test('a BG Stats file that is imported repeatedly', async ({ page }) => {
   await openImport(page, (builder) => builder.addPlayers('Mia', 'Omar'));
-  await saveScreenshot(page, 'import');
-  await chooseFile(page, 'BGStatsExport.json', BG_STATS_JSON);
-  await saveWhenVisible(page, /^4 matches found/, 'import-preview');
-  await saveWhenVisible(page, 'Joins your player Omar', 'import-preview-end');
+  await saveScreenshot('import', getHeading(page, 'What you can import'));
+  await previewFile(page, 'BGStatsExport.json', BG_STATS_JSON);
+  await saveScrolledScreenshot('import-preview', getText(page, /^4 matches found/));
+  await saveScrolledScreenshot('import-preview-end', getText(page, 'Joins your player Omar'));
   await tapButton(page, 'Import 4 matches');
-  await saveWhenVisible(page, '4 matches imported', 'import-result');
+  await saveScrolledScreenshot('import-result', getText(page, '4 matches imported'));
   await tapButton(page, 'Undo import');
-  await saveWhenVisible(page, 'Import undone', 'import-undone');
+  await saveScrolledScreenshot('import-undone', getText(page, 'Import undone'));
 
   await tapButton(page, 'Back to the preview');
   await tapButton(page, 'Import 4 matches');
   await tapButton(page, 'View history');
   await tapButton(page, /^Low Tide, /);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Delete match');
+  await pickMenuItem(page, 'Delete match');
   await tapButton(page, 'Back');
-  await reopenImport(page);
-  await chooseFile(page, 'BGStatsExport.json', BG_STATS_JSON);
-  await saveWhenVisible(page, 'Bring back 1 deleted match', 'import-preview-nothing-new');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Import');
+  await previewFile(page, 'BGStatsExport.json', BG_STATS_JSON);
+  await saveScrolledScreenshot(
+    'import-preview-nothing-new',
+    getText(page, 'Bring back 1 deleted match'),
+  );
 });
 
-test('spreadsheet questions and skipped rows', async ({ page }) => {
+test('an ambiguous spreadsheet', async ({ page }) => {
   await openImport(page);
-  await chooseFile(page, 'Friday cards.csv', AMBIGUOUS_CSV);
-  await saveWhenVisible(page, '2 matches found', 'import-questions');
+  await previewFile(page, 'Friday cards.csv', AMBIGUOUS_CSV);
+  await saveScrolledScreenshot('import-questions', getHeading(page, 'How should 1.250 be read?'));
   await tapButton(page, /^Pick a game/);
-  await saveScreenshot(page, 'import-questions-game');
+  await saveScreenshot('import-questions-game', getHeading(page, 'Pick a game'));
   await tapControl(page, 'radio', 'Canasta');
   await tapControl(page, 'radio', /^4 Mar 2025/);
   await tapControl(page, 'radio', /^As thousands/);
-  await expect(getControl(page, 'button', 'Import 2 matches')).toBeEnabled();
-  await saveWhenVisible(page, 'Canasta · 11 Mar 2025', 'import-questions-answered');
-
-  await reopenImport(page);
-  await chooseFile(page, 'Scores.csv', IRREGULAR_CSV);
-  await saveWhenVisible(page, /^3 matches found/, 'import-questions-rules');
-  await tapButton(page, 'Skipped, See all 5');
-  await saveScreenshot(page, 'import-skipped-rows');
+  await expect(getButton(page, 'Import 2 matches')).toBeEnabled();
+  await saveScrolledScreenshot('import-questions-answered', getText(page, 'Canasta · 11 Mar 2025'));
 });
 
-test('questions about columns, players and dates', async ({ page }) => {
+test('a spreadsheet with irregular rows', async ({ page }) => {
+  await openImport(page);
+  await previewFile(page, 'Scores.csv', IRREGULAR_CSV);
+  await saveScrolledScreenshot('import-questions-rules', getHeading(page, 'Which score wins?'));
+  await tapButton(page, 'Skipped, See all 5');
+  await saveScreenshot('import-skipped-rows', getText(page, /^“#REF!” isn’t a score/));
+});
+
+test('a spreadsheet with doubtful columns', async ({ page }) => {
   await openImport(page, (builder) => builder.addPlayers('Mia', 'Pia'));
-  await chooseFile(page, 'Rummy.csv', FORMULA_CSV);
-  await saveWhenVisible(page, 'What is in these columns?', 'import-questions-columns');
+  await previewFile(page, 'Rummy.csv', FORMULA_CSV);
+  await saveScrolledScreenshot(
+    'import-questions-columns',
+    getText(page, 'What is in these columns?'),
+  );
   await tapButton(page, 'That’s right');
   await tapButton(page, /^Pick a year/);
   await tapControl(page, 'radio', '2025');
-  await expect(getControl(page, 'button', 'Import 3 matches')).toBeEnabled();
-  await saveWhenVisible(page, 'Venue', 'import-columns');
+  await expect(getButton(page, 'Import 3 matches')).toBeEnabled();
+  await saveScrolledScreenshot('import-columns', getButton(page, /^Venue, Ignored/));
   await tapButton(page, /^Venue, Ignored/);
-  await saveWhenVisible(page, 'What is in “Venue”?', 'import-column-roles');
-  await tapControl(page, 'radio', 'Notes');
+  await saveScrolledScreenshot('import-column-roles', getText(page, 'What is in “Venue”?'));
+});
 
-  await reopenImport(page);
-  await chooseFile(page, 'Poker.csv', 'Session,Player,Buy-ins,Stack\n1,Mia,1,340\n1,Noé,2,0\n');
+test('a spreadsheet with two numeric columns', async ({ page }) => {
+  await openImport(page, (builder) => builder.addPlayers('Mia', 'Pia'));
+  await previewFile(page, 'Poker.csv', 'Session,Player,Buy-ins,Stack\n1,Mia,1,340\n1,Noé,2,0\n');
   await tapControl(page, 'radio', /^Stack/);
-  await saveWhenVisible(page, 'When did you play?', 'import-questions-score');
+  await saveScrolledScreenshot('import-questions-score', getText(page, 'When did you play?'));
+});
 
-  await reopenImport(page);
-  await chooseFile(
+test('a spreadsheet of winners alone', async ({ page }) => {
+  await openImport(page, (builder) => builder.addPlayers('Mia', 'Pia'));
+  await previewFile(
     page,
     'Winners.csv',
     'Date,Game,Winner\n2025-03-04,Uno,Mia\n2025-03-11,Hearts,Omar\n',
   );
   await tapControl(page, 'checkbox', 'Mia');
-  await saveWhenVisible(page, 'Who played?', 'import-questions-players');
+  await saveScrolledScreenshot('import-questions-players', getText(page, 'Who played?'));
 });
 
 test('unreadable files', async ({ page }) => {
   await openImport(page);
-  await chooseFile(page, 'Scores.csv', Buffer.from(MATCH_ROWS_CSV, 'latin1'));
-  await saveWhenVisible(page, 'This file isn’t UTF-8 text', 'import-error-encoding');
-  await chooseFile(page, 'Scores.csv', `Date,Mia,Noé\n${'2025-03-04,1,2\n'.repeat(20_001)}`);
-  await saveWhenVisible(page, 'This file has too many matches', 'import-error-limit');
-  await chooseFile(page, 'Scores.csv', 'Date,Mia,Noé\nMonday,1,2\n');
-  await saveWhenVisible(page, /^No match in this file/, 'import-preview-all-skipped');
+  await previewFile(page, 'Scores.csv', Buffer.from(MATCH_ROWS_CSV, 'latin1'));
+  await saveScrolledScreenshot(
+    'import-error-encoding',
+    getText(page, 'This file isn’t UTF-8 text'),
+  );
+  await previewFile(page, 'Scores.csv', `Date,Mia,Noé\n${'2025-03-04,1,2\n'.repeat(20_001)}`);
+  await saveScrolledScreenshot(
+    'import-error-limit',
+    getText(page, 'This file has too many matches'),
+  );
+  await previewFile(page, 'Scores.csv', 'Date,Mia,Noé\nMonday,1,2\n');
+  await saveScrolledScreenshot(
+    'import-preview-all-skipped',
+    getText(page, /^No match in this file/),
+  );
 });
 
-test('progress and a failed write', async ({ page, context }) => {
+test('an import that stops at a failed write', async ({ page, context }) => {
   const builder = new RecordBuilder();
   addLargeHistory(builder, 2_000);
   await openImport(page);
   await context.setOffline(true);
-  await chooseFile(page, 'Club.csv', createSpreadsheetFile(builder.records));
-  await saveWhenVisible(page, '2,000 matches found', 'import-preview-large');
+  await previewFile(page, 'Club.csv', createSpreadsheetFile(builder.records));
+  await saveScrolledScreenshot('import-preview-large', getText(page, '2,000 matches found'));
 
   // Withholds the timers that the import waits for past 40%, so that its progress stays on screen.
   await page.evaluate(() => {
@@ -152,22 +170,25 @@ test('progress and a failed write', async ({ page, context }) => {
     };
   });
   await tapButton(page, 'Import 2,000 matches');
-  await saveWhenVisible(page, /^4\d%$/, 'import-progress');
+  await saveScrolledScreenshot('import-progress', getText(page, /^4\d%$/));
   await page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('The storage is full', 'QuotaExceededError');
     };
     window.resumeTimers();
   });
-  await saveWhenVisible(page, 'The import stopped', 'import-stopped');
+  await saveScrolledScreenshot('import-stopped', getText(page, 'The import stopped'));
 });
 
-test('export without matches, and offline', async ({ page, context }) => {
+test('the notices of an export', async ({ page, context }) => {
   await openPreview(page);
   await tapControl(page, 'tab', 'Settings');
   await tapButton(page, 'Export');
-  await saveWhenVisible(page, 'There are no matches to export yet.', 'export-empty');
+  await saveScrolledScreenshot(
+    'export-empty',
+    getText(page, 'There are no matches to export yet.'),
+  );
   await context.setOffline(true);
   await tapButton(page, 'Export');
-  await saveWhenVisible(page, /^Couldn’t sync before exporting/, 'export-offline');
+  await saveScrolledScreenshot('export-offline', getText(page, /^Couldn’t sync before exporting/));
 });

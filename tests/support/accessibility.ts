@@ -22,29 +22,6 @@ export function findAccessibilityProblems() {
   return problems;
 }
 
-/** A browser has no system font scale, so this applies one as React Native would, within each text's limit. */
-export function applyFontScale(fontScale) {
-  for (const element of document.querySelectorAll(
-    '[dir="auto"]:not([data-scaled]), input:not([data-scaled])',
-  )) {
-    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    while (
-      fiber &&
-      fiber.memoizedProps?.maxFontSizeMultiplier === undefined &&
-      fiber.memoizedProps?.allowFontScaling === undefined
-    ) {
-      fiber = fiber.return;
-    }
-    const { allowFontScaling = true, maxFontSizeMultiplier = fontScale } =
-      fiber?.memoizedProps ?? {};
-    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    element.dataset.scaled = 'true';
-  }
-}
-
 /** Lists the visible texts that do not fit their box. */
 export function findTruncatedTexts() {
   return [...document.querySelectorAll('[dir="auto"]')]
