@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, openTab, pressButton } from '../support/app';
 import { signUp, submitSignIn } from '../support/emulatorDevice';
-import { makeBackup, PRE_RESTORE_ROW, signOut, startRestore } from '../support/settingsActions';
+import { addPlayer } from '../support/rosterActions';
+import { createBackup, PRE_RESTORE_ROW, signOut, startRestore } from '../support/settingsActions';
 
 test('acceptance 8: a password change needs the current password, and the new one signs in', async () => {
   const { email, password } = await signUp();
@@ -24,10 +25,8 @@ test('acceptance 8: a password change needs the current password, and the new on
 test('acceptance 9: a restore returns a deleted player and lists a pre-restore backup', async () => {
   await signUp();
   await openTab('Players & Teams');
-  await pressButton('Add player');
-  await fillField('Name', 'Ben');
-  await pressButton('Save player');
-  await makeBackup();
+  await addPlayer('Ben');
+  await createBackup();
   await openTab('Players & Teams');
   await pressButton(/^Ben, /);
   await pressButton('Delete');

@@ -2,12 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fillField, getFrontLayer, openTab, pressButton } from '../support/app';
 import { signUp } from '../support/emulatorDevice';
 import { addRound, createPlayerInline, startMatch } from '../support/matchActions';
-
-async function addPlayer(name) {
-  await pressButton('Add player');
-  await fillField('Name', name);
-  await pressButton('Save player');
-}
+import { addPlayer } from '../support/rosterActions';
 
 test('acceptance 2: "ana" is rejected as a duplicate of "Ana"', async () => {
   await signUp();

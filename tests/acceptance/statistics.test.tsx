@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openTab, pressButton } from '../support/app';
 import { createEmulatorDevice, signUp } from '../support/emulatorDevice';
-import { addRound, startMatch } from '../support/matchActions';
+import { addRound, pickMenuItem, startMatch } from '../support/matchActions';
 
 async function finishMatch(...points) {
   await addRound(...points);
@@ -21,8 +21,7 @@ test('acceptance 6: statistics count two finished matches and not an abandoned o
   await finishMatch(40, 100);
   await startRematch();
   await addRound(90, 0);
-  await pressButton('More actions');
-  await pressButton('Abandon match');
+  await pickMenuItem('Abandon match');
 
   await openTab('Stats');
 
@@ -31,7 +30,7 @@ test('acceptance 6: statistics count two finished matches and not an abandoned o
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
 });
 
-test('acceptance 11: "Export report" shares a PDF with the figures of the charts', async () => {
+test('acceptance 11: "Export report" shares a PDF with the metrics of the charts', async () => {
   const device = createEmulatorDevice();
   const sharePdf = jest.spyOn(device.files, 'sharePdf');
   await signUp(device);

@@ -1,89 +1,66 @@
-import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { deleteApp } from 'firebase/app';
-import { getReactNativePersistence } from 'firebase/auth';
-import { connectToEmulators } from '../../dev/emulatorClients';
-import { createMemoryNetwork } from '../../dev/memory/memoryNetwork';
-import { createMemoryStorage } from '../../dev/memory/memoryStorage';
-import { createFirebaseServices } from '../../src/adapters/firebaseServices';
 import { AccountError } from '../../src/services/accountFunctions';
 import { RemoteError } from '../../src/services/remoteDatabase';
-import { fillField, getFrontLayer, openTab, pressButton, renderApp } from '../support/app';
+import { getFrontLayer, openTab, pressButton, renderApp } from '../support/app';
 import { signInToEmulators } from '../support/emulatorAccount';
 import {
   createEmulatorDevice,
   signUp,
+  signUpAndClose,
   submitSignIn,
   waitForSyncStatus,
 } from '../support/emulatorDevice';
 import { addRound } from '../support/matchActions';
-import { makeBackup, signOut, startRestore } from '../support/settingsActions';
-import { createOnlineServices, createServer, delayNextResponse } from '../support/syncDevice';
+import { addPlayer } from '../support/rosterActions';
+import { createBackup, signOut, startRestore, submitDeletion } from '../support/settingsActions';
+import { createServer, delayNextResponse } from '../support/syncDevice';
+import { renderSyncedApp } from '../support/syncedApp';
 
 afterEach(() => jest.restoreAllMocks());
-
-async function renderSyncedApp(overrides) {
-  const services = await renderApp(createServer().createServices(overrides));
-  await waitForSyncStatus('Synced');
-  return services;
-}
-
-async function addPlayer(name) {
-  await openTab('Players & Teams');
-  await pressButton('Add player');
-  await fillField('Name', name);
-  await pressButton('Save player');
-}
 
 function listAccountKeys({ storage }) {
   return [...storage.values.keys()].filter((key) => key.includes('/accounts/'));
 }
 
-test.each([403, 429, 500, 503])(
-  'the app opens while Auth answers %i, and syncs after a sign-in',
-  async (status) => {
-    const [appName, storage] = [randomUUID(), createMemoryStorage()];
-    function connectDevice() {
-      const clients = connectToEmulators({
-        appName,
-        persistence: getReactNativePersistence(storage),
-      });
-      const firebase = createFirebaseServices(clients);
-      const services = createOnlineServices(firebase.remoteDatabase, { ...firebase, storage });
-      return { firebaseApp: clients.auth.app, services };
-    }
-    const firstStart = connectDevice();
-    const credentials = await signUp(firstStart.services);
-    screen.unmount();
-    await deleteApp(firstStart.firebaseApp);
+describe.each([403, 429, 500, 503])('while Auth answers %i at start', (status) => {
+  let credentials, fetchSpy;
+
+  beforeEach(async () => {
+    const device = await signUpAndClose();
+    credentials = device.credentials;
     const sendRequest = fetch;
-    const fetchSpy = jest
+    fetchSpy = jest
       .spyOn(globalThis, 'fetch')
       .mockImplementation(async (url, options) =>
         String(url).includes('identitytoolkit')
           ? new Response(JSON.stringify({ error: { message: 'UNAVAILABLE' } }), { status })
           : sendRequest(url, options),
       );
-
-    await renderApp(connectDevice().services);
-
+    await renderApp(device.connectAgain());
     await screen.findByText(/^Sync is paused\./);
+  });
+
+  test('the app opens', () => {
     expect(screen.getByRole('button', { name: 'New match' })).toBeOnTheScreen();
+  });
+
+  test('a later sign-in resumes the sync', async () => {
     fetchSpy.mockRestore();
+
     await pressButton('Sign in again');
     await submitSignIn(credentials);
+
     expect(await waitForSyncStatus('Synced')).toBeOnTheScreen();
-  },
-);
+  });
+});
 
 describe('an open match', () => {
-  test('goes on under a sign-in banner while Firestore rejects a valid Auth user', async () => {
-    const subscribeToForeground = jest.fn(() => () => {});
-    const { remoteDatabase } = await renderSyncedApp({ subscribeToForeground });
+  test('continues under a sign-in banner while Firestore rejects a valid Auth user', async () => {
+    const { remoteDatabase, enterForeground } = await renderSyncedApp();
     await pressButton(/^Dominoes/);
     remoteDatabase.getHead = () => Promise.reject(new RemoteError('unauthorized'));
 
-    await act(async () => subscribeToForeground.mock.calls[0][0]());
+    await enterForeground();
     await screen.findByRole('button', { name: 'Sign in again' });
     await addRound(7, 8);
 
@@ -91,12 +68,11 @@ describe('an open match', () => {
   });
 
   test('shows when the sync is failing', async () => {
-    const subscribeToForeground = jest.fn(() => () => {});
-    const { remoteDatabase } = await renderSyncedApp({ subscribeToForeground });
+    const { remoteDatabase, enterForeground } = await renderSyncedApp();
     await pressButton(/^Dominoes/);
     remoteDatabase.getHead = () => Promise.reject(new RemoteError('server'));
 
-    await act(async () => subscribeToForeground.mock.calls[0][0]());
+    await enterForeground();
 
     expect(await screen.findByText('Sync failed, will retry')).toBeOnTheScreen();
   });
@@ -142,7 +118,7 @@ describe('after a change on another device', () => {
     expect(await screen.findByText(/^Please sign in to .* again\./)).toBeOnTheScreen();
   });
 
-  test('the copy of a deleted account can be removed, also after a restart', async () => {
+  test('the copy of a deleted account can be removed after a restart', async () => {
     const { device, otherDevice } = await signUpOnTwoDevices();
     await act(() => otherDevice.accountFunctions.deleteAccount());
     await pressButton('Sync status: Synced');
@@ -158,17 +134,14 @@ describe('after a change on another device', () => {
   });
 });
 
-test('a deletion whose reply is lost is reported as done', async () => {
+test('a deletion whose response is lost is reported as done', async () => {
   const device = createEmulatorDevice();
   const { deleteAccount } = device.accountFunctions;
   device.accountFunctions.deleteAccount = () =>
     deleteAccount().then(() => Promise.reject(new AccountError('unknown')));
   const { password } = await signUp(device);
-  await openTab('Settings');
-  await pressButton('Delete account');
-  await fillField('Password', password);
 
-  await pressButton('Delete my account for good');
+  await submitDeletion(password);
 
   expect(await screen.findByText('Your account and its data have been deleted.')).toBeOnTheScreen();
   expect(listAccountKeys(device)).toEqual([]);
@@ -182,7 +155,7 @@ describe('sign-out', () => {
       ({ remoteDatabase }) => (remoteDatabase.getHead = () => Promise.reject(new Error())),
     ],
   ])('shows the state "%s"', async (expectedText, breakSync) => {
-    const services = await renderSyncedApp({ network: createMemoryNetwork(true) });
+    const services = await renderSyncedApp();
     await openTab('Settings');
     await act(async () => void breakSync(services));
     await pressButton('Sync now');
@@ -196,6 +169,7 @@ describe('sign-out', () => {
   test('can be cancelled while the server hangs', async () => {
     const { remoteDatabase } = await renderSyncedApp();
     const request = delayNextResponse(remoteDatabase, 'getHead');
+    await openTab('Players & Teams');
     await addPlayer('Carla');
     await openTab('Settings');
     await pressButton('Sign out');
@@ -210,7 +184,7 @@ describe('sign-out', () => {
 
   test('clears the account’s toast', async () => {
     await signUp();
-    await makeBackup();
+    await createBackup();
 
     await signOut();
     await pressButton('Start scoring');
@@ -234,7 +208,7 @@ describe('a restore while the server hangs', () => {
   });
 
   test('is cancelled before it has begun', async () => {
-    const { remoteDatabase, accountFunctions } = await renderSyncedApp({
+    const { remoteDatabase, accountFunctions } = await renderSyncedApp(createServer(), {
       accountFunctions: createFunctions(),
     });
     const request = delayNextResponse(remoteDatabase, 'getHead');
@@ -248,8 +222,10 @@ describe('a restore while the server hangs', () => {
     expect(accountFunctions.restoreBackup).not.toHaveBeenCalled();
   });
 
-  test('can be closed, and then reports its result in a toast', async () => {
-    const { accountFunctions } = await renderSyncedApp({ accountFunctions: createFunctions() });
+  test('reports its result in a toast after it was closed', async () => {
+    const { accountFunctions } = await renderSyncedApp(createServer(), {
+      accountFunctions: createFunctions(),
+    });
     const request = delayNextResponse(accountFunctions, 'restoreBackup');
     await startRestore();
 

@@ -1,29 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { AuthError } from '../../src/services/auth';
-import { fillField, pressButton, renderApp, renderOfflineApp } from '../support/app';
-import { createEmulatorDevice, submitSignIn } from '../support/emulatorDevice';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  renderOfflineApp,
+  renderSignedOutApp,
+} from '../support/app';
 import { createCredentials, registerAuthUser } from '../support/authUsers';
-
-function renderSignedOutApp(authOverrides = {}) {
-  const subscribe = (listener) => {
-    listener(null);
-    return () => undefined;
-  };
-  return renderApp(
-    createOfflineServices({
-      auth: { ...createOfflineServices().auth, subscribe, ...authOverrides },
-    }),
-  );
-}
-
-async function submitSignUp({ displayName, email, password }) {
-  await pressButton('Sign up');
-  await fillField('Name', displayName);
-  await fillField('E-mail', email);
-  await fillField('Password', password);
-  await pressButton('Create account');
-}
+import { createEmulatorDevice, submitSignIn, submitSignUp } from '../support/emulatorDevice';
 
 test('signing in ignores spaces around the e-mail', async () => {
   const credentials = await registerAuthUser();
@@ -34,7 +19,7 @@ test('signing in ignores spaces around the e-mail', async () => {
 });
 
 test.each([
-  ['a wrong password', { password: 'incorrect' }],
+  ['an incorrect password', { password: 'incorrect' }],
   ['an unknown e-mail', { email: 'nobody@example.test' }],
 ])('%s gets the neutral error', async (_title, changes) => {
   await renderApp(createEmulatorDevice());

@@ -1,19 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createOfflineServices } from '../../dev/memory/offlineServices';
-import { addFixtureMatch, getProgress, playFixtures } from '../../dev/sample/championships';
+import { playFixtures } from '../../dev/sample/championships';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { getFrontLayer, pressButton, pressControl, renderOfflineApp } from '../support/app';
+import { NAMES } from '../support/championshipAccount';
 import {
-  fillField,
-  getFrontLayer,
-  pressButton,
-  pressControl,
-  renderOfflineApp,
-} from '../support/app';
-import { addRound } from '../support/matchActions';
-
-const NAMES = ['Ana', 'Ben', 'Carla', 'Diego', 'Eva', 'Femi'];
-const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: false };
-const GROUPS = { ...KNOCKOUT, kind: 'groups_knockout', groupCount: 2, qualifiersPerGroup: 2 };
+  enterResult,
+  expectChampion,
+  openChampionship,
+  playLiveMatch,
+  saveScores,
+} from '../support/championshipActions';
+import { pickMenuItem } from '../support/matchActions';
+import { KNOCKOUT } from '../support/sampleRecords';
 
 /** Fills in the form for dominoes among the first `playerCount` names, and leaves it open. */
 async function fillNewChampionship(playerCount, formatName) {
@@ -27,58 +26,12 @@ async function fillNewChampionship(playerCount, formatName) {
   await pressControl('radio', formatName);
 }
 
-async function openChampionship({ names = NAMES.slice(0, 4), format, addResults, overrides }) {
-  const builder = new RecordBuilder();
-  const entrants = builder.addPlayers(...names);
-  const championship = builder.addChampionship({
-    game: builder.addGame('dominoes'),
-    entrants,
-    format,
-  });
-  addResults?.(builder, championship);
-  await renderOfflineApp(builder.records, overrides);
-  await pressControl('radio', 'Championships');
-  await pressButton(/^Family Cup/);
-}
-
-async function saveScores(totalsByName) {
-  await pressButton('Enter the result');
-  for (const [name, total] of Object.entries(totalsByName))
-    await fillField(`Score of ${name}`, String(total));
-  await pressButton('Save result');
-}
-
-async function enterResult(totalsByName) {
-  await pressButton(new RegExp(`(^|: )${Object.keys(totalsByName).join(' v ')}$`));
-  await saveScores(totalsByName);
-}
-
-async function playLive(buttonName, ...totals) {
-  await pressButton(buttonName);
-  await addRound(...totals);
-  await pressButton('Finish match');
-}
-
-/** From Match Detail, reopens the match, adds a round and finishes again. */
-async function correctResult(...points) {
-  await pressButton('More actions');
-  await pressButton(/^Reopen/);
-  await addRound(...points);
-  await pressButton('Finish match');
-}
-
-async function expectChampion(name) {
-  await pressButton('Show the champion');
-  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
-  expect(screen.getByLabelText(`1st, ${name}`)).toBeOnTheScreen();
-}
-
 describe('from the form to the champion', () => {
   test('round robin, with a live match, a typed result and a forfeit', async () => {
     await fillNewChampionship(3, 'Round robin');
     await pressButton('Create championship');
 
-    await playLive('Play Ben v Carla', 40, 105);
+    await playLiveMatch('Play Ben v Carla', 40, 105);
     await enterResult({ Carla: 101, Ana: 90 });
     await pressButton('Ana v Ben');
     await pressButton('Forfeit by Ana');
@@ -92,7 +45,7 @@ describe('from the form to the champion', () => {
     await pressControl('switch', 'Third-place match');
     await pressButton('Create championship');
 
-    await playLive('Play next fixture', 20, 100);
+    await playLiveMatch('Play next fixture', 20, 100);
     await enterResult({ Ana: 80, Eva: 102 });
     await enterResult({ Ben: 110, Carla: 3 });
     await enterResult({ Ana: 55, Carla: 100 });
@@ -128,7 +81,7 @@ describe('from the form to the champion', () => {
     await saveScores({ Ana: 100, Ben: 80, Carla: 60, Diego: 40 });
     await pressButton('New series match');
     await pressControl('checkbox', 'Ana');
-    await playLive('Start match', 100, 5, 9);
+    await playLiveMatch('Start match', 100, 5, 9);
     await pressButton('End the series');
 
     expect(screen.getByLabelText('1st, Ben, played 2, won 1, points 17')).toBeOnTheScreen();
@@ -145,7 +98,7 @@ test('the form rejects fewer than three entrants', async () => {
 });
 
 test('a double tap on "Play next fixture" starts one match', async () => {
-  await openChampionship({});
+  await openChampionship();
   const button = screen.getByRole('button', { name: 'Play next fixture' });
 
   await act(async () => fireEvent.press(button));
@@ -164,7 +117,7 @@ test('a series that is ended during a match offers to resume it', async () => {
   await pressButton('Back');
   await pressButton('End the series');
 
-  await playLive('Resume match', 100, 5, 9, 20);
+  await playLiveMatch('Resume match', 100, 5, 9, 20);
 
   await expectChampion('Ana');
 });
@@ -177,104 +130,12 @@ test('a knockout result needs a single winner', async () => {
   expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/winner/);
 });
 
-test('a corrected semi-final asks about the final, which stays in History', async () => {
-  await openChampionship({ format: KNOCKOUT, addResults: playFixtures });
-  await pressButton(/^Semi-finals: Ana v Diego/);
-  await correctResult(0, 50);
-  expect(screen.getByText(/so Ana v Ben no longer counts/)).toBeOnTheScreen();
-
-  await pressButton('Review');
-  await pressButton('Replay the fixture');
-
-  expect(screen.getByRole('button', { name: 'Final: Diego v Ben' })).toBeOnTheScreen();
-  await pressButton('Back');
-  await pressControl('radio', 'Matches');
-  expect(screen.getByRole('button', { name: /Ana won.*Ana and Ben$/ })).toBeOnTheScreen();
-});
-
-test('the organiser picks which of two results of a fixture to keep', async () => {
-  await openChampionship({
-    addResults(builder, championship) {
-      const [fixture] = getProgress(builder, championship).fixtures;
-      addFixtureMatch(builder, championship, fixture, { rounds: [[104, 77]], startedAt: 1_000 });
-      addFixtureMatch(builder, championship, fixture, { rounds: [[50, 101]] });
-    },
-  });
-  expect(screen.getByLabelText(/^1st, Ana, played 1/)).toBeOnTheScreen();
-
-  await pressButton('Review');
-  await pressButton('Keep result 2, 50–101');
-
-  expect(screen.getByLabelText(/^1st, Diego, played 1/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
-});
-
-/** Ana, Diego and Eva share rank 1 of a group from which two advance. */
-function openTiedGroups() {
-  return openChampionship({
-    names: NAMES,
-    format: GROUPS,
-    addResults: (builder, championship) =>
-      playFixtures(builder, championship, Infinity, ({ groupIndex }, index) => ({
-        rounds: [groupIndex === 0 ? [100, 100] : [104, 60 + index]],
-      })),
-  });
-}
-
-test('the organiser can change a pick after confirming it', async () => {
-  await openTiedGroups();
-  await pressButton('See who advances');
-  await pressControl('checkbox', 'Eva');
-  await pressControl('checkbox', 'Diego');
-  await pressButton('Confirm and draw the bracket');
-
-  await pressButton('More actions');
-  await pressButton('Change who advances');
-  await pressControl('checkbox', 'Diego');
-  await pressControl('checkbox', 'Ana');
-  await pressButton('Update the bracket');
-
-  expect(screen.getByRole('button', { name: /^Semi-finals: .*Ana/ })).toBeOnTheScreen();
-});
-
-test('the organiser must pick who advances from a tied group', async () => {
-  await openTiedGroups();
-  await pressButton('See who advances');
-  await pressControl('checkbox', 'Eva');
-  await pressButton('Confirm and draw the bracket');
-  expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/Pick 2 to advance/);
-
-  await pressControl('checkbox', 'Diego');
-  await pressButton('Confirm and draw the bracket');
-
-  expect(screen.getByRole('button', { name: /^Semi-finals: Diego v/ })).toBeOnTheScreen();
-});
-
-test.each([
-  ['Update the bracket', 'Semi-finals: Ben v Eva'],
-  ['Keep the bracket as it is', 'Semi-finals: Ben v Diego'],
-])('after a corrected group result, "%s" gives %s', async (choice, expectedFixture) => {
-  await openChampionship({ names: NAMES, format: GROUPS, addResults: playFixtures });
-  await pressButton('See who advances');
-  await pressButton('Confirm and draw the bracket');
-  await pressControl('radio', 'Fixtures');
-  await pressButton(/^Diego v Eva/);
-  await correctResult(0, 50);
-
-  await pressButton('Review');
-  await pressButton(choice);
-
-  expect(screen.getByRole('button', { name: expectedFixture })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
-});
-
 test('changing the points for a win updates the table', async () => {
   await openChampionship({
     addResults: (builder, championship) => playFixtures(builder, championship, 1),
   });
 
-  await pressButton('More actions');
-  await pressButton('Edit championship');
+  await pickMenuItem('Edit championship');
   await pressButton('Increase: Points for a win');
   await pressButton('Save');
 
@@ -282,9 +143,8 @@ test('changing the points for a win updates the table', async () => {
 });
 
 test('deleting a championship can be undone', async () => {
-  await openChampionship({});
-  await pressButton('More actions');
-  await pressButton('Delete championship');
+  await openChampionship();
+  await pickMenuItem('Delete championship');
   expect(await screen.findByText('No championships yet.')).toBeOnTheScreen();
 
   await pressButton('Undo');
@@ -298,8 +158,7 @@ test.each([
 ])('"%s" opens %s filtered by the championship', async (menuItem, title) => {
   await openChampionship({ addResults: playFixtures });
 
-  await pressButton('More actions');
-  await pressButton(menuItem);
+  await pickMenuItem(menuItem);
 
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Championship: Family Cup' })).toBeOnTheScreen();
@@ -310,8 +169,7 @@ test('exporting opens the share sheet with a PDF named after the championship', 
   const files = { ...createOfflineServices().files, sharePdf };
   await openChampionship({ addResults: playFixtures, overrides: { files } });
 
-  await pressButton('More actions');
-  await pressButton('Export PDF');
+  await pickMenuItem('Export PDF');
 
   await waitFor(() =>
     expect(sharePdf).toHaveBeenCalledWith({

@@ -13,8 +13,8 @@ import {
   renderOfflineApp,
 } from '../support/app';
 import { addChampionshipActions, NAMES } from '../support/championshipAccount';
-import { addRound } from '../support/matchActions';
-import { buildSheetMatch } from '../support/sheetMatches';
+import { expectChampion, openChampionship, saveScores } from '../support/championshipActions';
+import { addRound, pickMenuItem } from '../support/matchActions';
 import { createOnlineServices, openDevice, OWNER_ID } from '../support/syncDevice';
 
 const UNPLAYED_FIXTURE = /^(?!Play|Resume)[^,]+ v [^,]+$/;
@@ -39,20 +39,6 @@ async function createFromList(text, formatName) {
   await pressButton('Create championship');
 }
 
-async function openChampionship(format, overrides) {
-  const records = createRecords((builder, game) =>
-    builder.addChampionship({ game, entrants: builder.addPlayers(...NAMES), format }),
-  );
-  await renderOfflineApp(records, overrides);
-  await pressControl('radio', 'Championships');
-  await pressButton(/^Family Cup/);
-}
-
-async function openMenuItem(name) {
-  await pressButton('More actions');
-  await pressButton(name);
-}
-
 const listUnplayedLabels = () =>
   screen
     .queryAllByRole('button', { name: UNPLAYED_FIXTURE })
@@ -62,21 +48,13 @@ const listUnplayedLabels = () =>
 async function enterRound(getTotal) {
   for (const label of listUnplayedLabels()) {
     await pressButton(label);
-    await pressButton('Enter the result');
-    for (const name of label.split(' v '))
-      await fillField(`Score of ${name}`, String(getTotal(name)));
-    await pressButton('Save result');
+    await saveScores(Object.fromEntries(label.split(' v ').map((name) => [name, getTotal(name)])));
   }
 }
 
 async function drawRound(number) {
   await pressButton(`Draw round ${number}`);
   await screen.findByRole('heading', { name: `Up next · Round ${number}` });
-}
-
-async function expectChampion(name) {
-  await pressButton('Show the champion');
-  expect(await screen.findByLabelText(`1st, ${name}`)).toBeOnTheScreen();
 }
 
 test('nine pasted pairs play Swiss to a champion', async () => {
@@ -91,7 +69,7 @@ test('nine pasted pairs play Swiss to a champion', async () => {
   await expectChampion('Abel 1 & Bia 1');
 });
 
-test('fourteen players rotate partners to a champion on two devices, and no team is created', async () => {
+test('fourteen players rotate partners to a champion on two devices, without creating a team', async () => {
   const database = new MemoryDatabase();
   const storage = await createSeededStorage(createRecords());
   const services = await renderApp(createOnlineServices(database.connect(OWNER_ID), { storage }));
@@ -136,7 +114,7 @@ test('22 pairs are entered as one list', async () => {
   await renderOfflineApp(createRecords());
 
   await createFromList(createPairLines(22), 'Swiss');
-  await openMenuItem('Entrants');
+  await pickMenuItem('Entrants');
 
   expect(screen.getByText(/22\steams$/)).toBeOnTheScreen();
 });
@@ -154,10 +132,10 @@ test('a second championship of one game gets another suggested name', async () =
   expect(screen.getByRole('heading', { name: `${name} 2` })).toBeOnTheScreen();
 });
 
-test('a withdrawal takes one confirmation, and shows as a forfeit', async () => {
-  await openChampionship({ kind: 'swiss', roundCount: 4 });
+test('a confirmed withdrawal forfeits the remaining fixture', async () => {
+  await openChampionship({ names: NAMES, format: { kind: 'swiss', roundCount: 4 } });
   await drawRound(1);
-  await openMenuItem('Entrants');
+  await pickMenuItem('Entrants');
   await pressButton('Ana');
   await pressButton('Withdraw');
   expect(screen.getByText(/^Their remaining fixture is forfeited/)).toBeOnTheScreen();
@@ -171,7 +149,7 @@ test('a withdrawal takes one confirmation, and shows as a forfeit', async () => 
 });
 
 test('a match that was started by mistake can be cancelled', async () => {
-  await openChampionship();
+  await openChampionship({ names: NAMES });
   await pressButton('Play Ana v Noor');
   await pressButton('Back');
 
@@ -181,39 +159,47 @@ test('a match that was started by mistake can be cancelled', async () => {
   expect(screen.getByRole('button', { name: 'Play Ana v Noor' })).toBeOnTheScreen();
 });
 
-test('a series result needs an order, and has a date', async () => {
-  await openChampionship({ kind: 'series' });
-  await pressButton('New series match');
-  for (const name of NAMES.slice(0, 3)) await pressControl('checkbox', name);
-  await pressButton('Enter the result');
-  await fillField('Score of Ana', '100');
+describe('a typed series result', () => {
+  beforeEach(async () => {
+    await openChampionship({ names: NAMES, format: { kind: 'series' } });
+    await pressButton('New series match');
+    for (const name of NAMES.slice(0, 3)) await pressControl('checkbox', name);
+    await pressButton('Enter the result');
+  });
 
-  await pressButton('Save result');
+  test('needs an order', async () => {
+    await fillField('Score of Ana', '100');
 
-  expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/choose Order/);
-  expect(getFrontLayer().getByRole('button', { name: /^Date/ })).toBeOnTheScreen();
+    await pressButton('Save result');
+
+    expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/choose Order/);
+  });
+
+  test('has a date', () => {
+    expect(getFrontLayer().getByRole('button', { name: /^Date/ })).toBeOnTheScreen();
+  });
 });
 
 test('the big screen keeps the display awake until it is left', async () => {
-  let holdCount = 0;
+  let wakeLockCount = 0;
   const keepScreenAwake = () => {
-    holdCount++;
-    return () => holdCount--;
+    wakeLockCount++;
+    return () => wakeLockCount--;
   };
-  await openChampionship(undefined, { keepScreenAwake });
+  await openChampionship({ overrides: { keepScreenAwake } });
 
-  await openMenuItem('Big screen');
-  expect(holdCount).toBe(1);
+  await pickMenuItem('Big screen');
+  expect(wakeLockCount).toBe(1);
 
   await pressButton('Leave the big screen');
-  expect(holdCount).toBe(0);
+  expect(wakeLockCount).toBe(0);
 });
 
-test('a championship polls every 15 seconds, and its big screen every 5', async () => {
+test('the big screen shortens the polling interval from 15 to 5 seconds', async () => {
   const startPolling = jest.spyOn(SyncScheduler.prototype, 'startPolling');
   await openChampionship();
 
-  await openMenuItem('Big screen');
+  await pickMenuItem('Big screen');
 
   expect(startPolling.mock.calls).toEqual([[15_000], [5_000]]);
   startPolling.mockRestore();
@@ -222,17 +208,7 @@ test('a championship polls every 15 seconds, and its big screen every 5', async 
 test('the menu opens the picture of the standings', async () => {
   await openChampionship();
 
-  await openMenuItem('Share standings');
+  await pickMenuItem('Share standings');
 
   expect(await screen.findByRole('heading', { name: 'Share standings' })).toBeOnTheScreen();
-});
-
-test('the big screen does not count a hand that has only bids', async () => {
-  const { builder } = buildSheetMatch('wizard', 3, { hands: ['1/1 | 0/0 | 0/0', '1 | 0 | 0'] });
-  await renderOfflineApp(builder.records);
-  await pressButton(/^Wizard,/);
-
-  await openMenuItem('Big screen');
-
-  expect(await screen.findByText('After 1 round')).toBeOnTheScreen();
 });

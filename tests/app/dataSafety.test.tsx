@@ -29,7 +29,7 @@ test('a round is announced as saved only once it is on the device', async () => 
   expect(announce).toHaveBeenCalledWith(savedMessage);
 });
 
-describe('a match that a merge brought back', () => {
+describe('a match that a merge revived', () => {
   async function renderRevivedMatch() {
     const { records, match } = buildActiveMatch();
     await renderOfflineApp({ ...records, matches: [{ ...match, notice: 'revived' }] });
@@ -80,17 +80,21 @@ test('Settings names a rejected ready-made game in the language of the app', asy
   expect(await screen.findByText(/^No se pudo subir: .*Corazones/)).toBeOnTheScreen();
 });
 
-test('Sign out says that unreadable data stays, and offers to remove it', async () => {
-  const storage = await createSeededStorage(buildActiveMatch().records);
-  storage.values.set(
-    [...storage.values.keys()].find((key) => key.includes('activeMatches')),
-    '{',
-  );
-  await renderApp(createServer().createServices({ storage }));
-  await openTab('Settings');
+describe('Sign out with an unreadable shard', () => {
+  beforeEach(async () => {
+    const storage = await createSeededStorage(buildActiveMatch().records);
+    const shardKey = [...storage.values.keys()].find((key) => key.includes('activeMatches'));
+    storage.values.set(shardKey, '{');
+    await renderApp(createServer().createServices({ storage }));
+    await openTab('Settings');
+    await pressButton('Sign out');
+  });
 
-  await pressButton('Sign out');
+  test('says that the data stays', () => {
+    expect(screen.getByText(/couldn’t be read, and may hold scores/)).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText(/couldn’t be read, and may hold scores/)).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Sign out and remove it' })).toBeOnTheScreen();
+  test('offers to remove it', async () => {
+    expect(await screen.findByRole('button', { name: 'Sign out and remove it' })).toBeOnTheScreen();
+  });
 });

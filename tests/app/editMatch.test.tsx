@@ -5,13 +5,14 @@ import {
   fillField,
   getFrontLayer,
   pressButton,
+  pressButtons,
   pressControl,
   renderOfflineApp,
 } from '../support/app';
-import { getRoundLabels, openLiveMatch } from '../support/liveMatchActions';
-import { pickMenuItem, typePlayerNames } from '../support/matchActions';
+import { getResultLabels, getRoundLabels, openLiveMatch } from '../support/liveMatchActions';
+import { finishMatchEarly, pickMenuItem, typePlayerNames } from '../support/matchActions';
+import { createFillerRounds, NOW } from '../support/sampleRecords';
 
-const NOW = new Date(2026, 5, 10, 20).getTime();
 const WEEK_MS = 7 * 86_400_000;
 
 /** Ana has 60, Ben 40 and Carla 25 after two rounds, in a match from last week. Eva is not in it. */
@@ -32,39 +33,50 @@ async function openMatch(status) {
   await pressButton(/^Dominoes,/);
 }
 
-function listResultLabels() {
-  return screen.getAllByLabelText(/^\d(st|nd|rd|th),/).map((row) => row.props['aria-label']);
-}
-
 describe('Edit match', () => {
   async function openEditMatch() {
     await openMatch('active');
     await pickMenuItem('Edit match');
   }
 
-  test('a player joins with the last-placed total, and Undo takes it back', async () => {
+  async function saveEvaAsLateJoiner() {
     await openEditMatch();
-    await pressButton('Add a player');
-    await pressButton('Add Eva');
-    await pressButton(/^25, The total of whoever is last/);
-    await pressButton('Save changes');
+    await pressButtons(
+      'Add a player',
+      'Add Eva',
+      /^25, The total of whoever is last/,
+      'Save changes',
+    );
+  }
+
+  test('a player joins with the lowest total', async () => {
+    await saveEvaAsLateJoiner();
+
     expect(screen.getByRole('button', { name: /^Eva, total 25/ })).toBeOnTheScreen();
+  });
+
+  test('Undo reverts a saved edit', async () => {
+    await saveEvaAsLateJoiner();
 
     await pressButton('Undo');
 
     expect(screen.queryByRole('button', { name: /^Eva, total/ })).toBeNull();
   });
 
-  test('a typed name replaces a player, and the target is lowered, without losing a round', async () => {
+  test('a typed name takes over the scores of the player that it replaces', async () => {
     await openEditMatch();
-    await pressButton(/^Ben, 40/);
-    await pressButton('Replace');
-    await fillField('Player name', 'Femi');
-    await pressButton('Add this name');
-    await fillField('Target score', '70');
+    await pressButtons(/^Ben, 40/, 'Replace');
+    await typePlayerNames('Femi');
     await pressButton('Save changes');
 
     expect(screen.getByRole('button', { name: /^Femi, total 40/ })).toBeOnTheScreen();
+  });
+
+  test('the target can be lowered', async () => {
+    await openEditMatch();
+    await fillField('Target score', '70');
+    await pressButton('Save changes');
+
     expect(screen.getByText(/^First to 70/)).toBeOnTheScreen();
   });
 
@@ -81,8 +93,7 @@ describe('Edit match', () => {
     await openEditMatch();
     await fillField('Notes', 'On the porch');
     await pressButton('Save changes');
-    await pickMenuItem('Finish match');
-    await pressButton('Finish match');
+    await finishMatchEarly();
 
     expect(screen.getByText('On the porch')).toBeOnTheScreen();
   });
@@ -118,11 +129,9 @@ test.each(['wizard', 'yahtzee', 'scrabble', 'catan'])(
     await renderOfflineApp(builder.records, { getNow: () => NOW });
     await pressButton(new RegExp(`^${game.name},`));
     await pickMenuItem('Edit match');
-    for (const label of ['Add a player', 'Add Eva', /^Eva,/, 'Starting total'])
-      await pressButton(label);
+    await pressButtons('Add a player', 'Add Eva', /^Eva,/, 'Starting total');
     await fillField('Another total', '7');
-    for (const label of ['Use this total', /^Ana,/, 'Mark as left', 'Save changes'])
-      await pressButton(label);
+    await pressButtons('Use this total', /^Ana,/, 'Mark as left', 'Save changes');
 
     await pickMenuItem('Finish match');
 
@@ -131,16 +140,24 @@ test.each(['wizard', 'yahtzee', 'scrabble', 'catan'])(
 );
 
 describe('a finished match', () => {
-  test('takes a finishing order, and keeps its date and duration', async () => {
+  async function saveReversedOrder() {
     await openMatch('finished');
     await pickMenuItem('Change result');
     await pressControl('radio', 'Order');
-    await pressButton('Place Carla next');
-    await pressButton('Place Ben next');
+    await pressButtons('Place Carla next', 'Place Ben next');
     expect(getFrontLayer().getByRole('heading', { name: 'Carla wins' })).toBeOnTheScreen();
     await pressButton('Save result');
+  }
 
-    expect(listResultLabels()).toEqual(['1st, Carla, 25', '2nd, Ben, 40', '3rd, Ana, 60']);
+  test('takes a finishing order', async () => {
+    await saveReversedOrder();
+
+    expect(getResultLabels()).toEqual(['1st, Carla, 25', '2nd, Ben, 40', '3rd, Ana, 60']);
+  });
+
+  test('keeps its date and duration when its result changes', async () => {
+    await saveReversedOrder();
+
     expect(screen.getByText('3 Jun 2026 · 10 min')).toBeOnTheScreen();
   });
 
@@ -163,16 +180,15 @@ describe('a finished match', () => {
       prepare: ({ context }, match) => finishMatch(match, {}, context.now),
     });
 
-    for (const label of ['Correct scores', ...labels]) await pressButton(label);
+    await pressButtons('Correct scores', ...labels);
 
-    expect(listResultLabels()).toEqual(['1st, Ben, 4', '2nd, Ana, 2']);
+    expect(getResultLabels()).toEqual(['1st, Ben, 4', '2nd, Ana, 2']);
   });
 
   test('keeps its duration when it is reopened and finished a week later', async () => {
     await openMatch('finished');
     await pickMenuItem('Reopen');
-    await pickMenuItem('Finish match');
-    await pressButton('Finish match');
+    await finishMatchEarly();
 
     expect(screen.getByText('3 Jun 2026 · 10 min')).toBeOnTheScreen();
   });
@@ -188,14 +204,8 @@ test('a typed name with other spacing is the player who is already in the match'
   expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/^Mary Ann is already/);
 });
 
-test('a full match takes back the deletion of a round', async () => {
-  const score = { points: 0, expression: `${'0+'.repeat(59)}0` };
-  const deletedRounds = Array.from({ length: 1_400 }, (_, index) => ({
-    id: `round-${index}`,
-    createdAt: index,
-    deleted: true,
-    scores: { a: score, b: score },
-  }));
+test('undo restores a deleted round in a full match', async () => {
+  const deletedRounds = createFillerRounds({ deleted: true });
   await openLiveMatch('dominoes', {
     rounds: [[9, 4]],
     prepare: (_builder, match) => ({ ...match, rounds: [...deletedRounds, ...match.rounds] }),

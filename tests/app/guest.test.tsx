@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getFrontLayer, fillField, openTab, pressButton, renderApp } from '../support/app';
-import { createEmulatorDevice, submitSignIn, waitForSyncStatus } from '../support/emulatorDevice';
-import { createGuestStorage, listGuestKeys } from '../support/guestDevice';
+import { getFrontLayer, openTab, pressButton, renderApp } from '../support/app';
 import { createCredentials, registerAuthUser } from '../support/authUsers';
+import {
+  createEmulatorDevice,
+  submitSignIn,
+  submitSignUp,
+  waitForSyncStatus,
+} from '../support/emulatorDevice';
+import { createGuestStorage, listGuestKeys } from '../support/guestDevice';
 import { addRound, startMatch, typeEntries } from '../support/matchActions';
 
 const RUNNING_MATCH = /Ana leads by 18/;
@@ -15,42 +20,48 @@ async function renderGuestSettings() {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('a guest scores a match, finds it after a restart, and sends no request', async () => {
-  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+async function scoreAsGuestAndRestart() {
   const services = await renderApp(createEmulatorDevice());
   await pressButton('Start scoring');
   await startMatch('Dominoes', ['Ana', 'Ben']);
   await addRound(30, 12);
-
   await renderApp(services);
+}
+
+test('a guest’s match survives a restart', async () => {
+  await scoreAsGuestAndRestart();
 
   expect(await screen.findByRole('button', { name: RUNNING_MATCH })).toBeOnTheScreen();
+});
+
+test('a guest’s device sends no request', async () => {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+
+  await scoreAsGuestAndRestart();
+
   expect(await waitForSyncStatus('On this device')).toBeOnTheScreen();
   expect(fetchSpy).not.toHaveBeenCalled();
 });
 
-test('a guest’s Settings says where the data is, and offers no sync or backup', async () => {
+test('a guest’s Settings says where the data is', async () => {
   await renderGuestSettings();
 
   expect(screen.getByRole('heading', { name: 'Saved on this device only' })).toBeOnTheScreen();
+});
+
+test('a guest’s Settings offers no action that needs an account', async () => {
+  await renderGuestSettings();
+
   expect(
     screen.queryByRole('button', { name: /^(Sync now|Backup now|Restore|Sign out)/ }),
   ).toBeNull();
 });
 
-async function submitSignUp({ displayName, email, password }) {
-  await pressButton('Sign up');
-  await fillField('Name', displayName);
-  await fillField('E-mail', email);
-  await fillField('Password', password);
-  await pressButton('Create account');
-  await waitForSyncStatus('Synced');
-}
-
 test('signing up keeps the running match', async () => {
   await renderGuestSettings();
 
   await submitSignUp(createCredentials());
+  await waitForSyncStatus('Synced');
 
   expect(await screen.findByRole('button', { name: RUNNING_MATCH })).toBeOnTheScreen();
 });
@@ -64,6 +75,7 @@ test('signing up keeps the scores that were typed and not saved', async () => {
   await openTab('Settings');
 
   await submitSignUp(createCredentials());
+  await waitForSyncStatus('Synced');
 
   await pressButton(RUNNING_MATCH);
   await pressButton(/round 2/);

@@ -1,6 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DEVICE_LOCALES } from '../../dev/memory/deviceLocales';
-import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { translate } from '../../src/translations/translate';
 import {
   fillField,
@@ -9,23 +8,28 @@ import {
   pressControl,
   renderApp,
   renderOfflineApp,
+  renderSignedOutApp,
 } from '../support/app';
-import { createMessagePattern } from '../support/locales';
 import { openLiveMatch } from '../support/liveMatchActions';
-import { pressKeys } from '../support/matchActions';
+import { createMessagePattern } from '../support/locales';
+import { finishMatchEarly, pickMenuItem, pressKeys } from '../support/matchActions';
 import { buildActiveMatch } from '../support/syncDevice';
+import { createAppLifecycle } from '../support/syncedApp';
 
-function createPhone(tag) {
+function createLocaleServices(tag) {
   return { getDeviceLocale: () => DEVICE_LOCALES[tag] };
 }
 
-function renderWelcome(overrides, authOverrides) {
-  const subscribe = (listener) => {
-    listener(null);
-    return () => undefined;
-  };
-  const auth = { ...createOfflineServices().auth, subscribe, ...authOverrides };
-  return renderApp(createOfflineServices({ ...overrides, auth }));
+/** Sets up a match between Ana and Ben, and leaves the form open. */
+async function fillNewMatch(searchText, gameName) {
+  await pressButton(translate('matches.tab.newMatch'));
+  await pressButton(createMessagePattern('matches.new.changeGame'));
+  await fillField(translate('games.search'), searchText);
+  await pressControl('radio', gameName);
+  for (const name of ['Ana', 'Ben']) {
+    await fillField(translate('matches.new.playerName'), name);
+    await pressButton(translate('matches.new.addTypedName'));
+  }
 }
 
 async function pickLanguage(name) {
@@ -37,15 +41,8 @@ test.each([
   ['es-ES', 'Victoria de Ana con 1.200'],
   ['pt-BR', 'Vitória: Ana, com 1.200'],
 ])('a match is played on a phone set to %s', async (tag, expectedResult) => {
-  await renderOfflineApp({}, createPhone(tag));
-  await pressButton(translate('matches.tab.newMatch'));
-  await pressButton(createMessagePattern('matches.new.changeGame'));
-  await fillField(translate('games.search'), 'domino');
-  await pressControl('radio', 'Dominó');
-  for (const name of ['Ana', 'Ben']) {
-    await fillField(translate('matches.new.playerName'), name);
-    await pressButton(translate('matches.new.addTypedName'));
-  }
+  await renderOfflineApp({}, createLocaleServices(tag));
+  await fillNewMatch('domino', 'Dominó');
   await fillField(translate('matches.new.targetScore'), '1.000');
   await pressButton(translate('matches.new.start'));
   for (const number of [1, 2]) {
@@ -60,21 +57,14 @@ test.each([
 });
 
 test('the hint about the player count names the game in the language of the app', async () => {
-  await renderOfflineApp({}, createPhone('es-ES'));
-  await pressButton(translate('matches.tab.newMatch'));
-  await pressButton(createMessagePattern('matches.new.changeGame'));
-  await fillField(translate('games.search'), 'corazones');
-  await pressControl('radio', 'Corazones');
-  for (const name of ['Ana', 'Ben']) {
-    await fillField(translate('matches.new.playerName'), name);
-    await pressButton(translate('matches.new.addTypedName'));
-  }
+  await renderOfflineApp({}, createLocaleServices('es-ES'));
+  await fillNewMatch('corazones', 'Corazones');
 
   expect(screen.getByText(/^En Corazones suelen jugar/)).toBeOnTheScreen();
 });
 
-test('Welcome changes the language and keeps what was typed', async () => {
-  await renderWelcome();
+test('a language change on Welcome keeps what was typed', async () => {
+  await renderSignedOutApp();
   await fillField('E-mail', 'ana@example.test');
   await pickLanguage('Español');
 
@@ -83,7 +73,7 @@ test('Welcome changes the language and keeps what was typed', async () => {
 
 test('the recovery mail is requested in the language of the app', async () => {
   const sendPasswordReset = jest.fn(async () => {});
-  await renderWelcome(createPhone('pt-BR'), { sendPasswordReset });
+  await renderSignedOutApp({ sendPasswordReset }, createLocaleServices('pt-BR'));
   await pressButton(translate('auth.forgotPassword'));
   await fillField(translate('auth.email'), 'ana@example.test');
   await pressButton(translate('auth.sendLink'));
@@ -110,27 +100,21 @@ describe('a language picked in Settings', () => {
     expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
   });
 
-  test('can be given back to the phone', async () => {
+  test('can be reset to the phone’s language', async () => {
     await pickLanguage('O mesmo do celular');
     expect(screen.getByRole('tab', { name: 'Settings', selected: true })).toBeOnTheScreen();
   });
 });
 
 test('a change of the phone’s settings reaches a round that is being typed', async () => {
-  const foregroundListeners = [];
+  const { subscribeToForeground, enterForeground } = createAppLifecycle();
   let tag = 'en-GB';
-  const services = {
-    getDeviceLocale: () => DEVICE_LOCALES[tag],
-    subscribeToForeground(listener) {
-      foregroundListeners.push(listener);
-      return () => undefined;
-    },
-  };
+  const services = { getDeviceLocale: () => DEVICE_LOCALES[tag], subscribeToForeground };
   await openLiveMatch('dominoes', { rounds: [[10, 5]], services });
   await pressButton('Add round 2');
   await pressKeys('1200');
   tag = 'es-ES';
-  await act(async () => foregroundListeners.forEach((listener) => listener()));
+  await enterForeground();
 
   for (const label of ['Puntos de Ana: 1.200', 'Puntos de Ben: 0', 'Cambiar signo'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
@@ -140,12 +124,9 @@ test.each([
   ['en-GB', 'Mo'],
   ['en-US', 'Su'],
 ])('the week of %s starts with %s', async (tag, expectedWeekday) => {
-  await openLiveMatch('dominoes', { rounds: [[10, 5]], services: createPhone(tag) });
-  await pressButton('More actions');
-  await pressButton('Finish match');
-  await pressButton('Finish match');
-  await pressButton('More actions');
-  await pressButton('Change date');
+  await openLiveMatch('dominoes', { rounds: [[10, 5]], services: createLocaleServices(tag) });
+  await finishMatchEarly();
+  await pickMenuItem('Change date');
 
   const [firstWeekday] = screen.getAllByText(/^(Mo|Su)$/, { includeHiddenElements: true });
   expect(firstWeekday).toHaveTextContent(expectedWeekday);
@@ -153,7 +134,7 @@ test.each([
 
 describe('a ready-made game on a Spanish phone', () => {
   beforeEach(async () => {
-    await renderOfflineApp({}, createPhone('es-ES'));
+    await renderOfflineApp({}, createLocaleServices('es-ES'));
     await openTab('Juegos');
   });
 
@@ -162,7 +143,7 @@ describe('a ready-made game on a Spanish phone', () => {
     expect(screen.getByRole('button', { name: /^Corazones,/ })).toBeOnTheScreen();
   });
 
-  test.each(['Corazones', 'Hearts'])('keeps a new game from the name %s', async (name) => {
+  test.each(['Corazones', 'Hearts'])('reserves the name %s', async (name) => {
     await pressButton(translate('games.new'));
     await fillField('Nombre', name);
     await pressButton(translate('games.editor.save'));

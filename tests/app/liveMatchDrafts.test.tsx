@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { updateRound } from '../../dev/sample/roundThunks';
 import { pressButton, renderApp } from '../support/app';
 import { dismissSheet, getRoundLabels, openLiveMatch } from '../support/liveMatchActions';
 import { pressKeys, typeEntries } from '../support/matchActions';
 import { createServer } from '../support/syncDevice';
+import { renderSyncedApp } from '../support/syncedApp';
 
 const getEntryRow = (name) => screen.getByRole('radio', { name });
 
@@ -53,7 +54,7 @@ test('Cancel discards the draft', async () => {
   expect(getEntryRow('Points for Ana: 0')).toBeOnTheScreen();
 });
 
-test('a dismissed edit gives way to an undo of that score', async () => {
+test('an undo of a score discards its dismissed edit', async () => {
   await openLiveMatch('dominoes', { rounds: [[10, 5]] });
   await pressButton(/^Edit round 1/);
   await pressKeys('20');
@@ -70,10 +71,9 @@ test('a dismissed edit gives way to an undo of that score', async () => {
 
 test('saving keeps a score that another device corrected while the round was open', async () => {
   const server = createServer();
-  const subscribeToForeground = jest.fn(() => () => {});
+
   const otherDevice = await server.openSyncedDevice();
-  await renderApp(server.createServices({ subscribeToForeground }));
-  const [notifyForeground] = subscribeToForeground.mock.calls[0];
+  const { enterForeground } = await renderSyncedApp(server);
   await pressButton(/^Dominoes,/);
   await pressButton(/^Edit round 1/);
   await pressKeys('20');
@@ -81,7 +81,7 @@ test('saving keeps a score that another device corrected while the round was ope
   const { id, rounds } = server.match;
   otherDevice.dispatch(updateRound(id, rounds[0].id, { scores: { b: { points: 7 } } }));
   await otherDevice.syncNow();
-  await act(async () => notifyForeground());
+  await enterForeground();
   await screen.findByRole('radio', { name: 'Points for Ben: 7' });
   await pressButton('Save round');
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { fillField, pressButton, renderOfflineApp } from '../support/app';
+import { NOW } from '../support/sampleRecords';
 
-const NOW = new Date(2026, 5, 10, 21).getTime();
 const REPLAY_LABEL = 'Play Dominoes again with Ana and Ben';
 
 let builder, game, ana, ben;
@@ -30,7 +30,7 @@ test('"Play again" uses the current rules of the game', async () => {
 
   await pressButton(REPLAY_LABEL);
 
-  expect(screen.getAllByText(/250/)).not.toHaveLength(0);
+  expect(screen.getByText(/^First to 250/)).toBeOnTheScreen();
 });
 
 test('a double tap on "Play again" starts one match', async () => {

@@ -4,14 +4,14 @@ import {
   fillField,
   getFrontLayer,
   pressButton,
+  pressButtons,
   pressControl,
   renderApp,
   renderOfflineApp,
 } from '../support/app';
 import { createEmulatorDevice } from '../support/emulatorDevice';
 import { pickGame, pickMenuItem, typePlayerNames } from '../support/matchActions';
-
-const NOW = new Date(2026, 5, 10, 20).getTime();
+import { addTinyDeckGame, NOW, UNNAMED_SIDES } from '../support/sampleRecords';
 
 async function renderWithRecords(addRecords = () => undefined) {
   const builder = new RecordBuilder({ now: NOW });
@@ -38,7 +38,7 @@ describe('a first match', () => {
       '6',
       'Save round',
     ];
-    for (const label of labels) await pressButton(label);
+    await pressButtons(...labels);
 
     expect(screen.getByRole('button', { name: 'Edit round 1: Us 0, Them 26' })).toBeOnTheScreen();
   });
@@ -53,9 +53,7 @@ describe('a first match', () => {
   });
 
   test('more players than cards cannot start a match', async () => {
-    const hands = { sequence: 'rising', maxHandSize: 1, deckSize: 2 };
-    const scoreSheet = { kind: 'bids', formula: { kind: 'exactOrPenalty' }, hands };
-    await renderWithRecords((builder) => builder.addGame({ name: 'Tiny deck', scoreSheet }));
+    await renderWithRecords(addTinyDeckGame);
     await pressButton('New match');
     await pickGame('Tiny deck');
     await typePlayerNames('Ana', 'Ben', 'Carla');
@@ -75,7 +73,7 @@ describe('a first match', () => {
     expect(screen.getByRole('button', { name: /^Ben, total/ })).toBeOnTheScreen();
   });
 
-  test('a side without a partner is explained and starts nothing', async () => {
+  test('a side without a partner is rejected with the reason', async () => {
     await renderWithRecords();
     await pressButton('New match');
     await pressControl('radio', 'Teams');
@@ -88,18 +86,14 @@ describe('a first match', () => {
   test('an unnamed side is named after the match', async () => {
     await renderWithRecords((builder) => {
       builder.addTeam(builder.addPlayers('Ana', 'Ben'), 'The Aces');
-      const competitors = ['us', 'them'].map((key) => ({ label: { key }, memberIds: [] }));
-      builder.addMatch({ game: builder.addGame('dominoes'), competitors, rounds: [[100, 20]] });
+      builder.addMatch({
+        game: builder.addGame('dominoes'),
+        competitors: UNNAMED_SIDES,
+        rounds: [[100, 20]],
+      });
     });
     await pressButton(/^Dominoes,/);
-    for (const label of [
-      'Name them',
-      'Us, 100',
-      'Choose who plays',
-      'Add The Aces',
-      'Save changes',
-    ])
-      await pressButton(label);
+    await pressButtons('Name them', 'Us, 100', 'Choose who plays', 'Add The Aces', 'Save changes');
 
     expect(screen.getByLabelText('1st, The Aces, 100, Ana and Ben')).toBeOnTheScreen();
   });
@@ -156,9 +150,14 @@ describe('Rematch', () => {
     await pressButton('Rematch');
   }
 
-  test("takes the game's current target, and offers the last one", async () => {
+  test('takes the game’s current target', async () => {
     await openRematch();
+
     expect(screen.getByLabelText('Target score')).toHaveDisplayValue('200');
+  });
+
+  test('offers the target of the last match', async () => {
+    await openRematch();
 
     await pressButton('Same as last time: First to 50');
 
@@ -208,10 +207,15 @@ describe('a past result', () => {
     expect(getFrontLayer().getByRole('heading', { name: `${name} wins` })).toBeOnTheScreen();
   });
 
-  test("calls a tie a draw, and shows the game's tie-break", async () => {
+  test('calls a tie a draw', async () => {
     await openPastResult({ Ana: '80', Ben: '80' }, 'wingspan');
 
     expect(screen.getByRole('heading', { name: 'A draw' })).toBeOnTheScreen();
+  });
+
+  test('shows the game’s tie-break for a tie', async () => {
+    await openPastResult({ Ana: '80', Ben: '80' }, 'wingspan');
+
     expect(screen.getByText('Tie-break: Most unused food')).toBeOnTheScreen();
   });
 

@@ -9,9 +9,8 @@ import {
   renderApp,
   renderOfflineApp,
 } from '../support/app';
-import { pressRowAction } from '../support/rosterActions';
-
-const NOW = new Date(2026, 5, 10, 20).getTime();
+import { addPlayer, pressRowAction } from '../support/rosterActions';
+import { NOW } from '../support/sampleRecords';
 
 let builder, game, ana, ben, carla;
 
@@ -91,7 +90,7 @@ describe('the page of a player', () => {
 });
 
 describe('deleting and archiving', () => {
-  test('the form deletes an unused player for good', async () => {
+  test('the form deletes an unused player permanently', async () => {
     const services = await openPlayersTab();
     await pressRowAction('Carla', 'Edit');
 
@@ -102,7 +101,7 @@ describe('deleting and archiving', () => {
     expect([queryRows('Ben').length, queryRows('Carla').length]).toEqual([1, 0]);
   });
 
-  test('Undo brings a deleted player back', async () => {
+  test('Undo restores a deleted player', async () => {
     await openPlayersTab();
     await pressRowAction('Carla', 'Delete');
 
@@ -133,7 +132,7 @@ describe('deleting and archiving', () => {
     expect(screen.queryByRole('button', { name: 'Add Carla' })).toBeNull();
   });
 
-  test('a deleted player that a match references can be brought back from the archive', async () => {
+  test('a deleted player that a match references can be restored from the archive', async () => {
     ben.deleted = true;
     await openPlayersTab();
     expect(queryRows('Ben')).toHaveLength(0);
@@ -149,9 +148,7 @@ describe('deleting and archiving', () => {
     ben.deleted = true;
     await openPlayersTab();
 
-    await pressButton('Add player');
-    await fillField('Name', 'ben');
-    await pressButton('Save player');
+    await addPlayer('ben');
 
     expect(getFrontLayer().getByRole('alert')).toHaveTextContent(/^An archived player has this/);
   });
@@ -165,7 +162,7 @@ describe('merging', () => {
     await pressButton('Merge and keep Ana');
   }
 
-  test('the list offers to merge duplicate names, and the canonical one gets all matches', async () => {
+  test('merged duplicate names leave one player with all the matches', async () => {
     await mergeDuplicateNames();
 
     expect(queryRows('Ana')).toHaveLength(1);

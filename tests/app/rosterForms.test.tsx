@@ -51,10 +51,15 @@ test('renaming a member renames a team of format 1', async () => {
   expect(screen.getByText('Anita & Ben won with 100')).toBeOnTheScreen();
 });
 
-test('swapping a member renames the team, but not its past match', async () => {
+test('swapping a member renames the team', async () => {
   await swapBenFor('Eva');
 
   expect(screen.getByRole('heading', { name: 'Ana & Eva' })).toBeOnTheScreen();
+});
+
+test('swapping a member keeps the name in a past match', async () => {
+  await swapBenFor('Eva');
+
   expect(screen.getByText('Ana & Ben won with 100')).toBeOnTheScreen();
 });
 

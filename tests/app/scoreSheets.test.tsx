@@ -3,9 +3,15 @@ import { AccessibilityInfo } from 'react-native';
 import { createRecordedMatch } from '../../src/domain/match/create';
 import { reopenMatch } from '../../src/domain/match/edits';
 import { editParticipant } from '../../src/domain/match/participantEdits';
-import { getFrontLayer, pressButton, pressControl } from '../support/app';
-import { getButtonLabels, getRoundLabels, openLiveMatch } from '../support/liveMatchActions';
+import { getFrontLayer, pressButton, pressButtons, pressControl } from '../support/app';
+import {
+  expectButton,
+  getButtonLabels,
+  getRoundLabels,
+  openLiveMatch,
+} from '../support/liveMatchActions';
 import { addRound, pickMenuItem, pressKeys, typeEntries } from '../support/matchActions';
+import { createFillerRounds } from '../support/sampleRecords';
 
 const getPanelLabels = () => getButtonLabels(/^\w+, total/);
 const getPromptHeading = (name) => getFrontLayer().getByRole('heading', { name });
@@ -16,25 +22,41 @@ async function playTurn(keys) {
 }
 
 describe('rounds', () => {
-  test('Hearts is played to its winner with a moon, a ready-made rest and a correction', async () => {
-    await openLiveMatch('hearts', { names: ['Ana', 'Ben', 'Carla'], rounds: [[70, 4, 4]] });
-    await pressButton(/^Ben, total/);
-    await pressButton('Ben shot the moon');
-    await pressButton('Save round');
-    await pressButton('Add round 3');
+  const openHearts = (rounds) =>
+    openLiveMatch('hearts', { names: ['Ana', 'Ben', 'Carla'], rounds });
+
+  test('shooting the moon gives everyone else the points', async () => {
+    await openHearts([]);
+
+    await pressButtons(/^Ben, total/, 'Ben shot the moon', 'Save round');
+
+    expect(getRoundLabels()).toEqual(['Edit round 1: Ana 26, Ben 0, Carla 26']);
+  });
+
+  test('the last seat is offered the rest of the expected sum', async () => {
+    await openHearts([]);
+    await pressButton('Add round 1');
     await typeEntries([3, 10, '']);
-    await pressButton('The rest: 13');
-    await pressButton('Save round');
+
+    await pressButtons('The rest: 13', 'Save round');
+
+    expect(getRoundLabels()).toEqual(['Edit round 1: Ana 3, Ben 10, Carla 13']);
+  });
+
+  test('a correction that reaches the target ends Hearts', async () => {
+    await openHearts([
+      [70, 4, 4],
+      [26, 0, 26],
+      [3, 10, 13],
+    ]);
+
     await pressButton(/^Edit round 3/);
     await typeEntries([4, 9]);
     await pressButton('Save round');
 
     expect(getPromptHeading('Ben wins')).toBeOnTheScreen();
     await pressButton('Keep playing');
-    expect(getRoundLabels().slice(1)).toEqual([
-      'Edit round 2: Ana 26, Ben 0, Carla 26',
-      'Edit round 3: Ana 4, Ben 9, Carla 13',
-    ]);
+    expect(getRoundLabels()[2]).toBe('Edit round 3: Ana 4, Ben 9, Carla 13');
   });
 
   test('reopening a score shows the calculation that was typed', async () => {
@@ -96,21 +118,33 @@ describe('rounds', () => {
 });
 
 describe('turns', () => {
-  test('Scrabble is played to its winner with a pass, a correction and leftover tiles', async () => {
+  test('a pass ends the turn without points', async () => {
+    await openLiveMatch('scrabble', { rounds: [[23, 24]] });
+
+    await pressButton('Ana passes');
+    await playTurn('9');
+
+    expect(getPanelLabels()).toEqual(['Ana, total 23, 2nd, To play', 'Ben, total 33, leading']);
+  });
+
+  test('a correction changes the total of a saved turn', async () => {
     await openLiveMatch('scrabble');
     await playTurn('23');
     await playTurn('24');
-    await pressButton('Ana passes');
-    await playTurn('9');
+
     await pressButton('Edit turn 1: Ana 23, Ben 24');
     await pressKeys('32');
     await pressButton('Save');
-    expect(getPanelLabels()).toEqual(['Ana, total 32, 2nd, To play', 'Ben, total 33, leading']);
+
+    expect(getPanelLabels()).toEqual(['Ana, total 32, leading, To play', 'Ben, total 24, 2nd']);
+  });
+
+  test('leftover tiles decide the winner of Scrabble', async () => {
+    await openLiveMatch('scrabble', { rounds: [[32, 33]] });
 
     await pickMenuItem('Finish match');
     await typeEntries(['', 4]);
-    await pressButton('Save');
-    await pressButton('Finish match');
+    await pressButtons('Save', 'Finish match');
 
     expect(screen.getByRole('heading', { name: 'Ana wins' })).toBeOnTheScreen();
     expect(screen.getByLabelText(/Closing adjustment”?: Ana 4, Ben −4$/)).toBeOnTheScreen();
@@ -136,19 +170,39 @@ describe('turns', () => {
 });
 
 describe('counter', () => {
-  test('Truco is played to its winner with joined taps and a correction', async () => {
-    await openLiveMatch('truco', { services: { getNow: () => 1_800_000_000_000 } });
-    await pressButton('Add 3 for Ana');
-    await pressButton('Add 1 for Ana');
-    await pressButton('Add 9 for Ben');
-    await pressButton('All 2 scores');
-    await pressButton('Edit score: Ana +4, total 4');
-    await pressKeys('6');
-    await pressButton('Save');
-    await pressButton('Other amount for Ana');
-    await pressKeys('5');
-    await pressButton('Save');
+  // The clock is constant, so no time passes between taps.
+  const openTruco = (rounds = []) =>
+    openLiveMatch('truco', { rounds, services: { getNow: () => 1_800_000_000_000 } });
+
+  test('quick taps for one side form one entry', async () => {
+    await openTruco();
+
+    await pressButtons('Add 3 for Ana', 'Add 1 for Ana', 'Add 9 for Ben', 'All 2 scores');
+
+    expectButton('Edit score: Ana +4, total 4');
+  });
+
+  test('an entry is corrected from the log', async () => {
+    await openTruco([
+      [4, null],
+      [null, 9],
+    ]);
+
+    await pressButtons('All 2 scores', 'Edit score: Ana +4, total 4', '6', 'Save');
+
+    expect(getPanelLabels()).toEqual(['Ana, total 6, 2nd', 'Ben, total 9, leading']);
+  });
+
+  test('another amount is typed on the keypad', async () => {
+    await openTruco([[6, 9]]);
+
+    await pressButtons('Other amount for Ana', '5', 'Save');
+
     expect(getPanelLabels()).toEqual(['Ana, total 11, leading', 'Ben, total 9, 2nd']);
+  });
+
+  test('the tap that reaches the target ends Truco', async () => {
+    await openTruco([[11, 9]]);
 
     await pressButton('Add 1 for Ana');
 
@@ -178,13 +232,8 @@ describe('counter', () => {
     expect(screen.getByRole('button', { name: 'Subtract 1 from Ana' })).toBeDisabled();
   });
 
-  test('a full match says so and takes no tap', async () => {
-    const score = { points: 0, expression: `${'0+'.repeat(59)}0` };
-    const rounds = Array.from({ length: 1_400 }, (_, index) => ({
-      id: `round-${index}`,
-      createdAt: index,
-      scores: { a: score, b: score },
-    }));
+  test('a full match rejects a tap with the reason', async () => {
+    const rounds = createFillerRounds();
     await openLiveMatch('truco', { prepare: (_builder, match) => ({ ...match, rounds }) });
 
     await pressButton('Add 1 for Ana');

@@ -1,5 +1,6 @@
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
 import { getFrontLayer, pressButton, renderOfflineApp } from '../support/app';
+import { pickMenuItem } from '../support/matchActions';
 
 test('an unscored series match cannot be finished without its order', async () => {
   const builder = new RecordBuilder();
@@ -13,9 +14,7 @@ test('an unscored series match cannot be finished without its order', async () =
   builder.addMatch({ game, competitors, championshipId: id, status: 'active' });
   await renderOfflineApp(builder.records);
   await pressButton(/^Uno,/);
-  await pressButton('More actions');
-
-  await pressButton('Finish match');
+  await pickMenuItem('Finish match');
 
   expect(getFrontLayer().getByText(/choose Order and tap everyone/)).toBeOnTheScreen();
   expect(getFrontLayer().getByRole('button', { name: 'Finish match' })).toBeDisabled();

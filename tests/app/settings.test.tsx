@@ -11,29 +11,23 @@ import {
   renderOfflineApp,
 } from '../support/app';
 import { createEmulatorDevice, signUp, submitSignIn } from '../support/emulatorDevice';
-import { addRound, startMatch } from '../support/matchActions';
+import { addRound, pickMenuItem, startMatch } from '../support/matchActions';
 import {
   BACKUP_ROW,
-  makeBackup,
+  createBackup,
   openBackups,
   PRE_RESTORE_ROW,
   startRestore,
+  submitDeletion,
 } from '../support/settingsActions';
 
 /** Signs up on a device whose first call of the account function `name` rejects with `code`. */
 async function signUpWithFailingCall(name, code = 'unknown') {
   const device = createEmulatorDevice();
-  const call = jest
+  const functionSpy = jest
     .spyOn(device.accountFunctions, name)
     .mockRejectedValueOnce(new AccountError(code));
-  return { call, credentials: await signUp(device) };
-}
-
-async function submitDeletion(password) {
-  await openTab('Settings');
-  await pressButton('Delete account');
-  await fillField('Password', password);
-  await pressButton('Delete my account for good');
+  return { functionSpy, credentials: await signUp(device) };
 }
 
 describe('profile and theme', () => {
@@ -73,23 +67,22 @@ describe('profile and theme', () => {
 });
 
 describe('backups', () => {
-  test('a restore returns a deleted match and lists the pre-restore backup', async () => {
+  test('a restore returns a deleted match', async () => {
     await signUp();
     await startMatch('Dominoes', ['Ana', 'Ben']);
     await addRound(105, 20);
     await pressButton('Finish match');
     await pressButton('Back');
-    await makeBackup();
+    await createBackup();
     await openTab('Matches');
     await pressButton(/Ana won with 105/);
-    await pressButton('More actions');
-    await pressButton('Delete match');
+    await pickMenuItem('Delete match');
     await screen.findByText(/^No matches yet\./);
 
     await startRestore();
     await pressButton('Done');
 
-    expect(await screen.findByRole('button', { name: PRE_RESTORE_ROW })).toBeOnTheScreen();
+    await screen.findByRole('button', { name: PRE_RESTORE_ROW });
     await pressButton('Back');
     await openTab('Matches');
     expect(await screen.findByRole('button', { name: /Ana won with 105/ })).toBeOnTheScreen();
@@ -97,7 +90,7 @@ describe('backups', () => {
 
   test('a restore stays disabled until the whole word is typed', async () => {
     await signUp();
-    await makeBackup();
+    await createBackup();
     await openBackups();
     await pressButton(BACKUP_ROW);
 
@@ -107,16 +100,17 @@ describe('backups', () => {
   });
 
   test('a failed restore is retried with the same requestId', async () => {
-    const { call } = await signUpWithFailingCall('restoreBackup');
-    await makeBackup();
+    const { functionSpy } = await signUpWithFailingCall('restoreBackup');
+    await createBackup();
     await startRestore();
     await screen.findByText(/^The restore didn’t finish\./);
 
     await pressButton('Try again');
 
+    await screen.findByText('Backup restored');
     await pressButton('Done');
     await screen.findByRole('button', { name: PRE_RESTORE_ROW });
-    const [[firstRequest], [secondRequest]] = call.mock.calls;
+    const [[firstRequest], [secondRequest]] = functionSpy.mock.calls;
     expect(secondRequest).toEqual(firstRequest);
   });
 
@@ -170,17 +164,17 @@ describe('account', () => {
   });
 
   test('deletion with an incorrect password calls no function', async () => {
-    const { call } = await signUpWithFailingCall('deleteAccount');
+    const { functionSpy } = await signUpWithFailingCall('deleteAccount');
 
     await submitDeletion('incorrect');
 
     expect(await screen.findByText('That password is incorrect.')).toBeOnTheScreen();
-    expect(call).not.toHaveBeenCalled();
+    expect(functionSpy).not.toHaveBeenCalled();
   });
 
   test('deletion calls no function if it is closed during the password check', async () => {
     const device = createEmulatorDevice();
-    const call = jest.spyOn(device.accountFunctions, 'deleteAccount');
+    const functionSpy = jest.spyOn(device.accountFunctions, 'deleteAccount');
     const { password } = await signUp(device);
     let acceptPassword;
     device.auth.reauthenticate = () => new Promise((resolve) => (acceptPassword = resolve));
@@ -189,10 +183,10 @@ describe('account', () => {
     await pressButton('Close');
     await act(async () => acceptPassword());
 
-    expect(call).not.toHaveBeenCalled();
+    expect(functionSpy).not.toHaveBeenCalled();
   });
 
-  test('deletion completes on a retry, and signing in then fails', async () => {
+  test('a retried deletion removes the Auth user', async () => {
     const { credentials } = await signUpWithFailingCall('deleteAccount');
     await submitDeletion(credentials.password);
     await screen.findByText(/^The deletion didn’t finish\./);

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderOfflineApp } from '../support/app';
+import { renderOfflineApp } from '../support/app';
+import { openSheetMatch } from '../support/liveMatchActions';
+import { pickMenuItem } from '../support/matchActions';
 import { buildSheetMatch } from '../support/sheetMatches';
 
-async function openBigScreen({ builder }) {
-  await renderOfflineApp(builder.records);
-  await pressButton(new RegExp(`^${builder.records.games[0].name},`));
-  await pressButton('More actions');
-  await pressButton(/big screen/i);
+async function openBigScreen(sheetMatch) {
+  await openSheetMatch(sheetMatch);
+  await pickMenuItem('Big screen');
 }
 
 test.each([
@@ -22,7 +22,7 @@ test.each([
 test('the big screen does not count a hand with bids alone', async () => {
   await openBigScreen(buildSheetMatch('wizard', 2, { hands: ['1/1 | 0/0', '1 | 1'] }));
 
-  expect(screen.getByText(/\b1 round\b/)).toBeOnTheScreen();
+  expect(screen.getByText('After 1 round')).toBeOnTheScreen();
 });
 
 test('the big screen shows the starting score before the first entry', async () => {

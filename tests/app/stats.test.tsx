@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { createOfflineServices } from '../../dev/memory/offlineServices';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
-import { createChampionship, DEFAULT_SCORING } from '../../src/domain/records/championship';
-import { openTab, pressButton, pressControl, renderOfflineApp } from '../support/app';
+import { openTab, pickOption, pressButton, pressControl, renderOfflineApp } from '../support/app';
+import { pickMenuItem } from '../support/matchActions';
 
 /** Ana won Hearts today. Ben won Rummy 500 yesterday and the day before. */
 function buildHistory() {
@@ -28,22 +28,17 @@ async function openStats(records = buildHistory().records, overrides = {}) {
   await openTab('Stats');
 }
 
-async function pickOption(chipName, optionName) {
-  await pressButton(chipName);
-  await pressControl('radio', optionName);
-}
-
 async function expectLabels(...labels) {
   for (const label of labels) expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 }
 
-test('without a finished match there is the empty state and no export', async () => {
+test('without a finished match the empty state replaces the export', async () => {
   await openStats({});
   expect(await screen.findByText('Finish a match to see statistics.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Export report' })).toBeNull();
 });
 
-test('under "All games" average and best are of the most played game, and say so', async () => {
+test('under "All games" average and best are labelled as those of the most played game', async () => {
   await openStats();
   await expectLabels('Played: 3', 'Average: 507.5', 'Best: 510');
   expect(screen.getByText(/^Average and best are of Rummy 500\./)).toBeOnTheScreen();
@@ -59,11 +54,18 @@ test('under "All games" each game has its own metrics', async () => {
   await expectLabels('Hearts, Played 1, Wins 0, Win rate 0%, Average 109, Best 109');
 });
 
-test('a game filter applies to the rankings, whose row opens its overview', async () => {
+test('a game filter applies to the rankings', async () => {
   await openStats();
   await pickOption('Game: All games', 'Hearts');
   await pressControl('radio', 'Rankings');
-  await pressButton('1st, Ana, 1 win in 1 match, 100% won');
+  await expectLabels('1st, Ana, 1 win in 1 match, 100% won');
+});
+
+test('a row of the rankings opens its overview under the same filter', async () => {
+  await openStats();
+  await pickOption('Game: All games', 'Hearts');
+  await pressControl('radio', 'Rankings');
+  await pressButton(/^1st, Ana, /);
   await expectLabels('Player or team: Ana', 'Best: 36', 'Wins by game: Hearts, 1 win');
 });
 
@@ -90,7 +92,9 @@ test('"Show more" lists the ranks after the first ten', async () => {
 
 test('a result that was recorded today for yesterday does not count today', async () => {
   const { records } = buildHistory();
-  records.matches[1].updatedAt = Date.now();
+  const yesterdayMatch = records.matches[1];
+  yesterdayMatch.updatedAt = Date.now();
+  yesterdayMatch.editedAt = { ...yesterdayMatch.editedAt, result: Date.now() };
   await openStats(records);
   await pickOption('Period: All time', 'Today');
   await expectLabels('Played: 1', 'Wins: 0');
@@ -106,19 +110,11 @@ test('filters without a match can be cleared', async () => {
 
 test('a championship filter counts only its matches', async () => {
   const { builder, records, ana, ben, carla, hearts, heartsMatch } = buildHistory();
-  const championship = createChampionship(
-    {
-      name: 'Family Cup',
-      gameId: hearts.id,
-      ruleSnapshot: hearts,
-      mode: 'individual',
-      entrantIds: [ana.id, ben.id, carla.id],
-      format: { kind: 'series' },
-      scoring: DEFAULT_SCORING,
-    },
-    builder.context,
-  );
-  records.championships.push(championship);
+  const championship = builder.addChampionship({
+    game: hearts,
+    entrants: [ana, ben, carla],
+    format: { kind: 'series' },
+  });
   heartsMatch.championshipId = championship.id;
   await openStats(records);
   await pickOption(/^Championship/, 'Family Cup');
@@ -130,8 +126,7 @@ test('deleting the only win of a player changes the overview and the rankings', 
   await pickOption(/^Player or team/, 'Ana');
   await pickOption('Chart of: Rummy 500', 'Hearts');
   await pressButton(/^Open match: Won with 36, Hearts/);
-  await pressButton('More actions');
-  await pressButton('Delete match');
+  await pickMenuItem('Delete match');
 
   await expectLabels('Played: 2', 'Wins: 0');
   await pressControl('radio', 'Rankings');
@@ -170,7 +165,7 @@ test('the selection is kept across tabs after "Stats" on a player opened the tab
   await expectLabels('Player or team: Ben');
 });
 
-test('a failed export shows a message, and can be tried again', async () => {
+test('a failed export can be retried from its message', async () => {
   const sharePdf = jest.fn().mockRejectedValueOnce(new Error('Printing failed'));
   await openStats(undefined, { files: { ...createOfflineServices().files, sharePdf } });
 

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createMemoryFiles } from '../../dev/memory/memoryFiles';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
-import { openTab, pressButton, pressControl, renderOfflineApp } from '../support/app';
+import { openTab, pickOption, pressButton, pressControl, renderOfflineApp } from '../support/app';
+import { pickMenuItem } from '../support/matchActions';
+import { UNNAMED_SIDES } from '../support/sampleRecords';
 
 /** Ana beat Ben at Rummy 500. Carla & Diego beat Ana & Ben at Canasta. */
 function buildHistory() {
@@ -29,11 +31,6 @@ async function openStats({ records } = buildHistory().builder) {
   await renderOfflineApp(records, { files });
   await openTab('Stats');
   return files;
-}
-
-async function pickOption(chipName, optionName) {
-  await pressButton(chipName);
-  await pressControl('radio', optionName);
 }
 
 async function exportReportText(files) {
@@ -87,7 +84,7 @@ describe('the rankings', () => {
 });
 
 describe('the report', () => {
-  test('of a player ranks players, also after a look at the team rankings', async () => {
+  test('of a player ranks players, also after the team rankings were shown', async () => {
     const files = await openStats();
     await pressControl('radio', 'Rankings');
     await pickOption(/^Rank:/, 'Teams');
@@ -120,7 +117,7 @@ test('a match that nobody won is drawn, in recent results as in head to head', a
   expect(screen.getByLabelText('Against Ben: 1 ahead, 0 behind, 1 drawn')).toBeOnTheScreen();
 });
 
-test('the selection moves on from a player who is deleted', async () => {
+test('deleting the selected player selects another', async () => {
   const { builder } = buildHistory();
   builder.addPlayer('Eva');
   await openStats(builder);
@@ -128,8 +125,7 @@ test('the selection moves on from a player who is deleted', async () => {
   await openTab('Players & Teams');
 
   await pressButton(/^Eva, /);
-  await pressButton('More actions');
-  await pressButton('Delete');
+  await pickMenuItem('Delete');
   await openTab('Stats');
 
   expect(await screen.findByLabelText('Player or team: Ana')).toBeOnTheScreen();
@@ -137,8 +133,11 @@ test('the selection moves on from a player who is deleted', async () => {
 
 test('matches of unnamed sides alone give the empty state with a hint', async () => {
   const builder = new RecordBuilder();
-  const competitors = ['us', 'them'].map((key) => ({ memberIds: [], label: { key } }));
-  builder.addMatch({ game: builder.addGame('dominoes'), competitors, rounds: [[100, 0]] });
+  builder.addMatch({
+    game: builder.addGame('dominoes'),
+    competitors: UNNAMED_SIDES,
+    rounds: [[100, 0]],
+  });
 
   await openStats(builder);
 
@@ -170,7 +169,7 @@ describe('sharing', () => {
     );
   });
 
-  test('a picture that fails offers another try', async () => {
+  test('a picture that fails offers a retry', async () => {
     const files = await openStats();
     files.sharePicture.mockRejectedValueOnce(new Error('No space left'));
     await pressButton(/in review/);

@@ -1,34 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { deleteApp } from 'firebase/app';
-import { getReactNativePersistence } from 'firebase/auth';
 import { RefreshControl } from 'react-native';
-import { connectToEmulators } from '../../dev/emulatorClients';
 import { createMemoryNetwork } from '../../dev/memory/memoryNetwork';
-import { createMemoryStorage } from '../../dev/memory/memoryStorage';
 import { saveRound } from '../../dev/sample/roundThunks';
-import { createFirebaseServices } from '../../src/adapters/firebaseServices';
 import { RemoteError } from '../../src/services/remoteDatabase';
 import { PULL_PAGE_SIZE } from '../../src/sync/pullChanges';
 import { getFrontLayer, openTab, pressButton, renderApp } from '../support/app';
-import { signUp, waitForSyncStatus } from '../support/emulatorDevice';
+import { signUpAndClose, waitForSyncStatus } from '../support/emulatorDevice';
 import { typeEntries } from '../support/matchActions';
-import {
-  createOnlineServices,
-  createServer,
-  delayNextResponse,
-  listWrites,
-  OWNER_ID,
-} from '../support/syncDevice';
+import { NOW } from '../support/sampleRecords';
+import { createServer, delayNextResponse, listWrites, OWNER_ID } from '../support/syncDevice';
+import { renderSyncedApp } from '../support/syncedApp';
 
 function failNextSync({ remoteDatabase }, code) {
   jest.spyOn(remoteDatabase, 'getHead').mockRejectedValueOnce(new RemoteError(code));
-}
-
-async function renderSyncedApp(server, overrides) {
-  const services = await renderApp(server.createServices(overrides));
-  await waitForSyncStatus('Synced');
-  return services;
 }
 
 async function saveRoundOnOtherDevice(server, points) {
@@ -38,7 +22,7 @@ async function saveRoundOnOtherDevice(server, points) {
 }
 
 describe('the first sync on a device', () => {
-  test('shows progress instead of an empty state, then the matches', async () => {
+  test('shows progress until the matches have arrived', async () => {
     const server = createServer();
     const { builder, game, ana, ben } = server;
     for (let index = 1; index < 2 * PULL_PAGE_SIZE; index++)
@@ -80,7 +64,7 @@ describe('the first sync on a device', () => {
 });
 
 test('a failure shows the banner until "Sync now" succeeds', async () => {
-  failNextSync(await renderSyncedApp(createServer()), 'server');
+  failNextSync(await renderSyncedApp(), 'server');
   await pressButton('Sync status: Synced');
   await screen.findByText('Sync failed, will retry');
 
@@ -89,15 +73,20 @@ test('a failure shows the banner until "Sync now" succeeds', async () => {
   await waitFor(() => expect(screen.queryByText('Sync failed, will retry')).toBeNull());
 });
 
-test('Settings shows the last sync and the last error', async () => {
-  const now = new Date(2026, 5, 1, 20, 15).getTime();
-  failNextSync(await renderSyncedApp(createServer(), { getNow: () => now }), 'timeout');
-  await openTab('Settings');
+describe('Settings after a failed sync', () => {
+  beforeEach(async () => {
+    failNextSync(await renderSyncedApp(createServer(), { getNow: () => NOW }), 'timeout');
+    await openTab('Settings');
+    await pressButton('Sync now');
+  });
 
-  await pressButton('Sync now');
+  test('shows the error', async () => {
+    expect(await screen.findByText('The server took too long to answer.')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('The server took too long to answer.')).toBeOnTheScreen();
-  expect(screen.getByText('Last sync: 1 Jun 2026, 20:15')).toBeOnTheScreen();
+  test('shows the time of the last successful sync', async () => {
+    expect(await screen.findByText('Last sync: 10 Jun 2026, 20:00')).toBeOnTheScreen();
+  });
 });
 
 test('a document with a newer schemaVersion asks for an app update', async () => {
@@ -120,17 +109,15 @@ test('pulling the match list down fetches the rounds of another device', async (
   expect(await screen.findByRole('button', { name: /Ana leads by 35/ })).toBeOnTheScreen();
 });
 
-test('an open match takes in the round of another device and keeps the draft', async () => {
+test('a draft survives the arrival of another device’s round', async () => {
   const server = createServer();
-  const subscribeToForeground = jest.fn(() => () => {});
-  await renderSyncedApp(server, { subscribeToForeground });
-  const [notifyForeground] = subscribeToForeground.mock.calls[0];
+  const { enterForeground } = await renderSyncedApp(server);
   await pressButton(/^Dominoes/);
   await pressButton('Add round 2');
   await typeEntries([7, 8]);
 
   await saveRoundOnOtherDevice(server, [30, 0]);
-  await act(async () => notifyForeground());
+  await enterForeground();
   await getFrontLayer().findByRole('heading', { name: 'Round 3' });
   await pressButton('Save round');
 
@@ -139,27 +126,11 @@ test('an open match takes in the round of another device and keeps the draft', a
 });
 
 test('a sync that starts before Firebase has restored the Auth user does not sign out', async () => {
-  const [appName, storage] = [randomUUID(), createMemoryStorage()];
-  function connectDevice(authStorage) {
-    const clients = connectToEmulators({
-      appName,
-      persistence: getReactNativePersistence(authStorage),
-    });
-    const firebaseServices = createFirebaseServices(clients);
-    const services = createOnlineServices(firebaseServices.remoteDatabase, {
-      ...firebaseServices,
-      storage,
-    });
-    return { firebaseApp: clients.auth.app, services };
-  }
-  const firstStart = connectDevice(storage);
-  await signUp(firstStart.services);
-  screen.unmount();
-  await deleteApp(firstStart.firebaseApp);
+  const { storage, connectAgain } = await signUpAndClose();
   const slowStorage = { ...storage };
   const authUserRead = delayNextResponse(slowStorage, 'getItem');
 
-  await renderApp(connectDevice(slowStorage).services);
+  await renderApp(connectAgain(slowStorage));
   await waitForSyncStatus('Syncing…');
   await act(async () => authUserRead.release());
 

@@ -66,7 +66,7 @@ describe('import', () => {
     expect(screen.getByText('Mia 31, Noé 12 (won)')).toBeOnTheScreen();
   });
 
-  test('a doubtful column holds the import back until it is confirmed', async () => {
+  test('a doubtful column blocks the import until it is confirmed', async () => {
     await chooseFile('Date,Game,Mia,Noé,Mia so far\n2025-03-04,Uno,31,12,31\n');
     expect(await screen.findByRole('button', { name: 'Import 1 match' })).toBeDisabled();
     await pressButton('That’s right');

@@ -23,6 +23,16 @@ export async function renderOfflineApp(records = {}, overrides = {}) {
   );
 }
 
+/** Renders Welcome, offline. `authOverrides` replace methods of the auth service. */
+export function renderSignedOutApp(authOverrides = {}, overrides = {}) {
+  const subscribe = (listener) => {
+    listener(null);
+    return () => undefined;
+  };
+  const auth = { ...createOfflineServices().auth, subscribe, ...authOverrides };
+  return renderApp(createOfflineServices({ ...overrides, auth }));
+}
+
 /** Queries the topmost sheet if one is open, since a user can reach nothing behind it. */
 export function getFrontLayer() {
   const sheet = screen.queryAllByTestId('sheet').at(-1);
@@ -36,6 +46,15 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
+}
+
+export async function pickOption(chipName, optionName) {
+  await pressButton(chipName);
+  await pressControl('radio', optionName);
 }
 
 export function openTab(name) {

@@ -17,6 +17,13 @@ export async function openLiveMatch(
   return appServices;
 }
 
+/** Opens the match of a `buildSheetMatch` result. Returns the app's services. */
+export async function openSheetMatch({ builder }) {
+  const services = await renderOfflineApp(builder.records);
+  await pressButton(new RegExp(`^${builder.records.games[0].name},`));
+  return services;
+}
+
 export function getButtonLabels(name) {
   return screen
     .queryAllByRole('button', { name })
@@ -26,6 +33,20 @@ export function getButtonLabels(name) {
 
 export function getRoundLabels() {
   return getButtonLabels(/^Edit round/);
+}
+
+/** Returns the rows of a result in their order, such as "1st, Ana, 60". */
+export function getResultLabels() {
+  return screen.getAllByLabelText(/^\d(st|nd|rd|th),/).map((row) => row.props['aria-label']);
+}
+
+export function expectButton(name) {
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+}
+
+export async function expectWinner(name, total) {
+  const label = new RegExp(`^1st, ${name}, \\D*${total}\\b`);
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 }
 
 export function dismissSheet() {

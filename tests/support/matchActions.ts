@@ -1,4 +1,6 @@
-import { fillField, pressButton, pressControl } from './app';
+import { RecordBuilder } from '../../dev/sample/recordBuilder';
+import { fillField, pickOption, pressButton, renderOfflineApp } from './app';
+import { NOW } from './sampleRecords';
 
 const KEY_LABELS = { '+': 'Plus', '-': 'Minus', '±': 'Change sign', '<': 'Backspace' };
 
@@ -21,8 +23,7 @@ export async function addRound(...entries) {
 }
 
 export async function pickGame(name) {
-  await pressButton(/Change game$/);
-  await pressControl('radio', name);
+  await pickOption(/Change game$/, name);
 }
 
 export async function createPlayerInline(name) {
@@ -44,10 +45,32 @@ export async function pickMenuItem(label) {
   await pressButton(label);
 }
 
+/** Finishes the open match before its end condition is met. */
+export async function finishMatchEarly() {
+  await pickMenuItem('Finish match');
+  await pressButton('Finish match');
+}
+
 /** Types each name into New Match's name field. */
 export async function typePlayerNames(...names) {
   for (const name of names) {
     await fillField('Player name', name);
     await pressButton('Add this name');
   }
+}
+
+/** Ana beat Ben at Hearts today, 36 to 109. Carla and Diego have not played. */
+export async function renderWithHistory(overrides = {}) {
+  const builder = new RecordBuilder({ now: NOW });
+  const [ana, ben] = builder.addPlayers('Ana', 'Ben', 'Carla', 'Diego');
+  builder.addTeam([ana, ben], 'The Aces');
+  builder.addMatch({
+    game: builder.addGame('hearts'),
+    competitors: [ana, ben],
+    rounds: [
+      [16, 50],
+      [20, 59],
+    ],
+  });
+  return renderOfflineApp(builder.records, { getNow: () => NOW, ...overrides });
 }

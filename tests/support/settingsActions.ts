@@ -4,7 +4,7 @@ import { fillField, openTab, pressButton } from './app';
 export const BACKUP_ROW = /^\d+ \w+ \d{4}, \d\d:\d\d, /;
 export const PRE_RESTORE_ROW = /^\d+ \w+ \d{4}, \d\d:\d\d, Pre-restore, /;
 
-export async function makeBackup() {
+export async function createBackup() {
   await openTab('Settings');
   await pressButton(/^Backup now/);
   await screen.findByText('Backup saved.');
@@ -28,4 +28,11 @@ export async function signOut() {
   await pressButton('Sign out');
   await pressButton('Sign out');
   await screen.findByRole('button', { name: 'Sign in' });
+}
+
+export async function submitDeletion(password) {
+  await openTab('Settings');
+  await pressButton('Delete account');
+  await fillField('Password', password);
+  await pressButton('Delete my account for good');
 }

@@ -5,7 +5,7 @@ import { openDevice, createOnlineServices } from './syncDevice';
 
 /** A device whose sync pauses before each request and each response, and which can crash. */
 export class SimulatedDevice {
-  /** Requests that the device gave up on, and that may still reach the server. */
+  /** Requests that timed out on the device, and that may still reach the server. */
   delayedRequests = [];
   storedValues = new Map();
   /** Resumes the paused sync with a fault. `null` while no sync runs. */

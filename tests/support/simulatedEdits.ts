@@ -21,20 +21,20 @@ function editAnyRound(match, value, changes, now) {
   return round ? editRound(match, round.id, changes, now) : match;
 }
 
-const setMatchFields =
+const createMatchEdit =
   (getChanges) =>
   (match, value, { now }) =>
     editMatch(match, getChanges(value, match), now);
-const setParticipantFields =
+const createParticipantEdit =
   (getChanges) =>
   (match, value, { now }) =>
     editParticipant(match, pickKey(match, value), getChanges(value), now);
-const setFields =
+const createRecordEdit =
   (getChanges) =>
   (record, value, { now }) =>
     editRecord(record, getChanges(value, record), now);
 
-const matches = {
+const matchEdits = {
   addRound: (match, value, context) =>
     addRound(
       match,
@@ -57,27 +57,27 @@ const matches = {
     finishMatch(match, value % 2 ? {} : { winnerSeats: [0] }, now),
   reopenMatch: (match, _value, { now }) => reopenMatch(match, now),
   changeMonth: (match, value, { now }) => changeMatchStart(match, now - value * TEN_DAYS_MS, now),
-  editNotes: setMatchFields((value) => ({ notes: `Note ${value}` })),
-  deleteMatch: setMatchFields(() => ({ deleted: true })),
-  dismissNotice: setMatchFields(() => ({ notice: undefined })),
-  changeTarget: setMatchFields((value, { ruleSnapshot }) => ({
+  editNotes: createMatchEdit((value) => ({ notes: `Note ${value}` })),
+  deleteMatch: createMatchEdit(() => ({ deleted: true })),
+  dismissNotice: createMatchEdit(() => ({ notice: undefined })),
+  changeTarget: createMatchEdit((value, { ruleSnapshot }) => ({
     ruleSnapshot: { ...ruleSnapshot, targetScore: 1 + value },
   })),
-  linkFixture: setMatchFields((value) => ({
+  linkFixture: createMatchEdit((value) => ({
     championshipId: 'league',
     fixtureId: `fixture-${value}`,
   })),
-  reverseSeats: setMatchFields((_value, { participants }) => ({
+  reverseSeats: createMatchEdit((_value, { participants }) => ({
     seatOrder: participants.map(({ key }) => key).reverse(),
   })),
-  setDealer: setMatchFields((value, match) => ({
+  setDealer: createMatchEdit((value, match) => ({
     firstDealer: { key: pickKey(match, value), memberIndex: 0 },
   })),
   addParticipant: (match, value, context) =>
     addParticipant(match, { id: `player-${value}` }, context),
-  removeParticipant: setParticipantFields(() => ({ isRemoved: true })),
-  leaveMatch: setParticipantFields((value) => ({ leftAt: value })),
-  replaceParticipant: setParticipantFields((value) => ({ playerId: `player-${value}` })),
+  removeParticipant: createParticipantEdit(() => ({ isRemoved: true })),
+  leaveMatch: createParticipantEdit((value) => ({ leftAt: value })),
+  replaceParticipant: createParticipantEdit((value) => ({ playerId: `player-${value}` })),
   startRematch: ({ gameId, ruleSnapshot, participants }, _value, context) => {
     const competitors = participants.map(({ playerId }) => ({ id: playerId }));
     return createMatch({ gameId, rules: ruleSnapshot, competitors }, context);
@@ -85,40 +85,45 @@ const matches = {
 };
 
 const namedRecordEdits = {
-  rename: setFields((value) => ({ name: `Name ${value}` })),
-  delete: setFields(() => ({ deleted: true })),
+  rename: createRecordEdit((value) => ({ name: `Name ${value}` })),
+  delete: createRecordEdit(() => ({ deleted: true })),
 };
 const archivableRecordEdits = {
   ...namedRecordEdits,
-  archive: setFields((_value, { archived }) => ({ archived: !archived })),
-  merge: setFields((value) => ({ mergedIntoId: `record-${value}` })),
+  archive: createRecordEdit((_value, { archived }) => ({ archived: !archived })),
+  merge: createRecordEdit((value) => ({ mergedIntoId: `record-${value}` })),
 };
 
 /** By collection, then by name. */
 export const EDITS = {
-  matches,
-  players: { ...archivableRecordEdits, setIcon: setFields((value) => ({ icon: `icon-${value}` })) },
+  matches: matchEdits,
+  players: {
+    ...archivableRecordEdits,
+    setIcon: createRecordEdit((value) => ({ icon: `icon-${value}` })),
+  },
   teams: {
     ...archivableRecordEdits,
-    setMembers: setFields((value) => ({ memberIds: ['ana', `player-${value}`] })),
+    setMembers: createRecordEdit((value) => ({ memberIds: ['ana', `player-${value}`] })),
   },
   games: {
     ...archivableRecordEdits,
-    setRules: setFields((value) => ({ targetScore: 1 + value })),
-    setCover: setFields((value) => ({ cover: { artwork: 'dice', gradient: `gradient-${value}` } })),
+    setRules: createRecordEdit((value) => ({ targetScore: 1 + value })),
+    setCover: createRecordEdit((value) => ({
+      cover: { artwork: 'dice', gradient: `gradient-${value}` },
+    })),
   },
   championships: {
     ...namedRecordEdits,
-    setScoring: setFields((value, { scoring }) => ({
+    setScoring: createRecordEdit((value, { scoring }) => ({
       scoring: { ...scoring, pointsForWin: value },
     })),
-    endSeries: setFields((_value, { decisions }) => ({
+    endSeries: createRecordEdit((_value, { decisions }) => ({
       decisions: { ...decisions, isSeriesEnded: !decisions.isSeriesEnded },
     })),
-    withdrawEntrant: setFields((value, { entrantIds, entrantChanges }) => ({
+    withdrawEntrant: createRecordEdit((value, { entrantIds, entrantChanges }) => ({
       entrantChanges: { ...entrantChanges, [pickItem(entrantIds, value)]: { withdrawnAt: value } },
     })),
-    drawRound: setFields((value, { entrantIds, pairings }) => ({
+    drawRound: createRecordEdit((value, { entrantIds, pairings }) => ({
       pairings: { ...pairings, [value % 3]: { tables: [], byeIds: [pickItem(entrantIds, value)] } },
     })),
   },
