@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -6,6 +5,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { KindFilter } from '../components/KindFilter';
 import { SearchField } from '../components/SearchField';
+import { VirtualList } from '../components/VirtualList';
 import { isTemplate, type ListedGame } from '../domain/games/templates';
 import { cleanName, matchesSearch } from '../domain/names';
 import type { GameKind } from '../domain/records/game';
@@ -15,10 +15,6 @@ import { NoSearchResults } from './NoSearchResults';
 
 const MIN_COLUMN_WIDTH = 156;
 const MAX_COLUMN_COUNT = 4;
-/** About one row: a card costs more to render than a list row. */
-const DRAW_DISTANCE = 100;
-// A search or filter replaces the rows, and the list must not scroll to follow one of them.
-const POSITION_OPTIONS = { disabled: true };
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 16, paddingVertical: 12 },
@@ -127,16 +123,12 @@ export function GameGrid({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}
       renderItem={({ item }) => renderEntry(item)}
-      drawDistance={DRAW_DISTANCE}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       ListHeaderComponent={
         <View style={styles.header}>

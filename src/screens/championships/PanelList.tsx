@@ -1,11 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { CONTENT_PADDING } from '../../components/ScrollContent';
+import { VirtualList } from '../../components/VirtualList';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
-
-// A finished round moves down the list, and the viewport must stay on the next fixtures.
-const POSITION_OPTIONS = { disabled: true };
 
 const Separator = styled.View`
   height: 8px;
@@ -22,11 +20,10 @@ interface PanelListProps<Item> extends Pick<
 export function PanelList<Item>({ header, ...listProps }: PanelListProps<Item>): ReactElement {
   const refreshControl = useSyncRefreshControl();
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       refreshControl={refreshControl}
       contentContainerStyle={CONTENT_PADDING}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ paddingBottom: header ? 12 : 0 }}
       ItemSeparatorComponent={Separator}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
@@ -6,6 +5,7 @@ import { AppText } from '../../../../components/AppText';
 import { AvatarStack } from '../../../../components/Avatar';
 import { Card, Fill, Row } from '../../../../components/layout';
 import { Touchable } from '../../../../components/Touchable';
+import { VirtualList } from '../../../../components/VirtualList';
 import { listLogEntries, type LogEntry } from '../../../../domain/scoreSheets/counter';
 import { formatNumber, formatSignedNumber, joinDetails } from '../../../../formatters/format';
 import { translate } from '../../../../translations/translate';
@@ -94,7 +94,7 @@ export function CounterLog({
 
   return (
     <Frame $rowCount={Math.min(MAX_VISIBLE_ROW_COUNT, entries.length)}>
-      <FlashList
+      <VirtualList
         data={entries}
         keyExtractor={({ round, seat }) => `${round.id}-${seat}`}
         nestedScrollEnabled
