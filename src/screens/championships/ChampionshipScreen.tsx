@@ -6,11 +6,11 @@ import { HeaderIconButton } from '../../components/IconButton';
 import { Fill, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { useShowToast } from '../../components/Toast';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
+import { useStableCallback } from '../../components/useStableCallback';
 import { AppScreen } from '../../containers/AppScreen';
 import { useFrequentSync } from '../../containers/sync/useFrequentSync';
-import { isPlayable, type Fixture } from '../../domain/championship/fixtures';
+import type { Fixture } from '../../domain/championship/fixtures';
 import type { ChampionshipView } from '../../domain/championship/progress';
 import { describeFormat, describePlayedCount } from '../../formatters/championshipText';
 import { joinDetails } from '../../formatters/format';
@@ -18,16 +18,11 @@ import { useAppNavigation, type StackScreenProps } from '../../navigation/routes
 import { ensureFixtureMatch } from '../../store/championships/championshipThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { translate } from '../../translations/translate';
-import { BracketPanel } from './bracket/BracketPanel';
 import { ChampionshipLoader } from './ChampionshipLoader';
+import { ChampionshipPanel } from './ChampionshipPanel';
 import { ChampionshipSheet, type OpenSheet } from './ChampionshipSheet';
-import { FixturesPanel } from './fixtures/FixturesPanel';
-import { FORMAT_VIEWS, type PanelName } from './formatViews';
+import { FORMAT_VIEWS } from './formatViews';
 import { NextAction } from './NextAction';
-import type { PanelProps } from './panelProps';
-import { SeriesMatchesPanel } from './series/SeriesMatchesPanel';
-import { StandingsPanel } from './standings/StandingsPanel';
-import { hasStatus, StatusHeader } from './StatusHeader';
 import { useChampionshipExport } from './useChampionshipExport';
 
 const SYNC_INTERVAL_MS = 15_000;
@@ -38,14 +33,6 @@ const Toolbar = styled.View`
   padding: 12px 16px 4px;
 `;
 
-function Panel({ name, ...props }: PanelProps & { name: PanelName }): ReactElement {
-  const { bracket } = props.view.progress;
-  if (name === 'bracket' && bracket) return <BracketPanel {...props} bracket={bracket} />;
-  if (name === 'fixtures') return <FixturesPanel {...props} />;
-  if (name === 'matches') return <SeriesMatchesPanel {...props} />;
-  return <StandingsPanel {...props} />;
-}
-
 function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement {
   const { championship, progress, gameName } = view;
   const { id: championshipId, format } = championship;
@@ -55,39 +42,28 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
   const isShort = useIsShortWindow();
   const { width, fontScale } = useWindowDimensions();
   const hasCover = width / fontScale >= MIN_WIDTH_FOR_COVER;
-  const showToast = useShowToast();
   const { panelNames } = FORMAT_VIEWS[format.kind];
   const [panelName, setPanelName] = useState(
     championship.decisions.qualifierIds ? 'bracket' : panelNames[0],
   );
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const reviewQualifiers = (): void => setSheet({ kind: 'qualifiers' });
-  const showChampion = (): void => navigation.navigate('Champion', { championshipId });
 
-  function playFixture(fixture: Fixture): void {
+  const playFixture = useStableCallback((fixture: Fixture) => {
     // The first tap of a double tap changes the suggested fixture, which the second would start.
     if (!navigation.isFocused()) return;
     const match = dispatch(ensureFixtureMatch(championshipId, fixture));
     navigation.navigate('LiveMatch', { matchId: match.id });
-  }
-
-  function openFixture(fixture: Fixture): void {
-    const [match] = fixture.matches;
-    if (isPlayable(fixture)) setSheet({ kind: 'fixture', fixtureId: fixture.id });
-    else if (match) navigation.navigate('MatchDetail', { matchId: match.id });
-    else if (fixture.isForfeit)
-      showToast({ message: translate('championships.fixture.withdrawn') });
-  }
+  });
 
   const nextAction = (
     <NextAction
       view={view}
       onPlayFixture={playFixture}
-      onReviewQualifiers={reviewQualifiers}
+      onReviewQualifiers={() => setSheet({ kind: 'qualifiers' })}
       onDraw={() => setPanelName('fixtures')}
       onAddSeriesMatch={() => setSheet({ kind: 'seriesMatch' })}
       onResumeMatch={(matchId) => navigation.navigate('LiveMatch', { matchId })}
-      onShowChampion={showChampion}
+      onShowChampion={() => navigation.navigate('Champion', { championshipId })}
     />
   );
 
@@ -123,20 +99,11 @@ function LoadedChampionship({ view }: { view: ChampionshipView }): ReactElement 
         </Row>
         {isExporting && <Notice tone="info" message={translate('championships.menu.exporting')} />}
       </Toolbar>
-      <Panel
+      <ChampionshipPanel
         name={panelName}
         view={view}
-        actions={{ playFixture, openFixture }}
-        header={
-          hasStatus(view) ? (
-            <StatusHeader
-              view={view}
-              onReviewConflict={(conflict) => setSheet({ kind: 'conflict', conflict })}
-              onReviewQualifiers={reviewQualifiers}
-              onShowChampion={showChampion}
-            />
-          ) : null
-        }
+        onPlayFixture={playFixture}
+        onOpenSheet={setSheet}
       />
       {sheet && (
         <ChampionshipSheet
