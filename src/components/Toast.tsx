@@ -51,7 +51,7 @@ const Container = styled(Row)`
   bottom: 8px;
   padding: 0 16px;
   border-radius: ${({ theme }) => theme.radii.card}px;
-  background-color: ${({ theme }) => theme.colors.textPrimary};
+  background-color: ${({ theme }) => theme.colors.toastFill};
 `;
 
 const Message = styled.View`
@@ -75,7 +75,7 @@ export function ToastOutlet(): ReactElement | null {
   return (
     <Container>
       <Message>
-        <AppText color="onPrimary">{message}</AppText>
+        <AppText color="onColor">{message}</AppText>
       </Message>
       {action && (
         <Action
@@ -85,7 +85,7 @@ export function ToastOutlet(): ReactElement | null {
             action.onPress();
           }}
         >
-          <AppText weight="bold" color="onPrimary">
+          <AppText weight="bold" color="onColor">
             {action.label}
           </AppText>
         </Action>

@@ -13,12 +13,14 @@ const DISABLED_STYLE = { opacity: 0.4 };
 /** The base of every control: it has a label, pressed and disabled states, and a double tap guard. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
   const handlePress = useGuardedPress(props['aria-label'], onPress, props.accessibilityHint);
+  // A busy control is disabled too, but its label and spinner must stay legible.
+  const isDimmed = props.disabled && !props['aria-busy'];
   return (
     <Pressable
       role="button"
       {...props}
       onPress={handlePress}
-      style={({ pressed }) => [style, pressed && PRESSED_STYLE, props.disabled && DISABLED_STYLE]}
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE, isDimmed && DISABLED_STYLE]}
     />
   );
 }

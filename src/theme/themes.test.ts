@@ -16,6 +16,7 @@ const COLOR_PAIRS = [
   ...TEXT_COLORS.flatMap((text) => FILL_COLORS.map((fill) => [text, fill])),
   ['onPrimary', 'primary'],
   ['onPrimary', 'textPrimary'],
+  ['onColor', 'toastFill'],
   ['errorText', 'errorFill'],
   ['warningText', 'warningFill'],
   ['successText', 'successFill'],
