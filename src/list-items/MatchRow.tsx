@@ -8,9 +8,9 @@ import type { PlayableGame } from '../domain/games/templates';
 import type { Match } from '../domain/records/match';
 import type { Roster } from '../domain/roster/roster';
 import { formatNameList, formatRelativeDay } from '../formatters/format';
+import { getGameTitle } from '../formatters/gameTitle';
 import { describeMatch } from '../formatters/matchText';
 import { describeLineup, getTranslatedProfiles } from '../formatters/profileText';
-import { translate } from '../translations/translate';
 
 const Details = styled.View`
   align-items: flex-end;
@@ -27,7 +27,7 @@ export interface MatchRowProps {
 
 export function MatchRow({ match, game, roster, now, onPress }: MatchRowProps): ReactElement {
   const profiles = getTranslatedProfiles(roster, match);
-  const title = game?.name ?? translate('matches.unknownGame');
+  const title = getGameTitle(game);
   const result = describeMatch(match, profiles);
   const names = formatNameList(profiles.map(describeLineup));
   const day = formatRelativeDay(match.startedAt, now);

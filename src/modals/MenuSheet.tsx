@@ -20,7 +20,13 @@ interface MenuSheetProps {
   onClose: () => void;
 }
 
-export function MenuItemList({ items }: { items: readonly MenuItem[] }): ReactElement {
+interface MenuItemListProps {
+  items: readonly MenuItem[];
+  /** Closes the sheet that holds the list, before an item's `onPress`. */
+  onClose?: () => void;
+}
+
+export function MenuItemList({ items, onClose }: MenuItemListProps): ReactElement {
   return (
     <ListCard>
       {items.map(({ icon, label, description, isDestructive, onPress }) => (
@@ -31,7 +37,10 @@ export function MenuItemList({ items }: { items: readonly MenuItem[] }): ReactEl
           accessibilityLabel={label}
           titleColor={isDestructive ? 'errorText' : undefined}
           leading={<IconTile name={icon} isDanger={isDestructive} />}
-          onPress={onPress}
+          onPress={() => {
+            onClose?.();
+            onPress();
+          }}
         />
       ))}
     </ListCard>
@@ -39,16 +48,9 @@ export function MenuItemList({ items }: { items: readonly MenuItem[] }): ReactEl
 }
 
 export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactElement {
-  const closingItems = items.map((item) => ({
-    ...item,
-    onPress: () => {
-      onClose();
-      item.onPress();
-    },
-  }));
   return (
     <Sheet title={title} onClose={onClose}>
-      <MenuItemList items={closingItems} />
+      <MenuItemList items={items} onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,10 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState, LoadingState } from '../../components/EmptyState';
-import { ScrollContent } from '../../components/ScrollContent';
+import { LoadingState } from '../../components/EmptyState';
 import { AppScreen } from '../../containers/AppScreen';
+import { DeletedRecordState } from '../../containers/DeletedRecordState';
 import type { ChampionshipView } from '../../domain/championship/progress';
-import { useAppNavigation } from '../../navigation/routes';
 import { selectChampionship } from '../../store/championships/championshipSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsHistoryLoaded } from '../../store/records/recordSelectors';
@@ -21,7 +19,6 @@ export function ChampionshipLoader({
   championshipId,
   children,
 }: ChampionshipLoaderProps): ReactElement {
-  const navigation = useAppNavigation();
   const championship = useAppSelector((state) => selectChampionship(state, championshipId));
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const championships = useMemo(
@@ -34,18 +31,10 @@ export function ChampionshipLoader({
   return (
     <AppScreen title={championship?.name ?? translate('championships.title')}>
       {isHistoryLoaded ? (
-        <ScrollContent>
-          <EmptyState
-            icon="trash-can-outline"
-            title={translate('championships.missing.title')}
-            message={translate('championships.missing.message')}
-          >
-            <Button
-              label={translate('championships.missing.back')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Matches' })}
-            />
-          </EmptyState>
-        </ScrollContent>
+        <DeletedRecordState
+          title={translate('championships.missing.title')}
+          message={translate('championships.missing.message')}
+        />
       ) : (
         <LoadingState />
       )}

@@ -2,10 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { GameArtwork, GameCoverGround } from '../../components/covers/GameCover';
-import { Icon } from '../../components/Icon';
 import { Column, Fill } from '../../components/layout';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { useShowToast } from '../../components/Toast';
 import { useConfirmSaved } from '../../containers/useConfirmSaved';
 import { useReportActions } from '../../containers/useReportActions';
@@ -17,7 +14,7 @@ import { joinDetails } from '../../formatters/format';
 import { getGameName } from '../../formatters/gameText';
 import { describeRules } from '../../formatters/ruleText';
 import { describePlayerCount, describeScoring } from '../../formatters/scoringText';
-import type { MenuItem } from '../../modals/MenuSheet';
+import { type MenuItem, MenuItemList } from '../../modals/MenuSheet';
 import { Sheet } from '../../modals/Sheet';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
@@ -132,22 +129,7 @@ export function GameSheet({ game, activityText, onMerge, onClose }: GameSheetPro
         </AppText>
         <AppText color="textSecondary">{describeScoring(game)}</AppText>
       </Column>
-      <ListCard>
-        {actions.map(({ icon, label, description, isDestructive, onPress }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={description}
-            accessibilityLabel={label}
-            titleColor={isDestructive ? 'errorText' : undefined}
-            leading={<Icon name={icon} color={isDestructive ? 'errorText' : 'accent'} />}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </ListCard>
+      <MenuItemList items={actions} onClose={onClose} />
     </Sheet>
   );
 }

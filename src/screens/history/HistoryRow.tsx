@@ -8,6 +8,7 @@ import { ColorDot, Fill, Row, WrappingRow } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { collapseWhitespace } from '../../domain/names';
 import { formatNameList, formatWeekdayAndDate } from '../../formatters/format';
+import { getGameTitle } from '../../formatters/gameTitle';
 import { describeMatch } from '../../formatters/matchText';
 import { describeLineup, getTranslatedProfiles } from '../../formatters/profileText';
 import type { MatchRowProps } from '../../list-items/MatchRow';
@@ -55,7 +56,7 @@ export function HistoryRow({
   const visibleProfiles =
     profiles.length > MAX_NAME_COUNT ? profiles.slice(0, MAX_NAME_COUNT - 1) : profiles;
   const hiddenCount = profiles.length - visibleProfiles.length;
-  const title = game?.name ?? translate('matches.unknownGame');
+  const title = getGameTitle(game);
   const result = describeMatch(match, profiles);
   const day = formatWeekdayAndDate(match.startedAt);
   const names = formatNameList(profiles.map(describeLineup));

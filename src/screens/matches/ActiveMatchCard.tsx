@@ -11,11 +11,13 @@ import { Touchable } from '../../components/Touchable';
 import type { EveningTally } from '../../domain/match/eveningTally';
 import { getMatchRanks } from '../../domain/match/results';
 import { getInitialTotal } from '../../domain/match/startingTotals';
+import { sortByRank } from '../../domain/ranks';
 import type { Match } from '../../domain/records/match';
 import type { Profile } from '../../domain/roster/profiles';
 import { getScoreSheetModule } from '../../domain/scoreSheets';
 import { getEndLimits } from '../../domain/scoring';
 import { formatNumber, formatRelativeDay, joinDetails } from '../../formatters/format';
+import { getGameTitle } from '../../formatters/gameTitle';
 import { describeEveningTally, describeMatch } from '../../formatters/matchText';
 import { getTranslatedProfiles } from '../../formatters/profileText';
 import type { MatchRowProps } from '../../list-items/MatchRow';
@@ -116,21 +118,21 @@ export function ActiveMatchCard({
   const profiles = getTranslatedProfiles(roster, match);
   const ranks = getMatchRanks(match);
   const { targetScore } = getEndLimits(match.ruleSnapshot);
-  const title = game?.name ?? translate('matches.unknownGame');
+  const title = getGameTitle(game);
   const lead = describeMatch(match, profiles);
   const stage = describeStage(match);
   const occasion = tally
     ? describeEveningTally(tally, profiles)
     : formatRelativeDay(match.startedAt, now);
 
-  const rows = profiles.map((profile, seat) => ({
+  const seatRows = profiles.map((profile, seat) => ({
     profile,
     rank: ranks[seat] ?? 0,
     total: match.participants[seat]?.finalTotal ?? getInitialTotal(match.ruleSnapshot),
     hasLeft: match.participants[seat]?.leftAt !== undefined,
   }));
   // Two sides stay in seat order, which is the order of "Tonight 2–1".
-  if (rows.length > 2) rows.sort((first, second) => first.rank - second.rank);
+  const rows = seatRows.length > 2 ? sortByRank(seatRows) : seatRows;
   const hiddenProfiles = rows.slice(MAX_ROW_COUNT).map(({ profile }) => profile);
   const totalLength = Math.max(...rows.map(({ total }) => formatNumber(total).length));
 

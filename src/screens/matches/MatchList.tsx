@@ -9,6 +9,7 @@ import { Section } from '../../components/Section';
 import { getEveningTally } from '../../domain/match/eveningTally';
 import type { Match } from '../../domain/records/match';
 import { listReplays } from '../../domain/roster/replays';
+import { getGameTitle } from '../../formatters/gameTitle';
 import { ActiveMatchCard } from './ActiveMatchCard';
 import { MatchRow, type MatchRowProps } from '../../list-items/MatchRow';
 import { useAppNavigation } from '../../navigation/routes';
@@ -64,7 +65,7 @@ export function MatchList(): ReactElement {
         <MatchNotice
           key={match.id}
           match={match}
-          gameName={gamesById.get(match.gameId)?.name ?? translate('matches.unknownGame')}
+          gameName={getGameTitle(gamesById.get(match.gameId))}
         />
       ))}
       {activeMatches.length === 0 && !hasHistory && (

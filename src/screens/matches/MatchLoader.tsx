@@ -1,8 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
-import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/EmptyState';
+import { DeletedRecordState } from '../../containers/DeletedRecordState';
 import type { Match } from '../../domain/records/match';
 import type { Profile } from '../../domain/roster/profiles';
+import { getGameTitle } from '../../formatters/gameTitle';
 import { getTranslatedProfiles } from '../../formatters/profileText';
 import { useAppSelector } from '../../store/hooks';
 import { selectMatch } from '../../store/records/matchSelectors';
@@ -37,7 +39,7 @@ export function MatchLoader({ matchId, children }: MatchLoaderProps): ReactEleme
   );
 
   if (match && !match.deleted) {
-    const gameName = gamesById.get(match.gameId)?.name ?? translate('matches.unknownGame');
+    const gameName = getGameTitle(gamesById.get(match.gameId));
     return (
       <>
         {children({ match, profiles, gameName })}
@@ -50,8 +52,7 @@ export function MatchLoader({ matchId, children }: MatchLoaderProps): ReactEleme
       {isLoading ? (
         <LoadingState />
       ) : (
-        <EmptyState
-          icon="trash-can-outline"
+        <DeletedRecordState
           title={translate('matches.detail.missingTitle')}
           message={translate('matches.detail.missingMessage')}
         />

@@ -1,4 +1,5 @@
 import { getChampionIds, type ChampionshipView } from '../../domain/championship/progress';
+import { sortByRank } from '../../domain/ranks';
 import { getProfile } from '../../domain/roster/profiles';
 import {
   describeFormat,
@@ -27,17 +28,16 @@ function listEntrantRows(view: ChampionshipView): EntrantRow[] {
       isHighlighted: rank === 1,
     }));
   const sections = listStandingsSections(view);
-  return sections
-    .flatMap(({ title, columns, rows }) =>
-      rows
-        .filter(({ isWithdrawn, playedCount }) => !isWithdrawn && playedCount > 0)
-        .map((row) => ({
-          ...row,
-          group: sections.length > 1 ? title : undefined,
-          value: formatCell(row, columns.at(-1) ?? 'standingPoints'),
-        })),
-    )
-    .sort((first, second) => first.rank - second.rank);
+  const playedRows = sections.flatMap(({ title, columns, rows }) =>
+    rows
+      .filter(({ isWithdrawn, playedCount }) => !isWithdrawn && playedCount > 0)
+      .map((row) => ({
+        ...row,
+        group: sections.length > 1 ? title : undefined,
+        value: formatCell(row, columns.at(-1) ?? 'standingPoints'),
+      })),
+  );
+  return sortByRank(playedRows);
 }
 
 export function createChampionshipPicture(view: ChampionshipView): PictureContent {

@@ -4,9 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
 import { Keypad } from '../../../components/Keypad';
-import { Column, Fill, Row } from '../../../components/layout';
+import { Column, Fill } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { evaluateEntry } from '../../../domain/match/keypadEntry';
 import type { Entries } from '../../../domain/match/roundDraft';
@@ -25,6 +24,7 @@ import { EntryRow } from './EntryRow';
 import { describePointsError, describeUnexpectedSum } from './entryText';
 import { PhaseToggle } from './PhaseToggle';
 import { SumShortcuts } from './SumShortcuts';
+import { TitleActions } from './TitleActions';
 import { useEntries } from './useEntries';
 
 const MIN_HEIGHT_FOR_TALL_KEYS = 700;
@@ -162,17 +162,12 @@ export function EntrySheet(props: EntrySheetProps): ReactElement {
       isScrollable={false}
       onClose={onDismiss}
       titleAction={
-        <Row>
-          {deleteAction && (
-            <IconButton
-              icon="trash-can-outline"
-              color="errorText"
-              accessibilityLabel={deleteAction.label}
-              onPress={() => runOnce(deleteAction.onPress)}
-            />
-          )}
-          <Button variant="link" label={translate('common.cancel')} onPress={onCancel} />
-        </Row>
+        <TitleActions
+          deleteAction={
+            deleteAction && { ...deleteAction, onPress: () => runOnce(deleteAction.onPress) }
+          }
+          onClose={onCancel}
+        />
       }
     >
       <Body $isLandscape={isLandscape}>

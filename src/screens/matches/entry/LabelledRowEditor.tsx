@@ -6,8 +6,7 @@ import type { Round } from '../../../domain/records/round';
 import { translate } from '../../../translations/translate';
 import type { ScoreActions } from '../live/useScoreActions';
 import type { MatchView } from '../MatchLoader';
-import { listEntryRows } from './entryRows';
-import { EntrySheet } from './EntrySheet';
+import { RowSheet } from './RowSheet';
 
 // The game's limits apply to played rounds only.
 const LIMITS = { allowNegative: true, roundMin: -MAX_RECORDED_TOTAL, roundMax: MAX_RECORDED_TOTAL };
@@ -23,39 +22,24 @@ interface LabelledRowEditorProps {
 }
 
 /** Edits a starting score, a recorded total or a bonus, on any score sheet. */
-export function LabelledRowEditor({
-  view,
-  round,
-  seat,
-  actions,
-  onClose,
-}: LabelledRowEditorProps): ReactElement {
+export function LabelledRowEditor(props: LabelledRowEditorProps): ReactElement {
+  const { round, actions } = props;
   const title = translate(`matches.live.kindTitles.${round.kind ?? 'total'}`);
   return (
-    <EntrySheet
+    <RowSheet
+      {...props}
       title={title}
-      rows={listEntryRows(view, round)}
-      initialKey={view.match.participants[seat]?.key}
       savedEntries={getSavedEntries(round)}
       limits={LIMITS}
       maxDigitCount={MAX_DIGIT_COUNT}
-      saveLabel={translate('matches.entry.saveRow')}
-      deleteAction={{
-        label: translate('matches.entry.deleteRow'),
-        onPress: () => {
-          onClose();
-          actions.deleteRound(round.id, translate('matches.live.rowDeleted', { title }));
-        },
-      }}
+      deletedMessage={translate('matches.live.rowDeleted', { title })}
       onSave={(entries) => {
         const changes = { scores: createEntryScores(entries), deleted: false };
-        onClose();
         actions.saveScores(
           (match, { now }) => editRound(match, round.id, changes, now),
           (result) => translate('matches.live.rowSaved', { title, result }),
         );
       }}
-      onCancel={onClose}
     />
   );
 }

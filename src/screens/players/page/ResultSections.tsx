@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
 import type { Overview } from '../../../domain/statistics/overview';
 import { formatNumber, joinDetails } from '../../../formatters/format';
+import { getGameTitle } from '../../../formatters/gameTitle';
 import { describeWinCount, describeWinRate } from '../../../formatters/usageText';
 import { MatchRow } from '../../../list-items/MatchRow';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -45,7 +46,7 @@ export function ResultSections({
         <ListCard>
           {visibleGames.map(({ gameId, best, ...tally }) => {
             const game = gamesById.get(gameId);
-            const title = game?.name ?? translate('matches.unknownGame');
+            const title = getGameTitle(game);
             const winRate = describeWinRate(tally);
             const record = joinDetails(
               describeWinCount(tally),
