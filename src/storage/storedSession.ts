@@ -10,25 +10,35 @@ const EXPIRED_ACCOUNT_KEY = getStorageKey('expiredAccount');
 
 const ownerSchema = z.union([accountSchema, z.literal(GUEST_OWNER_ID)]);
 
+// Earlier versions stored one account.
+const expiredAccountsSchema = z.union([
+  z.array(accountSchema),
+  accountSchema.transform((account) => [account]),
+]);
+
 interface StoredSession {
   owner: z.infer<typeof ownerSchema> | null;
-  expiredAccount: Account | null;
+  expiredAccounts: Account[];
 }
 
 export async function readStoredSession(services: StorageServices): Promise<StoredSession> {
-  const [owner, expiredAccount] = await Promise.all([
+  const [owner, expiredAccounts] = await Promise.all([
     readJsonValue(services, SESSION_KEY, ownerSchema),
-    readJsonValue(services, EXPIRED_ACCOUNT_KEY, accountSchema),
+    readJsonValue(services, EXPIRED_ACCOUNT_KEY, expiredAccountsSchema),
   ]);
-  return { owner, expiredAccount };
+  return { owner, expiredAccounts: expiredAccounts ?? [] };
 }
 
 export async function writeStoredSession(
   services: StorageServices,
-  { owner, expiredAccount }: StoredSession,
+  { owner, expiredAccounts = [] }: Pick<StoredSession, 'owner'> & Partial<StoredSession>,
 ): Promise<void> {
   await Promise.all([
-    writeJsonValue(services, EXPIRED_ACCOUNT_KEY, expiredAccount),
+    writeJsonValue(
+      services,
+      EXPIRED_ACCOUNT_KEY,
+      expiredAccounts.length > 0 ? expiredAccounts : null,
+    ),
     writeJsonValue(services, SESSION_KEY, owner),
   ]);
 }

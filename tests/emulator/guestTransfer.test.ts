@@ -194,7 +194,7 @@ test('an account that another sign-in replaces can still be removed from the dev
   await device.dispatch(signIn(await registerAuthUser()));
 
   await waitUntil(() => device.getState().session.account.id !== id);
-  expect(device.getState().session.expiredAccount).toMatchObject({ id });
+  expect(device.getState().session.expiredAccounts).toMatchObject([{ id }]);
 });
 
 test('a sign-up with an e-mail in use gives no consent for that account', async () => {

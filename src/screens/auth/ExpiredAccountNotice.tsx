@@ -3,12 +3,13 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { useAppSelector } from '../../store/hooks';
+import { selectRenewableAccount } from '../../store/session/sessionSelectors';
 import { translate } from '../../translations/translate';
 import { RemoveDataSheet } from '../settings/RemoveDataSheet';
 
 /** Auth gives the same answer for a changed password and a deleted account, so this covers both. */
 export function ExpiredAccountNotice(): ReactElement | null {
-  const account = useAppSelector(({ session }) => session.account ?? session.expiredAccount);
+  const account = useAppSelector(selectRenewableAccount);
   const [isRemoving, setIsRemoving] = useState(false);
   if (!account) return null;
   const { id, email } = account;

@@ -10,6 +10,7 @@ import { signInSchema } from '../../domain/account';
 import { useAppNavigation } from '../../navigation/routes';
 import { signIn } from '../../store/account/accountThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectRenewableAccount } from '../../store/session/sessionSelectors';
 import { translate } from '../../translations/translate';
 import { getEmailFieldProps } from './emailField';
 import { useAuthRequest } from './useAuthRequest';
@@ -21,11 +22,12 @@ const LinkRow = styled(WrappingRow)`
 export function SignInForm(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { account, expiredAccount } = useAppSelector((state) => state.session);
+  const account = useAppSelector((state) => state.session.account);
+  const renewableAccount = useAppSelector(selectRenewableAccount);
   const { errorCode, runRequest } = useAuthRequest();
   const { control, handleSubmit, getValues, setFocus, formState } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: (account ?? expiredAccount)?.email ?? '', password: '' },
+    defaultValues: { email: renewableAccount?.email ?? '', password: '' },
   });
   const submitForm = (): void =>
     void handleSubmit((fields) =>

@@ -86,7 +86,7 @@ function checkIsAuthUserDeleted(accountId: string): AppThunk<Promise<boolean>> {
       if (isAuthRejection(error)) await dispatch(expireSession());
       else services.logger.error('refreshToken failed', error);
     }
-    return getState().session.expiredAccount?.id === accountId;
+    return getState().session.expiredAccounts.some(({ id }) => id === accountId);
   };
 }
 

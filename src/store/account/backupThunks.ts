@@ -1,8 +1,11 @@
 import type { BackupSummary, RestoreRequest } from '../../domain/backup/schemas';
 import { AccountError, getAccountErrorCode } from '../../services/accountFunctions';
 import { REQUEST_TIMEOUT_MS, sendRequest, throwIfAborted } from '../../sync/requests';
+import { selectAllRecords } from '../records/recordSelectors';
+import { recordsEdited } from '../records/recordsReducer';
 import { selectOpenAccountId } from '../session/sessionSelectors';
 import { expireSession } from '../session/sessionThunks';
+import { selectSkippedCount } from '../sync/syncSelectors';
 import { syncNow } from '../sync/syncThunks';
 import type { AppThunk } from '../types';
 
@@ -15,13 +18,34 @@ const SYNC_ERROR_CODES = {
   signedOut: 'sessionExpired',
 } as const;
 
-// A backup is made from the server's records, so this device's changes have to be there first.
+/** The server leaves an invalid document out of a backup, although this device can read its own copy. */
+function replaceInvalidDocuments(): AppThunk {
+  return (dispatch, getState) => {
+    const { skippedDocuments } = getState().records.cursor;
+    const records = selectAllRecords(getState());
+    for (const { collectionName, id, reason } of skippedDocuments) {
+      const record = records[collectionName].find((candidate) => candidate.id === id);
+      if (record && reason === 'invalid') dispatch(recordsEdited({ [collectionName]: [record] }));
+    }
+  };
+}
+
 function requireSync(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const outcome = await dispatch(syncNow());
     if (outcome === 'failed' && getState().sync.lastError === 'invalidRecord')
       throw new AccountError('rejectedRecords');
     if (outcome !== 'synced') throw new AccountError(SYNC_ERROR_CODES[outcome]);
+  };
+}
+
+// A backup is made from the server's records, so this device's changes have to be there first.
+function uploadAllRecords(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(requireSync());
+    if (selectSkippedCount(getState(), 'invalid') === 0) return;
+    dispatch(replaceInvalidDocuments());
+    await dispatch(requireSync());
   };
 }
 
@@ -51,7 +75,7 @@ export function listBackups(signal: AbortSignal): AppThunk<Promise<BackupSummary
 
 export function createBackup(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    await dispatch(requireSync());
+    await dispatch(uploadAllRecords());
     await dispatch(expireSessionIfRejected(services.accountFunctions.createBackup()));
   };
 }
@@ -67,7 +91,7 @@ export function restoreBackup(
 ): AppThunk<Promise<{ isPulled: boolean }>> {
   return async (dispatch, _getState, { services }) => {
     onStep('pushing');
-    await dispatch(requireSync());
+    await dispatch(uploadAllRecords());
     if (signal) throwIfAborted(signal);
     onStep('restoring');
     await dispatch(expireSessionIfRejected(services.accountFunctions.restoreBackup(request)));

@@ -1,4 +1,4 @@
-import { GUEST_OWNER_ID } from '../../domain/account';
+import { GUEST_OWNER_ID, type Account } from '../../domain/account';
 import type { RootState } from '../types';
 
 export function selectIsGuest(state: RootState): boolean {
@@ -20,4 +20,9 @@ export function selectIsSessionOpen(state: RootState): boolean {
 /** `null` for a guest, whose records are never synced. */
 export function selectOpenAccountId(state: RootState): string | null {
   return selectIsSessionOpen(state) && !selectIsGuest(state) ? state.storage.ownerId : null;
+}
+
+/** The account that a sign-in form is expected to renew: the open one, or the latest to expire. */
+export function selectRenewableAccount({ session }: RootState): Account | undefined {
+  return session.account ?? session.expiredAccounts[0];
 }

@@ -7,14 +7,18 @@ export interface SessionState {
   /** `null` on the Welcome screen and for a guest. */
   account: Account | null;
   isGuest: boolean;
-  /** The account whose Auth user was rejected or replaced, while its records are on the device. */
-  expiredAccount: Account | null;
+  /** Accounts whose Auth user was rejected or replaced, and whose records are on the device. Latest first. */
+  expiredAccounts: Account[];
   /** True from the deletion of the account until the next session. */
   hasDeletedAccount: boolean;
 }
 
 const NO_SESSION = { isKnown: true, account: null, isGuest: false, hasDeletedAccount: false };
-const initialState: SessionState = { ...NO_SESSION, isKnown: false, expiredAccount: null };
+const initialState: SessionState = { ...NO_SESSION, isKnown: false, expiredAccounts: [] };
+
+function listLocalAccounts({ account, expiredAccounts }: SessionState): Account[] {
+  return account ? [account, ...expiredAccounts] : expiredAccounts;
+}
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -22,17 +26,18 @@ export const sessionSlice = createSlice({
   reducers: {
     signedIn(state, { payload: account }: PayloadAction<Account>) {
       // An account that is replaced without a sign-out leaves its records on the device.
-      const expiredAccount = [state.account, state.expiredAccount].find(
-        (other) => other !== null && other.id !== account.id,
-      );
-      return { ...NO_SESSION, account, expiredAccount: expiredAccount ?? null };
+      const expiredAccounts = listLocalAccounts(state).filter(({ id }) => id !== account.id);
+      return { ...NO_SESSION, account, expiredAccounts };
     },
     guestStarted: (state) => ({ ...state, ...NO_SESSION, isGuest: true }),
     signedOut: (state) => ({ ...state, ...NO_SESSION }),
     sessionExpired: (state) =>
-      state.account ? { ...NO_SESSION, expiredAccount: state.account } : state,
-    expiredAccountChanged(state, action: PayloadAction<Account | null>) {
-      state.expiredAccount = action.payload;
+      state.account ? { ...NO_SESSION, expiredAccounts: listLocalAccounts(state) } : state,
+    expiredAccountsLoaded(state, action: PayloadAction<Account[]>) {
+      state.expiredAccounts = action.payload;
+    },
+    expiredAccountRemoved(state, { payload: accountId }: PayloadAction<string>) {
+      state.expiredAccounts = state.expiredAccounts.filter(({ id }) => id !== accountId);
     },
     accountDeleted(state) {
       state.hasDeletedAccount = true;
@@ -45,6 +50,7 @@ export const {
   guestStarted,
   signedOut,
   sessionExpired,
-  expiredAccountChanged,
+  expiredAccountsLoaded,
+  expiredAccountRemoved,
   accountDeleted,
 } = sessionSlice.actions;

@@ -4,7 +4,7 @@ import { writeTransferDecision } from '../../storage/storedTransferDecision';
 import type { AppThunk } from '../types';
 import { selectSessionOwnerId } from './sessionSelectors';
 import {
-  expiredAccountChanged,
+  expiredAccountRemoved,
   guestStarted,
   sessionExpired,
   signedIn,
@@ -15,9 +15,9 @@ import { clearTemporaryFiles } from './temporaryFiles';
 /** Stores the session for the next start. Never rejects: that start also works without it. */
 export function storeSession(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { services }) => {
-    const { account, isGuest, expiredAccount } = getState().session;
+    const { account, isGuest, expiredAccounts } = getState().session;
     const owner = isGuest ? GUEST_OWNER_ID : account;
-    await writeStoredSession(services, { owner, expiredAccount }).catch((error: unknown) =>
+    await writeStoredSession(services, { owner, expiredAccounts }).catch((error: unknown) =>
       services.logger.error('writeStoredSession failed', error),
     );
   };
@@ -80,7 +80,7 @@ export function removeLocalData(ownerId: string): AppThunk<Promise<void>> {
     if (selectSessionOwnerId(getState()) === ownerId)
       return dispatch(closeSession({ keepsLocalData: false }));
     await persistence.clear(ownerId);
-    if (getState().session.expiredAccount?.id === ownerId) dispatch(expiredAccountChanged(null));
+    dispatch(expiredAccountRemoved(ownerId));
     await dispatch(storeSession());
     dispatch(clearTemporaryFiles());
   };

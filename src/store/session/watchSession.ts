@@ -2,13 +2,13 @@ import { GUEST_OWNER_ID, type Account } from '../../domain/account';
 import { readStoredSession } from '../../storage/storedSession';
 import { resumeGuestTransfer } from '../guest/guestTransferThunks';
 import type { AppThunk } from '../types';
-import { expiredAccountChanged, sessionExpired, signedOut } from './sessionSlice';
+import { expiredAccountsLoaded, sessionExpired, signedOut } from './sessionSlice';
 import { openGuestSession, openSession, storeSession } from './sessionThunks';
 
 function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    const { owner, expiredAccount } = await readStoredSession(services);
-    dispatch(expiredAccountChanged(expiredAccount));
+    const { owner, expiredAccounts } = await readStoredSession(services);
+    dispatch(expiredAccountsLoaded(expiredAccounts));
     if (owner === GUEST_OWNER_ID) await dispatch(openGuestSession());
     else if (owner) await dispatch(openSession(owner));
     void dispatch(resumeGuestTransfer());

@@ -41,7 +41,7 @@ describe('a user that Auth rejects', () => {
     expect(outcome).toBe('signedOut');
     expect(device.getState().session).toMatchObject({
       account: null,
-      expiredAccount: OFFLINE_ACCOUNT,
+      expiredAccounts: [OFFLINE_ACCOUNT],
     });
   });
 

@@ -1,6 +1,7 @@
 import { saveRound } from '../../../dev/sample/roundThunks';
 import { createServer, listWrites, openDevice, OWNER_ID } from '../../../tests/support/syncDevice';
 import { editRecord } from '../../domain/records/parts';
+import { createBackup } from '../account/backupThunks';
 import { flushStorage } from '../records/recordThunks';
 import { selectSkippedCount, selectSyncStatus } from './syncSelectors';
 
@@ -49,6 +50,18 @@ test('a local edit replaces an invalid document', async () => {
 
   expect((await readRecords()).players).toContainEqual(ana);
   expect(selectSkippedCount(device.getState(), 'invalid')).toBe(0);
+});
+
+test('a backup holds the device’s copy of a record whose document is invalid', async () => {
+  const { database, ana, readRecords, openSyncedDevice } = createServer();
+  let backup;
+  const accountFunctions = { createBackup: async () => (backup = await readRecords()) };
+  const device = await openSyncedDevice({ accountFunctions });
+  database.writeRecords(OWNER_ID, listWrites({ players: [{ ...ana, name: 7 }] }));
+
+  await device.dispatch(createBackup());
+
+  expect(backup.players).toContainEqual(ana);
 });
 
 test('a document with a newer schemaVersion is not overwritten by a local edit', async () => {
