@@ -1,10 +1,12 @@
 import { formatDate, formatNameList } from '../../formatters/format';
-import type { RecordReference } from '../../storage/recordTables';
 import { useAppSelector } from '../../store/hooks';
 import { selectMatch } from '../../store/records/matchSelectors';
 import { selectGamesById } from '../../store/records/recordSelectors';
+import type { SyncState } from '../../store/sync/syncSlice';
 import type { RootState } from '../../store/types';
 import { translate } from '../../translations/translate';
+
+type RecordReference = SyncState['rejectedRecords'][number];
 
 function getRecordName(
   state: RootState,
