@@ -168,10 +168,9 @@ export function describeStatus(
     return translate('championships.status.won', { name: listEntrantNames(roster, championIds) });
   if (progress.qualifierStatus === 'due') return translate('championships.qualifiers.due');
 
-  const rows = progress.bracket
-    ? []
-    : (progress.rotationRows ?? (progress.series ?? progress.league?.tables[0])?.rows);
-  const [leader, runnerUp] = rows ?? [];
+  const table = progress.series ?? progress.league?.tables[0];
+  const rows = progress.rotationRows ?? table?.rows ?? [];
+  const [leader, runnerUp] = progress.bracket ? [] : rows;
   if (leader && leader.playedCount > 0 && runnerUp?.rank === 2) {
     return translate('championships.status.leads', {
       name: getEntrantName(roster, leader.entrantId),

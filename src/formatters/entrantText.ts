@@ -10,7 +10,7 @@ export function describeWithdrawal(view: ChampionshipView, entrantId: string): s
   const openFixtures = progress.fixtures.filter(
     (fixture) => fixture.status !== 'finished' && listSeatedIds(fixture).includes(entrantId),
   );
-  const count = openFixtures.filter(({ matches }) => matches.every(isUnscored)).length;
+  const unscoredCount = openFixtures.filter(({ matches }) => matches.every(isUnscored)).length;
   const substituteId = findSubstituteId(progress, entrantId);
 
   function describeOpenFixtures(): string {
@@ -18,15 +18,15 @@ export function describeWithdrawal(view: ChampionshipView, entrantId: string): s
       const name = getEntrantName(roster, substituteId);
       return translate('championships.withdraw.substitute', { name });
     }
-    if (count === 0) return '';
+    if (unscoredCount === 0) return '';
     return championship.format.kind === 'rotation'
       ? translate('championships.withdraw.seat')
-      : translate('championships.withdraw.forfeits', { count });
+      : translate('championships.withdraw.forfeits', { count: unscoredCount });
   }
 
   return [
     describeOpenFixtures(),
-    openFixtures.length > count ? translate('championships.withdraw.inPlay') : '',
+    openFixtures.length > unscoredCount ? translate('championships.withdraw.inPlay') : '',
     progress.draw ? translate('championships.withdraw.laterRounds') : '',
     translate('championships.withdraw.played'),
     championship.format.kind === 'knockout' ? '' : translate('championships.withdraw.table'),

@@ -8,17 +8,17 @@ test.each([
   expect(formatNumber(value)).toBe(expected);
 });
 
-test('formatOrdinal handles the teens', () => {
-  expect([1, 2, 3, 4, 11, 12, 21, 32].map(formatOrdinal)).toEqual([
-    '1st',
-    '2nd',
-    '3rd',
-    '4th',
-    '11th',
-    '12th',
-    '21st',
-    '32nd',
-  ]);
+test.each([
+  [1, '1st'],
+  [2, '2nd'],
+  [3, '3rd'],
+  [4, '4th'],
+  [11, '11th'],
+  [12, '12th'],
+  [21, '21st'],
+  [32, '32nd'],
+])('formatOrdinal(%i) is %s', (value, expected) => {
+  expect(formatOrdinal(value)).toBe(expected);
 });
 
 test.each([

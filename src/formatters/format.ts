@@ -11,6 +11,8 @@ for (const [name, { names }] of Object.entries(DATE_FORMATS))
 // A locale tag would miss the separators that the user chose in the phone's settings.
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'] as const;
+
 /** Replaces the `,` and `.` in `text` by the region's separators. */
 function localizeSeparators(text: string): string {
   const { decimalSeparator, groupingSeparator } = getLocale().region;
@@ -36,7 +38,7 @@ export function formatSignedNumber(value: number): string {
 
 export function formatOrdinal(value: number): string {
   const isTeen = Math.floor(value / 10) % 10 === 1;
-  const suffix = (['th', 'st', 'nd', 'rd'] as const)[isTeen ? 0 : value % 10] ?? 'th';
+  const suffix = isTeen ? 'th' : (ORDINAL_SUFFIXES[value % 10] ?? 'th');
   return translate(`common.ordinal.${suffix}`, { value });
 }
 

@@ -22,11 +22,11 @@ export function getCompetitorProfiles(
 }
 
 function isPlural(profiles: readonly Profile[], seats: readonly number[]): boolean {
-  const [profile, otherProfile] = seats.map((seat) => profiles[seat]);
-  return !!otherProfile || (!!profile && getSubjectValues(profile).count > 1);
+  const subjects = profiles.filter((_, seat) => seats.includes(seat));
+  return subjects.length > 1 || subjects.some((profile) => getSubjectValues(profile).count > 1);
 }
 
-function listNames(profiles: readonly Profile[], seats: readonly number[]): string {
+function formatSeatNames(profiles: readonly Profile[], seats: readonly number[]): string {
   return formatNameList(profiles.filter((_, seat) => seats.includes(seat)).map(({ name }) => name));
 }
 
@@ -36,20 +36,20 @@ function getWinningTotal(match: Match): number | null {
   return totals.size === 1 ? ([...totals][0] ?? null) : null;
 }
 
-/** Those who left are out of the race. */
+/** Ignores the participants who left. */
 function describeLead(match: Match, profiles: readonly Profile[]): string {
   const leaderSeats = getMatchLeaderSeats(match);
-  const present = match.participants.filter(({ leftAt }) => leftAt === undefined);
-  const leader = present.find(({ seat }) => leaderSeats.includes(seat));
-  const name = listNames(profiles, leaderSeats);
+  const remainingParticipants = match.participants.filter(({ leftAt }) => leftAt === undefined);
+  const leader = remainingParticipants.find(({ seat }) => leaderSeats.includes(seat));
+  const name = formatSeatNames(profiles, leaderSeats);
   if (!leader) return translate('matches.result.noRounds');
   if (leaderSeats.length > 1)
-    return leaderSeats.length === present.length
+    return leaderSeats.length === remainingParticipants.length
       ? translate('matches.result.allTied')
       : translate('matches.result.leadTied', { names: name });
 
   const direction = isLowestWins(match.ruleSnapshot) ? -1 : 1;
-  const margins = present
+  const margins = remainingParticipants
     .filter((participant) => participant !== leader)
     .map(({ finalTotal }) => direction * ((leader.finalTotal ?? 0) - (finalTotal ?? 0)));
   const margin = Math.min(...margins);
@@ -66,7 +66,7 @@ export function describeMatch(match: Match, profiles: readonly Profile[]): strin
   if (match.status === 'abandoned') return translate('matches.result.abandoned');
 
   const winnerSeats = getWinnerSeats(match);
-  const name = listNames(profiles, winnerSeats);
+  const name = formatSeatNames(profiles, winnerSeats);
   const total = getWinningTotal(match);
   if (winnerSeats.length === 0) return translate('matches.result.noWinner');
   if (match.isForfeit) return translate('matches.result.wonByForfeit', { name });
@@ -85,12 +85,8 @@ export function describeOutcome(
   if (winnerSeats.length === 0) return translate('matches.result.noWinner');
   if (winnerSeats.length === profiles.length)
     return translate(`matches.finish.${profiles.length > 2 ? 'everyoneWins' : 'draw'}`);
-  return translate(
-    `matches.finish.${isPlural(profiles, winnerSeats) ? 'teamWins' : 'playerWins'}`,
-    {
-      name: listNames(profiles, winnerSeats),
-    },
-  );
+  const key = isPlural(profiles, winnerSeats) ? 'teamWins' : 'playerWins';
+  return translate(`matches.finish.${key}`, { name: formatSeatNames(profiles, winnerSeats) });
 }
 
 /** The headline of a match that has ended. */

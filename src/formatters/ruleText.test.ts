@@ -4,7 +4,7 @@ import { describeRules, summarizeRules } from './ruleText';
 import { describeScoring } from './scoringText';
 
 // prettier-ignore
-test.each([
+describe.each([
   ['hearts', 'Lowest score wins when someone reaches 100', 'Lowest wins at 100'],
   ['spades', 'Highest score wins when someone reaches 500, or when someone drops to −200', 'First to 500'],
   ['wizard', 'Highest score wins after the last hand', 'Highest wins'],
@@ -14,8 +14,14 @@ test.each([
   ['phase10', 'The first to complete phase 10 wins', '10 phases'],
   ['fiveCrowns', 'Lowest score wins after 11 rounds', 'Lowest after 11 rounds'],
   ['carcassonne', 'Highest score wins when you finish the match', 'Highest wins'],
-] as const)('describes the end of %s', (key, sentence, summary) => {
-  expect([describeRules(getTemplate(key)), summarizeRules(getTemplate(key))]).toEqual([sentence, summary]);
+] as const)('the rules of %s', (key, sentence, summary) => {
+  test('are described in a sentence', () => {
+    expect(describeRules(getTemplate(key))).toBe(sentence);
+  });
+
+  test('are summarized', () => {
+    expect(summarizeRules(getTemplate(key))).toBe(summary);
+  });
 });
 
 test('every label of a template has a message', () => {

@@ -7,28 +7,33 @@ import { formatNameList, formatNumber, joinDetails } from './format';
 import { getLabelText } from './gameText';
 import { summarizeRules } from './ruleText';
 
+/** Returns an empty string for a setting that the sheet does not use. */
+function describePoints(
+  setting: 'moon' | 'opening' | 'start',
+  points: number | null | undefined,
+): string {
+  return points ? translate(`rules.sheet.${setting}`, { points: formatNumber(points) }) : '';
+}
+
 /** Falsy entries are settings that the sheet does not use. */
-function listSheetSentences(sheet: ScoreSheet): (string | false | 0 | undefined)[] {
+function listSheetSentences(sheet: ScoreSheet): (string | false | undefined)[] {
   switch (sheet.kind) {
     case 'rounds':
       return [
         translate('rules.sheet.rounds'),
-        sheet.phaseCount && translate('rules.sheet.phases'),
-        sheet.moonPoints &&
-          translate('rules.sheet.moon', { points: formatNumber(sheet.moonPoints) }),
+        sheet.phaseCount !== undefined && translate('rules.sheet.phases'),
+        describePoints('moon', sheet.moonPoints),
       ];
     case 'turns':
       return [
         translate('rules.sheet.turns'),
-        sheet.openingMinimum &&
-          translate('rules.sheet.opening', { points: formatNumber(sheet.openingMinimum) }),
+        describePoints('opening', sheet.openingMinimum),
         sheet.hasClosingAdjustment && translate('rules.sheet.closing'),
       ];
     case 'counter':
       return [
         translate('rules.sheet.counter', { steps: formatNameList(sheet.steps.map(formatNumber)) }),
-        sheet.startingScore &&
-          translate('rules.sheet.start', { points: formatNumber(sheet.startingScore) }),
+        describePoints('start', sheet.startingScore),
       ];
     case 'bids':
       return [
@@ -84,8 +89,6 @@ export function summarizeGame(game: GameFields): string {
   }
   if (scoreSheet.kind === 'rounds') return summarizeRules(game);
   const sheetName = translate(`games.editor.sheets.${scoreSheet.kind}`);
-  return joinDetails(
-    sheetName,
-    (game.targetScore === null && describePlayerCount(game)) || summarizeRules(game),
-  );
+  const playerCountText = game.targetScore === null ? describePlayerCount(game) : undefined;
+  return joinDetails(sheetName, playerCountText ?? summarizeRules(game));
 }

@@ -40,7 +40,7 @@ function createRows(
   return rows.map((row) => {
     const { entrantId, rank, playedCount, isWithdrawn, hasTooFewMatches } = row;
     const slot = progress.entrants.slots.find(({ holderId }) => holderId === entrantId);
-    const hasAdvanced = !!progress.bracket?.seedIds.includes(entrantId);
+    const hasAdvanced = progress.bracket?.seedIds.includes(entrantId) ?? false;
     const isLeading = qualifyingIds?.includes(entrantId) ?? rank === 1;
     return {
       ...row,

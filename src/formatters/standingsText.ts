@@ -117,11 +117,11 @@ export function describeTies(
   for (const [index, row] of table.rows.entries()) {
     if (!isRanked(row)) continue;
     const nextRow = table.rows[index + 1];
-    const sharingIds = table.rows
+    const tiedIds = table.rows
       .filter(({ rank }) => rank === row.rank)
       .map(({ entrantId }) => entrantId);
-    if (sharingIds.length > 1 && row.rank === index + 1) {
-      const names = listEntrantNames(roster, sharingIds);
+    if (tiedIds.length > 1 && row.rank === index + 1) {
+      const names = listEntrantNames(roster, tiedIds);
       sentences.push(
         translate('championships.ties.shared', { names, rank: formatOrdinal(row.rank) }),
       );

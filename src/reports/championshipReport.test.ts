@@ -30,12 +30,12 @@ const extractText = (markup) =>
 
 const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: false };
 
-test('has the champion, the standings and the results of a round robin', () => {
-  const text = extractText(renderReport());
-
-  expect(text).toContain('Champion Ana 2nd Ben · 3rd Carla');
-  expect(text).toContain('1 Ana 3 3 0 0 330 264 +66 6');
-  expect(text).toContain('Round 1 1 Ana Diego 107–87 Round 1 2 Ben Carla');
+test.each([
+  ['champion', 'Champion Ana 2nd Ben · 3rd Carla'],
+  ['standings', '1 Ana 3 3 0 0 330 264 +66 6'],
+  ['results', 'Round 1 1 Ana Diego 107–87 Round 1 2 Ben Carla'],
+])('has the %s of a round robin', (_section, expectedText) => {
+  expect(extractText(renderReport())).toContain(expectedText);
 });
 
 test('has the bracket of a knockout', () => {
@@ -100,9 +100,15 @@ test.each([undefined, KNOCKOUT])('keeps markup in names as text', (format) => {
   expect(renderReport(format, { firstName: '<img src=x>', name: '<img>' })).not.toContain('<img');
 });
 
-test('a report is written and tagged in the language of the app', () => {
-  applyLocale('pt-BR');
-  const report = renderReport({ kind: 'knockout', hasThirdPlaceMatch: true });
-  applyLocale('en-GB');
-  expect(report).toMatch(/<html lang="pt-BR">.*Terceiro lugar/s);
+describe('in Portuguese', () => {
+  beforeEach(() => applyLocale('pt-BR'));
+  afterEach(() => applyLocale('en-GB'));
+
+  test('has the language tag', () => {
+    expect(renderReport()).toContain('<html lang="pt-BR">');
+  });
+
+  test('is translated', () => {
+    expect(renderReport({ ...KNOCKOUT, hasThirdPlaceMatch: true })).toContain('Terceiro lugar');
+  });
 });

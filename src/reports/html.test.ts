@@ -12,6 +12,10 @@ test('escapes the strings of an array', () => {
   expect(html`${['<', html`<i></i>`]}`.markup).toBe('&#60;<i></i>');
 });
 
-test('renders 0, but not false, null or undefined', () => {
-  expect(html`${0}${false}${null}${undefined}`.markup).toBe('0');
+test('renders 0', () => {
+  expect(html`${0}`.markup).toBe('0');
+});
+
+test.each([false, null, undefined])('renders nothing for %p', (value) => {
+  expect(html`${value}`.markup).toBe('');
 });

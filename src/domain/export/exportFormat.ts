@@ -52,7 +52,7 @@ export function splitDetails(text: string): string[] {
 export function joinDetailParts(cells: readonly string[]): string | null {
   const firstCell = cells.find((cell) => cell.trim() !== '') ?? '';
   const partCount = Number(PART_PATTERN.exec(firstCell)?.[2]);
-  if (!(partCount <= MAX_PART_COUNT)) return firstCell;
+  if (Number.isNaN(partCount) || partCount > MAX_PART_COUNT) return firstCell;
   const parts = Array.from({ length: partCount }, (_, index) =>
     cells.find((cell) => cell.startsWith(`part ${index + 1} of `))?.replace(PART_PATTERN, ''),
   );

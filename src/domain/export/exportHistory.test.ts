@@ -148,7 +148,7 @@ describe('an export and its import keep', () => {
       addMatch([{ memberIds: [mia.id, noe.id] }, { memberIds: [], label: { key: 'them' } }]),
     ));
 
-  test('a finishing order chosen by hand', () =>
+  test('a finishing order that was set manually', () =>
     expectRoundTrip((addMatch, players, { now }) =>
       finishMatch(addMatch(players), { ranks: [3, 1, 2] }, now),
     ));
@@ -165,7 +165,7 @@ describe('a match of 2,000 entries', () => {
   for (const participant of match.participants) participant.finalTotal = -36_000;
   const rows = parseRows(exportText(records));
 
-  test('survives a spreadsheet that sorts the rows and cuts cells at 32,767 characters', () => {
+  test('is read from sorted rows whose cells are truncated at 32,767 characters', () => {
     const savedRows = [...rows]
       .reverse()
       .map((row) => Object.values(row).map((cell) => cell.slice(0, 32_767)));
@@ -183,12 +183,21 @@ describe('an export that a spreadsheet has saved again', () => {
   const text = exportText(buildHistory());
   const editRows = (edit) => Papa.unparse(edit(parseRows(text)), { delimiter: ';' });
 
-  test('is read the same after its rows were sorted and its dates reformatted', () => {
-    const editedText = editRows((rows) =>
-      rows.reverse().map((row) => ({ ...row, Date: '1/2/25' })),
-    );
-    expect(parseImportFile(editedText)).toEqual(parseImportFile(text));
+  test.each([
+    ['sorted rows', (rows) => rows.reverse()],
+    ['reformatted dates', (rows) => rows.map((row) => ({ ...row, Date: '1/2/25' }))],
+  ])('is read the same with %s', (_change, edit) => {
+    expect(parseImportFile(editRows(edit))).toEqual(parseImportFile(text));
   });
+
+  test.each(['5,100', '5.100', '5 100', '5100.00', '5.100E+03'])(
+    'has its total %j read',
+    (total) => {
+      const rows = parseRows(exportText(buildHistory({ rounds: [[5_100, 20]] })));
+      const { matches } = parseImportFile(Papa.unparse([{ ...rows[0], Score: total }, rows[1]]));
+      expect(matches[0].participants[0].total).toBe(5_100);
+    },
+  );
 
   test.each([
     ['totalMismatch', (rows) => [{ ...rows[0], Score: '50' }, rows[1]]],
@@ -267,13 +276,13 @@ describe('a random history', () => {
     fc.assert(property, { seed: 3, numRuns: 80 });
   }
 
-  test('comes back with the same matches', () => {
+  test('round-trips with the same matches', () => {
     checkRoundTrip((imported, original) => {
       expect(listMatchContents(imported)).toEqual(listMatchContents(original));
     });
   });
 
-  test('comes back with the same players, teams and games', () => {
+  test('round-trips with the same players, teams and games', () => {
     checkRoundTrip((imported, original) => {
       for (const name of ['players', 'teams', 'games'])
         for (const { updatedAt, createdAt, ...fields } of imported[name])
@@ -281,7 +290,7 @@ describe('a random history', () => {
     });
   });
 
-  test('comes back with the same statistics', () => {
+  test('round-trips with the same statistics', () => {
     checkRoundTrip((imported, original) => {
       const ids = [...original.players, ...original.teams].map(({ id }) => id);
       expect(computeAllStatistics(imported, ids)).toEqual(computeAllStatistics(original, ids));

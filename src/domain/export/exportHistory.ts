@@ -43,24 +43,22 @@ function createRows(match: Match, game: Game | undefined, roster: Roster): Expor
     const players = (playerId === null ? memberIds : [playerId]).map((id) =>
       getProfile(roster, id),
     );
-    return (players.length > 0 ? players : [undefined]).map((player): ExportRow => {
-      return {
-        date,
-        game: game?.name ?? '?',
-        player: player?.name ?? null,
-        team: side?.name ?? null,
-        score: finalTotal,
-        winner: match.winnerParticipantIds.includes(participant.id) ? 'yes' : 'no',
-        status: match.status,
-        rounds: points.length > 1 ? points.join(` ${ROUND_SEPARATOR} `) : finalTotal,
-        seat: seat + 1,
-        color: player?.color ?? null,
-        matchId: match.id,
-        participantId: participant.id,
-        playerId: player?.id ?? null,
-        teamId: teamId && resolveId(roster, teamId),
-      };
-    });
+    return (players.length > 0 ? players : [undefined]).map((player): ExportRow => ({
+      date,
+      game: game?.name ?? '?',
+      player: player?.name ?? null,
+      team: side?.name ?? null,
+      score: finalTotal,
+      winner: match.winnerParticipantIds.includes(participant.id) ? 'yes' : 'no',
+      status: match.status,
+      rounds: points.length > 1 ? points.join(` ${ROUND_SEPARATOR} `) : finalTotal,
+      seat: seat + 1,
+      color: player?.color ?? null,
+      matchId: match.id,
+      participantId: participant.id,
+      playerId: player?.id ?? null,
+      teamId: teamId && resolveId(roster, teamId),
+    }));
   });
   const [details, ...laterParts] = splitDetails(
     JSON.stringify(createMatchDetails(match, game, roster, rows.length)),

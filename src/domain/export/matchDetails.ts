@@ -7,7 +7,7 @@ import type { Roster } from '../roster/roster';
 import type { MatchDetails } from './exportFormat';
 
 /** The points are in the Rounds column. */
-function describeRound(round: Round): MatchDetails['rounds'][number] {
+function createRoundDetails(round: Round): MatchDetails['rounds'][number] {
   const { id, createdAt, deleted, editedAt, baseUpdatedAt, scores, ...otherFields } = round;
   const scoreInputs = Object.entries(scores).flatMap(([key, { points, ...inputs }]) =>
     isEqual(inputs, {}) ? [] : [[key, inputs] as const],
@@ -20,13 +20,13 @@ function describeRound(round: Round): MatchDetails['rounds'][number] {
 }
 
 /** Returns no entry for a participant that its seat describes in full. */
-function describeParticipant(participant: Participant): [string, Record<string, unknown>][] {
+function listParticipantDetails(participant: Participant): [string, Record<string, unknown>][] {
   const { id, key, seat, label, joinedAt, leftAt } = participant;
   const isPlain = key === getInitialKey(seat) && (label ?? joinedAt ?? leftAt) === undefined;
   return isPlain ? [] : [[id, { key, label, joinedAt, leftAt }]];
 }
 
-function describeGame(match: Match, game: Game | undefined): MatchDetails['game'] {
+function createGameDetails(match: Match, game: Game | undefined): MatchDetails['game'] {
   const { kind = 'custom', teamsAllowed = true, cover, defaultMode, playerCount } = game ?? {};
   const gameRules = copyRules(game ?? match.ruleSnapshot);
   const rules = isEqual(gameRules, match.ruleSnapshot) ? undefined : gameRules;
@@ -63,13 +63,13 @@ export function createMatchDetails(
     isWinnerManual,
     isForfeit,
     rules: match.ruleSnapshot,
-    game: describeGame(match, game),
+    game: createGameDetails(match, game),
     archivedIds: [game, ...players, ...teams].flatMap((record) =>
       record && (record.archived || record.deleted) ? [record.id] : [],
     ),
     iconsByPlayerId: icons.length > 0 ? Object.fromEntries(icons) : undefined,
     match: { mode, durationMs, reopenedAt, manualRanks, seatOrder, firstDealer },
-    participants: Object.fromEntries(participants.flatMap(describeParticipant)),
-    rounds: getCountedRounds(match).map(describeRound),
+    participants: Object.fromEntries(participants.flatMap(listParticipantDetails)),
+    rounds: getCountedRounds(match).map(createRoundDetails),
   };
 }

@@ -20,16 +20,10 @@ import { parseDate } from './dates';
 import { deriveId, listOccurrenceIndexes, readUuid } from './ids';
 import { checkMatchCount } from './importError';
 import { ImportReport, RowError } from './importReport';
-import {
-  completeDraft,
-  createGameFinder,
-  createOpenEndedRules,
-  createParticipants,
-  limitNotes,
-  type MatchDraft,
-  type PlayerResult,
-} from './matchDraft';
+import { createGameFinder } from './knownGames';
+import { completeDraft, createOpenEndedRules, limitNotes, type MatchDraft } from './matchDraft';
 import { createNameKey, NameRegistry } from './nameRegistry';
+import { createParticipants, type PlayerResult } from './participants';
 import { isBlankScore, parseScore } from './scores';
 import {
   NO_QUESTIONS,
@@ -66,9 +60,7 @@ function* registerEntities(
 ): Task<void> {
   const entities = [...entitiesById.values()].filter(({ id }) => usedIds.has(id));
   for (const { name } of entities) registry.reserveName(name);
-  yield* forEachInSteps(entities, ({ key, name }) => {
-    registry.registerName(key, name);
-  });
+  yield* forEachInSteps(entities, ({ key, name }) => registry.registerName(key, name));
 }
 
 function readScore(text: string, report: ImportReport): number | null {
@@ -159,18 +151,18 @@ export function* readBgStats(text: string, { knownGames }: ImportOptions): Task<
 
   const plays = yield* report.readRows(rows, ({ play }) => {
     if (!play) throw new RowError('invalidData');
-    const date = /^\d{4}/.test(play.playDate) && parseDate(play.playDate, 'yearFirst');
+    const date = /^\d{4}/.test(play.playDate) ? parseDate(play.playDate, 'yearFirst') : null;
     if (!date) throw new RowError(play.playDate ? 'invalidDate' : 'missingDate', play.playDate);
     const { game, rules } = readGame(play);
     const results = readResults(play);
     const draft: MatchDraft = {
       participants: createParticipants(results, report),
-      id: play.uuid && readStatedId(play),
+      id: play.uuid === '' ? '' : readStatedId(play),
       startedAt: date.time,
       endedAt: date.time + Math.round(play.durationMin * 60_000),
       status: play.ignored ? 'abandoned' : 'finished',
       notes: limitNotes(play.comments, report),
-      statesWinners: true,
+      hasStatedWinners: true,
     };
     return { draft, game, rules, content: draft.id || describeContent(play, results) };
   });
@@ -180,13 +172,11 @@ export function* readBgStats(text: string, { knownGames }: ImportOptions): Task<
     const id = draft.id || deriveId(content, occurrences[index]);
     matches.push(completeDraft({ ...draft, id }, game, rules));
   });
-  const { skippedRows, adjustments } = report;
   return {
     format: 'bgStats',
     matches,
-    skippedRows,
-    adjustments,
     columns: [],
     questions: NO_QUESTIONS,
+    ...report.getEntries(),
   };
 }

@@ -1,14 +1,11 @@
-import { forEachInSteps, type Task } from '../task';
-import type { ReadingQuestion } from './readingQuestion';
-
-const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
 const MAX_DATE_LENGTH = 120;
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
-/** Stands in for a missing year until the user gives it. A leap year, so that 29 February is valid. */
+/** Substitutes for a missing year until the user gives it. A leap year, so that 29 February is valid. */
 export const PROVISIONAL_YEAR = 2000;
 
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
@@ -49,6 +46,12 @@ function parseYear(digits: string): number {
   return Number(digits) + (Number(digits) < MIN_YEAR % 100 ? 2000 : 1900);
 }
 
+/** Returns the month from 1. */
+function parseMonthName(word: string): number | null {
+  const index = MONTH_PATTERNS.findIndex((pattern) => pattern.test(word));
+  return index < 0 ? null : index + 1;
+}
+
 function parseCalendarDay(text: string, order: DateOrder): CalendarDay | null {
   const [, first, , second, third] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
   if (first && second && third) {
@@ -69,8 +72,7 @@ function parseCalendarDay(text: string, order: DateOrder): CalendarDay | null {
   const [firstNumber, secondNumber, ...otherNumbers] = text.match(/\d+/g) ?? [];
   // The last one, because a weekday such as "mardi" can precede the month.
   const month = (text.match(/[a-z]{3,}/g) ?? [])
-    .map((word) => MONTH_PATTERNS.findIndex((pattern) => pattern.test(word)) + 1)
-    .filter(Boolean)
+    .flatMap((word) => parseMonthName(word) ?? [])
     .at(-1);
   if (!month || !firstNumber || !secondNumber || otherNumbers.length > 0) return null;
   return firstNumber.length === 4
@@ -117,7 +119,8 @@ export function parseDate(cell: string, order: DateOrder, defaultYear?: number):
   if (!calendarDay || !isValidDay(calendarDay)) return null;
 
   const [year, month, day] = calendarDay;
-  const hour = meridiem ? (Number(hours) % 12) + (meridiem === 'p' ? 12 : 0) : Number(hours);
+  const afternoonHours = meridiem === 'p' ? 12 : 0;
+  const hour = meridiem ? (Number(hours) % 12) + afternoonHours : Number(hours);
   const [minute, second] = [Number(minutes), Number(seconds)];
   if (hour > 23 || minute > 59 || second > 59) return null;
 
@@ -137,7 +140,7 @@ export function isWrittenDate(text: string): boolean {
   return !/^\d+([.,]\d+)?$/.test(text) && DATE_ORDERS.some((order) => parseDate(text, order));
 }
 
-export function lacksYear(text: string): boolean {
+export function isYearMissing(text: string): boolean {
   return (
     !/\d{4}/.test(text) &&
     DATE_ORDERS.every((order) => !parseDate(text, order)) &&
@@ -147,40 +150,5 @@ export function lacksYear(text: string): boolean {
 
 /** True for "4-Jan", which is a date whatever its header says. "4-1" and "Set 1" may not be. */
 export function isDayAndMonth(text: string): boolean {
-  return /^\d\d?[- ][a-z]/i.test(text) && lacksYear(text);
-}
-
-/** Finds the one order that fits all of a file's dates, or the question that decides it. */
-export function* detectDateOrder(
-  texts: readonly string[],
-  answer: DateOrder | undefined,
-  defaultYear: number,
-): Task<{ dateOrder: DateOrder; question: ReadingQuestion<DateOrder> | null }> {
-  type Readings = Omit<ReadingQuestion<DateOrder>, 'answer'>;
-  const readings: Readings[] = [];
-  yield* forEachInSteps(texts, (text) => {
-    if (/^\d{4}/.test(text)) return;
-    const choices = DATE_ORDERS.flatMap((order) => {
-      const date = parseDate(text, order, defaultYear);
-      return date ? [{ answer: order, value: date.time }] : [];
-    });
-    if (choices.length > 0) readings.push({ example: text, choices });
-  });
-
-  const fittingOrders = DATE_ORDERS.filter((order) =>
-    readings.every(({ choices }) => choices.some((choice) => choice.answer === order)),
-  );
-  // If the dates contradict each other, every order remains possible.
-  const possibleOrders = fittingOrders.length > 0 ? fittingOrders : DATE_ORDERS;
-  let question: ReadingQuestion<DateOrder> | null = null;
-  let maxValueCount = 1;
-  for (const { example, choices: allChoices } of readings) {
-    const choices = allChoices.filter((choice) => possibleOrders.includes(choice.answer));
-    const valueCount = new Set(choices.map(({ value }) => value)).size;
-    if (valueCount <= maxValueCount) continue;
-    maxValueCount = valueCount;
-    question = { example, choices, answer: answer ?? null };
-  }
-  const [firstOrder = 'dayFirst'] = possibleOrders;
-  return { dateOrder: answer ?? firstOrder, question };
+  return /^\d\d?[- ][a-z]/i.test(text) && isYearMissing(text);
 }

@@ -1,7 +1,7 @@
 import { readImportFile } from '.';
 import type { Match } from '../records/match';
 import type { Task } from '../task';
-import { isDeletedByUser } from './importTime';
+import { isDeletedByUser } from './importEdits';
 import type { ImportAnswers, ImportFile, ImportOptions } from './types';
 
 /** Lists the ways to answer the open questions that change the ids of the file's matches. */
@@ -33,14 +33,17 @@ export function* readWithEarlierAnswers(
   const storedIds = new Set(
     storedMatches.filter((match) => !match.deleted || isDeletedByUser(match)).map(({ id }) => id),
   );
-  let best = { file, storedCount: 0 };
+  let bestFile = file;
+  let maxStoredCount = 0;
   for (const answers of readings) {
     const candidate = yield* readImportFile(text, { ...options, ...answers });
     const storedCount = candidate.matches.filter(
       ({ id, formerId = id }) => storedIds.has(id) || storedIds.has(formerId),
     ).length;
-    if (storedCount >= best.storedCount)
-      best = { file: storedCount > best.storedCount ? candidate : file, storedCount };
+    if (storedCount > maxStoredCount) bestFile = candidate;
+    // A tie leaves the questions open.
+    if (storedCount === maxStoredCount) bestFile = file;
+    maxStoredCount = Math.max(maxStoredCount, storedCount);
   }
-  return best.file;
+  return bestFile;
 }

@@ -5,7 +5,7 @@ import type { GameRules } from '../records/game';
 import type { Player } from '../records/player';
 import { forEachInSteps, type Task } from '../task';
 import { ReferenceResolver } from './referenceResolver';
-import { isDeletedByUser } from './importTime';
+import { isDeletedByUser } from './importEdits';
 import type { ImportedMatch, ImportFile } from './types';
 
 /** A match of the file, with the ids of the account's records. */
@@ -38,7 +38,7 @@ export interface ImportPlan {
 }
 
 export interface ImportSettings {
-  /** Brings back the file's matches that the user has deleted. */
+  /** Restores the file's matches that the user has deleted. */
   restoresDeleted: boolean;
   context: EditContext;
 }
@@ -59,9 +59,8 @@ export function* planImport(
     const storedMatch = storedMatchesById.get(match.id);
     const isDeleted = storedMatch !== undefined && isDeletedByUser(storedMatch);
     if (isDeleted) deletedCount++;
-    const formerMatch = storedMatchesById.get(match.formerId ?? '');
-    if (storedMatch?.deleted === false || (!storedMatch && formerMatch?.deleted === false))
-      existingCount++;
+    const existingMatch = storedMatch ?? storedMatchesById.get(match.formerId ?? '');
+    if (existingMatch && !existingMatch.deleted) existingCount++;
     else if (!isDeleted || restoresDeleted) addedMatches.push(match);
   });
 

@@ -54,6 +54,10 @@ export interface Adjustment {
   result: string;
 }
 
+function shortenValue(value: string): string {
+  return truncateText(value, MAX_VALUE_LENGTH);
+}
+
 /** One match is unreadable, and the rest of the file is not affected. */
 export class RowError extends Error {
   readonly reason: SkipReason;
@@ -62,14 +66,14 @@ export class RowError extends Error {
   constructor(reason: SkipReason, value = '') {
     super(`The row is skipped with reason "${reason}"`);
     this.reason = reason;
-    this.value = truncateText(value, MAX_VALUE_LENGTH);
+    this.value = shortenValue(value);
   }
 }
 
 /** Collects what was skipped or adjusted while a file is read. */
 export class ImportReport {
-  readonly skippedRows: SkippedRow[] = [];
-  readonly adjustments: Adjustment[] = [];
+  private readonly skippedRows: SkippedRow[] = [];
+  private readonly adjustments: Adjustment[] = [];
   private location: RowLocation | null = null;
   private rowAdjustments: Adjustment[] = [];
 
@@ -93,14 +97,21 @@ export class ImportReport {
     return results;
   }
 
+  getEntries(): { skippedRows: SkippedRow[]; adjustments: Adjustment[] } {
+    return { skippedRows: this.skippedRows, adjustments: this.adjustments };
+  }
+
   /** For use inside `readRows`. The adjustment is discarded if its row is skipped. */
   addRowAdjustment(kind: AdjustmentKind, original = '', result = ''): void {
-    original = truncateText(original, MAX_VALUE_LENGTH);
-    this.rowAdjustments.push({ kind, location: this.location, original, result });
+    this.rowAdjustments.push({
+      kind,
+      location: this.location,
+      original: shortenValue(original),
+      result,
+    });
   }
 
   addFileAdjustment(kind: AdjustmentKind, original = '', result = ''): void {
-    original = truncateText(original, MAX_VALUE_LENGTH);
-    this.adjustments.push({ kind, location: null, original, result });
+    this.adjustments.push({ kind, location: null, original: shortenValue(original), result });
   }
 }

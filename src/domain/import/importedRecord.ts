@@ -11,7 +11,7 @@ import type { Round } from '../records/round';
 import { rankSortKeys } from '../scoring';
 import { deriveChildId } from './ids';
 import type { ImportSettings, PlannedMatch } from './importPlan';
-import { IMPORT_TIME, isDeletedByUser, demoteImportEdit } from './importTime';
+import { IMPORT_TIME, isDeletedByUser, demoteImportEdit } from './importEdits';
 import type { ImportedMatch } from './types';
 
 /** A file without rounds gives one round of kind `total`. */
@@ -66,7 +66,11 @@ function createScoredMatch(plannedMatch: PlannedMatch, ownerId: string): Match {
 }
 
 /** Points an exported record at the account's game, players and teams. */
-function adoptRecord(record: Match, { gameId, competitors }: PlannedMatch, ownerId: string): Match {
+function remapReferences(
+  record: Match,
+  { gameId, competitors }: PlannedMatch,
+  ownerId: string,
+): Match {
   const participants = record.participants.map((participant) => ({
     ...participant,
     ...getParticipantReferences(competitors[participant.seat] ?? {}),
@@ -75,10 +79,10 @@ function adoptRecord(record: Match, { gameId, competitors }: PlannedMatch, owner
 }
 
 function applyStatedWinners(match: Match, { participants }: ImportedMatch): Match {
-  const hasStatedWinners = participants.every(
+  const hasSameWinners = participants.every(
     ({ id, isWinner }) => isWinner === match.winnerParticipantIds.includes(id),
   );
-  if (match.status !== 'finished' || hasStatedWinners) return match;
+  if (match.status !== 'finished' || hasSameWinners) return match;
 
   const { manualRanks, ...fields } = match;
   const winnerParticipantIds = participants.filter(({ isWinner }) => isWinner).map(({ id }) => id);
@@ -101,14 +105,14 @@ function applyStatedRanks(match: Match, { participants }: ImportedMatch): Match 
 export function createMatchRecord(plannedMatch: PlannedMatch, ownerId: string): Match {
   const { source } = plannedMatch;
   const match = source.record
-    ? adoptRecord(source.record, plannedMatch, ownerId)
+    ? remapReferences(source.record, plannedMatch, ownerId)
     : createScoredMatch(plannedMatch, ownerId);
   return applyStatedRanks(applyStatedWinners(recomputeMatch(match), source), source);
 }
 
 /**
  * Returns the record to store, or `null` if `storedMatch` stays as it is. A match that the user
- * deleted, or that a restore removed, comes back as it was, with its edits.
+ * deleted, or that a restore removed, is restored as it was, with its edits.
  */
 export function createImportedRecord(
   plannedMatch: PlannedMatch,

@@ -1,6 +1,6 @@
 import { MAX_GAME_NAME_LENGTH, MAX_NAME_LENGTH } from '../limits';
 import type { Competitor } from '../match/create';
-import { createUniqueName, getNameKey } from '../names';
+import { createUniqueName, getDuplicateKey, getNameKey } from '../names';
 import type { BaseRecord, EditContext } from '../records/base';
 import type { RecordSet } from '../records/collections';
 import { createGame, type Game } from '../records/game';
@@ -12,7 +12,7 @@ import { createRoster, listCanonicalRecords, type Roster } from '../roster/roste
 import { findTeamByMembers, suggestTeamName } from '../roster/teamLineup';
 import { isLowestWins } from '../scoring';
 import { deriveId } from './ids';
-import { IMPORT_TIME, demoteImportEdit } from './importTime';
+import { IMPORT_TIME, demoteImportEdit } from './importEdits';
 import type { ImportedGame, ImportedParticipant, ImportedPlayer, ImportedTeam } from './types';
 
 // Bounds the cost of picking a color in a file with thousands of players.
@@ -30,8 +30,8 @@ class RecordIndex<T extends BaseRecord & { name: string; archived: boolean }> {
   constructor(recordsById: ReadonlyMap<string, T>, maxNameLength: number, context: EditContext) {
     const records = [...recordsById.values()].filter((record) => !record.deleted);
     this.recordsById = recordsById;
-    this.recordsByName = new Map(records.map((record) => [getNameKey(record.name), record]));
-    this.takenKeys = new Set(this.recordsByName.keys());
+    this.recordsByName = new Map(records.map((record) => [getDuplicateKey(record.name), record]));
+    this.takenKeys = new Set(records.map((record) => getNameKey(record.name)));
     this.maxNameLength = maxNameLength;
     this.context = context;
   }
@@ -42,10 +42,10 @@ class RecordIndex<T extends BaseRecord & { name: string; archived: boolean }> {
   }
 
   findByName(name: string): T | undefined {
-    return this.recordsByName.get(getNameKey(name));
+    return this.recordsByName.get(getDuplicateKey(name));
   }
 
-  /** Creates a record with a free name, or replaces the deleted one that has its id. */
+  /** Creates a record with a unique name, or replaces the deleted one that has its id. */
   addRecord(
     { id, name, archived = false }: { id: string; name: string; archived?: boolean },
     createRecord: (name: string, context: EditContext) => T,
@@ -126,17 +126,15 @@ export class ReferenceResolver {
   }
 
   private joinByName({ name }: ImportedPlayer): Player | undefined {
-    const duplicateName = this.players.findByName(name);
-    if (!duplicateName || this.joinedPlayerIds.has(duplicateName.id)) return undefined;
-    this.joinedPlayerIds.add(duplicateName.id);
-    return duplicateName;
+    const player = this.players.findByName(name);
+    if (!player || this.joinedPlayerIds.has(player.id)) return undefined;
+    this.joinedPlayerIds.add(player.id);
+    return player;
   }
 
   private findSimilarGame(source: ImportedGame): Game | undefined {
-    const duplicateName = this.games.findByName(source.name);
-    return duplicateName && isLowestWins(duplicateName) === isLowestWins(source)
-      ? duplicateName
-      : undefined;
+    const game = this.games.findByName(source.name);
+    return game && isLowestWins(game) === isLowestWins(source) ? game : undefined;
   }
 
   private addPlayer(source: ImportedPlayer): Player {

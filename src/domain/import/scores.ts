@@ -1,4 +1,5 @@
 import { evaluateExpression } from '../expression';
+import { sumBy } from '../sumBy';
 import type { ReadingQuestion } from './readingQuestion';
 
 const MAX_SCORE_LENGTH = 500;
@@ -12,7 +13,7 @@ const NUMBER_PATTERNS = {
 
 export type DecimalSeparator = keyof typeof NUMBER_PATTERNS;
 
-export interface Score {
+interface Score {
   value: number;
   isExpression: boolean;
 }
@@ -51,6 +52,12 @@ export function parseScore(text: string, decimalSeparator: DecimalSeparator): Sc
   if (number !== null) return { value: number, isExpression: false };
   const value = evaluateExpression(score);
   return value === null ? null : { value, isExpression: true };
+}
+
+/** Returns `null` if there is no score to add. */
+export function sumScores(scores: readonly (number | null | undefined)[]): number | null {
+  const numbers = scores.filter((score) => typeof score === 'number');
+  return numbers.length > 0 ? sumBy(numbers, (score) => score) : null;
 }
 
 /** Rounds halves away from zero. Adding 0 turns -0 into 0. */

@@ -83,6 +83,8 @@ export interface SheetColumn {
 /** What the numbers in a sheet's score cells are. */
 export type ScoreMeaning = 'points' | 'ranks' | 'runningTotals';
 
+export type CorrectionAnswer = 'skip' | 'add';
+
 /** A question is open while its `answer` is `null`. A question that does not arise is `null`. */
 export interface ImportQuestions {
   /** Which of these columns is the score, or what they hold. Answered once each has a chosen role. */
@@ -102,6 +104,8 @@ export interface ImportQuestions {
   /** The game of the matches that name none. */
   game: { answer: PlayableGame | null } | null;
   winDirections: { gameId: string; gameName: string; answer: WinDirection | null }[];
+  /** Whether to skip these matches as corrections of stored ones, or to add them. */
+  corrections: { matches: ImportedMatch[]; answer: CorrectionAnswer | null } | null;
 }
 
 export interface ImportAnswers {
@@ -114,6 +118,7 @@ export interface ImportAnswers {
   scoreMeaning?: ScoreMeaning;
   date?: number;
   year?: number;
+  corrections?: CorrectionAnswer;
 }
 
 export interface KnownGame extends PlayableGame {
@@ -148,10 +153,16 @@ export const NO_QUESTIONS: ImportQuestions = {
   scoreMeaning: null,
   date: null,
   year: null,
+  corrections: null,
 };
 
 export function countOpenQuestions({ winDirections, ...questions }: ImportQuestions): number {
   return [...Object.values(questions), ...winDirections].filter(
     (question) => question?.answer === null,
   ).length;
+}
+
+/** False while an open question can still change the dates of the matches. */
+export function areDatesKnown({ date, year, dateOrder }: ImportQuestions): boolean {
+  return [date, year, dateOrder].every((question) => question?.answer !== null);
 }

@@ -5,12 +5,12 @@ import type { Match } from '../records/match';
 import { replaceRecord } from '../records/parts';
 import { createRoster } from '../roster/roster';
 import { computeUsage, countMatchUsage, type UsageById } from '../roster/usage';
-import { IMPORT_TIME, demoteImportEdit } from './importTime';
+import { IMPORT_TIME, demoteImportEdit } from './importEdits';
 
 /** The records that an import stored, as it stored them. */
 export interface ImportedRecords extends Omit<RecordSet, 'championships'> {
-  /** The deleted matches that it brought back, as they were before. */
-  revivedMatches: Match[];
+  /** The deleted matches that it restored, as they were before. */
+  restoredMatches: Match[];
 }
 
 export const NO_IMPORTED_RECORDS: ImportedRecords = {
@@ -18,18 +18,18 @@ export const NO_IMPORTED_RECORDS: ImportedRecords = {
   teams: [],
   games: [],
   matches: [],
-  revivedMatches: [],
+  restoredMatches: [],
 };
 
 /** Returns the deletion of an imported match, or `null` if it was edited or deleted since. */
 export function removeImportedMatch(
   importedMatch: Match,
   storedMatch: Match | undefined,
-  revivedMatch: Match | undefined,
+  restoredMatch: Match | undefined,
 ): Match | null {
   if (storedMatch?.updatedAt !== importedMatch.updatedAt || storedMatch.deleted) return null;
-  // A match that the import brought back returns to being deleted by whoever deleted it.
-  const deletedBy = revivedMatch ? revivedMatch.deletedBy : 'importUndo';
+  // A match that the import restored returns to being deleted by whoever deleted it.
+  const deletedBy = restoredMatch ? restoredMatch.deletedBy : 'importUndo';
   return demoteImportEdit(
     storedMatch,
     editMatch(storedMatch, { deleted: true, deletedBy }, IMPORT_TIME),
@@ -44,7 +44,7 @@ export function removeUnusedRecords(
   const matchUsages = [countMatchUsage(matches.filter((match) => !match.deleted))];
   const mergeTargetIds = new Set([...players, ...teams].map(({ mergedIntoId }) => mergedIntoId));
 
-  function removeUnused<T extends BaseRecord>(
+  function listDeletions<T extends BaseRecord>(
     addedRecords: readonly T[],
     storedRecords: readonly T[],
     usageById: UsageById,
@@ -59,13 +59,13 @@ export function removeUnusedRecords(
   }
 
   const usageById = computeUsage(createRoster(players, teams), matchUsages, championships);
-  const removedTeams = removeUnused(importedRecords.teams, teams, usageById);
+  const removedTeams = listDeletions(importedRecords.teams, teams, usageById);
   // A removed team no longer holds its members. The later of two records with one id counts.
   const remainingRoster = createRoster(players, [...teams, ...removedTeams]);
   return {
     teams: removedTeams,
-    games: removeUnused(importedRecords.games, games, usageById),
-    players: removeUnused(
+    games: listDeletions(importedRecords.games, games, usageById),
+    players: listDeletions(
       importedRecords.players,
       players,
       computeUsage(remainingRoster, matchUsages, championships),

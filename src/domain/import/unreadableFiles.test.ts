@@ -96,13 +96,13 @@ const FRAGMENTS = [
 ];
 
 const mutations = fc.record({
-  position: fc.nat(),
+  offset: fc.nat(),
   removedLength: fc.oneof(fc.nat(3), fc.nat(200)),
   insertedText: fc.oneof(fc.constantFrom(...FRAGMENTS), fc.string({ unit: 'binary' })),
 });
 
-function applyMutation(text, { position, removedLength, insertedText }) {
-  const index = position % (text.length + 1);
+function applyMutation(text, { offset, removedLength, insertedText }) {
+  const index = offset % (text.length + 1);
   return text.slice(0, index) + insertedText + text.slice(index + removedLength);
 }
 

@@ -2,26 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
-import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
-import {
-  COLUMN_ROLES,
-  type ColumnRole,
-  type ImportQuestions,
-  type SheetColumn,
-} from '../../domain/import/types';
+import { COLUMN_ROLES, type ColumnRole, type SheetColumn } from '../../domain/import/types';
 import { PickerSheet } from '../../modals/PickerSheet';
 import { translate } from '../../translations/translate';
-import { ChoiceQuestion } from './ChoiceQuestion';
 import { ColumnRow, ROLE_ICONS } from './ColumnRow';
-import { describeSamples, shortenHeader } from './importText';
+import { shortenHeader } from './importText';
 
-const NO_SCORE = -1;
-const PAGE_SIZE = 10;
+const INITIAL_VISIBLE_COUNT = 10;
+const VISIBLE_COUNT_GROWTH = 5;
 
 type RoleByColumnIndex = Record<number, ColumnRole>;
 
-interface ColumnListProps {
+export interface ColumnListProps {
   columns: SheetColumn[];
   /** The user's choices, which `columns` reflects only once the file was read again. */
   chosenRoles: RoleByColumnIndex;
@@ -56,7 +48,7 @@ function RolePicker({
 /** Each column with sample values and its role, which a tap changes. */
 export function ColumnList({ columns, chosenRoles, onChange }: ColumnListProps): ReactElement {
   const [pickedColumn, setPickedColumn] = useState<SheetColumn | null>(null);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_VISIBLE_COUNT);
   return (
     <>
       <ListCard>
@@ -73,7 +65,7 @@ export function ColumnList({ columns, chosenRoles, onChange }: ColumnListProps):
           <Button
             variant="link"
             label={translate('transfer.columns.showMore')}
-            onPress={() => setVisibleCount(visibleCount * 5)}
+            onPress={() => setVisibleCount(visibleCount * VISIBLE_COUNT_GROWTH)}
           />
         )}
       </ListCard>
@@ -85,64 +77,5 @@ export function ColumnList({ columns, chosenRoles, onChange }: ColumnListProps):
         />
       )}
     </>
-  );
-}
-
-interface ColumnQuestionProps extends ColumnListProps {
-  question: NonNullable<ImportQuestions['columns']>;
-}
-
-/** Asks about the columns whose role the evidence leaves open. */
-export function ColumnQuestion({
-  question,
-  columns: allColumns,
-  chosenRoles,
-  onChange,
-}: ColumnQuestionProps): ReactElement {
-  const columns = allColumns.filter(({ index }) => question.indexes.includes(index));
-  const isAnswered = columns.every(({ index }) => index in chosenRoles);
-  const chooseRoles = (getRole: (column: SheetColumn) => ColumnRole): void =>
-    onChange({
-      ...chosenRoles,
-      ...Object.fromEntries(columns.map((column) => [column.index, getRole(column)])),
-    });
-
-  if (question.kind === 'score') {
-    const scoreColumn = columns.find(({ index }) => chosenRoles[index] === 'seatScore');
-    return (
-      <ChoiceQuestion
-        title={translate('transfer.questions.scoreColumn')}
-        choices={[
-          ...columns.map((column) => ({
-            answer: column.index,
-            title: shortenHeader(column),
-            subtitle: describeSamples(column),
-          })),
-          {
-            answer: NO_SCORE,
-            title: translate('transfer.questions.noScore'),
-            subtitle: translate('transfer.questions.noScoreHint'),
-          },
-        ]}
-        answer={isAnswered ? (scoreColumn?.index ?? NO_SCORE) : null}
-        onChange={(answer) =>
-          chooseRoles(({ index }) => (index === answer ? 'seatScore' : 'ignored'))
-        }
-      />
-    );
-  }
-  return (
-    <Section title={translate('transfer.questions.roles', { count: columns.length })}>
-      {!isAnswered && <Notice tone="warning" message={translate('transfer.questions.rolesHint')} />}
-      <ColumnList columns={columns} chosenRoles={chosenRoles} onChange={onChange} />
-      {!isAnswered && (
-        <Button
-          variant="secondary"
-          icon="check"
-          label={translate('transfer.questions.confirmRoles')}
-          onPress={() => chooseRoles(({ index, role }) => chosenRoles[index] ?? role)}
-        />
-      )}
-    </Section>
   );
 }

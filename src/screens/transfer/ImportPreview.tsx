@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { AvatarStack } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
-import { GameCoverTile } from '../../components/covers/GameCover';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
@@ -13,15 +10,17 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { PlannedPlayer } from '../../domain/import/importPlan';
-import { countOpenQuestions, type ImportAnswers, type ImportFile } from '../../domain/import/types';
+import { areDatesKnown, type ImportAnswers } from '../../domain/import/types';
 import { sortByName } from '../../domain/names';
 import { joinDetails } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { ColumnList } from './ColumnList';
 import { ImportCounts } from './ImportCounts';
+import { ImportedMatchRow } from './ImportedMatchRow';
 import { SOURCE_ICONS } from './ImportIntroduction';
 import { ImportQuestionList } from './ImportQuestionList';
-import { describeAdjustment, describeImportedMatch, describeSkippedRow } from './importText';
+import { describeAdjustment } from './importText';
+import { SkippedRowList } from './SkippedRowList';
 import { TruncatedList } from './TruncatedList';
 import type { Preview, PreviewChanges } from './useImportFlow';
 
@@ -80,21 +79,6 @@ function renderPlayer({ name, player, isNew }: PlannedPlayer): ReactElement {
   );
 }
 
-export function SkippedRowList({ file }: { file: ImportFile }): ReactElement {
-  return (
-    <TruncatedList
-      title={translate('transfer.preview.skipped')}
-      items={file.skippedRows}
-      renderItem={(row) => (
-        <ListRow
-          {...describeSkippedRow(row)}
-          leading={<Icon name="alert-outline" color="warningText" />}
-        />
-      )}
-    />
-  );
-}
-
 interface ImportPreviewProps {
   preview: Preview;
   onChange: (changes: PreviewChanges) => void;
@@ -104,9 +88,7 @@ export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactE
   const { file, plan, answers, restoresDeleted } = preview;
   const addsMatches = plan.addedCount > 0;
   const { questions, columns } = file;
-  const isDateKnown = [questions.date, questions.year, questions.dateOrder].every(
-    (question) => question?.answer !== null,
-  );
+  const isDateKnown = areDatesKnown(questions);
   const updateAnswers = (changes: ImportAnswers): void =>
     onChange({ answers: { ...answers, ...changes } });
   const joinedPlayersFirst = sortByName(plan.players).sort(
@@ -149,12 +131,7 @@ export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactE
         title={translate('transfer.preview.matches')}
         items={plan.addedMatches}
         visibleCount={3}
-        renderItem={(match) => (
-          <ListRow
-            {...describeImportedMatch(match, isDateKnown)}
-            leading={match.game ? <GameCoverTile game={match.game} /> : <IconTile name="help" />}
-          />
-        )}
+        renderItem={(match) => <ImportedMatchRow match={match} isDateKnown={isDateKnown} />}
       />
       {columns.length > 0 && (
         <Section title={translate('transfer.columns.title')}>
@@ -180,42 +157,5 @@ export function ImportPreview({ preview, onChange }: ImportPreviewProps): ReactE
         renderItem={renderPlayer}
       />
     </ScrollContent>
-  );
-}
-
-interface PreviewActionsProps {
-  preview: Preview;
-  isStale: boolean;
-  onImport: () => void;
-  onChooseFile: () => void;
-}
-
-export function PreviewActions({
-  preview: { file, plan },
-  isStale,
-  onImport,
-  onChooseFile,
-}: PreviewActionsProps): ReactElement {
-  const openCount = countOpenQuestions(file.questions);
-  if (plan.addedCount === 0) {
-    return (
-      <Button label={translate('transfer.chooseAnother')} isBusy={isStale} onPress={onChooseFile} />
-    );
-  }
-  return (
-    <>
-      {openCount > 0 && (
-        <AppText variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
-          {translate('transfer.preview.openQuestions', { count: openCount })}
-        </AppText>
-      )}
-      <Button
-        icon="tray-arrow-down"
-        label={translate('transfer.preview.confirm', { count: plan.addedCount })}
-        isBusy={isStale}
-        isDisabled={openCount > 0}
-        onPress={onImport}
-      />
-    </>
   );
 }

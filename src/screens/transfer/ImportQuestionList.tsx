@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 import { roundScore } from '../../domain/import/scores';
-import type { ImportAnswers, ImportQuestions, SheetColumn } from '../../domain/import/types';
+import {
+  areDatesKnown,
+  type ImportAnswers,
+  type ImportQuestions,
+  type SheetColumn,
+} from '../../domain/import/types';
 import { formatDate, formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { ChoiceQuestion } from './ChoiceQuestion';
-import { ColumnQuestion } from './ColumnList';
+import { ColumnQuestion } from './ColumnQuestion';
+import { CorrectionQuestion } from './CorrectionQuestion';
 import { DateQuestion, YearQuestion } from './DateQuestions';
 import { GameQuestion, WinDirectionQuestions } from './GameQuestions';
 import { PlayersQuestion } from './PlayersQuestion';
@@ -98,6 +104,14 @@ export function ImportQuestionList({
         directionByGameId={answers.winDirectionByGameId ?? {}}
         onChange={(winDirectionByGameId) => onChange({ winDirectionByGameId })}
       />
+      {questions.corrections && (
+        <CorrectionQuestion
+          matches={questions.corrections.matches}
+          isDateKnown={areDatesKnown(questions)}
+          answer={answers.corrections ?? null}
+          onChange={(corrections) => onChange({ corrections })}
+        />
+      )}
     </>
   );
 }

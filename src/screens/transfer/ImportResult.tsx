@@ -8,7 +8,7 @@ import type { ImportOutcome } from '../../store/transfer/importThunks';
 import { formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 import { ImportCounts } from './ImportCounts';
-import { SkippedRowList } from './ImportPreview';
+import { SkippedRowList } from './SkippedRowList';
 import type { Preview } from './useImportFlow';
 
 interface ImportResultProps {

@@ -14,9 +14,10 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { translate } from '../../translations/translate';
 import { AppScreen } from '../../containers/AppScreen';
 import { ImportIntroduction } from './ImportIntroduction';
-import { ImportPreview, PreviewActions } from './ImportPreview';
+import { ImportPreview } from './ImportPreview';
 import { ImportResult } from './ImportResult';
 import { describeError } from './importText';
+import { PreviewActions } from './PreviewActions';
 import { useImportFlow, type ImportActivity } from './useImportFlow';
 
 const ACTIVITY_ICONS: Record<ImportActivity, IconName> = {

@@ -35,7 +35,11 @@ export function PlayersQuestion({
         {names.map((name) => {
           const isSelected = selectedNames.includes(name);
           const toggleName = (): void =>
-            onChange(names.filter((other) => selectedNames.includes(other) !== (other === name)));
+            onChange(
+              names.filter((other) =>
+                other === name ? !isSelected : selectedNames.includes(other),
+              ),
+            );
           return (
             <Chip
               key={name}

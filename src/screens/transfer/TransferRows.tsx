@@ -12,23 +12,32 @@ import { useServices } from '../../containers/ServicesContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { shareHistory } from '../../store/transfer/exportThunks';
-import { syncFirst } from '../../store/transfer/syncFirst';
+import { syncWithTimeout } from '../../store/transfer/syncWithTimeout';
 import { translate } from '../../translations/translate';
+
+type ExportState = { step: 'idle' | 'syncing' } | { step: 'writing'; fraction: number };
+
+function describeExportState(state: ExportState): string {
+  if (state.step === 'writing')
+    return translate('transfer.export.progress', { percent: Math.round(state.fraction * 100) });
+  return translate(`transfer.export.${state.step === 'syncing' ? 'syncing' : 'subtitle'}`);
+}
 
 function ExportRow({ onSynced }: { onSynced: (isCurrent: boolean) => void }): ReactElement {
   const dispatch = useAppDispatch();
   const { logger } = useServices();
   const showToast = useShowToast();
   const { colors } = useTheme();
-  const [progress, setProgress] = useState<'syncing' | number | null>(null);
+  const [state, setState] = useState<ExportState>({ step: 'idle' });
 
   async function exportMatches(): Promise<void> {
-    setProgress('syncing');
+    const onProgress = (fraction: number): void => setState({ step: 'writing', fraction });
+    setState({ step: 'syncing' });
     try {
-      onSynced(await dispatch(syncFirst()));
-      setProgress(0);
+      onSynced(await dispatch(syncWithTimeout()));
+      onProgress(0);
       const title = translate('transfer.export.fileName');
-      const fileCount = await dispatch(shareHistory(title, { onProgress: setProgress }));
+      const fileCount = await dispatch(shareHistory(title, { onProgress }));
       if (fileCount === 0) showToast({ message: translate('transfer.export.empty') });
       if (fileCount > 1) showToast({ message: translate('transfer.export.split', { fileCount }) });
     } catch (error) {
@@ -38,21 +47,17 @@ function ExportRow({ onSynced }: { onSynced: (isCurrent: boolean) => void }): Re
         action: { label: translate('common.tryAgain'), onPress: () => void exportMatches() },
       });
     }
-    setProgress(null);
+    setState({ step: 'idle' });
   }
 
   return (
     <ListRow
       title={translate('transfer.export.title')}
-      subtitle={
-        typeof progress === 'number'
-          ? translate('transfer.export.progress', { percent: Math.round(progress * 100) })
-          : translate(`transfer.export.${progress ?? 'subtitle'}`)
-      }
+      subtitle={describeExportState(state)}
       accessibilityLabel={translate('transfer.export.title')}
       leading={<IconTile name="tray-arrow-up" />}
-      trailing={progress !== null && <ActivityIndicator color={colors.accent} />}
-      disabled={progress !== null}
+      trailing={state.step !== 'idle' && <ActivityIndicator color={colors.accent} />}
+      disabled={state.step !== 'idle'}
       onPress={() => void exportMatches()}
     />
   );

@@ -95,7 +95,8 @@ export function describeSamples({ samples }: SheetColumn): string {
 /** For example "Hearts · 8 Oct 2026" and "Ana 36 (won), Ben 109". */
 export function describeImportedMatch(match: ImportedMatch, isDateKnown: boolean): RowText {
   const results = match.participants.map(({ playerNames, total, rank, isWinner }) => {
-    const outcome = total === null ? rank && formatOrdinal(rank) : formatNumber(total);
+    const rankText = rank === undefined ? '' : formatOrdinal(rank);
+    const outcome = total === null ? rankText : formatNumber(total);
     const result = [playerNames.join(' & '), outcome].filter(Boolean).join(' ');
     return isWinner ? translate('transfer.preview.winner', { result }) : result;
   });

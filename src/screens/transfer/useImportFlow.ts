@@ -13,7 +13,7 @@ import {
   undoImport,
   type ImportOutcome,
 } from '../../store/transfer/importThunks';
-import { syncFirst } from '../../store/transfer/syncFirst';
+import { syncWithTimeout } from '../../store/transfer/syncWithTimeout';
 
 export type ImportActivity = 'importing' | 'undoing';
 
@@ -98,7 +98,7 @@ export function useImportFlow(): ImportFlow {
       setState({ step: 'reading' });
 
       // Lets the preview count the players and matches that only another device has so far.
-      const [text] = await Promise.all([pickedFile.readText(), dispatch(syncFirst())]);
+      const [text] = await Promise.all([pickedFile.readText(), dispatch(syncWithTimeout())]);
       const file = await dispatch(readImportText(text, {}, { signal }));
       const plan = await dispatch(previewImport(file, false, { signal }));
       return { text, answers: {}, restoresDeleted: false, file, plan };

@@ -43,12 +43,12 @@ async function openDeviceWithImport(text = BG_STATS_JSON, options = {}) {
   return { device, importedRecords, match: importedRecords.matches[0] };
 }
 
-function listLive(device, collectionName) {
+function listUndeleted(device, collectionName) {
   return device.getRecords()[collectionName].filter((record) => !record.deleted);
 }
 
 function listNames(device, collectionName) {
-  return listLive(device, collectionName)
+  return listUndeleted(device, collectionName)
     .map(({ name }) => name)
     .sort();
 }
@@ -58,14 +58,16 @@ function getMatch(device, { id }) {
 }
 
 describe('import', () => {
-  test('creates the players, teams and played games', async () => {
+  test.each([
+    ['players', ['MIA 2', 'Mia', 'Noé', 'Omar']],
+    ['teams', ['Mia & Noé', 'Omar & MIA 2']],
+    ['games', ['Low Tide', 'Orchard Keepers']],
+  ])('creates the %s of its matches', async (collectionName, expectedNames) => {
     const { device } = await openDeviceWithImport();
-    expect(listNames(device, 'players')).toEqual(['MIA 2', 'Mia', 'Noé', 'Omar']);
-    expect(listNames(device, 'teams')).toEqual(['Mia & Noé', 'Omar & MIA 2']);
-    expect(listNames(device, 'games')).toEqual(['Low Tide', 'Orchard Keepers']);
+    expect(listNames(device, collectionName)).toEqual(expectedNames);
   });
 
-  test('keeps a tie that was broken by hand', async () => {
+  test('stores the stated winner of equal totals as manual', async () => {
     const { match } = await openDeviceWithImport();
     expect([getWinnerSeats(match), match.isWinnerManual]).toEqual([[1], true]);
   });
@@ -82,6 +84,13 @@ describe('import', () => {
     device.editRecords({ players: [new RecordBuilder().addPlayer('NOÉ')] });
     await importText(device, PARTICIPANT_ROWS_CSV);
     expect(listNames(device, 'players')).toEqual(['Mia', 'NOÉ', 'Omar']);
+  });
+
+  test('joins an existing player whose name differs in whitespace', async () => {
+    const device = await openOfflineDevice();
+    device.editRecords({ players: [new RecordBuilder().addPlayer('Mia Rose')] });
+    await importText(device, BG_STATS_JSON.replace('"Mia"', '"Mia\u00a0Rose"'));
+    expect(listNames(device, 'players')).toEqual(['MIA', 'Mia Rose', 'Noé', 'Omar']);
   });
 
   test('does not overwrite a match that arrives between two batches', async () => {
@@ -108,7 +117,7 @@ describe('import', () => {
 });
 
 describe('a second import', () => {
-  test('leaves an edited match and everything else as it is', async () => {
+  test('changes no record, even after a match was edited', async () => {
     const { device, match } = await openDeviceWithImport();
     device.dispatch(updateMatchFields(match.id, { notes: 'Edited' }));
     const records = device.getRecords();
@@ -138,7 +147,7 @@ describe('a second import', () => {
   });
 
   test.each([false, true])(
-    'with restoresDeleted %j, decides on a deleted match',
+    'restores a deleted match only if restoresDeleted is true: %j',
     async (restoresDeleted) => {
       const { device, match } = await openDeviceWithImport();
       device.dispatch(updateMatchFields(match.id, { notes: 'Edited', deleted: true }));
@@ -147,7 +156,7 @@ describe('a second import', () => {
     },
   );
 
-  test('completes an import that a full device interrupted', async () => {
+  test('completes an import that full storage interrupted', async () => {
     const rows = Array.from({ length: 120 }, (_, index) => `2025-03-04,Uno,${index},0\n`);
     const text = `Date,Game,Mia,Noé\n${rows.join('')}`;
     const storage = createMemoryStorage();
@@ -166,7 +175,7 @@ describe('a second import', () => {
     const { importedRecords } = await importText(restartedDevice, text);
     expect(outcome.isComplete).toBe(false);
     expect(importedRecords.matches).toHaveLength(70);
-    expect(listLive(restartedDevice, 'matches')).toHaveLength(120);
+    expect(listUndeleted(restartedDevice, 'matches')).toHaveLength(120);
   });
 });
 
@@ -175,7 +184,7 @@ describe('undo', () => {
     const { device, importedRecords } = await openDeviceWithImport();
     await device.dispatch(undoImport(importedRecords));
     expect(
-      ['players', 'teams', 'games', 'matches'].flatMap((name) => listLive(device, name)),
+      ['players', 'teams', 'games', 'matches'].flatMap((name) => listUndeleted(device, name)),
     ).toEqual([]);
   });
 
@@ -183,7 +192,7 @@ describe('undo', () => {
     const { device } = await openDeviceWithImport(PARTICIPANT_ROWS_CSV);
     const { importedRecords } = await importText(device, BG_STATS_JSON);
     await device.dispatch(undoImport(importedRecords));
-    expect(listLive(device, 'matches')).toHaveLength(2);
+    expect(listUndeleted(device, 'matches')).toHaveLength(2);
     expect(listNames(device, 'players')).toEqual(['Mia', 'Noé', 'Omar']);
   });
 
@@ -206,7 +215,7 @@ describe('undo', () => {
     expect(getMatch(device, match).deleted).toBe(false);
   });
 
-  test('deletes a restored match again, and the next preview offers it again', async () => {
+  test('returns a restored match to being deleted by the user', async () => {
     const { device, match } = await openDeviceWithImport();
     device.dispatch(updateMatchFields(match.id, { deleted: true }));
     const { importedRecords } = await importText(device, BG_STATS_JSON, { restoresDeleted: true });
@@ -268,10 +277,10 @@ describe('two devices', () => {
       await device.dispatch(undoImport((await importText(device, BG_STATS_JSON)).importedRecords));
     await importText(second, BG_STATS_JSON);
     await syncBoth();
-    expect(listLive(first, 'matches')).toHaveLength(4);
+    expect(listUndeleted(first, 'matches')).toHaveLength(4);
   });
 
-  test('importing and undoing an export does not alter the matches that it came from', async () => {
+  test('an undone import of an export does not alter the matches that it came from', async () => {
     const { first, second, syncBoth } = await openDevices();
     const { records, match } = buildActiveMatch();
     first.editRecords(records);

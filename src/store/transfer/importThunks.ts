@@ -1,3 +1,4 @@
+import { addCorrectionQuestion } from '../../domain/import/correctedMatches';
 import { readWithEarlierAnswers } from '../../domain/import/earlierAnswers';
 import { createImportedRecord } from '../../domain/import/importedRecord';
 import { planImport, type ImportPlan } from '../../domain/import/importPlan';
@@ -57,7 +58,8 @@ export function readImportText(
     const knownPlayerNames = selectSelectablePlayers(getState()).map(({ name }) => name);
     const options = { ...answers, knownGames, knownPlayerNames };
     const { matches } = selectAllRecords(getState());
-    return runInSlices(readWithEarlierAnswers(text, options, matches), observer);
+    const file = await runInSlices(readWithEarlierAnswers(text, options, matches), observer);
+    return runInSlices(addCorrectionQuestion(file, matches, answers.corrections), observer);
   };
 }
 
@@ -115,7 +117,7 @@ export function importFile(
     // Referenced records come first, so that an interruption leaves no dangling id.
     dispatch(recordsEdited(plan.newRecords));
     const matches = [...importedRecords.matches];
-    const revivedMatches = [...importedRecords.revivedMatches];
+    const restoredMatches = [...importedRecords.restoredMatches];
     const storeBatch = (batch: ImportPlan['matches'], storedMatches: StoredMatches): void => {
       const records = batch.flatMap((plannedMatch) => {
         const storedMatch = storedMatches.get(plannedMatch.source.id);
@@ -123,21 +125,20 @@ export function importFile(
           restoresDeleted,
           context,
         });
-        if (record && storedMatch) revivedMatches.push(storedMatch);
+        if (record && storedMatch) restoredMatches.push(storedMatch);
         return record ?? [];
       });
       dispatch(recordsEdited({ matches: records }));
       matches.push(...records);
     };
-    const isComplete = await dispatch(writeInBatches(plan.matches, storeBatch, observer))
-      .then(() => dispatch(flushStorage()))
-      .then(
-        () => true,
-        (error: unknown) => {
-          services.logger.error('importFile failed', error);
-          return false;
-        },
-      );
+    let isComplete = true;
+    try {
+      await dispatch(writeInBatches(plan.matches, storeBatch, observer));
+      await dispatch(flushStorage());
+    } catch (error) {
+      services.logger.error('importFile failed', error);
+      isComplete = false;
+    }
 
     const { players, teams, games } = plan.newRecords;
     return {
@@ -147,7 +148,7 @@ export function importFile(
         teams: [...importedRecords.teams, ...teams],
         games: [...importedRecords.games, ...games],
         matches,
-        revivedMatches,
+        restoredMatches,
       },
     };
   };
@@ -159,7 +160,7 @@ export function undoImport(
   observer: TaskObserver = {},
 ): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
-    const revivedById = new Map(importedRecords.revivedMatches.map((match) => [match.id, match]));
+    const restoredById = new Map(importedRecords.restoredMatches.map((match) => [match.id, match]));
     let retainedCount = 0;
     const removeBatch = (batch: Match[], storedMatches: StoredMatches): void => {
       const matches = batch.flatMap((importedMatch) => {
@@ -167,7 +168,7 @@ export function undoImport(
         const removedMatch = removeImportedMatch(
           importedMatch,
           storedMatch,
-          revivedById.get(importedMatch.id),
+          restoredById.get(importedMatch.id),
         );
         if (!removedMatch && storedMatch?.deleted === false) retainedCount++;
         return removedMatch ?? [];

@@ -3,6 +3,7 @@ import { BG_STATS_JSON, listOpenQuestions } from '../../../tests/support/importF
 import { openDevice } from '../../../tests/support/syncDevice';
 import { getTemplate } from '../../domain/games/templates';
 import { editMatch } from '../../domain/match/edits';
+import { getFinalTotals } from '../../domain/match/results';
 import { importFile, previewImport, readImportText, undoImport } from './importThunks';
 
 const AMBIGUOUS_CSV = 'Date;Game;Mia;Noé\n04/03/2025;Uno;1.250;860\n05/03/2025;Uno;70;500\n';
@@ -61,7 +62,7 @@ describe('matches that a restore removed', () => {
   });
 });
 
-test('recognises a sheet of which version 1 read the game numbers and not the games', async () => {
+test('recognises a sheet whose Game column version 1 did not read', async () => {
   await importText(device, 'Date,Mia,Noé\n2025-03-04,1,2\n2025-03-04,4,3\n', {
     gameId: getTemplate('uno').id,
   });
@@ -73,4 +74,47 @@ test('recognises a sheet with ambiguous dates in which version 1 took a formula 
   const text = 'Date,Game,Mia,Noé,Abs. Gap\n04/03/2025,Uno,30,20,10\n';
   await importText(device, text, { ...ANSWERS, roleByColumnIndex: { 4: 'playerScores' } });
   expect(await previewText(device, text)).toMatchObject({ addedCount: 0, existingCount: 1 });
+});
+
+describe('a later version of an imported sheet', () => {
+  const SHEET_CSV = 'Date,Game,Mia,Noé\n2025-03-04,Uno,30,20\n2025-03-11,Uno,5,45\n';
+  const CORRECTED_CSV = SHEET_CSV.replace('5,45', '50,45');
+
+  beforeEach(() => importText(device, SHEET_CSV));
+
+  test.each([
+    ['score', CORRECTED_CSV],
+    ['date', SHEET_CSV.replace('03-11', '03-12')],
+    ['game', SHEET_CSV.replace('11,Uno', '11,Hearts')],
+    ['player', 'Date,Game,Mia,Noé,Omar\n2025-03-04,Uno,30,20,\n2025-03-11,Uno,5,,45\n'],
+  ])('asks about a row with a corrected %s', async (_field, text) => {
+    const file = await device.dispatch(readImportText(text));
+    expect(file.questions.corrections).toEqual({ matches: [file.matches[1]], answer: null });
+  });
+
+  test.each([
+    ['skip', 0],
+    ['add', 1],
+  ])('with the answer %j, adds %i matches', async (corrections, expectedCount) => {
+    const { matches } = await importText(device, CORRECTED_CSV, { corrections });
+    expect(matches).toHaveLength(expectedCount);
+  });
+
+  test('still adds its new rows if the corrections are skipped', async () => {
+    const text = `${CORRECTED_CSV}2025-03-18,Uno,7,8\n`;
+    const { matches } = await importText(device, text, { corrections: 'skip' });
+    expect(matches.map(getFinalTotals)).toEqual([[7, 8]]);
+  });
+
+  test('does not ask about a new row that equals an imported one', async () => {
+    const file = await device.dispatch(readImportText(`${SHEET_CSV}2025-03-11,Uno,5,45\n`));
+    expect(file.questions.corrections).toBeNull();
+  });
+
+  test('does not ask about a correction whose original the user deleted', async () => {
+    const original = device.getRecords().matches.find((match) => getFinalTotals(match)[0] === 5);
+    device.editRecords({ matches: [editMatch(original, { deleted: true }, Date.now())] });
+    const file = await device.dispatch(readImportText(CORRECTED_CSV));
+    expect(file.questions.corrections).toBeNull();
+  });
 });

@@ -1,9 +1,10 @@
+import { collapseWhitespace } from '../../names';
 import type { Task } from '../../task';
 import { isWrittenDate } from '../dates';
 import { isBlankScore, parseScore } from '../scores';
 import type { ColumnRole } from '../types';
 import { getHeaderKey, getPlayerName, getStem, splitWords } from './headerWords';
-import { collapseSpaces, getCell, getNameCell, type CsvTable } from './table';
+import { getCell, getNameCell, type CsvTable } from './table';
 import { isWinFlag } from './winners';
 
 const MAX_SAMPLE_COUNT = 60;
@@ -19,6 +20,7 @@ export interface Column {
   header: string;
   key: string;
   words: string[];
+  /** What the columns of one seat share, as `getStem` returns it. */
   stem: string;
   /** The player's name, if the column holds a player's scores. */
   playerName: string;
@@ -40,13 +42,13 @@ export interface RoleGuess {
   roles: Roles;
   /** The columns whose role the user has to confirm. */
   uncertainColumns: Column[];
-  /** True if the doubt is which one of them holds the scores. */
+  /** True if the question is which one of `uncertainColumns` holds the scores. */
   isScoreUnknown?: boolean;
 }
 
 /** A spreadsheet's name for the column: A, B, … AA. */
 export function getColumnLetters(index: number): string {
-  const letter = String.fromCharCode(65 + (index % 26));
+  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
   return index < 26 ? letter : getColumnLetters(Math.floor(index / 26) - 1) + letter;
 }
 
@@ -54,7 +56,7 @@ function sampleFilledCells({ rows }: CsvTable, index: number): string[] {
   const samples: string[] = [];
   for (const row of rows) {
     const cell = getCell(row, index);
-    if (cell !== '' && !isBlankScore(cell)) samples.push(collapseSpaces(cell));
+    if (cell !== '' && !isBlankScore(cell)) samples.push(collapseWhitespace(cell));
     if (samples.length === MAX_SAMPLE_COUNT) break;
   }
   return samples;
@@ -69,7 +71,7 @@ export function isAbsenceMark(cell: string): boolean {
   return cell === 'x' || cell === 'X';
 }
 
-function holdsScores(samples: readonly string[]): boolean {
+function hasScores(samples: readonly string[]): boolean {
   const cells = samples.filter((cell) => !isAbsenceMark(cell));
   return cells.length > 0 && cells.filter(isScore).length >= cells.length * MIN_SCORE_FRACTION;
 }
@@ -81,7 +83,7 @@ export function* describeColumns(table: CsvTable): Task<Column[]> {
     yield;
     const samples = sampleFilledCells(table, index);
     if (samples.length === 0) continue;
-    const header = collapseSpaces(cell);
+    const header = collapseWhitespace(cell);
     const words = splitWords(header);
     const cells = firstRows.map((row) => getNameCell(row, index));
     columns.push({
@@ -94,7 +96,7 @@ export function* describeColumns(table: CsvTable): Task<Column[]> {
       samples,
       cells,
       numbers: cells.slice(0, MAX_NUMBER_COUNT).map((text) => parseScore(text, '.')?.value ?? NaN),
-      isNumeric: holdsScores(samples),
+      isNumeric: hasScores(samples),
       isFlag: samples.every(isWinFlag),
     });
   }
@@ -114,4 +116,9 @@ export function assignRole(
   ...columns: (Column | undefined)[]
 ): void {
   for (const column of columns) if (column) roles.set(column, role);
+}
+
+/** Returns `NaN` for a column without a number in that row. */
+export function getRowValues(columns: readonly Column[], rowIndex: number): number[] {
+  return columns.map(({ numbers }) => numbers[rowIndex] ?? NaN);
 }

@@ -1,4 +1,5 @@
 // Recognises a column that a spreadsheet's formula computes from other columns.
+import { sumBy } from '../../sumBy';
 import type { Column } from './columns';
 
 // The formulas to try grow with the cube of the column count.
@@ -7,7 +8,7 @@ const MAX_OPERAND_COUNT = 12;
 type Series = Column['numbers'];
 type Formula = (rowIndex: number) => number;
 
-const addUp = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
+const sumValues = (values: number[]): number => sumBy(values, (value) => value);
 
 const PAIR_FORMULAS: ((first: number, second: number) => number)[] = [
   (first, second) => first + second,
@@ -20,8 +21,8 @@ const PAIR_FORMULAS: ((first: number, second: number) => number)[] = [
 ];
 
 const RANGE_FORMULAS: ((values: number[]) => number)[] = [
-  addUp,
-  (values) => addUp(values) / values.length,
+  sumValues,
+  (values) => sumValues(values) / values.length,
   (values) => Math.max(...values),
   (values) => Math.min(...values),
   (values) => Math.max(...values) - Math.min(...values),
@@ -48,7 +49,7 @@ function listFormulas(operands: Series[]): Formula[] {
 
 /** True if `shown` is `exact`, rounded to the decimals that it shows. */
 function isShownAs(exact: number, shown: number): boolean {
-  if (!(Math.abs(exact - shown) < 1)) return false;
+  if (Number.isNaN(exact) || Math.abs(exact - shown) >= 1) return false;
   const decimalCount = String(shown).split('.')[1]?.length ?? 0;
   // Small whole numbers would match a rounded ratio by chance.
   const tolerance = decimalCount === 0 && Math.abs(shown) < 10 ? 0.01 : 0.51 / 10 ** decimalCount;
@@ -59,14 +60,10 @@ function matchesFormula(target: Series, formula: Formula): boolean {
   return target.every((value, row) => Number.isNaN(value) || isShownAs(formula(row), value));
 }
 
+/** True if `target` is the running sum or the running mean of `formula`. */
 function matchesRunningFormula(target: Series, formula: Formula): boolean {
-  return [false, true].some((isMean) => {
-    let sum = 0;
-    return target.every((value, row) => {
-      sum += formula(row) || 0;
-      return Number.isNaN(value) || isShownAs(isMean ? sum / (row + 1) : sum, value);
-    });
-  });
+  const getSum: Formula = (row) => (row < 0 ? 0 : getSum(row - 1) + (formula(row) || 0));
+  return matchesFormula(target, getSum) || matchesFormula(target, (row) => getSum(row) / (row + 1));
 }
 
 /** True for a sum, difference, ratio, extreme, mean or running total of `otherColumns`. */
@@ -82,6 +79,7 @@ export function isComputedColumn(column: Column, otherColumns: readonly Column[]
   const accumulatedFormulas = [
     ...formulas,
     ...operands.map((series) => (row: number) => series[row] ?? NaN),
+    // Its running sum numbers the rows.
     () => 1,
   ];
   return (

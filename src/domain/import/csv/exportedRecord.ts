@@ -1,4 +1,4 @@
-// Puts the columns and the details of a Tallycup export together again, as records.
+// Rebuilds the records from the columns and the details of a Tallycup export.
 import type { MatchDetails } from '../../export/exportFormat';
 import {
   copyRules,
@@ -11,7 +11,7 @@ import { type Match, getInitialKey, matchSchema } from '../../records/match';
 import { migrateRecord, parseRecord } from '../../records/migrations';
 import { roundSchema } from '../../records/round';
 import { RowError } from '../importReport';
-import { IMPORT_TIME } from '../importTime';
+import { IMPORT_TIME } from '../importEdits';
 import type { ImportedParticipant } from '../types';
 
 type Fields = Record<string, unknown>;
@@ -94,14 +94,24 @@ export function createExportedMatch(
     resultUpdatedAt: IMPORT_TIME,
     ...details.match,
     ...columns,
-    ...{ startedAt, endedAt, isWinnerManual, isForfeit, championshipId: null, fixtureId: null },
+    startedAt,
+    endedAt,
+    isWinnerManual,
+    isForfeit,
+    championshipId: null,
+    fixtureId: null,
     gameId: details.game.id,
     ruleSnapshot: details.rules,
     winnerParticipantIds: winners.map(({ id }) => id),
     participants: participants.map(({ id, total }, seat) => ({
       ...details.participants?.[id],
       key: getParticipantKey(details, id, seat),
-      ...{ id, seat, finalTotal: total, playerId: null, teamId: null, memberIds: [] },
+      id,
+      seat,
+      finalTotal: total,
+      playerId: null,
+      teamId: null,
+      memberIds: [],
     })),
     rounds: createRounds(details, seats),
     ...createBaseFields(details),

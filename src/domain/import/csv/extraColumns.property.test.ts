@@ -4,25 +4,25 @@ import { parseImportFile } from '..';
 import { listOpenQuestions, listResults } from '../../../../tests/support/importFiles';
 
 const PLAYER_NAMES = ['Mia', 'Noé', 'Omar', 'Pia'];
-const addUp = (values) => values.reduce((sum, value) => sum + value, 0);
-const accumulate = (getValue) => (_scores, index, rows) =>
-  addUp(rows.slice(0, index + 1).map(getValue));
+const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+const createRunningSum = (getValue) => (_scores, index, rows) =>
+  sumValues(rows.slice(0, index + 1).map(getValue));
 
-// The importer knows none of the single words, so only the values can give these columns away.
+// The importer knows none of the single words, so only the values identify these columns.
 const EXTRA_COLUMNS = {
-  Together: addUp,
+  Together: sumValues,
   Abstand: ([first, second]) => Math.abs(first - second),
   Ahead: ([first, second]) => first - second,
   Quotient: ([first, second]) => (first / second).toFixed(2),
-  Schnitt: (scores) => (addUp(scores) / scores.length).toFixed(1),
+  Schnitt: (scores) => (sumValues(scores) / scores.length).toFixed(1),
   Best: (scores) => Math.max(...scores),
-  Bilanz: accumulate(([first, second]) => first - second),
-  Career: accumulate(([first]) => first),
+  Bilanz: createRunningSum(([first, second]) => first - second),
+  Career: createRunningSum(([first]) => first),
   Evening: (_scores, index) => index + 1,
   Edition: () => 2019,
   Pizzas: (_scores, index) => 1 + (index % 3),
   Steps: (_scores, index) => 9_000 + ((index * 977) % 800),
-  'Mia so far': accumulate(([first]) => first),
+  'Mia so far': createRunningSum(([first]) => first),
   'No. of players': (scores) => scores.length,
   playTimeMin: (_scores, index) => 40 + ((index * 17) % 50),
   Venue: (_scores, index) => ['Home', 'Pub'][index % 2],
@@ -40,11 +40,11 @@ const scoreRows = fc.integer({ min: 2, max: 4 }).chain((playerCount) =>
     ),
 );
 
-function parseSheet(rows, extraHeaders, position) {
+function parseSheet(rows, extraHeaders, insertionIndex) {
   const insertCells = (cells, extraCells) => [
-    ...cells.slice(0, position),
+    ...cells.slice(0, insertionIndex),
     ...extraCells,
-    ...cells.slice(position),
+    ...cells.slice(insertionIndex),
   ];
   const fields = insertCells(
     ['Date', 'Game', ...PLAYER_NAMES.slice(0, rows[0].length)],
@@ -72,13 +72,24 @@ test('extra columns give the same matches or a question', () => {
     scoreRows,
     extraHeaders,
     fc.constantFrom(0, 2, 9),
-    (rows, headers, position) => {
-      const file = parseSheet(rows, headers, position);
+    (rows, headers, insertionIndex) => {
+      const file = parseSheet(rows, headers, insertionIndex);
       if (listOpenQuestions(file).length === 0)
         expect(listMatches(file)).toEqual(listMatches(parseSheet(rows, [], 0)));
     },
   );
   fc.assert(property, { seed: 16, numRuns: 300 });
+});
+
+test('a column of plausible values under an unknown header raises a question', () => {
+  const headers = fc.stringMatching(/^[A-Z][a-z]{2,8}qx$/);
+  const property = fc.property(scoreRows, headers, (rows, header) => {
+    const fields = ['Date', 'Game', ...PLAYER_NAMES.slice(0, rows[0].length - 1), header];
+    const data = rows.map((scores) => ['2025-03-04', 'Hearts', ...scores]);
+    const { questions } = parseImportFile(Papa.unparse({ fields, data }));
+    expect(questions.columns.indexes).toContain(fields.length - 1);
+  });
+  fc.assert(property, { seed: 16, numRuns: 100 });
 });
 
 test('a column after the players is no player, even provisionally', () => {

@@ -2,8 +2,9 @@
 import { MIN_PARTICIPANT_COUNT } from '../../limits';
 import { getDuplicateKey } from '../../names';
 import { assignRole, type Column, type RoleGuess, type Roles } from './columns';
+import { isGivenName } from './givenNames';
 import { hasWord, isHeaderOf } from './headerWords';
-import { screenPlayers } from './screenPlayers';
+import { classifyCandidates, hasPersonName } from './playerEvidence';
 import { findNameIndex, listWinnerNames } from './winners';
 
 const WIN_OR_LOSS_PATTERN = /^(w|l|won|lost|win|loss|tie|draw)$/i;
@@ -21,7 +22,7 @@ export function canBePlayer(column: Column): boolean {
 }
 
 /** True if most of the column's cells are names in the headers of `players`. */
-export function namesPlayers(column: Column, players: readonly Column[]): boolean {
+export function hasPlayerNames(column: Column, players: readonly Column[]): boolean {
   if (column.isNumeric) return false;
   const playerNames = players.map(({ playerName }) => playerName);
   const names = column.samples.flatMap(listWinnerNames);
@@ -29,13 +30,14 @@ export function namesPlayers(column: Column, players: readonly Column[]): boolea
   return knownCount > names.length / 2;
 }
 
-/** True for "Tom Price" among other full names, although its last word names a quantity. */
+/** True for "Tom Price", although its last word names a quantity, but not for a player's "Tom Total". */
 function hasFullName({ header, words }: Column, players: readonly Column[]): boolean {
-  const firstWords = words.slice(0, 1);
+  const [firstWord = ''] = words;
+  const areOthersFullNames = players.every(({ playerName }) => playerName.includes(' '));
   return (
-    /^[A-Z][a-z]+ [A-Z][a-z]+$/.test(header) &&
-    !hasWord('metric', firstWords) &&
-    players.every((player) => player.playerName.includes(' ') && player.words[0] !== firstWords[0])
+    /^\S+ [A-Z][a-z]+$/.test(header) &&
+    (isGivenName(firstWord) || (areOthersFullNames && !hasWord('metric', [firstWord]))) &&
+    players.every((player) => player.words[0] !== firstWord)
   );
 }
 
@@ -43,19 +45,28 @@ export function isWinnerHeader({ key, words }: Column): boolean {
   return hasWord('win', words) || isHeaderOf('result', key);
 }
 
+function hasWinsAndLosses({ samples }: Column): boolean {
+  return samples.every((cell) => WIN_OR_LOSS_PATTERN.test(cell));
+}
+
 export function guessPlayerColumns(columns: Column[], knownNames: readonly string[]): RoleGuess {
   const roles: Roles = new Map();
-  const numericColumns = columns.filter(({ isNumeric }) => isNumeric);
-  const winOrLossColumns = columns.filter(({ samples }) =>
-    samples.every((cell) => WIN_OR_LOSS_PATTERN.test(cell)),
-  );
+  const knownKeys = new Set(knownNames.map(getDuplicateKey));
+  const isKnownPlayer = ({ playerName }: Column): boolean =>
+    knownKeys.has(getDuplicateKey(playerName));
+
+  const winOrLossColumns = columns.filter(hasWinsAndLosses);
   if (winOrLossColumns.length >= MIN_PARTICIPANT_COUNT && !columns.some(canBePlayer)) {
     assignRole(roles, 'playerScores', ...winOrLossColumns);
-    return { roles, uncertainColumns: [] };
+    const uncertainColumns = winOrLossColumns.filter(
+      (column) => !isKnownPlayer(column) && !hasPersonName(column, winOrLossColumns),
+    );
+    return { roles, uncertainColumns };
   }
 
+  const numericColumns = columns.filter(({ isNumeric }) => isNumeric);
   const textColumns = columns.filter(({ isNumeric, isFlag }) => !isNumeric && !isFlag);
-  const nameColumns = columns.filter((column) => namesPlayers(column, numericColumns));
+  const nameColumns = columns.filter((column) => hasPlayerNames(column, numericColumns));
   const winner =
     nameColumns.find(isWinnerHeader) ?? textColumns.find(({ words }) => hasWord('win', words));
   assignRole(roles, 'winner', winner);
@@ -69,14 +80,17 @@ export function guessPlayerColumns(columns: Column[], knownNames: readonly strin
   if (winnerColumns.length === 0 && winnerNames.length >= MIN_PARTICIPANT_COUNT)
     return { roles, uncertainColumns: numericColumns.filter(canBePlayer) };
 
-  const knownKeys = new Set(knownNames.map(getDuplicateKey));
   const confirmedColumns = numericColumns.filter(
-    (column) => winnerColumns.includes(column) || knownKeys.has(getDuplicateKey(column.playerName)),
+    (column) => winnerColumns.includes(column) || isKnownPlayer(column),
   );
   const candidates = numericColumns.filter(
     (column) => canBePlayer(column) || confirmedColumns.includes(column),
   );
-  const { players, doubtfulColumns } = screenPlayers(candidates, { confirmedColumns, winner });
+  const { players, uncertainColumns } = classifyCandidates(candidates, {
+    confirmedColumns,
+    winner,
+  });
+  if (players.length === 0) return { roles, uncertainColumns: [] };
   assignRole(roles, 'playerScores', ...players);
   // "Blue points" beside "Blue player" is a seat, even though no second seat has names.
   const hasSeatNames = textColumns.some(
@@ -84,10 +98,11 @@ export function guessPlayerColumns(columns: Column[], knownNames: readonly strin
   );
   if (players.length === 1 || hasSeatNames) return { roles, uncertainColumns: numericColumns };
 
-  const possibleWinners = winner ? [] : nameColumns.filter(({ words }) => !hasWord('duty', words));
+  const possibleWinners = winner
+    ? []
+    : nameColumns.filter(({ words }) => !hasWord('otherRole', words));
   const possiblePlayers = numericColumns.filter(
     (column) => !candidates.includes(column) && hasFullName(column, players),
   );
-  const uncertainColumns = [...doubtfulColumns, ...possibleWinners, ...possiblePlayers];
-  return { roles, uncertainColumns: players.length > 0 ? uncertainColumns : [] };
+  return { roles, uncertainColumns: [...uncertainColumns, ...possibleWinners, ...possiblePlayers] };
 }

@@ -1,21 +1,27 @@
-import { getNameKey } from '../../names';
+import { getDuplicateKey } from '../../names';
 import { isDayAndMonth } from '../dates';
-import { indexGamesByName } from '../matchDraft';
+import { indexGamesByName } from '../knownGames';
 import type { ImportOptions } from '../types';
 import { assignRole, type Column, type RoleGuess, type Roles } from './columns';
 import { guessPlayerColumns } from './guessPlayers';
 import { guessSeatColumns } from './guessSeats';
 import { isHeaderOf } from './headerWords';
 
-/** A "Game" column that holds 1, 2, 3 numbers the matches and names no game. */
-export function isNumbering({ samples }: Column): boolean {
-  return samples.every((cell) => /^(game ?|#)?\d+$/i.test(cell)) && new Set(samples).size > 1;
+/** A "Game" column that holds 1, 2, 3 numbers the matches. A constant such as 500 names a game. */
+function hasMatchNumbers({ header, samples }: Column): boolean {
+  const cells = samples.map((cell) => cell.normalize('NFKC'));
+  const hasVaryingNumbers =
+    cells.every((cell) => /^(game ?|#)?\d+$/i.test(cell)) && new Set(cells).size > 1;
+  const hasSmallNumbers = cells.every((cell) => /^\d\d?([.,]0+)?$/.test(cell));
+  return header.includes('#') || hasVaryingNumbers || hasSmallNumbers;
 }
 
 /** True if at least half of the column's cells name a game that the app knows. */
-function namesGames({ samples }: Column, { knownGames }: ImportOptions): boolean {
+function hasGameNames({ samples }: Column, { knownGames }: ImportOptions): boolean {
   const gamesByName = indexGamesByName(knownGames);
-  return samples.filter((cell) => gamesByName.has(getNameKey(cell))).length >= samples.length / 2;
+  return (
+    samples.filter((cell) => gamesByName.has(getDuplicateKey(cell))).length >= samples.length / 2
+  );
 }
 
 /** Finds the columns that describe a match as a whole. */
@@ -29,18 +35,13 @@ function guessMatchRoles(
     kind: 'time' | 'match' | 'round' | 'category' | 'notes',
   ): Column | undefined => columns.find(({ key }) => isHeaderOf(kind, key));
   const gameColumns = columns.filter(({ key }) => isHeaderOf('game', key));
-  const gameNumber = gameColumns.find(
-    (column) =>
-      isNumbering(column) ||
-      column.header.includes('#') ||
-      column.samples.every((cell) => /^\d\d?([.,]0+)?$/.test(cell)),
-  );
+  const gameNumber = gameColumns.find(hasMatchNumbers);
   const time = findColumn('time');
   assignRole(
     roles,
     'game',
     gameColumns.find((column) => column !== gameNumber) ??
-      columns.find((column) => !column.isNumeric && namesGames(column, options)),
+      columns.find((column) => !column.isNumeric && hasGameNames(column, options)),
   );
   assignRole(roles, 'match', findColumn('match') ?? gameNumber);
   assignRole(roles, 'notes', findColumn('notes'));

@@ -1,7 +1,7 @@
 // Guesses the roles in a sheet whose cells, not its headers, name the players.
 import { getNameKey } from '../../names';
 import { assignRole, listColumns, type Column, type RoleGuess, type Roles } from './columns';
-import { canBePlayer, isWinnerHeader, namesPlayers } from './guessPlayers';
+import { canBePlayer, isWinnerHeader, hasPlayerNames } from './guessPlayers';
 import { getHeaderRank, hasWord, isHeaderOf } from './headerWords';
 import { isColumnOfSeat, SCORE_PAIR_PATTERN } from './layout';
 
@@ -15,7 +15,7 @@ function countEqualRows(first: Column, second: Column): number {
   return first.cells.filter((cell, row) => cell !== '' && cell === second.cells[row]).length;
 }
 
-function sharesNames(first: Column, second: Column): boolean {
+function hasSharedNames(first: Column, second: Column): boolean {
   const keys = new Set(second.samples.map(getNameKey));
   const sharedCount = first.samples.filter((cell) => keys.has(getNameKey(cell))).length;
   return (
@@ -26,34 +26,43 @@ function sharesNames(first: Column, second: Column): boolean {
 }
 
 /** True if `column` mostly repeats the cell above, as the rows of one match repeat its date. */
-function groupsRows({ cells }: Column): boolean {
+function hasRepeatedCells({ cells }: Column): boolean {
   const startCount = cells.filter((cell, row) => cell !== '' && cell !== cells[row - 1]).length;
   return startCount <= cells.length / 2;
+}
+
+/** True for "Player", "Opponent", "Team A" and "2nd". */
+function hasSeatHeader({ key, words, stem }: Column): boolean {
+  const isNumberedSeat =
+    SEAT_NUMBER_PATTERN.test(stem) && (hasWord('seat', words) || hasWord('team', words));
+  const isRankedSeat = getHeaderRank(words) !== undefined && !hasWord('win', words);
+  return isHeaderOf('player', key) || isHeaderOf('opponent', key) || isNumberedSeat || isRankedSeat;
+}
+
+/** "Player 1 team" describes the seat "Player 1", and "Winner" beside it repeats its names. */
+function isPartOfSeat(column: Column, seat: Column): boolean {
+  const isTeamOfSeat = seat.stem === column.stem && hasWord('team', column.words);
+  const hasRepeatedNames =
+    getHeaderRank(column.words) !== undefined && countEqualRows(column, seat) > 0;
+  return hasWord('seat', seat.words) && (isTeamOfSeat || hasRepeatedNames);
 }
 
 /** Finds the columns of names in a sheet that has several in a row. */
 function findSeats(columns: Column[], nameColumns: Column[]): Column[] {
   const scoreColumns = columns.filter(isScoreColumn);
   const bareScoreColumns = scoreColumns.filter(({ stem }) => stem === '');
-  const isSeat = ({ key, words, stem, index }: Column): boolean =>
-    isHeaderOf('player', key) ||
-    isHeaderOf('opponent', key) ||
-    (SEAT_NUMBER_PATTERN.test(stem) && (hasWord('seat', words) || hasWord('team', words))) ||
-    (getHeaderRank(words) !== undefined && !hasWord('win', words)) ||
+  const hasScoreColumn = ({ stem, index }: Column): boolean =>
     (stem !== '' && scoreColumns.some((score) => score.stem === stem)) ||
     (bareScoreColumns.length > 1 && bareScoreColumns.some((score) => score.index === index + 1));
-  const candidates = nameColumns.filter(isSeat);
+  const candidates = nameColumns.filter(
+    (column) => hasSeatHeader(column) || hasScoreColumn(column),
+  );
   const hasLosers = candidates.some(({ words }) => getHeaderRank(words) === 2);
   const seats = nameColumns.filter(
     (column) => candidates.includes(column) || (hasLosers && hasWord('win', column.words)),
   );
-  // "Player 1 team" describes a seat, and "Winner" beside "Player 1" repeats one.
-  const repeatsSeat = (column: Column, other: Column): boolean =>
-    hasWord('seat', other.words) &&
-    ((other.stem === column.stem && hasWord('team', column.words)) ||
-      (getHeaderRank(column.words) !== undefined && countEqualRows(column, other) > 0));
   return seats.filter(
-    (column) => !seats.some((other) => other !== column && repeatsSeat(column, other)),
+    (column) => !seats.some((other) => other !== column && isPartOfSeat(column, other)),
   );
 }
 
@@ -66,11 +75,10 @@ function guessRowPerMatch(columns: Column[], seats: Column[]): RoleGuess {
       seats.flatMap((seat) => candidates.find((column) => isColumnOfSeat(column, seat)) ?? []),
     ),
   ];
-  const hasWordOf = (kind: 'rank' | 'team') => (column: Column) => hasWord(kind, column.words);
   const flagColumns = others.filter((column) => column.isFlag && isWinnerHeader(column));
   assignRole(roles, 'seatWin', ...findForSeats(flagColumns));
-  assignRole(roles, 'rank', ...findForSeats(others.filter(hasWordOf('rank'))));
-  assignRole(roles, 'team', ...findForSeats(others.filter(hasWordOf('team'))));
+  for (const role of ['rank', 'team'] as const)
+    assignRole(roles, role, ...findForSeats(others.filter(({ words }) => hasWord(role, words))));
   assignRole(
     roles,
     'winner',
@@ -85,10 +93,10 @@ function guessRowPerMatch(columns: Column[], seats: Column[]): RoleGuess {
       (isHeaderOf('score', key) || isHeaderOf('result', key)) &&
       samples.some((cell) => SCORE_PAIR_PATTERN.test(cell)),
   );
-  if (seatScores.length > 1 || (pairColumn && seats.length === 2)) {
-    assignRole(roles, 'seatScore', ...(seatScores.length > 1 ? seatScores : [pairColumn]));
-    return { roles, uncertainColumns: [] };
-  }
+  if (seatScores.length > 1) assignRole(roles, 'seatScore', ...seatScores);
+  else if (seats.length === 2) assignRole(roles, 'seatScore', pairColumn);
+  if (listColumns(roles, 'seatScore').length > 0) return { roles, uncertainColumns: [] };
+
   const candidates = others.filter(
     (column) =>
       !roles.has(column) &&
@@ -126,7 +134,7 @@ export function guessSeatColumns(columns: Column[], matchRoles: Roles): RoleGues
   const playerColumns = columns.filter(canBePlayer);
   // "Dealer" and a leaderboard repeat the names that are in the headers.
   const nameColumns = columns.filter(
-    (column) => !column.isNumeric && !column.isFlag && !namesPlayers(column, playerColumns),
+    (column) => !column.isNumeric && !column.isFlag && !hasPlayerNames(column, playerColumns),
   );
   const findFilled = (kind: 'player' | 'name'): Column | undefined =>
     nameColumns.find(
@@ -140,21 +148,20 @@ export function guessSeatColumns(columns: Column[], matchRoles: Roles): RoleGues
   const hasRowsOfPlayers =
     seat !== undefined &&
     seats.every((other) => other === seat || !hasWord('seat', other.words)) &&
-    (match ? groupsRows(match) : !seats.some(({ key }) => isHeaderOf('opponent', key)));
+    (match ? hasRepeatedCells(match) : !seats.some(({ key }) => isHeaderOf('opponent', key)));
   if (seats.length > 1 && !hasRowsOfPlayers) return guessRowPerMatch(columns, seats);
 
   const groupingColumn = match ?? date;
-  const isRowPerPlayer =
-    playerColumns.length < 2 ||
-    columns.some(({ key }) => isHeaderOf('score', key)) ||
-    (groupingColumn !== undefined &&
-      groupsRows(groupingColumn) &&
-      seat !== undefined &&
-      !groupsRows(seat));
-  if (seat && isRowPerPlayer) return guessRowPerPlayer(columns, seat);
+  const hasMultiRowMatches = !!groupingColumn && hasRepeatedCells(groupingColumn);
+  const hasScoreHeader = columns.some(({ key }) => isHeaderOf('score', key));
+  if (
+    seat &&
+    (playerColumns.length < 2 || hasScoreHeader || (hasMultiRowMatches && !hasRepeatedCells(seat)))
+  )
+    return guessRowPerPlayer(columns, seat);
 
   const unlabelledSeats = nameColumns.filter((column) =>
-    nameColumns.some((other) => sharesNames(column, other)),
+    nameColumns.some((other) => hasSharedNames(column, other)),
   );
   if (unlabelledSeats.length < 2) return null;
   const guess = guessRowPerMatch(columns, unlabelledSeats);

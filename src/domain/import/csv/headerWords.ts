@@ -1,5 +1,7 @@
 // What the words of a header mean, in the languages of `MONTH_PATTERNS`.
 
+const MAX_KEY_LENGTH = 100;
+
 const PLAYER = 'players?|participante?s?|j[ou]gador(a|es)?|joueur|spieler|giocatore|speler';
 const NAME = 'name|nome|nombre|nom|naam';
 const SCORE =
@@ -17,7 +19,8 @@ const METRIC = [
   'quantity|rating|elo|losses|games?|rounds?|hands?|turns|players|played|stake|pot|bids?|tricks|bonus',
   'numero|ano|mes|semana|temporada|soma|suma|media|promedio|diferenca|diferencia|saldo|acumulado',
   'duracao|duracion|tempo|tiempo|minutos|horas|aposta|apuesta|vitorias|victorias|derrotas',
-  'partidas?|jogos?|juegos?|rodadas?|rondas?|maos|manos|j[ou]gadores|summe|differenz',
+  'partidas?|jogos?|juegos?|rodadas?|rondas?|maos|manos|j[ou]gadores',
+  'summe|differenz|tisch|dauer|minuten|jahr|runden|einsatz|duree|annee|manches|tavolo|durata|tafel',
 ].join('|');
 const COMMON_WORD = [
   'my|their|our|opponent|high|low|best|worst|top|target|goal|limit|par|handicap|penalty|prize|bet',
@@ -62,11 +65,13 @@ const WORD_PATTERNS = {
   win: RegExp(`^(${WIN})$`),
   rank: RegExp(`^(${RANK})$`),
   team: RegExp(`^(${TEAM})$`),
-  /** A part that a player has in a match, other than winning it. */
-  duty: RegExp(`^(deal(er|t)|host(ed)?|first|start(er|ed|ing)?|scorer|last|lost|by|${LOSER})$`),
-  /** Something that is counted or computed. It spares a question, and the user can overrule it. */
+  /** A player's role in a match, other than winner. */
+  otherRole: RegExp(
+    `^(deal(er|t)|host(ed)?|first|start(er|ed|ing)?|scorer|last|lost|by|${LOSER})$`,
+  ),
+  /** Something that is counted or computed. Its column is ignored without a question. */
   metric: RegExp(`^(${METRIC}|${WIN}|${RANK})$`),
-  /** Rarely a name, so the user is asked. */
+  /** Rarely a name, so the question about its column proposes to ignore it. */
   common: RegExp(`^(${COMMON_WORD})$`),
   plural: /^.{3,}[bdgkmprt]s$/,
 };
@@ -81,7 +86,7 @@ const RANK_WORDS = [
 /** Ignores case, accents, punctuation and a remark in brackets. */
 export function getHeaderKey(header: string): string {
   return header
-    .slice(0, 100)
+    .slice(0, MAX_KEY_LENGTH)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]|\(.*\)|\[.*\]/g, '')
@@ -127,7 +132,8 @@ export function getHeaderRank(words: readonly string[]): number | undefined {
   if (words.some((word) => HEADER_PATTERNS.player.test(word))) return undefined;
   if (/^\d+(st|nd|rd|th|[oe°]|er)$/.test(stem) || (/^\d+$/.test(stem) && hasWord('rank', words)))
     return parseInt(stem, 10);
-  return RANK_WORDS.findIndex((pattern) => pattern.test(stem)) + 1 || undefined;
+  const index = RANK_WORDS.findIndex((pattern) => pattern.test(stem));
+  return index < 0 ? undefined : index + 1;
 }
 
 /** Returns the part of a header that identifies its player. Match ids are derived from it. */

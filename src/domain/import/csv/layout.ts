@@ -47,7 +47,7 @@ export function isColumnOfSeat({ stem }: Column, seat: Column): boolean {
   return stem === seat.stem || (stem !== '' && seat.stem.startsWith(`${stem} `));
 }
 
-/** Returns each seat's column: by header if that places them all, and otherwise by position. */
+/** Returns each seat's column: by header if that assigns them all, and otherwise by position. */
 function distributeColumns(columns: Column[], seats: Column[]): (number | undefined)[] {
   const byHeader = seats.map((seat) => columns.find((column) => isColumnOfSeat(column, seat)));
   const hasDistinctSeats = new Set(seats.map(({ stem }) => stem)).size === seats.length;
@@ -63,19 +63,19 @@ function distributeColumns(columns: Column[], seats: Column[]): (number | undefi
 
 function createNamedSeats(roles: Roles): Seat[] {
   const names = listColumns(roles, 'seatName');
-  const distribute = (role: ColumnRole): (number | undefined)[] =>
+  const getIndexesBySeat = (role: ColumnRole): (number | undefined)[] =>
     distributeColumns(listColumns(roles, role), names);
-  const scores = distribute('seatScore');
-  const wins = distribute('seatWin');
-  const ranks = distribute('rank');
-  const teams = distribute('team');
+  const scores = getIndexesBySeat('seatScore');
+  const wins = getIndexesBySeat('seatWin');
+  const ranks = getIndexesBySeat('rank');
+  const teams = getIndexesBySeat('team');
   const hasResults = [scores, wins, ranks].some(([index]) => index !== undefined);
   return names.map(({ index, stem, words, samples }, seat) => {
     const score = scores[seat];
-    const hasPartner = score !== undefined && scores.indexOf(score) !== scores.lastIndexOf(score);
+    const hasPartner = score !== undefined && scores.filter((other) => other === score).length > 1;
     const pairCount = samples.filter((cell) => PARTNERS_PATTERN.test(cell)).length;
-    const listsPartners = names.length > 1 && pairCount >= samples.length / 2;
-    const listsEveryone =
+    const hasPartnerLists = names.length > 1 && pairCount >= samples.length / 2;
+    const hasPlayerLists =
       names.length === 1 && !hasResults && samples.some((cell) => splitNames(cell).length > 1);
     return {
       player: index,
@@ -84,9 +84,9 @@ function createNamedSeats(roles: Roles): Seat[] {
       win: wins[seat],
       rank: ranks[seat],
       team: teams[seat],
-      hasNameLists: listsPartners || listsEveryone,
+      hasNameLists: hasPartnerLists || hasPlayerLists,
       headerRank: getHeaderRank(words),
-      side: hasPartner || listsPartners ? String(score ?? index) : undefined,
+      side: hasPartner || hasPartnerLists ? String(score ?? index) : undefined,
     };
   });
 }
@@ -103,12 +103,13 @@ export function listPlayerKeys(columns: readonly Column[]): string[] {
 function createPlayerSeats(roles: Roles): Seat[] {
   const columns = listColumns(roles, 'playerScores');
   const keys = listPlayerKeys(columns);
-  return columns.map(({ index, header, playerName, isFlag, isNumeric }, seat) => ({
-    player: { key: keys[seat] ?? '', name: playerName || header || getColumnLetters(index) },
-    stem: '',
-    // Its cells can say "W" and "L" instead.
-    [isFlag && !isNumeric ? 'win' : 'score']: index,
-  }));
+  return columns.map(({ index, header, playerName, isFlag, isNumeric }, seat): Seat => {
+    const player = { key: keys[seat] ?? '', name: playerName || header || getColumnLetters(index) };
+    // Its cells can say "W" and "L" instead of scores.
+    return isFlag && !isNumeric
+      ? { player, stem: '', win: index }
+      : { player, stem: '', score: index };
+  });
 }
 
 export function createLayout(roles: Roles): Layout {
@@ -122,7 +123,9 @@ export function createLayout(roles: Roles): Layout {
     score?.samples.some((cell) => SCORE_PAIR_PATTERN.test(cell)) === true;
   const roundCells = listColumns(roles, 'round')[0]?.samples ?? [];
   return {
-    roundNames: roundCells.some((cell) => /\d/.test(cell)) ? [] : [...new Set(roundCells)],
+    roundNames: roundCells.some((cell) => /\d/.test(cell.normalize('NFKC')))
+      ? []
+      : [...new Set(roundCells)],
     date: findIndex('date'),
     time: findIndex('time'),
     game: findIndex('game'),

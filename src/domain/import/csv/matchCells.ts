@@ -1,7 +1,7 @@
 // Collects the cells of each player of a match, whichever rows and columns they are in.
+import { groupByKey } from '../../groupByKey';
 import { MAX_PARTICIPANT_COUNT, MIN_PARTICIPANT_COUNT } from '../../limits';
 import { getDuplicateKey } from '../../names';
-import { groupItems } from '../matchDraft';
 import { createNameKey } from '../nameRegistry';
 import { isBlankScore } from '../scores';
 import type { ImportQuestions } from '../types';
@@ -43,8 +43,8 @@ function readEntry(row: CsvRow, seat: Seat, layout: Layout): Entry | null {
   const score = readScoreCell(row, seat, layout);
   const win = getCell(row, seat.win ?? (layout.isRowPerPlayer ? layout.winner : undefined));
   const name = hasNameCell ? getNameCell(row, player) : player.name;
-  const isVacant = isBlankScore(score) && isBlankScore(hasNameCell ? name : win);
-  if (isVacant && !layout.isRowPerPlayer) return null;
+  const isEmptySeat = isBlankScore(score) && isBlankScore(hasNameCell ? name : win);
+  if (isEmptySeat && !layout.isRowPerPlayer) return null;
   return {
     playerKey: hasNameCell ? createNameKey('player', name) : player.key,
     name,
@@ -79,33 +79,37 @@ export function readEntries({ rows }: RowGroup, layout: Layout): Entry[] {
 
 /** Keeps the first spelling of each name. */
 export function listDistinctNames(names: readonly string[]): string[] {
-  return groupItems(names, getDuplicateKey).flatMap((spellings) => spellings.slice(0, 1));
+  return [...groupByKey(names, getDuplicateKey).values()].flatMap((spellings) =>
+    spellings.slice(0, 1),
+  );
 }
 
-function readWinnerNames({ rows }: RowGroup, { winner }: Layout): string[] {
+function listStatedWinners({ rows }: RowGroup, { winner }: Layout): string[] {
   return rows.flatMap((row) => listWinnerNames(getNameCell(row, winner)));
 }
 
 /** A sheet that only names winners does not say whom they beat. */
-export function askWhoPlayed(
+export function createPlayersQuestion(
   groups: readonly RowGroup[],
   layout: Layout,
   answer: string[] | undefined,
 ): ImportQuestions['players'] {
   if (layout.seats.length > 0 || layout.winner === undefined) return null;
-  const names = listDistinctNames(groups.flatMap((group) => readWinnerNames(group, layout)));
+  const names = listDistinctNames(groups.flatMap((group) => listStatedWinners(group, layout)));
   return {
     choices: names.slice(0, MAX_CHOICE_COUNT),
     answer: answer && answer.length >= MIN_PARTICIPANT_COUNT ? answer : null,
   };
 }
 
-/** Seats those who played, and the match's stated winners in any case. */
+/** Returns an entry for each player of the answer, and for each stated winner of `group`. */
 export function createEntriesFromAnswer(
   group: RowGroup,
   layout: Layout,
   { choices, answer }: NonNullable<ImportQuestions['players']>,
 ): Entry[] {
   const names = answer ?? choices.slice(0, MAX_PARTICIPANT_COUNT);
-  return listDistinctNames([...names, ...readWinnerNames(group, layout)]).map(createScorelessEntry);
+  return listDistinctNames([...names, ...listStatedWinners(group, layout)]).map(
+    createScorelessEntry,
+  );
 }

@@ -1,7 +1,7 @@
 import { forEachInSteps, type Task } from '../../task';
+import { detectDateOrder } from '../dateOrder';
 import {
-  detectDateOrder,
-  lacksYear,
+  isYearMissing,
   parseDate,
   PROVISIONAL_YEAR,
   type DateOrder,
@@ -10,8 +10,10 @@ import {
 import type { ImportAnswers, ImportQuestions } from '../types';
 import type { RowGroup } from './rowGroups';
 
+// A longer step forward is read as a step back, in a sheet that lists the newest match first.
 const MAX_FORWARD_MONTH_COUNT = 8;
-const MIN_YEAR_END_JUMP = 6;
+// A step of this many months against the sheet's direction crosses the end of a year.
+const MIN_YEAR_END_MONTH_COUNT = 6;
 
 interface MatchDates {
   /** Returns `null` for an unreadable date. */
@@ -28,14 +30,14 @@ function assignYears(
   const months = groups.map(({ date }) =>
     new Date(parseDate(date, order, PROVISIONAL_YEAR)?.time ?? NaN).getMonth(),
   );
-  const steps = months.map((month, index) => month - (months[index - 1] ?? month) || 0);
-  const changes = steps.filter(Boolean);
+  const monthSteps = months.map((month, index) => month - (months[index - 1] ?? month) || 0);
+  const changes = monthSteps.filter((step) => step !== 0);
   const forwardCount = changes.filter((step) => (step + 12) % 12 <= MAX_FORWARD_MONTH_COUNT).length;
   const direction = forwardCount >= changes.length / 2 ? 1 : -1;
   let year = firstYear;
   return new Map(
     groups.map((group, index) => {
-      if ((steps[index] ?? 0) * direction <= -MIN_YEAR_END_JUMP) year += direction;
+      if ((monthSteps[index] ?? 0) * direction <= -MIN_YEAR_END_MONTH_COUNT) year += direction;
       return [group, year];
     }),
   );
@@ -59,7 +61,9 @@ export function* readMatchDates(
   const { dateOrder, question } = yield* detectDateOrder(texts, answers.dateOrder, firstYear);
   const datesByText = new Map<string, ParsedDate | null>();
   yield* forEachInSteps(texts, (text) => datesByText.set(text, parseDate(text, dateOrder)));
-  const yearlessTexts = new Set(texts.filter((text) => !datesByText.get(text) && lacksYear(text)));
+  const yearlessTexts = new Set(
+    texts.filter((text) => !datesByText.get(text) && isYearMissing(text)),
+  );
   const yearlessGroups = groups.filter(({ date }) => yearlessTexts.has(date));
   const yearsByGroup = assignYears(yearlessGroups, dateOrder, firstYear);
   const example = yearlessGroups[0]?.day;

@@ -3,8 +3,8 @@
 import { getNameKey } from '../../names';
 import { forEachInSteps, type Task } from '../../task';
 import { deriveId, listOccurrenceIndexes } from '../ids';
-import type { SheetMatch } from './drafts';
-import type { CsvDraft } from './games';
+import type { SheetMatch } from './sheetMatch';
+import type { CsvDraft } from './assignGames';
 
 /** Notes, winners and the order of columns are left out: editing them does not make a new match. */
 function describeContent({ date, cells, resultKeys }: SheetMatch): string {
@@ -31,7 +31,7 @@ export function* identifyMatches(
   const formerIds = yield* deriveMatchIds(formerMatches);
   // Matches of the same time are a millisecond apart, which keeps them in the file's order.
   const offsetsMs = listOccurrenceIndexes(matches.map(({ date }) => date.time));
-  return matches.map(({ cells, date, notes, participants, statesWinners }, index) => {
+  return matches.map(({ cells, date, notes, participants, hasStatedWinners }, index) => {
     const startedAt = date.time + (offsetsMs[index] ?? 0);
     return {
       gameName: cells.game,
@@ -43,7 +43,7 @@ export function* identifyMatches(
         status: 'finished',
         notes,
         participants,
-        statesWinners,
+        hasStatedWinners,
       },
     };
   });

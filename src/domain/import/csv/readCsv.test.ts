@@ -18,12 +18,16 @@ function listIds({ matches }) {
 }
 
 describe('one row per match', () => {
-  test('reads a blank cell as an absent player, and notes as no player', () => {
+  test('reads a blank cell as an absent player', () => {
     expect(listResults(parseImportFile(MATCH_ROWS_CSV))).toEqual([
       'Mia 31, Noé -12',
       'Mia 40, Noé 40, Omar 7',
       'Noé 2150, Omar 860',
     ]);
+  });
+
+  test('reads the notes', () => {
+    expect(parseImportFile(MATCH_ROWS_CSV).matches[1].notes).toBe('Tense, to the last card');
   });
 
   test('asks for the game', () => {
@@ -44,12 +48,20 @@ describe('one row per match', () => {
     expect(listResults(file)).toEqual(['Mia 1, Noé 5*, Omar 9*']);
   });
 
-  test('takes no total, duration or text column for a player', () => {
-    const file = parseLines(['Date,Name,Mia,Noé,Total,Duration (min)', '2025-03-04,Cup,1,2,3,45']);
-    expect(listResults(file)).toEqual(['Mia 1, Noé 2']);
+  test.each([
+    ['text', 'Date,Name,Mia,Noé', '2025-03-04,Cup,1,2'],
+    ['totals', 'Date,Mia,Noé,Total', '2025-03-04,1,2,3'],
+    ['durations', 'Date,Mia,Noé,Duration (min)', '2025-03-04,1,2,45'],
+    [
+      'text, totals and durations',
+      'Date,Name,Mia,Noé,Total,Duration (min)',
+      '2025-03-04,Cup,1,2,3,45',
+    ],
+  ])('does not read %s as a player', (_kind, header, row) => {
+    expect(listResults(parseLines([header, row]))).toEqual(['Mia 1, Noé 2']);
   });
 
-  test('takes no column of running wins for a player', () => {
+  test('does not read running wins as a player', () => {
     const file = parseLines(['Date,Mia,Noé,Mia wins,Noé wins', '2025-03-04,5,2,1,0']);
     expect(listResults(file)).toEqual(['Mia 5, Noé 2']);
   });
@@ -122,10 +134,13 @@ describe('one row per match', () => {
 describe('one row per participant', () => {
   const HEADER = 'Match,Date,Game,Player,Score';
 
-  test('reads the stated winners and asks nothing', () => {
+  test('reads the stated winners', () => {
     const file = parseImportFile(PARTICIPANT_ROWS_CSV);
     expect(listResults(file)).toEqual(['Mia 28*, Noé 103', 'Mia 5120*, Omar -85']);
-    expect(countOpenQuestions(file.questions)).toBe(0);
+  });
+
+  test('has no open question', () => {
+    expect(countOpenQuestions(parseImportFile(PARTICIPANT_ROWS_CSV).questions)).toBe(0);
   });
 
   test('groups the rows of a match wherever they are', () => {
@@ -153,6 +168,18 @@ describe('one row per participant', () => {
 
   test('skips a whole match if one row has another game', () => {
     const rows = ['Uno,Mia,1', 'Uno,Noé,2', 'Unno,Omar,3'].map((row) => `1,2025-03-04,${row}`);
+    expect(parseLines([HEADER, ...rows])).toMatchObject({
+      matches: [],
+      skippedRows: [{ reason: 'conflictingRows', rowNumber: 2 }],
+    });
+  });
+
+  test.each(['', '#REF!'])('skips a whole match if its first match number is %j', (cell) => {
+    const rows = [
+      `${cell},2025-03-04,Uno,Mia,9`,
+      '1,2025-03-04,Uno,Noé,2',
+      '1,2025-03-04,Uno,Omar,3',
+    ];
     expect(parseLines([HEADER, ...rows])).toMatchObject({
       matches: [],
       skippedRows: [{ reason: 'conflictingRows', rowNumber: 2 }],
@@ -240,7 +267,7 @@ describe('ids', () => {
     expect(new Set(listIds(file)).size).toBe(2);
   });
 
-  test('stay the same when rows, columns and notes are added or moved', () => {
+  test('stay the same in a rearranged and extended sheet', () => {
     const earlierFile = parseLines(['Date,Mia,Noé', '2025-03-04,1,2']);
     const laterFile = parseLines([
       'Date,Pia,Noé,Mia,Notes',

@@ -13,16 +13,21 @@ import {
   type RoleGuess,
   type Roles,
 } from './columns';
-import { readSheetMatch, type DraftContext } from './drafts';
-import { assignGames } from './games';
+import { readSheetMatch, type SheetContext } from './sheetMatch';
+import { assignGames } from './assignGames';
 import { guessRoles } from './guessRoles';
 import { findHeader } from './header';
 import { createLayout, type Layout } from './layout';
-import { askWhoPlayed, createEntriesFromAnswer, readEntries, type MatchCells } from './matchCells';
+import {
+  createPlayersQuestion,
+  createEntriesFromAnswer,
+  readEntries,
+  type MatchCells,
+} from './matchCells';
 import { readMatchDates } from './matchDates';
 import { identifyMatches } from './matchIds';
 import { groupRows } from './rowGroups';
-import { askScoreMeaning } from './scoreMeaning';
+import { createScoreMeaningQuestion } from './scoreMeaning';
 import { readTable, type CsvTable } from './table';
 import { isTallycupExport, readTallycupExport } from './tallycupExport';
 import { readAsVersion1 } from './version1';
@@ -35,7 +40,7 @@ interface ResolvedRoles {
   question: ImportQuestions['columns'];
 }
 
-/** Lays the user's choices over the guess. */
+/** The user's choices override `guess`. */
 function resolveRoles(columns: Column[], guess: RoleGuess, options: ImportOptions): ResolvedRoles {
   const { roleByColumnIndex = {} } = options;
   const roles: Roles = new Map(
@@ -53,7 +58,7 @@ function resolveRoles(columns: Column[], guess: RoleGuess, options: ImportOption
   const indexes = guess.uncertainColumns.map(({ index }) => index);
   if (indexes.length === 0) return { roles, sheetColumns, question: null };
   const kind = guess.isScoreUnknown ? 'score' : 'roles';
-  const answer = indexes.every((index) => index in roleByColumnIndex) || null;
+  const answer = indexes.every((index) => index in roleByColumnIndex) ? true : null;
   return { roles, sheetColumns, question: { kind, indexes, answer } };
 }
 
@@ -64,7 +69,7 @@ function* collectCells(
 ): Task<{ matchCells: MatchCells[]; playersQuestion: ImportQuestions['players'] }> {
   const groups = yield* groupRows(table.rows, layout);
   checkMatchCount(groups.length);
-  const playersQuestion = askWhoPlayed(groups, layout, options.playerNames);
+  const playersQuestion = createPlayersQuestion(groups, layout, options.playerNames);
   const matchCells: MatchCells[] = [];
   yield* forEachInSteps(groups, (group) => {
     const entries = playersQuestion
@@ -78,10 +83,10 @@ function* collectCells(
 function* readSheet(table: CsvTable, options: ImportOptions): Task<ImportFile> {
   const columns = yield* describeColumns(table);
   const guess = guessRoles(columns, table.header.dateIndex, options);
-  const namesPlayers = [...guess.roles.values()].some((role) =>
+  const hasPlayers = [...guess.roles.values()].some((role) =>
     ['playerScores', 'seatName', 'winner'].includes(role),
   );
-  if (!namesPlayers) throw new ImportError('noPlayerColumns');
+  if (!hasPlayers) throw new ImportError('noPlayerColumns');
   const { roles, sheetColumns, question } = resolveRoles(columns, guess, options);
   const layout = createLayout(roles);
   const { matchCells, playersQuestion } = yield* collectCells(table, layout, options);
@@ -92,18 +97,18 @@ function* readSheet(table: CsvTable, options: ImportOptions): Task<ImportFile> {
   const entries = matchCells.flatMap((cells) => cells.entries);
   for (const name of new Set(entries.map((entry) => entry.name))) playerNames.reserveName(name);
   const dates = yield* readMatchDates(matchCells, layout.date !== undefined, options);
-  const numbers = detectDecimalSeparator(
+  const separator = detectDecimalSeparator(
     new Set(entries.map(({ score }) => score)),
     options.decimalSeparator,
   );
-  const scoreMeaning = askScoreMeaning(matchCells, options.scoreMeaning);
-  const context: DraftContext = {
+  const scoreMeaning = createScoreMeaningQuestion(matchCells, options.scoreMeaning);
+  const context: SheetContext = {
     table,
     layout,
     report,
     playerNames,
     readDate: dates.readDate,
-    decimalSeparator: numbers.decimalSeparator,
+    decimalSeparator: separator.decimalSeparator,
     scoreMeaning: scoreMeaning?.answer ?? 'points',
   };
 
@@ -116,16 +121,16 @@ function* readSheet(table: CsvTable, options: ImportOptions): Task<ImportFile> {
   return {
     format: 'spreadsheet',
     matches,
-    skippedRows: report.skippedRows,
-    adjustments: report.adjustments,
+    ...report.getEntries(),
     columns: sheetColumns,
     questions: {
       ...questions,
       ...dates.questions,
       columns: question,
       players: playersQuestion,
-      decimalSeparator: numbers.question,
+      decimalSeparator: separator.question,
       scoreMeaning,
+      corrections: null,
     },
   };
 }

@@ -1,5 +1,6 @@
 // Decides which rows form a match: one row, the rows of its players, or the rows of its rounds.
 import { getNameKey } from '../../names';
+import { sumBy } from '../../sumBy';
 import { forEachInSteps, type Task } from '../../task';
 import { parseScore } from '../scores';
 import { isSummaryLabel } from './headerWords';
@@ -18,8 +19,7 @@ interface MatchIdentity {
 export interface RowGroup extends MatchIdentity {
   rowNumber: number;
   rows: CsvRow[];
-  /** Why the rows are no match. */
-  fault?: 'conflictingRows' | 'summaryRow';
+  skipReason?: 'conflictingRows' | 'summaryRow';
 }
 
 /** A first round without a match number has that of the round below it. */
@@ -66,14 +66,8 @@ function readIdentity(
 function isSummaryRow(row: CsvRow, layout: Layout, earlierRows: readonly CsvRow[]): boolean {
   const { seats, date, game, match, round } = layout;
   const player = seats[0]?.player;
-  const labelIndexes = [
-    0,
-    date,
-    game,
-    match,
-    round,
-    typeof player === 'number' ? player : undefined,
-  ];
+  const nameIndex = typeof player === 'number' ? player : undefined;
+  const labelIndexes = [0, date, game, match, round, nameIndex];
   if (labelIndexes.some((index) => isSummaryLabel(getCell(row, index)))) return true;
 
   if (earlierRows.length < 2 || layout.isRowPerPlayer || seats.length === 0) return false;
@@ -83,9 +77,7 @@ function isSummaryRow(row: CsvRow, layout: Layout, earlierRows: readonly CsvRow[
     getCell(row, round ?? date) === '' &&
     seats.some(({ score }) => getScore(row, score) !== 0) &&
     seats.every(
-      ({ score }) =>
-        getScore(row, score) ===
-        earlierRows.reduce((sum, other) => sum + getScore(other, score), 0),
+      ({ score }) => getScore(row, score) === sumBy(earlierRows, (other) => getScore(other, score)),
     )
   );
 }
@@ -94,21 +86,26 @@ function isSummaryRow(row: CsvRow, layout: Layout, earlierRows: readonly CsvRow[
 export function getRoundNumber(row: CsvRow, { round, roundNames }: Layout): number {
   if (round === undefined) return NaN;
   const cell = getNameCell(row, round);
-  return roundNames.length > 0
-    ? roundNames.indexOf(cell) + 1 || NaN
-    : Number(/\d+/.exec(cell)?.[0]);
+  if (roundNames.length === 0) return Number(/\d+/.exec(cell.normalize('NFKC'))?.[0]);
+  return roundNames.includes(cell) ? roundNames.indexOf(cell) + 1 : NaN;
 }
 
-function createGroup(row: CsvRow, identity: MatchIdentity, fault?: RowGroup['fault']): RowGroup {
+function createGroup(
+  row: CsvRow,
+  identity: MatchIdentity,
+  skipReason?: RowGroup['skipReason'],
+): RowGroup {
   const { matchNumber, day, date, game } = identity;
-  return { matchNumber, day, date, game, rowNumber: row.rowNumber, rows: [row], fault };
+  return { matchNumber, day, date, game, rowNumber: row.rowNumber, rows: [row], skipReason };
 }
 
 function* groupSingleRows(rows: readonly CsvRow[], layout: Layout): Task<RowGroup[]> {
   const groups: RowGroup[] = [];
   let previous: MatchIdentity | undefined;
   yield* forEachInSteps(rows, (row, index) => {
-    const isSummary = isSummaryRow(row, layout, index === rows.length - 1 ? rows.slice(0, -1) : []);
+    // Only the last row is compared with the sums of the others.
+    const earlierRows = index === rows.length - 1 ? rows.slice(0, -1) : [];
+    const isSummary = isSummaryRow(row, layout, earlierRows);
     const identity = readIdentity(row, getCell(row, layout.match), layout, previous);
     groups.push(createGroup(row, identity, isSummary ? 'summaryRow' : undefined));
     if (!isSummary) previous = identity;
@@ -123,21 +120,26 @@ function getLineupKey(row: CsvRow, { seats }: Layout): string {
   return getNameKey(names.join('\n'));
 }
 
-/** A typo in one row's date or game splits its match, whose other rows must not be read alone. */
+/** True if a typo in one row's date, game or match number has split one match into both groups. */
+function isSplitMatch(first: RowGroup, second: RowGroup, layout: Layout): boolean {
+  if (first.skipReason === 'summaryRow' || second.skipReason === 'summaryRow') return false;
+  if (first.rows.length > 1 && second.rows.length > 1) return false;
+  const hasSameNumber = first.matchNumber !== '' && first.matchNumber === second.matchNumber;
+  const hasOneInvalidNumber =
+    first.date === second.date &&
+    first.game === second.game &&
+    /\d/.test(first.matchNumber) !== /\d/.test(second.matchNumber);
+  if (!hasSameNumber && !hasOneInvalidNumber) return false;
+  const rows = [...first.rows, ...second.rows];
+  return new Set(rows.map((row) => getLineupKey(row, layout))).size === rows.length;
+}
+
+/** Skips a split match as a whole, because its other rows alone would give a wrong result. */
 function joinConflictingGroups(groups: readonly RowGroup[], layout: Layout): RowGroup[] {
   const joinedGroups: RowGroup[] = [];
-  const listPlayerKeys = ({ rows }: RowGroup): string[] =>
-    rows.map((row) => getLineupKey(row, layout));
   for (const group of groups) {
     const previous = joinedGroups.at(-1);
-    const isSplitMatch =
-      group.matchNumber !== '' &&
-      previous?.matchNumber === group.matchNumber &&
-      ![previous.fault, group.fault].includes('summaryRow') &&
-      (previous.rows.length === 1 || group.rows.length === 1) &&
-      new Set([...listPlayerKeys(previous), ...listPlayerKeys(group)]).size ===
-        previous.rows.length + group.rows.length;
-    if (isSplitMatch) previous.fault = 'conflictingRows';
+    if (previous && isSplitMatch(previous, group, layout)) previous.skipReason = 'conflictingRows';
     else joinedGroups.push(group);
   }
   return joinedGroups;
@@ -164,9 +166,8 @@ export function* groupRows(rows: readonly CsvRow[], layout: Layout): Task<RowGro
     }
     const { matchNumber, date, game } = identity;
     const lineupKey = getLineupKey(row, layout);
-    const key = [matchNumber, date, getNameKey(game), layout.isRowPerPlayer ? '' : lineupKey].join(
-      '\0',
-    );
+    const matchLineupKey = layout.isRowPerPlayer ? '' : lineupKey;
+    const key = [matchNumber, date, getNameKey(game), matchLineupKey].join('\0');
     const round = getRoundNumber(row, layout);
     const lastRound = lastRoundByLineup.get(lineupKey);
     const group = groupsByKey.get(key);

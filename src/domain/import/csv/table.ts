@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { MAX_PARTICIPANT_COUNT } from '../../limits';
+import { collapseWhitespace } from '../../names';
 import type { Task } from '../../task';
 import {
   ImportError,
@@ -32,12 +33,8 @@ export function getCell({ cells }: CsvRow, index: number | undefined): string {
 }
 
 /** Replaces the line breaks and no-break spaces that a cell can hold and a typed name cannot. */
-export function collapseSpaces(name: string): string {
-  return name.replace(/\s+/g, ' ');
-}
-
 export function getNameCell(row: CsvRow, index: number | undefined): string {
-  return collapseSpaces(getCell(row, index));
+  return collapseWhitespace(getCell(row, index));
 }
 
 /** An unquoted delimiter, as in 1,250, shifts every later cell into the wrong column. */
@@ -64,7 +61,7 @@ function isHeaderRow(cells: readonly string[], header: CsvHeader): boolean {
 /** Read as one table, a second one beside or below the first gives its scores to other players. */
 function checkSingleTable(header: CsvHeader, laterHeaderRows: readonly CsvRow[]): void {
   const keys = header.cells.map(getCellKey);
-  const dateKey = keys[header.dateIndex ?? -1];
+  const dateKey = header.dateIndex === undefined ? '' : keys[header.dateIndex];
   if (dateKey && keys.filter((key) => key === dateKey).length > 1)
     throw new ImportError('multipleTables', header.rowNumber);
   const otherHeaderRow = laterHeaderRows.find(({ cells }) =>
@@ -135,7 +132,7 @@ export function* readTable(source: string, header: CsvHeader): Task<CsvTable> {
   checkSingleTable(header, laterHeaderRows);
 
   // A file that is typed by hand may leave out the empty cells at the end of any row.
-  const [shortRow] = rows.filter(({ cells }) => cells.length < header.cells.length);
+  const shortRow = rows.find(({ cells }) => cells.length < header.cells.length);
   if (shortRow?.rowNumber === rowNumber && !/[\r\n]$/.test(text))
     throw new ImportError('truncated', rowNumber);
 

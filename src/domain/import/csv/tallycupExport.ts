@@ -8,6 +8,7 @@ import {
   type ExportColumn,
   type MatchDetails,
 } from '../../export/exportFormat';
+import { groupByKey } from '../../groupByKey';
 import {
   MAX_GAME_NAME_LENGTH,
   MAX_NAME_LENGTH,
@@ -19,10 +20,17 @@ import { forEachInSteps, type Task } from '../../task';
 import { readUuid } from '../ids';
 import { checkMatchCount, ImportError } from '../importError';
 import { ImportReport, RowError } from '../importReport';
-import { groupItems, isValidTeamSize, limitNotes } from '../matchDraft';
+import { limitNotes } from '../matchDraft';
 import { NameRegistry } from '../nameRegistry';
-import { parseScore } from '../scores';
-import { NO_QUESTIONS, type ImportedMatch, type ImportedPlayer, type ImportFile } from '../types';
+import { isValidTeamSize } from '../participants';
+import { parseScore, sumScores } from '../scores';
+import {
+  NO_QUESTIONS,
+  type ImportedMatch,
+  type ImportedPlayer,
+  type ImportedTeam,
+  type ImportFile,
+} from '../types';
 import { getHeaderKey } from './headerWords';
 import {
   createExportedGame,
@@ -41,7 +49,7 @@ interface ExportContext {
   gameNames: NameRegistry;
   /** Every match repeats its players and its game, which are read once. */
   playersById: Map<string, ImportedPlayer>;
-  gamesByText: Map<string, ExportedGame>;
+  gameCache: Map<string, ExportedGame>;
   /** Returns the cell untrimmed, as notes are stored. */
   getText: (row: CsvRow, column: ExportColumn) => string;
 }
@@ -98,13 +106,13 @@ function readPlayer(row: CsvRow, details: MatchDetails, context: ExportContext):
 }
 
 function readGame(row: CsvRow, details: MatchDetails, context: ExportContext): ExportedGame {
-  const { getText, gameNames, gamesByText } = context;
+  const { getText, gameNames, gameCache } = context;
   const gameName = getText(row, 'game').trim();
   if (gameName === '') throw new RowError('missingGame');
   const { name } = gameNames.registerName(details.game.id, gameName, details.game.id);
-  const text = JSON.stringify([details.schemaVersion, details.game, details.rules]);
-  const game = gamesByText.get(text) ?? createExportedGame(details, name);
-  gamesByText.set(text, game);
+  const cacheKey = JSON.stringify([details.schemaVersion, details.game, details.rules]);
+  const game = gameCache.get(cacheKey) ?? createExportedGame(details, name);
+  gameCache.set(cacheKey, game);
   return game;
 }
 
@@ -124,6 +132,24 @@ function readPoints(row: CsvRow, roundCount: number, context: ExportContext): (n
   return points;
 }
 
+/** A spreadsheet can save the total in the number format of any region. */
+function isTextOfTotal(text: string, total: number | null): boolean {
+  return (['.', ','] as const).some(
+    (separator) => (parseScore(text, separator)?.value ?? null) === total,
+  );
+}
+
+function readTeam(
+  row: CsvRow,
+  details: MatchDetails,
+  { getText }: ExportContext,
+): ImportedTeam | null {
+  const id = readUuid(getText(row, 'teamId'));
+  if (id === null) return null;
+  const name = getText(row, 'team').trim() || undefined;
+  return { id, name, archived: details.archivedIds.includes(id) };
+}
+
 function readParticipant(
   rows: CsvRow[],
   details: MatchDetails,
@@ -132,40 +158,21 @@ function readParticipant(
   const { getText } = context;
   const row = requireValue(rows[0]);
   const points = readPoints(row, details.rounds.length, context);
-  const scores = points.filter((value) => value !== null);
-  const total = scores.length > 0 ? scores.reduce((sum, value) => sum + value) : null;
-  // A total has no fraction, so a spreadsheet's separator can only mark thousands.
+  const total = sumScores(points);
   const scoreText = getText(row, 'score').trim();
-  const readTotal = (): number | null =>
-    parseScore(scoreText.replace(/[.,](?=\d{3})/g, ''), '.')?.value ?? null;
-  if (scoreText !== String(total) && readTotal() !== total)
-    throw new RowError('totalMismatch', scoreText);
+  if (!isTextOfTotal(scoreText, total)) throw new RowError('totalMismatch', scoreText);
 
   const isWinner = readWinnerFlag(getText(row, 'winner'));
   if (isWinner === null) throw new RowError('invalidWinner', getText(row, 'winner'));
-  const teamId = readUuid(getText(row, 'teamId'));
-  const isSide = teamId !== null || rows.length > 1;
+  const team = readTeam(row, details, context);
+  const isSide = team !== null || rows.length > 1;
   if (isSide && !isValidTeamSize(rows.length)) throw new RowError('invalidData');
 
   const id = requireValue(readUuid(getText(row, 'participantId')));
   const isUnnamed = !isSide && details.participants?.[id]?.label !== undefined;
   const players = isUnnamed ? [] : rows.map((memberRow) => readPlayer(memberRow, details, context));
-  const participant = {
-    id,
-    players,
-    playerNames: players.map(({ name }) => name),
-    team:
-      teamId === null
-        ? null
-        : {
-            id: teamId,
-            name: getText(row, 'team').trim() || undefined,
-            archived: details.archivedIds.includes(teamId),
-          },
-    total,
-    isWinner,
-  };
-  return { participant, points };
+  const playerNames = players.map(({ name }) => name);
+  return { participant: { id, players, playerNames, team, total, isWinner }, points };
 }
 
 function readMatch(allRows: CsvRow[], context: ExportContext): ImportedMatch {
@@ -181,14 +188,17 @@ function readMatch(allRows: CsvRow[], context: ExportContext): ImportedMatch {
     throw new RowError(rows.length < details.rowCount ? 'missingRows' : 'repeatedId');
 
   const getSeat = (row: CsvRow): number => Number(getText(row, 'seat'));
-  const rowsBySeat = groupItems(
+  const rowsBySeat = groupByKey(
     [...rows].sort((first, second) => getSeat(first) - getSeat(second)),
     (row) => getText(row, 'participantId').trim().toLowerCase(),
   );
-  if (rowsBySeat.length < MIN_PARTICIPANT_COUNT) throw new RowError('tooFewParticipants');
-  const seats = rowsBySeat.map((seatRows) => readParticipant(seatRows, details, context));
+  if (rowsBySeat.size < MIN_PARTICIPANT_COUNT) throw new RowError('tooFewParticipants');
+  const seats = [...rowsBySeat.values()].map((seatRows) =>
+    readParticipant(seatRows, details, context),
+  );
   const participants = seats.map(({ participant }) => participant);
-  if (new Set(participants.map(({ players }) => players.length === 1)).size > 1)
+  const individualCount = participants.filter(({ players }) => players.length === 1).length;
+  if (individualCount > 0 && individualCount < participants.length)
     throw new RowError('invalidData');
 
   const { fields, rules } = readGame(mainRow, details, context);
@@ -211,7 +221,7 @@ export function* readTallycupExport(table: CsvTable): Task<ImportFile> {
     playerNames: new NameRegistry(MAX_NAME_LENGTH, report),
     gameNames: new NameRegistry(MAX_GAME_NAME_LENGTH, report),
     playersById: new Map(),
-    gamesByText: new Map(),
+    gameCache: new Map(),
     getText: createTextGetter(table.header),
   };
 
@@ -229,13 +239,11 @@ export function* readTallycupExport(table: CsvTable): Task<ImportFile> {
 
   const groups = [...groupsByMatchId.values()];
   const matches = yield* report.readRows(groups, ({ rows }) => readMatch(rows, context));
-  const { skippedRows, adjustments } = report;
   return {
     format: 'tallycup',
     matches,
-    skippedRows,
-    adjustments,
     columns: [],
     questions: NO_QUESTIONS,
+    ...report.getEntries(),
   };
 }

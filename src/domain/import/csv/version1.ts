@@ -4,8 +4,7 @@ import isEqual from 'fast-deep-equal';
 import { forEachInSteps, type Task } from '../../task';
 import { parseScore } from '../scores';
 import type { Column } from './columns';
-import type { DraftContext, SheetMatch } from './drafts';
-import { isNumbering } from './guessRoles';
+import type { SheetContext, SheetMatch } from './sheetMatch';
 import { listPlayerKeys } from './layout';
 import { getCell, getNameCell } from './table';
 
@@ -22,14 +21,18 @@ const NON_PLAYER_PATTERNS = [
   /^(day|time|players?|winners?|won|win|rank|place|placing|position|platz|team|side|notes?|totals?|result|outcome)$/,
 ];
 
+function hasMatchNumbers({ samples }: Column): boolean {
+  return samples.every((cell) => /^(game ?|#)?\d+$/i.test(cell)) && new Set(samples).size > 1;
+}
+
 /** Returns each match with the game and results that version 1 read, or none if they are the same. */
 export function* readAsVersion1(
   matches: readonly SheetMatch[],
   columns: readonly Column[],
-  { layout, decimalSeparator }: DraftContext,
+  { layout, decimalSeparator }: SheetContext,
 ): Task<SheetMatch[]> {
   const gameColumn = columns.find(({ key }) => GAME_PATTERN.test(key));
-  const gameIndex = gameColumn && !isNumbering(gameColumn) ? gameColumn.index : undefined;
+  const gameIndex = gameColumn && !hasMatchNumbers(gameColumn) ? gameColumn.index : undefined;
   const players = columns.filter(
     ({ index, key, isNumeric }) =>
       isNumeric &&
@@ -40,7 +43,7 @@ export function* readAsVersion1(
   const hasPlayerColumns = players.length > 1 && !hasPlayerRows;
   const hasSamePlayers = isEqual(
     players.map(({ index }) => index),
-    layout.seats.map(({ player, score }) => typeof player !== 'number' && score),
+    layout.seats.map(({ player, score }) => (typeof player === 'number' ? undefined : score)),
   );
   const hasSameResults = !hasPlayerColumns || (hasSamePlayers && layout.round === undefined);
   if (hasSameResults && gameIndex === layout.game) return [];

@@ -63,6 +63,7 @@ export function readWinnerCells(
   names: readonly string[],
 ): boolean[] | null {
   if (cells.every((cell) => cell === '')) return null;
+  // A tie counts as a shared win.
   const flags = cells.map((cell) => TIE_PATTERN.test(getNameKey(cell)) || readWinnerFlag(cell));
   if (flags.every((flag) => flag !== null)) return flags;
 

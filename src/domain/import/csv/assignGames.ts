@@ -1,14 +1,14 @@
+import { groupByKey } from '../../groupByKey';
 import { MAX_GAME_NAME_LENGTH } from '../../limits';
 import { getNameKey } from '../../names';
 import { copyRules, DEFAULT_RULES } from '../../records/game';
 import { forEachInSteps, type Task } from '../../task';
 import type { ImportReport } from '../importReport';
+import { createGameFinder } from '../knownGames';
 import {
   completeDraft,
-  createGameFinder,
   createOpenEndedRules,
   getLeadingSeats,
-  groupItems,
   type MatchDraft,
 } from '../matchDraft';
 import { createNameKey, NameRegistry } from '../nameRegistry';
@@ -30,19 +30,21 @@ export interface CsvDraft {
 
 type GameQuestions = Pick<ImportQuestions, 'game' | 'winDirections'>;
 
-/** Returns the direction that explains more of the stated winners, or `null` if neither does. */
+/** Returns the direction that is consistent with more of the stated winners, or `null` for a tie. */
 function inferWinDirection(drafts: readonly MatchDraft[]): WinDirection | null {
   // Without any score, the direction changes no result.
   if (drafts.every(({ participants }) => participants.every(({ score }) => score === null)))
     return 'highest';
-  const sample = drafts.filter(({ statesWinners }) => statesWinners).slice(0, MAX_SAMPLE_COUNT);
-  const countExplained = (direction: WinDirection): number =>
+  const sample = drafts
+    .filter(({ hasStatedWinners }) => hasStatedWinners)
+    .slice(0, MAX_SAMPLE_COUNT);
+  const countConsistentDrafts = (direction: WinDirection): number =>
     sample.filter((draft) =>
       getLeadingSeats(draft, createOpenEndedRules(direction)).some(
         (seat) => draft.participants[seat]?.isWinner,
       ),
     ).length;
-  const margin = countExplained('highest') - countExplained('lowest');
+  const margin = countConsistentDrafts('highest') - countConsistentDrafts('lowest');
   if (margin === 0) return null;
   return margin > 0 ? 'highest' : 'lowest';
 }
@@ -68,13 +70,12 @@ export function* assignGames(
 
     const answer = winDirectionByGameId[entry.id] ?? inferWinDirection(gameDrafts);
     questions.winDirections.push({ gameId: entry.id, gameName: entry.name, answer });
-    return (
-      answer && { ...entry, ...createOpenEndedRules(answer), kind: 'custom', teamsAllowed: true }
-    );
+    if (!answer) return null;
+    return { ...entry, ...createOpenEndedRules(answer), kind: 'custom', teamsAllowed: true };
   }
 
   const gamesByDraft = new Map<MatchDraft, Pick<ImportedMatch, 'game' | 'rules'>>();
-  const groups = groupItems(drafts, ({ gameName }) => getNameKey(gameName));
+  const groups = [...groupByKey(drafts, ({ gameName }) => getNameKey(gameName)).values()];
   yield* forEachInSteps(groups, (group) => {
     const gameDrafts = group.map(({ draft }) => draft);
     const game = resolveGame(group[0]?.gameName ?? '', gameDrafts);

@@ -1,17 +1,13 @@
 // Reads the cells of one match into its players' scores, ranks and wins.
+import { groupByKey } from '../../groupByKey';
 import { MAX_PARTICIPANT_COUNT, MAX_ROUND_COUNT, MAX_TEAM_SIZE } from '../../limits';
 import { getNameKey } from '../../names';
 import { isWrittenDate, type ParsedDate } from '../dates';
 import { RowError, type ImportReport } from '../importReport';
-import {
-  createParticipants,
-  groupItems,
-  limitNotes,
-  type MatchDraft,
-  type PlayerResult,
-} from '../matchDraft';
+import { limitNotes, type MatchDraft } from '../matchDraft';
 import type { NameRegistry } from '../nameRegistry';
-import { isBlankScore, parseScore, roundScore, type DecimalSeparator } from '../scores';
+import { createParticipants, type PlayerResult } from '../participants';
+import { isBlankScore, parseScore, roundScore, sumScores, type DecimalSeparator } from '../scores';
 import type { ScoreMeaning } from '../types';
 import { getStem, splitWords } from './headerWords';
 import type { Layout } from './layout';
@@ -19,7 +15,10 @@ import type { Entry, MatchCells } from './matchCells';
 import { checkRowWidth, getCell, getNameCell, type CsvTable } from './table';
 import { readWinnerCells, readWinnerNames } from './winners';
 
-export interface DraftContext {
+// "A" or "Team 2" labels a side in one match and is no team's name.
+const SIDE_LABEL_PATTERN = /^(team ?)?(.?|\d+)$/i;
+
+export interface SheetContext {
   table: CsvTable;
   layout: Layout;
   report: ImportReport;
@@ -30,14 +29,17 @@ export interface DraftContext {
 }
 
 /** A match of a sheet before it has an id. */
-export interface SheetMatch extends Pick<MatchDraft, 'notes' | 'participants' | 'statesWinners'> {
+export interface SheetMatch extends Pick<
+  MatchDraft,
+  'notes' | 'participants' | 'hasStatedWinners'
+> {
   cells: MatchCells;
   date: ParsedDate;
   /** Each player's key and the number in the file, sorted. */
   resultKeys: string[];
 }
 
-function readScore(text: string, { decimalSeparator, report }: DraftContext): number | null {
+function readScore(text: string, { decimalSeparator, report }: SheetContext): number | null {
   if (isBlankScore(text)) return null;
   const score = parseScore(text, decimalSeparator);
   // A spreadsheet turns 12-5 into a date, which must not be evaluated as a sum.
@@ -49,15 +51,15 @@ function readScore(text: string, { decimalSeparator, report }: DraftContext): nu
 }
 
 /** Returns a player's number in each of `rounds`. */
-function readNumbers(entries: Entry[], rounds: number[], context: DraftContext): (number | null)[] {
+function readNumbers(entries: Entry[], rounds: number[], context: SheetContext): (number | null)[] {
   return rounds.map((round) => {
     const roundEntries = entries.filter((other) => other.round === round);
     const entry = roundEntries[0];
     if (roundEntries.length > 1) throw new RowError('repeatedPlayer', entry?.name);
     if (!entry) return null;
-    return context.scoreMeaning === 'ranks'
-      ? parseInt(entry.score, 10) || null
-      : readScore(entry.score, context);
+    if (context.scoreMeaning !== 'ranks') return readScore(entry.score, context);
+    // `parseInt` also reads an ordinal such as "2nd".
+    return parseInt(entry.score, 10) || null;
   });
 }
 
@@ -70,10 +72,6 @@ function subtractEarlierTotals(totals: (number | null)[]): (number | null)[] {
   });
 }
 
-function addUp(numbers: (number | null)[]): number | null {
-  return numbers.reduce((sum, value) => (value === null ? sum : (sum ?? 0) + value), null);
-}
-
 /** Returns one flag per player, or `null` if the sheet states no winner. */
 function readWinners({ rows }: MatchCells, players: Entry[], layout: Layout): boolean[] | null {
   if (layout.winner === undefined && players.every(({ win }) => win === '')) return null;
@@ -84,23 +82,21 @@ function readWinners({ rows }: MatchCells, players: Entry[], layout: Layout): bo
   );
   if (flags || layout.isRowPerPlayer) return flags;
 
-  const cell =
-    rows
-      .map((row) => getNameCell(row, layout.winner))
-      .filter(Boolean)
-      .at(-1) ?? '';
+  const winnerCells = rows.map((row) => getNameCell(row, layout.winner)).filter(Boolean);
+  const cell = winnerCells.at(-1) ?? '';
   if (layout.seats.length === 0 && cell === '') throw new RowError('missingWinner');
+  // The cell can name a seat, such as "Black", instead of its player.
   const winningSeat = players.find(({ stem }) => stem !== '' && stem === getStem(splitWords(cell)));
   return readWinnerNames(names.includes(cell) ? cell : (winningSeat?.name ?? cell), names);
 }
 
-export function readSheetMatch(cells: MatchCells, context: DraftContext): SheetMatch {
+export function readSheetMatch(cells: MatchCells, context: SheetContext): SheetMatch {
   const { table, layout, report, playerNames, scoreMeaning } = context;
-  if (cells.fault) throw new RowError(cells.fault);
+  if (cells.skipReason) throw new RowError(cells.skipReason);
   for (const row of cells.rows) checkRowWidth(row, table);
   const date = context.readDate(cells);
   if (!date) throw new RowError(cells.date ? 'invalidDate' : 'missingDate', cells.date);
-  const entriesByPlayer = groupItems(cells.entries, ({ playerKey }) => playerKey);
+  const entriesByPlayer = [...groupByKey(cells.entries, ({ playerKey }) => playerKey).values()];
   if (entriesByPlayer.length > MAX_PARTICIPANT_COUNT * MAX_TEAM_SIZE)
     throw new RowError('tooManyParticipants', String(entriesByPlayer.length));
   const rounds = [...new Set(cells.entries.map(({ round }) => round))].sort(
@@ -115,7 +111,7 @@ export function readSheetMatch(cells: MatchCells, context: DraftContext): SheetM
   const results = players.map(({ playerKey, name, rank: rankCell, team }, index): PlayerResult => {
     if (name === '') throw new RowError('missingPlayer');
     const numbers = readNumbers(entriesByPlayer[index] ?? [], rounds, context);
-    const sum = addUp(numbers);
+    const sum = sumScores(numbers);
     const isWinner = winners?.[index] ?? false;
     // Who else played is the user's answer, which must not change the match's id.
     if (layout.seats.length > 0 || isWinner) resultKeys.push(`${playerKey},${sum ?? ''}`);
@@ -123,13 +119,12 @@ export function readSheetMatch(cells: MatchCells, context: DraftContext): SheetM
     const rank = scoreMeaning === 'ranks' ? sum : parseInt(rankCell, 10);
     return {
       player: playerNames.registerName(playerKey, name),
-      score: scoreMeaning === 'ranks' ? null : addUp(points),
+      score: scoreMeaning === 'ranks' ? null : sumScores(points),
       roundPoints: rounds.length > 1 ? points : undefined,
       rank: rank !== null && rank >= 1 ? rank : undefined,
       isWinner: winners ? isWinner : rank === 1,
       teamKey: team && getNameKey(team),
-      // "A" or "2" labels a side in one match and is no team's name.
-      teamName: /^(team ?)?(.?|\d+)$/i.test(team) ? undefined : team,
+      teamName: SIDE_LABEL_PATTERN.test(team) ? undefined : team,
     };
   });
   const notes = new Set(cells.rows.map((row) => getCell(row, layout.notes)).filter(Boolean));
@@ -139,6 +134,6 @@ export function readSheetMatch(cells: MatchCells, context: DraftContext): SheetM
     resultKeys: resultKeys.sort(),
     participants: createParticipants(results, report),
     notes: limitNotes([...notes].join('\n').replaceAll('\r\n', '\n'), report),
-    statesWinners: winners !== null || results.some(({ isWinner }) => isWinner),
+    hasStatedWinners: winners !== null || results.some(({ isWinner }) => isWinner),
   };
 }

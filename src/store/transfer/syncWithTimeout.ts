@@ -2,11 +2,11 @@ import { selectSkippedCount } from '../sync/syncSelectors';
 import { syncNow } from '../sync/syncThunks';
 import type { AppThunk } from '../types';
 
-// A transfer also works offline, so a server that hangs must not hold it up for long.
+// A transfer also works offline, so a server that hangs must not block it for long.
 const SYNC_TIMEOUT_MS = 10_000;
 
 /** Resolves to false if the account may have records that this device lacks. A guest lacks none. */
-export function syncFirst(): AppThunk<Promise<boolean>> {
+export function syncWithTimeout(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<'failed'>((resolve) => {
