@@ -8,12 +8,15 @@ import { formatNumber } from '../formatters/format';
 import { translate } from '../translations/translate';
 
 const { colors } = lightTheme;
-const NODE_HEIGHT = 52;
+const MAX_REGULAR_COLUMN_COUNT = 4;
+// In pixels. A node has room for two names of two lines each.
+const REGULAR_SIZES = { nodeHeight: 70, fontSize: 11 };
+const COMPACT_SIZES = { nodeHeight: 56, fontSize: 9 };
 
 const STYLE = html`<style>
   .bracket {
     display: flex;
-    font-size: 11px;
+    line-height: 1.15;
   }
   .bracket > div {
     flex: 1;
@@ -50,15 +53,23 @@ const STYLE = html`<style>
   }
   .sides p {
     display: flex;
-    gap: 4px;
+    align-items: center;
+    gap: 0.35em;
+    min-height: 2.7em;
     margin: 0;
-    padding: 3px 6px;
+    padding: 0.2em 0.45em;
     white-space: nowrap;
   }
+  .sides p + p {
+    border-top: 1px solid ${colors.border};
+  }
   .sides .name {
+    display: -webkit-box;
     flex: 1;
     overflow: hidden;
-    text-overflow: ellipsis;
+    white-space: normal;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
   }
 </style>`;
 
@@ -85,13 +96,15 @@ function renderSides(node: BracketNode, roster: Roster): Html[] {
 
 /** A bracket of 32 fits on one A4 page. */
 export function renderBracket({ columns }: Bracket, roster: Roster): Html {
+  const { nodeHeight, fontSize } =
+    columns.length > MAX_REGULAR_COLUMN_COUNT ? COMPACT_SIZES : REGULAR_SIZES;
   const renderNode = (node: BracketNode, columnIndex: number): Html =>
-    html`<div class="node" style="height: ${NODE_HEIGHT * 2 ** columnIndex}px">
+    html`<div class="node" style="height: ${nodeHeight * 2 ** columnIndex}px">
       ${columnIndex > 0 && html`<i class="fork"></i><i class="stem"></i>`}
       <div class="sides">${renderSides(node, roster)}</div>
     </div>`;
   return html`${STYLE}
-    <div class="bracket">
+    <div class="bracket" style="font-size: ${fontSize}px">
       ${columns.map(
         ({ stage, nodes }, columnIndex) =>
           html`<div>

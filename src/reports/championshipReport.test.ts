@@ -85,7 +85,7 @@ test('marks those who were picked to advance from a tied group', () => {
 
   const text = extractText(renderReport(format, { addResults }));
 
-  expect(text.match(/\w+(?= · Advanced)/g)).toEqual(['Carla', 'Diego']);
+  expect(text.match(/\w+(?= Advanced)/g)).toEqual(['Carla', 'Diego']);
 });
 
 test('names both partners of each side with rotating partners', () => {

@@ -32,7 +32,14 @@ import { getTranslatedProfiles } from '../formatters/profileText';
 import { translate } from '../translations/translate';
 import { renderBracket } from './bracketReport';
 import { renderReportPage } from './reportPage';
-import { renderName, renderSection, renderTable } from './reportParts';
+import {
+  renderDetails,
+  renderName,
+  renderNote,
+  renderSection,
+  renderTable,
+  type TableColumn,
+} from './reportParts';
 
 function renderPodium({ championship, progress, roster }: ChampionshipView): HtmlValue {
   const championIds = getChampionIds(progress);
@@ -44,7 +51,7 @@ function renderPodium({ championship, progress, roster }: ChampionshipView): Htm
     describeChampionTitle(championship, championIds.length),
     html`<div class="card">
       <h1 style="margin-top: 0">${listEntrantNames(roster, championIds)}</h1>
-      ${joinDetails(...runnersUp)}
+      ${renderDetails(runnersUp)}
     </div>`,
   );
 }
@@ -72,20 +79,18 @@ function renderStandings(
     [
       {
         title: translate('championships.table.rank'),
-        isNumeric: true,
+        kind: 'numeric',
         renderCell: (row) => row.rankText,
       },
       {
         title: translate(`championships.entrant.${championship.mode}`),
-        renderCell: ({ entrantId, statusText }) => {
-          const { name, color } = getProfile(roster, entrantId);
-          return renderName({ name: joinDetails(name, statusText), color });
-        },
+        renderCell: ({ entrantId, statusText }) =>
+          renderName(getProfile(roster, entrantId), statusText),
       },
-      ...columns.map((column) => ({
+      ...columns.map((column): TableColumn<SectionRow> => ({
         title: translate(`championships.table.short.${column}`),
-        isNumeric: true,
-        renderCell: (row: SectionRow) => formatCell(row, column),
+        kind: 'numeric',
+        renderCell: (row) => formatCell(row, column),
       })),
     ],
     rows,
@@ -93,7 +98,7 @@ function renderStandings(
   );
   return renderSection(title || translate('championships.views.standings'), [
     table,
-    notes.length > 0 && html`<p>${notes.join(' ')}</p>`,
+    notes.map(renderNote),
   ]);
 }
 
@@ -108,20 +113,21 @@ function renderFixtures({ championship, progress, roster }: ChampionshipView): H
     [
       {
         title: translate('championships.report.stage'),
+        kind: 'label',
         renderCell: ({ stage, groupIndex }) =>
           joinDetails(describeStage(stage), describeGroup(groupIndex)),
       },
       {
         title: translate('championships.report.table'),
-        isNumeric: true,
+        kind: 'numeric',
         renderCell: ({ tableNumber }) => formatNumber(tableNumber),
       },
       { title: entrantTitle, renderCell: (fixture) => renderEntrant(fixture, 0) },
       { title: entrantTitle, renderCell: (fixture) => renderEntrant(fixture, 1) },
       {
         title: translate('championships.report.score'),
-        isNumeric: true,
-        renderCell: (fixture) => joinDetails(getFixtureNote(fixture), formatScore(fixture.totals)),
+        kind: 'numeric',
+        renderCell: (fixture) => [formatScore(fixture.totals), renderNote(getFixtureNote(fixture))],
       },
     ],
     progress.fixtures,
@@ -137,6 +143,7 @@ function renderByes({ championship, progress, roster }: ChampionshipView): HtmlV
     [
       {
         title: translate('championships.report.stage'),
+        kind: 'label',
         renderCell: ({ stage }) => describeStage(stage),
       },
       {
@@ -149,10 +156,10 @@ function renderByes({ championship, progress, roster }: ChampionshipView): HtmlV
   return renderSection(describeByes(championship, firstRound), table);
 }
 
-function describeFinishingOrder(match: Match, roster: Roster): string {
+function renderFinishingOrder(match: Match, roster: Roster): Html[] {
   const profiles = getTranslatedProfiles(roster, match);
-  return joinDetails(
-    ...listRankedParticipants(match).map(
+  return renderDetails(
+    listRankedParticipants(match).map(
       ({ rank, seat, finalTotal }) =>
         `${rank}. ${profiles[seat]?.name ?? ''} (${formatNumber(finalTotal)})`,
     ),
@@ -164,12 +171,12 @@ function renderSeriesMatches(matches: readonly Match[], roster: Roster): Html {
     [
       {
         title: translate('championships.report.date'),
-        isNumeric: true,
+        kind: 'label',
         renderCell: ({ startedAt }) => formatDate(startedAt),
       },
       {
         title: translate('championships.report.ranking'),
-        renderCell: (match) => describeFinishingOrder(match, roster),
+        renderCell: (match) => renderFinishingOrder(match, roster),
       },
     ],
     matches.filter(({ status }) => status === 'finished').reverse(),
@@ -182,11 +189,11 @@ export function renderChampionshipReport(view: ChampionshipView, createdAt: numb
   const { bracket, series } = progress;
   return renderReportPage({
     title: championship.name,
-    subtitle: joinDetails(
+    subtitle: renderDetails([
       gameName,
       describeFormat(championship.format),
       describePlayedCount(progress),
-    ),
+    ]),
     createdAt,
     body: [
       renderNotices(view),

@@ -5,6 +5,8 @@ import { getLanguageTag, translate } from '../translations/translate';
 
 const { colors, gradients, radii } = lightTheme;
 
+const MAX_SHORT_TITLE_LENGTH = 40;
+
 // The print view cannot load the app's font assets, so text uses the system font.
 const STYLE = html`<style>
   @page {
@@ -17,7 +19,8 @@ const STYLE = html`<style>
     print-color-adjust: exact;
   }
   body {
-    margin: 0;
+    /* The page's edge would clip a card's border. */
+    margin: 0 1px;
     background: ${colors.surface};
     color: ${colors.textPrimary};
     font:
@@ -25,7 +28,6 @@ const STYLE = html`<style>
       -apple-system,
       Roboto,
       sans-serif;
-    font-variant-numeric: tabular-nums;
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: none;
   }
@@ -48,6 +50,10 @@ const STYLE = html`<style>
     font-size: 28px;
     line-height: 1.2;
   }
+  h1.long {
+    margin-bottom: 6px;
+    font-size: 22px;
+  }
   h2 {
     margin: 0 0 8px;
     font-size: 17px;
@@ -61,9 +67,12 @@ const STYLE = html`<style>
     break-inside: auto;
   }
   .caption {
-    margin: -6px 0 8px;
+    margin: 0 0 8px;
     color: ${colors.textSecondary};
     break-after: avoid;
+  }
+  h2 + .caption {
+    margin-top: -6px;
   }
   .card {
     margin-bottom: 8px;
@@ -77,6 +86,19 @@ const STYLE = html`<style>
     font-size: 12px;
     font-weight: 400;
     white-space: pre-line;
+  }
+  .detail {
+    display: inline-block;
+  }
+  .chart-title {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 16px;
+  }
+  .chart-title .note {
+    max-width: 50%;
+    flex: none;
   }
   .card > svg {
     display: block;
@@ -98,8 +120,12 @@ const STYLE = html`<style>
     font-size: 24px;
     white-space: nowrap;
   }
+  .named {
+    display: flex;
+    align-items: baseline;
+  }
   .dot {
-    display: inline-block;
+    flex: none;
     width: 9px;
     height: 9px;
     margin-right: 7px;
@@ -127,10 +153,17 @@ const STYLE = html`<style>
   td {
     border-bottom: 1px solid ${colors.border};
   }
+  .label,
   .numeric {
     width: 1%;
-    text-align: right;
     white-space: nowrap;
+  }
+  .numeric {
+    font-variant-numeric: tabular-nums;
+    text-align: right;
+  }
+  table + .note {
+    margin-top: 8px;
   }
   .highlighted {
     background: ${colors.accentTint};
@@ -140,7 +173,7 @@ const STYLE = html`<style>
 
 interface ReportPage {
   title: string;
-  subtitle: string;
+  subtitle: HtmlValue;
   createdAt: number;
   body: HtmlValue;
 }
@@ -159,7 +192,7 @@ export function renderReportPage({ title, subtitle, createdAt, body }: ReportPag
           <p class="brand">
             <b>${translate('common.appName')}</b> <span>${formatDate(createdAt)}</span>
           </p>
-          <h1>${title}</h1>
+          <h1 class="${title.length > MAX_SHORT_TITLE_LENGTH && 'long'}">${title}</h1>
           <p>${subtitle}</p>
         </header>
         ${body}

@@ -3,8 +3,8 @@ import type { PlayerProfile } from '../domain/roster/profiles';
 
 export interface TableColumn<Row> {
   title: string;
-  /** Right-aligned, and never wrapped. */
-  isNumeric?: boolean;
+  /** Only `text`, the default, wraps. `numeric` is right-aligned. */
+  kind?: 'text' | 'label' | 'numeric';
   renderCell: (row: Row) => HtmlValue;
 }
 
@@ -14,15 +14,14 @@ export function renderTable<Row>(
   rows: readonly Row[],
   isHighlighted: (row: Row) => boolean = () => false,
 ): Html {
-  const getClass = ({ isNumeric }: TableColumn<Row>): string => (isNumeric ? 'numeric' : 'text');
   const renderRow = (row: Row): Html =>
     html`<tr class="${isHighlighted(row) && 'highlighted'}">
-      ${columns.map((column) => html`<td class="${getClass(column)}">${column.renderCell(row)}</td>`)}
+      ${columns.map(({ kind, renderCell }) => html`<td class="${kind}">${renderCell(row)}</td>`)}
     </tr>`;
   return html`<table>
     <thead>
       <tr>
-        ${columns.map((column) => html`<th class="${getClass(column)}">${column.title}</th>`)}
+        ${columns.map(({ kind, title }) => html`<th class="${kind}">${title}</th>`)}
       </tr>
     </thead>
     <tbody>
@@ -34,13 +33,31 @@ export function renderTable<Row>(
 /** A section that fits on one page is not split. A longer one starts a new page. */
 export function renderSection(title: string, content: HtmlValue, caption?: string): Html {
   return html`<section>
-    <h2>${title}</h2>
+    ${title !== '' && html`<h2>${title}</h2>`}
     ${!!caption && html`<p class="caption">${caption}</p>`} ${content}
   </section>`;
 }
 
-export function renderName({ name, color }: Pick<PlayerProfile, 'name' | 'color'>): Html {
-  return html`<span class="dot" style="background: ${color}"></span>${name}`;
+/** A line of secondary text. An empty `text` renders nothing. */
+export function renderNote(text: string): HtmlValue {
+  return text !== '' && html`<div class="note">${text}</div>`;
+}
+
+/** Like `joinDetails`, but a line breaks between two `parts` rather than inside one. */
+export function renderDetails(parts: readonly string[]): Html[] {
+  return parts.map(
+    (part, index) => html`<span class="detail">${part}${index < parts.length - 1 && ' ·'}</span> `,
+  );
+}
+
+export function renderName(
+  { name, color }: Pick<PlayerProfile, 'name' | 'color'>,
+  note = '',
+): Html {
+  return html`<div class="named">
+    <span class="dot" style="background: ${color}"></span>
+    <div>${name}${renderNote(note)}</div>
+  </div>`;
 }
 
 /** A row of large metrics, each above its label. */

@@ -59,7 +59,9 @@ export function renderScoreCharts({ overview, getGameName }: StatsReportData): H
     const chart = createScoreChart(overview, gameId, size);
     const caption = translate(`stats.report.${chart.hasMarkers ? 'marker' : 'average'}Caption`);
     return html`<div class="card">
-      <strong>${getGameName(gameId)}</strong> <span class="note">${caption}</span>
+      <div class="chart-title">
+        <strong>${getGameName(gameId)}</strong> <span class="note">${caption}</span>
+      </div>
       ${renderDrawing(drawScoreChart(chart, lightTheme))}
     </div>`;
   });

@@ -3,8 +3,8 @@ import { getProfile } from '../../domain/roster/profiles';
 import { getOutcome, type CompetitorResult } from '../../domain/statistics/overview';
 import { formatDate, formatNameList, formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
-import { html, type Html, type HtmlValue } from '../html';
-import { renderSection, renderTable, type TableColumn } from '../reportParts';
+import type { Html, HtmlValue } from '../html';
+import { renderNote, renderSection, renderTable, type TableColumn } from '../reportParts';
 import type { StatsReportData } from './reportData';
 
 /** About six pages. */
@@ -19,14 +19,10 @@ function renderGameCell(
   );
   const partnerNames = members.filter(({ id }) => id !== profile.id).map(({ name }) => name);
   const isMember = partnerNames.length < members.length;
-  const notes = [
-    isMember && translate('stats.report.playedWith', { names: formatNameList(partnerNames) }),
-    match.notes,
-  ];
-  return [
-    getGameName(match.gameId),
-    ...notes.map((note) => !!note && html`<div class="note">${note}</div>`),
-  ];
+  const partnerNote = isMember
+    ? translate('stats.report.playedWith', { names: formatNameList(partnerNames) })
+    : '';
+  return [getGameName(match.gameId), renderNote(partnerNote), renderNote(match.notes)];
 }
 
 /** Lists a player's own matches and those in teams together, oldest first. */
@@ -34,7 +30,7 @@ export function renderMatchTable(stats: StatsReportData): Html {
   const columns: TableColumn<CompetitorResult>[] = [
     {
       title: translate('stats.report.date'),
-      isNumeric: true,
+      kind: 'label',
       renderCell: ({ match }) => formatDate(match.startedAt),
     },
     {
@@ -43,12 +39,12 @@ export function renderMatchTable(stats: StatsReportData): Html {
     },
     {
       title: translate('stats.report.score'),
-      isNumeric: true,
+      kind: 'numeric',
       renderCell: ({ total }) => formatNumber(total),
     },
     {
       title: translate('stats.report.result'),
-      isNumeric: true,
+      kind: 'numeric',
       renderCell: (result) => translate(`stats.outcomes.${getOutcome(result)}`),
     },
   ];

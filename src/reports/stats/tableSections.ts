@@ -5,7 +5,7 @@ import {
   renderTable,
   type TableColumn,
 } from '../reportParts';
-import { type Html } from '../html';
+import type { Html } from '../html';
 import { summarizeRecentResults } from '../../domain/statistics/recentResults';
 import { computeHeadToHead, type HeadToHeadRow } from '../../domain/statistics/headToHead';
 import {
@@ -34,7 +34,7 @@ export function createMetricColumns<Row>(
 ): TableColumn<Row>[] {
   return definitions.map(({ labelKey, format }) => ({
     title: translate(labelKey),
-    isNumeric: true,
+    kind: 'numeric',
     renderCell: format,
   }));
 }
@@ -49,22 +49,19 @@ export function renderHeadline({ overview, getGameName }: StatsReportData): Html
   );
 }
 
-export function renderRankings({
-  rankings,
-  showsRatings,
-  selection: { mode },
-}: StatsReportData): Html {
+export function renderRankings({ rankings, showsRatings, selection }: StatsReportData): Html {
   const ratingMetric: MetricDefinition<RankingRow> = {
     labelKey: 'stats.rankings.rating',
     format: ({ rating }) => formatNumber(rating ?? null),
   };
   const columns: TableColumn<RankingRow>[] = [
-    { title: translate('stats.rankings.rank'), isNumeric: true, renderCell: ({ rank }) => rank },
+    { title: translate('stats.rankings.rank'), kind: 'numeric', renderCell: ({ rank }) => rank },
     { title: translate('stats.rankings.name'), renderCell: renderName },
     ...createMetricColumns(showsRatings ? [...TALLY_METRICS, ratingMetric] : TALLY_METRICS),
   ];
   return renderSection(
-    translate(`stats.report.rankings.${mode}`),
+    // A report of the rankings alone has this title in its header.
+    selection.view === 'overview' ? translate(`stats.report.rankings.${selection.mode}`) : '',
     renderTable(columns, rankings, isTopThree),
     translate(`stats.rankings.explanation.${showsRatings ? 'rating' : 'wins'}`),
   );
@@ -121,7 +118,7 @@ export function renderTeamPlay({ teamPlay }: StatsReportData): Html {
 /** Gives the metrics of a score chart that has too many points to list. */
 export function renderYearTable({ overview, getGameName }: StatsReportData): Html {
   const columns: TableColumn<YearMetrics>[] = [
-    { title: translate('stats.report.year'), isNumeric: true, renderCell: ({ year }) => year },
+    { title: translate('stats.report.year'), kind: 'numeric', renderCell: ({ year }) => year },
     { title: translate('stats.filters.game'), renderCell: ({ gameId }) => getGameName(gameId) },
     ...createMetricColumns<YearMetrics>(SCORE_METRICS),
   ];
