@@ -94,10 +94,13 @@ function renderSides(node: BracketNode, roster: Roster): Html[] {
   );
 }
 
-/** A bracket of 32 fits on one A4 page. */
-export function renderBracket({ columns }: Bracket, roster: Roster): Html {
-  const { nodeHeight, fontSize } =
-    columns.length > MAX_REGULAR_COLUMN_COUNT ? COMPACT_SIZES : REGULAR_SIZES;
+/** True for a bracket of 32, which fills an A4 page. */
+export function isFullPageBracket({ columns }: Bracket): boolean {
+  return columns.length > MAX_REGULAR_COLUMN_COUNT;
+}
+
+export function renderBracket(bracket: Bracket, roster: Roster): Html {
+  const { nodeHeight, fontSize } = isFullPageBracket(bracket) ? COMPACT_SIZES : REGULAR_SIZES;
   const renderNode = (node: BracketNode, columnIndex: number): Html =>
     html`<div class="node" style="height: ${nodeHeight * 2 ** columnIndex}px">
       ${columnIndex > 0 && html`<i class="fork"></i><i class="stem"></i>`}
@@ -105,7 +108,7 @@ export function renderBracket({ columns }: Bracket, roster: Roster): Html {
     </div>`;
   return html`${STYLE}
     <div class="bracket" style="font-size: ${fontSize}px">
-      ${columns.map(
+      ${bracket.columns.map(
         ({ stage, nodes }, columnIndex) =>
           html`<div>
             <h3>${describeStage(stage)}</h3>

@@ -30,7 +30,7 @@ import {
 import { formatCell } from '../formatters/standingsText';
 import { getTranslatedProfiles } from '../formatters/profileText';
 import { translate } from '../translations/translate';
-import { renderBracket } from './bracketReport';
+import { isFullPageBracket, renderBracket } from './bracketReport';
 import { renderReportPage } from './reportPage';
 import {
   renderDetails,
@@ -183,10 +183,23 @@ function renderSeriesMatches(matches: readonly Match[], roster: Roster): Html {
   );
 }
 
+function renderResults(view: ChampionshipView): HtmlValue {
+  const { bracket, series } = view.progress;
+  const table = series ? renderSeriesMatches(series.matches, view.roster) : renderFixtures(view);
+  const resultSection = renderSection(translate('championships.report.results'), table);
+  if (!bracket) return resultSection;
+  const bracketSection = renderSection(
+    translate('championships.views.bracket'),
+    renderBracket(bracket, view.roster),
+  );
+  if (!isFullPageBracket(bracket)) return [bracketSection, resultSection];
+  // The bracket needs a page of its own, so the results fill the first one.
+  return [html`<div class="breakable">${resultSection}</div>`, bracketSection];
+}
+
 /** The champion, the standings, the bracket and every result, as one printable document. */
 export function renderChampionshipReport(view: ChampionshipView, createdAt: number): string {
-  const { championship, progress, roster, gameName } = view;
-  const { bracket, series } = progress;
+  const { championship, progress, gameName } = view;
   return renderReportPage({
     title: championship.name,
     subtitle: renderDetails([
@@ -199,12 +212,7 @@ export function renderChampionshipReport(view: ChampionshipView, createdAt: numb
       renderNotices(view),
       renderPodium(view),
       listStandingsSections(view).map((section) => renderStandings(view, section)),
-      bracket &&
-        renderSection(translate('championships.views.bracket'), renderBracket(bracket, roster)),
-      renderSection(
-        translate('championships.report.results'),
-        series ? renderSeriesMatches(series.matches, roster) : renderFixtures(view),
-      ),
+      renderResults(view),
       renderByes(view),
     ],
   });

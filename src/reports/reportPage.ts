@@ -63,7 +63,8 @@ const STYLE = html`<style>
     padding-top: 20px;
     break-inside: avoid;
   }
-  section:first-of-type {
+  header + section,
+  .breakable section {
     break-inside: auto;
   }
   .caption {

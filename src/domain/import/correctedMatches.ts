@@ -5,14 +5,15 @@ import type { CorrectionAnswer, ImportedMatch, ImportFile } from './types';
 
 /** Two matches share a key if they agree in two of these: the start time, the game, the totals. */
 function listSimilarityKeys(
-  startedAt: number,
-  gameId: string | undefined,
-  totals: (number | null)[],
+  { startedAt, gameId, totals }: { startedAt: number; gameId?: string; totals: (number | null)[] },
+  canTimeDiffer: boolean,
 ): string[] {
   const keys = [`time ${startedAt}, game ${gameId}`];
   if (totals.every((total) => total === null)) return keys;
   const totalsKey = `totals ${[...totals].sort().join()}`;
-  return [...keys, `time ${startedAt}, ${totalsKey}`, `game ${gameId}, ${totalsKey}`];
+  keys.push(`time ${startedAt}, ${totalsKey}`);
+  if (canTimeDiffer) keys.push(`game ${gameId}, ${totalsKey}`);
+  return keys;
 }
 
 /** Returns the new matches that are similar to a stored match which the file does not contain. */
@@ -24,20 +25,28 @@ function* findCorrectedMatches(
   const newMatches = fileMatches.filter(
     ({ id, formerId = id }) => !storedIds.has(id) && !storedIds.has(formerId),
   );
-  // Only a later version of an imported sheet can have corrections.
-  if (newMatches.length === 0 || newMatches.length === fileMatches.length) return [];
+  if (newMatches.length === 0) return [];
+  // Equal totals on another day are a coincidence, unless some of the file was imported before.
+  const canTimeDiffer = newMatches.length < fileMatches.length;
 
   const fileIds = new Set(fileMatches.flatMap(({ id, formerId = id }) => [id, formerId]));
   const storedKeys = new Set<string>();
   yield* forEachInSteps(storedMatches, ({ id, deleted, startedAt, gameId, participants }) => {
     if (deleted || fileIds.has(id)) return;
     const totals = participants.map(({ finalTotal }) => finalTotal);
-    for (const key of listSimilarityKeys(startedAt, gameId, totals)) storedKeys.add(key);
+    for (const key of listSimilarityKeys({ startedAt, gameId, totals }, canTimeDiffer))
+      storedKeys.add(key);
   });
-  return newMatches.filter(({ startedAt, game, participants }) => {
+  if (storedKeys.size === 0) return [];
+
+  const correctedMatches: ImportedMatch[] = [];
+  yield* forEachInSteps(newMatches, (match) => {
+    const { startedAt, game, participants } = match;
     const totals = participants.map(({ total }) => total);
-    return listSimilarityKeys(startedAt, game?.id, totals).some((key) => storedKeys.has(key));
+    const keys = listSimilarityKeys({ startedAt, gameId: game?.id, totals }, canTimeDiffer);
+    if (keys.some((key) => storedKeys.has(key))) correctedMatches.push(match);
   });
+  return correctedMatches;
 }
 
 /** Asks about the matches that may be corrections, which would otherwise be stored twice. */

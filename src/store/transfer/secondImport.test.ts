@@ -106,6 +106,12 @@ describe('a later version of an imported sheet', () => {
     expect(matches.map(getFinalTotals)).toEqual([[7, 8]]);
   });
 
+  test('asks about every row if one more column is read as a player', async () => {
+    const text = 'Date,Game,Mia,Noé,Kasse\n2025-03-04,Uno,30,20,41\n2025-03-11,Uno,5,45,14\n';
+    const file = await device.dispatch(readImportText(text));
+    expect(file.questions.corrections.matches).toHaveLength(2);
+  });
+
   test('does not ask about a new row that equals an imported one', async () => {
     const file = await device.dispatch(readImportText(`${SHEET_CSV}2025-03-11,Uno,5,45\n`));
     expect(file.questions.corrections).toBeNull();
@@ -117,4 +123,10 @@ describe('a later version of an imported sheet', () => {
     const file = await device.dispatch(readImportText(CORRECTED_CSV));
     expect(file.questions.corrections).toBeNull();
   });
+});
+
+test('does not ask about the equal totals of another sheet on another day', async () => {
+  await importText(device, 'Date,Game,Mia,Noé\n2025-03-04,Uno,1,0\n');
+  const file = await device.dispatch(readImportText('Date,Game,Mia,Noé\n2026-01-06,Uno,1,0\n'));
+  expect(file.questions.corrections).toBeNull();
 });

@@ -186,6 +186,11 @@ describe('one row per participant', () => {
     });
   });
 
+  test('reads the match above a footer', () => {
+    const file = parseImportFile(`${PARTICIPANT_ROWS_CSV}Kept by Mia\n`);
+    expect(file.matches).toEqual(parseImportFile(PARTICIPANT_ROWS_CSV).matches);
+  });
+
   test('forms teams from a Team column', () => {
     const rows = ['Mia,9,Owls', 'Noé,4,Bats', 'Omar,9,Owls', 'Pia,4,Bats'];
     const file = parseLines([`${HEADER},Team`, ...rows.map((row) => `1,2025-03-04,Uno,${row}`)]);

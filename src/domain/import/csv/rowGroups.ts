@@ -130,8 +130,10 @@ function isSplitMatch(first: RowGroup, second: RowGroup, layout: Layout): boolea
     first.game === second.game &&
     /\d/.test(first.matchNumber) !== /\d/.test(second.matchNumber);
   if (!hasSameNumber && !hasOneInvalidNumber) return false;
-  const rows = [...first.rows, ...second.rows];
-  return new Set(rows.map((row) => getLineupKey(row, layout))).size === rows.length;
+  const playerKeys = [...first.rows, ...second.rows].map((row) => getLineupKey(row, layout));
+  // A footer has no player, and is no part of the match above it.
+  if (!hasSameNumber && playerKeys.includes('')) return false;
+  return new Set(playerKeys).size === playerKeys.length;
 }
 
 /** Skips a split match as a whole, because its other rows alone would give a wrong result. */
