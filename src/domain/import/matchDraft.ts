@@ -45,21 +45,32 @@ export function completeDraft(
   game: ImportedGame | null,
   rules: GameRules | null,
 ): ImportedMatch {
-  const { hasStatedWinners, ...fields } = draft;
+  const { id, formerId, startedAt, endedAt, status, notes, hasStatedWinners } = draft;
   const leaderSeats = rules && !hasStatedWinners ? getLeadingSeats(draft, rules) : [];
   const participants = draft.participants.map((participant, seat): ImportedParticipant => {
     const { players, team, score, rank, isWinner } = participant;
     const roundPoints = participant.roundPoints?.map(roundOptionalScore);
     return {
-      id: deriveChildId(draft.id, 'participant', seat),
+      id: deriveChildId(id, 'participant', seat),
       players,
       playerNames: players.map(({ name }) => name),
       team,
       total: roundPoints && score !== null ? sumScores(roundPoints) : roundOptionalScore(score),
       roundPoints,
       rank,
-      isWinner: draft.status === 'finished' && (isWinner || leaderSeats.includes(seat)),
+      isWinner: status === 'finished' && (isWinner || leaderSeats.includes(seat)),
     };
   });
-  return { ...fields, game, rules, participants, record: null };
+  return {
+    id,
+    formerId,
+    startedAt,
+    endedAt,
+    status,
+    notes,
+    game,
+    rules,
+    participants,
+    record: null,
+  };
 }

@@ -1,5 +1,4 @@
 import { evaluateExpression } from '../expression';
-import { sumBy } from '../sumBy';
 import type { ReadingQuestion } from './readingQuestion';
 
 const MAX_SCORE_LENGTH = 500;
@@ -56,8 +55,9 @@ export function parseScore(text: string, decimalSeparator: DecimalSeparator): Sc
 
 /** Returns `null` if there is no score to add. */
 export function sumScores(scores: readonly (number | null | undefined)[]): number | null {
-  const numbers = scores.filter((score) => typeof score === 'number');
-  return numbers.length > 0 ? sumBy(numbers, (score) => score) : null;
+  let sum: number | null = null;
+  for (const score of scores) if (typeof score === 'number') sum = (sum ?? 0) + score;
+  return sum;
 }
 
 /** Rounds halves away from zero. Adding 0 turns -0 into 0. */
