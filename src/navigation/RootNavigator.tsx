@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import { HistoryPrecomputer } from '../containers/HistoryPrecomputer';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { OpeningScreen } from '../screens/auth/OpeningScreen';
 import { PrivacyScreen } from '../screens/auth/PrivacyScreen';
@@ -50,6 +51,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Privacy" component={withLocale(PrivacyScreen)} />
       </Stack.Navigator>
       <GuestTransferSheet />
+      <HistoryPrecomputer />
     </NavigationContainer>
   );
 }

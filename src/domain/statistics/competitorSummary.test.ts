@@ -2,9 +2,11 @@ import { addFamilyYear } from '../../../dev/sample/familyYear';
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { compareNewestFirst } from '../match/results';
 import { createRoster } from '../roster/roster';
+import { runTask } from '../task';
+import { indexCompetitors } from './competitorIndex';
 import { computeCompetitorSummary } from './competitorSummary';
 import { filterCountedMatches } from './countedMatches';
-import { computeRatings, computeRatingHistories } from './ratings';
+import { computeRatings } from './ratings';
 
 let builder;
 
@@ -14,6 +16,7 @@ beforeEach(() => {
 
 const getRoster = () => createRoster(builder.records.players, builder.records.teams);
 const listMatches = () => filterCountedMatches(builder.records.matches).sort(compareNewestFirst);
+const getIndex = () => runTask(indexCompetitors(listMatches(), getRoster()));
 
 describe('computeCompetitorSummary', () => {
   let game, ana, ben, carla, diego;
@@ -29,7 +32,7 @@ describe('computeCompetitorSummary', () => {
   }
 
   const createPair = (...players) => ({ memberIds: players.map(({ id }) => id) });
-  const getSummary = ({ id }) => computeCompetitorSummary(listMatches(), getRoster(), id);
+  const getSummary = ({ id }) => computeCompetitorSummary(getIndex(), getRoster(), id);
 
   test('prefers 4–3 as the closest rivalry to 1–1 and to 9–1', () => {
     for (const [opponent, winCount, lossCount] of [
@@ -67,6 +70,20 @@ describe('computeCompetitorSummary', () => {
     expect(getSummary(ana).bestPartner).toMatchObject({ name: 'Carla', winCount: 2 });
   });
 
+  test('counts a match once for a player whom a merge gave both of its seats', () => {
+    addWins(ana, ben, 1);
+    ben.mergedIntoId = ana.id;
+
+    expect(getSummary(ana).overview).toMatchObject({ playedCount: 1, winCount: 1 });
+  });
+
+  test('ranks a player among players whom they never met', () => {
+    addWins(ana, ben, 1);
+    addWins(carla, diego, 2);
+
+    expect(getSummary(ana)).toMatchObject({ rank: 2, rankedCount: 4 });
+  });
+
   test('ranks a team among the teams only', () => {
     const winner = builder.addTeam([ana, ben]);
     const loser = builder.addTeam([carla, diego]);
@@ -80,8 +97,8 @@ describe('computeCompetitorSummary', () => {
 test('each rating history ends in the rating of the rankings', () => {
   addFamilyYear(builder);
 
-  const finalRatings = ['individual', 'teams']
-    .flatMap((mode) => [...computeRatingHistories(listMatches(), getRoster(), mode)])
+  const finalRatings = Object.values(getIndex().ratingHistories)
+    .flatMap((pointsById) => [...pointsById])
     .map(([id, points]) => [id, points.at(-1).rating]);
 
   expect(new Map(finalRatings)).toEqual(computeRatings(listMatches(), getRoster()));

@@ -1,9 +1,10 @@
-import type { Match } from '../records/match';
 import type { Roster } from '../roster/roster';
+import type { CompetitorIndex } from './competitorIndex';
 import { computeHeadToHead, countMeetings, type HeadToHeadRow } from './headToHead';
 import { scanMatches } from './matchScan';
 import { computeOverview, type CompetitorResult, type Overview } from './overview';
-import { rankByWins, type RankingRow } from './rankings';
+import type { RankingRow } from './rankings';
+import type { RatingPoint } from './ratings';
 import { computeTeamPlay } from './teamPlay';
 
 const MIN_RIVAL_MEETING_COUNT = 2;
@@ -18,6 +19,8 @@ export interface CompetitorSummary {
   overview: Overview;
   /** A player's matches in teams and ad hoc pairs. Empty for a team. */
   memberOverview: Overview;
+  /** After each decisive match of `overview`, oldest first. */
+  ratingPoints: RatingPoint[];
   /** By wins, among `rankedCount` players or teams. */
   rank: number | undefined;
   rankedCount: number;
@@ -36,17 +39,19 @@ function findClosestRival(results: readonly CompetitorResult[], roster: Roster):
     .sort((first, second) => getGapRatio(first) - getGapRatio(second))[0];
 }
 
-/** `countedMatches` must be ordered newest first, and `competitorId` must be canonical. */
+/** Reads only the matches of `competitorId`, which must be canonical. */
 export function computeCompetitorSummary(
-  countedMatches: readonly Match[],
+  index: CompetitorIndex,
   roster: Roster,
   competitorId: string,
 ): CompetitorSummary {
-  const isTeam = roster.teamsById.has(competitorId);
-  const scan = scanMatches(countedMatches, roster, competitorId);
-  const rankings = rankByWins(scan, roster, isTeam ? 'teams' : 'individual');
-  const teamPlay = computeTeamPlay(isTeam ? [] : countedMatches, roster, competitorId);
+  const mode = roster.teamsById.has(competitorId) ? 'teams' : 'individual';
+  const matches = index.matchesById.get(competitorId) ?? [];
+  const rankings = index.rankings[mode];
+  const scan = scanMatches(matches, roster, competitorId);
+  const teamPlay = computeTeamPlay(mode === 'teams' ? [] : matches, roster, competitorId);
   return {
+    ratingPoints: index.ratingHistories[mode].get(competitorId) ?? [],
     overview: computeOverview([...scan.results].reverse()),
     memberOverview: computeOverview([...teamPlay.results].reverse()),
     rank: rankings.find(({ id }) => id === competitorId)?.rank,

@@ -1,6 +1,7 @@
 import { compareNewestFirst, getMatchRanks } from '../match/results';
 import type { Match, MatchMode } from '../records/match';
 import type { Roster } from '../roster/roster';
+import { forEachInSteps, runTask, type Task } from '../task';
 import { filterCountedMatches, indexParticipants, isDecisive } from './countedMatches';
 import { indexPlayers } from './playerIndex';
 
@@ -39,16 +40,16 @@ function addPairResult(first: RatedEntry, second: RatedEntry): void {
 }
 
 /** `decisiveMatches` must be ordered oldest first. */
-function replayMatches(
+function* replayMatches(
   decisiveMatches: readonly Match[],
   roster: Roster,
-  indexCompetitors: typeof indexParticipants,
-): Map<string, RatingPoint[]> {
+  indexSeats: typeof indexParticipants,
+): Task<Map<string, RatingPoint[]>> {
   const pointsById = new Map<string, RatingPoint[]>();
-  for (const match of decisiveMatches) {
+  yield* forEachInSteps(decisiveMatches, (match) => {
     const ranks = getMatchRanks(match);
     const entries: RatedEntry[] = [];
-    indexCompetitors(match, roster).forEach(({ seat }, id) => {
+    indexSeats(match, roster).forEach(({ seat }, id) => {
       const points = pointsById.get(id) ?? [];
       pointsById.set(id, points);
       const rating = points.at(-1)?.rating ?? INITIAL_RATING;
@@ -60,7 +61,7 @@ function replayMatches(
       const change = opponentCount === 0 ? 0 : (K_FACTOR * surplus) / opponentCount;
       points.push({ time: match.startedAt, rating: rating + change });
     }
-  }
+  });
   return pointsById;
 }
 
@@ -72,7 +73,7 @@ export function computeRatingHistories(
   countedMatches: readonly Match[],
   roster: Roster,
   mode: MatchMode,
-): ReadonlyMap<string, RatingPoint[]> {
+): Task<ReadonlyMap<string, RatingPoint[]>> {
   const matches = countedMatches.filter((match) => match.mode === mode && isDecisive(match));
   return replayMatches(matches.reverse(), roster, indexParticipants);
 }
@@ -91,10 +92,8 @@ export function computeRatings(
     .filter(isDecisive)
     .sort(compareNewestFirst)
     .reverse();
-  const pointsById = replayMatches(
-    decisiveMatches,
-    roster,
-    includesTeamMatches ? indexPlayers : indexParticipants,
+  const pointsById = runTask(
+    replayMatches(decisiveMatches, roster, includesTeamMatches ? indexPlayers : indexParticipants),
   );
   return new Map(
     Array.from(pointsById, ([id, points]) => [id, points.at(-1)?.rating ?? INITIAL_RATING]),

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 import { sortByName } from '../../domain/names';
 import { getRosterAliases } from '../../domain/roster/aliases';
@@ -10,7 +10,6 @@ import {
   type ArchivableRecord,
   type UsageById,
 } from '../../domain/roster/usage';
-import { computeRatingHistories } from '../../domain/statistics/ratings';
 import { getGameName } from '../../formatters/gameText';
 import { translate } from '../../translations/translate';
 import { selectDuplicateMatches } from '../championships/duplicateSelectors';
@@ -89,6 +88,3 @@ export const selectListedRecords = createSelector(
     ),
   }),
 );
-
-/** One replay of the history serves the page of every player, or of every team. */
-export const getRatingHistories = weakMapMemoize(computeRatingHistories);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
 import { EmptyState, LoadingState } from '../../../components/EmptyState';
@@ -12,7 +12,8 @@ import type { WinTally } from '../../../domain/statistics/tallies';
 import { formatNumber, formatOrdinal, formatRelativeDay } from '../../../formatters/format';
 import { describeWinRate } from '../../../formatters/usageText';
 import { useAppNavigation } from '../../../navigation/routes';
-import { getRatingHistories, selectUsage } from '../../../store/roster/rosterSelectors';
+import { selectUsage } from '../../../store/roster/rosterSelectors';
+import { getCompetitorIndex } from '../../../store/stats/precomputation';
 import { selectStatisticsSource } from '../../../store/stats/statsSelectors';
 import { translate } from '../../../translations/translate';
 import { CompetitorHero, type HeroMetric } from './CompetitorHero';
@@ -30,15 +31,15 @@ const Content = styled.View`
   padding: 12px ${({ theme }) => theme.gutter}px;
 `;
 
-function listMetrics(tally: WinTally, ratingPoints: readonly RatingPoint[] | null): HeroMetric[] {
+function listMetrics(tally: WinTally, ratingPoints: readonly RatingPoint[]): HeroMetric[] {
   const metrics = [
     { label: translate('players.page.played'), value: formatNumber(tally.playedCount) },
     { label: translate('players.page.wins'), value: formatNumber(tally.winCount) },
     { label: translate('players.page.winRate'), value: describeWinRate(tally) },
   ];
-  if (ratingPoints?.length === 0) return metrics;
-  const latestPoint = ratingPoints?.at(-1);
-  const value = formatNumber(latestPoint ? Math.round(latestPoint.rating) : null);
+  const latestPoint = ratingPoints.at(-1);
+  if (!latestPoint) return metrics;
+  const value = formatNumber(Math.round(latestPoint.rating));
   return [...metrics, { label: translate('players.page.rating'), value }];
 }
 
@@ -64,7 +65,7 @@ export function CompetitorResults({
   const now = useNow();
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('individual');
   const summary = useMemo(
-    () => source && computeCompetitorSummary(source.matches, source.roster, id),
+    () => source && computeCompetitorSummary(getCompetitorIndex(source), source.roster, id),
     [source, id],
   );
 
@@ -72,14 +73,7 @@ export function CompetitorResults({
   const hasMemberMatches = !!summary?.memberOverview.playedCount;
   const showsMemberMatches = hasMemberMatches && (scope === 'teams' || !hasOwnMatches);
   const overview = showsMemberMatches ? summary.memberOverview : summary?.overview;
-  const mode = collection === 'teams' ? 'teams' : 'individual';
-  // Ratings replay the whole history, so the page is drawn first, while `ratingPoints` is `null`.
-  const ratedSource = useDeferredValue(source, null);
-  const ratingPoints =
-    hasOwnMatches && !showsMemberMatches
-      ? ratedSource &&
-        (getRatingHistories(ratedSource.matches, ratedSource.roster, mode).get(id) ?? [])
-      : [];
+  const ratingPoints = summary && !showsMemberMatches ? summary.ratingPoints : [];
 
   function describeStanding(): string | undefined {
     if (showsMemberMatches) return translate('players.page.scope.teams');

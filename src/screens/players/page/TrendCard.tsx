@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../../components/AppText';
-import { Column, PaddedCard, Row, WrappingRow } from '../../../components/layout';
+import { PaddedCard, Row, WrappingRow } from '../../../components/layout';
 import { type CompetitorResult, getOutcome } from '../../../domain/statistics/overview';
 import type { RatingPoint } from '../../../domain/statistics/ratings';
 import { translate } from '../../../translations/translate';
@@ -18,11 +18,6 @@ const TitleRow = styled(WrappingRow)`
   justify-content: space-between;
 `;
 
-// As high as the chart with its caption, so that nothing moves when the ratings arrive.
-const ChartArea = styled(Column)`
-  min-height: 108px;
-`;
-
 const ResultMark = styled.View<{ $isWin: boolean }>`
   width: 26px;
   height: 26px;
@@ -35,15 +30,14 @@ const ResultMark = styled.View<{ $isWin: boolean }>`
 interface TrendCardProps {
   /** Oldest first, as are `ratingPoints`. */
   results: readonly CompetitorResult[];
-  /** `null` until they are computed. */
-  ratingPoints: readonly RatingPoint[] | null;
+  ratingPoints: readonly RatingPoint[];
   color: string;
 }
 
 /** The latest results, above the rating over time if there is one. */
 export function TrendCard({ results, ratingPoints, color }: TrendCardProps): ReactElement {
   const outcomes = results.slice(-RESULT_COUNT).map(getOutcome);
-  const hasChart = ratingPoints === null || ratingPoints.length > 1;
+  const hasChart = ratingPoints.length > 1;
   return (
     <Container>
       <TitleRow>
@@ -72,9 +66,7 @@ export function TrendCard({ results, ratingPoints, color }: TrendCardProps): Rea
           ))}
         </Row>
       </TitleRow>
-      {hasChart && (
-        <ChartArea>{ratingPoints && <RatingChart points={ratingPoints} color={color} />}</ChartArea>
-      )}
+      {hasChart && <RatingChart points={ratingPoints} color={color} />}
     </Container>
   );
 }
