@@ -8,7 +8,8 @@ import { describeMembers } from './profileText';
 export interface ResultRow {
   key: string;
   profile: Profile;
-  rank: number;
+  /** Empty for a match without scores or a result, in which everyone would be first. */
+  rankText: string;
   isWinner: boolean;
   /** Empty if the match has no scores at all. */
   totalText: string;
@@ -20,6 +21,7 @@ export interface ResultRow {
 /** Returns one row per participant, best first. */
 export function listResultRows(match: Match, profiles: readonly Profile[]): ResultRow[] {
   const hasScores = match.participants.some(({ finalTotal }) => finalTotal !== null);
+  const isRanked = hasScores || match.status === 'finished';
   return listRankedParticipants(match).flatMap(({ id, key, seat, rank, finalTotal, leftAt }) => {
     const profile = profiles[seat];
     if (!profile) return [];
@@ -32,11 +34,11 @@ export function listResultRows(match: Match, profiles: readonly Profile[]): Resu
     return {
       key,
       profile,
-      rank,
+      rankText: isRanked ? formatNumber(rank) : '',
       isWinner: match.winnerParticipantIds.includes(id),
       totalText: hasScores ? formatNumber(finalTotal) : '',
       details,
-      accessibilityLabel: [formatOrdinal(rank), profile.name, totalLabel, details]
+      accessibilityLabel: [isRanked && formatOrdinal(rank), profile.name, totalLabel, details]
         .filter(Boolean)
         .join(', '),
     };

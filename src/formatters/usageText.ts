@@ -1,5 +1,5 @@
 import type { UsageById } from '../domain/roster/usage';
-import { getWinPercent, type WinTally } from '../domain/statistics/tallies';
+import { type WinTally } from '../domain/statistics/tallies';
 import { formatNumber, formatRelativeDay, joinDetails } from './format';
 import { translate } from '../translations/translate';
 
@@ -30,6 +30,3 @@ export function describeWinCount({ winCount, playedCount }: WinTally): string {
 }
 
 /** For example "64%". */
-export function describeWinRate(tally: WinTally): string {
-  return translate('players.page.percent', { percent: formatNumber(getWinPercent(tally)) });
-}

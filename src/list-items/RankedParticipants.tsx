@@ -6,7 +6,6 @@ import { Icon } from '../components/Icon';
 import { Column, Fill, Row } from '../components/layout';
 import type { Match } from '../domain/records/match';
 import type { Profile } from '../domain/roster/profiles';
-import { formatNumber } from '../formatters/format';
 import { listResultRows } from '../formatters/resultRows';
 
 const ParticipantRow = styled(Row)`
@@ -29,7 +28,7 @@ export function RankedParticipants({
       {listResultRows(match, profiles).map((row) => (
         <ParticipantRow key={row.key} accessible aria-label={row.accessibilityLabel}>
           <Rank variant="small" color="textSecondary" align="center" isNumeric>
-            {formatNumber(row.rank)}
+            {row.rankText}
           </Rank>
           <AvatarStack members={row.profile.members} size={28} maxCount={3} />
           <Fill>

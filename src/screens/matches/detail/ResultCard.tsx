@@ -10,7 +10,7 @@ import { useIsShortWindow } from '../../../components/useIsShortWindow';
 import type { PlayableGame } from '../../../domain/games/templates';
 import type { Match } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';
-import { formatNumber, joinDetails } from '../../../formatters/format';
+import { joinDetails } from '../../../formatters/format';
 import { describeWinners, describeWinningScore } from '../../../formatters/matchText';
 import { listResultRows, type ResultRow } from '../../../formatters/resultRows';
 import { summarizeRules } from '../../../formatters/ruleText';
@@ -63,7 +63,7 @@ function RankedRow({ row, isDense }: { row: ResultRow; isDense: boolean }): Reac
     <RowContainer accessible aria-label={row.accessibilityLabel}>
       <RowBackground $isWinner={isWinner} />
       <Rank variant="label" color={color} align="center" isNumeric maxFontSizeMultiplier={1.3}>
-        {formatNumber(row.rank)}
+        {row.rankText}
       </Rank>
       {hasAvatar && <AvatarStack members={profile.members} size={28} maxCount={2} isOnColor />}
       <Fill>

@@ -10,7 +10,7 @@ import { computeCompetitorSummary } from '../../../domain/statistics/competitorS
 import type { RatingPoint } from '../../../domain/statistics/ratings';
 import type { WinTally } from '../../../domain/statistics/tallies';
 import { formatNumber, formatOrdinal, formatRelativeDay } from '../../../formatters/format';
-import { describeWinRate } from '../../../formatters/usageText';
+import { formatWinRate } from '../../../formatters/statsText';
 import { useAppNavigation } from '../../../navigation/routes';
 import { selectUsage } from '../../../store/roster/rosterSelectors';
 import { getCompetitorIndex } from '../../../store/stats/precomputation';
@@ -35,7 +35,7 @@ function listMetrics(tally: WinTally, ratingPoints: readonly RatingPoint[]): Her
   const metrics = [
     { label: translate('players.page.played'), value: formatNumber(tally.playedCount) },
     { label: translate('players.page.wins'), value: formatNumber(tally.winCount) },
-    { label: translate('players.page.winRate'), value: describeWinRate(tally) },
+    { label: translate('players.page.winRate'), value: formatWinRate(tally) },
   ];
   const latestPoint = ratingPoints.at(-1);
   if (!latestPoint) return metrics;

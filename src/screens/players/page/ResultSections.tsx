@@ -7,7 +7,8 @@ import { Section } from '../../../components/Section';
 import type { Overview } from '../../../domain/statistics/overview';
 import { formatNumber, joinDetails } from '../../../formatters/format';
 import { getGameTitle } from '../../../formatters/gameTitle';
-import { describeWinCount, describeWinRate } from '../../../formatters/usageText';
+import { formatWinRate } from '../../../formatters/statsText';
+import { describeWinCount } from '../../../formatters/usageText';
 import { MatchRow } from '../../../list-items/MatchRow';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { StatisticsSource } from '../../../store/stats/statsSelectors';
@@ -47,7 +48,7 @@ export function ResultSections({
           {visibleGames.map(({ gameId, best, ...tally }) => {
             const game = gamesById.get(gameId);
             const title = getGameTitle(game);
-            const winRate = describeWinRate(tally);
+            const winRate = formatWinRate(tally);
             const record = joinDetails(
               describeWinCount(tally),
               best && translate('players.page.best', { total: formatNumber(best.total) }),
