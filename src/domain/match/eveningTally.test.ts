@@ -1,9 +1,11 @@
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
+import { createRoster } from '../roster/roster';
 import { getEveningTally } from './eveningTally';
 
 const builder = new RecordBuilder();
 const [ana, ben, carla] = builder.addPlayers('Ana', 'Ben', 'Carla');
 const game = builder.addGame('dominoes');
+const roster = createRoster([ana, ben, carla], []);
 const getTime = (day, hour) => new Date(2026, 5, day, hour).getTime();
 
 /** The first of `competitors` wins. */
@@ -15,7 +17,7 @@ test('an evening runs past midnight', () => {
   const matches = [getTime(11, 1), getTime(10, 21), getTime(9, 21)].map((startedAt) =>
     addWin([ana, ben], startedAt),
   );
-  expect(getEveningTally(matches[0], matches, getTime(11, 2))).toEqual({
+  expect(getEveningTally(matches[0], matches, roster, getTime(11, 2))).toEqual({
     winCounts: [2, 0],
     isDaytime: false,
   });
@@ -27,7 +29,15 @@ test('wins follow the players across seats', () => {
     addWin([ben, ana], getTime(10, 22)),
     addWin([ana, ben], getTime(10, 21)),
   ];
-  expect(getEveningTally(matches[0], matches, getTime(11, 0)).winCounts).toEqual([2, 1]);
+  expect(getEveningTally(matches[0], matches, roster, getTime(11, 0)).winCounts).toEqual([2, 1]);
+});
+
+test('wins follow a player who was merged', () => {
+  const matches = [addWin([ana, ben], getTime(10, 22)), addWin([carla, ben], getTime(10, 21))];
+  const mergedRoster = createRoster([ana, ben, { ...carla, mergedIntoId: ana.id }], []);
+  expect(getEveningTally(matches[0], matches, mergedRoster, getTime(10, 23)).winCounts).toEqual([
+    2, 0,
+  ]);
 });
 
 test.each([
@@ -37,5 +47,5 @@ test.each([
   ['a forfeit', { ...addWin([ana, ben], getTime(10, 20)), isForfeit: true }],
 ])('a match with %s does not count', (_title, match) => {
   const nextMatch = addWin([ana, ben], getTime(10, 21));
-  expect(getEveningTally(nextMatch, [match], getTime(10, 21))).toBeNull();
+  expect(getEveningTally(nextMatch, [match], roster, getTime(10, 21))).toBeNull();
 });

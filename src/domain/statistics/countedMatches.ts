@@ -1,7 +1,6 @@
-import { findDuplicateMatches } from '../championship/duplicateMatches';
 import { isInRange, type TimeRange } from '../periods';
 import { getCompetitorId, isCompetitor, type Match, type Participant } from '../records/match';
-import { createRoster, resolveId, type Roster } from '../roster/roster';
+import { resolveId, type Roster } from '../roster/roster';
 
 /** A `null` field does not restrict the matches. */
 export interface StatisticsFilter {
@@ -17,16 +16,17 @@ export function hasCountedResult({ status, deleted, isForfeit }: Match): boolean
   return status === 'finished' && !deleted && !isForfeit;
 }
 
-/** Returns the matches that count in statistics and pass the filter, in their given order. */
+/**
+ * Returns the matches that count in statistics and pass the filter, in their given order. `matches`
+ * must be without the duplicates of `findDuplicateMatches`.
+ */
 export function filterCountedMatches(
   matches: readonly Match[],
   { gameId, championshipId, range } = NO_FILTER,
 ): Match[] {
-  const duplicates = new Set(findDuplicateMatches(matches, [], createRoster([], [])));
   return matches.filter(
     (match) =>
       hasCountedResult(match) &&
-      !duplicates.has(match) &&
       (gameId === null || match.gameId === gameId) &&
       (championshipId === null || match.championshipId === championshipId) &&
       isInRange(match.startedAt, range),

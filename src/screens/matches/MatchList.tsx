@@ -13,10 +13,10 @@ import { getGameTitle } from '../../formatters/gameTitle';
 import { ActiveMatchCard } from './ActiveMatchCard';
 import { MatchRow, type MatchRowProps } from '../../list-items/MatchRow';
 import { useAppNavigation } from '../../navigation/routes';
+import { selectDistinctMatches } from '../../store/championships/duplicateSelectors';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectActiveMatches,
-  selectHistoryMatches,
   selectRecentMatches,
   selectMatchesWithNotice,
 } from '../../store/records/matchSelectors';
@@ -31,7 +31,7 @@ import { ReplayList } from './ReplayList';
 // Enough for an evening's tally and for the games that were played lately.
 const LATEST_MATCH_COUNT = 100;
 
-const selectLatestMatches = createSelector([selectHistoryMatches], (matches) =>
+const selectLatestMatches = createSelector([selectDistinctMatches], (matches) =>
   matches.slice(0, LATEST_MATCH_COUNT),
 );
 
@@ -80,7 +80,7 @@ export function MatchList(): ReactElement {
           {activeMatches.map((match) => (
             <ActiveMatchCard
               key={match.id}
-              tally={getEveningTally(match, latestMatches, now)}
+              tally={getEveningTally(match, latestMatches, roster, now)}
               {...getRowProps(match)}
             />
           ))}

@@ -1,4 +1,5 @@
 import { createChampionshipAccount, syncDevices } from '../../../tests/support/championshipAccount';
+import { selectGameActivity } from '../games/gameSelectors';
 import { selectUsage } from '../roster/rosterSelectors';
 import { updateCompetitor } from '../roster/rosterThunks';
 import { selectStatisticsSource } from '../stats/statsSelectors';
@@ -33,6 +34,10 @@ describe.each([ROUND_ROBIN, SWISS])('a $kind fixture that two devices play', (fo
       const opponentId = firstMatch.participants[1].playerId;
 
       expect(selectUsage(state).get(opponentId).playedCount).toBe(1);
+    });
+
+    test('counts once on the Games tab', () => {
+      expect(selectGameActivity(state).get(firstMatch.gameId).matchCount).toBe(1);
     });
 
     test('counts once in statistics', () => {

@@ -5,11 +5,11 @@ import {
   type GameActivity,
 } from '../../domain/games/gameActivity';
 import { filterCountedMatches } from '../../domain/statistics/countedMatches';
-import { selectHistoryMatches } from '../records/matchSelectors';
+import { selectDistinctMatches } from '../championships/duplicateSelectors';
 import { selectIsHistoryLoaded, selectRoster } from '../records/recordSelectors';
 import type { RootState } from '../types';
 
-const selectGameTallies = createSelector([selectHistoryMatches], (matches) =>
+const selectGameTallies = createSelector([selectDistinctMatches], (matches) =>
   tallyGames(filterCountedMatches(matches)),
 );
 const selectLoadedActivity = createSelector([selectGameTallies, selectRoster], computeGameActivity);

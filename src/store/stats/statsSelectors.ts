@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { unlinkUncountedMatches } from '../../domain/championship/uncountedMatches';
+import { unlinkStaleMatches } from '../../domain/championship/staleMatches';
 import type { PlayableGame } from '../../domain/games/templates';
 import type { Championship } from '../../domain/records/championship';
 import type { Match } from '../../domain/records/match';
 import type { Roster } from '../../domain/roster/roster';
 import { filterCountedMatches } from '../../domain/statistics/countedMatches';
 import { selectChampionships } from '../championships/championshipSelectors';
-import { selectHistoryMatches } from '../records/matchSelectors';
+import { selectDistinctMatches } from '../championships/duplicateSelectors';
 import { selectGamesById, selectIsHistoryLoaded, selectRoster } from '../records/recordSelectors';
 import type { RootState } from '../types';
 
@@ -21,9 +21,9 @@ export interface StatisticsSource {
 }
 
 const selectCountedMatches = createSelector(
-  [selectHistoryMatches, selectChampionships, selectRoster],
+  [selectDistinctMatches, selectChampionships, selectRoster],
   (matches, championships, roster) =>
-    filterCountedMatches(unlinkUncountedMatches(matches, championships, roster)),
+    filterCountedMatches(unlinkStaleMatches(matches, championships, roster)),
 );
 
 const selectLoadedSource = createSelector(

@@ -29,9 +29,10 @@ import { RecordResultSheet } from '../../../modals/RecordResultSheet';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { selectRematchSeries } from '../../../store/championships/championshipSelectors';
+import { selectDistinctMatches } from '../../../store/championships/duplicateSelectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { addMatch } from '../../../store/matches/matchThunks';
-import { selectHistoryMatches, selectMatch } from '../../../store/records/matchSelectors';
+import { selectMatch } from '../../../store/records/matchSelectors';
 import { selectRoster } from '../../../store/records/recordSelectors';
 import { ensureTeam } from '../../../store/roster/rosterThunks';
 import { translate } from '../../../translations/translate';
@@ -50,7 +51,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
   const dispatch = useAppDispatch();
   const now = useNow();
   const roster = useAppSelector(selectRoster);
-  const historyMatches = useAppSelector(selectHistoryMatches);
+  const historyMatches = useAppSelector(selectDistinctMatches);
   const rematchOf = useAppSelector((state) =>
     rematchOfId ? selectMatch(state, rematchOfId) : undefined,
   );
@@ -90,6 +91,7 @@ export function NewMatchScreen({ navigation, route }: StackScreenProps<'NewMatch
       })),
     },
     historyMatches,
+    roster,
     now,
   );
 
