@@ -72,11 +72,8 @@ export function getSideProfile(
     : first;
 }
 
-/** Empty for a fixture without a table. */
 export function describeTable({ tableNumber }: Fixture): string {
-  return tableNumber === null
-    ? ''
-    : translate('championships.fixture.table', { number: formatNumber(tableNumber) });
+  return translate('championships.fixture.table', { number: formatNumber(tableNumber) });
 }
 
 /** The heading of a round's `byeIds`. */

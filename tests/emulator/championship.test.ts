@@ -12,11 +12,10 @@ import {
 import {
   addChampionship,
   drawRound,
-  ensureFixtureMatch,
-  keepFixtureMatch,
   updateDecisions,
 } from '../../src/store/championships/championshipThunks';
 import { withdrawFromChampionship } from '../../src/store/championships/entrantThunks';
+import { ensureFixtureMatch, keepFixtureMatch } from '../../src/store/championships/fixtureThunks';
 import { updateMatch } from '../../src/store/matches/matchThunks';
 import { addPlayer, addTeam } from '../../src/store/roster/rosterThunks';
 import { connectivityChanged } from '../../src/store/sync/syncSlice';

@@ -6,7 +6,8 @@ import {
   selectChampionships,
   selectProgress,
 } from '../../src/store/championships/championshipSelectors';
-import { addChampionshipMatch, drawRound } from '../../src/store/championships/championshipThunks';
+import { drawRound } from '../../src/store/championships/championshipThunks';
+import { addChampionshipMatch } from '../../src/store/championships/fixtureThunks';
 import { selectRoster } from '../../src/store/records/recordSelectors';
 import { createOnlineServices, listWrites, openDevice, OWNER_ID } from './syncDevice';
 

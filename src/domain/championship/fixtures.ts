@@ -25,7 +25,7 @@ interface ScheduledFixture {
   id: string;
   stage: FixtureStage;
   groupIndex: number | null;
-  tableNumber: number | null;
+  tableNumber: number;
   /** An entrant is `null` until the results that decide it are in. */
   entrantIds: [string | null, string | null];
   /** With rotating partners, the partner of each of `entrantIds`. */

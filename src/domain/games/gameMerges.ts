@@ -1,5 +1,4 @@
 import { findCanonicalId } from '../mergeChain';
-import { findDuplicateNames } from '../names';
 import type { Game } from '../records/game';
 
 /** The id of each merged game, mapped to the id of the game that it counts for. */
@@ -29,12 +28,4 @@ export function resolveGameIds<T extends { gameId: string }>(
     const gameId = aliases[record.gameId];
     return gameId === undefined ? record : { ...record, gameId };
   });
-}
-
-/** Returns the first two games whose names collide, as they can after a sync. */
-export function findDuplicateGames(
-  games: readonly Game[],
-  getName?: (game: Game) => string,
-): [Game, Game] | null {
-  return findDuplicateNames(games, getName);
 }

@@ -1,5 +1,6 @@
 import { RecordBuilder } from '../../../dev/sample/recordBuilder';
-import { findMergeConflict, findNameCollision } from './duplicates';
+import { findDuplicateNames } from '../names';
+import { findMergeConflict } from './duplicates';
 import { createRoster, resolveId } from './roster';
 
 let builder, game, ana, annie, ben, carla;
@@ -77,20 +78,20 @@ test('merges in opposite directions keep the lower id', () => {
   expect([ana, annie].map(({ id }) => resolveId(getRoster(), id))).toEqual([lowerId, lowerId]);
 });
 
-describe('findNameCollision', () => {
+describe('findDuplicateNames', () => {
   test('finds names that differ only in case', () => {
     const duplicateName = builder.addPlayer('ANA');
 
-    expect(findNameCollision(builder.records.players)).toEqual([ana, duplicateName]);
+    expect(findDuplicateNames(builder.records.players)).toEqual([ana, duplicateName]);
   });
 
   test('finds names that differ only in repeated whitespace', () => {
     const players = builder.addPlayers('Zoe Lee', 'Zoe  Lee');
 
-    expect(findNameCollision(builder.records.players)).toEqual(players);
+    expect(findDuplicateNames(builder.records.players)).toEqual(players);
   });
 
   test('finds none among distinct names', () => {
-    expect(findNameCollision(builder.records.players)).toBeNull();
+    expect(findDuplicateNames(builder.records.players)).toBeNull();
   });
 });

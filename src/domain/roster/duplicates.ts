@@ -1,5 +1,4 @@
 import { listAllEntrantIds } from '../championship/entrants';
-import { findDuplicateNames } from '../names';
 import type { Championship } from '../records/championship';
 import type { Match } from '../records/match';
 import type { Player } from '../records/player';
@@ -18,11 +17,6 @@ interface MergeContext {
   /** Without deleted matches. */
   matches: readonly Match[];
   championships: readonly Championship[];
-}
-
-/** Returns the first two records whose names collide. */
-export function findNameCollision<T extends Player | Team>(records: readonly T[]): [T, T] | null {
-  return findDuplicateNames(records);
 }
 
 /** Returns the reason why two players, or two teams, cannot be the same one. */

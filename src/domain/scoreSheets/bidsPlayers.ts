@@ -1,4 +1,4 @@
-import { getDealerPosition } from '../match/progress';
+import { getDealerPosition } from '../match/dealer';
 import type { Match, Participant } from '../records/match';
 import { rotateItems } from '../rotateItems';
 import { countMembers, getMemberKey, listEnteredMemberKeys, type Hand } from './bidsHands';

@@ -55,24 +55,16 @@ const TableCard = memo(function TableCard({ fixture, roster }: TableCardProps): 
   return (
     <BoardPanel
       accessible
-      aria-label={[describeTable(fixture), describeFixture(roster, fixture)]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[describeTable(fixture), describeFixture(roster, fixture)].join(', ')}
       style={{ flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: 20 * scale }}
     >
-      <View
-        style={{ width: (fixture.tableNumber === null ? 20 : 98) * scale, alignItems: 'center' }}
-      >
-        {fixture.tableNumber !== null && (
-          <>
-            <BoardText size={14} weight="regular" color="onColorSecondary">
-              {translate('championships.board.table')}
-            </BoardText>
-            <BoardText size={46} isNumeric>
-              {formatNumber(fixture.tableNumber)}
-            </BoardText>
-          </>
-        )}
+      <View style={{ width: 98 * scale, alignItems: 'center' }}>
+        <BoardText size={14} weight="regular" color="onColorSecondary">
+          {translate('championships.board.table')}
+        </BoardText>
+        <BoardText size={46} isNumeric>
+          {formatNumber(fixture.tableNumber)}
+        </BoardText>
       </View>
       <Fill style={{ gap: 8 * scale }}>
         {renderSide(0)}

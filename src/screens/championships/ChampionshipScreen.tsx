@@ -15,7 +15,7 @@ import type { ChampionshipView } from '../../domain/championship/progress';
 import { describeFormat, describePlayedCount } from '../../formatters/championshipText';
 import { joinDetails } from '../../formatters/format';
 import { useAppNavigation, type StackScreenProps } from '../../navigation/routes';
-import { ensureFixtureMatch } from '../../store/championships/championshipThunks';
+import { ensureFixtureMatch } from '../../store/championships/fixtureThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { translate } from '../../translations/translate';
 import { ChampionshipLoader } from './ChampionshipLoader';

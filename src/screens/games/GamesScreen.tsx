@@ -5,8 +5,8 @@ import { GameGrid } from '../../containers/GameGrid';
 import { FirstSyncGate } from '../../containers/sync/FirstSyncGate';
 import { useSyncRefreshControl } from '../../containers/sync/useSyncRefreshControl';
 import { useFocusedSelector } from '../../containers/useFocusedSelector';
-import { findDuplicateGames } from '../../domain/games/gameMerges';
 import { isTemplate, type ListedGame } from '../../domain/games/templates';
+import { findDuplicateNames } from '../../domain/names';
 import type { Game } from '../../domain/records/game';
 import { formatNameList, joinDetails } from '../../formatters/format';
 import { getGameName } from '../../formatters/gameText';
@@ -37,7 +37,7 @@ export function GamesScreen({ navigation }: TabScreenProps<'Games'>): ReactEleme
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   const ownGames = games.filter((game): game is Game => !isTemplate(game));
-  const duplicatePair = findDuplicateGames(ownGames, getGameName) ?? findDuplicateGames(ownGames);
+  const duplicatePair = findDuplicateNames(ownGames, getGameName) ?? findDuplicateNames(ownGames);
   const openGame = sheet?.kind === 'game' && games.find(({ id }) => id === sheet.gameId);
   const closeSheet = (): void => setSheet(null);
   const openMergeSheet = (pair: GamePair): void => setSheet({ kind: 'merge', pair });

@@ -4,10 +4,9 @@ import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/SearchField';
 import { SectionedList } from '../../components/SectionedList';
 import { SwipeableRow } from '../../components/SwipeableRow';
-import { matchesSearch } from '../../domain/names';
+import { findDuplicateNames, matchesSearch } from '../../domain/names';
 import type { Player } from '../../domain/records/player';
 import type { Team } from '../../domain/records/team';
-import { findNameCollision } from '../../domain/roster/duplicates';
 import { getProfile } from '../../domain/roster/profiles';
 import { CompetitorRow } from './CompetitorRow';
 import { useAppNavigation } from '../../navigation/routes';
@@ -48,7 +47,7 @@ export function CompetitorList({ collection, records }: CompetitorListProps): Re
             matchesSearch(name, searchText),
           ),
         );
-  const collision = findNameCollision(records);
+  const collision = findDuplicateNames(records);
 
   return (
     <>

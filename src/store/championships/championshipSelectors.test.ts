@@ -3,7 +3,7 @@ import { getTemplate } from '../../domain/games/templates';
 import { ensureGameRecord } from '../records/recordThunks';
 import { updateRecord } from '../roster/rosterThunks';
 import { selectRematchSeries } from './championshipSelectors';
-import { addChampionshipMatch } from './championshipThunks';
+import { addChampionshipMatch } from './fixtureThunks';
 
 async function startSeriesMatch() {
   const { id, ids, openSyncedDevice } = createChampionshipAccount(4, { kind: 'series' });

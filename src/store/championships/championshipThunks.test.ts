@@ -13,15 +13,14 @@ import { filterCountedMatches } from '../../domain/statistics/countedMatches';
 import { selectUsage } from '../roster/rosterSelectors';
 import { selectStatisticsSource } from '../stats/statsSelectors';
 import { selectChampionship, selectProgress } from './championshipSelectors';
+import { addChampionship, updateChampionship } from './championshipThunks';
 import {
-  addChampionship,
   addChampionshipMatch,
   ensureFixtureMatch,
   forfeitFixture,
-  keepFixtureMatch,
   restoreFixtureMatches,
-  updateChampionship,
-} from './championshipThunks';
+  keepFixtureMatch,
+} from './fixtureThunks';
 
 /** A server with a round robin of four. Devices exchange changes only in `syncDevices`. */
 function createAccount(addRecords = () => undefined) {

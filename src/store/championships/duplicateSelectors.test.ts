@@ -3,9 +3,9 @@ import { selectGameActivity } from '../games/gameSelectors';
 import { selectUsage } from '../roster/rosterSelectors';
 import { updateCompetitor } from '../roster/rosterThunks';
 import { selectStatisticsSource } from '../stats/statsSelectors';
-import { addChampionshipMatch } from './championshipThunks';
 import { selectDuplicateMatches } from './duplicateSelectors';
 import { replaceInChampionship } from './entrantThunks';
+import { addChampionshipMatch } from './fixtureThunks';
 
 const ROUND_ROBIN = { kind: 'round_robin', isDouble: false };
 const SWISS = { kind: 'swiss', roundCount: 3 };

@@ -3,7 +3,7 @@ import { decideQualifiers } from '../../domain/championship/groups';
 import { championshipSchema, DEFAULT_SCORING } from '../../domain/records/championship';
 import { describeWithdrawal } from '../../formatters/entrantText';
 import { selectUsage } from '../roster/rosterSelectors';
-import { ensureFixtureMatch, updateDecisions, updateSettings } from './championshipThunks';
+import { updateDecisions, updateSettings } from './championshipThunks';
 import {
   joinChampionship,
   reinstateInChampionship,
@@ -11,6 +11,7 @@ import {
   restoreEntrants,
   withdrawFromChampionship,
 } from './entrantThunks';
+import { ensureFixtureMatch } from './fixtureThunks';
 
 const ROUND_ROBIN = { kind: 'round_robin', isDouble: false };
 const KNOCKOUT = { kind: 'knockout', hasThirdPlaceMatch: false };

@@ -9,7 +9,7 @@ import type { ChampionshipView } from '../../../domain/championship/progress';
 import type { Match } from '../../../domain/records/match';
 import { RankedParticipants } from '../../../list-items/RankedParticipants';
 import { useAppNavigation } from '../../../navigation/routes';
-import { cancelFixtureMatches } from '../../../store/championships/championshipThunks';
+import { cancelFixtureMatches } from '../../../store/championships/fixtureThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { formatRelativeDay, joinDetails } from '../../../formatters/format';
 import { describeMatch } from '../../../formatters/matchText';

@@ -15,7 +15,7 @@ import { toggleId } from '../../../domain/toggleId';
 import { Sheet } from '../../../modals/Sheet';
 import { useSingleCall } from '../../../modals/useSingleCall';
 import { useAppNavigation } from '../../../navigation/routes';
-import { addChampionshipMatch } from '../../../store/championships/championshipThunks';
+import { addChampionshipMatch } from '../../../store/championships/fixtureThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { translate } from '../../../translations/translate';
 import { CheckboxIcon } from '../CheckboxIcon';

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { WrappingRow } from '../../../components/layout';
 import { Touchable } from '../../../components/Touchable';
 import { getLastRoundNumber } from '../../../domain/match/lineupEdits';
-import type { DealerPosition } from '../../../domain/match/progress';
+import type { DealerPosition } from '../../../domain/match/dealer';
 import { getInitialTotal, getStartingTotal } from '../../../domain/match/startingTotals';
 import type { Match, Participant } from '../../../domain/records/match';
 import type { Profile } from '../../../domain/roster/profiles';

@@ -1,4 +1,4 @@
-import { getDealerPosition } from '../../../domain/match/progress';
+import { getDealerPosition } from '../../../domain/match/dealer';
 import { shortenNames } from '../../../domain/shortNames';
 import { getSubjectValues } from '../../../formatters/profileText';
 import { translate } from '../../../translations/translate';

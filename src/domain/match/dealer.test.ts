@@ -1,4 +1,4 @@
-import { getDealerPosition } from './progress';
+import { getDealerPosition } from './dealer';
 
 function listDealers(participants, firstDealer, kind = 'rounds') {
   const match = {
