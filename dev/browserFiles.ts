@@ -26,7 +26,7 @@ export const browserFiles: FileService = {
   sharePdf: ({ html, fileName }) => downloadFile(html, `${fileName}.html`, 'text/html'),
   shareCsv: ({ text, fileName }) => downloadFile(text, fileName, 'text/csv'),
   // Downloads belong to the browser's user.
-  removeSharedFiles: () => undefined,
+  removeTemporaryFiles: () => undefined,
   sharePicture: async ({ viewRef, fileName }) =>
     downloadUrl(await captureRef(viewRef, { result: 'data-uri' }), fileName),
   shareText: (text) => downloadFile(text, 'result.txt', 'text/plain'),

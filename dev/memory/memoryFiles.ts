@@ -8,6 +8,6 @@ export function createMemoryFiles(): FileService {
     shareCsv: () => Promise.resolve(),
     sharePicture: () => Promise.resolve(),
     shareText: () => Promise.resolve(),
-    removeSharedFiles: () => undefined,
+    removeTemporaryFiles: () => undefined,
   };
 }

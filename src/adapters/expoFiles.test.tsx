@@ -142,7 +142,7 @@ test('removes the copy of a shared file', async () => {
   await expoFiles.shareCsv({ text: 'Ana', fileName: 'History.csv' });
   const [uri] = shareAsync.mock.lastCall;
 
-  expoFiles.removeSharedFiles();
+  expoFiles.removeTemporaryFiles();
 
   expect(contentsByUri.has(uri)).toBe(false);
 });
@@ -157,7 +157,7 @@ test.each([
 ])('clearing the cache %s %s', (_verb, path, isRetained) => {
   contentsByUri.set(`${CACHE_URI}/${path}`, Buffer.from('Ana'));
 
-  expoFiles.removeSharedFiles();
+  expoFiles.removeTemporaryFiles();
 
   expect(contentsByUri.has(`${CACHE_URI}/${path}`)).toBe(isRetained);
 });

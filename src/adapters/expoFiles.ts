@@ -77,7 +77,7 @@ export const expoFiles: FileService = {
   async shareText(message) {
     await Share.share({ message });
   },
-  removeSharedFiles() {
+  removeTemporaryFiles() {
     for (const entry of Paths.cache.list().filter(isTemporaryEntry)) entry.delete();
   },
 };

@@ -18,5 +18,5 @@ export interface FileService {
   sharePicture: (file: { viewRef: RefObject<View | null>; fileName: string }) => Promise<void>;
   shareText: (text: string) => Promise<void>;
   /** Deletes the copies that sharing, printing and picking have left on the device. */
-  removeSharedFiles: () => void;
+  removeTemporaryFiles: () => void;
 }

@@ -112,12 +112,12 @@ test('a guest erases all data', async () => {
 
 test('erasing all data removes the copies of shared files', async () => {
   const { files } = await renderGuestSettings();
-  const removeSharedFiles = jest.spyOn(files, 'removeSharedFiles');
+  const removeTemporaryFiles = jest.spyOn(files, 'removeTemporaryFiles');
 
   await pressButton('Erase all data');
   await pressButton('Remove for good');
 
-  await waitFor(() => expect(removeSharedFiles).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(removeTemporaryFiles).toHaveBeenCalledTimes(1));
 });
 
 test.each([

@@ -15,7 +15,10 @@ import {
   updateDecisions,
 } from '../../src/store/championships/championshipThunks';
 import { withdrawFromChampionship } from '../../src/store/championships/entrantThunks';
-import { ensureFixtureMatch, keepFixtureMatch } from '../../src/store/championships/fixtureThunks';
+import {
+  ensureFixtureMatch,
+  chooseFixtureMatch,
+} from '../../src/store/championships/fixtureThunks';
 import { updateMatch } from '../../src/store/matches/matchThunks';
 import { addPlayer, addTeam } from '../../src/store/roster/rosterThunks';
 import { connectivityChanged } from '../../src/store/sync/syncSlice';
@@ -153,7 +156,7 @@ describe('a quarter-final that an offline device finished first, with the other 
     const { devices, seedIds } = await createConflict();
     const [fixture] = getProgress(devices[0]).fixtures;
 
-    devices[0].dispatch(keepFixtureMatch(fixture, fixture.matches[1]));
+    devices[0].dispatch(chooseFixtureMatch(fixture, fixture.matches[1]));
     await syncInTurn(...devices);
 
     for (const device of devices) expect(getChampionIds(getProgress(device))).toEqual([seedIds[0]]);

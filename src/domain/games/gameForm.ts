@@ -94,7 +94,7 @@ export function hasLimits({ isOpenEnded, sheet }: GameForm): boolean {
 }
 
 /** True if users enter the points themselves, which the per-round limits then check. */
-export function takesPoints({ kind }: SheetForm): boolean {
+export function acceptsPoints({ kind }: SheetForm): boolean {
   return kind !== 'bids' && kind !== 'categories';
 }
 
@@ -139,8 +139,8 @@ export function parseGameForm(form: GameForm): GameFields {
       ? parseOptionalInteger(form.roundLimit, 1, MAX_ROUND_COUNT)
       : null,
     allowNegative,
-    roundMin: takesPoints(sheet) ? parseSignedInteger(form.roundMin, MAX_ROUND_POINTS) : null,
-    roundMax: takesPoints(sheet) ? parseSignedInteger(form.roundMax, MAX_ROUND_POINTS) : null,
+    roundMin: acceptsPoints(sheet) ? parseSignedInteger(form.roundMin, MAX_ROUND_POINTS) : null,
+    roundMax: acceptsPoints(sheet) ? parseSignedInteger(form.roundMax, MAX_ROUND_POINTS) : null,
     lossThreshold: hasLimits(form)
       ? parseSignedInteger(form.lossThreshold, MAX_TARGET_SCORE)
       : null,

@@ -5,7 +5,7 @@ import { applyLineupEdits, getCurrentDealer } from './lineupEdits';
 import { undoMatchEdit } from './matchUndo';
 import { getFinalTotals, getMatchRanks, getWinnerSeats } from './results';
 import { addRound } from './roundEdits';
-import { getLastPlacedTotal } from './startingTotals';
+import { getLastRankedTotal } from './startingTotals';
 
 const NOW = 2_000_000_000_000;
 const builder = new RecordBuilder({ now: NOW });
@@ -34,7 +34,7 @@ test('a participant joins with a starting total', () => {
 });
 
 test('the last-ranked total is the highest where the lowest wins', () => {
-  expect(getLastPlacedTotal(createMatch({}, { winRule: 'lowest_at_end' }))).toBe(50);
+  expect(getLastRankedTotal(createMatch({}, { winRule: 'lowest_at_end' }))).toBe(50);
 });
 
 test('a player whom another device has added is not added twice', () => {

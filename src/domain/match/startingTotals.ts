@@ -30,7 +30,7 @@ export function setStartingTotal(match: Match, key: string, total: number, now: 
 }
 
 /** Leaves out those who left, and the participant with `ownKey`. */
-export function getLastPlacedTotal(match: Match, ownKey?: string): number | null {
+export function getLastRankedTotal(match: Match, ownKey?: string): number | null {
   const totals = getPresentParticipants(match)
     .filter(({ key }) => key !== ownKey)
     .flatMap(({ finalTotal }) => finalTotal ?? []);

@@ -108,7 +108,7 @@ export function listScoredGames({ games }: Overview): GameMetrics[] {
 }
 
 /** Scores of different games do not compare, so average and best are those of the most played one. */
-export function getHeadlineMetrics(overview: Overview): ResultMetrics {
+export function getSummaryMetrics(overview: Overview): ResultMetrics {
   const [mainGame] = listScoredGames(overview);
   return {
     playedCount: overview.playedCount,

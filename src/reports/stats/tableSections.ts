@@ -11,7 +11,7 @@ import { computeHeadToHead, type HeadToHeadRow } from '../../domain/statistics/h
 import {
   summarizeYears,
   type YearMetrics,
-  getHeadlineMetrics,
+  getSummaryMetrics,
   getOutcome,
 } from '../../domain/statistics/overview';
 import { isTopThree, type RankingRow } from '../../domain/statistics/rankings';
@@ -40,7 +40,7 @@ export function createMetricColumns<Row>(
 }
 
 export function renderHeadline({ overview, getGameName }: StatsReportData): Html {
-  const headline = getHeadlineMetrics(overview);
+  const headline = getSummaryMetrics(overview);
   const { best } = headline;
   return renderSection(
     translate('stats.overview'),

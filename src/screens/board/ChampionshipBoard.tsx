@@ -95,7 +95,9 @@ export function ChampionshipBoard({ view }: { view: ChampionshipView }): ReactEl
   const subtitle = joinDetails(
     describeFormat(championship.format),
     round && !progress.draw ? describeStage(round.stage) : describePlayedCount(progress),
+    // Catch-up fixtures share their tables.
     round &&
+      round.stage.kind !== 'catch_up' &&
       translate('championships.board.tablesFinished', {
         finishedCount,
         count: round.fixtures.length,

@@ -1,6 +1,6 @@
 import type { BackupSummary } from '../../domain/backup/schemas';
 import type { CollectionName } from '../../domain/records/collections';
-import { formatNumber, joinDetails } from '../../formatters/format';
+import { formatNumber } from '../../formatters/format';
 import { translate } from '../../translations/translate';
 
 const DISPLAY_ORDER: CollectionName[] = ['matches', 'players', 'teams', 'games', 'championships'];
@@ -16,5 +16,6 @@ export function formatRecordCounts(recordCounts: BackupSummary['recordCounts']):
   const parts = DISPLAY_ORDER.filter((name) => recordCounts[name] > 0).map((name) =>
     translate(`settings.backups.counts.${name}`, { count: recordCounts[name] }),
   );
-  return joinDetails(...parts) || translate('settings.backups.noRecords');
+  // The no-break space keeps a wrapped line from starting with the separator.
+  return parts.join('\u00a0· ') || translate('settings.backups.noRecords');
 }

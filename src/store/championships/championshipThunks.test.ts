@@ -19,7 +19,7 @@ import {
   ensureFixtureMatch,
   forfeitFixture,
   restoreFixtureMatches,
-  keepFixtureMatch,
+  chooseFixtureMatch,
 } from './fixtureThunks';
 
 /** A server with a round robin of four. Devices exchange changes only in `syncDevices`. */
@@ -98,7 +98,7 @@ describe('two devices', () => {
 
   async function chooseLaterResult() {
     const { devices, matches } = await playSameFixture();
-    devices[0].dispatch(keepFixtureMatch(devices[0].getProgress().fixtures[0], matches[1]));
+    devices[0].dispatch(chooseFixtureMatch(devices[0].getProgress().fixtures[0], matches[1]));
     await syncDevices(...devices);
     return devices;
   }
@@ -133,7 +133,7 @@ describe('two devices', () => {
   test('report the duplicate again after the choice is undone', async () => {
     const { devices } = await playSameFixture();
     const [fixture] = devices[0].getProgress().fixtures;
-    devices[0].dispatch(keepFixtureMatch(fixture, fixture.matches[1]));
+    devices[0].dispatch(chooseFixtureMatch(fixture, fixture.matches[1]));
 
     devices[0].dispatch(restoreFixtureMatches(fixture.matches));
 
@@ -146,7 +146,7 @@ describe('two devices', () => {
     const { devices, matches } = await playSameFixture();
 
     for (const [index, device] of devices.entries())
-      device.dispatch(keepFixtureMatch(device.getProgress().fixtures[0], matches[index]));
+      device.dispatch(chooseFixtureMatch(device.getProgress().fixtures[0], matches[index]));
     await syncDevices(...devices);
 
     for (const device of devices)

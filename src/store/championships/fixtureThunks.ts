@@ -101,7 +101,7 @@ export function restoreFixtureMatches(matches: readonly Match[]): AppThunk {
  * Abandons the fixture's other matches, which then stay in History and count nowhere. Edits the
  * selected match too, so that the later choice wins when two devices choose differently.
  */
-export function keepFixtureMatch(fixture: Fixture, selectedMatch: Match): AppThunk {
+export function chooseFixtureMatch(fixture: Fixture, selectedMatch: Match): AppThunk {
   return (dispatch, getState) => {
     // Another device's choice can arrive while this one is being made.
     if (selectMatch(getState(), selectedMatch.id)?.status === 'abandoned')

@@ -5,7 +5,7 @@ import { removeLocalData } from './sessionThunks';
 
 test('a start of the app removes the temporary files', async () => {
   const device = await openDevice(createOfflineServices());
-  const removeFiles = jest.spyOn(device.services.files, 'removeSharedFiles');
+  const removeFiles = jest.spyOn(device.services.files, 'removeTemporaryFiles');
 
   const stopApp = device.dispatch(startApp());
   stopApp();
@@ -15,7 +15,7 @@ test('a start of the app removes the temporary files', async () => {
 
 test('a file that cannot be deleted does not fail the removal of local data', async () => {
   const device = await openDevice(createOfflineServices());
-  device.services.files.removeSharedFiles = () => {
+  device.services.files.removeTemporaryFiles = () => {
     throw new Error('I/O');
   };
 

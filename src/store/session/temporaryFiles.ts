@@ -4,7 +4,7 @@ import type { AppThunk } from '../types';
 export function clearTemporaryFiles(): AppThunk {
   return (_dispatch, _getState, { services }) => {
     try {
-      services.files.removeSharedFiles();
+      services.files.removeTemporaryFiles();
     } catch (error) {
       services.logger.error('Could not remove the temporary files', error);
     }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListCard } from '../../../components/ListCard';
 import { Section } from '../../../components/Section';
-import { takesPoints } from '../../../domain/games/gameForm';
+import { acceptsPoints } from '../../../domain/games/gameForm';
 import { translate } from '../../../translations/translate';
 import { FieldRow, SignedField, SwitchField, type FormSectionProps } from './formFields';
 
@@ -10,7 +10,7 @@ export function RoundFields({ control, form }: FormSectionProps): ReactElement {
     <Section title={translate('games.editor.rounds')}>
       <ListCard>
         <SwitchField control={control} name="allowNegative" label="allowNegative" />
-        {takesPoints(form.sheet) && (
+        {acceptsPoints(form.sheet) && (
           <FieldRow>
             <SignedField control={control} name="roundMin" label="roundMin" />
             <SignedField control={control} name="roundMax" label="roundMax" />

@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
-import { getInitialTotal, getLastPlacedTotal } from '../../../domain/match/startingTotals';
+import { getInitialTotal, getLastRankedTotal } from '../../../domain/match/startingTotals';
 import type { Match } from '../../../domain/records/match';
 import { formatNumber } from '../../../formatters/format';
 import { FormSheet } from '../../../modals/FormSheet';
@@ -40,7 +40,7 @@ export function StartingTotalSheet({
   const typedTotal = parseTotal(text);
   const isValid = typedTotal !== null && !Number.isNaN(typedTotal);
   const initialTotal = getInitialTotal(match.ruleSnapshot);
-  const lastRankedTotal = getLastPlacedTotal(match, participantKey) ?? initialTotal;
+  const lastRankedTotal = getLastRankedTotal(match, participantKey) ?? initialTotal;
 
   function submitTypedTotal(): void {
     setHasTriedToSave(true);

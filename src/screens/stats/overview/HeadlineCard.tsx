@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
-import { getHeadlineMetrics } from '../../../domain/statistics/overview';
+import { getSummaryMetrics } from '../../../domain/statistics/overview';
 import { describeBestScore, SCORE_METRICS, listMetrics } from '../../../formatters/statsText';
 import type { Stats } from '../useStats';
 import { MetricRow } from './MetricRow';
@@ -11,7 +11,7 @@ export function HeadlineCard({
 }: {
   stats: Stats;
 }): ReactElement {
-  const headline = getHeadlineMetrics(overview);
+  const headline = getSummaryMetrics(overview);
   return (
     <StatsCard>
       <MetricRow metrics={listMetrics(SCORE_METRICS, headline)} />
