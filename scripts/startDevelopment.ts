@@ -67,7 +67,7 @@ function printInstructions(port: number): void {
       '                 An iPhone also needs `npx expo login` and `npm run dev -- --online`',
     );
   console.log(`Browser preview: http://localhost:${port}`);
-  console.log(`Test login:      ${TEST_CREDENTIALS.email} / ${TEST_CREDENTIALS.password}\n`);
+  console.log(`Test account:    ${TEST_CREDENTIALS.email} / ${TEST_CREDENTIALS.password}\n`);
 }
 
 async function startDevelopment(): Promise<void> {

@@ -9,7 +9,7 @@ const SIDE_TILE_SIZE = 72;
 const LEFT_GAME = getTemplate('hearts');
 const RIGHT_GAME = getTemplate('dominoes');
 
-const Fan = styled.View`
+const ArtworkRow = styled.View`
   flex-direction: row;
   align-items: flex-end;
   padding-bottom: 8px;
@@ -34,7 +34,7 @@ const CenterTile = styled.View`
 /** `icon` on a tile, between two game covers. */
 export function EmptyArtwork({ icon }: { icon: IconName }): ReactElement {
   return (
-    <Fan aria-hidden>
+    <ArtworkRow aria-hidden>
       <SideTile $degrees={-12}>
         <GameCoverTile game={LEFT_GAME} size={SIDE_TILE_SIZE} />
       </SideTile>
@@ -45,6 +45,6 @@ export function EmptyArtwork({ icon }: { icon: IconName }): ReactElement {
       <SideTile $degrees={12}>
         <GameCoverTile game={RIGHT_GAME} size={SIDE_TILE_SIZE} />
       </SideTile>
-    </Fan>
+    </ArtworkRow>
   );
 }

@@ -68,7 +68,7 @@ function listQualifyingIds(
   // Once the bracket is drawn, only those in it are marked.
   return decisions.qualifierIds
     ? []
-    : getQualification(table, format.qualifiersPerGroup).certainIds;
+    : getQualification(table, format.qualifiersPerGroup).qualifiedIds;
 }
 
 function createLeagueSection(view: ChampionshipView, table: LeagueTable): StandingsSection {

@@ -20,7 +20,7 @@ const ALL_FIELDS = new Set(
 beforeAll(connectClients);
 afterAll(disconnectClients);
 
-function createWrongValue(value) {
+function createInvalidValue(value) {
   return typeof value === 'boolean' ? 'yes' : true;
 }
 
@@ -75,7 +75,7 @@ describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
     test.each(Object.entries(fullDocument))(
       'cannot write %s with a wrong type',
       async (field, value) => {
-        await assertFails(writeRecord(collectionName, { [field]: createWrongValue(value) }));
+        await assertFails(writeRecord(collectionName, { [field]: createInvalidValue(value) }));
       },
     );
 
@@ -123,7 +123,7 @@ describe.each(['championships', 'matches'])('the ruleSnapshot of %s', (collectio
   test.each(Object.entries(FULL_RULES))(
     'cannot hold %s with a wrong type',
     async (field, value) => {
-      const ruleSnapshot = { ...FULL_RULES, [field]: createWrongValue(value) };
+      const ruleSnapshot = { ...FULL_RULES, [field]: createInvalidValue(value) };
 
       await assertFails(writeRecord(collectionName, { ruleSnapshot }));
     },

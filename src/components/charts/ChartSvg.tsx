@@ -6,13 +6,13 @@ import type { Position } from '../../domain/charts/lineChart';
 import { getBaseline, type Drawing } from './drawing';
 
 // Touch coordinates are relative to the touched view, which must therefore be the whole chart.
-const UNTOUCHABLE_STYLE = { pointerEvents: 'none' } as const;
+const NON_INTERACTIVE_STYLE = { pointerEvents: 'none' } as const;
 
 export function ChartSvg({ drawing }: { drawing: Drawing }): ReactElement {
   const { fonts } = useTheme();
   const { width, height, fontSize, paths, texts } = drawing;
   return (
-    <View aria-hidden style={UNTOUCHABLE_STYLE}>
+    <View aria-hidden style={NON_INTERACTIVE_STYLE}>
       <Svg width={width} height={height}>
         {paths.map(({ data, fill = 'none', ...pathProps }, index) => (
           <Path key={index} d={data} fill={fill} strokeLinejoin="round" {...pathProps} />

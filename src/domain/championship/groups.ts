@@ -15,7 +15,7 @@ export function assignGroups(entrantIds: readonly string[], groupCount: number):
 
 export interface Qualification {
   /** Entrants that advance on their results. */
-  certainIds: string[];
+  qualifiedIds: string[];
   /** Entrants that share the last qualifying rank, and outnumber the remaining slots. */
   tiedIds: string[];
   /** How many of `tiedIds` the organiser must pick. */
@@ -24,14 +24,14 @@ export interface Qualification {
 
 export function getQualification({ rows }: LeagueTable, qualifierCount: number): Qualification {
   const firstEliminatedRank = rows[qualifierCount]?.rank ?? Infinity;
-  const certainIds = rows
+  const qualifiedIds = rows
     .filter(({ rank }) => rank < firstEliminatedRank)
     .map(({ entrantId }) => entrantId);
-  const openSlotCount = qualifierCount - certainIds.length;
+  const openSlotCount = qualifierCount - qualifiedIds.length;
   const tiedIds = rows
     .filter(({ rank }) => openSlotCount > 0 && rank === firstEliminatedRank)
     .map(({ entrantId }) => entrantId);
-  return { certainIds, tiedIds, openSlotCount };
+  return { qualifiedIds, tiedIds, openSlotCount };
 }
 
 export function getQualifyingRanks(
@@ -110,12 +110,12 @@ export function decideQualifiers(
   pickedIds: readonly string[],
 ): Review & { qualifierIds: string[] } {
   const qualifierIdsByGroup = tables.map((table) => {
-    const { certainIds, tiedIds, openSlotCount } = getQualification(table, qualifiersPerGroup);
+    const { qualifiedIds, tiedIds, openSlotCount } = getQualification(table, qualifiersPerGroup);
     const pickedTiedIds = tiedIds.filter((id) => pickedIds.includes(id));
     if (pickedTiedIds.length !== openSlotCount) {
       throw new Error(`pickedIds must hold ${openSlotCount} of the tied ids ${tiedIds.join(', ')}`);
     }
-    return [...certainIds, ...pickedTiedIds];
+    return [...qualifiedIds, ...pickedTiedIds];
   });
   return {
     qualifierIds: seedQualifiers(qualifierIdsByGroup),

@@ -108,9 +108,9 @@ describe('line chart', () => {
   });
 
   describe('with 5,000 points', () => {
-    const spikes = { 1234: 900, 4321: -900 };
+    const outliersByIndex = { 1234: 900, 4321: -900 };
     const [points] = layOutValues(
-      Array.from({ length: 5_000 }, (_, index) => spikes[index] ?? index % 50),
+      Array.from({ length: 5_000 }, (_, index) => outliersByIndex[index] ?? index % 50),
     ).series;
 
     test('draws fewer points than the chart is wide', () => {

@@ -70,7 +70,7 @@ export function detectDecimalSeparator(
   texts: Iterable<string>,
   answer: DecimalSeparator | undefined,
 ): { decimalSeparator: DecimalSeparator; question: ReadingQuestion<DecimalSeparator> | null } {
-  const provenSeparators = new Set<DecimalSeparator>();
+  const detectedSeparators = new Set<DecimalSeparator>();
   let question: ReadingQuestion<DecimalSeparator> | null = null;
   for (const text of texts) {
     if (!/[.,]/.test(text) || text.length > MAX_SCORE_LENGTH) continue;
@@ -81,9 +81,9 @@ export function detectDecimalSeparator(
     // The reading as thousands comes first: scores are nearly always whole.
     choices.sort((first, second) => Math.abs(second.value) - Math.abs(first.value));
     if (choices.length > 1) question ??= { example: text, choices, answer: answer ?? null };
-    else if (choices[0]) provenSeparators.add(choices[0].answer);
+    else if (choices[0]) detectedSeparators.add(choices[0].answer);
   }
-  const [provenSeparator = '.'] = provenSeparators;
-  if (provenSeparators.size === 1) return { decimalSeparator: provenSeparator, question: null };
+  const [detectedSeparator = '.'] = detectedSeparators;
+  if (detectedSeparators.size === 1) return { decimalSeparator: detectedSeparator, question: null };
   return { decimalSeparator: answer ?? question?.choices[0]?.answer ?? '.', question };
 }

@@ -81,11 +81,11 @@ function getReferenceTotal(spec, competitorIndex) {
 function isReferenceWin(spec, competitorIndex) {
   if (spec.manualWinners) return spec.manualWinners.includes(competitorIndex);
   const total = getReferenceTotal(spec, competitorIndex);
-  const isBeatenBy = (other) =>
+  const isRankedBelow = (other) =>
     other !== null && (spec.gameIndex === LOWEST_WINS_GAME_INDEX ? other < total : other > total);
   return (
     total !== null &&
-    !spec.competitorIndexes.some((index) => isBeatenBy(getReferenceTotal(spec, index)))
+    !spec.competitorIndexes.some((index) => isRankedBelow(getReferenceTotal(spec, index)))
   );
 }
 

@@ -121,7 +121,7 @@ export function ActiveMatchCard({
   const title = getGameTitle(game);
   const lead = describeMatch(match, profiles);
   const stage = describeStage(match);
-  const occasion = tally
+  const timeText = tally
     ? describeEveningTally(tally, profiles)
     : formatRelativeDay(match.startedAt, now);
 
@@ -138,7 +138,7 @@ export function ActiveMatchCard({
 
   return (
     <Touchable
-      aria-label={[title, joinDetails(lead, occasion), stage].filter(Boolean).join(', ')}
+      aria-label={[title, joinDetails(lead, timeText), stage].filter(Boolean).join(', ')}
       onPress={() => onPress()}
     >
       <Ground game={game}>
@@ -149,7 +149,7 @@ export function ActiveMatchCard({
               {title}
             </AppText>
             <AppText variant="small" color="onColorSecondary">
-              {joinDetails(stage, occasion)}
+              {joinDetails(stage, timeText)}
             </AppText>
           </Fill>
           <ResumePill $gap={2}>

@@ -67,9 +67,9 @@ export function listBackups(signal: AbortSignal): AppThunk<Promise<BackupSummary
   return async (_dispatch, getState, { services }) => {
     const { account } = getState().session;
     if (!account) throw new AccountError('sessionExpired');
-    const request = (): Promise<BackupSummary[]> =>
+    const fetchBackups = (): Promise<BackupSummary[]> =>
       services.accountFunctions.listBackups(account.id);
-    return sendRequest(request, REQUEST_TIMEOUT_MS, signal);
+    return sendRequest(fetchBackups, REQUEST_TIMEOUT_MS, signal);
   };
 }
 

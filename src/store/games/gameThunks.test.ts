@@ -25,15 +25,15 @@ beforeEach(async () => {
   store = await openLoadedStore(await createSeededStorage(builder.records, OFFLINE_ACCOUNT.id));
 });
 
-const select = (selector) => selector(store.getState());
-const listGameIds = (selector) => select(selector).map(({ gameId }) => gameId);
-const isSelectable = (gameId) => select(selectSelectableGames).some(({ id }) => id === gameId);
+const readState = (selector) => selector(store.getState());
+const listGameIds = (selector) => readState(selector).map(({ gameId }) => gameId);
+const isSelectable = (gameId) => readState(selectSelectableGames).some(({ id }) => id === gameId);
 
 describe('a merged game', () => {
   beforeEach(() => store.dispatch(mergeGames(second.id, first.id)));
 
   test('has its matches counted for the canonical game', () => {
-    expect(select(selectUsage).get(first.id).playedCount).toBe(2);
+    expect(readState(selectUsage).get(first.id).playedCount).toBe(2);
   });
 
   test('has its championships listed under the canonical game', () => {
@@ -41,7 +41,7 @@ describe('a merged game', () => {
   });
 
   test('is displayed as the canonical game', () => {
-    expect(select(selectGamesById).get(second.id).name).toBe('Pishti');
+    expect(readState(selectGamesById).get(second.id).name).toBe('Pishti');
   });
 
   test('is no longer offered', () => {
@@ -83,7 +83,7 @@ test('a stale editor keeps the fields that another device changed', () => {
 
   store.dispatch(saveGameEdit(first.id, first, { ...first, targetScore: 151 }));
 
-  expect(select(selectGamesById).get(first.id)).toMatchObject({
+  expect(readState(selectGamesById).get(first.id)).toMatchObject({
     name: 'Basra',
     roundLimit: 8,
     targetScore: 151,
@@ -91,9 +91,9 @@ test('a stale editor keeps the fields that another device changed', () => {
 });
 
 test('editing a game does not list the history again', () => {
-  const matches = select(selectHistoryMatches);
+  const matches = readState(selectHistoryMatches);
 
   store.dispatch(saveGameEdit(first.id, first, { ...first, targetScore: 151 }));
 
-  expect(select(selectHistoryMatches)).toBe(matches);
+  expect(readState(selectHistoryMatches)).toBe(matches);
 });

@@ -55,7 +55,7 @@ function moveGuestRecords(accountId: string): AppThunk<Promise<void>> {
   };
 }
 
-function askForDecision(accountId: string): AppThunk<Promise<void>> {
+function requestDecision(accountId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence }) => {
     const recordCounts = countRecords((await persistence.readRecords(GUEST_OWNER_ID)).records);
     if (Object.values(recordCounts).some((count) => count > 0))
@@ -66,7 +66,7 @@ function askForDecision(accountId: string): AppThunk<Promise<void>> {
 function advanceTransfer(accountId: string, isPulled: boolean): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, syncScheduler }) => {
     const decision = await readTransferDecision(services);
-    if (decision?.accountId !== accountId) return dispatch(askForDecision(accountId));
+    if (decision?.accountId !== accountId) return dispatch(requestDecision(accountId));
 
     const status = decision.answer === 'declined' ? 'declined' : 'accepted';
     dispatch(reportTransfer(accountId, { status }));

@@ -52,7 +52,7 @@ function GroupSection({
   seedIds,
   onToggle,
 }: GroupSectionProps): ReactElement {
-  const { certainIds, tiedIds } = qualification;
+  const { qualifiedIds, tiedIds } = qualification;
   return (
     <Section title={describeGroup(table.groupIndex) || translate('championships.onlyGroup')}>
       {tiedIds.length > 0 && <Notice tone="info" message={describeTie(roster, qualification)} />}
@@ -72,7 +72,7 @@ function GroupSection({
             leading: <AvatarStack members={members} size={28} maxCount={2} />,
           };
           if (!tiedIds.includes(entrantId)) {
-            const badge = certainIds.includes(entrantId) ? (
+            const badge = qualifiedIds.includes(entrantId) ? (
               <Badge tone="success" label={translate('championships.qualifiers.advances')} />
             ) : (
               <Badge tone="neutral" label={translate('championships.qualifiers.eliminated')} />

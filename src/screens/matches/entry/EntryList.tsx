@@ -19,8 +19,8 @@ export function EntryList({ keys, selectedKey, renderRow }: EntryListProps): Rea
   const rowHeights = keys.map((key) => rowLayouts[key]?.height ?? 0);
   const selectedIndex = keys.indexOf(selectedKey);
   const rowOffset = rowHeights.slice(0, selectedIndex).reduce((sum, height) => sum + height, 0);
-  const spareHeight = Math.max(0, viewportHeight - (rowHeights[selectedIndex] ?? 0));
-  const scrollOffset = Math.max(0, rowOffset - Math.min(SCROLL_MARGIN, spareHeight));
+  const remainingHeight = Math.max(0, viewportHeight - (rowHeights[selectedIndex] ?? 0));
+  const scrollOffset = Math.max(0, rowOffset - Math.min(SCROLL_MARGIN, remainingHeight));
 
   useEffect(() => {
     scrollView.current?.scrollTo({ y: scrollOffset });
