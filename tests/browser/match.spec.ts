@@ -78,8 +78,10 @@ test('the round numbers stay in view while the table scrolls sideways', async ({
   await tapButton(page, /^Marathon/);
   const row = getButton(page, /^Edit round 1/);
 
-  await row.getByText('111').scrollIntoViewIfNeeded();
+  await row.getByText('101').hover();
+  await page.mouse.wheel(2_000, 0);
 
+  await expect(row.getByText('111')).toBeInViewport();
   await expect(row.getByText('101')).not.toBeInViewport();
   await expect(row.getByText('1', { exact: true })).toBeInViewport();
 });

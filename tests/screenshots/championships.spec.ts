@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { getProgress, playFixtures } from '../../dev/sample/championships';
 import { addFamilyYear } from '../../dev/sample/familyYear';
 import { RecordBuilder } from '../../dev/sample/recordBuilder';
@@ -118,7 +118,7 @@ test('knockout of 29', async ({ page }) => {
   await tapControl(page, 'radio', 'Quarter-finals');
   await saveScreenshot('championship-bracket-32-late', getChecked(page, 'radio', 'Quarter-finals'));
   await tapControl(page, 'radio', 'Fixtures');
-  await saveScreenshot('championship-fixtures-byes', getText(page, 'Byes'));
+  await saveScreenshot('championship-fixtures-byes', getHeading(page, 'Up next · Round of 32'));
 });
 
 test('double round robin of 32', async ({ page }) => {
@@ -140,7 +140,7 @@ test('double round robin of 32', async ({ page }) => {
 
 test('groups with a tie for the last qualifying rank', async ({ page }) => {
   await openChampionship(page, 6, GROUPS_WITH_THIRD_PLACE, playTiedGroups);
-  await saveScreenshot('championship-groups', getText(page, 'The groups are complete.'));
+  await saveScreenshot('championship-groups', getButton(page, 'See who advances'));
   await tapButton(page, 'See who advances');
   await tapControl(page, 'checkbox', 'Diego');
   await tapButton(page, 'Confirm and draw the bracket');
