@@ -1,6 +1,10 @@
-/* global jest */
+/* global afterEach, jest */
 require('react-native-gesture-handler/jestSetup');
-const { configure } = require('@testing-library/react-native');
+const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
+
+// The library's own cleanup first yields to the event loop, where an effect that the test's last
+// render left pending would run outside act(). This one is registered before it.
+afterEach(() => cleanupAsync());
 
 Object.assign(globalThis, globalThis.nodeFetchGlobals);
 configure({ asyncUtilTimeout: 30_000 });
