@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Touchable } from './Touchable';
 
 /** Shows the controls of `before` until the first press, and those of `after` from then on. */
-function renderControls(before, after, hint) {
+function renderControls(before, after, props = {}) {
   const pressedLabels = [];
   function Controls() {
     const [labels, setLabels] = useState(before);
@@ -12,12 +12,7 @@ function renderControls(before, after, hint) {
       setLabels(after);
     };
     return labels.map((label) => (
-      <Touchable
-        key={label}
-        aria-label={label}
-        accessibilityHint={hint}
-        onPress={() => recordPress(label)}
-      />
+      <Touchable key={label} aria-label={label} {...props} onPress={() => recordPress(label)} />
     ));
   }
   render(<Controls />);
@@ -29,7 +24,7 @@ let timeStamp = 0;
 function pressAfter(delayMs, name, pageX = 100) {
   timeStamp += delayMs;
   const event = { timeStamp, nativeEvent: { pageX, pageY: 700 } };
-  fireEvent.press(screen.getByRole('button', { name }), event);
+  fireEvent.press(screen.getByLabelText(name), event);
 }
 
 test.each([
@@ -57,6 +52,25 @@ test.each([
   expect(pressedLabels).toEqual(['Add', 'Save']);
 });
 
+test('the second tap of a double tap does not reach a button that has moved to its point', () => {
+  const pressedLabels = renderControls(['Move Ana', 'Move Ben'], ['Move Ben', 'Move Ana']);
+
+  pressAfter(1_000, 'Move Ben');
+  pressAfter(200, 'Move Ana', 104);
+
+  expect(pressedLabels).toEqual(['Move Ben']);
+});
+
+test('the second tap of a double tap does not select another radio button', () => {
+  const labels = ['Swiss', 'Series'];
+  const pressedLabels = renderControls(labels, labels, { role: 'radio' });
+
+  pressAfter(1_000, 'Series');
+  pressAfter(200, 'Swiss', 125);
+
+  expect(pressedLabels).toEqual(['Series']);
+});
+
 test.each(['1', '2'])('a quick tap on key %s after key 1 counts', (key) => {
   const pressedLabels = renderControls(['1', '2'], ['1', '2']);
 
@@ -67,7 +81,7 @@ test.each(['1', '2'])('a quick tap on key %s after key 1 counts', (key) => {
 });
 
 test('a quick tap counts if the label has changed and the hint has not', () => {
-  const pressedLabels = renderControls(['Total 2'], ['Total 3'], 'Adds 1');
+  const pressedLabels = renderControls(['Total 2'], ['Total 3'], { accessibilityHint: 'Adds 1' });
 
   pressAfter(1_000, 'Total 2');
   pressAfter(100, 'Total 3');

@@ -12,7 +12,12 @@ const DISABLED_STYLE = { opacity: 0.4 };
 
 /** The base of every control: it has a label, pressed and disabled states, and a double tap guard. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
-  const handlePress = useGuardedPress(props['aria-label'], onPress, props.accessibilityHint);
+  const handlePress = useGuardedPress(
+    props['aria-label'],
+    onPress,
+    props.accessibilityHint,
+    props.role,
+  );
   // A busy control is disabled too, but its label and spinner must stay legible.
   const isDimmed = props.disabled && !props['aria-busy'];
   return (

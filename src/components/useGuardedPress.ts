@@ -1,13 +1,16 @@
 import { useLayoutEffect, useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, Role } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_RADIUS = 40;
+// Two presses this close hit different controls only if the layout has moved between them.
+const SAME_POINT_RADIUS = 8;
 
 /** One control with one label. A new label makes it another control, such as "Save anyway". */
 interface Control {
   label: string;
   hint: string | undefined;
+  role: Role | undefined;
   isMounted: boolean;
   /** The `index` of the last press before the control appeared. */
   precedingPressIndex: number | undefined;
@@ -29,15 +32,21 @@ function hasSameAction(first: Control, second: Control): boolean {
   return first.label === second.label || (!!first.hint && first.hint === second.hint);
 }
 
-/** True if `press` hits a control that `firstPress` has put under the finger. */
-function isSecondTap(press: Press, firstPress: Press): boolean {
+/** Small for neighbors that are pressed in quick succession on purpose, such as keys or checkboxes. */
+function getSecondTapRadius({ control }: Press, firstPress: Press): number {
   const hasAppeared =
-    press.control.precedingPressIndex === firstPress.index || !firstPress.control.isMounted;
+    control.precedingPressIndex === firstPress.index || !firstPress.control.isMounted;
+  const areRadioButtons = control.role === 'radio' && firstPress.control.role === 'radio';
+  return hasAppeared || areRadioButtons ? DOUBLE_TAP_RADIUS : SAME_POINT_RADIUS;
+}
+
+/** True if `press` hits a control that `firstPress` has mounted or moved under the finger. */
+function isSecondTap(press: Press, firstPress: Press): boolean {
+  const distance = Math.hypot(press.x - firstPress.x, press.y - firstPress.y);
   return (
-    hasAppeared &&
     !hasSameAction(press.control, firstPress.control) &&
     Math.abs(press.time - firstPress.time) < DOUBLE_TAP_INTERVAL_MS &&
-    Math.hypot(press.x - firstPress.x, press.y - firstPress.y) < DOUBLE_TAP_RADIUS
+    distance < getSecondTapRadius(press, firstPress)
   );
 }
 
@@ -48,15 +57,16 @@ export function useGuardedPress(
   label: string,
   onPress?: PressHandler | null,
   hint?: string,
+  role?: Role,
 ): PressHandler {
   const controlRef = useRef<Control>(null);
   useLayoutEffect(() => {
-    const control = { label, hint, isMounted: true, precedingPressIndex: lastPress?.index };
+    const control = { label, hint, role, isMounted: true, precedingPressIndex: lastPress?.index };
     controlRef.current = control;
     return () => {
       control.isMounted = false;
     };
-  }, [label, hint]);
+  }, [label, hint, role]);
 
   // A press by a screen reader can come without a position.
   return (event?: GestureResponderEvent) => {

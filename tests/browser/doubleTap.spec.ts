@@ -64,6 +64,18 @@ for (const intervalMs of [150, 250]) {
       await expect(getButton(page, 'Play next fixture')).toBeVisible();
     });
 
+    test('on a format that shortens the form selects that format', async ({ page }) => {
+      await openPreview(page, (builder) => builder.addGame('euchre'));
+      await tapControl(page, 'radio', 'Championships');
+      await tapButton(page, 'New championship');
+      const format = getControl(page, 'radio', 'Rotating partners');
+      await format.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+      await doubleTapLocator(format, intervalMs);
+
+      await expect(format).toBeChecked();
+    });
+
     test('on Save result starts no other fixture', async ({ page }) => {
       await openPreview(page, (builder) => {
         const entrants = builder.addPlayers('Ana', 'Ben', 'Carla');
