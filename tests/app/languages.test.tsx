@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Text as SvgText } from 'react-native-svg';
 import { DEVICE_LOCALES } from '../../dev/memory/deviceLocales';
 import { translate } from '../../src/translations/translate';
 import {
@@ -118,6 +119,24 @@ test('a change of the phone’s settings reaches a round that is being typed', a
 
   for (const label of ['Puntos de Ana: 1.200', 'Puntos de Ben: 0', 'Cambiar signo'])
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+test('a change of the phone’s settings reaches the axis of an open chart', async () => {
+  const { subscribeToForeground, enterForeground } = createAppLifecycle();
+  let tag = 'en-GB';
+  const services = { getDeviceLocale: () => DEVICE_LOCALES[tag], subscribeToForeground };
+  const rounds = [
+    [10, 5],
+    [0, 20],
+  ];
+  await openLiveMatch('dominoes', { rounds, services });
+  await finishMatchEarly();
+  tag = 'es-ES';
+  await enterForeground();
+
+  expect(screen.UNSAFE_getAllByType(SvgText).map(({ props }) => props.children)).toContain(
+    'Inicio',
+  );
 });
 
 test.each([
