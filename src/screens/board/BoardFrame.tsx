@@ -73,14 +73,19 @@ export function BoardFrame({ game, title, subtitle, children }: BoardFrameProps)
             </BoardText>
             {isWide && subtitleText}
           </Fill>
-          <SyncIndicator />
+          {isWide && <SyncIndicator />}
           <HeaderIconButton
             icon="fullscreen-exit"
             accessibilityLabel={translate('championships.board.close')}
             onPress={() => navigation.goBack()}
           />
         </Row>
-        {!isWide && subtitleText}
+        {!isWide && (
+          <Row>
+            <Fill>{subtitleText}</Fill>
+            <SyncIndicator />
+          </Row>
+        )}
         <View style={{ flex: 1, flexDirection: isWide ? 'row' : 'column', gap: 22 * scale }}>
           {children}
         </View>
