@@ -12,6 +12,8 @@ const TEXT_COLORS = [
   'warningText',
 ];
 const FILL_COLORS = ['background', 'surface', 'surfaceMuted', 'accentTint'];
+const BAR_COLORS = ['accent', 'tieFill', 'borderStrong'];
+const MIN_GRAPHIC_CONTRAST = 3;
 const COLOR_PAIRS = [
   ...TEXT_COLORS.flatMap((text) => FILL_COLORS.map((fill) => [text, fill])),
   ['onPrimary', 'primary'],
@@ -36,6 +38,10 @@ describe.each([
         ([text, fill]) => getContrast(colors[text], colors[fill]) < MIN_TEXT_CONTRAST,
       ),
     ).toEqual([]);
+  });
+
+  test.each(BAR_COLORS)('has a %s bar that reaches 3:1 on a card', (name) => {
+    expect(getContrast(colors[name], colors.surface)).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
   });
 
   test('has text that reaches 4.5:1 on every gradient stop', () => {

@@ -24,6 +24,7 @@ const lightColors = {
   successFill: '#F0FDF4',
   successBorder: '#BBF7D0',
   successText: '#166534',
+  tieFill: '#D97706',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   // These are drawn on gradients and player colors, which are the same in both themes.
   onColor: '#FFFFFF',
@@ -71,6 +72,7 @@ const darkColors: Record<ColorName, string> = {
   successFill: '#0C2415',
   successBorder: '#14532D',
   successText: '#86EFAC',
+  tieFill: '#FCD34D',
   backdrop: 'rgba(0, 0, 0, 0.64)',
   // Translucent, so that the tile is a dark wash of the panel under it.
   scoreTile: 'rgba(0, 0, 0, 0.5)',

@@ -24,6 +24,17 @@ test('a running match shows its round and the evening’s tally', async () => {
   expect(await screen.findByText('Round 2 · Tonight 0–1')).toBeOnTheScreen();
 });
 
+test('a running match of 12 shows one count of its hidden players', async () => {
+  const names = Array.from({ length: 12 }, (_, index) => `Player ${index + 1}`);
+  builder.addMatch({ game, competitors: builder.addPlayers(...names), status: 'active' });
+
+  await renderRecords();
+
+  expect(await screen.findByText(/^\+\d/, { includeHiddenElements: true })).toHaveTextContent(
+    '+8 more',
+  );
+});
+
 test('"Play again" uses the current rules of the game', async () => {
   game.targetScore = 250;
   await renderRecords();

@@ -78,6 +78,14 @@ describe('the page of a player', () => {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
   });
 
+  test('separates the rank from the day of the last match', async () => {
+    await openPlayersTab();
+
+    await pressButton(/^Ana, /);
+
+    expect(screen.getByText('1st of 2 players · Last played: Today')).toBeOnTheScreen();
+  });
+
   test('shows the team matches of someone who has no others', async () => {
     const competitors = [builder.addTeam([carla, ana]), { memberIds: [], label: { key: 'them' } }];
     builder.addMatch({ game, competitors, rounds: [[100, 0]] });

@@ -25,6 +25,8 @@ import { translate } from '../../translations/translate';
 import { getHandTerm } from './scoreSheets/bids/bidText';
 
 const MAX_ROW_COUNT = 4;
+// With more, the stack would show a count of its own beside "+8 more".
+const MAX_HIDDEN_AVATAR_COUNT = 4;
 const MIN_WIDTH_FOR_RESUME_LABEL = 350;
 const DIGIT_WIDTH = 17;
 const LABEL_STYLE = { paddingRight: 5 };
@@ -171,7 +173,11 @@ export function ActiveMatchCard({
         ))}
         {hiddenProfiles.length > 0 && (
           <Row>
-            <AvatarStack members={hiddenProfiles} size={20} isOnColor />
+            <AvatarStack
+              members={hiddenProfiles.slice(0, MAX_HIDDEN_AVATAR_COUNT)}
+              size={20}
+              isOnColor
+            />
             <AppText variant="small" color="onColorSecondary">
               {translate('history.moreNames', { count: hiddenProfiles.length })}
             </AppText>

@@ -2,14 +2,15 @@ import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { GameCoverTile } from '../../components/covers/GameCover';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { Column } from '../../components/layout';
+import { Column, WrappingRow } from '../../components/layout';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { RadioMark } from '../../components/RadioMark';
 import { Section } from '../../components/Section';
-import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { type ImportQuestions, type WinDirection } from '../../domain/import/types';
 import { getGameName } from '../../formatters/gameText';
 import { PickerSheet } from '../../modals/PickerSheet';
@@ -21,12 +22,7 @@ import { translate } from '../../translations/translate';
 import { createGameOption } from '../../containers/gameOption';
 import { TruncatedList } from './TruncatedList';
 
-function listDirectionOptions(): SegmentOption<WinDirection>[] {
-  return (['highest', 'lowest'] as const).map((value) => ({
-    value,
-    label: translate(`transfer.questions.${value}`),
-  }));
-}
+const WIN_DIRECTIONS: readonly WinDirection[] = ['highest', 'lowest'];
 
 const DirectionRow = styled(Column)`
   padding: 12px 14px;
@@ -109,11 +105,19 @@ export function WinDirectionQuestions({
         renderItem={({ gameId, gameName, answer }) => (
           <DirectionRow>
             <AppText variant="label">{gameName}</AppText>
-            <SegmentedControl<WinDirection | ''>
-              options={listDirectionOptions()}
-              value={answer ?? ''}
-              onChange={(value) => value && onChange({ ...directionByGameId, [gameId]: value })}
-            />
+            <WrappingRow role="radiogroup" aria-label={gameName}>
+              {WIN_DIRECTIONS.map((direction) => (
+                <Chip
+                  key={direction}
+                  role="radio"
+                  aria-checked={direction === answer}
+                  isHighlighted={direction === answer}
+                  leading={<RadioMark isChecked={direction === answer} />}
+                  label={translate(`transfer.questions.${direction}`)}
+                  onPress={() => onChange({ ...directionByGameId, [gameId]: direction })}
+                />
+              ))}
+            </WrappingRow>
           </DirectionRow>
         )}
       />

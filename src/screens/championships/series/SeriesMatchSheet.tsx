@@ -72,6 +72,7 @@ export function SeriesMatchSheet({
             }
           />
           <Button
+            variant="action"
             icon="play"
             label={translate('matches.new.start')}
             onPress={() => runIfValid(startMatch)}

@@ -17,11 +17,6 @@ const Content = styled.View`
   padding: 0 ${({ theme }) => theme.gutter}px 16px;
 `;
 
-const Details = styled(WrappingRow)`
-  row-gap: 0px;
-  column-gap: 12px;
-`;
-
 const Metric = styled.View`
   flex-grow: 1;
   align-items: center;
@@ -34,13 +29,12 @@ export interface HeroMetric {
 
 interface CompetitorHeroProps {
   profile: Profile;
-  /** Each stays on one line where it fits. Absent ones are skipped. */
-  details: readonly (string | false | undefined)[];
+  subtitle: string;
   metrics: readonly HeroMetric[];
 }
 
 /** Continues the header's gradient, which has the same color. */
-export function CompetitorHero({ profile, details, metrics }: CompetitorHeroProps): ReactElement {
+export function CompetitorHero({ profile, subtitle, metrics }: CompetitorHeroProps): ReactElement {
   const { name, color, members } = profile;
   return (
     <View>
@@ -62,13 +56,11 @@ export function CompetitorHero({ profile, details, metrics }: CompetitorHeroProp
             >
               {name}
             </AppText>
-            <Details>
-              {details.filter(Boolean).map((detail, index) => (
-                <AppText key={index} variant="small" color="onColor" maxFontSizeMultiplier={1.5}>
-                  {detail}
-                </AppText>
-              ))}
-            </Details>
+            {subtitle !== '' && (
+              <AppText variant="small" color="onColor" maxFontSizeMultiplier={1.5}>
+                {subtitle}
+              </AppText>
+            )}
           </Fill>
         </Row>
         {metrics.length > 0 && (

@@ -9,7 +9,12 @@ import type { Profile } from '../../../domain/roster/profiles';
 import { computeCompetitorSummary } from '../../../domain/statistics/competitorSummary';
 import type { RatingPoint } from '../../../domain/statistics/ratings';
 import type { WinTally } from '../../../domain/statistics/tallies';
-import { formatNumber, formatOrdinal, formatRelativeDay } from '../../../formatters/format';
+import {
+  formatNumber,
+  formatOrdinal,
+  formatRelativeDay,
+  joinDetails,
+} from '../../../formatters/format';
 import { formatWinRate } from '../../../formatters/statsText';
 import { useAppNavigation } from '../../../navigation/routes';
 import { selectUsage } from '../../../store/roster/rosterSelectors';
@@ -88,12 +93,12 @@ export function CompetitorResults({
     <>
       <CompetitorHero
         profile={profile}
-        details={[
+        subtitle={joinDetails(
           isArchived && translate('players.page.archived'),
           describeStanding(),
           !!lastPlayedAt &&
             translate('roster.usage.lastPlayed', { day: formatRelativeDay(lastPlayedAt, now) }),
-        ]}
+        )}
         metrics={overview?.playedCount ? listMetrics(overview, ratingPoints) : []}
       />
       <Content>

@@ -32,7 +32,7 @@ function OpponentRow({ row, onPress }: { row: HeadToHeadRow; onPress: () => void
   const tied = formatNumber(row.tieCount);
   const segments = [
     { count: row.aheadCount, color: colors.accent },
-    { count: row.tieCount, color: colors.accentBorder },
+    { count: row.tieCount, color: colors.tieFill },
     { count: row.behindCount, color: colors.borderStrong },
   ].filter(({ count }) => count > 0);
   return (
