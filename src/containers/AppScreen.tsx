@@ -1,7 +1,7 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Header, type HeaderProps } from '../components/Header';
@@ -35,6 +35,20 @@ function WhenFocused({ children }: { children: ReactNode }): ReactNode {
   return useIsFocused() ? children : null;
 }
 
+/** Keeps its height while the screen is covered, so that the content neither moves nor renders again. */
+function BannerArea({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  return (
+    <View
+      style={!isFocused && { height }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <WhenFocused>{children}</WhenFocused>
+    </View>
+  );
+}
+
 interface AppScreenProps extends Omit<HeaderProps, 'onBack'> {
   /** The main action, kept at the bottom and above the keyboard. */
   footer?: ReactNode;
@@ -63,10 +77,10 @@ export function AppScreen({
     >
       <Header {...headerProps} onBack={isTab ? undefined : () => navigation.goBack()} />
       <SafeArea $insets={{ ...insets, bottom: bottomInset }}>
-        <WhenFocused>
+        <BannerArea>
           <StorageBanner />
           {isTab ? <SyncBanner /> : <PollingBanner />}
-        </WhenFocused>
+        </BannerArea>
         <Body $isWide={isWide}>
           <Fill>
             {children}
