@@ -2,6 +2,8 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 
 const SCROLLING_DRAW_DISTANCE = 250;
+// Each batch costs a layout pass, and the default of 2 rows takes up to 5 to fill a screen.
+const FIRST_RENDER = { initialDrawBatchSize: 12 };
 // New or filtered rows must come into view, so the list does not scroll to follow an old one.
 const FIXED_POSITION = { disabled: true };
 
@@ -13,6 +15,7 @@ export function VirtualList<Item>(
   return (
     <FlashList
       drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : 0}
+      overrideProps={FIRST_RENDER}
       maintainVisibleContentPosition={FIXED_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { I18n } from 'i18n-js';
-import { LANGUAGE_TAGS, type Language } from '../domain/locale';
+import { LANGUAGE_TAGS, type Language, type Locale } from '../domain/locale';
 import { en } from './en';
 import { es } from './es';
 import { getLocale } from '../domain/currentLocale';
@@ -44,8 +45,14 @@ function fillPlaceholder(name: string, values: Partial<MessageValues>): string {
 i18n.interpolate = (_i18n, message, values) =>
   message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => fillPlaceholder(name, values));
 
+// A screen asks for dozens of fixed labels, and each lookup in `i18n` resolves its locales anew.
+const getFixedMessage = weakMapMemoize((key: TranslationKey, { language }: Locale): string =>
+  i18n.t(key, { locale: language }),
+);
+
 /** A numeric `count` in `values` selects the plural form. */
 export function translate(key: TranslationKey, values?: MessageValues): string {
+  if (!values) return getFixedMessage(key, getLocale());
   return i18n.t(key, { ...values, locale: getLocale().language });
 }
 

@@ -109,7 +109,7 @@ export function RoundTable({
     count: hasScrolled
       ? profiles.length
       : Math.ceil((focusedOffset + viewportWidth - NUMBER_COLUMN_WIDTH) / columnWidth) + 1,
-    scrollOffset: offsetX,
+    scrollOffset: contentWidth > viewportWidth ? offsetX : null,
   };
 
   return (

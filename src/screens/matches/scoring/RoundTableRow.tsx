@@ -61,8 +61,8 @@ interface ColumnLayout {
   width: number;
   /** How many columns to render, from the first. */
   count: number;
-  /** Offsets the pinned cell by the horizontal scroll position, which keeps it in view. */
-  scrollOffset: Animated.Value;
+  /** The horizontal scroll position, which offsets the pinned cell. `null` if all columns fit. */
+  scrollOffset: Animated.Value | null;
 }
 
 interface PinnedCellProps extends Pick<ColumnLayout, 'scrollOffset'> {
@@ -72,6 +72,7 @@ interface PinnedCellProps extends Pick<ColumnLayout, 'scrollOffset'> {
 
 function PinnedCell({ scrollOffset, fill, children }: PinnedCellProps): ReactElement {
   const { colors } = useTheme();
+  if (!scrollOffset) return <View style={[styles.cell, styles.pinnedCell]}>{children}</View>;
   const style = { backgroundColor: colors[fill], transform: [{ translateX: scrollOffset }] };
   return <Animated.View style={[styles.cell, styles.pinnedCell, style]}>{children}</Animated.View>;
 }
