@@ -5,6 +5,8 @@ export type RunOutcome = SyncOutcome | 'partial';
 const EDIT_DELAY_MS = 3_000;
 const SYNC_INTERVAL_MS = 5 * 60_000;
 const FIRST_RETRY_DELAYS_MS = [30_000, 2 * 60_000];
+// A phone can report a connection a moment before it carries requests.
+const RECONNECT_RETRY_DELAYS_MS = [3_000, ...FIRST_RETRY_DELAYS_MS];
 const MAX_RETRY_DELAY_MS = 10 * 60_000;
 
 export interface SyncRequest {
@@ -26,6 +28,7 @@ export class SyncScheduler {
   private isStarted = false;
   private isRunning = false;
   private failureCount = 0;
+  private retryDelaysMs = FIRST_RETRY_DELAYS_MS;
   /** The periodic sync, or the retry after a failure. */
   private nextRunTimer: ReturnType<typeof setTimeout> | undefined;
   private editTimer: ReturnType<typeof setTimeout> | undefined;
@@ -40,6 +43,13 @@ export class SyncScheduler {
     this.queuedRun ??= this.lastRun.then(() => this.executeRun());
     this.lastRun = this.queuedRun;
     return this.queuedRun;
+  }
+
+  /** Earlier failures say nothing about the new connection, so the backoff starts again. */
+  syncAfterReconnect(): void {
+    this.failureCount = 0;
+    this.retryDelaysMs = RECONNECT_RETRY_DELAYS_MS;
+    void this.syncNow();
   }
 
   /** Later edits do not postpone the sync, and no edit shortens a backoff. */
@@ -91,12 +101,13 @@ export class SyncScheduler {
   private scheduleNextRun(outcome: RunOutcome): void {
     let delayMs = SYNC_INTERVAL_MS;
     if (outcome === 'failed') {
-      delayMs = FIRST_RETRY_DELAYS_MS[this.failureCount] ?? MAX_RETRY_DELAY_MS;
+      delayMs = this.retryDelaysMs[this.failureCount] ?? MAX_RETRY_DELAY_MS;
       this.failureCount++;
       this.clearTimers();
     } else {
       this.failureCount = 0;
     }
+    if (outcome === 'synced') this.retryDelaysMs = FIRST_RETRY_DELAYS_MS;
     // Reconnecting and signing in start a sync themselves.
     if (outcome === 'offline' || outcome === 'signedOut') return;
     this.nextRunTimer = setTimeout(() => void this.syncNow(), delayMs);

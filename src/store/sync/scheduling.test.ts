@@ -189,6 +189,16 @@ describe('failures', () => {
     expect(delays).toEqual([30 * SECOND_MS, 2 * MINUTE_MS, 10 * MINUTE_MS, 10 * MINUTE_MS]);
   });
 
+  test('a failure right after reconnecting is retried in 3 seconds, before the usual backoff', async () => {
+    const { services, syncTimes } = await startFailingDevice();
+
+    services.network.setOnline(false);
+    services.network.setOnline(true);
+    await advanceTime(MINUTE_MS);
+
+    expect(syncTimes).toEqual([0, 3 * SECOND_MS, 33 * SECOND_MS]);
+  });
+
   test('an edit does not shorten the backoff', async () => {
     const device = await startFailingDevice();
 

@@ -101,7 +101,7 @@ export function startSync(): AppThunk<() => void> {
     const unsubscribeFromNetwork = services.network.subscribe((isOnline) => {
       if (isOnline === getState().sync.isOnline) return;
       dispatch(connectivityChanged({ isOnline }));
-      if (isOnline) void syncScheduler.syncNow();
+      if (isOnline) syncScheduler.syncAfterReconnect();
     });
     const unsubscribeFromForeground = services.subscribeToForeground(
       () => void dispatch(syncNow()),
