@@ -93,7 +93,7 @@ test('changes only the timestamp of the score that differs', () => {
     {
       ...match,
       updatedAt: RESTORE_TIME,
-      rounds: [{ ...match.rounds[0], editedAt: { 'scores:a': RESTORE_TIME } }],
+      rounds: [{ ...match.rounds[0], editedAt: { 'scores:a': EDIT_TIME + 1 } }],
     },
   ]);
 });

@@ -1,5 +1,5 @@
 import { replaceMatch } from '../match/replaceMatch';
-import type { BaseRecord } from '../records/base';
+import { DETERMINISTIC_TIME, type BaseRecord } from '../records/base';
 import type { RecordSet } from '../records/collections';
 import type { Match } from '../records/match';
 import { replaceRecord } from '../records/parts';
@@ -14,8 +14,18 @@ function createRecordRestorer<T extends BaseRecord>(): Restorer<T> {
   return { replaceContent: replaceRecord, markDeleted: (record) => ({ ...record, deleted: true }) };
 }
 
+/**
+ * The rounds' parts outrank only the versions that they replace. With `now` as their timestamp, they
+ * would also outrank a score that a device has saved but not pushed, which is in no backup.
+ */
+function restoreMatch(current: Match, content: Match, now: number): Match {
+  const restored = replaceMatch(current, content, now);
+  if (restored === current) return current;
+  return { ...restored, rounds: replaceMatch(current, content, DETERMINISTIC_TIME).rounds };
+}
+
 const MATCH_RESTORER: Restorer<Match> = {
-  replaceContent: replaceMatch,
+  replaceContent: restoreMatch,
   markDeleted: (match) => ({ ...match, deleted: true, deletedBy: 'restore' }),
 };
 
