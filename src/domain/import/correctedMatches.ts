@@ -1,22 +1,57 @@
 // A sheet's match is identified by its content, so a row that the user corrects gets a new id.
 import type { Match } from '../records/match';
 import { forEachInSteps, type Task } from '../task';
+import { isDerivedId } from './ids';
 import type { CorrectionAnswer, ImportedMatch, ImportFile } from './types';
 
-/** Two matches share a key if they agree in two of these: the start time, the game, the totals. */
-function listSimilarityKeys(
-  { startedAt, gameId, totals }: { startedAt: number; gameId?: string; totals: (number | null)[] },
-  canTimeDiffer: boolean,
-): string[] {
-  const keys = [`time ${startedAt}, game ${gameId}`];
-  if (totals.every((total) => total === null)) return keys;
-  const totalsKey = `totals ${[...totals].sort().join()}`;
-  keys.push(`time ${startedAt}, ${totalsKey}`);
-  if (canTimeDiffer) keys.push(`game ${gameId}, ${totalsKey}`);
-  return keys;
+interface MatchSummary {
+  startedAt: number;
+  gameId: string | undefined;
+  totals: (number | null)[];
 }
 
-/** Returns the new matches that are similar to a stored match which the file does not contain. */
+/** A corrected match keeps two of these: the start time, the game, the totals. */
+interface SimilarityKeys {
+  /** The start time with the game, and with the totals. */
+  timeKeys: string[];
+  /** The game with the totals. `null` for a match without scores. */
+  resultKey: string | null;
+}
+
+function getSimilarityKeys({ startedAt, gameId, totals }: MatchSummary): SimilarityKeys {
+  const gameKey = `${startedAt}, game ${gameId}`;
+  if (totals.every((total) => total === null)) return { timeKeys: [gameKey], resultKey: null };
+  const totalsText = `totals ${[...totals].sort().join()}`;
+  return {
+    timeKeys: [gameKey, `${startedAt}, ${totalsText}`],
+    resultKey: `${gameId}, ${totalsText}`,
+  };
+}
+
+/** Returns the keys of the stored matches whose ids are not in `fileIds`. */
+function* collectMissingKeys(
+  storedMatches: readonly Match[],
+  fileIds: ReadonlySet<string>,
+): Task<{ timeKeys: Set<string>; resultKeys: Set<string> }> {
+  const missingKeys = { timeKeys: new Set<string>(), resultKeys: new Set<string>() };
+  const seenResultKeys = new Set<string>();
+  yield* forEachInSteps(storedMatches, ({ id, deleted, startedAt, gameId, participants }) => {
+    // A match that was scored in the app has no row that could have been corrected.
+    if (deleted || !isDerivedId(id)) return;
+    const totals = participants.map(({ finalTotal }) => finalTotal);
+    const { timeKeys, resultKey } = getSimilarityKeys({ startedAt, gameId, totals });
+    const isMissing = !fileIds.has(id);
+    if (isMissing) for (const key of timeKeys) missingKeys.timeKeys.add(key);
+    if (resultKey === null) return;
+    // A result that recurs, such as 1 to 0, identifies no match.
+    if (seenResultKeys.has(resultKey)) missingKeys.resultKeys.delete(resultKey);
+    else if (isMissing) missingKeys.resultKeys.add(resultKey);
+    seenResultKeys.add(resultKey);
+  });
+  return missingKeys;
+}
+
+/** Returns the new matches that are similar to an imported match which the file does not contain. */
 function* findCorrectedMatches(
   fileMatches: readonly ImportedMatch[],
   storedMatches: readonly Match[],
@@ -30,21 +65,17 @@ function* findCorrectedMatches(
   const canTimeDiffer = newMatches.length < fileMatches.length;
 
   const fileIds = new Set(fileMatches.flatMap(({ id, formerId = id }) => [id, formerId]));
-  const storedKeys = new Set<string>();
-  yield* forEachInSteps(storedMatches, ({ id, deleted, startedAt, gameId, participants }) => {
-    if (deleted || fileIds.has(id)) return;
-    const totals = participants.map(({ finalTotal }) => finalTotal);
-    for (const key of listSimilarityKeys({ startedAt, gameId, totals }, canTimeDiffer))
-      storedKeys.add(key);
-  });
-  if (storedKeys.size === 0) return [];
+  const missingKeys = yield* collectMissingKeys(storedMatches, fileIds);
+  if (missingKeys.timeKeys.size === 0) return [];
 
   const correctedMatches: ImportedMatch[] = [];
   yield* forEachInSteps(newMatches, (match) => {
     const { startedAt, game, participants } = match;
     const totals = participants.map(({ total }) => total);
-    const keys = listSimilarityKeys({ startedAt, gameId: game?.id, totals }, canTimeDiffer);
-    if (keys.some((key) => storedKeys.has(key))) correctedMatches.push(match);
+    const { timeKeys, resultKey } = getSimilarityKeys({ startedAt, gameId: game?.id, totals });
+    const hasSameTime = timeKeys.some((key) => missingKeys.timeKeys.has(key));
+    const hasSameResult = resultKey !== null && missingKeys.resultKeys.has(resultKey);
+    if (hasSameTime || (canTimeDiffer && hasSameResult)) correctedMatches.push(match);
   });
   return correctedMatches;
 }

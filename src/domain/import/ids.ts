@@ -3,6 +3,7 @@ import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid';
 // Changing the namespace, or what is hashed, makes earlier imports look new.
 const IMPORT_NAMESPACE = parseUuid('b3a1f0de-52c7-4e19-8f6b-0d94c27a61e5');
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const NAME_BASED_UUID_PATTERN = /^[\da-f]{8}-[\da-f]{4}-5/;
 
 // The library would encode a string itself, in a loop that is slow without a JIT.
 const textEncoder = new TextEncoder();
@@ -16,6 +17,11 @@ export function readUuid(text: string): string | null {
 /** Returns the same id for the same `parts` on every device. */
 export function deriveId(...parts: unknown[]): string {
   return createNameBasedUuid(textEncoder.encode(JSON.stringify(parts)), IMPORT_NAMESPACE);
+}
+
+/** True for a result of `deriveId`, and false for the random id of a record that a user created. */
+export function isDerivedId(id: string): boolean {
+  return NAME_BASED_UUID_PATTERN.test(id);
 }
 
 /** Derives an id that is unique within one match, without the cost of another hash. */

@@ -1,4 +1,5 @@
 import { createOfflineServices } from '../../../dev/memory/offlineServices';
+import { RecordBuilder } from '../../../dev/sample/recordBuilder';
 import { BG_STATS_JSON, listOpenQuestions } from '../../../tests/support/importFiles';
 import { openDevice } from '../../../tests/support/syncDevice';
 import { getTemplate } from '../../domain/games/templates';
@@ -114,6 +115,37 @@ describe('a later version of an imported sheet', () => {
 
   test('does not ask about a new row that equals an imported one', async () => {
     const file = await device.dispatch(readImportText(`${SHEET_CSV}2025-03-11,Uno,5,45\n`));
+    expect(file.questions.corrections).toBeNull();
+  });
+
+  test.each([
+    ['after', (row) => `${SHEET_CSV}${row}`],
+    ['before', (row) => SHEET_CSV.replace('2025-03-11', `${row}2025-03-11`)],
+  ])('adds a second match of a day, listed %s the first, without a question', async (_, addRow) => {
+    const file = await device.dispatch(readImportText(addRow('2025-03-11,Uno,7,8\n')));
+
+    const { importedRecords } = await device.dispatch(importFile(file));
+
+    expect(listOpenQuestions(file)).toEqual([]);
+    expect(importedRecords.matches.map(getFinalTotals)).toEqual([[7, 8]]);
+  });
+
+  test('does not ask about a new row with the totals of a match scored in the app', async () => {
+    const builder = new RecordBuilder();
+    const competitors = builder.addPlayers('Ana', 'Ben');
+    builder.addMatch({ game: builder.addGame('uno'), competitors, rounds: [[500, 80]] });
+    device.editRecords(builder.records);
+
+    const file = await device.dispatch(readImportText(`${SHEET_CSV}2025-03-18,Uno,80,500\n`));
+
+    expect(file.questions.corrections).toBeNull();
+  });
+
+  test('does not ask about a new row with totals that recur in another sheet', async () => {
+    await importText(device, 'Date,Game,Ana,Ben\n2024-01-02,Uno,1,0\n2024-01-09,Uno,0,1\n');
+
+    const file = await device.dispatch(readImportText(`${SHEET_CSV}2025-03-18,Uno,1,0\n`));
+
     expect(file.questions.corrections).toBeNull();
   });
 
