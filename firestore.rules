@@ -176,6 +176,14 @@ service cloud.firestore {
         && isRevision(data.revision);
     }
 
+    // One writer's entry is set, and others are evicted only to keep the limit of 100.
+    function hasOneNewEntry(lastCommits, previousCommits) {
+      let changes = lastCommits.diff(previousCommits);
+      return changes.addedKeys().size() + changes.changedKeys().size() == 1
+        && lastCommits.size() <= 100
+        && (changes.removedKeys().size() == 0 || lastCommits.size() == 100);
+    }
+
     // A commit sets `revision`, and one writer's entry of `lastCommits` to the same value. Any other
     // field of the account, such as `isDeleting`, a role or a plan, belongs to the server.
     function isCommit(data, previousData) {
@@ -183,7 +191,7 @@ service cloud.firestore {
         && !previousData.get('isDeleting', false)
         && data.diff(previousData).affectedKeys().hasOnly(['revision', 'lastCommits'])
         && isRevision(data.revision)
-        && data.lastCommits.diff(previousData.get('lastCommits', {})).affectedKeys().size() == 1
+        && hasOneNewEntry(data.lastCommits, previousData.get('lastCommits', {}))
         && data.revision in data.lastCommits.values();
     }
 

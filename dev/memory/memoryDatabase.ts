@@ -1,5 +1,6 @@
 import { getJsonBytes } from '../../src/domain/jsonBytes';
-import type { CollectionName } from '../../src/domain/records/collections';
+import { addLastCommit } from '../../src/domain/lastCommits';
+import { COLLECTION_NAMES, type CollectionName } from '../../src/domain/records/collections';
 import {
   isCommitBase,
   RemoteError,
@@ -62,7 +63,7 @@ export class MemoryDatabase {
   writeRecords(ownerId: string, writes: readonly RecordWrite[], writerId = 'script'): void {
     const account = this.getAccount(ownerId);
     account.revision++;
-    account.lastCommits = { ...account.lastCommits, [writerId]: account.revision };
+    account.lastCommits = addLastCommit(account.lastCommits, writerId, account.revision);
     for (const { collectionName, record } of writes) {
       const fields = JSON.parse(JSON.stringify(record)) as RemoteDocument['fields'];
       account.collections[collectionName] ??= new Map();
@@ -83,6 +84,22 @@ export class MemoryDatabase {
   createRollback(ownerId: string): () => void {
     const account = structuredClone(this.getAccount(ownerId));
     return () => void this.accounts.set(ownerId, structuredClone(account));
+  }
+
+  /** As `createRollback`, but the documents that were created since stay, as in a Firestore import. */
+  createPartialRollback(ownerId: string): () => void {
+    const snapshot = structuredClone(this.getAccount(ownerId));
+    return () => {
+      const { collections } = this.getAccount(ownerId);
+      const account = structuredClone(snapshot);
+      for (const name of COLLECTION_NAMES) {
+        account.collections[name] = new Map([
+          ...(collections[name] ?? []),
+          ...(account.collections[name] ?? []),
+        ]);
+      }
+      this.accounts.set(ownerId, account);
+    };
   }
 
   deleteAccount(ownerId: string): void {

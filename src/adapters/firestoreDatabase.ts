@@ -16,6 +16,7 @@ import {
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
+import { addLastCommit } from '../domain/lastCommits';
 import {
   isCommitBase,
   RemoteError,
@@ -115,13 +116,14 @@ export function createFirestoreDatabase(firestore: Firestore): RemoteDatabase {
         return await runTransaction(
           firestore,
           async (transaction) => {
-            if (!isCommitBase(readHead(await transaction.get(account)), commit)) return 'conflict';
+            const head = readHead(await transaction.get(account));
+            if (!isCommitBase(head, commit)) return 'conflict';
             for (const { collectionName, record } of writes)
               transaction.set(doc(account, collectionName, record.id), { ...record, revision });
             transaction.set(
               account,
-              { revision, lastCommits: { [writerId]: revision } },
-              { merge: true },
+              { revision, lastCommits: addLastCommit(head.lastCommits, writerId, revision) },
+              { mergeFields: ['revision', 'lastCommits'] },
             );
             return 'committed';
           },

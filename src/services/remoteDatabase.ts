@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import type { LastCommits } from '../domain/lastCommits';
 import type { CollectionName, SyncedRecord } from '../domain/records/collections';
 
 export type RemoteErrorCode = 'unauthorized' | 'unreachable' | 'timeout' | 'server';
@@ -40,8 +41,7 @@ export interface RecordWrite {
 /** The account document. Its `revision` is 0 before the first commit and after the deletion. */
 export interface AccountHead {
   revision: number;
-  /** The last revision that each writer committed. */
-  lastCommits: Readonly<Record<string, number>>;
+  lastCommits: LastCommits;
   /** A deletion of the account has begun, and the server accepts no commit. */
   isDeleting: boolean;
 }
@@ -49,7 +49,7 @@ export interface AccountHead {
 export interface Commit {
   baseRevision: number;
   /** The expected `lastCommits`: after a rollback, other commits can reach `baseRevision` again. */
-  baseCommits?: AccountHead['lastCommits'];
+  baseCommits?: LastCommits;
   writerId: string;
   writes: readonly RecordWrite[];
 }

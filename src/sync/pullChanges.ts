@@ -119,6 +119,19 @@ async function fetchHead({ ownerId, services, signal }: SyncContext): Promise<Ac
   return head;
 }
 
+/**
+ * A document above `pulledRevision` stems from a commit during the pull, or from before a rollback
+ * that deleted no documents. The latter are also above the current revision, and must be committed
+ * again: no cursor would cover them.
+ */
+async function requeueOrphanedRecords(context: SyncContext, pulledRevision: number): Promise<void> {
+  const { replica } = context;
+  if (replica.listSyncedAfter(pulledRevision).length === 0) return;
+  const { revision } = await fetchHead(context);
+  const orphanedWrites = replica.listSyncedAfter(revision);
+  if (orphanedWrites.length > 0) replica.markPending(orphanedWrites);
+}
+
 /** Applies every commit after the cursor, then advances the cursor. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   const { replica, services } = context;
@@ -132,7 +145,11 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     skippedByPath: indexByPath(
       cursor.skippedDocuments.filter((skipped) => skipped.revision <= startRevision),
     ),
-    expectedPaths: new Set(replica.listPathsAfter(cursor.lastPulledRevision)),
+    expectedPaths: new Set(
+      replica
+        .listSyncedAfter(cursor.lastPulledRevision)
+        .map(({ collectionName, record }) => getDocumentPath(collectionName, record.id)),
+    ),
   };
   if (head.revision > startRevision) {
     for (const collectionName of COLLECTION_NAMES)
@@ -142,6 +159,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     await resetAfterRollback(context);
     return pullChanges(context);
   }
+  await requeueOrphanedRecords(context, head.revision);
 
   replica.setCursor({
     ...cursor,

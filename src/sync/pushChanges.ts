@@ -1,4 +1,5 @@
 import { getJsonBytes } from '../domain/jsonBytes';
+import { addLastCommit } from '../domain/lastCommits';
 import { RECORD_SCHEMAS, type SyncedRecord } from '../domain/records/collections';
 import { getDocumentPath, indexByPath } from '../domain/syncCursor';
 import type { CommitResult, RecordWrite } from '../services/remoteDatabase';
@@ -93,7 +94,7 @@ async function commitBatch(
   const cursor = replica.getCursor();
   const { lastPulledRevision: baseRevision, lastCommits: baseCommits } = cursor;
   // The pull has met a commit after `baseRevision`.
-  if (replica.listPathsAfter(baseRevision).length > 0) return 'conflict';
+  if (replica.listSyncedAfter(baseRevision).length > 0) return 'conflict';
   // A deleted account also has revision 0.
   if (baseRevision === 0) await verifyAuthUser(context);
 
@@ -121,7 +122,7 @@ async function commitBatch(
     ...cursor,
     writerId,
     lastPulledRevision: revision,
-    lastCommits: { ...baseCommits, [writerId]: revision },
+    lastCommits: addLastCommit(baseCommits, writerId, revision),
     skippedDocuments: [...skippedByPath.values()],
   });
   return result;

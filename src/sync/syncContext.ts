@@ -13,12 +13,13 @@ export interface LocalReplica {
   setCursor: (cursor: SyncCursor) => void;
   /** Referenced records first. */
   listPending: () => RecordWrite[];
-  /** The paths of the synced records whose version stems from a commit after `revision`. */
-  listPathsAfter: (revision: number) => string[];
+  /** The synced records whose version stems from a commit after `revision`. */
+  listSyncedAfter: (revision: number) => RecordWrite[];
   /** Takes records of one collection. */
   applyPulled: (writes: readonly PulledWrite[]) => void;
   /** Takes entries of `listPending`. A record that was edited since then stays pending. */
   markPushed: (writes: readonly RecordWrite[], revision: number) => void;
+  markPending: (writes: readonly RecordWrite[]) => void;
   markAllPending: () => void;
   /** Receives the fraction of the matches, from 0 to 1, that the first pull has fetched. */
   reportFirstPullProgress: (fraction: number) => void;

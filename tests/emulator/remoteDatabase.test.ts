@@ -1,4 +1,5 @@
 import { MemoryDatabase } from '../../dev/memory/memoryDatabase';
+import { MAX_WRITER_COUNT } from '../../src/domain/lastCommits';
 import { signInToEmulators } from '../support/emulatorAccount';
 import { registerAuthUser } from '../support/authUsers';
 import {
@@ -71,6 +72,15 @@ describe.each([
       await commitRecords(baseRevision, { players: [sample.ana] }, writerId);
 
     expect((await database.getHead(ownerId)).lastCommits).toEqual({ phone: 3, tablet: 2 });
+  });
+
+  test('a writer past the maximum evicts the oldest entry', async () => {
+    for (let baseRevision = 0; baseRevision <= MAX_WRITER_COUNT; baseRevision++)
+      await commitRecords(baseRevision, {}, `writer-${baseRevision}`);
+
+    const revisions = Object.values((await database.getHead(ownerId)).lastCommits);
+    expect(revisions).toHaveLength(MAX_WRITER_COUNT);
+    expect(revisions).not.toContain(1);
   });
 
   test('a commit with a document past 1 MiB is rejected', async () => {

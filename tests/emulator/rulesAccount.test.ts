@@ -1,4 +1,5 @@
 import { assertFails } from '@firebase/rules-unit-testing';
+import { MAX_WRITER_COUNT } from '../../src/domain/lastCommits';
 import {
   accountPath,
   clients,
@@ -35,6 +36,32 @@ describe('the account document', () => {
     await writeAsServer(accountPath, createCommit(1));
 
     await assertFails(clients.owner.doc(accountPath).set(fields, { merge: true }));
+  });
+
+  describe('with the maximum of writers', () => {
+    const lastCommits = Object.fromEntries(
+      Array.from({ length: MAX_WRITER_COUNT }, (_, index) => [`writer${index}`, index + 1]),
+    );
+    const { writer0, ...laterCommits } = lastCommits;
+    const revision = MAX_WRITER_COUNT + 1;
+    const commitBeside = (otherCommits) =>
+      clients.owner
+        .doc(accountPath)
+        .set({ revision, lastCommits: { ...otherCommits, phone: revision } });
+
+    beforeEach(() => writeAsServer(accountPath, { revision: MAX_WRITER_COUNT, lastCommits }));
+
+    test('a new writer can evict an entry', async () => {
+      await expect(commitBeside(laterCommits)).resolves.toBeUndefined();
+    });
+
+    test('a new writer cannot exceed the maximum', async () => {
+      await assertFails(commitBeside(lastCommits));
+    });
+
+    test('a new writer cannot evict more entries than it must', async () => {
+      await assertFails(commitBeside({ writer0 }));
+    });
   });
 
   test('the owner cannot commit while the account is being deleted', async () => {

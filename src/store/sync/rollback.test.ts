@@ -8,6 +8,7 @@ import {
   OWNER_ID,
   syncInTurn,
 } from '../../../tests/support/syncDevice';
+import { MAX_WRITER_COUNT } from '../../domain/lastCommits';
 import { getPlayedRounds } from '../../domain/records/match';
 import { RemoteError } from '../../services/remoteDatabase';
 import { flushStorage } from '../records/recordThunks';
@@ -142,6 +143,21 @@ test('an interrupted pull without a rollback causes no full pull', async () => {
   expect(listChanges.mock.calls.map(([, query]) => query.afterRevision)).not.toContain(0);
 });
 
+test('stored entries without a revision sync without a full pull', async () => {
+  deviceA.dispatch(saveRound(server.match.id, [20, 0]));
+  const storage = await copyStorage(deviceA);
+  const omitRevision = (key, value) => (key === 'revision' ? undefined : value);
+  for (const [key, value] of storage.values)
+    storage.values.set(key, JSON.stringify(JSON.parse(value), omitRevision));
+  const restartedDevice = await openDevice(server.createServices({ storage }));
+  const listChanges = jest.spyOn(restartedDevice.services.remoteDatabase, 'listChanges');
+
+  await restartedDevice.syncNow();
+
+  expect(listChanges).not.toHaveBeenCalled();
+  expect(await server.readRecords()).toEqual(deviceA.getRecords());
+});
+
 describe('a device that pulled a lost commit receives the writer’s next commit', () => {
   beforeEach(async () => {
     await pushRound(deviceA, 20);
@@ -198,5 +214,89 @@ test('a device keeps its entry of lastCommits over several commits', async () =>
   for (const points of [20, 30, 40]) await pushRound(deviceA, points);
 
   const { lastCommits } = await deviceA.services.remoteDatabase.getHead(OWNER_ID);
-  expect(Object.values(lastCommits)).toEqual([1, 4]);
+  expect(Object.values(lastCommits).sort()).toEqual([1, 4]);
+});
+
+describe.each([
+  ['a device that had synced it', async () => deviceA],
+  ['a new device', () => openDevice(server.createServices())],
+])('after a rollback that leaves a later document, %s', (_title, getDevice) => {
+  let device;
+  let carla;
+
+  beforeEach(async () => {
+    const rollBackPartially = server.database.createPartialRollback(OWNER_ID);
+    for (const points of [20, 30, 40]) await pushRound(deviceB, points);
+    carla = server.builder.addPlayer('Carla');
+    deviceA.editRecords({ players: [carla] });
+    await deviceA.syncNow();
+    rollBackPartially();
+    device = await getDevice();
+    await device.syncNow();
+  });
+
+  test('keeps that document', () => {
+    expect(findRecord(device, 'players', carla)).toEqual(carla);
+  });
+
+  test('uploads its next edit', async () => {
+    await pushName(device, server.ana, 'Anna');
+
+    expect(await readServerName(server.ana)).toBe('Anna');
+  });
+
+  test('pulls nothing in an idle sync', async () => {
+    const listChanges = jest.spyOn(device.services.remoteDatabase, 'listChanges');
+
+    await device.syncNow();
+
+    expect(listChanges).not.toHaveBeenCalled();
+  });
+});
+
+describe('once lastCommits evicts entries', () => {
+  function commitAsNewWriters(writerCount) {
+    for (let index = 0; index < writerCount; index++)
+      server.database.writeRecords(OWNER_ID, [], server.builder.context.createId());
+  }
+
+  async function countFullPulls(device) {
+    const listChanges = jest.spyOn(device.services.remoteDatabase, 'listChanges');
+    listChanges.mockClear();
+    expect(await device.syncNow()).toBe('synced');
+    return listChanges.mock.calls.filter(
+      ([, query]) => query.collectionName === 'matches' && query.afterRevision === 0,
+    ).length;
+  }
+
+  beforeEach(async () => {
+    commitAsNewWriters(MAX_WRITER_COUNT - 1);
+    await syncInTurn(deviceA, deviceB);
+    rollBackServer = server.database.createRollback(OWNER_ID);
+  });
+
+  test('neither the evicting device nor another one makes a full pull', async () => {
+    await pushRound(deviceA, 20);
+
+    expect([await countFullPulls(deviceA), await countFullPulls(deviceB)]).toEqual([0, 0]);
+  });
+
+  test('a device that missed every remaining writer makes one full pull', async () => {
+    commitAsNewWriters(MAX_WRITER_COUNT);
+
+    expect([await countFullPulls(deviceA), await countFullPulls(deviceA)]).toEqual([1, 0]);
+  });
+
+  test.each([1, MAX_WRITER_COUNT - 1, MAX_WRITER_COUNT + 1])(
+    'a rollback is noticed after the commits of %i new writers',
+    async (writerCount) => {
+      await pushRound(deviceA, 20);
+      rollBackServer();
+      commitAsNewWriters(writerCount);
+
+      await deviceA.syncNow();
+
+      expect(listFirstSeatPoints(await server.readRecords())).toEqual([10, 20]);
+    },
+  );
 });

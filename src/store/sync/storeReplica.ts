@@ -4,7 +4,6 @@ import {
   type CollectionName,
   type RecordBatch,
 } from '../../domain/records/collections';
-import { getDocumentPath } from '../../domain/syncCursor';
 import type { RecordWrite } from '../../services/remoteDatabase';
 import {
   getCollectionName,
@@ -39,13 +38,13 @@ const getLatestRevision = weakMapMemoize((table: Table): number =>
   Object.values(table).reduce((latest, { revision = 0 }) => Math.max(latest, revision), 0),
 );
 
-function listPathsAfter(tables: RecordTables, afterRevision: number): string[] {
+function listSyncedAfter(tables: RecordTables, afterRevision: number): RecordWrite[] {
   return listTables(tables)
     .filter(([, table]) => getLatestRevision(table) > afterRevision)
     .flatMap(([tableName, table]) =>
       Object.values(table)
         .filter(({ revision = 0 }) => revision > afterRevision)
-        .map(({ record }) => getDocumentPath(getCollectionName(tableName), record.id)),
+        .map(({ record }) => ({ collectionName: getCollectionName(tableName), record })),
     );
 }
 
@@ -72,13 +71,14 @@ export function createStoreReplica(store: StoreAccess, signal: AbortSignal): Loc
       listTables(getStore().getState().records.tables).flatMap(([tableName, table]) =>
         listPendingWrites(table, getCollectionName(tableName)),
       ),
-    listPathsAfter: (revision) => listPathsAfter(getStore().getState().records.tables, revision),
+    listSyncedAfter: (revision) => listSyncedAfter(getStore().getState().records.tables, revision),
     applyPulled(writes) {
       const revisionsById = new Map(writes.map(({ record, revision }) => [record.id, revision]));
       getStore().dispatch(recordsPulled({ ...groupByCollection(writes), revisionsById }));
     },
     markPushed: (writes, revision) =>
       getStore().dispatch(recordsPushed({ ...groupByCollection(writes), revision })),
+    markPending: (writes) => getStore().dispatch(recordsEdited(groupByCollection(writes))),
     markAllPending: () => getStore().dispatch(recordsEdited(selectAllRecords(store.getState()))),
     reportFirstPullProgress: (fraction) => getStore().dispatch(firstPullProgressed(fraction)),
   };
