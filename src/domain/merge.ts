@@ -1,11 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import { includeRemovedParticipants, recomputeMatch } from './match/recompute';
-import { DETERMINISTIC_TIME } from './records/base';
 import type { SyncedRecord } from './records/collections';
 import { getCountedRounds, type Match } from './records/match';
 import { getEntryPartName } from './records/partNames';
 import { getPartTimestamp, mergeParts, stampParts, touchRecord } from './records/parts';
 import { compareRounds, ENTRY_FIELDS, type Round } from './records/round';
+
+/** As `now`, it makes a part's timestamp one more than its last, and so equal on every device. */
+const DETERMINISTIC_TIME = 0;
 
 function indexRounds({ rounds }: Match): Map<string, Round> {
   return new Map(rounds.map((round) => [round.id, round]));

@@ -65,6 +65,8 @@ export class EditLedger {
   writtenFieldValues = {};
   /** The entries and results that a device held while it deleted their round or match. */
   deletedVersions = new Set();
+  /** The entries that the server held at a restore, and so a pre-restore backup holds. */
+  backedUpVersions = new Set();
 
   trackWrites(records) {
     for (const [path, { editedAt = {} }] of listNodes(records)) {
@@ -84,6 +86,10 @@ export class EditLedger {
     for (const version of listDeletedResultVersions(records)) this.deletedVersions.add(version);
   }
 
+  trackPreRestoreBackup(records) {
+    for (const { version } of listEntries(records)) this.backedUpVersions.add(version);
+  }
+
   expectNothingLost(records) {
     const nodesByPath = new Map(listNodes(records));
     const outdatedParts = Object.entries(this.latestTimestamps).flatMap(([path, timestamps]) =>
@@ -96,13 +102,13 @@ export class EditLedger {
     for (const { version, value } of listEditedFields(records))
       expect(this.writtenFieldValues[version]).toContainEqual(value);
 
-    // An entry is gone only if a later edit, which a restore makes, has removed it.
+    // An entry is gone only if a later edit has replaced it, or a restore has backed it up.
     const entries = listEntries(records);
     const finalVersions = new Set(entries.map(({ version }) => version));
     const lostVersions = Object.keys(this.writtenValues).filter((version) => {
       const [, nodePath, partName, timestamp] = /^(.*)\/(.*)@(.*)$/.exec(version);
       const isReplaced = nodesByPath.get(nodePath).editedAt?.[partName] > Number(timestamp);
-      return !finalVersions.has(version) && !isReplaced;
+      return !finalVersions.has(version) && !isReplaced && !this.backedUpVersions.has(version);
     });
     expect(lostVersions).toEqual([]);
     for (const { version, value } of entries)

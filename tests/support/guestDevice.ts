@@ -13,7 +13,7 @@ export async function createGuestStorage() {
   builder.addMatch({ ...options, rounds: [[20, 101]] });
   builder.addMatch({ ...options, rounds: [[30, 12]], status: 'active' });
   const storage = await createSeededStorage(builder.records, GUEST_OWNER_ID);
-  await writeStoredSession({ storage }, { owner: GUEST_OWNER_ID, expiredAccount: null });
+  await writeStoredSession({ storage }, { owner: GUEST_OWNER_ID });
   return storage;
 }
 

@@ -161,7 +161,8 @@ class Simulation {
 
   async restoreBackup() {
     const { remoteDatabase, ownerId } = this;
-    const changes = computeRestoreChanges(this.backup, await this.readServerRecords(), this.time);
+    const currentRecords = await this.readServerRecords();
+    const changes = computeRestoreChanges(this.backup, currentRecords, this.time);
     const { revision: baseRevision } = await remoteDatabase.getHead(ownerId);
     const writes = listWrites(changes);
     await remoteDatabase.commitRecords(ownerId, {
@@ -169,6 +170,7 @@ class Simulation {
       writerId: this.createId(),
       writes,
     });
+    this.ledger.trackPreRestoreBackup(currentRecords);
     this.ledger.trackWrites(changes);
     this.ledger.trackDeletions(changes);
     // A rollback of a restore that no device has pulled would rightly lose it.
@@ -179,11 +181,8 @@ class Simulation {
     this.rollBack = this.createRollback?.();
   }
 
-  /** A device cannot notice the loss of a commit that its cursor does not record yet. */
-  async rollBackServer() {
-    if (!this.rollBack) return;
-    for (const device of this.devices) await device.completeInterruptedSync();
-    this.rollBack();
+  rollBackServer() {
+    this.rollBack?.();
   }
 
   readServerRecords() {
@@ -201,7 +200,8 @@ export async function expectConvergence(commands, remoteDatabase, ownerId, creat
   try {
     await simulation.start();
     for (const command of commands) await simulation.runCommand(command);
-    for (const device of [...devices, ...devices])
+    // The first pass may only finish a paused sync.
+    for (const device of [...devices, ...devices, ...devices])
       expect(await device.completeSync()).toBe('synced');
   } finally {
     for (const device of devices) await device.stop();

@@ -86,14 +86,20 @@ test('soft-deletes a round that the backup lacks', () => {
   expect(getFinalTotals(restored)).toEqual([10, 20]);
 });
 
-test('changes only the timestamp of the score that differs', () => {
+test('raises only the baseUpdatedAt of a round that differs', () => {
   const edited = editRound(match, match.rounds[0].id, { scores: { a: { points: 1 } } }, EDIT_TIME);
 
   expect(restoreMatches([match], [edited])).toEqual([
     {
       ...match,
       updatedAt: RESTORE_TIME,
-      rounds: [{ ...match.rounds[0], editedAt: { 'scores:a': EDIT_TIME + 1 } }],
+      rounds: [
+        {
+          ...match.rounds[0],
+          editedAt: { 'scores:a': EDIT_TIME },
+          baseUpdatedAt: (match.rounds[0].baseUpdatedAt ?? 0) + 1,
+        },
+      ],
     },
   ]);
 });
@@ -116,6 +122,27 @@ test('keeps a round that another device had not pushed before the restore', () =
   const merged = mergeRecords(addRound(match, [5, 5], editContext), restored);
 
   expect(getPlayedRounds(merged)).toHaveLength(2);
+});
+
+describe('a score that was corrected after the backup', () => {
+  const correctScore = (current, points, now) =>
+    editRound(current, match.rounds[0].id, { scores: { a: { points } } }, now);
+  const pushed = correctScore(match, 1, EDIT_TIME);
+  const [restored] = restoreMatches([match], [pushed]);
+
+  test.each([
+    ['pulls the restore', pushed, restored],
+    ['meets it again after a rollback', restored, pushed],
+  ])('takes the backup’s value on a device that %s', (_title, local, remote) => {
+    expect(getFinalTotals(mergeRecords(local, remote))).toEqual([10, 20]);
+  });
+
+  test.each([
+    ['before the restore', RESTORE_TIME - 1],
+    ['with a clock that is behind', BACKUP_TIME],
+  ])('keeps a further, unpushed correction that was made %s', (_title, now) => {
+    expect(getFinalTotals(mergeRecords(correctScore(pushed, 2, now), restored))).toEqual([2, 20]);
+  });
 });
 
 test('returns no changes when it runs a second time', () => {

@@ -1,8 +1,11 @@
+import isEqual from 'fast-deep-equal';
 import { replaceMatch } from '../match/replaceMatch';
-import { DETERMINISTIC_TIME, type BaseRecord } from '../records/base';
+import { omitUndefined } from '../omitUndefined';
+import type { BaseRecord } from '../records/base';
 import type { RecordSet } from '../records/collections';
 import type { Match } from '../records/match';
 import { replaceRecord } from '../records/parts';
+import type { Round } from '../records/round';
 
 interface Restorer<T> {
   /** Returns `current` itself if it already has `content`. */
@@ -15,13 +18,23 @@ function createRecordRestorer<T extends BaseRecord>(): Restorer<T> {
 }
 
 /**
- * The rounds' parts outrank only the versions that they replace. With `now` as their timestamp, they
- * would also outrank a score that a device has saved but not pushed, which is in no backup.
+ * Makes `restored` outrank `current` by `baseUpdatedAt` alone, which loses to any edit. A new timestamp
+ * could also outrank a score that a device has saved but not pushed, which is in no backup.
  */
+function demoteRoundEdit(current: Round | undefined, restored: Round): Round {
+  if (!current || isEqual(current.editedAt, restored.editedAt)) return restored;
+  const { editedAt, baseUpdatedAt = 0 } = current;
+  return omitUndefined({ ...restored, editedAt, baseUpdatedAt: baseUpdatedAt + 1 });
+}
+
 function restoreMatch(current: Match, content: Match, now: number): Match {
   const restored = replaceMatch(current, content, now);
   if (restored === current) return current;
-  return { ...restored, rounds: replaceMatch(current, content, DETERMINISTIC_TIME).rounds };
+  const currentRounds = new Map(current.rounds.map((round) => [round.id, round]));
+  const rounds = restored.rounds.map((round) =>
+    demoteRoundEdit(currentRounds.get(round.id), round),
+  );
+  return { ...restored, rounds };
 }
 
 const MATCH_RESTORER: Restorer<Match> = {

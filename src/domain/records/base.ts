@@ -52,9 +52,6 @@ export function createBaseRecord({ ownerId, now, createId }: EditContext): BaseR
   };
 }
 
-/** As `now`, it makes a part's timestamp one more than its last, and so equal on every device. */
-export const DETERMINISTIC_TIME = 0;
-
 /** An edit must outrank the version that it replaces, even when the clock is behind. */
 export function getNextTimestamp(previous: number, now: number): number {
   return clampTimestamp(Math.max(now, previous + 1));
