@@ -46,9 +46,10 @@ export function RunningTotalsChart({ match, profiles }: RunningTotalsChartProps)
   const { width, fontSize, onLayout } = useChartSize();
   const [tappedRoundNumber, setTappedRoundNumber] = useState(Infinity);
   const [highlightedSeat, setHighlightedSeat] = useState<number | null>(null);
-  const series = useMemo(() => computeRunningTotals(match), [match]);
-  // Not memoized, because its axis labels depend on the locale.
-  const layout = layOutRunningTotals(series, width, fontSize);
+  const layout = useMemo(
+    () => layOutRunningTotals(computeRunningTotals(match), width, fontSize),
+    [match, width, fontSize],
+  );
   const roundCount = (layout.series[0]?.length ?? 1) - 1;
   const roundNumber = Math.min(tappedRoundNumber, roundCount);
   const formatTotal = (seat: number, index: number): string =>
