@@ -25,7 +25,7 @@ function addMatches(builder) {
   };
 }
 
-async function reconnect(context) {
+async function restoreConnection(context) {
   await context.setOffline(true);
   await context.setOffline(false);
 }
@@ -96,7 +96,7 @@ test('a match that another device deletes while it is open', async ({ page, cont
       { collectionName: 'matches', record: editMatch(match, { deleted: true }, Date.now()) },
     ],
   });
-  await reconnect(context);
+  await restoreConnection(context);
   await saveScreenshot('data-match-deleted', getHeading(page, 'This match was deleted'));
 });
 
@@ -104,7 +104,7 @@ test('an unfinished account deletion', async ({ page, context }) => {
   const { ownerId } = await openPreview(page, addMatches);
   await waitForSyncStatus(page, 'Synced');
   await getAdminClients().firestore.doc(`users/${ownerId}`).set({ isDeleting: true });
-  await reconnect(context);
+  await restoreConnection(context);
   await saveScreenshot(
     'data-deletion-unfinished',
     getText(page, /^Deleting this account didn’t finish/),
