@@ -94,14 +94,17 @@ export function RoundTable({
   const names = profiles.map(({ name }) => name);
   const textScale = Math.min(fontScale, MAX_TABLE_FONT_SCALE);
   const contentWidth = getContentWidth(viewportWidth, profiles.length, minColumnWidth * textScale);
+  const isScrollable = contentWidth > viewportWidth;
   const columnWidth = (contentWidth - NUMBER_COLUMN_WIDTH) / profiles.length;
   const shortNames = fitNames(profiles, columnWidth - HEADER_NAME_INSET, 13 * textScale);
 
   const scrollView = useRef<ScrollView>(null);
   const focusedOffset = Math.max(0, (focusedSeat - 1) * columnWidth);
   useEffect(() => {
-    scrollView.current?.scrollTo({ x: focusedOffset, animated: false });
-  }, [focusedOffset]);
+    if (isScrollable) scrollView.current?.scrollTo({ x: focusedOffset, animated: false });
+    // The next scroll view, after a rotation, starts at 0 without reporting it.
+    else offsetX.setValue(0);
+  }, [focusedOffset, isScrollable, offsetX]);
 
   // Until the table scrolls, it renders the columns in view and one more.
   const columns = {
@@ -109,8 +112,33 @@ export function RoundTable({
     count: hasScrolled
       ? profiles.length
       : Math.ceil((focusedOffset + viewportWidth - NUMBER_COLUMN_WIDTH) / columnWidth) + 1,
-    scrollOffset: contentWidth > viewportWidth ? offsetX : null,
+    scrollOffset: isScrollable ? offsetX : null,
   };
+
+  const content = (
+    <View style={isScrollable ? { width: contentWidth } : { flex: 1 }}>
+      <RoundTableHeader
+        title={title}
+        headings={profiles.map(({ color }, seat) => ({
+          color,
+          name: shortNames[seat] ?? '',
+        }))}
+        columns={columns}
+      />
+      <VirtualList
+        data={rounds}
+        keyExtractor={({ round }) => round.id}
+        nestedScrollEnabled
+        renderItem={({ item }) => (
+          <RoundTableRow
+            row={createTableRow(match, names, item, wording, !!onPressRound)}
+            columns={columns}
+            onPress={onPressRound}
+          />
+        )}
+      />
+    </View>
+  );
 
   return (
     <Frame
@@ -119,36 +147,19 @@ export function RoundTable({
       $maxRowCount={rounds.length}
     >
       <Viewport onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}>
-        <Animated.ScrollView
-          ref={scrollView}
-          horizontal
-          bounces={false}
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-        >
-          <View style={{ width: contentWidth }}>
-            <RoundTableHeader
-              title={title}
-              headings={profiles.map(({ color }, seat) => ({
-                color,
-                name: shortNames[seat] ?? '',
-              }))}
-              columns={columns}
-            />
-            <VirtualList
-              data={rounds}
-              keyExtractor={({ round }) => round.id}
-              nestedScrollEnabled
-              renderItem={({ item }) => (
-                <RoundTableRow
-                  row={createTableRow(match, names, item, wording, !!onPressRound)}
-                  columns={columns}
-                  onPress={onPressRound}
-                />
-              )}
-            />
-          </View>
-        </Animated.ScrollView>
+        {isScrollable ? (
+          <Animated.ScrollView
+            ref={scrollView}
+            horizontal
+            bounces={false}
+            onScroll={onScroll}
+            scrollEventThrottle={16}
+          >
+            {content}
+          </Animated.ScrollView>
+        ) : (
+          content
+        )}
       </Viewport>
     </Frame>
   );
