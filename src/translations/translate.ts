@@ -41,19 +41,26 @@ function fillPlaceholder(name: string, values: Partial<MessageValues>): string {
   return name === 'count' ? groupDigits(text) : text;
 }
 
-// The default replaces one placeholder after another, also inside the values that it has inserted.
-i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => fillPlaceholder(name, values));
+function fillPlaceholders(message: string, values: Partial<MessageValues>): string {
+  return message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) =>
+    fillPlaceholder(name, values),
+  );
+}
 
-// A screen asks for dozens of fixed labels, and each lookup in `i18n` resolves its locales anew.
-const getFixedMessage = weakMapMemoize((key: TranslationKey, { language }: Locale): string =>
+// The default replaces one placeholder after another, also inside the values that it has inserted.
+i18n.interpolate = (_i18n, message, values) => fillPlaceholders(message, values);
+
+// A screen asks for dozens of messages, and each lookup in `i18n` resolves its locales anew.
+const getMessage = weakMapMemoize((key: TranslationKey, { language }: Locale): string =>
   i18n.t(key, { locale: language }),
 );
 
 /** A numeric `count` in `values` selects the plural form. */
-export function translate(key: TranslationKey, values?: MessageValues): string {
-  if (!values) return getFixedMessage(key, getLocale());
-  return i18n.t(key, { ...values, locale: getLocale().language });
+export function translate(key: TranslationKey, values: MessageValues = {}): string {
+  const locale = getLocale();
+  return 'count' in values
+    ? i18n.t(key, { ...values, locale: locale.language })
+    : fillPlaceholders(getMessage(key, locale), values);
 }
 
 /** Form schemas use translation keys as their error messages. */
