@@ -41,7 +41,7 @@ export function getSearchKey(text: string): string {
 }
 
 export function matchesSearch(name: string, searchText: string): boolean {
-  return getSearchKey(name).includes(getSearchKey(searchText));
+  return searchText === '' || getSearchKey(name).includes(getSearchKey(searchText));
 }
 
 function compareTexts(first: string, second: string): number {
